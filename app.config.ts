@@ -1,0 +1,39 @@
+// Expo configuration of the released app.
+import type { ExpoConfig } from 'expo/config';
+
+const config: ExpoConfig = {
+  name: 'Tern',
+  slug: 'tern',
+  scheme: 'tern',
+  version: '1.0.0',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: 'app.tern.messenger',
+    supportsTablet: true,
+    infoPlist: {
+      NSPhotoLibraryUsageDescription: 'Tern opens your photos so that you can send one or set your picture.',
+      UIBackgroundModes: ['audio'],
+    },
+  },
+  android: {
+    package: 'app.tern.messenger',
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0D7BC5' },
+    blockedPermissions: ['android.permission.CAMERA', 'android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    'expo-font',
+    'expo-asset',
+    'expo-image',
+    'expo-localization',
+    'expo-notifications',
+    '@config-plugins/react-native-webrtc',
+    ['expo-audio', { microphonePermission: 'Tern uses the microphone for calls and voice messages.' }],
+    ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 220, backgroundColor: '#0D7BC5' }],
+    './plugins/withAsyncStorageSize',
+  ],
+};
+
+export default config;
