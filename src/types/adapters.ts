@@ -1,0 +1,42 @@
+// Everything that an entry point passes to createApp.
+import type { StoreApi } from 'zustand/vanilla';
+import type { Backend } from './backend';
+import type { CallAdapters } from './call';
+import type { MediaAdapters } from './media';
+import type { Device } from './user';
+
+export type ReadonlyStore<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
+
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  getEntries(keyPrefix: string): Promise<[key: string, value: string][]>;
+  getKeys(): Promise<readonly string[]>;
+  /** A `null` value removes its key. The other values are stored all together or not at all. */
+  writeEntries(entries: [key: string, value: string | null][]): Promise<void>;
+}
+
+export interface DeviceStatus {
+  isOnline: boolean;
+  isForeground: boolean;
+  /** In the foreground and, on desktop, the focused window. */
+  isFocused: boolean;
+}
+
+/** Grants one window at a time the use of the local store. */
+export interface InstanceLock {
+  requestLock(onChange: (isHeld: boolean) => void): void;
+  stealLock(): void;
+}
+
+export interface CoreAdapters {
+  backend: Backend;
+  keyValueStore: KeyValueStore;
+  deviceStatus: ReadonlyStore<DeviceStatus>;
+  instanceLock: InstanceLock;
+  describeDevice(): Promise<Pick<Device, 'name' | 'platform'>>;
+  generateId(): string;
+  /** The device clock, which may be skewed. */
+  getDeviceTime(): number;
+}
+
+export type Adapters = CoreAdapters & MediaAdapters & CallAdapters;

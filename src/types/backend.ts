@@ -1,0 +1,80 @@
+// The server as services see it. It has no Firebase import, so the SDK loads after the first paint.
+import type { ZodType, ZodTypeDef } from 'zod/v3';
+
+export type Unsubscribe = () => void;
+
+/** A Firestore timestamp in a write or a filter, in a form that survives JSON. Reads return milliseconds. */
+export interface TimestampValue {
+  $timestamp: number | 'server';
+}
+
+export const SERVER_TIMESTAMP: TimestampValue = { $timestamp: 'server' };
+
+export function toTimestampValue(timeMs: number): TimestampValue {
+  return { $timestamp: timeMs };
+}
+
+export interface CallableContract<Request, Response> {
+  name: string;
+  requestSchema: ZodType<Request, ZodTypeDef, Request>;
+  /** Never set: it only carries the response type. */
+  responseType?: Response;
+}
+
+export function defineCallable<Response = void>() {
+  return <Request>(
+    name: string,
+    requestSchema: ZodType<Request, ZodTypeDef, Request>,
+  ): CallableContract<Request, Response> => ({ name, requestSchema });
+}
+
+export type QueryFilter = [field: string, operator: '==' | '>' | '>=' | '<=' | 'in' | 'array-contains', value: unknown];
+
+export interface QuerySpec {
+  /** A collection path, or a collection id with `isCollectionGroup`. */
+  path: string;
+  isCollectionGroup?: boolean;
+  filters?: QueryFilter[];
+  /** Ties are ordered by document id. `startAfter.documentId` is the full path in a collection group. */
+  order?: { field: string; direction: 'asc' | 'desc'; startAfter?: { value: unknown; documentId: string } };
+  limit: number;
+}
+
+export interface RemoteDocument<T> {
+  path: string;
+  /** The document's fields and its `id`. */
+  value: T & { id: string };
+}
+
+export interface QueryUpdate<T> {
+  /** Added and modified documents, without those that have pending local writes. */
+  changedDocuments: RemoteDocument<T>[];
+  removedPaths: string[];
+  /** Number of documents that the query matches. */
+  size: number;
+  isFromServer: boolean;
+}
+
+export interface DocumentWrite {
+  path: string;
+  fields: Record<string, unknown>;
+  merge?: boolean;
+}
+
+export interface Backend {
+  signIn(customToken: string): Promise<void>;
+  /** Also discards the SDK's pending writes and cache. */
+  signOut(): Promise<void>;
+  getAuthenticatedUserId(): Promise<string | null>;
+  /** Rejects with an `AppError`. */
+  callFunction<Request, Response>(contract: CallableContract<Request, Response>, request: Request): Promise<Response>;
+  /** Atomic. Commits are sent in call order, and stay pending while the device is offline. */
+  commitWrites(writes: DocumentWrite[]): Promise<void>;
+  /** Reads from the server. Rejects when offline, or while the document has pending local writes. */
+  getDocument<T>(path: string): Promise<T | null>;
+  getDocuments<T>(query: QuerySpec): Promise<RemoteDocument<T>[]>;
+  /** Reports server-confirmed values only. Like `subscribeToQuery`, it resubscribes after an error. */
+  subscribeToDocument<T>(path: string, onValue: (value: T | null) => void): Unsubscribe;
+  subscribeToQuery<T>(query: QuerySpec, onUpdate: (update: QueryUpdate<T>) => void): Unsubscribe;
+  setNetworkEnabled(isEnabled: boolean): Promise<void>;
+}

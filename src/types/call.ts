@@ -1,0 +1,3 @@
+// Call adapters.
+
+export type CallAdapters = Record<never, never>;

@@ -1,0 +1,3 @@
+// Favorite routes.
+
+export type FavoriteRouteParams = Record<never, never>;

@@ -1,0 +1,28 @@
+// Route names and their parameters.
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import type { FavoriteRouteParams } from './favorite';
+import type { MediaRouteParams } from './media';
+
+export type TabName = 'Chats' | 'Contacts' | 'Favorites' | 'Me';
+export type TabRouteParams = Record<TabName, undefined>;
+
+export type ChatRouteParams = {
+  /** `messageId` opens the conversation at that message. */
+  Conversation: { conversationId: string; messageId?: string };
+};
+
+export type SettingsRouteParams = {
+  EditProfile: undefined;
+};
+
+export type DetailRouteParams = ChatRouteParams & SettingsRouteParams & MediaRouteParams & FavoriteRouteParams;
+export type AppRouteParams = DetailRouteParams & { Tabs: NavigatorScreenParams<TabRouteParams> | undefined };
+
+export type ScreenProps<Name extends keyof AppRouteParams> = NativeStackScreenProps<AppRouteParams, Name>;
+
+/** Screens above the tabs. `tab` is the list beside the screen when its URL is opened directly. */
+export type DetailRoutes<Names extends keyof DetailRouteParams> = {
+  [Name in Names]: { path: string; tab: TabName; component: ComponentType<ScreenProps<Name>> };
+};

@@ -1,0 +1,27 @@
+// Identity and interpretation of contact links.
+import type { ContactLink, PublicProfile } from '../types/user';
+
+export type ContactRelation = 'none' | 'contact' | 'incoming' | 'outgoing' | 'blocked';
+
+export function getContactLinkId(firstUserId: string, secondUserId: string): string {
+  return [firstUserId, secondUserId].sort().join('_');
+}
+
+export function getPeerProfile(link: ContactLink, userId: string): PublicProfile {
+  return link.profiles[link.requesterId === userId ? link.addresseeId : link.requesterId]!;
+}
+
+/** A block by the other user alone is not shown: the link keeps the appearance that it had. */
+export function getContactRelation(link: ContactLink | undefined, userId: string): ContactRelation {
+  switch (link?.state) {
+    case 'accepted':
+      return 'contact';
+    case 'pending':
+      return link.requesterId === userId ? 'outgoing' : 'incoming';
+    case 'blocked':
+      if (link.blockerIds.includes(userId)) return 'blocked';
+      return link.wasAccepted ? 'contact' : 'none';
+    default:
+      return 'none';
+  }
+}

@@ -1,0 +1,24 @@
+// Timers that end with an AbortSignal.
+
+/** Returns a trigger. All calls within `delayMs` of the first result in one run of `task`. */
+export function createBatchedTask(task: () => void, delayMs: number, signal: AbortSignal): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  signal.addEventListener('abort', () => clearTimeout(timer));
+  return () => {
+    if (timer !== undefined || signal.aborted) return;
+    timer = setTimeout(() => {
+      timer = undefined;
+      task();
+    }, delayMs);
+  };
+}
+
+/** Returns a function that runs asynchronous tasks one at a time, in call order. */
+export function createSerialQueue(): <T>(task: () => Promise<T> | T) => Promise<T> {
+  let tail: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = tail.then(task);
+    tail = result.catch(() => undefined);
+    return result;
+  };
+}
