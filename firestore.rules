@@ -1,0 +1,187 @@
+rules_version = '2';
+
+// Everything is denied unless a rule below allows it. A client writes only its own documents; shared state and
+// roles are written by functions. String sizes are UTF-16 units and mirror src/types/limits.ts.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function hasDeviceSession() {
+      return request.auth != null
+        && exists(/databases/$(database)/documents/deviceSessions/$(request.auth.token.deviceId));
+    }
+
+    function isUser(userId) {
+      return request.auth.uid == userId && hasDeviceSession();
+    }
+
+    function getMembershipPath(conversationId) {
+      return /databases/$(database)/documents/conversations/$(conversationId)/members/$(request.auth.uid);
+    }
+
+    function isMember(conversationId) {
+      return hasDeviceSession() && exists(getMembershipPath(conversationId));
+    }
+
+    // A direct conversation has the id of its contact link.
+    function canDeliver(conversationId) {
+      return get(getMembershipPath(conversationId)).data.conversationKind == 'group'
+        || get(/databases/$(database)/documents/contactLinks/$(conversationId)).data.state == 'accepted';
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    function hasServerUpdatedAt() {
+      return request.resource.data.serverUpdatedAt == request.time;
+    }
+
+    function isString(value, maxSize) {
+      return value is string && value.size() <= maxSize;
+    }
+
+    function isNonBlankString(value, maxSize) {
+      return isString(value, maxSize) && value.trim().size() > 0;
+    }
+
+    function isIntegerInRange(value, min, max) {
+      return value is int && value >= min && value <= max;
+    }
+
+    function isUuid(value) {
+      return value.matches('[0-9a-f-]{36}');
+    }
+
+    function isDocumentId(value) {
+      return value.matches('[0-9A-Za-z_-]{1,128}');
+    }
+
+    function isAttachment(attachment, kind) {
+      return attachment.keys().hasOnly(['id', 'objectKey', 'mime', 'bytes', 'fileName', 'width', 'height', 'durationMs'])
+        && isUuid(attachment.id)
+        && attachment.objectKey.matches('[0-9a-f-]{36}/[0-9a-f-]{36}')
+        && isString(attachment.mime, 255)
+        && isString(attachment.fileName, 1024)
+        && isIntegerInRange(attachment.bytes, 0, (kind == 'image' ? 20 : 100) * 1048576)
+        && isIntegerInRange(attachment.get('width', 1), 1, 100000)
+        && isIntegerInRange(attachment.get('height', 1), 1, 100000)
+        && isIntegerInRange(attachment.get('durationMs', 0), 0, 86400000);
+    }
+
+    match /users/{userId} {
+      function isValidProfile(user) {
+        return isNonBlankString(user.displayName, 640)
+          && (user.avatarKey == null || user.avatarKey.matches(userId + '/[0-9a-f-]{36}'))
+          && user.language in [null, 'en', 'es', 'hi', 'id', 'it', 'ja', 'pt', 'th', 'zh-Hans', 'zh-Hant'];
+      }
+
+      allow get: if hasDeviceSession();
+      allow update: if isUser(userId) && hasServerUpdatedAt()
+        && changesOnly(['displayName', 'avatarKey', 'language', 'serverUpdatedAt'])
+        && isValidProfile(request.resource.data);
+
+      match /conversationStates/{conversationId} {
+        allow read: if isUser(userId);
+        allow create, update: if isUser(userId) && hasServerUpdatedAt() && request.resource.data.muted is bool
+          && (resource == null
+            ? request.resource.data.keys().hasOnly(['muted', 'serverUpdatedAt'])
+            : changesOnly(['muted', 'serverUpdatedAt']));
+      }
+
+      match /hiddenMessages/{messageId} {
+        allow read: if isUser(userId);
+        allow create, update: if isUser(userId) && hasServerUpdatedAt()
+          && request.resource.data.keys().hasOnly(['conversationId', 'serverUpdatedAt'])
+          && isDocumentId(request.resource.data.conversationId);
+      }
+    }
+
+    match /devices/{deviceId} {
+      allow read: if isUser(resource.data.userId);
+      allow update: if isUser(resource.data.userId) && request.auth.token.deviceId == deviceId
+        && changesOnly(['name', 'pushToken', 'lastSeenAt'])
+        && request.resource.data.lastSeenAt == request.time
+        && isNonBlankString(request.resource.data.name, 200)
+        && (request.resource.data.pushToken == null || isString(request.resource.data.pushToken, 4096));
+    }
+
+    // Checks the claim alone, so that a revoked device can observe the deletion.
+    match /deviceSessions/{deviceId} {
+      allow get: if request.auth.token.deviceId == deviceId;
+    }
+
+    match /contactLinks/{linkId} {
+      allow read: if hasDeviceSession() && request.auth.uid in resource.data.userIds;
+    }
+
+    match /{path=**}/members/{userId} {
+      allow list: if isUser(resource.data.userId);
+    }
+
+    match /conversations/{conversationId} {
+      allow read: if hasDeviceSession() && request.auth.uid in resource.data.memberIds;
+
+      match /rosters/current {
+        allow get: if isMember(conversationId);
+      }
+
+      match /members/{userId} {
+        allow read: if isMember(conversationId);
+        allow update: if isUser(userId) && hasServerUpdatedAt()
+          && changesOnly(['lastReadMessageId', 'lastReadAt', 'serverUpdatedAt'])
+          && isDocumentId(request.resource.data.lastReadMessageId)
+          && request.resource.data.lastReadAt >= resource.data.lastReadAt
+          && request.resource.data.lastReadAt <= request.time;
+      }
+
+      match /messages/{messageId} {
+        function isValidMessage(message) {
+          return message.keys().hasOnly([
+              'conversationId', 'senderId', 'kind', 'state', 'createdAt', 'clientSequence', 'serverAt',
+              'serverUpdatedAt', 'replyToMessageId', 'isForwarded', message.kind == 'text' ? 'body' : 'attachment'
+            ])
+            && message.conversationId == conversationId
+            && message.state == 'sent'
+            && message.serverAt == request.time
+            && message.createdAt is timestamp
+            && message.clientSequence is int
+            && message.get('isForwarded', false) is bool
+            && isDocumentId(message.get('replyToMessageId', messageId))
+            && message.kind in ['text', 'image', 'file', 'voice']
+            && (message.kind == 'text'
+              ? isNonBlankString(message.body, 16000)
+              : isAttachment(message.attachment, message.kind));
+        }
+
+        allow read: if hasDeviceSession()
+          && resource.data.serverAt >= get(getMembershipPath(conversationId)).data.joinedAt;
+        // A sender reads an id back to distinguish a lost acknowledgement from a rejection.
+        allow get: if hasDeviceSession() && (resource == null || resource.data.senderId == request.auth.uid);
+        allow create: if isUser(request.resource.data.senderId) && isUuid(messageId) && hasServerUpdatedAt()
+          && isValidMessage(request.resource.data) && canDeliver(conversationId);
+      }
+    }
+
+    match /calls/{callId} {
+      allow read: if hasDeviceSession() && request.auth.uid in resource.data.participantIds;
+
+      match /signals/{signalId} {
+        function getCall() {
+          return get(/databases/$(database)/documents/calls/$(callId)).data;
+        }
+
+        function isValidSignal(signal, call) {
+          return signal.keys().hasOnly(['senderDeviceId', 'kind', 'sequence', 'payload'])
+            && signal.senderDeviceId == request.auth.token.deviceId
+            && signal.senderDeviceId in [call.callerDeviceId, call.calleeDeviceId]
+            && call.state in ['calling', 'ringing', 'connected']
+            && signal.kind in ['offer', 'answer', 'candidate', 'restart']
+            && signal.sequence is int
+            && isString(signal.payload, 32000);
+        }
+
+        allow read: if hasDeviceSession() && request.auth.uid in getCall().participantIds;
+        allow create: if hasDeviceSession() && isValidSignal(request.resource.data, getCall());
+      }
+    }
+  }
+}

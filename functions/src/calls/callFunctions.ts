@@ -1,0 +1,2 @@
+// Call functions.
+export {};

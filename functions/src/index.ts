@@ -1,0 +1,7 @@
+// The deployed Cloud Functions.
+export * from './auth/authFunctions';
+export * from './calls/callFunctions';
+export * from './contacts/contactFunctions';
+export * from './media/mediaFunctions';
+export * from './messaging/messagingFunctions';
+export * from './profiles/profileFunctions';

@@ -1,0 +1,2 @@
+// Media functions.
+export {};
