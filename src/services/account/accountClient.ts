@@ -1,0 +1,57 @@
+// Builds one account's services. Nothing is module-level, so no state outlives a sign-out.
+import type { Adapters } from '../../types/adapters';
+import type { DeviceSession } from '../../types/user';
+import { createCallService, type CallService } from '../calls/callService';
+import { createContactService, type ContactService } from '../contacts/contactService';
+import { createFavoriteService, type FavoriteService } from '../favorites/favoriteService';
+import { createMediaService, type MediaService } from '../media/mediaService';
+import { createMessagingService, type MessagingService } from '../messaging/messagingService';
+import { startConnectionMonitor } from '../sync/connectionMonitor';
+import { createAccountCore, type AccountCore, type AccountService } from './accountCore';
+import { createProfileService, type ProfileService } from './profileService';
+
+export interface AccountClient extends AccountCore {
+  profile: ProfileService;
+  contacts: ContactService;
+  messaging: MessagingService;
+  favorites: FavoriteService;
+  media: MediaService;
+  calls: CallService;
+  startSync(): void;
+  disposeClient(): Promise<void>;
+}
+
+/** Resolves once the local state is loaded, without using the network. */
+export async function createAccountClient(adapters: Adapters, session: DeviceSession): Promise<AccountClient> {
+  const abortController = new AbortController();
+  const core = createAccountCore(adapters, session, abortController.signal);
+  const profile = createProfileService(core);
+  const contacts = createContactService(core);
+  const messaging = createMessagingService(core, contacts);
+  const favorites = createFavoriteService(core);
+  const media = createMediaService(core, { profile, messaging, favorites });
+  const calls = createCallService(core, { contacts });
+  const services = { profile, contacts, messaging, favorites, media, calls };
+  const serviceList: AccountService[] = Object.values(services);
+
+  await Promise.all([
+    core.clock.loadMeasurement(),
+    core.writeQueue.loadWrites(),
+    ...serviceList.map((service) => service.loadLocalState?.()),
+  ]);
+  messaging.chatList.rebuildList();
+
+  return {
+    ...core,
+    ...services,
+    startSync() {
+      startConnectionMonitor(core);
+      core.writeQueue.startSending();
+      serviceList.forEach((service) => service.startSync?.());
+    },
+    async disposeClient() {
+      abortController.abort();
+      await core.storage.closeStorage();
+    },
+  };
+}

@@ -1,0 +1,104 @@
+// Sign-in, session restoration and sign-out. Owns the lifetime of the AccountClient.
+import { createStore } from 'zustand/vanilla';
+import {
+  requestCodeContract,
+  revokeDeviceContract,
+  verifyCodeContract,
+  type SignInResult,
+} from '../../types/accountCallables';
+import type { Adapters, ReadonlyStore } from '../../types/adapters';
+import type { DeviceSession } from '../../types/user';
+import { createSerialQueue } from '../../utils/scheduling';
+import { createAccountClient, type AccountClient } from '../account/accountClient';
+import { readStoredSession, wipeAccountData, writeStoredSession } from './sessionStorage';
+
+export type SessionState =
+  | { status: 'loading' | 'signedOut' | 'openElsewhere'; client?: undefined }
+  | { status: 'failed'; error: unknown; client?: undefined }
+  | { status: 'signedIn'; client: AccountClient };
+
+export interface SessionController {
+  store: ReadonlyStore<SessionState>;
+  requestCode(email: string, language: string): Promise<void>;
+  verifyCode(email: string, code: string): Promise<void>;
+  completeSignIn(result: SignInResult): Promise<void>;
+  /** Loads Firebase and starts the signed-in client's sync. The interface calls it after its first paint. */
+  connectClient(): Promise<void>;
+  signOut(): Promise<void>;
+}
+
+export function createSessionController(adapters: Adapters): SessionController {
+  const { backend } = adapters;
+  const store = createStore<SessionState>(() => ({ status: 'loading' }));
+  const runTransition = createSerialQueue();
+  const connectedClients = new WeakSet<AccountClient>();
+
+  async function replaceState(state: SessionState): Promise<void> {
+    const { client } = store.getState();
+    store.setState(state, true);
+    await client?.disposeClient();
+  }
+
+  async function restoreSession(): Promise<void> {
+    const session = await readStoredSession(adapters);
+    if (session) return replaceState({ status: 'signedIn', client: await createAccountClient(adapters, session) });
+    await replaceState({ status: 'signedOut' });
+    // Completes a sign-out that was interrupted.
+    await wipeAccountData(adapters, null);
+  }
+
+  async function endSession({ deviceId }: DeviceSession, shouldRevoke: boolean): Promise<void> {
+    if (store.getState().client?.deviceId !== deviceId) return;
+    await replaceState({ status: 'loading' });
+    await writeStoredSession(adapters, null);
+    await wipeAccountData(adapters, null);
+    // An unreachable server must not prevent the sign-out; the device can still be revoked from another one.
+    if (shouldRevoke) await backend.callFunction(revokeDeviceContract, { deviceId }).catch(() => undefined);
+    await backend.signOut();
+    await replaceState({ status: 'signedOut' });
+  }
+
+  function completeSignIn({ customToken, session, user }: SignInResult): Promise<void> {
+    return runTransition(async () => {
+      await Promise.all([backend.signIn(customToken), wipeAccountData(adapters, session.userId)]);
+      const client = await createAccountClient(adapters, session);
+      if (user) client.profile.storeUser(user);
+      await writeStoredSession(adapters, session);
+      await replaceState({ status: 'signedIn', client });
+    });
+  }
+
+  adapters.instanceLock.requestLock((isHeld) => {
+    runTransition(() => (isHeld ? restoreSession() : replaceState({ status: 'openElsewhere' }))).catch(
+      (error: unknown) => replaceState({ status: 'failed', error }),
+    );
+  });
+
+  return {
+    store,
+    completeSignIn,
+    requestCode: (email, language) => backend.callFunction(requestCodeContract, { email, language }),
+    async verifyCode(email, code) {
+      const device = await adapters.describeDevice();
+      await completeSignIn(await backend.callFunction(verifyCodeContract, { email, code, device }));
+    },
+    async connectClient() {
+      const { client } = store.getState();
+      if (!client || connectedClients.has(client)) return;
+      connectedClients.add(client);
+      const authenticatedUserId = await backend.getAuthenticatedUserId();
+      if (client.signal.aborted) return;
+      // Lost credentials are not a revocation: the outbox stays for the same user's next sign-in.
+      if (authenticatedUserId !== client.userId) return replaceState({ status: 'signedOut' });
+      client.startSync();
+      const unsubscribe = backend.subscribeToDocument(`deviceSessions/${client.deviceId}`, (deviceSession) => {
+        if (!deviceSession) void runTransition(() => endSession(client, false));
+      });
+      client.addCleanup(unsubscribe);
+    },
+    async signOut() {
+      const { client } = store.getState();
+      if (client) await runTransition(() => endSession(client, adapters.deviceStatus.getState().isOnline));
+    },
+  };
+}

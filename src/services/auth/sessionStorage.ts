@@ -1,0 +1,25 @@
+// The stored device session, and removal of accounts' local data.
+import type { Adapters } from '../../types/adapters';
+import type { DeviceSession } from '../../types/user';
+import { wipeAccountFiles } from '../media/mediaService';
+import { ACCOUNTS_KEY_PREFIX, STORAGE_KEY_PREFIX } from '../storage/accountStorage';
+
+const SESSION_KEY = `${STORAGE_KEY_PREFIX}session`;
+
+export async function readStoredSession({ keyValueStore }: Adapters): Promise<DeviceSession | null> {
+  const json = await keyValueStore.getItem(SESSION_KEY);
+  return json ? (JSON.parse(json) as DeviceSession) : null;
+}
+
+export function writeStoredSession({ keyValueStore }: Adapters, session: DeviceSession | null): Promise<void> {
+  return keyValueStore.writeEntries([[SESSION_KEY, session && JSON.stringify(session)]]);
+}
+
+/** Removes the rows and files of every account except `retainedUserId`. */
+export async function wipeAccountData(adapters: Adapters, retainedUserId: string | null): Promise<void> {
+  const keys = (await adapters.keyValueStore.getKeys()).filter(
+    (key) => key.startsWith(ACCOUNTS_KEY_PREFIX) && !key.startsWith(`${ACCOUNTS_KEY_PREFIX}${retainedUserId}/`),
+  );
+  await adapters.keyValueStore.writeEntries(keys.map((key) => [key, null]));
+  await wipeAccountFiles(adapters, retainedUserId);
+}

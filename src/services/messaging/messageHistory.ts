@@ -1,0 +1,160 @@
+// One conversation's visible messages: a window over its stored pages that grows from the local store or the server.
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { ReadonlyStore } from '../../types/adapters';
+import { toTimestampValue, type QuerySpec } from '../../types/backend';
+import type { ServerMessage } from '../../types/message';
+import { getMessagesPath } from '../../utils/messages';
+import { createSerialQueue } from '../../utils/scheduling';
+import type { AccountCore } from '../account/accountCore';
+import type { SyncQuery } from '../sync/checkpointedListener';
+import { getSyncStartTime, isMessageVisible, type ChatTables } from './chatTables';
+import { isUnreadRangeLoaded, updateSummary } from './conversationSummary';
+import { openMessagePageStore, type MessagePageStore, type StoredRange } from './messagePageStore';
+
+export const HISTORY_PAGE_SIZE = 50;
+const MIN_WINDOW_MESSAGE_COUNT = 30;
+
+export interface HistoryState {
+  /** Oldest first, without hidden and cleared messages. */
+  messages: ServerMessage[];
+  /** Whether the newest stored pages are in memory. */
+  isLoaded: boolean;
+  /** Whether this device has fetched the conversation at least once. */
+  hasSynced: boolean;
+  /** Whether older messages exist on the device or may exist on the server. */
+  hasOlder: boolean;
+  /** Whether the server may hold older messages that this device does not. */
+  hasOlderOnServer: boolean;
+}
+
+export interface MessageHistory extends ReadonlyStore<HistoryState> {
+  /** Loads the newest stored messages, back to the read marker. */
+  loadWindow(): Promise<StoredRange>;
+  /** Extends the window by one page. Rejects if that needs the server and it is unreachable. */
+  loadOlderMessages(): Promise<void>;
+  /** Extends the window through the stored pages until it has `messageId`. Resolves to whether it does. */
+  loadThroughMessage(messageId: string): Promise<boolean>;
+  storeMessages(messages: ServerMessage[], rangeUpdate: Partial<StoredRange>): Promise<void>;
+  unloadPages(retainedPageCount: number): Promise<void>;
+  evictPages(): Promise<boolean>;
+  removeAllMessages(): Promise<void>;
+}
+
+/** The rules deny a message query that lacks the `serverAt` filter. */
+export function createMessageQuery(conversationId: string, startTime: number): SyncQuery {
+  return { path: getMessagesPath(conversationId), filters: [['serverAt', '>=', toTimestampValue(startTime)]] };
+}
+
+export function createPageQuery(query: SyncQuery, cursor: StoredRange['olderCursor']): QuerySpec {
+  const startAfter = cursor ? { value: toTimestampValue(cursor.serverAt), documentId: cursor.id } : undefined;
+  return { ...query, order: { field: 'serverAt', direction: 'desc', startAfter }, limit: HISTORY_PAGE_SIZE };
+}
+
+/** `page` is the result of a page query, newest first. */
+export function getOlderCursor(page: ServerMessage[]): StoredRange['olderCursor'] {
+  const oldestMessage = page[HISTORY_PAGE_SIZE - 1];
+  return oldestMessage ? { serverAt: oldestMessage.serverAt, id: oldestMessage.id } : null;
+}
+
+export function createMessageHistory(core: AccountCore, tables: ChatTables, conversationId: string): MessageHistory {
+  const store = createStore<HistoryState>(() => ({
+    messages: [],
+    isLoaded: false,
+    hasSynced: false,
+    hasOlder: false,
+    hasOlderOnServer: false,
+  }));
+  const pageStorePromise = openMessagePageStore(core.storage, conversationId);
+  const runSerially = createSerialQueue();
+  /** Changes to messages older than the stored range. They supersede a page that was fetched just before them. */
+  const outOfRangeUpdates = new Map<string, ServerMessage>();
+  let olderPageRequest: Promise<void> | undefined;
+
+  function withPages<T>(operation: (pages: MessagePageStore) => T | Promise<T>): Promise<T> {
+    return runSerially(async () => operation(await pageStorePromise));
+  }
+
+  function getVisibleMessages(pages: MessagePageStore): ServerMessage[] {
+    return pages.getLoadedMessages().filter((message) => isMessageVisible(tables, message));
+  }
+
+  async function publishWindow(pages: MessagePageStore): Promise<void> {
+    let messages = getVisibleMessages(pages);
+    const isWindowComplete = (): boolean =>
+      messages.length >= MIN_WINDOW_MESSAGE_COUNT && isUnreadRangeLoaded(tables, conversationId, messages);
+    while (pages.hasUnloadedPages() && !isWindowComplete()) {
+      await pages.loadOlderPage();
+      messages = getVisibleMessages(pages);
+    }
+    const { checkpoint, olderCursor } = pages.getRange();
+    const hasOlderOnServer = olderCursor !== null && getSyncStartTime(tables, conversationId) !== null;
+    const hasOlder = hasOlderOnServer || pages.hasUnloadedPages();
+    const previousMessages = store.getState().messages;
+    if (shallow(messages, previousMessages)) messages = previousMessages;
+    store.setState({ messages, isLoaded: true, hasSynced: checkpoint !== null, hasOlder, hasOlderOnServer });
+    if (checkpoint !== null) updateSummary(tables, conversationId, messages);
+  }
+
+  function storeMessages(messages: ServerMessage[], rangeUpdate: Partial<StoredRange>): Promise<void> {
+    return withPages(async (pages) => {
+      const rangeStartTime = { ...pages.getRange(), ...rangeUpdate }.olderCursor?.serverAt ?? 0;
+      const hiddenBefore = tables.prefs.getRecord(conversationId)?.hiddenBefore ?? 0;
+      const messagesInRange: ServerMessage[] = [];
+      for (const message of messages.filter(({ serverAt }) => serverAt > hiddenBefore)) {
+        if (message.serverAt < rangeStartTime) {
+          outOfRangeUpdates.set(message.id, message);
+        } else {
+          messagesInRange.push(outOfRangeUpdates.get(message.id) ?? message);
+          outOfRangeUpdates.delete(message.id);
+        }
+      }
+      const hasChanged = await pages.upsertMessages(messagesInRange, rangeUpdate);
+      if (hasChanged || 'olderCursor' in rangeUpdate) await publishWindow(pages);
+      const ownMessages = messages.filter(({ senderId }) => senderId === core.userId);
+      void tables.outbox.removeRecords(ownMessages.map(({ id }) => id));
+    });
+  }
+
+  async function loadOlderPage(): Promise<void> {
+    const cursor = await withPages(async (pages) => {
+      const serverCursor = pages.hasUnloadedPages() ? null : pages.getRange().olderCursor;
+      await pages.loadOlderPage();
+      await publishWindow(pages);
+      return serverCursor;
+    });
+    const startTime = getSyncStartTime(tables, conversationId);
+    if (!cursor || startTime === null) return;
+    const query = createPageQuery(createMessageQuery(conversationId, startTime), cursor);
+    const page = (await core.backend.getDocuments<ServerMessage>(query)).map(({ value }) => value);
+    // An eviction during the request moved the start of the range; storing the page would leave a gap.
+    if ((await pageStorePromise).getRange().olderCursor !== cursor) return;
+    await storeMessages(page, { olderCursor: getOlderCursor(page) });
+  }
+
+  return {
+    ...store,
+    storeMessages,
+    loadWindow: () => withPages((pages) => publishWindow(pages).then(pages.getRange)),
+    loadOlderMessages: () => (olderPageRequest ??= loadOlderPage().finally(() => (olderPageRequest = undefined))),
+    loadThroughMessage: (messageId) =>
+      withPages(async (pages) => {
+        const hasMessage = (): boolean => pages.getLoadedMessages().some(({ id }) => id === messageId);
+        while (pages.hasUnloadedPages() && !hasMessage()) await pages.loadOlderPage();
+        await publishWindow(pages);
+        return hasMessage();
+      }),
+    unloadPages: (retainedPageCount) =>
+      withPages(async (pages) => {
+        pages.unloadPages(retainedPageCount);
+        if (retainedPageCount > 0) await publishWindow(pages);
+        else store.setState({ messages: [], isLoaded: false });
+      }),
+    evictPages: () => withPages((pages) => pages.evictPages()),
+    removeAllMessages: () =>
+      withPages((pages) => {
+        pages.removeAllPages();
+        return publishWindow(pages);
+      }),
+  };
+}

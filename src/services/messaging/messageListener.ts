@@ -1,0 +1,60 @@
+// Keeps one conversation's history current: the newest page on first use, then every change since the checkpoint.
+import type { Unsubscribe } from '../../types/backend';
+import type { ServerMessage } from '../../types/message';
+import type { AccountCore } from '../account/accountCore';
+import { subscribeFromCheckpoint, type SyncQuery } from '../sync/checkpointedListener';
+import { createPageQuery, getOlderCursor, type MessageHistory } from './messageHistory';
+
+interface MessageListenerOptions {
+  history: MessageHistory;
+  query: SyncQuery;
+  /** Whether the loaded messages reach back far enough to count the unread ones. */
+  hasUnreadRange(): boolean;
+  onStatusChange(isCurrent: boolean): void;
+  /** A page request failed. The caller unsubscribes and tries again later. */
+  onError(): void;
+}
+
+export function subscribeToMessages(core: AccountCore, options: MessageListenerOptions): Unsubscribe {
+  const { history, query, hasUnreadRange, onStatusChange, onError } = options;
+  const confirmedServerTime = core.clock.getConfirmedTime();
+  let isActive = true;
+  let detachListener: Unsubscribe | undefined;
+
+  function reportError(): void {
+    if (isActive) onError();
+  }
+
+  async function fetchNewestPage(): Promise<number> {
+    const page = (await core.backend.getDocuments<ServerMessage>(createPageQuery(query, null))).map(({ value }) => value);
+    const checkpoint = Math.max(confirmedServerTime, ...page.map((message) => message.serverUpdatedAt));
+    if (isActive) await history.storeMessages(page, { checkpoint, olderCursor: getOlderCursor(page) });
+    return checkpoint;
+  }
+
+  async function fetchUnreadRange(): Promise<void> {
+    while (isActive && history.getState().hasOlder && !hasUnreadRange()) await history.loadOlderMessages();
+  }
+
+  async function attachListener(): Promise<void> {
+    const startCheckpoint = (await history.loadWindow()).checkpoint ?? (await fetchNewestPage());
+    if (!isActive) return;
+    detachListener = subscribeFromCheckpoint<ServerMessage>({
+      backend: core.backend,
+      query,
+      checkpoint: startCheckpoint,
+      confirmedServerTime,
+      onBatch: ({ documents, checkpoint, isCurrent }) =>
+        history
+          .storeMessages(documents, { checkpoint })
+          .then(() => (isCurrent ? fetchUnreadRange() : undefined))
+          .then(() => isActive && onStatusChange(isCurrent), reportError),
+    });
+  }
+
+  attachListener().catch(reportError);
+  return () => {
+    isActive = false;
+    detachListener?.();
+  };
+}

@@ -1,0 +1,77 @@
+// Composes the parts of messaging for one account.
+import { getChangedRecords } from '../../stores/recordStore';
+import type { ServerMessage } from '../../types/message';
+import { compareMessages } from '../../utils/messages';
+import type { AccountCore, AccountService } from '../account/accountCore';
+import type { ContactService } from '../contacts/contactService';
+import { createChatActions, type ChatActions } from './chatActions';
+import { createChatList, type ChatList } from './chatList';
+import { createChatTables, isMessageVisible, type ChatTables } from './chatTables';
+import { createConversationSync, type ConversationSync } from './conversationSync';
+import { createMessageHistory, type MessageHistory } from './messageHistory';
+import { getPageKeyPrefix } from './messagePageStore';
+import { createOutbox, type Outbox } from './outbox';
+import { createReadMarkers, type ReadMarkers } from './readMarkers';
+import { startRosterSync } from './rosterSync';
+
+export interface MessagingService extends AccountService, ChatActions, ReadMarkers {
+  tables: ChatTables;
+  chatList: ChatList;
+  outbox: Outbox;
+  getHistory(conversationId: string): MessageHistory;
+  retainConversation: ConversationSync['retainConversation'];
+  /** Every visible message of the conversation that is stored on this device, oldest first. */
+  readStoredMessages(conversationId: string): Promise<ServerMessage[]>;
+}
+
+export function createMessagingService(core: AccountCore, contacts: ContactService): MessagingService {
+  const tables = createChatTables(core);
+  const histories = new Map<string, MessageHistory>();
+  const outbox = createOutbox(core, tables.outbox);
+  const chatList = createChatList(core, tables, contacts);
+  const conversationSync = createConversationSync(core, tables, getHistory);
+
+  function getHistory(conversationId: string): MessageHistory {
+    const history = histories.get(conversationId) ?? createMessageHistory(core, tables, conversationId);
+    histories.set(conversationId, history);
+    return history;
+  }
+
+  core.storage.setEvictionHandler(async () => {
+    const results = await Promise.all(tables.summaries.listRecords().map(({ id }) => getHistory(id).evictPages()));
+    return results.includes(true);
+  });
+
+  return {
+    ...createChatActions(core, tables, outbox, getHistory),
+    ...createReadMarkers(core, tables),
+    tables,
+    chatList,
+    outbox,
+    getHistory,
+    retainConversation: conversationSync.retainConversation,
+    async loadLocalState() {
+      await Promise.all(Object.values(tables).map((table) => table.loadRecords()));
+      tables.hiddenMessages.subscribe((state, previousState) => {
+        const conversationIds = new Set(getChangedRecords(state, previousState).map((record) => record.conversationId));
+        for (const conversationId of conversationIds) void getHistory(conversationId).loadWindow();
+      });
+    },
+    startSync() {
+      outbox.startSending();
+      for (const table of Object.values(tables)) {
+        if ('startSync' in table) table.startSync();
+      }
+      conversationSync.startSync();
+      startRosterSync(core, tables);
+    },
+    countUnsyncedItems: () => tables.outbox.listRecords().filter((message) => message.state !== 'sent').length,
+    async readStoredMessages(conversationId) {
+      const rows = await core.storage.readRows(getPageKeyPrefix(conversationId));
+      return [...rows.values()]
+        .flatMap((json) => JSON.parse(json) as ServerMessage[])
+        .filter((message) => isMessageVisible(tables, message))
+        .sort(compareMessages);
+    },
+  };
+}

@@ -1,0 +1,6 @@
+// A phone runs one instance of the app, so it always holds the lock.
+import type { InstanceLock } from '../../types/adapters';
+
+export function createInstanceLock(): InstanceLock {
+  return { requestLock: (onChange) => onChange(true), stealLock: () => undefined };
+}

@@ -1,0 +1,92 @@
+// One account's rows in the KeyValueStore: namespaced, written in order, and retried while the store rejects writes.
+import { createStore } from 'zustand/vanilla';
+import type { KeyValueStore, ReadonlyStore } from '../../types/adapters';
+import { createSerialQueue } from '../../utils/scheduling';
+
+const SCHEMA_VERSION = 1;
+const WRITE_RETRY_DELAY_MS = 1_000;
+export const STORAGE_KEY_PREFIX = `tern/v${SCHEMA_VERSION}/`;
+export const ACCOUNTS_KEY_PREFIX = `${STORAGE_KEY_PREFIX}accounts/`;
+
+export interface AccountStorage {
+  status: ReadonlyStore<{ isWriteFailing: boolean }>;
+  readValue<T>(key: string): Promise<T | null>;
+  /** The JSON text of every row under `keyPrefix`. */
+  readRows(keyPrefix: string): Promise<Map<string, string>>;
+  /**
+   * `null` removes the row. Reads see the value at once. Values written in one synchronous run are stored together,
+   * and never before earlier ones. Resolves to `false` if the store rejected the write, which is then retried.
+   */
+  writeValue(key: string, value: unknown): Promise<boolean>;
+  /** `evictCache` runs after a rejected write and resolves to whether it removed anything. */
+  setEvictionHandler(evictCache: () => Promise<boolean>): void;
+  /** Stores the pending values and ignores later writes. */
+  closeStorage(): Promise<void>;
+}
+
+export function createAccountStorage(keyValueStore: KeyValueStore, userId: string): AccountStorage {
+  const accountPrefix = `${ACCOUNTS_KEY_PREFIX}${userId}/`;
+  const status = createStore(() => ({ isWriteFailing: false }));
+  const pendingRows = new Map<string, string | null>();
+  const runSerially = createSerialQueue();
+  let evictCache = async (): Promise<boolean> => false;
+  let nextFlush: Promise<boolean> | undefined;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let isClosed = false;
+
+  async function writePendingRows(): Promise<boolean> {
+    const rows = [...pendingRows];
+    if (rows.length === 0) return true;
+    try {
+      await keyValueStore.writeEntries(rows.map(([key, json]) => [accountPrefix + key, json]));
+    } catch {
+      return !isClosed && (await evictCache()) && writePendingRows();
+    }
+    for (const [key, json] of rows) {
+      if (pendingRows.get(key) === json) pendingRows.delete(key);
+    }
+    return true;
+  }
+
+  function scheduleFlush(): Promise<boolean> {
+    nextFlush ??= runSerially(async () => {
+      nextFlush = undefined;
+      clearTimeout(retryTimer);
+      const isStored = await writePendingRows();
+      if (status.getState().isWriteFailing === isStored) status.setState({ isWriteFailing: !isStored });
+      if (!isStored && !isClosed) retryTimer = setTimeout(scheduleFlush, WRITE_RETRY_DELAY_MS);
+      return isStored;
+    });
+    return nextFlush;
+  }
+
+  return {
+    status,
+    async readValue<T>(key: string) {
+      const json = pendingRows.has(key) ? pendingRows.get(key) : await keyValueStore.getItem(accountPrefix + key);
+      return json ? (JSON.parse(json) as T) : null;
+    },
+    async readRows(keyPrefix) {
+      const rowsPendingAtStart = [...pendingRows];
+      const entries = await keyValueStore.getEntries(accountPrefix + keyPrefix);
+      const rows = new Map(entries.map(([key, json]) => [key.slice(accountPrefix.length), json]));
+      for (const [key, json] of [...rowsPendingAtStart, ...pendingRows]) {
+        if (json === null) rows.delete(key);
+        else if (key.startsWith(keyPrefix)) rows.set(key, json);
+      }
+      return rows;
+    },
+    async writeValue(key, value) {
+      if (isClosed) return false;
+      pendingRows.set(key, value === null ? null : JSON.stringify(value));
+      return scheduleFlush();
+    },
+    setEvictionHandler(handler) {
+      evictCache = handler;
+    },
+    async closeStorage() {
+      isClosed = true;
+      await scheduleFlush();
+    },
+  };
+}

@@ -1,0 +1,67 @@
+// The one listener implementation behind every synced collection: resumes from a checkpoint and pages through backlogs.
+import { toTimestampValue, type Backend, type QuerySpec, type Unsubscribe } from '../../types/backend';
+
+/** A server timestamp is the request time, so a write can commit after another that has a later timestamp. */
+export const SYNC_OVERLAP_MS = 5 * 60_000;
+export const SYNC_PAGE_SIZE = 300;
+
+export type SyncQuery = Omit<QuerySpec, 'order' | 'limit'>;
+
+export interface SyncBatch<T> {
+  documents: T[];
+  /** Must be persisted with or after `documents`. */
+  checkpoint: number;
+  /** Whether the listener has caught up with the server. */
+  isCurrent: boolean;
+}
+
+export interface CheckpointedListenerOptions<T> {
+  backend: Backend;
+  query: SyncQuery;
+  checkpoint: number;
+  /** A timestamp that the server has already produced. */
+  confirmedServerTime: number;
+  onBatch(batch: SyncBatch<T>): void;
+}
+
+export function subscribeFromCheckpoint<T>(options: CheckpointedListenerOptions<T>): Unsubscribe {
+  const { backend, query, confirmedServerTime, onBatch } = options;
+  /** `serverUpdatedAt` by document path, for the documents that the next listener will read again. */
+  const updateTimes = new Map<string, number>();
+  let { checkpoint } = options;
+  let detachListener: Unsubscribe;
+
+  function attachListener(minLimit: number): void {
+    const startTime = Math.max(0, checkpoint - SYNC_OVERLAP_MS);
+    for (const [path, updateTime] of updateTimes) {
+      if (updateTime <= startTime) updateTimes.delete(path);
+    }
+    // Doubling keeps the total reads linear when a burst within the overlap exceeds a page.
+    const limit = Math.max(minLimit, SYNC_PAGE_SIZE + 2 * updateTimes.size);
+    const pageQuery: QuerySpec = {
+      ...query,
+      filters: [...(query.filters ?? []), ['serverUpdatedAt', '>', toTimestampValue(startTime)]],
+      order: { field: 'serverUpdatedAt', direction: 'asc' },
+      limit,
+    };
+
+    detachListener = backend.subscribeToQuery<T & { serverUpdatedAt: number }>(pageQuery, (update) => {
+      // A cached document that the server's page displaces lies beyond that page and must not advance the checkpoint.
+      for (const path of update.removedPaths) updateTimes.delete(path);
+      for (const { path, value } of update.changedDocuments) updateTimes.set(path, value.serverUpdatedAt);
+      const isPageFull = update.size >= limit;
+      const isCurrent = update.isFromServer && !isPageFull;
+      if (update.isFromServer) {
+        checkpoint = Math.max(checkpoint, isCurrent ? confirmedServerTime : 0, ...updateTimes.values());
+      }
+      onBatch({ documents: update.changedDocuments.map(({ value }) => value), checkpoint, isCurrent });
+      if (update.isFromServer && isPageFull) {
+        detachListener();
+        attachListener(checkpoint - SYNC_OVERLAP_MS > startTime ? 0 : 2 * limit);
+      }
+    });
+  }
+
+  attachListener(0);
+  return () => detachListener();
+}

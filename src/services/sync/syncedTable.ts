@@ -1,0 +1,58 @@
+// A RecordTable that mirrors a server query.
+import { createStore } from 'zustand/vanilla';
+import type { ReadonlyStore } from '../../types/adapters';
+import type { AccountCore } from '../account/accountCore';
+import { createRecordTable, type RecordTable } from '../storage/recordTable';
+import { subscribeFromCheckpoint, type SyncQuery } from './checkpointedListener';
+
+export interface SyncedTable<T> extends RecordTable<T> {
+  /** `hasSynced`: the server has answered on this device, now or in an earlier run. `isCurrent`: caught up now. */
+  syncStatus: ReadonlyStore<{ hasSynced: boolean; isCurrent: boolean }>;
+  startSync(): void;
+}
+
+export interface SyncedTableOptions<T> {
+  name: string;
+  query: SyncQuery;
+  getKey(record: T): string;
+  /** Chooses what to store when the key exists locally. The default is the remote record. */
+  mergeRecord?(remoteRecord: T, localRecord: T): T;
+}
+
+export function createSyncedTable<T>(core: AccountCore, options: SyncedTableOptions<T>): SyncedTable<T> {
+  const { name, query, getKey, mergeRecord } = options;
+  const table = createRecordTable(core.storage, name, getKey);
+  const syncStatus = createStore(() => ({ hasSynced: false, isCurrent: false }));
+  const checkpointKey = `checkpoints/${name}`;
+  let storedCheckpoint = 0;
+
+  function mergeWithLocal(remoteRecord: T): T {
+    const localRecord = table.getRecord(getKey(remoteRecord));
+    return localRecord && mergeRecord ? mergeRecord(remoteRecord, localRecord) : remoteRecord;
+  }
+
+  return {
+    ...table,
+    syncStatus,
+    async loadRecords() {
+      const [checkpoint] = await Promise.all([core.storage.readValue<number>(checkpointKey), table.loadRecords()]);
+      storedCheckpoint = checkpoint ?? 0;
+      syncStatus.setState({ hasSynced: storedCheckpoint > 0 });
+    },
+    startSync() {
+      const unsubscribe = subscribeFromCheckpoint<T>({
+        backend: core.backend,
+        query,
+        checkpoint: storedCheckpoint,
+        confirmedServerTime: core.clock.getConfirmedTime(),
+        onBatch({ documents, checkpoint, isCurrent }) {
+          void table.putRecords(documents.map(mergeWithLocal));
+          if (checkpoint !== storedCheckpoint) void core.storage.writeValue(checkpointKey, checkpoint);
+          storedCheckpoint = checkpoint;
+          syncStatus.setState({ hasSynced: checkpoint > 0, isCurrent });
+        },
+      });
+      core.addCleanup(unsubscribe);
+    },
+  };
+}
