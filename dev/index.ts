@@ -1,0 +1,16 @@
+// Development entry point: the same app on the emulators and the stand-ins.
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { createApp } from '../App';
+import { createLazyBackend } from '../src/services/backend/lazyBackend';
+import { createPlatformAdapters } from '../src/services/platform/platformAdapters';
+import { appServerUrl } from './appServerUrl';
+import { BASE_PORTS, getPorts, type ServiceAddresses } from './ports';
+
+const addresses: ServiceAddresses = {
+  host: appServerUrl.hostname,
+  ports: getPorts(Number(appServerUrl.port) - BASE_PORTS.app),
+};
+const backend = createLazyBackend(async () => (await import('./emulatorBackend')).createEmulatorBackend(addresses));
+
+registerRootComponent(createApp({ ...createPlatformAdapters(), backend }));

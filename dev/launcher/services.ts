@@ -1,0 +1,45 @@
+// Starts the servers that the dev entry point uses.
+import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import path from 'node:path';
+import sirv from 'sirv';
+import { startInbox } from '../inbox/inboxServer';
+import type { ServiceAddresses } from '../ports';
+import { DEMO_ACCOUNTS } from '../seed/demoAccounts';
+import { startEmulators } from './emulators';
+import { addShutdownTask } from './lifecycle';
+import { checkPrerequisites } from './prerequisites';
+import { configureAdminSdk, DATA_DIRECTORY, DEV_DIRECTORY, readServiceAddresses } from './settings';
+
+export async function startServices({ shouldKeepData }: { shouldKeepData: boolean }): Promise<ServiceAddresses> {
+  const addresses = readServiceAddresses();
+  await checkPrerequisites(addresses);
+  const directory = path.join(DATA_DIRECTORY, `${shouldKeepData ? 'dev' : 'temporary'}-${addresses.ports.app}`);
+  if (!shouldKeepData) {
+    const removeDirectory = (): Promise<void> => rm(directory, { recursive: true, force: true });
+    await removeDirectory();
+    addShutdownTask(removeDirectory);
+  }
+  configureAdminSdk(addresses);
+  console.log('Starting the Firebase emulators…');
+  await Promise.all([startInbox(addresses), startEmulators(addresses, directory, shouldKeepData)]);
+  return addresses;
+}
+
+export async function serveExportedApp({ host, ports }: ServiceAddresses): Promise<void> {
+  const serveFile = sirv(path.join(DEV_DIRECTORY, 'dist'), { single: true, dev: true, etag: true });
+  await once(createServer(serveFile).listen(ports.app, host), 'listening');
+}
+
+export async function seedAndPrintLogins({ ports }: ServiceAddresses): Promise<void> {
+  // Imported here because the Admin SDK reads the emulator addresses when it loads.
+  const { seedDemoData } = await import('../seed/seedDemoData');
+  await seedDemoData();
+  const hostname = process.env.DEV_HOST ?? 'localhost';
+  console.log(`
+Tern     http://${hostname}:${ports.app}
+Inbox    http://${hostname}:${ports.inbox}  (sign-in codes arrive here)
+Logins   ${DEMO_ACCOUNTS.map(({ email }) => email).join(', ')}, or any new address
+`);
+}

@@ -1,0 +1,22 @@
+// `npm run build`: the desktop app in dist/ and the functions bundle in functions/lib/.
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { build } from 'esbuild';
+import { readFirebaseOptions } from '../src/config/environment';
+import { getFunctionsBuildOptions } from './functionsBundle';
+import { PROJECT_ROOT } from './processes';
+import { exportWebApp } from './webExport';
+
+async function buildProduction(): Promise<void> {
+  const environmentFile = path.join(PROJECT_ROOT, '.env');
+  if (existsSync(environmentFile)) process.loadEnvFile(environmentFile);
+  console.log(`Building for Firebase project ${readFirebaseOptions().projectId}`);
+  await build(getFunctionsBuildOptions(path.join(PROJECT_ROOT, 'functions')));
+  // Metro's cache would keep the variables that an earlier build inlined.
+  await exportWebApp(PROJECT_ROOT, ['--clear', ...process.argv.slice(2)]);
+}
+
+buildProduction().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

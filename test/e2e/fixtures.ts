@@ -1,0 +1,39 @@
+// The `openDevice` fixture: one browser profile per device. A page error or an outside request fails the test.
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { setOnline, signIn } from '../support/browser';
+import { addresses } from '../support/emulatorEnvironment';
+
+type OpenDevice = (account?: { email: string }, options?: BrowserContextOptions) => Promise<Page>;
+
+export const test = base.extend<{ openDevice: OpenDevice }>({
+  openDevice: async ({ browser }, provideFixture, testInfo) => {
+    const pages: Page[] = [];
+    const violations: string[] = [];
+
+    await provideFixture(async (account, options) => {
+      const context = await browser.newContext(options);
+      context.on('weberror', (error) => violations.push(`Page error: ${error.error().stack}`));
+      context.on('request', (request) => {
+        const { protocol, hostname } = new URL(request.url());
+        if (protocol.startsWith('http') && hostname !== addresses.host) violations.push(`Request to ${request.url()}`);
+      });
+      const page = await context.newPage();
+      pages.push(page);
+      await setOnline(page, true);
+      await page.goto('/');
+      if (account) {
+        await signIn(page, account.email);
+        await page.getByRole('tab').first().waitFor();
+      }
+      return page;
+    });
+
+    for (const [index, page] of pages.entries()) {
+      if (testInfo.status !== 'passed' && !page.isClosed()) await page.screenshot({ path: testInfo.outputPath(`device-${index}.png`) });
+      await page.context().close();
+    }
+    expect(violations).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,19 @@
+// Every adapter except the backend, in memory.
+import { randomUUID } from 'node:crypto';
+import { createStore } from 'zustand/vanilla';
+import { createFakeCallAdapters } from './fakeCallAdapters';
+import { createFakeMediaAdapters } from './fakeMediaAdapters';
+import { createMemoryKeyValueStore } from './memoryKeyValueStore';
+
+export function createFakeAdapters() {
+  return {
+    ...createFakeMediaAdapters(),
+    ...createFakeCallAdapters(),
+    keyValueStore: createMemoryKeyValueStore(),
+    deviceStatus: createStore(() => ({ isOnline: true, isForeground: true, isFocused: true })),
+    instanceLock: { requestLock: (onChange) => onChange(true), stealLock: () => undefined },
+    describeDevice: async () => ({ name: 'Test device', platform: 'desktop' as const }),
+    generateId: () => randomUUID(),
+    getDeviceTime: () => Date.now(),
+  };
+}

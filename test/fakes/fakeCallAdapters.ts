@@ -1,0 +1,2 @@
+// Call adapters in memory.
+export const createFakeCallAdapters = () => ({});

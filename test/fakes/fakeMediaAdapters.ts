@@ -1,0 +1,2 @@
+// Media adapters in memory.
+export const createFakeMediaAdapters = () => ({});

@@ -1,0 +1,19 @@
+// `npm test`: starts the services with temporary data, then runs Jest and Playwright.
+import { runLauncher } from '../dev/launcher/lifecycle';
+import { findChromium } from '../dev/launcher/prerequisites';
+import { exportPreview } from '../dev/launcher/previewExport';
+import { serveExportedApp, startServices } from '../dev/launcher/services';
+import { runProcess } from '../scripts/processes';
+
+// Differs from the default of `npm run dev`, so that both can run at once.
+process.env.PORT_OFFSET ??= '1000';
+
+runLauncher(async () => {
+  findChromium();
+  const addresses = await startServices({ shouldKeepData: false });
+  await exportPreview();
+  await serveExportedApp(addresses);
+  await runProcess('jest', ['--maxWorkers=2']);
+  await runProcess('playwright', ['test']);
+  return 0;
+});

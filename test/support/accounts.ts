@@ -1,0 +1,30 @@
+// Unique accounts for tests, and access to their sign-in codes.
+import { addresses } from './emulatorEnvironment';
+import { randomBytes } from 'node:crypto';
+import { seedAccount, seedContactLink } from '../../dev/seed/records';
+
+export { seedContactLink, seedMessage } from '../../dev/seed/records';
+export { database, readDocument } from '../../functions/src/common/database';
+
+export const generateHandle = () => `u${randomBytes(7).toString('hex')}`;
+export const generateEmail = () => `${generateHandle()}@example.test`;
+
+export function createAccount(displayName = 'Test User') {
+  return seedAccount({ email: generateEmail(), handle: generateHandle(), displayName });
+}
+
+/** Two accepted contacts and their direct conversation. */
+export async function createContactPair() {
+  const [alice, bob] = await Promise.all([createAccount('Alice Moreau'), createAccount('Bob Tanaka')]);
+  return { alice, bob, conversationId: await seedContactLink(alice, bob) };
+}
+
+export async function fetchInbox(email: string) {
+  const response = await fetch(`http://${addresses.host}:${addresses.ports.inbox}/api/messages?to=${encodeURIComponent(email)}`);
+  return response.json();
+}
+
+export async function fetchSignInCode(email: string): Promise<string> {
+  const [message] = await fetchInbox(email);
+  return message.text.match(/\d{6}/)[0];
+}

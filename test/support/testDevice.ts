@@ -1,0 +1,82 @@
+// A device in Node: the real client services on the emulators, with in-memory storage.
+import { addresses } from './emulatorEnvironment';
+import { randomUUID } from 'node:crypto';
+import { inMemoryPersistence } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
+import { connectToEmulators } from '../../dev/emulatorConnection';
+import { createDeviceSession } from '../../functions/src/auth/deviceSessions';
+import type { AccountClient } from '../../src/services/account/accountClient';
+import { createSessionController, type SessionController } from '../../src/services/auth/sessionController';
+import { createFirebaseBackend } from '../../src/services/backend/firebaseBackend';
+import { createLazyBackend } from '../../src/services/backend/lazyBackend';
+import type { Adapters } from '../../src/types/adapters';
+import type { Backend } from '../../src/types/backend';
+import { createFakeAdapters } from '../fakes/fakeAdapters';
+import { waitUntil } from './waitUntil';
+
+setLogLevel('silent');
+
+export function createNodeBackend(): Backend {
+  return createLazyBackend(async () => createFirebaseBackend(connectToEmulators(addresses, inMemoryPersistence, randomUUID())));
+}
+
+interface TestDeviceOptions {
+  /** Injects faults or counts operations. Applied again after each restart. */
+  wrapBackend?(backend: Backend): Backend;
+  adapters?: Partial<Adapters>;
+}
+
+const runningDevices = new Set<{ stopApp(): Promise<void> }>();
+
+/** Signs `account` in on a new device. Call `stopAllDevices` in `afterEach`. */
+export async function startDevice(account: { email: string }, options: TestDeviceOptions = {}) {
+  const signInResult = await createDeviceSession(account.email, { name: 'Test device', platform: 'desktop' });
+  const adapters = { ...createFakeAdapters(), ...options.adapters } as ReturnType<typeof createFakeAdapters>;
+  const createBackend = () => (options.wrapBackend ?? ((backend) => backend))(createNodeBackend());
+  let backend = createBackend();
+
+  const device = {
+    adapters,
+    session: createSessionController({ ...adapters, backend }) as SessionController,
+    get client(): AccountClient {
+      return device.session.store.getState().client!;
+    },
+    setOnline: (isOnline: boolean) => adapters.deviceStatus.setState({ isOnline }),
+    /** Ends the process: the SDK's pending writes are lost, the local store is kept. */
+    async stopApp() {
+      if (!runningDevices.delete(device)) return;
+      await device.client?.disposeClient();
+      await backend.signOut();
+    },
+    async restartApp() {
+      await device.stopApp();
+      backend = createBackend();
+      await backend.signIn(signInResult.customToken);
+      device.session = createSessionController({ ...adapters, backend });
+      runningDevices.add(device);
+      await waitUntil(() => device.client.userId);
+      await device.session.connectClient();
+    },
+    /** Opens the conversation and returns a function that lists its synced messages. */
+    openConversation(conversationId: string) {
+      const { messaging } = device.client;
+      messaging.retainConversation(conversationId);
+      return () => messaging.getHistory(conversationId).getState().messages;
+    },
+    getChat: (conversationId: string) => device.client.messaging.chatList.getState().chats.get(conversationId),
+  };
+
+  runningDevices.add(device);
+  await device.session.completeSignIn(signInResult);
+  await device.session.connectClient();
+  await waitUntil(() => {
+    if (!device.client.messaging.chatList.getState().hasSynced) throw new Error('chatList.hasSynced is false');
+  });
+  return device;
+}
+
+export type TestDevice = Awaited<ReturnType<typeof startDevice>>;
+
+export async function stopAllDevices() {
+  await Promise.all([...runningDevices].map((device) => device.stopApp()));
+}
