@@ -5,21 +5,31 @@ const nodeProject = {
   modulePathIgnorePatterns: ['<rootDir>/dev/.data'],
 };
 
-const UNCOMPILED_PACKAGES = '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|uuid|@formatjs|standard-navigation';
+const UNCOMPILED_PACKAGES =
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|uuid|@formatjs|standard-navigation';
 
 const createPhoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/**/__tests__/*.test.tsx'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
-  transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES})`, 'node_modules/@react-native/babel-preset', 'node_modules/react-native-(reanimated|worklets)/plugin'],
+  transformIgnorePatterns: [
+    `node_modules/(?!${UNCOMPILED_PACKAGES})`,
+    'node_modules/@react-native/babel-preset',
+    'node_modules/react-native-(reanimated|worklets)/plugin',
+  ],
   modulePathIgnorePatterns: nodeProject.modulePathIgnorePatterns,
 });
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    { ...nodeProject, displayName: 'unit', testMatch: ['<rootDir>/{src,functions/src}/**/__tests__/*.test.ts'], setupFiles: ['<rootDir>/test/support/propertySetup.ts'] },
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/{src,functions/src}/**/__tests__/*.test.ts'],
+      setupFiles: ['<rootDir>/test/support/propertySetup.ts'],
+    },
     createPhoneProject('ios'),
     createPhoneProject('android'),
     {

@@ -5,7 +5,11 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 import { initializeFirebase, type FirebaseConnection } from '../src/config/firebase';
 import { EMULATOR_PROJECT_ID, type ServiceAddresses } from './ports';
 
-export function connectToEmulators({ host, ports }: ServiceAddresses, persistence: Persistence, appName?: string): FirebaseConnection {
+export function connectToEmulators(
+  { host, ports }: ServiceAddresses,
+  persistence: Persistence,
+  appName?: string,
+): FirebaseConnection {
   const connection = initializeFirebase({ projectId: EMULATOR_PROJECT_ID, apiKey: 'emulator' }, persistence, appName);
   connectAuthEmulator(connection.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(connection.firestore, host, ports.firestore);

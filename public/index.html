@@ -2,14 +2,43 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
     <title>Tern</title>
     <style>
-      html, body, #root { height: 100%; margin: 0; }
-      body { overflow: hidden; background: linear-gradient(#87ceeb, #c5e8f7, #e8f6ff); }
-      @media (prefers-color-scheme: dark) { body { background: linear-gradient(#0f2027, #203a43, #2c5364); } }
-      #root { display: flex; }
-      * { scrollbar-width: thin; scrollbar-color: #5a7fa099 transparent; }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        background: linear-gradient(#87ceeb, #c5e8f7, #e8f6ff);
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: linear-gradient(#0f2027, #203a43, #2c5364);
+        }
+      }
+      #root {
+        display: flex;
+      }
+      :where(:focus-visible) {
+        outline: 2px solid #0d7bc5;
+        outline-offset: -2px;
+      }
+      @media (prefers-reduced-motion) {
+        * {
+          animation-duration: 0s !important;
+        }
+      }
+      * {
+        scrollbar-width: thin;
+        scrollbar-color: #5a7fa099 transparent;
+      }
     </style>
   </head>
   <body>

@@ -7,7 +7,15 @@ import { PROJECT_ROOT, runProcess } from './processes';
 /** Writes to `dist` in `projectDirectory`. */
 export async function exportWebApp(projectDirectory: string, extraArguments: string[] = []): Promise<void> {
   const outputDirectory = path.join(projectDirectory, 'dist');
-  await runProcess('expo', ['export', ...extraArguments, '--platform', 'web', '--output-dir', 'dist', projectDirectory]);
+  await runProcess('expo', [
+    'export',
+    ...extraArguments,
+    '--platform',
+    'web',
+    '--output-dir',
+    'dist',
+    projectDirectory,
+  ]);
   const { manifestEntries } = await getManifest({
     globDirectory: outputDirectory,
     globPatterns: ['**/*'],

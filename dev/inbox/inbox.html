@@ -5,8 +5,21 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Tern development inbox</title>
     <style>
-      body { max-width: 640px; margin: 32px auto; padding: 0 16px; font-family: system-ui; background: #e8f6ff; color: #1a2840; }
-      article { margin: 12px 0; padding: 4px 20px; border-radius: 14px; background: white; white-space: pre-wrap; }
+      body {
+        max-width: 640px;
+        margin: 32px auto;
+        padding: 0 16px;
+        font-family: system-ui;
+        background: #e8f6ff;
+        color: #1a2840;
+      }
+      article {
+        margin: 12px 0;
+        padding: 4px 20px;
+        border-radius: 14px;
+        background: white;
+        white-space: pre-wrap;
+      }
     </style>
   </head>
   <body>

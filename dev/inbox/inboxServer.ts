@@ -39,5 +39,8 @@ export async function startInbox({ host, ports }: ServiceAddresses): Promise<voi
     }
   });
 
-  await Promise.all([once(smtpServer.listen(ports.smtp, host), 'listening'), once(httpServer.listen(ports.inbox, host), 'listening')]);
+  await Promise.all([
+    once(smtpServer.listen(ports.smtp, host), 'listening'),
+    once(httpServer.listen(ports.inbox, host), 'listening'),
+  ]);
 }

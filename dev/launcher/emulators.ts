@@ -12,7 +12,9 @@ import { findFirebaseCli } from './prerequisites';
 import { getFunctionsParameters, getFunctionsSecrets } from './settings';
 
 function formatEnvironmentFile(variables: Record<string, string>): string {
-  return Object.entries(variables).map(([name, value]) => `${name}=${JSON.stringify(value)}\n`).join('');
+  return Object.entries(variables)
+    .map(([name, value]) => `${name}=${JSON.stringify(value)}\n`)
+    .join('');
 }
 
 async function prepareFunctions(addresses: ServiceAddresses, directory: string): Promise<void> {
@@ -42,16 +44,30 @@ async function prepareProject({ host, ports }: ServiceAddresses, directory: stri
 
   // A recent `motd.fetched` stops the CLI's message-of-the-day request.
   await mkdir(path.join(directory, 'configstore'), { recursive: true });
-  await writeFile(path.join(directory, 'configstore/firebase-tools.json'), JSON.stringify({ motd: { fetched: Date.now() } }));
+  await writeFile(
+    path.join(directory, 'configstore/firebase-tools.json'),
+    JSON.stringify({ motd: { fetched: Date.now() } }),
+  );
 }
 
 /** With `shouldKeepData`, the emulators import from and export to `directory`. */
-export async function startEmulators(addresses: ServiceAddresses, directory: string, shouldKeepData: boolean): Promise<void> {
+export async function startEmulators(
+  addresses: ServiceAddresses,
+  directory: string,
+  shouldKeepData: boolean,
+): Promise<void> {
   await prepareFunctions(addresses, path.join(directory, 'functions'));
   await prepareProject(addresses, directory);
   await mkdir(path.join(directory, 'export'), { recursive: true });
 
-  const args = ['emulators:start', '--only', 'auth,firestore,functions', '--project', EMULATOR_PROJECT_ID, '--non-interactive'];
+  const args = [
+    'emulators:start',
+    '--only',
+    'auth,firestore,functions',
+    '--project',
+    EMULATOR_PROJECT_ID,
+    '--non-interactive',
+  ];
   if (shouldKeepData) args.push('--import', 'export', '--export-on-exit');
   // Detached, so that Ctrl-C reaches the CLI once, from the launcher: a second interrupt would skip the export.
   const child = startProcess(findFirebaseCli(), args, {

@@ -5,9 +5,12 @@ import which from 'which';
 import type { ServiceAddresses } from '../ports';
 
 export function findChromium(): string {
-  const names = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : ['chromium', 'chromium-browser', 'google-chrome'];
+  const names = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
+    : ['chromium', 'chromium-browser', 'google-chrome'];
   const executablePath = names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-  if (!executablePath) throw new Error(`Chromium was not found as ${names.join(', ')}. Install it or set CHROMIUM_PATH.`);
+  if (!executablePath)
+    throw new Error(`Chromium was not found as ${names.join(', ')}. Install it or set CHROMIUM_PATH.`);
   return executablePath;
 }
 
@@ -24,7 +27,9 @@ export async function checkPrerequisites({ host, ports }: ServiceAddresses): Pro
   for (const [name, port] of Object.entries(ports)) {
     const server = createServer().listen(port, host);
     await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
-      throw new Error(`Cannot listen on ${host}:${port} (${name}): ${error.code}. Free the port or set PORT_OFFSET, for example to 100.`);
+      throw new Error(
+        `Cannot listen on ${host}:${port} (${name}): ${error.code}. Free the port or set PORT_OFFSET, for example to 100.`,
+      );
     });
     await once(server.close(), 'close');
   }

@@ -12,7 +12,10 @@ export interface SeededAccount extends User {
   email: string;
 }
 
-export async function seedAccount({ email, ...profile }: Pick<SeededAccount, 'email' | 'handle' | 'displayName'>): Promise<SeededAccount> {
+export async function seedAccount({
+  email,
+  ...profile
+}: Pick<SeededAccount, 'email' | 'handle' | 'displayName'>): Promise<SeededAccount> {
   const { session } = await createDeviceSession(email, { name: 'Seed', platform: 'desktop' });
   await revokeDeviceSession(session.userId, session.deviceId);
   return { ...(await writeProfile(session.userId, profile)), email };
@@ -26,7 +29,12 @@ export async function seedContactLink(requester: User, addressee: User): Promise
 }
 
 /** Resolves to the message id. `fields` overrides the defaults of a text message sent now. */
-export async function seedMessage(conversationId: string, sender: User, body: string, fields: object = {}): Promise<string> {
+export async function seedMessage(
+  conversationId: string,
+  sender: User,
+  body: string,
+  fields: object = {},
+): Promise<string> {
   const messageId = randomUUID();
   await database.doc(`${getMessagesPath(conversationId)}/${messageId}`).create({
     conversationId,

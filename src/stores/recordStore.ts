@@ -20,5 +20,7 @@ export function applyRecordChanges<T>(state: RecordState<T>, changes: [string, T
 }
 
 export function getChangedRecords<T>(state: RecordState<T>, previousState: RecordState<T>): T[] {
-  return [...state.records].filter(([key, record]) => previousState.records.get(key) !== record).map(([, record]) => record);
+  return [...state.records]
+    .filter(([key, record]) => previousState.records.get(key) !== record)
+    .map(([, record]) => record);
 }

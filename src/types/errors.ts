@@ -22,3 +22,7 @@ export class AppError extends Error {
 export function isPermissionDenied(error: unknown): boolean {
   return (error as { code?: string } | null)?.code === 'permission-denied';
 }
+
+export function hasErrorReason(error: unknown, reason: ErrorReason): boolean {
+  return error instanceof AppError && error.reason === reason;
+}

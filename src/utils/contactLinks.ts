@@ -1,5 +1,6 @@
 // Identity and interpretation of contact links.
 import type { ContactLink, PublicProfile } from '../types/user';
+import { foldSearchText } from './text';
 
 export type ContactRelation = 'none' | 'contact' | 'incoming' | 'outgoing' | 'blocked';
 
@@ -24,4 +25,12 @@ export function getContactRelation(link: ContactLink | undefined, userId: string
     default:
       return 'none';
   }
+}
+
+export function filterProfiles(profiles: PublicProfile[], query: string): PublicProfile[] {
+  const foldedQuery = foldSearchText(query.trim());
+  if (foldedQuery === '') return profiles;
+  return profiles.filter(({ displayName, handle }) =>
+    foldSearchText(`${displayName} @${handle}`).includes(foldedQuery),
+  );
 }

@@ -29,7 +29,8 @@ export const test = base.extend<{ openDevice: OpenDevice }>({
     });
 
     for (const [index, page] of pages.entries()) {
-      if (testInfo.status !== 'passed' && !page.isClosed()) await page.screenshot({ path: testInfo.outputPath(`device-${index}.png`) });
+      if (testInfo.status !== 'passed' && !page.isClosed())
+        await page.screenshot({ path: testInfo.outputPath(`device-${index}.png`) });
       await page.context().close();
     }
     expect(violations).toEqual([]);

@@ -1,5 +1,12 @@
 import { createContactPair, database } from '../support/accounts';
-import { getChatRow, getMessageRow, openDirectChat, sendText, setOnline, waitForServiceWorker } from '../support/browser';
+import {
+  getChatRow,
+  getMessageRow,
+  openDirectChat,
+  sendText,
+  setOnline,
+  waitForServiceWorker,
+} from '../support/browser';
 import { expect, test } from './fixtures';
 
 const getMessageState = (page, text) => getMessageRow(page, text).getByTestId('message-state');
@@ -44,6 +51,8 @@ test('acceptance 4: messages queued offline survive a restart and arrive once, i
   await expect(getMessageState(alicePage, 'second')).toHaveAccessibleName('Read');
   const stored = await database.collection(`conversations/${conversationId}/messages`).orderBy('serverAt').get();
   expect(stored.docs.map((message) => message.get('body'))).toEqual(['first', 'second']);
-  const [firstBox, secondBox] = await Promise.all(['first', 'second'].map((text) => getMessageRow(bobPage, text).boundingBox()));
+  const [firstBox, secondBox] = await Promise.all(
+    ['first', 'second'].map((text) => getMessageRow(bobPage, text).boundingBox()),
+  );
   expect(firstBox.y).toBeLessThan(secondBox.y);
 });

@@ -8,13 +8,17 @@ export function createMemoryKeyValueStore() {
   function exceedsQuota(values: string[]) {
     if (limits.maxRowBytes === Infinity && limits.maxTotalBytes === Infinity) return false;
     const sizes = values.map((value) => Buffer.byteLength(value));
-    return sizes.some((size) => size > limits.maxRowBytes) || sizes.reduce((sum, size) => sum + size, 0) > limits.maxTotalBytes;
+    return (
+      sizes.some((size) => size > limits.maxRowBytes) ||
+      sizes.reduce((sum, size) => sum + size, 0) > limits.maxTotalBytes
+    );
   }
 
   const store: KeyValueStore = {
     getItem: async (key) => rows.get(key) ?? null,
     getKeys: async () => [...rows.keys()],
-    getEntries: async (keyPrefix) => [...rows].filter(([key]) => key.startsWith(keyPrefix)).sort(([left], [right]) => (left < right ? -1 : 1)),
+    getEntries: async (keyPrefix) =>
+      [...rows].filter(([key]) => key.startsWith(keyPrefix)).sort(([left], [right]) => (left < right ? -1 : 1)),
     async writeEntries(entries) {
       const nextRows = new Map(rows);
       for (const [key, value] of entries) {

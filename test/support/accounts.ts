@@ -20,7 +20,9 @@ export async function createContactPair() {
 }
 
 export async function fetchInbox(email: string) {
-  const response = await fetch(`http://${addresses.host}:${addresses.ports.inbox}/api/messages?to=${encodeURIComponent(email)}`);
+  const response = await fetch(
+    `http://${addresses.host}:${addresses.ports.inbox}/api/messages?to=${encodeURIComponent(email)}`,
+  );
   return response.json();
 }
 

@@ -25,7 +25,9 @@ export function setUpRulesEnvironment() {
       const context =
         role === 'signedOut'
           ? environment.unauthenticatedContext()
-          : environment.authenticatedContext(USER_IDS[role === 'revoked' ? 'owner' : role], { deviceId: getDeviceId(role) });
+          : environment.authenticatedContext(USER_IDS[role === 'revoked' ? 'owner' : role], {
+              deviceId: getDeviceId(role),
+            });
       databases.set(role, context.firestore());
     }
     return databases.get(role);
@@ -60,9 +62,16 @@ export function setUpRulesEnvironment() {
   beforeAll(async () => {
     environment = await initializeTestEnvironment({
       projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
-      firestore: { host: addresses.host, port: addresses.ports.firestore, rules: readFileSync('firestore.rules', 'utf8') },
+      firestore: {
+        host: addresses.host,
+        port: addresses.ports.firestore,
+        rules: readFileSync('firestore.rules', 'utf8'),
+      },
     });
-    const sessions = Object.entries(USER_IDS).map(([role, userId]) => [`deviceSessions/${getDeviceId(role)}`, { userId }]);
+    const sessions = Object.entries(USER_IDS).map(([role, userId]) => [
+      `deviceSessions/${getDeviceId(role)}`,
+      { userId },
+    ]);
     await seedDocuments(Object.fromEntries(sessions));
   });
   afterAll(() => environment.cleanup());

@@ -17,7 +17,9 @@ import { waitUntil } from './waitUntil';
 setLogLevel('silent');
 
 export function createNodeBackend(): Backend {
-  return createLazyBackend(async () => createFirebaseBackend(connectToEmulators(addresses, inMemoryPersistence, randomUUID())));
+  return createLazyBackend(async () =>
+    createFirebaseBackend(connectToEmulators(addresses, inMemoryPersistence, randomUUID())),
+  );
 }
 
 interface TestDeviceOptions {

@@ -23,7 +23,10 @@ function getOrCreateUserId(email: string): Promise<string> {
   });
 }
 
-export async function createDeviceSession(email: string, device: Pick<Device, 'name' | 'platform'>): Promise<SignInResult> {
+export async function createDeviceSession(
+  email: string,
+  device: Pick<Device, 'name' | 'platform'>,
+): Promise<SignInResult> {
   const userId = await getOrCreateUserId(email);
   const deviceId = randomUUID();
   const batch = database
@@ -44,5 +47,9 @@ export async function revokeDeviceSession(userId: string, deviceId: string): Pro
   if (device.userId !== userId) {
     throw new AppError('common.errors.invalidRequest', `deviceId ${deviceId} does not belong to userId ${userId}`);
   }
-  await database.batch().delete(database.doc(`deviceSessions/${deviceId}`)).delete(database.doc(`devices/${deviceId}`)).commit();
+  await database
+    .batch()
+    .delete(database.doc(`deviceSessions/${deviceId}`))
+    .delete(database.doc(`devices/${deviceId}`))
+    .commit();
 }

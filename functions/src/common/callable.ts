@@ -1,5 +1,11 @@
 // Builds callables from contracts: request validation, the device session check and translatable refusals.
-import { HttpsError, onCall, type CallableFunction, type CallableOptions, type CallableRequest } from 'firebase-functions/https';
+import {
+  HttpsError,
+  onCall,
+  type CallableFunction,
+  type CallableOptions,
+  type CallableRequest,
+} from 'firebase-functions/https';
 import type { CallableContract } from '../../../src/types/backend';
 import { AppError, type ErrorReason } from '../../../src/types/errors';
 import { readDocument } from './database';
@@ -21,7 +27,9 @@ export function createPublicCallable<Request, Response>(
     const result = contract.requestSchema.safeParse(context.data);
     if (!result.success) {
       const message = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('; ');
-      throw new HttpsError('invalid-argument', message, { reason: 'common.errors.invalidRequest' satisfies ErrorReason });
+      throw new HttpsError('invalid-argument', message, {
+        reason: 'common.errors.invalidRequest' satisfies ErrorReason,
+      });
     }
     try {
       return await handler(result.data, context);
@@ -47,5 +55,9 @@ export function createSessionCallable<Request, Response>(
   handler: (request: Request, caller: Caller) => Promise<Response>,
   options?: CallableOptions,
 ): Callable<Response> {
-  return createPublicCallable(contract, async (request, context) => handler(request, await authenticateCaller(context)), options);
+  return createPublicCallable(
+    contract,
+    async (request, context) => handler(request, await authenticateCaller(context)),
+    options,
+  );
 }

@@ -10,7 +10,8 @@ export async function consumeRateLimit(key: string, maxCount: number, windowMs: 
   const path = `rateLimits/${key}`;
   await database.runTransaction(async (transaction) => {
     const stored = await readDocument<{ count: number; expiresAt: number }>(path, transaction);
-    const { count, expiresAt } = stored && stored.expiresAt > Date.now() ? stored : { count: 0, expiresAt: Date.now() + windowMs };
+    const { count, expiresAt } =
+      stored && stored.expiresAt > Date.now() ? stored : { count: 0, expiresAt: Date.now() + windowMs };
     if (count >= maxCount) {
       throw new AppError('common.errors.rateLimited', `Request count exceeds ${maxCount} per ${windowMs} ms`);
     }

@@ -15,7 +15,10 @@ export const findUser = createSessionCallable(findUserContract, async ({ handle 
   return entry && readPublicProfile(entry.userId);
 });
 
-export const updateContactLink = createSessionCallable(updateContactLinkContract, async ({ peerId, action }, { userId }) => {
-  if (action === 'request') await consumeRateLimit(`contactRequest_${userId}`, MAX_REQUESTS_PER_HOUR, HOUR_MS);
-  await applyContactAction(userId, peerId, action);
-});
+export const updateContactLink = createSessionCallable(
+  updateContactLinkContract,
+  async ({ peerId, action }, { userId }) => {
+    if (action === 'request') await consumeRateLimit(`contactRequest_${userId}`, MAX_REQUESTS_PER_HOUR, HOUR_MS);
+    await applyContactAction(userId, peerId, action);
+  },
+);

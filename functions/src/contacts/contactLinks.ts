@@ -12,7 +12,13 @@ export async function applyContactAction(userId: string, peerId: string, action:
   const linkId = getContactLinkId(userId, peerId);
   const reference = database.doc(`contactLinks/${linkId}`);
   const userIds = [userId, peerId];
-  const initialStatus: LinkStatus = { state: 'cancelled', requesterId: userId, addresseeId: peerId, blockerIds: [], wasAccepted: false };
+  const initialStatus: LinkStatus = {
+    state: 'cancelled',
+    requesterId: userId,
+    addresseeId: peerId,
+    blockerIds: [],
+    wasAccepted: false,
+  };
 
   await database.runTransaction(async (transaction) => {
     const link = await readDocument<LinkStatus>(reference.path, transaction);
@@ -25,12 +31,19 @@ export async function applyContactAction(userId: string, peerId: string, action:
 
     const initialFields = link ? {} : { ...initialStatus, userIds, createdAt: SERVER_TIME };
     const profiles = { [userId]: profile, [peerId]: peerProfile };
-    transaction.set(reference, { ...initialFields, ...changes, profiles, serverUpdatedAt: SERVER_TIME }, { merge: true });
+    transaction.set(
+      reference,
+      { ...initialFields, ...changes, profiles, serverUpdatedAt: SERVER_TIME },
+      { merge: true },
+    );
     if (changes.wasAccepted && !link?.wasAccepted) {
       const conversation = database.doc(`conversations/${linkId}`);
       transaction.create(conversation, buildConversationFields('direct', userIds));
       for (const memberId of userIds) {
-        transaction.create(conversation.collection('members').doc(memberId), buildMembershipFields(linkId, 'direct', memberId));
+        transaction.create(
+          conversation.collection('members').doc(memberId),
+          buildMembershipFields(linkId, 'direct', memberId),
+        );
       }
     }
   });

@@ -6,7 +6,12 @@ import type { ContactLink } from '../../../src/types/user';
 export type LinkStatus = Pick<ContactLink, 'state' | 'requesterId' | 'addresseeId' | 'blockerIds' | 'wasAccepted'>;
 
 /** Returns the fields that change, or `null` when `action` has no effect, as when a request is repeated. */
-export function transitionLink(link: LinkStatus, userId: string, peerId: string, action: ContactAction): Partial<LinkStatus> | null {
+export function transitionLink(
+  link: LinkStatus,
+  userId: string,
+  peerId: string,
+  action: ContactAction,
+): Partial<LinkStatus> | null {
   const isIncoming = link.state === 'pending' && link.addresseeId === userId;
   const isOutgoing = link.state === 'pending' && link.requesterId === userId;
   const otherBlockerIds = link.blockerIds.filter((blockerId) => blockerId !== userId);
@@ -15,7 +20,9 @@ export function transitionLink(link: LinkStatus, userId: string, peerId: string,
     case 'request':
       if (link.state === 'blocked') throw new AppError('contacts.errors.cannotAdd', 'Link state is blocked');
       if (isIncoming) return { state: 'accepted', wasAccepted: true };
-      return isOutgoing || link.state === 'accepted' ? null : { state: 'pending', requesterId: userId, addresseeId: peerId };
+      return isOutgoing || link.state === 'accepted'
+        ? null
+        : { state: 'pending', requesterId: userId, addresseeId: peerId };
     case 'accept':
       if (isIncoming) return { state: 'accepted', wasAccepted: true };
       if (link.state === 'accepted') return null;

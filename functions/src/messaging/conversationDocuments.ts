@@ -38,11 +38,25 @@ export function buildMembershipFields(
   };
 }
 
-type ServerAuthoredMessage = Pick<ServerMessage, 'id' | 'conversationId' | 'senderId' | 'kind' | 'systemEvent' | 'call'>;
+type ServerAuthoredMessage = Pick<
+  ServerMessage,
+  'id' | 'conversationId' | 'senderId' | 'kind' | 'systemEvent' | 'call'
+>;
 
 /** Creates a system or call message and makes it the preview. `clientSequence` orders those of one transaction. */
-export function createServerMessage(transaction: Transaction, { id, ...content }: ServerAuthoredMessage, clientSequence = 0): void {
-  const fields = { ...content, clientSequence, state: 'sent', createdAt: SERVER_TIME, serverAt: SERVER_TIME, serverUpdatedAt: SERVER_TIME };
+export function createServerMessage(
+  transaction: Transaction,
+  { id, ...content }: ServerAuthoredMessage,
+  clientSequence = 0,
+): void {
+  const fields = {
+    ...content,
+    clientSequence,
+    state: 'sent',
+    createdAt: SERVER_TIME,
+    serverAt: SERVER_TIME,
+    serverUpdatedAt: SERVER_TIME,
+  };
   transaction.create(database.doc(`${getMessagesPath(content.conversationId)}/${id}`), fields);
   transaction.update(database.doc(`conversations/${content.conversationId}`), {
     lastMessage: { ...fields, id },

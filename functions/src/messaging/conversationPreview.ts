@@ -11,7 +11,12 @@ export async function refreshPreview(conversationId: string, commitTime: Timesta
   const previewReadAt = conversation.get('previewReadAt') as Timestamp | undefined;
   if (!conversation.exists || (previewReadAt && previewReadAt.valueOf() > commitTime.valueOf())) return;
 
-  const result = await reference.collection('messages').orderBy('serverAt', 'desc').orderBy('clientSequence', 'desc').limit(1).get();
+  const result = await reference
+    .collection('messages')
+    .orderBy('serverAt', 'desc')
+    .orderBy('clientSequence', 'desc')
+    .limit(1)
+    .get();
   const [newestMessage] = result.docs;
   if (!newestMessage) return;
   const fields = {

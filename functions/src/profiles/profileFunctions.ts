@@ -6,10 +6,15 @@ import { propagateProfile, writeProfile } from './profiles';
 
 const PUBLIC_FIELDS = ['displayName', 'handle', 'avatarKey'];
 
-export const saveProfile = createSessionCallable(saveProfileContract, (profile, { userId }) => writeProfile(userId, profile));
+export const saveProfile = createSessionCallable(saveProfileContract, (profile, { userId }) =>
+  writeProfile(userId, profile),
+);
 
-export const onUserUpdated = onDocumentUpdated({ document: 'users/{userId}', retry: true }, async ({ data, params }) => {
-  if (PUBLIC_FIELDS.some((field) => data?.before.get(field) !== data?.after.get(field))) {
-    await propagateProfile(params.userId);
-  }
-});
+export const onUserUpdated = onDocumentUpdated(
+  { document: 'users/{userId}', retry: true },
+  async ({ data, params }) => {
+    if (PUBLIC_FIELDS.some((field) => data?.before.get(field) !== data?.after.get(field))) {
+      await propagateProfile(params.userId);
+    }
+  },
+);

@@ -27,7 +27,11 @@ export async function writeProfile(userId: string, profile: Pick<User, 'displayN
     if (user && user.handle !== profile.handle) transaction.delete(database.doc(getHandleIndexPath(user.handle)));
     const initialFields = user ? {} : { avatarKey: null, language: null, createdAt: SERVER_TIME };
     transaction.set(database.doc(handlePath), { userId });
-    transaction.set(database.doc(userPath), { ...initialFields, ...profile, serverUpdatedAt: SERVER_TIME }, { merge: true });
+    transaction.set(
+      database.doc(userPath),
+      { ...initialFields, ...profile, serverUpdatedAt: SERVER_TIME },
+      { merge: true },
+    );
   });
   return (await readDocument<User>(userPath))!;
 }
@@ -36,7 +40,12 @@ export async function writeProfileCopies(profile: PublicProfile): Promise<void> 
   const profileUpdate = { [`profiles.${profile.id}`]: profile };
   const [links, groups] = await Promise.all([
     database.collection('contactLinks').where('userIds', 'array-contains', profile.id).select().get(),
-    database.collection('conversations').where('memberIds', 'array-contains', profile.id).where('kind', '==', 'group').select().get(),
+    database
+      .collection('conversations')
+      .where('memberIds', 'array-contains', profile.id)
+      .where('kind', '==', 'group')
+      .select()
+      .get(),
   ]);
   await Promise.all([
     ...links.docs.map(({ ref }) => ref.update({ ...profileUpdate, serverUpdatedAt: SERVER_TIME })),

@@ -18,6 +18,7 @@ import type { FirebaseConnection } from '../../config/firebase';
 import type { Backend, CallableContract, QueryUpdate, RemoteDocument, Unsubscribe } from '../../types/backend';
 import { AppError, type ErrorReason } from '../../types/errors';
 import { decodeDocument } from '../../utils/timestamps';
+import { buildQuery, encodeValue } from './firestoreEncoding';
 
 const CALLABLE_TIMEOUT_MS = 30_000;
 const MIN_RESUBSCRIBE_DELAY_MS = 500;

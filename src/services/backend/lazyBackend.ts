@@ -45,7 +45,8 @@ export function createLazyBackend(loadBackend: () => Promise<Backend>): Backend 
     commitWrites: (writes) => withBackend((backend) => backend.commitWrites(writes)),
     getDocument: <T>(path: string) => withBackend((backend) => backend.getDocument<T>(path)),
     getDocuments: (query) => withBackend((backend) => backend.getDocuments(query)),
-    subscribeToDocument: (path, onValue) => subscribeWhenLoaded((backend) => backend.subscribeToDocument(path, onValue)),
+    subscribeToDocument: (path, onValue) =>
+      subscribeWhenLoaded((backend) => backend.subscribeToDocument(path, onValue)),
     subscribeToQuery: (query, onUpdate) => subscribeWhenLoaded((backend) => backend.subscribeToQuery(query, onUpdate)),
     setNetworkEnabled: (isEnabled) => withBackend((backend) => backend.setNetworkEnabled(isEnabled)),
   };

@@ -4,4 +4,7 @@ import type { ContactService } from '../contacts/contactService';
 
 export type CallService = AccountService;
 
-export const createCallService: (core: AccountCore, dependencies: { contacts: ContactService }) => CallService = () => ({});
+export const createCallService: (
+  core: AccountCore,
+  dependencies: { contacts: ContactService },
+) => CallService = () => ({});

@@ -7,4 +7,6 @@ export interface FavoriteService extends AccountService {
   listAttachments(): Promise<Attachment[]>;
 }
 
-export const createFavoriteService: (core: AccountCore) => FavoriteService = () => ({ listAttachments: async () => [] });
+export const createFavoriteService: (core: AccountCore) => FavoriteService = () => ({
+  listAttachments: async () => [],
+});

@@ -13,7 +13,11 @@ import type { Outbox } from './outbox';
 type ClearHistoryHandler = (conversationId: string) => Promise<void>;
 
 export interface ChatActions {
-  sendText(conversationId: string, text: string, options?: Pick<MessageContent, 'replyToMessageId' | 'isForwarded'>): OutboxMessage;
+  sendText(
+    conversationId: string,
+    text: string,
+    options?: Pick<MessageContent, 'replyToMessageId' | 'isForwarded'>,
+  ): OutboxMessage;
   saveDraft(conversationId: string, text: string): void;
   /** Delete for me, on all of the user's devices. */
   hideMessage(message: Message): void;
@@ -69,14 +73,18 @@ export function createChatActions(
       const body = text.trim();
       const validity = validateText(body, MESSAGE_BODY_LIMIT);
       if (validity !== 'valid') {
-        throw new AppError(`chats.errors.${validity}`, `body must have 1 to ${MESSAGE_BODY_LIMIT.maxGraphemes} graphemes`);
+        throw new AppError(
+          `chats.errors.${validity}`,
+          `body must have 1 to ${MESSAGE_BODY_LIMIT.maxGraphemes} graphemes`,
+        );
       }
       return outbox.enqueueMessage(conversationId, { ...options, kind: 'text', body });
     },
     saveDraft(id, text) {
       void (text === '' ? tables.drafts.removeRecords([id]) : tables.drafts.putRecords([{ id, text }]));
     },
-    recallMessage: ({ conversationId, id }) => core.callFunction(recallMessageContract, { conversationId, messageId: id }),
+    recallMessage: ({ conversationId, id }) =>
+      core.callFunction(recallMessageContract, { conversationId, messageId: id }),
     updateGroup: (conversationId, change) => core.callFunction(updateGroupContract, { conversationId, change }),
     setPinned: (conversationId, pinned) => updatePrefs(conversationId, { pinned }),
     setMuted(id, muted) {

@@ -29,12 +29,25 @@ export interface ChatList extends ReadonlyStore<ChatListState> {
 }
 
 export function createChatList(core: AccountCore, tables: ChatTables, { links }: ContactService): ChatList {
-  const store = createStore<ChatListState>(() => ({ chats: new Map(), listedChats: [], unreadCount: 0, hasSynced: false }));
-  const syncedTables = [links, tables.conversations, tables.memberships, tables.conversationStates, tables.hiddenMessages];
+  const store = createStore<ChatListState>(() => ({
+    chats: new Map(),
+    listedChats: [],
+    unreadCount: 0,
+    hasSynced: false,
+  }));
+  const syncedTables = [
+    links,
+    tables.conversations,
+    tables.memberships,
+    tables.conversationStates,
+    tables.hiddenMessages,
+  ];
 
   function getLastServerMessage({ id, lastMessage }: Conversation): ServerMessage | null {
     const candidates = [tables.summaries.getRecord(id)?.lastMessage, lastMessage];
-    const [stored, remote] = candidates.map((message) => (message && isMessageVisible(tables, message) ? message : null));
+    const [stored, remote] = candidates.map((message) =>
+      message && isMessageVisible(tables, message) ? message : null,
+    );
     if (!stored || !remote) return stored ?? remote ?? null;
     if (stored.id === remote.id) return remote.state === 'recalled' ? remote : stored;
     return compareMessages(stored, remote) > 0 ? stored : remote;
@@ -51,7 +64,8 @@ export function createChatList(core: AccountCore, tables: ChatTables, { links }:
     const draftText = tables.drafts.getRecord(id)?.text.trim() ?? '';
     const lastServerMessage = getLastServerMessage(conversation);
     const isOutboxNewer =
-      lastOutboxMessage?.state === 'sending' || (lastOutboxMessage?.createdAt ?? 0) > (lastServerMessage?.serverAt ?? 0);
+      lastOutboxMessage?.state === 'sending' ||
+      (lastOutboxMessage?.createdAt ?? 0) > (lastServerMessage?.serverAt ?? 0);
     const lastMessage = isOutboxNewer ? lastOutboxMessage! : lastServerMessage;
     const title = conversation.title ?? peer?.displayName ?? '';
     const hasContent = Boolean(lastMessage || draftText || (conversation.lastMessage && !prefs?.isDeleted));
@@ -76,7 +90,9 @@ export function createChatList(core: AccountCore, tables: ChatTables, { links }:
     // A partial first sync could show the preview of a message that the user has deleted.
     if (!syncedTables.every((table) => table.syncStatus.getState().hasSynced)) return;
     const previousState = store.getState();
-    const outboxMessages = tables.outbox.listRecords().sort((left, right) => left.clientSequence - right.clientSequence);
+    const outboxMessages = tables.outbox
+      .listRecords()
+      .sort((left, right) => left.clientSequence - right.clientSequence);
     const lastOutboxMessages = new Map(outboxMessages.map((message) => [message.conversationId, message]));
     const chats = new Map<string, Chat>();
     for (const conversation of tables.conversations.listRecords()) {
@@ -86,7 +102,9 @@ export function createChatList(core: AccountCore, tables: ChatTables, { links }:
     }
     const listedChats = [...chats.values()]
       .filter((chat) => chat.isListed)
-      .sort((left, right) => Number(right.isPinned) - Number(left.isPinned) || right.lastActivityAt - left.lastActivityAt);
+      .sort(
+        (left, right) => Number(right.isPinned) - Number(left.isPinned) || right.lastActivityAt - left.lastActivityAt,
+      );
     store.setState({
       chats,
       listedChats: shallow(listedChats, previousState.listedChats) ? previousState.listedChats : listedChats,
@@ -97,7 +115,8 @@ export function createChatList(core: AccountCore, tables: ChatTables, { links }:
 
   const scheduleRebuild = createBatchedTask(rebuildList, REBUILD_DELAY_MS, core.signal);
   const sources = [...syncedTables, tables.summaries, tables.prefs, tables.outbox];
-  for (const source of [...sources, ...syncedTables.map((table) => table.syncStatus)]) source.subscribe(scheduleRebuild);
+  for (const source of [...sources, ...syncedTables.map((table) => table.syncStatus)])
+    source.subscribe(scheduleRebuild);
   tables.drafts.subscribe(createBatchedTask(rebuildList, DRAFT_REBUILD_DELAY_MS, core.signal));
   return { ...store, rebuildList };
 }

@@ -63,7 +63,10 @@ export function createChatTables(core: AccountCore): ChatTables {
 /** False for a message that was deleted for this user or cleared from this device. */
 export function isMessageVisible(tables: ChatTables, message: ServerMessage): boolean {
   const hiddenBefore = tables.prefs.getRecord(message.conversationId)?.hiddenBefore ?? 0;
-  return message.serverAt > hiddenBefore && tables.hiddenMessages.getRecord(message.id)?.conversationId !== message.conversationId;
+  return (
+    message.serverAt > hiddenBefore &&
+    tables.hiddenMessages.getRecord(message.id)?.conversationId !== message.conversationId
+  );
 }
 
 /** The earliest `serverAt` that this device syncs, or `null` if the user is not a current member. */

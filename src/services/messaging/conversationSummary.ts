@@ -7,7 +7,11 @@ import type { ChatTables } from './chatTables';
 /** Bounds the history that is loaded to reach the read marker. */
 const MAX_UNREAD_RANGE_SIZE = 1_000;
 
-export function getUnreadMessages(tables: ChatTables, conversationId: string, messages: ServerMessage[]): ServerMessage[] {
+export function getUnreadMessages(
+  tables: ChatTables,
+  conversationId: string,
+  messages: ServerMessage[],
+): ServerMessage[] {
   const membership = tables.memberships.getRecord(conversationId);
   if (!membership) return [];
   const { lastReadAt, joinedAt, userId } = membership;

@@ -104,7 +104,9 @@ export function createConversationSync(
     const requiredIds = new Set([...retainedIds, ...acknowledgedMessages.map((message) => message.conversationId)]);
     requiredIds.forEach(startListener);
 
-    const conversations = tables.conversations.listRecords().sort((left, right) => right.lastMessageAt - left.lastMessageAt);
+    const conversations = tables.conversations
+      .listRecords()
+      .sort((left, right) => right.lastMessageAt - left.lastMessageAt);
     for (const { id } of conversations.filter(needsSync)) {
       if ([...listeners.values()].filter(({ isCurrent }) => !isCurrent).length >= MAX_CONCURRENT_CATCH_UPS) break;
       startListener(id);
@@ -117,7 +119,14 @@ export function createConversationSync(
     startSync() {
       isStarted = true;
       const { conversations, memberships, conversationStates, prefs, outbox } = tables;
-      for (const source of [conversations, memberships, conversationStates, prefs, outbox, core.adapters.deviceStatus]) {
+      for (const source of [
+        conversations,
+        memberships,
+        conversationStates,
+        prefs,
+        outbox,
+        core.adapters.deviceStatus,
+      ]) {
         core.addCleanup(source.subscribe(scheduleReconcile));
       }
       core.addCleanup(() => listeners.forEach((listener) => listener.unsubscribe()));

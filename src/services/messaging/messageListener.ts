@@ -26,7 +26,9 @@ export function subscribeToMessages(core: AccountCore, options: MessageListenerO
   }
 
   async function fetchNewestPage(): Promise<number> {
-    const page = (await core.backend.getDocuments<ServerMessage>(createPageQuery(query, null))).map(({ value }) => value);
+    const page = (await core.backend.getDocuments<ServerMessage>(createPageQuery(query, null))).map(
+      ({ value }) => value,
+    );
     const checkpoint = Math.max(confirmedServerTime, ...page.map((message) => message.serverUpdatedAt));
     if (isActive) await history.storeMessages(page, { checkpoint, olderCursor: getOlderCursor(page) });
     return checkpoint;

@@ -130,7 +130,8 @@ export async function openMessagePageStore(storage: AccountStorage, conversation
     },
     unloadPages(retainedPageCount) {
       removeOldestPages(index.pages.filter((page) => page.isMemoryOnly).length);
-      for (const page of index.pages.slice(0, Math.max(0, index.pages.length - retainedPageCount))) delete page.messages;
+      for (const page of index.pages.slice(0, Math.max(0, index.pages.length - retainedPageCount)))
+        delete page.messages;
     },
     evictPages() {
       const storedPages = index.pages.filter((page) => !page.isMemoryOnly);

@@ -66,7 +66,10 @@ export function createOutbox(core: AccountCore, table: RecordTable<OutboxMessage
     if (result === 'unknown') return scheduleRedelivery();
     uploadedIds.delete(message.id);
     uploadExemptIds.delete(message.id);
-    updateMessage(message.id, result === 'sent' ? { state: 'sent', failure: undefined } : { state: 'failed', failure: 'rejected' });
+    updateMessage(
+      message.id,
+      result === 'sent' ? { state: 'sent', failure: undefined } : { state: 'failed', failure: 'rejected' },
+    );
   }
 
   async function runUpload(message: OutboxMessage): Promise<void> {

@@ -14,7 +14,8 @@ export function startRosterSync(core: AccountCore, tables: ChatTables): void {
   function reconcileListeners(): void {
     for (const { id, rosterRevision } of tables.conversations.listRecords()) {
       const isStale =
-        rosterRevision > (tables.rosters.getRecord(id)?.revision ?? 0) && !tables.conversationStates.getRecord(id)?.removedAt;
+        rosterRevision > (tables.rosters.getRecord(id)?.revision ?? 0) &&
+        !tables.conversationStates.getRecord(id)?.removedAt;
       if (!isStale) {
         listeners.get(id)?.();
         listeners.delete(id);

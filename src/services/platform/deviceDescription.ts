@@ -4,5 +4,7 @@ import { Platform } from 'react-native';
 import type { Device } from '../../types/user';
 
 export function describeDevice(): Pick<Device, 'name' | 'platform'> {
-  return Platform.OS === 'ios' ? { name: modelName ?? 'iPhone', platform: 'ios' } : { name: modelName ?? 'Android', platform: 'android' };
+  return Platform.OS === 'ios'
+    ? { name: modelName ?? 'iPhone', platform: 'ios' }
+    : { name: modelName ?? 'Android', platform: 'android' };
 }

@@ -22,7 +22,11 @@ export interface ServerClock {
   getConfirmedTime(): number;
 }
 
-export function createServerClock(adapters: CoreAdapters, storage: AccountStorage, session: DeviceSession): ServerClock {
+export function createServerClock(
+  adapters: CoreAdapters,
+  storage: AccountStorage,
+  session: DeviceSession,
+): ServerClock {
   const { backend, getDeviceTime } = adapters;
   const path = `devices/${session.deviceId}`;
   // Replaced by the stored measurement, except directly after sign-in.

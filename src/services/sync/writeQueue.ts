@@ -31,7 +31,9 @@ export function createWriteQueue(backend: Backend, storage: AccountStorage, sign
     const write = table.getRecord(path);
     if (!write || !isStarted || signal.aborted) return;
     try {
-      await backend.commitWrites([{ path, fields: { ...write.fields, serverUpdatedAt: SERVER_TIMESTAMP }, merge: true }]);
+      await backend.commitWrites([
+        { path, fields: { ...write.fields, serverUpdatedAt: SERVER_TIMESTAMP }, merge: true },
+      ]);
     } catch (error) {
       if (!isPermissionDenied(error)) return;
     }
@@ -47,7 +49,11 @@ export function createWriteQueue(backend: Backend, storage: AccountStorage, sign
     enqueueWrite(path, fields, delayMs = 0) {
       void table.putRecords([{ path, fields: { ...table.getRecord(path)?.fields, ...fields } }]);
       if (delayMs === 0) void sendWrite(path);
-      else if (!timers.has(path)) timers.set(path, setTimeout(() => sendWrite(path), delayMs));
+      else if (!timers.has(path))
+        timers.set(
+          path,
+          setTimeout(() => sendWrite(path), delayMs),
+        );
     },
   };
 }

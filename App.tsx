@@ -1,0 +1,43 @@
+// Builds the app's root component from the adapters that an entry point passes in.
+import { reloadAppAsync } from 'expo';
+import type { ComponentType } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { I18nextProvider } from 'react-i18next';
+import { PlatformRoot } from './src/components/common/PlatformRoot';
+import { SkyBackground } from './src/components/common/SkyBackground';
+import { AppContext, type AppServices } from './src/context/AppContext';
+import { PaletteProvider } from './src/context/PaletteContext';
+import { createTranslator } from './src/i18n/translator';
+import { SessionGate } from './src/navigation/SessionGate';
+import { CrashScreen } from './src/screens/CrashScreen';
+import { createSessionController } from './src/services/auth/sessionController';
+import type { Adapters } from './src/types/adapters';
+
+export function createApp(adapters: Adapters): ComponentType {
+  const services: AppServices = { adapters, session: createSessionController(adapters) };
+  const translator = createTranslator();
+
+  async function restartApp(): Promise<void> {
+    // Disposal stores the pending rows, the outbox among them.
+    await services.session.store.getState().client?.disposeClient();
+    await reloadAppAsync();
+  }
+
+  return function TernApp() {
+    return (
+      <AppContext value={services}>
+        <I18nextProvider i18n={translator}>
+          <PaletteProvider>
+            <SkyBackground>
+              <PlatformRoot>
+                <ErrorBoundary fallback={<CrashScreen onRestart={restartApp} />}>
+                  <SessionGate />
+                </ErrorBoundary>
+              </PlatformRoot>
+            </SkyBackground>
+          </PaletteProvider>
+        </I18nextProvider>
+      </AppContext>
+    );
+  };
+}

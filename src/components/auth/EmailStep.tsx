@@ -1,0 +1,61 @@
+// The first step of sign-in: asks for a code.
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppServices } from '../../context/AppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { AppError, hasErrorReason } from '../../types/errors';
+import { emailSchema } from '../../types/inputSchemas';
+import { ActionButton } from '../common/ActionButton';
+import { BrandPanel } from '../common/BrandPanel';
+import { FormField } from '../common/FormField';
+
+export function EmailStep({
+  initialEmail,
+  onCodeSent,
+}: {
+  initialEmail: string;
+  onCodeSent(email: string): void;
+}): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { session } = useAppServices();
+  const [input, setInput] = useState(initialEmail);
+  const { runAction, isPending, error, errorText, clearError } = useAsyncAction();
+
+  const submitEmail = (): Promise<void> =>
+    runAction(async () => {
+      const email = emailSchema.safeParse(input).data;
+      if (!email) throw new AppError('auth.errors.emailInvalid', 'input is not an e-mail address');
+      await session.requestCode(email, i18n.language).catch((requestError: unknown) => {
+        // During the cooldown the previous code is still valid, as after a reload on the code step.
+        if (!hasErrorReason(requestError, 'auth.errors.cooldown')) throw requestError;
+      });
+      onCodeSent(email);
+    });
+
+  return (
+    <BrandPanel title={t('auth.title')} helpText={t('auth.emailHelp')}>
+      <FormField
+        autoFocus
+        label={t('auth.emailLabel')}
+        icon="mail-outline"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        value={input}
+        errorText={errorText}
+        onChangeText={(text) => {
+          setInput(text);
+          clearError();
+        }}
+        onSubmitEditing={submitEmail}
+      />
+      <ActionButton
+        label={t(hasErrorReason(error, 'common.errors.unreachable') ? 'common.tryAgain' : 'auth.sendCode')}
+        isPending={isPending}
+        onPress={submitEmail}
+      />
+    </BrandPanel>
+  );
+}

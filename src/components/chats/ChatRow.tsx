@@ -1,0 +1,98 @@
+// One chat in the list.
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAccountClient } from '../../context/AccountContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMemberProfiles } from '../../hooks/useChat';
+import { describeMessage, getMemberName } from '../../i18n/messageText';
+import type { Chat } from '../../types/conversation';
+import type { MenuItem } from '../../types/overlays';
+import { formatListTime } from '../../utils/dateFormat';
+import { hasUserContent, toPreviewMessage } from '../../utils/messages';
+import { CountBadge } from '../common/CountBadge';
+import { MenuTarget } from '../common/MenuTarget';
+import { PressableCard } from '../common/PressableCard';
+import { getChatAvatarSubject, ProfileAvatar } from '../common/ProfileAvatar';
+import { RowFrame } from '../common/RowList';
+import { ThemedIcon } from '../common/ThemedIcon';
+import { ThemedText } from '../common/ThemedText';
+
+interface ChatRowProps {
+  chat: Chat;
+  isSelected: boolean;
+  getMenuItems(chat: Chat): MenuItem[];
+}
+
+export const ChatRow = memo(function ChatRow({ chat, isSelected, getMenuItems }: ChatRowProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { messaging, clock, userId } = useAccountClient();
+  const { openDetail } = useAppNavigation();
+  const profiles = useMemberProfiles(chat.id);
+  const { lastMessage } = chat;
+  const showsDraft = chat.draftText !== '' && chat.unreadCount === 0;
+  const preloadMessages = (): void => void messaging.getHistory(chat.id).loadWindow();
+
+  function getPreviewText(): string {
+    if (showsDraft) return toPreviewMessage({ body: chat.draftText }).body;
+    if (!lastMessage) return '';
+    const text = describeMessage(toPreviewMessage(lastMessage), profiles, t);
+    const isOwn = lastMessage.senderId === userId;
+    if (!hasUserContent(lastMessage) || (!isOwn && chat.kind === 'direct')) return text;
+    return t('chats.senderPreview', {
+      name: isOwn ? t('chats.you') : getMemberName(profiles, lastMessage.senderId, t),
+      text,
+    });
+  }
+
+  return (
+    <RowFrame>
+      <MenuTarget getItems={() => getMenuItems(chat)} buttonStyle={styles.menuButton}>
+        {(triggerProps) => (
+          <PressableCard
+            {...triggerProps}
+            testID="chat-row"
+            isSelected={isSelected}
+            onHoverIn={preloadMessages}
+            onPressIn={preloadMessages}
+            onPress={() => openDetail('Conversation', { conversationId: chat.id })}
+            style={styles.row}
+          >
+            <ProfileAvatar profile={getChatAvatarSubject(chat)} size={50} />
+            <View style={styles.fill}>
+              <View style={styles.line}>
+                <ThemedText variant="strong" numberOfLines={1} style={styles.fill}>
+                  {chat.title}
+                </ThemedText>
+                <ThemedText variant="caption" tone="secondary">
+                  {formatListTime(chat.lastActivityAt, clock.getServerTime(), i18n.language)}
+                </ThemedText>
+              </View>
+              <View style={styles.line}>
+                {lastMessage?.state === 'failed' && (
+                  <ThemedIcon name="alert-circle" size={15} tone="destructive" label={t('chats.states.failed')} />
+                )}
+                <ThemedText variant="help" tone="secondary" numberOfLines={1} style={styles.fill}>
+                  {showsDraft && <ThemedText variant="help" tone="destructive">{`${t('chats.draft')} `}</ThemedText>}
+                  {getPreviewText().replace(/\s+/g, ' ')}
+                </ThemedText>
+                {chat.isMuted && <ThemedIcon name="notifications-off" size={14} label={t('chats.muted')} />}
+                {chat.isPinned && <ThemedIcon name="pin" size={15} label={t('chats.pinned')} />}
+                {chat.unreadCount > 0 && (
+                  <CountBadge count={chat.unreadCount} fill={chat.isMuted ? 'muted' : 'unread'} />
+                )}
+              </View>
+            </View>
+          </PressableCard>
+        )}
+      </MenuTarget>
+    </RowFrame>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  fill: { flex: 1 },
+  line: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  menuButton: { top: 5, right: 10 },
+});

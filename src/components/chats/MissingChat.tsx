@@ -1,0 +1,21 @@
+// Stands in for a screen whose chat is not on this device. A chat that was just created arrives within the wait.
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DetailScreenLayout } from '../common/DetailScreenLayout';
+import { EmptyState, LoadingState } from '../common/EmptyState';
+
+const ARRIVAL_TIMEOUT_MS = 5_000;
+
+export function MissingChat(): ReactNode {
+  const { t } = useTranslation();
+  const [hasTimedOut, setHasTimedOut] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasTimedOut(true), ARRIVAL_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <DetailScreenLayout title={t('common.appName')}>
+      {hasTimedOut ? <EmptyState icon="chatbubbles-outline" text={t('chats.notFound')} /> : <LoadingState />}
+    </DetailScreenLayout>
+  );
+}

@@ -1,0 +1,41 @@
+// An unread count.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { BADGE_FILLS, CORNER_RADIUS } from '../../config/designTokens';
+import { MAX_BADGE_COUNT } from '../../types/limits';
+import { ThemedText } from './ThemedText';
+
+export function CountBadge({
+  count,
+  fill,
+  style,
+}: {
+  count: number;
+  fill: keyof typeof BADGE_FILLS;
+  style?: StyleProp<ViewStyle>;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View
+      role="img"
+      aria-label={t('common.unreadCount', { count })}
+      style={[styles.badge, { backgroundColor: BADGE_FILLS[fill] }, style]}
+    >
+      <ThemedText variant="captionStrong" tone="inverse">
+        {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
+      </ThemedText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 20,
+    minHeight: 20,
+    paddingHorizontal: 6,
+    borderRadius: CORNER_RADIUS.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

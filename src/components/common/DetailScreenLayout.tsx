@@ -1,0 +1,55 @@
+// The frame of a screen above the tabs: Back, title, actions and, in the phone layout, the status banners.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LAYOUT } from '../../config/designTokens';
+import { usePalette } from '../../context/PaletteContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useIsSplitView } from '../../hooks/useIsSplitView';
+import { IconButton } from './IconButton';
+import { useIsPaneVisible } from './Pane';
+import { StatusBanners } from './StatusBanners';
+import { ThemedText } from './ThemedText';
+
+interface DetailScreenLayoutProps {
+  /** A string is centered; an element fills the space between Back and the actions. */
+  title: ReactNode;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+export function DetailScreenLayout({ title, actions, children }: DetailScreenLayoutProps): ReactNode {
+  const { t } = useTranslation();
+  const { goBack } = useAppNavigation();
+  const isSplitView = useIsSplitView();
+  const isVisible = useIsPaneVisible();
+  return (
+    <View style={[styles.screen, { paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomInset() }]}>
+      <View style={[styles.divider, { borderBottomColor: usePalette().divider }]}>
+        <View style={styles.header}>
+          <IconButton icon="chevron-back" iconSize={24} label={t('common.back')} onPress={goBack} />
+          {typeof title === 'string' ? (
+            <ThemedText role="heading" variant="header" numberOfLines={2} style={styles.title}>
+              {title}
+            </ThemedText>
+          ) : (
+            title
+          )}
+          <View style={styles.actions}>{actions}</View>
+        </View>
+        {!isSplitView && isVisible && <StatusBanners />}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  divider: { borderBottomWidth: 1 },
+  header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6, paddingVertical: 4 },
+  title: { flex: 1, textAlign: 'center' },
+  actions: { minWidth: LAYOUT.touchTarget, flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,76 @@
+// A bordered text input with an optional icon, a trailing control and a focus ring.
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { CORNER_RADIUS, FONT_FAMILY, LAYOUT } from '../../config/designTokens';
+import { usePalette } from '../../context/PaletteContext';
+import type { IconName } from '../../types/overlays';
+import { ThemedIcon } from './ThemedIcon';
+
+export interface InputBoxProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  label: string;
+  icon?: IconName;
+  isInvalid?: boolean;
+  trailing?: ReactNode;
+  boxStyle?: StyleProp<ViewStyle>;
+}
+
+export function InputBox({
+  label,
+  icon,
+  isInvalid,
+  trailing,
+  boxStyle,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: InputBoxProps): ReactNode {
+  const palette = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
+  const borderColor = isInvalid ? palette.text.destructive : isFocused ? palette.text.accent : palette.inputBorder;
+  return (
+    <View
+      style={[
+        styles.box,
+        { borderColor, backgroundColor: palette.inputFill },
+        isFocused && { boxShadow: `0px 0px 0px 1px ${borderColor}` },
+        boxStyle,
+      ]}
+    >
+      {icon && <ThemedIcon name={icon} size={18} style={styles.icon} />}
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={palette.text.secondary}
+        keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+        {...props}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, icon && styles.inputAfterIcon, { color: palette.text.primary }, style]}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: CORNER_RADIUS.control },
+  icon: { marginLeft: 14 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: LAYOUT.touchTarget,
+    paddingHorizontal: 14,
+    fontSize: 15,
+    fontFamily: FONT_FAMILY.regular,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  inputAfterIcon: { paddingLeft: 10 },
+});

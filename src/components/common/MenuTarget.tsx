@@ -1,0 +1,76 @@
+// Opens a menu by long press, right-click, the menu key, or a button that appears on hover and on focus.
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type GestureResponderEvent, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useOverlayStore } from '../../context/AccountContext';
+import type { MenuItem } from '../../types/overlays';
+import { IconButton } from './IconButton';
+
+const LONG_PRESS_DELAY_MS = 300;
+
+type MenuHandler = (event: GestureResponderEvent) => void;
+export type MenuTriggerProps = Pick<PressableProps, 'onLongPress' | 'delayLongPress'> & { onContextMenu: MenuHandler };
+
+interface MenuTargetProps {
+  getItems(): MenuItem[];
+  style?: StyleProp<ViewStyle>;
+  /** Positions the hover button. */
+  buttonStyle: StyleProp<ViewStyle>;
+  /** Spread `triggerProps` on a Pressable. */
+  children(triggerProps: MenuTriggerProps): ReactNode;
+}
+
+/** Returns a handler that opens the menu at the pointer or, for a key press, at the control. */
+export function useMenuHandler(getItems: () => MenuItem[]): MenuHandler {
+  const overlayStore = useOverlayStore();
+  return (event) => {
+    event.preventDefault();
+    const { pageX, pageY } = event.nativeEvent;
+    const openMenuAt = (x: number, y: number): void =>
+      overlayStore.setState({ menu: { items: getItems(), anchor: { x, y } } });
+    if (pageX || pageY) openMenuAt(pageX, pageY);
+    else
+      (event.target as unknown as View).measureInWindow((x, y, width, height) =>
+        openMenuAt(x + width / 2, y + height / 2),
+      );
+  };
+}
+
+function HoverButton(props: { style: StyleProp<ViewStyle>; onPress: MenuHandler }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      variant="opaque"
+      icon="ellipsis-horizontal"
+      iconSize={16}
+      label={t('common.moreActions')}
+      onPress={props.onPress}
+      style={[{ position: 'absolute', width: 32, height: 32 }, props.style]}
+    />
+  );
+}
+
+export function MenuTarget({ getItems, style, buttonStyle, children }: MenuTargetProps): ReactNode {
+  const [isHovered, setIsHovered] = useState(false);
+  const [hasFocus, setHasFocus] = useState(false);
+  const openMenu = useMenuHandler(getItems);
+  return (
+    <View
+      style={style}
+      onPointerEnter={({ nativeEvent }) => setIsHovered(nativeEvent.pointerType === 'mouse')}
+      onPointerLeave={() => setIsHovered(false)}
+      // Only a browser distinguishes keyboard focus from the focus that a click gives.
+      onFocus={({ target }) => setHasFocus((target as Partial<Element>).matches?.(':focus-visible') ?? true)}
+      onBlur={({ currentTarget, nativeEvent }) =>
+        setHasFocus(
+          (currentTarget as Partial<Element>).contains?.(
+            (nativeEvent as unknown as FocusEvent).relatedTarget as Node | null,
+          ) ?? false,
+        )
+      }
+    >
+      {children({ onLongPress: openMenu, onContextMenu: openMenu, delayLongPress: LONG_PRESS_DELAY_MS })}
+      {(isHovered || hasFocus) && <HoverButton style={buttonStyle} onPress={openMenu} />}
+    </View>
+  );
+}

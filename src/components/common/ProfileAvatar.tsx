@@ -1,0 +1,29 @@
+// A user's picture, or initials on a color that depends only on the id.
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { AVATAR_FILLS, FONT_FAMILY } from '../../config/designTokens';
+import type { Chat } from '../../types/conversation';
+import type { PublicProfile } from '../../types/user';
+import { getNameInitials } from '../../utils/text';
+
+export type AvatarSubject = Omit<PublicProfile, 'handle'>;
+
+export function getChatAvatarSubject({ id, title, peer }: Pick<Chat, 'id' | 'title' | 'peer'>): AvatarSubject {
+  return peer ?? { id, displayName: title, avatarKey: null };
+}
+
+export function ProfileAvatar({ profile, size }: { profile: AvatarSubject; size: number }): ReactNode {
+  const backgroundColor = AVATAR_FILLS[parseInt(profile.id.slice(0, 2), 16) % AVATAR_FILLS.length];
+  return (
+    <View aria-hidden style={[styles.circle, { width: size, height: size, borderRadius: size / 2, backgroundColor }]}>
+      <Text allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.36 }]}>
+        {getNameInitials(profile.displayName)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { alignItems: 'center', justifyContent: 'center', borderWidth: 2, borderColor: 'rgba(255, 255, 255, 0.5)' },
+  initials: { color: 'white', fontFamily: FONT_FAMILY.bold, userSelect: 'none' },
+});

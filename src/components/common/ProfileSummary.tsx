@@ -1,0 +1,34 @@
+// An avatar beside a name and a line of detail: the content of every row that shows a person.
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PublicProfile } from '../../types/user';
+import { ProfileAvatar } from './ProfileAvatar';
+import { ThemedText } from './ThemedText';
+
+interface ProfileSummaryProps {
+  profile: PublicProfile;
+  /** Follows the handle. */
+  detail?: string;
+  avatarSize?: number;
+  children?: ReactNode;
+}
+
+export function ProfileSummary({ profile, detail, avatarSize = 44, children }: ProfileSummaryProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      <ProfileAvatar profile={profile} size={avatarSize} />
+      <View style={styles.text}>
+        <ThemedText variant="strong" numberOfLines={1}>
+          {profile.displayName}
+        </ThemedText>
+        <ThemedText variant="detail" tone="secondary" numberOfLines={2}>
+          @{profile.handle}
+          {detail && ` · ${detail}`}
+        </ThemedText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center', gap: 12 }, text: { flex: 1 } });

@@ -1,0 +1,30 @@
+// A virtualized list of cards with the list gutter, centered in wide panes.
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LAYOUT } from '../../config/designTokens';
+
+/** Without this, a row that moves to the top would be inserted above the viewport. */
+const NO_POSITION_ANCHOR = { disabled: true };
+
+/** Wraps each row, header and footer of a `RowList`. */
+export function RowFrame({ children }: PropsWithChildren): ReactNode {
+  return <View style={styles.frame}>{children}</View>;
+}
+
+export function RowList<T>(props: FlashListProps<T>): ReactNode {
+  return (
+    <FlashList keyboardShouldPersistTaps="handled" maintainVisibleContentPosition={NO_POSITION_ANCHOR} {...props} />
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: '100%',
+    maxWidth: LAYOUT.maxContentWidth,
+    alignSelf: 'center',
+    gap: LAYOUT.rowGap,
+    paddingHorizontal: LAYOUT.listGutter,
+    paddingVertical: LAYOUT.rowGap / 2,
+  },
+});

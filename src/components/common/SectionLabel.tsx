@@ -1,0 +1,16 @@
+// The heading above a group of rows.
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ThemedText } from './ThemedText';
+
+export function SectionLabel({ text }: { text: string }): ReactNode {
+  return (
+    <ThemedText role="heading" aria-level={2} variant="captionStrong" tone="secondary" style={styles.label}>
+      {text}
+    </ThemedText>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { textTransform: 'uppercase', letterSpacing: 0.8, paddingHorizontal: 4, paddingTop: 8 },
+});

@@ -1,0 +1,70 @@
+// A person, with the actions that the contact link allows.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAccountClient } from '../../context/AccountContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useBlockConfirmation } from '../../hooks/useBlockConfirmation';
+import { useContactRelation } from '../../hooks/useContactEntries';
+import type { PublicProfile } from '../../types/user';
+import { getContactLinkId } from '../../utils/contactLinks';
+import { GlassCard } from '../common/GlassCard';
+import { IconButton } from '../common/IconButton';
+import { PressableCard } from '../common/PressableCard';
+import { ProfileSummary } from '../common/ProfileSummary';
+import { ThemedIcon } from '../common/ThemedIcon';
+import { ContactActionButton } from './ContactActionButton';
+
+export function ContactRow({ profile }: { profile: PublicProfile }): ReactNode {
+  const { t } = useTranslation();
+  const { userId } = useAccountClient();
+  const { openDetail } = useAppNavigation();
+  const confirmBlock = useBlockConfirmation();
+  const relation = useContactRelation(profile.id);
+
+  if (relation === 'contact') {
+    return (
+      <PressableCard
+        testID="contact-row"
+        onPress={() => openDetail('Conversation', { conversationId: getContactLinkId(userId, profile.id) })}
+      >
+        <ProfileSummary profile={profile}>
+          <ThemedIcon name="chatbubble-outline" tone="accent" />
+        </ProfileSummary>
+      </PressableCard>
+    );
+  }
+
+  const isOwnProfile = profile.id === userId;
+  const requestDetail = relation === 'outgoing' ? t('contacts.requestSent') : undefined;
+  return (
+    // The key resets a button's pending state when the list recycles the row.
+    <GlassCard key={profile.id} testID="contact-row" style={styles.card}>
+      <ProfileSummary profile={profile} detail={isOwnProfile ? t('contacts.ownHandle') : requestDetail}>
+        {relation === 'none' && !isOwnProfile && <ContactActionButton peerId={profile.id} action="request" />}
+        {relation === 'blocked' && <ContactActionButton peerId={profile.id} action="unblock" />}
+        {relation === 'incoming' && (
+          <IconButton
+            icon="ban-outline"
+            tone="destructive"
+            label={t('contacts.block')}
+            onPress={() => confirmBlock(profile)}
+          />
+        )}
+      </ProfileSummary>
+      {relation === 'outgoing' && <ContactActionButton peerId={profile.id} action="cancel" />}
+      {relation === 'incoming' && (
+        <View style={styles.actions}>
+          <ContactActionButton peerId={profile.id} action="decline" style={styles.action} />
+          <ContactActionButton peerId={profile.id} action="accept" style={styles.action} />
+        </View>
+      )}
+    </GlassCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10, paddingVertical: 10 },
+  actions: { flexDirection: 'row', gap: 10 },
+  action: { flex: 1 },
+});

@@ -1,0 +1,20 @@
+// Why a handle search shows no row.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { HandleSearch } from '../../hooks/useHandleSearch';
+import { getErrorText } from '../../i18n/translator';
+import { EmptyState, LoadingState } from '../common/EmptyState';
+
+export function HandleSearchStatus({ search }: { search: HandleSearch }): ReactNode {
+  const { t } = useTranslation();
+  switch (search.status) {
+    case 'invalid':
+      return <EmptyState icon="at-outline" text={t('profile.errors.handleInvalid')} />;
+    case 'failed':
+      return <EmptyState icon="cloud-offline-outline" text={getErrorText(search.error, t)} />;
+    case 'done':
+      return <EmptyState icon="search-outline" text={t('contacts.noResult', { handle: search.handle })} />;
+    default:
+      return <LoadingState />;
+  }
+}

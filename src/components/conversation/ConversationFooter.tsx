@@ -1,0 +1,24 @@
+// The composer, or the reason why the user cannot write in this chat.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useContactRelation } from '../../hooks/useContactEntries';
+import type { Chat } from '../../types/conversation';
+import { InlineBanner } from '../common/InlineBanner';
+import { ContactActionButton } from '../contacts/ContactActionButton';
+import { MessageComposer } from './MessageComposer';
+
+export function ConversationFooter({ chat: { id, peer, isMember } }: { chat: Chat }): ReactNode {
+  const { t } = useTranslation();
+  const relation = useContactRelation(peer?.id);
+  if (!isMember) return <InlineBanner icon="lock-closed-outline" text={t('groups.formerMember')} />;
+  return (
+    <>
+      {peer && relation === 'blocked' && (
+        <InlineBanner icon="ban-outline" text={t('contacts.blockedBanner', { name: peer.displayName })}>
+          <ContactActionButton peerId={peer.id} action="unblock" />
+        </InlineBanner>
+      )}
+      <MessageComposer conversationId={id} />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+// A conversation's messages, or its loading, offline or empty state.
+import { memo, useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAccountClient } from '../../context/AccountContext';
+import { useConversationMessages } from '../../hooks/useConversationMessages';
+import { useDeviceStatus } from '../../hooks/useDeviceStatus';
+import { EmptyState, LoadingState } from '../common/EmptyState';
+import { MessageList } from './MessageList';
+
+interface ConversationHistoryProps {
+  conversationId: string;
+  isGroup: boolean;
+  isMember: boolean;
+  /** Opens the list at this message instead of the unread divider. */
+  targetMessageId?: string;
+}
+
+export const ConversationHistory = memo(function ConversationHistory({
+  conversationId,
+  isGroup,
+  isMember,
+  targetMessageId,
+}: ConversationHistoryProps): ReactNode {
+  const { t } = useTranslation();
+  const { messaging } = useAccountClient();
+  const isOnline = useDeviceStatus('isOnline');
+  const { messages, isLoaded, hasSynced, hasOlder } = useConversationMessages({ id: conversationId, isMember });
+  const [isTargetLoaded, setIsTargetLoaded] = useState(!targetMessageId);
+
+  useEffect(() => {
+    if (targetMessageId)
+      void messaging
+        .getHistory(conversationId)
+        .loadThroughMessage(targetMessageId)
+        .then(() => setIsTargetLoaded(true));
+  }, [messaging, conversationId, targetMessageId]);
+
+  function renderContent(): ReactNode {
+    if (!isLoaded || !isTargetLoaded) return null;
+    if (messages.length > 0)
+      return (
+        <MessageList
+          conversationId={conversationId}
+          messages={messages}
+          isGroup={isGroup}
+          hasOlder={hasOlder}
+          targetMessageId={targetMessageId}
+        />
+      );
+    if (!isMember) return null;
+    if (hasSynced) return <EmptyState icon="chatbubble-ellipses-outline" text={t('chats.conversationEmpty')} />;
+    return isOnline ? <LoadingState /> : <EmptyState icon="cloud-offline-outline" text={t('chats.historyOffline')} />;
+  }
+
+  return <View style={styles.history}>{renderContent()}</View>;
+});
+
+const styles = StyleSheet.create({ history: { flex: 1 } });

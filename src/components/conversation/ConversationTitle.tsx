@@ -1,0 +1,41 @@
+// The chat's avatar and name in the header.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CORNER_RADIUS } from '../../config/designTokens';
+import type { Chat } from '../../types/conversation';
+import { PressableSurface } from '../common/PressableSurface';
+import { getChatAvatarSubject, ProfileAvatar } from '../common/ProfileAvatar';
+import { ThemedText } from '../common/ThemedText';
+
+export function ConversationTitle({ chat }: { chat: Chat }): ReactNode {
+  const { t } = useTranslation();
+  const infoTitle = t(chat.kind === 'group' ? 'groups.infoTitle' : 'contacts.infoTitle');
+  return (
+    <PressableSurface aria-label={`${chat.title}, ${infoTitle}`} style={styles.title}>
+      <ProfileAvatar profile={getChatAvatarSubject(chat)} size={40} />
+      <View style={styles.text}>
+        <ThemedText variant="strong" numberOfLines={1}>
+          {chat.title}
+        </ThemedText>
+        {chat.isMember && (
+          <ThemedText variant="detail" tone="secondary" numberOfLines={1}>
+            {chat.peer ? `@${chat.peer.handle}` : t('groups.memberCount', { count: chat.memberCount })}
+          </ThemedText>
+        )}
+      </View>
+    </PressableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 4,
+    borderRadius: CORNER_RADIUS.control,
+  },
+  text: { flex: 1 },
+});

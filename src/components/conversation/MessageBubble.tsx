@@ -1,0 +1,94 @@
+// A message's content, time and delivery state. Incoming bubbles are blue, outgoing ones pale.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { BOX_SHADOW, CORNER_RADIUS, PRIMARY_GRADIENT } from '../../config/designTokens';
+import { usePalette } from '../../context/PaletteContext';
+import type { DeliveryState, Message } from '../../types/message';
+import { formatDate } from '../../utils/dateFormat';
+import { getMessageTime, hasUserContent } from '../../utils/messages';
+import { CallRecordContent } from '../calls/CallRecordContent';
+import { GradientView } from '../common/GradientView';
+import { LinkedText } from '../common/LinkedText';
+import { ThemedIcon } from '../common/ThemedIcon';
+import { ThemedText } from '../common/ThemedText';
+import { AttachmentContent } from '../media/AttachmentContent';
+
+const STATE_ICONS = {
+  sending: { name: 'time-outline', tone: 'secondary' },
+  sent: { name: 'checkmark', tone: 'secondary' },
+  read: { name: 'checkmark-done', tone: 'accent' },
+  failed: { name: 'alert-circle', tone: 'destructive' },
+} as const;
+
+interface MessageBubbleProps {
+  message: Message;
+  deliveryState: DeliveryState | undefined;
+  /** For controls inside the bubble, which receive the touch instead of the row. */
+  onLongPress(event: GestureResponderEvent): void;
+}
+
+export function MessageBubble({ message, deliveryState, onLongPress }: MessageBubbleProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { outgoingFill, divider } = usePalette();
+  const isOwn = deliveryState !== undefined;
+  const tone = isOwn ? 'primary' : 'inverse';
+
+  function renderContent(): ReactNode {
+    if (message.state === 'recalled') {
+      return (
+        <ThemedText tone={tone} style={[styles.text, styles.recalled]}>
+          {t('chats.recalled')}
+        </ThemedText>
+      );
+    }
+    if (message.call) return <CallRecordContent message={message} tone={tone} onLongPress={onLongPress} />;
+    if (message.attachment) return <AttachmentContent message={message} tone={tone} onLongPress={onLongPress} />;
+    return (
+      <ThemedText tone={tone} style={styles.text}>
+        <LinkedText text={message.body ?? ''} />
+      </ThemedText>
+    );
+  }
+
+  return (
+    <GradientView
+      colors={isOwn ? [outgoingFill, outgoingFill] : PRIMARY_GRADIENT}
+      style={[styles.bubble, isOwn ? [styles.outgoing, { borderColor: divider }] : styles.incoming]}
+    >
+      {renderContent()}
+      <View style={styles.footer}>
+        <ThemedText variant="caption" tone={isOwn ? 'secondary' : 'inverse'} style={styles.time}>
+          {formatDate(getMessageTime(message), 'time', i18n.language)}
+        </ThemedText>
+        {isOwn && hasUserContent(message) && (
+          <ThemedIcon
+            {...STATE_ICONS[deliveryState]}
+            size={15}
+            testID="message-state"
+            label={t(`chats.states.${deliveryState}`)}
+          />
+        )}
+      </View>
+    </GradientView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: 10,
+    paddingHorizontal: 13,
+    paddingVertical: 7,
+    borderRadius: CORNER_RADIUS.row,
+    boxShadow: BOX_SHADOW.low,
+  },
+  incoming: { borderBottomLeftRadius: 4 },
+  outgoing: { borderBottomRightRadius: 4, borderWidth: 1 },
+  text: { flexShrink: 1, maxWidth: '100%' },
+  recalled: { fontStyle: 'italic' },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: 3, marginLeft: 'auto' },
+  time: { userSelect: 'none' },
+});

@@ -1,0 +1,121 @@
+// The virtualized messages of a conversation, newest at the bottom.
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { BOX_SHADOW, LAYOUT } from '../../config/designTokens';
+import { useAccountClient } from '../../context/AccountContext';
+import { useMemberProfiles } from '../../hooks/useChat';
+import { useDeviceStatus } from '../../hooks/useDeviceStatus';
+import { useMessageScroll } from '../../hooks/useMessageScroll';
+import { useRecord } from '../../hooks/useRecord';
+import { getUnreadMessages } from '../../services/messaging/conversationSummary';
+import type { Message } from '../../types/message';
+import { getLocalDayIndex } from '../../utils/dateFormat';
+import { getDeliveryState, getMessageTime } from '../../utils/messages';
+import { IconButton } from '../common/IconButton';
+import { ThemedText } from '../common/ThemedText';
+import { MessageRow } from './MessageRow';
+import { useMessageMenuItems } from './useMessageMenuItems';
+
+const POSITION_ANCHOR = { startRenderingFromBottom: true };
+const getMessageKey = (message: Message): string => message.id;
+const getMessageKind = (message: Message): string => message.kind;
+
+interface MessageListProps {
+  conversationId: string;
+  messages: Message[];
+  isGroup: boolean;
+  hasOlder: boolean;
+  targetMessageId?: string;
+}
+
+function OlderMessagesNotice(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ThemedText variant="detail" tone="secondary" style={styles.notice}>
+      {t(useDeviceStatus('isOnline') ? 'common.loading' : 'chats.olderOffline')}
+    </ThemedText>
+  );
+}
+
+export function MessageList({
+  conversationId,
+  messages,
+  isGroup,
+  hasOlder,
+  targetMessageId,
+}: MessageListProps): ReactNode {
+  const { t } = useTranslation();
+  const { messaging, userId } = useAccountClient();
+  const profiles = useMemberProfiles(conversationId);
+  const peerReadAt = useRecord(messaging.tables.peerReadMarkers, conversationId)?.lastReadAt ?? 0;
+  const getMenuItems = useMessageMenuItems();
+  const [{ firstUnreadId, initialIndex }] = useState(() => {
+    const unreadId = getUnreadMessages(
+      messaging.tables,
+      conversationId,
+      messaging.getHistory(conversationId).getState().messages,
+    )[0]?.id;
+    return {
+      firstUnreadId: unreadId,
+      initialIndex: messages.findIndex(({ id }) => id === (targetMessageId ?? unreadId)),
+    };
+  });
+  const { listRef, listProps, isFarFromEnd, scrollToNewest } = useMessageScroll(
+    conversationId,
+    messages,
+    initialIndex < 0,
+  );
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        {...listProps}
+        testID="message-list"
+        data={messages}
+        keyExtractor={getMessageKey}
+        getItemType={getMessageKind}
+        initialScrollIndex={initialIndex < 0 ? undefined : initialIndex}
+        maintainVisibleContentPosition={POSITION_ANCHOR}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={hasOlder ? OlderMessagesNotice : undefined}
+        renderItem={({ item: message, index }) => {
+          const previous = messages[index - 1];
+          const isOwn = message.senderId === userId;
+          const startsDay = previous
+            ? getLocalDayIndex(getMessageTime(previous)) < getLocalDayIndex(getMessageTime(message))
+            : !hasOlder;
+          return (
+            <MessageRow
+              message={message}
+              profiles={profiles}
+              deliveryState={isOwn ? getDeliveryState(message, peerReadAt) : undefined}
+              startsDay={startsDay}
+              startsUnread={message.id === firstUnreadId}
+              isHighlighted={message.id === targetMessageId}
+              hasAvatarColumn={isGroup && !isOwn}
+              startsSenderRun={startsDay || previous?.senderId !== message.senderId || previous.kind === 'system'}
+              getMenuItems={getMenuItems}
+            />
+          );
+        }}
+      />
+      {isFarFromEnd && (
+        <IconButton
+          variant="opaque"
+          icon="chevron-down"
+          label={t('chats.jumpToNewest')}
+          onPress={scrollToNewest}
+          style={styles.jumpButton}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { textAlign: 'center', padding: 12 },
+  jumpButton: { position: 'absolute', right: LAYOUT.listGutter, bottom: 8, boxShadow: BOX_SHADOW.low },
+});

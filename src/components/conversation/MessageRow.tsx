@@ -1,0 +1,103 @@
+// One message with the separators above it and, in a group, its sender.
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
+import { usePalette } from '../../context/PaletteContext';
+import { describeMessage, getMemberName } from '../../i18n/messageText';
+import type { DeliveryState, Message } from '../../types/message';
+import type { MenuItem } from '../../types/overlays';
+import type { PublicProfile } from '../../types/user';
+import { getMessageTime } from '../../utils/messages';
+import { MenuTarget } from '../common/MenuTarget';
+import { ProfileAvatar } from '../common/ProfileAvatar';
+import { ThemedText } from '../common/ThemedText';
+import { MessageBubble } from './MessageBubble';
+import { DateSeparator, UnreadDivider } from './MessageSeparators';
+import { SendFailureNotice } from './SendFailureNotice';
+
+const AVATAR_SIZE = 32;
+const MENU_BUTTON_GUTTER = 40;
+
+interface MessageRowProps {
+  message: Message;
+  profiles: Record<string, PublicProfile>;
+  /** Set for the user's own messages only. */
+  deliveryState: DeliveryState | undefined;
+  startsDay: boolean;
+  startsUnread: boolean;
+  startsSenderRun: boolean;
+  hasAvatarColumn: boolean;
+  isHighlighted: boolean;
+  getMenuItems(message: Message): MenuItem[];
+}
+
+export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactNode {
+  const { message, profiles, deliveryState, hasAvatarColumn, getMenuItems } = props;
+  const { t } = useTranslation();
+  const { selectedFill } = usePalette();
+  const isOwn = deliveryState !== undefined;
+  const showsSender = hasAvatarColumn && props.startsSenderRun;
+  const sender = profiles[message.senderId];
+
+  return (
+    <>
+      {props.startsDay && <DateSeparator timeMs={getMessageTime(message)} />}
+      {props.startsUnread && <UnreadDivider />}
+      {message.kind === 'system' ? (
+        <ThemedText testID="system-message" variant="help" tone="secondary" style={styles.systemText}>
+          {describeMessage(message, profiles, t)}
+        </ThemedText>
+      ) : (
+        <View
+          testID="message-row"
+          style={[
+            styles.row,
+            isOwn && styles.ownRow,
+            hasAvatarColumn && styles.indentedRow,
+            props.isHighlighted && { backgroundColor: selectedFill },
+          ]}
+        >
+          {showsSender && (
+            <View style={styles.sender}>
+              <View style={styles.avatar}>{sender && <ProfileAvatar profile={sender} size={AVATAR_SIZE} />}</View>
+              <ThemedText variant="captionStrong" tone="secondary" numberOfLines={1}>
+                {getMemberName(profiles, message.senderId, t)}
+              </ThemedText>
+            </View>
+          )}
+          <MenuTarget
+            getItems={() => getMenuItems(message)}
+            style={isOwn ? styles.ownTarget : styles.target}
+            buttonStyle={isOwn ? styles.ownMenuButton : styles.menuButton}
+          >
+            {(triggerProps) => (
+              <Pressable {...triggerProps} accessible={message.kind === 'text'} style={styles.bubbleFrame}>
+                <MessageBubble
+                  message={message}
+                  deliveryState={deliveryState}
+                  onLongPress={triggerProps.onContextMenu}
+                />
+              </Pressable>
+            )}
+          </MenuTarget>
+          {message.state === 'failed' && <SendFailureNotice message={message} />}
+        </View>
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start', paddingHorizontal: LAYOUT.listGutter, paddingVertical: 4 },
+  ownRow: { alignItems: 'flex-end' },
+  indentedRow: { paddingLeft: LAYOUT.listGutter + AVATAR_SIZE + 6 },
+  sender: { maxWidth: '80%', paddingLeft: 6, paddingBottom: 2 },
+  avatar: { position: 'absolute', top: 2, left: -(AVATAR_SIZE + 6) },
+  target: { maxWidth: '92%', paddingRight: MENU_BUTTON_GUTTER },
+  ownTarget: { maxWidth: '92%', paddingLeft: MENU_BUTTON_GUTTER },
+  menuButton: { top: 4, right: 0 },
+  ownMenuButton: { top: 4, left: 0 },
+  bubbleFrame: { maxWidth: LAYOUT.maxBubbleWidth, borderRadius: CORNER_RADIUS.row, cursor: 'auto' },
+  systemText: { alignSelf: 'center', maxWidth: '80%', paddingVertical: 6, textAlign: 'center' },
+});

@@ -1,0 +1,44 @@
+// The date pill and the unread divider between messages.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { CORNER_RADIUS } from '../../config/designTokens';
+import { useAccountClient } from '../../context/AccountContext';
+import { usePalette } from '../../context/PaletteContext';
+import { formatDate, getLocalDayIndex } from '../../utils/dateFormat';
+import { ThemedText } from '../common/ThemedText';
+
+export function DateSeparator({ timeMs }: { timeMs: number }): ReactNode {
+  const { t, i18n } = useTranslation();
+  const ageInDays = getLocalDayIndex(useAccountClient().clock.getServerTime()) - getLocalDayIndex(timeMs);
+  return (
+    <ThemedText variant="caption" tone="secondary" style={[styles.date, { borderColor: usePalette().divider }]}>
+      {[t('chats.today'), t('chats.yesterday')][ageInDays] ?? formatDate(timeMs, 'longDate', i18n.language)}
+    </ThemedText>
+  );
+}
+
+export function UnreadDivider(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ThemedText
+      variant="captionStrong"
+      tone="accent"
+      style={[styles.unread, { backgroundColor: usePalette().selectedFill }]}
+    >
+      {t('chats.unreadDivider')}
+    </ThemedText>
+  );
+}
+
+const styles = StyleSheet.create({
+  date: {
+    alignSelf: 'center',
+    marginVertical: 8,
+    paddingHorizontal: 16,
+    paddingVertical: 4,
+    borderWidth: 1,
+    borderRadius: CORNER_RADIUS.control,
+  },
+  unread: { marginVertical: 8, paddingVertical: 5, textAlign: 'center' },
+});

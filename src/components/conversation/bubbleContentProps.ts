@@ -1,0 +1,11 @@
+// Props of the components that fill a message bubble.
+import type { GestureResponderEvent } from 'react-native';
+import type { Message } from '../../types/message';
+
+export interface BubbleContentProps {
+  message: Message;
+  /** `inverse` on the blue incoming bubble. */
+  tone: 'primary' | 'inverse';
+  /** Opens the message menu. A Pressable inside the bubble must pass it on. */
+  onLongPress(event: GestureResponderEvent): void;
+}

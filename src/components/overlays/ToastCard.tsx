@@ -1,0 +1,94 @@
+// A notice at the top of the window that closes by itself.
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BOX_SHADOW, CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
+import { usePalette } from '../../context/PaletteContext';
+import type { ToastRequest } from '../../types/overlays';
+import { IconButton } from '../common/IconButton';
+import { IconCircle } from '../common/IconCircle';
+import { PressableSurface } from '../common/PressableSurface';
+import { ThemedText } from '../common/ThemedText';
+import { SlideIn } from './SlideIn';
+
+const TOAST_DURATION_MS = 4_000;
+const ERROR_TOAST_DURATION_MS = 8_000;
+
+export function ToastCard({ toast, onClose }: { toast: ToastRequest; onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { title, body, isError, icon = isError ? 'alert' : 'checkmark', onPress } = toast;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.title);
+    const timer = setTimeout(onClose, toast.isError ? ERROR_TOAST_DURATION_MS : TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast, onClose]);
+
+  function openTarget(): void {
+    onClose();
+    onPress?.();
+  }
+
+  const content = (
+    <>
+      <IconCircle icon={icon} size={40} isDestructive={isError} />
+      <View style={styles.text}>
+        <ThemedText variant="label">{title}</ThemedText>
+        {body !== undefined && (
+          <ThemedText variant="detail" tone="secondary" numberOfLines={2}>
+            {body}
+          </ThemedText>
+        )}
+      </View>
+    </>
+  );
+  return (
+    <View style={[styles.layer, { top: useSafeAreaInsets().top + 68 }]}>
+      <SlideIn
+        fromEdge="top"
+        role="alert"
+        testID="toast"
+        style={[styles.toast, palette.bevel, { backgroundColor: palette.overlay }]}
+      >
+        {onPress ? (
+          <PressableSurface onPress={openTarget} style={styles.content}>
+            {content}
+          </PressableSurface>
+        ) : (
+          <View style={styles.content}>{content}</View>
+        )}
+        <IconButton icon="close" iconSize={18} tone="secondary" label={t('common.close')} onPress={onClose} />
+      </SlideIn>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    left: LAYOUT.listGutter,
+    right: LAYOUT.listGutter,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: 420,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 4,
+    borderRadius: CORNER_RADIUS.card,
+    boxShadow: BOX_SHADOW.high,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 8,
+    borderRadius: CORNER_RADIUS.dialog,
+  },
+  text: { flex: 1 },
+});

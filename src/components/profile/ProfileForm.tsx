@@ -1,0 +1,83 @@
+// The display name and handle form of Profile Setup and Edit profile.
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useAccountClient } from '../../context/AccountContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { hasErrorReason } from '../../types/errors';
+import { handleSchema } from '../../types/inputSchemas';
+import { DISPLAY_NAME_LIMIT } from '../../types/limits';
+import { validateText } from '../../utils/text';
+import { ActionButton } from '../common/ActionButton';
+import { ErrorText } from '../common/ErrorText';
+import { FormField } from '../common/FormField';
+import { ProfileAvatar } from '../common/ProfileAvatar';
+
+export function ProfileForm({ onSaved }: { onSaved?(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { profile, userId } = useAccountClient();
+  const { user } = useStore(profile.store);
+  const [nameInput, setNameInput] = useState(user?.displayName ?? '');
+  const [handleInput, setHandleInput] = useState(user?.handle ?? '');
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const { runAction, isPending, error, errorText, clearError } = useAsyncAction();
+
+  const displayName = nameInput.trim();
+  const nameValidity = validateText(displayName, DISPLAY_NAME_LIMIT);
+  const nameErrors = {
+    valid: undefined,
+    blank: hasSubmitted ? t('profile.errors.nameBlank') : undefined,
+    tooLong: t('profile.errors.nameTooLong'),
+  };
+  const handle = handleSchema.safeParse(handleInput).data;
+  const isHandleTaken = hasErrorReason(error, 'profile.errors.handleTaken');
+  const handleFormatError = hasSubmitted && !handle ? t('profile.errors.handleInvalid') : undefined;
+
+  function submitProfile(): void {
+    setHasSubmitted(true);
+    if (!handle || nameValidity !== 'valid') return;
+    void runAction(async () => {
+      if (handle === user?.handle) profile.updateProfile({ displayName });
+      else await profile.saveProfile({ displayName, handle });
+      onSaved?.();
+    });
+  }
+
+  return (
+    <View style={styles.form}>
+      <View style={styles.avatar}>
+        <ProfileAvatar profile={{ id: userId, displayName, avatarKey: user?.avatarKey ?? null }} size={110} />
+      </View>
+      <FormField
+        label={t('profile.displayName')}
+        icon="person-outline"
+        autoComplete="name"
+        limit={DISPLAY_NAME_LIMIT}
+        value={nameInput}
+        errorText={nameErrors[nameValidity]}
+        onChangeText={setNameInput}
+        onSubmitEditing={submitProfile}
+      />
+      <FormField
+        label={t('profile.handle')}
+        icon="at-outline"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="username"
+        value={handleInput}
+        helpText={t('profile.handleHelp')}
+        errorText={isHandleTaken ? errorText : handleFormatError}
+        onChangeText={(text) => {
+          setHandleInput(text);
+          clearError();
+        }}
+        onSubmitEditing={submitProfile}
+      />
+      {!isHandleTaken && <ErrorText text={errorText} />}
+      <ActionButton label={t('common.save')} isPending={isPending} onPress={submitProfile} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: 16 }, avatar: { alignItems: 'center' } });

@@ -1,0 +1,105 @@
+// Colors, type, radii, shadows and layout measures. LOOK.md explains them.
+import { Platform, type TextStyle } from 'react-native';
+
+export type Gradient = readonly [string, string, ...string[]];
+
+export const LIGHT_PALETTE = {
+  isDark: false,
+  background: ['#87CEEB', '#C5E8F7', '#E8F6FF'] as Gradient,
+  /** Menus, sheets, dialogs and toasts are opaque. */
+  overlay: '#E8F6FF',
+  text: { primary: '#1A2840', secondary: '#395065', accent: '#074F88', destructive: '#9B1313', inverse: '#FFFFFF' },
+  inputFill: 'rgba(255, 255, 255, 0.35)',
+  inputBorder: '#4F6F8C',
+  bannerFill: 'rgba(30, 156, 240, 0.08)',
+  selectedFill: 'rgba(30, 156, 240, 0.12)',
+  hoverFill: 'rgba(255, 255, 255, 0.3)',
+  outgoingFill: 'rgba(255, 255, 255, 0.5)',
+  divider: 'rgba(30, 156, 240, 0.25)',
+  bevel: {
+    borderWidth: 1.5,
+    borderTopColor: 'rgba(255, 255, 255, 0.85)',
+    borderLeftColor: 'rgba(255, 255, 255, 0.55)',
+    borderBottomColor: 'rgba(10, 77, 122, 0.35)',
+    borderRightColor: 'rgba(10, 77, 122, 0.22)',
+  },
+};
+
+export type Palette = typeof LIGHT_PALETTE;
+export type TextTone = keyof Palette['text'];
+
+export const DARK_PALETTE: Palette = {
+  isDark: true,
+  background: ['#0F2027', '#203A43', '#2C5364'],
+  overlay: '#1B333D',
+  text: { primary: '#FFFFFF', secondary: '#D3DEE4', accent: '#ADDEFF', destructive: '#FFC7C7', inverse: '#FFFFFF' },
+  inputFill: 'rgba(0, 0, 0, 0.18)',
+  inputBorder: '#93A9B5',
+  bannerFill: 'rgba(30, 156, 240, 0.12)',
+  selectedFill: 'rgba(30, 156, 240, 0.18)',
+  hoverFill: 'rgba(255, 255, 255, 0.07)',
+  outgoingFill: 'rgba(255, 255, 255, 0.09)',
+  divider: 'rgba(255, 255, 255, 0.16)',
+  bevel: {
+    borderWidth: 1.5,
+    borderTopColor: 'rgba(255, 255, 255, 0.45)',
+    borderLeftColor: 'rgba(255, 255, 255, 0.3)',
+    borderBottomColor: 'rgba(255, 255, 255, 0.14)',
+    borderRightColor: 'rgba(255, 255, 255, 0.2)',
+  },
+};
+
+/** White text reaches 4.5:1 on each of these fills. */
+export const PRIMARY_GRADIENT: Gradient = ['#0D7BC5', '#085FA3'];
+export const DESTRUCTIVE_GRADIENT: Gradient = ['#E02424', '#C0392B'];
+export const BADGE_FILLS = { unread: '#188842', muted: '#5C6F80', tab: '#E01414' };
+export const AVATAR_FILLS = ['#C25204', '#8250F5', '#DD1679', '#047F95', '#0B845C', '#A16707', '#5E61F0', '#E11D48'];
+export const SCRIM_COLOR = 'rgba(0, 0, 0, 0.45)';
+
+export const CORNER_RADIUS = { small: 10, control: 14, row: 18, dialog: 20, card: 24, pill: 999 };
+
+export const BOX_SHADOW = {
+  low: '2px 4px 10px rgba(14, 110, 168, 0.18)',
+  medium: '0px 4px 12px rgba(30, 156, 240, 0.4)',
+  high: '0px 4px 24px rgba(6, 44, 74, 0.35)',
+};
+
+export const LAYOUT = {
+  listGutter: 14,
+  formGutter: 20,
+  rowGap: 10,
+  touchTarget: 44,
+  splitViewMinWidth: 900,
+  tabRailWidth: 96,
+  listPaneWidth: 360,
+  maxBubbleWidth: 560,
+  maxContentWidth: 640,
+};
+
+/** Phones fall back to a system font for scripts that Inter lacks; a browser needs the fallback named. */
+const withFallback = (fontFamily: string): string =>
+  Platform.select({ web: `${fontFamily}, sans-serif`, default: fontFamily });
+
+export const FONT_FAMILY = {
+  regular: withFallback('Inter_400Regular'),
+  semiBold: withFallback('Inter_600SemiBold'),
+  bold: withFallback('Inter_700Bold'),
+};
+
+/** A line height of 1.5 leaves room for Thai and Devanagari marks. */
+function createTextStyle(fontSize: number, weight: keyof typeof FONT_FAMILY): TextStyle {
+  return { fontSize, lineHeight: Math.round(fontSize * 1.5), fontFamily: FONT_FAMILY[weight] };
+}
+
+export const TEXT_STYLES = {
+  display: { ...createTextStyle(26, 'bold'), letterSpacing: -0.5 },
+  title: createTextStyle(20, 'bold'),
+  header: createTextStyle(17, 'bold'),
+  strong: createTextStyle(15, 'bold'),
+  body: createTextStyle(15, 'regular'),
+  label: createTextStyle(14, 'semiBold'),
+  help: createTextStyle(13, 'regular'),
+  detail: createTextStyle(12, 'regular'),
+  caption: createTextStyle(11, 'regular'),
+  captionStrong: createTextStyle(11, 'bold'),
+} satisfies Record<string, TextStyle>;

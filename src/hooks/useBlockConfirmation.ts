@@ -1,0 +1,19 @@
+// Blocks a user after confirmation.
+import { useTranslation } from 'react-i18next';
+import { useAccountClient } from '../context/AccountContext';
+import type { PublicProfile } from '../types/user';
+import { useOverlays } from './useOverlays';
+
+export function useBlockConfirmation(): (profile: PublicProfile) => void {
+  const { t } = useTranslation();
+  const { contacts } = useAccountClient();
+  const { requestConfirmation } = useOverlays();
+  return (profile) =>
+    requestConfirmation({
+      title: t('contacts.blockTitle', { name: profile.displayName }),
+      body: t('contacts.blockBody'),
+      confirmLabel: t('contacts.block'),
+      icon: 'ban-outline',
+      onConfirm: () => contacts.updateLink(profile.id, 'block'),
+    });
+}

@@ -1,0 +1,41 @@
+// The menu of a chat row.
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccountClient } from '../context/AccountContext';
+import type { Chat } from '../types/conversation';
+import type { MenuItem } from '../types/overlays';
+import { useOverlays } from './useOverlays';
+
+export function useChatMenuItems(): (chat: Chat) => MenuItem[] {
+  const { t } = useTranslation();
+  const { messaging } = useAccountClient();
+  const { requestConfirmation } = useOverlays();
+  return useCallback(
+    ({ id, isPinned, isMuted }) => [
+      {
+        label: t(isPinned ? 'chats.unpin' : 'chats.pin'),
+        icon: 'pin-outline',
+        onSelect: () => messaging.setPinned(id, !isPinned),
+      },
+      {
+        label: t(isMuted ? 'chats.unmute' : 'chats.mute'),
+        icon: isMuted ? 'notifications-outline' : 'notifications-off-outline',
+        onSelect: () => messaging.setMuted(id, !isMuted),
+      },
+      {
+        label: t('chats.deleteLocally'),
+        icon: 'trash-outline',
+        isDestructive: true,
+        onSelect: () =>
+          requestConfirmation({
+            title: t('chats.deleteLocallyTitle'),
+            body: t('chats.clearHistoryBody'),
+            confirmLabel: t('common.delete'),
+            icon: 'trash-outline',
+            onConfirm: () => messaging.deleteChatLocally(id),
+          }),
+      },
+    ],
+    [t, messaging, requestConfirmation],
+  );
+}

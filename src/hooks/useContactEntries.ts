@@ -1,0 +1,33 @@
+// The user's contact links, grouped by relation and sorted by name.
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useAccountClient } from '../context/AccountContext';
+import type { PublicProfile } from '../types/user';
+import { getContactLinkId, getContactRelation, getPeerProfile, type ContactRelation } from '../utils/contactLinks';
+import { useRecord } from './useRecord';
+
+export function useContactEntries(): Record<ContactRelation, PublicProfile[]> {
+  const { contacts, userId } = useAccountClient();
+  const { language } = useTranslation().i18n;
+  const links = useStore(contacts.links, (state) => state.records);
+  return useMemo(() => {
+    const entries: Record<ContactRelation, PublicProfile[]> = {
+      none: [],
+      contact: [],
+      incoming: [],
+      outgoing: [],
+      blocked: [],
+    };
+    for (const link of links.values()) entries[getContactRelation(link, userId)].push(getPeerProfile(link, userId));
+    const collator = new Intl.Collator(language);
+    for (const profiles of Object.values(entries))
+      profiles.sort((left, right) => collator.compare(left.displayName, right.displayName));
+    return entries;
+  }, [links, userId, language]);
+}
+
+export function useContactRelation(peerId: string | undefined): ContactRelation {
+  const { contacts, userId } = useAccountClient();
+  return getContactRelation(useRecord(contacts.links, getContactLinkId(userId, peerId ?? '')), userId);
+}

@@ -1,0 +1,47 @@
+// Keeps a conversation synced while it is on screen, and joins its stored and unsent messages.
+import { useEffect, useLayoutEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useAccountClient } from '../context/AccountContext';
+import type { HistoryState } from '../services/messaging/messageHistory';
+import type { Chat } from '../types/conversation';
+import type { Message } from '../types/message';
+
+/** Keeps the listener's set-up out of the frame that opens the conversation. */
+const PEER_MARKER_DELAY_MS = 50;
+
+export interface ConversationMessages extends Omit<HistoryState, 'messages'> {
+  /** Oldest first; unsent messages follow in queue order. */
+  messages: Message[];
+}
+
+export function useConversationMessages({ id, isMember }: Pick<Chat, 'id' | 'isMember'>): ConversationMessages {
+  const { messaging } = useAccountClient();
+  const history = useStore(
+    messaging.getHistory(id),
+    useShallow((state) => state),
+  );
+  const outboxMessages = useStore(
+    messaging.tables.outbox,
+    useShallow((state) => [...state.records.values()].filter((message) => message.conversationId === id)),
+  );
+
+  useLayoutEffect(() => messaging.retainConversation(id), [messaging, id]);
+  useEffect(() => {
+    if (!isMember) return;
+    let unsubscribe: (() => void) | undefined;
+    const timer = setTimeout(() => (unsubscribe = messaging.subscribeToPeerMarkers(id)), PEER_MARKER_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      unsubscribe?.();
+    };
+  }, [messaging, id, isMember]);
+
+  const messages = useMemo(() => {
+    if (outboxMessages.length === 0) return history.messages;
+    const storedIds = new Set(history.messages.map((message) => message.id));
+    const unsentMessages = outboxMessages.filter((message) => !storedIds.has(message.id));
+    return [...history.messages, ...unsentMessages.sort((left, right) => left.clientSequence - right.clientSequence)];
+  }, [history.messages, outboxMessages]);
+  return { ...history, messages };
+}

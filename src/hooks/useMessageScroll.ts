@@ -1,0 +1,94 @@
+// Scrolling of a message list: staying at the newest message, loading older pages and marking visible messages read.
+import { useIsFocused } from '@react-navigation/native';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import { useAccountClient } from '../context/AccountContext';
+import type { Message } from '../types/message';
+import { useDeviceStatus } from './useDeviceStatus';
+
+const END_TOLERANCE = 24;
+const JUMP_BUTTON_DISTANCE = 300;
+/** Prepending near the top of the viewport shifts the rows, so older pages load well before it. */
+const PRELOAD_ROW_COUNT = 20;
+
+interface MessageScroll {
+  listRef: RefObject<FlashListRef<Message> | null>;
+  listProps: Pick<FlashListProps<Message>, 'onScroll' | 'onCommitLayoutEffect' | 'onContentSizeChange'>;
+  isFarFromEnd: boolean;
+  scrollToNewest(): void;
+}
+
+export function useMessageScroll(conversationId: string, messages: Message[], startsAtEnd: boolean): MessageScroll {
+  const { messaging } = useAccountClient();
+  const listRef = useRef<FlashListRef<Message>>(null);
+  const positionRef = useRef({ isAtEnd: startsAtEnd, offset: 0 });
+  const inspectionTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const isScreenFocused = useIsFocused();
+  const isViewed = useDeviceStatus('isFocused') && isScreenFocused;
+  const isOnline = useDeviceStatus('isOnline');
+
+  function inspectVisibleRows(): void {
+    if (!listRef.current?.getLayout(0)) return;
+    const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
+    if (endIndex < 0) return;
+    const history = messaging.getHistory(conversationId);
+    // A failed request is repeated at the next scroll or reconnection.
+    if (startIndex < PRELOAD_ROW_COUNT && history.getState().hasOlder)
+      history.loadOlderMessages().catch(() => undefined);
+    const newestVisible = messages.findLast((message, index) => index <= endIndex && message.serverAt !== null);
+    if (isViewed && newestVisible?.serverAt) messaging.markMessageRead(newestVisible);
+  }
+
+  function scheduleInspection(): void {
+    clearTimeout(inspectionTimerRef.current);
+    inspectionTimerRef.current = setTimeout(inspectVisibleRows, positionRef.current.isAtEnd ? 120 : 0);
+  }
+
+  function followNewest(): void {
+    if (positionRef.current.isAtEnd) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
+  function scrollToNewest(): void {
+    positionRef.current.isAtEnd = true;
+    followNewest();
+  }
+
+  const onConditionsChange = useEffectEvent(scheduleInspection);
+  useEffect(() => {
+    onConditionsChange();
+    return () => clearTimeout(inspectionTimerRef.current);
+  }, [isViewed, isOnline, messages]);
+
+  const lastMessage = messages.at(-1);
+  const lastQueuedId = lastMessage?.state === 'sending' ? lastMessage.id : undefined;
+  const initialLastIdRef = useRef(lastMessage?.id);
+  const onMessageQueued = useEffectEvent(scrollToNewest);
+  useLayoutEffect(() => {
+    if (lastQueuedId && lastQueuedId !== initialLastIdRef.current) onMessageQueued();
+  }, [lastQueuedId]);
+
+  return {
+    listRef,
+    isFarFromEnd,
+    scrollToNewest,
+    listProps: {
+      onContentSizeChange: followNewest,
+      onCommitLayoutEffect() {
+        followNewest();
+        scheduleInspection();
+      },
+      onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+        const distanceFromEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+        const { isAtEnd, offset } = positionRef.current;
+        // Growing content also increases the distance; only an upward scroll leaves the end.
+        positionRef.current = {
+          isAtEnd: distanceFromEnd < END_TOLERANCE || (isAtEnd && contentOffset.y >= offset),
+          offset: contentOffset.y,
+        };
+        setIsFarFromEnd(!positionRef.current.isAtEnd && distanceFromEnd > JUMP_BUTTON_DISTANCE);
+        scheduleInspection();
+      },
+    },
+  };
+}

@@ -1,0 +1,26 @@
+// A message as one piece of text in the reader's language, for previews, quotes and notifications.
+import type { TFunction } from 'i18next';
+import type { Message } from '../types/message';
+import type { PublicProfile } from '../types/user';
+
+type Profiles = Record<string, PublicProfile>;
+
+export function getMemberName(profiles: Profiles, userId: string, t: TFunction): string {
+  return profiles[userId]?.displayName ?? t('chats.unknownUser');
+}
+
+export function describeMessage(message: Message, profiles: Profiles, t: TFunction): string {
+  const { kind, systemEvent, call } = message;
+  if (message.state === 'recalled') return t('chats.recalled');
+  if (call) return t(`chats.callOutcomes.${call.outcome}`);
+  if (systemEvent) {
+    const targetNames = (systemEvent.targetIds ?? []).map((userId) => getMemberName(profiles, userId, t));
+    return t(`groups.events.${systemEvent.type}`, {
+      name: getMemberName(profiles, message.senderId, t),
+      targets: targetNames.join(t('groups.nameSeparator')),
+      title: systemEvent.title,
+    });
+  }
+  if (kind === 'image' || kind === 'voice') return t(`chats.kinds.${kind}`);
+  return message.body ?? message.attachment?.fileName ?? '';
+}

@@ -1,0 +1,47 @@
+// The signed-in app: the tabs, the screens above them, and the overlays beside the navigator.
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { CallOverlay } from '../components/calls/CallOverlay';
+import { SkyBackground } from '../components/common/SkyBackground';
+import { OverlayHost } from '../components/overlays/OverlayHost';
+import { useIsSplitView } from '../hooks/useIsSplitView';
+import type { AppRouteParams, DetailRouteParams } from '../types/routes';
+import { DETAIL_ROUTES, LINKING_OPTIONS } from './linking';
+import { PaneLayout } from './PaneLayout';
+import { TabNavigator } from './TabNavigator';
+import { WindowTitle } from './WindowTitle';
+
+const Stack = createNativeStackNavigator<AppRouteParams>();
+const NAVIGATION_THEME: Theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: 'transparent' } };
+
+export function RootNavigator(): ReactNode {
+  const { t } = useTranslation();
+  const hasPanes = useIsSplitView() || Platform.OS === 'web';
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME} linking={LINKING_OPTIONS} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, descriptors, children }) =>
+          hasPanes ? (
+            <PaneLayout screens={state.routes.map(({ key }) => ({ key, element: descriptors[key]!.render() }))} />
+          ) : (
+            <>{children}</>
+          )
+        }
+        // A native transition shows two screens at once, so each needs its own background.
+        screenLayout={({ children }) => (hasPanes ? children : <SkyBackground>{children}</SkyBackground>)}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {Object.entries(DETAIL_ROUTES).map(([name, { component }]) => (
+          <Stack.Screen key={name} name={name as keyof DetailRouteParams} component={component as ComponentType} />
+        ))}
+      </Stack.Navigator>
+      <WindowTitle appName={t('common.appName')} />
+      <CallOverlay />
+      <OverlayHost />
+    </NavigationContainer>
+  );
+}

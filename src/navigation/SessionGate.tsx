@@ -1,0 +1,54 @@
+// Chooses between sign-in, Profile Setup and the signed-in app.
+import { useEffect, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { createLazyComponent } from '../components/common/createLazyComponent';
+import { OverlayHost } from '../components/overlays/OverlayHost';
+import { AccountProvider, useAccountClient } from '../context/AccountContext';
+import { useAppServices } from '../context/AppContext';
+import { EmailSignInScreen } from '../screens/EmailSignInScreen';
+import { OpenElsewhereScreen } from '../screens/OpenElsewhereScreen';
+import { RootNavigator } from './RootNavigator';
+
+/** Lets the first screen paint before the Firebase SDK is evaluated. A hidden window has no animation frames to wait for. */
+const CONNECT_DELAY_MS = 50;
+
+const ProfileSetupScreen = createLazyComponent(
+  async () => (await import('../screens/ProfileSetupScreen')).ProfileSetupScreen,
+);
+
+function AccountGate(): ReactNode {
+  const { session } = useAppServices();
+  const hasProfile = useStore(useAccountClient().profile.store, (state) => state.user !== null);
+  useEffect(() => {
+    const timer = setTimeout(session.connectClient, CONNECT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [session]);
+
+  if (hasProfile) return <RootNavigator />;
+  return (
+    <>
+      <ProfileSetupScreen />
+      <OverlayHost />
+    </>
+  );
+}
+
+export function SessionGate(): ReactNode {
+  const state = useStore(useAppServices().session.store);
+  switch (state.status) {
+    case 'loading':
+      return null;
+    case 'failed':
+      throw state.error;
+    case 'openElsewhere':
+      return <OpenElsewhereScreen />;
+    case 'signedOut':
+      return <EmailSignInScreen />;
+    case 'signedIn':
+      return (
+        <AccountProvider key={state.client.deviceId} client={state.client}>
+          <AccountGate />
+        </AccountProvider>
+      );
+  }
+}

@@ -1,0 +1,97 @@
+// The tab pill: horizontal in the phone layout, a vertical rail in the split view.
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { CountBadge } from '../components/common/CountBadge';
+import { GradientView } from '../components/common/GradientView';
+import { PressableSurface } from '../components/common/PressableSurface';
+import { ThemedIcon } from '../components/common/ThemedIcon';
+import { ThemedText } from '../components/common/ThemedText';
+import { BOX_SHADOW, CORNER_RADIUS, LAYOUT, PRIMARY_GRADIENT } from '../config/designTokens';
+import { useAccountClient } from '../context/AccountContext';
+import { usePalette } from '../context/PaletteContext';
+import type { TabName } from '../types/routes';
+import { getContactRelation } from '../utils/contactLinks';
+
+const TAB_ICONS = { Chats: 'chatbubble', Contacts: 'people', Favorites: 'bookmark', Me: 'person-circle' } as const;
+
+export function TabBar({ state, navigation, insets, isRail }: BottomTabBarProps & { isRail: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { messaging, contacts, userId } = useAccountClient();
+  const badgeCounts: Partial<Record<TabName, number>> = {
+    Chats: useStore(messaging.chatList, (list) => list.unreadCount),
+    Contacts: useStore(
+      contacts.links,
+      ({ records }) => [...records.values()].filter((link) => getContactRelation(link, userId) === 'incoming').length,
+    ),
+  };
+  const placement = isRail
+    ? [styles.rail, { marginTop: insets.top + LAYOUT.listGutter, marginLeft: insets.left + 10 }]
+    : [styles.pill, { marginBottom: Math.max(insets.bottom, 10) + 4 }];
+
+  return (
+    <View role="tablist" style={[usePalette().bevel, placement]}>
+      {state.routes.map((route, index) => {
+        const name = route.name as TabName;
+        const isSelected = index === state.index;
+        const badgeCount = badgeCounts[name] ?? 0;
+        return (
+          <PressableSurface
+            key={name}
+            role="tab"
+            aria-label={t(`common.tabs.${name}`)}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={[styles.tab, !isRail && styles.pillTab]}
+          >
+            <View style={styles.tile}>
+              {isSelected && (
+                <GradientView colors={PRIMARY_GRADIENT} style={[StyleSheet.absoluteFill, styles.selectedTile]} />
+              )}
+              <ThemedIcon
+                name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+                size={21}
+                tone={isSelected ? 'inverse' : 'secondary'}
+              />
+              {badgeCount > 0 && <CountBadge count={badgeCount} fill="tab" style={styles.badge} />}
+            </View>
+            <ThemedText
+              variant={isSelected ? 'captionStrong' : 'caption'}
+              maxFontSizeMultiplier={1.3}
+              style={styles.label}
+            >
+              {t(`common.tabs.${name}`)}
+            </ThemedText>
+          </PressableSurface>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    marginHorizontal: LAYOUT.listGutter,
+    marginTop: 6,
+    paddingHorizontal: 10,
+    paddingVertical: 2,
+    borderRadius: 50,
+  },
+  rail: {
+    width: LAYOUT.tabRailWidth - 10,
+    alignSelf: 'flex-start',
+    gap: 6,
+    paddingHorizontal: 3,
+    paddingVertical: 14,
+    borderRadius: 36,
+  },
+  tab: { alignItems: 'center', gap: 3, paddingVertical: 6, borderRadius: CORNER_RADIUS.card },
+  pillTab: { flex: 1 },
+  tile: { width: 46, height: 38, alignItems: 'center', justifyContent: 'center' },
+  selectedTile: { borderRadius: CORNER_RADIUS.control, boxShadow: BOX_SHADOW.medium },
+  badge: { position: 'absolute', top: -5, right: -8 },
+  label: { textAlign: 'center' },
+});

@@ -1,0 +1,74 @@
+// The Contacts tab: handle search, requests and accepted contacts.
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { EmptyState, LoadingState } from '../components/common/EmptyState';
+import { RowFrame, RowList } from '../components/common/RowList';
+import { SearchField } from '../components/common/SearchField';
+import { SectionLabel } from '../components/common/SectionLabel';
+import { TabScreenLayout } from '../components/common/TabScreenLayout';
+import { ContactRow } from '../components/contacts/ContactRow';
+import { HandleSearchStatus } from '../components/contacts/HandleSearchStatus';
+import { useAccountClient } from '../context/AccountContext';
+import { useContactEntries } from '../hooks/useContactEntries';
+import { useHandleSearch } from '../hooks/useHandleSearch';
+import type { PublicProfile } from '../types/user';
+import { filterProfiles } from '../utils/contactLinks';
+
+/** A string is a section label. */
+type ListItem = string | PublicProfile;
+
+export function ContactListScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { profile, contacts } = useAccountClient();
+  const ownHandle = useStore(profile.store, (state) => state.user!.handle);
+  const hasSynced = useStore(contacts.links.syncStatus, (status) => status.hasSynced);
+  const [query, setQuery] = useState('');
+  const entries = useContactEntries();
+  const search = useHandleSearch(query);
+  const foundProfile = search.status === 'done' ? search.profile : null;
+
+  function buildSection(label: string, profiles: PublicProfile[]): ListItem[] {
+    const matches = filterProfiles(profiles, query).filter(({ id }) => id !== foundProfile?.id);
+    return matches.length > 0 ? [label, ...matches] : [];
+  }
+
+  const items: ListItem[] = [
+    ...(foundProfile ? [t('contacts.searchSection'), foundProfile] : []),
+    ...buildSection(t('contacts.incomingSection'), entries.incoming),
+    ...buildSection(t('contacts.outgoingSection'), entries.outgoing),
+    ...buildSection(
+      query ? t('common.tabs.Contacts') : t('contacts.contactCount', { count: entries.contact.length }),
+      entries.contact,
+    ),
+  ];
+
+  function renderEmptyList(): ReactNode {
+    if (search.status !== 'idle') return <HandleSearchStatus search={search} />;
+    return hasSynced ? (
+      <EmptyState icon="people-outline" text={t('contacts.empty', { handle: ownHandle })} />
+    ) : (
+      <LoadingState />
+    );
+  }
+
+  return (
+    <TabScreenLayout title={t('common.tabs.Contacts')}>
+      <SearchField label={t('contacts.searchLabel')} value={query} onChangeText={setQuery} />
+      {items.length === 0 ? (
+        renderEmptyList()
+      ) : (
+        <RowList
+          data={items}
+          keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+          getItemType={(item) => typeof item}
+          renderItem={({ item }) => (
+            <RowFrame>
+              {typeof item === 'string' ? <SectionLabel text={item} /> : <ContactRow profile={item} />}
+            </RowFrame>
+          )}
+        />
+      )}
+    </TabScreenLayout>
+  );
+}

@@ -1,0 +1,32 @@
+// One chat: header, messages and composer.
+import type { ReactNode } from 'react';
+import { CallButton } from '../components/calls/CallButton';
+import { MissingChat } from '../components/chats/MissingChat';
+import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
+import { ConversationFooter } from '../components/conversation/ConversationFooter';
+import { ConversationHistory } from '../components/conversation/ConversationHistory';
+import { ConversationTitle } from '../components/conversation/ConversationTitle';
+import { useChat } from '../hooks/useChat';
+import type { ScreenProps } from '../types/routes';
+
+export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {
+  const { conversationId, messageId } = route.params;
+  const chat = useChat(conversationId);
+  if (!chat) return <MissingChat />;
+  return (
+    <DetailScreenLayout
+      key={chat.id}
+      title={<ConversationTitle chat={chat} />}
+      actions={chat.isMember && <CallButton conversationId={chat.id} />}
+    >
+      <ConversationHistory
+        key={messageId}
+        conversationId={chat.id}
+        isGroup={chat.kind === 'group'}
+        isMember={chat.isMember}
+        targetMessageId={messageId}
+      />
+      <ConversationFooter chat={chat} />
+    </DetailScreenLayout>
+  );
+}

@@ -1,0 +1,19 @@
+// Changes the user's own profile.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
+import { ScrollColumn } from '../components/common/ScrollColumn';
+import { ProfileForm } from '../components/profile/ProfileForm';
+import { LAYOUT } from '../config/designTokens';
+import type { ScreenProps } from '../types/routes';
+
+export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <DetailScreenLayout title={t('profile.editTitle')}>
+      <ScrollColumn contentContainerStyle={{ padding: LAYOUT.formGutter }}>
+        <ProfileForm onSaved={() => navigation.isFocused() && navigation.goBack()} />
+      </ScrollColumn>
+    </DetailScreenLayout>
+  );
+}

@@ -1,0 +1,43 @@
+// Requests for menus, sheets, confirmation dialogs and toasts.
+import type Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+export interface MenuItem {
+  label: string;
+  icon: IconName;
+  isDestructive?: boolean;
+  /** An error or a rejection is shown in a toast. */
+  onSelect(): unknown;
+}
+
+export interface MenuRequest {
+  items: MenuItem[];
+  /** In window coordinates. */
+  anchor: { x: number; y: number };
+}
+
+export interface SheetRequest {
+  title: string;
+  renderContent(closeSheet: () => void): ReactNode;
+}
+
+export interface ConfirmationRequest {
+  title: string;
+  body: string;
+  confirmLabel: string;
+  icon: IconName;
+  /** The default is true. */
+  isDestructive?: boolean;
+  /** An error or a rejection is shown in a toast. */
+  onConfirm(): unknown;
+}
+
+export interface ToastRequest {
+  title: string;
+  body?: string;
+  icon?: IconName;
+  isError?: boolean;
+  onPress?(): void;
+}
