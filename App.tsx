@@ -11,11 +11,13 @@ import { createTranslator } from './src/i18n/translator';
 import { SessionGate } from './src/navigation/SessionGate';
 import { CrashScreen } from './src/screens/CrashScreen';
 import { createSessionController } from './src/services/auth/sessionController';
+import { cacheAppShell } from './src/services/platform/offlineShell';
 import type { Adapters } from './src/types/adapters';
 
 export function createApp(adapters: Adapters): ComponentType {
   const services: AppServices = { adapters, session: createSessionController(adapters) };
   const translator = createTranslator();
+  cacheAppShell();
 
   async function restartApp(): Promise<void> {
     // Disposal stores the pending rows, the outbox among them.

@@ -22,7 +22,7 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0D7BC5' },
     blockedPermissions: ['android.permission.CAMERA', 'android.permission.SYSTEM_ALERT_WINDOW'],
   },
-  web: { output: 'single', favicon: './assets/favicon.png' },
+  web: { output: 'single' },
   plugins: [
     'expo-font',
     'expo-asset',

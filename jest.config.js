@@ -28,7 +28,7 @@ module.exports = {
       ...nodeProject,
       displayName: 'unit',
       testMatch: ['<rootDir>/{src,functions/src}/**/__tests__/*.test.ts'],
-      setupFiles: ['<rootDir>/test/support/propertySetup.ts'],
+      setupFiles: ['<rootDir>/test/support/commonSetup.ts'],
     },
     createPhoneProject('ios'),
     createPhoneProject('android'),
@@ -36,7 +36,7 @@ module.exports = {
       ...nodeProject,
       displayName: 'emulator',
       testMatch: ['<rootDir>/test/{rules,integration}/**/*.test.ts'],
-      setupFiles: ['<rootDir>/test/support/emulatorEnvironment.ts', '<rootDir>/test/support/propertySetup.ts'],
+      setupFiles: ['<rootDir>/test/support/emulatorEnvironment.ts', '<rootDir>/test/support/commonSetup.ts'],
     },
   ],
 };

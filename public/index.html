@@ -6,7 +6,12 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
+    <meta
+      http-equiv="Content-Security-Policy"
+      content="img-src 'self' blob: data:; object-src 'none'; base-uri 'none'"
+    />
     <title>Tern</title>
+    <link rel="icon" href="/favicon.png" />
     <style>
       html,
       body,

@@ -23,7 +23,7 @@ export function useAppNavigation(): AppNavigation {
   const root = use(NavigationContainerRefContext)!;
   return useMemo(() => {
     function replaceDetails(details: { name: string; params?: object }[]): void {
-      const state = root.getRootState();
+      const state = root.getRootState()!;
       // A route that is already open keeps its key, and so its scroll position and typed text.
       const routes = details.map(
         (detail) =>
@@ -50,7 +50,7 @@ export function useOpenDetail(): { name: string; params?: Record<string, unknown
   const root = use(NavigationContainerRefContext)!;
   const subscribeToState = useCallback((onChange: () => void) => root.addListener('state', onChange), [root]);
   const json = useSyncExternalStore(subscribeToState, () =>
-    root.isReady() ? JSON.stringify(root.getRootState().routes[1]) : undefined,
+    root.isReady() ? JSON.stringify(root.getRootState()?.routes[1]) : undefined,
   );
   return useMemo(() => json && JSON.parse(json), [json]);
 }

@@ -1,7 +1,14 @@
 // Opens a menu by long press, right-click, the menu key, or a button that appears on hover and on focus.
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type GestureResponderEvent, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  View,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useOverlayStore } from '../../context/AccountContext';
 import type { MenuItem } from '../../types/overlays';
 import { IconButton } from './IconButton';
@@ -28,7 +35,7 @@ export function useMenuHandler(getItems: () => MenuItem[]): MenuHandler {
     const { pageX, pageY } = event.nativeEvent;
     const openMenuAt = (x: number, y: number): void =>
       overlayStore.setState({ menu: { items: getItems(), anchor: { x, y } } });
-    if (pageX || pageY) openMenuAt(pageX, pageY);
+    if (Platform.OS === 'web' ? pageX || pageY : pageX !== undefined) openMenuAt(pageX, pageY);
     else
       (event.target as unknown as View).measureInWindow((x, y, width, height) =>
         openMenuAt(x + width / 2, y + height / 2),
@@ -60,10 +67,10 @@ export function MenuTarget({ getItems, style, buttonStyle, children }: MenuTarge
       onPointerEnter={({ nativeEvent }) => setIsHovered(nativeEvent.pointerType === 'mouse')}
       onPointerLeave={() => setIsHovered(false)}
       // Only a browser distinguishes keyboard focus from the focus that a click gives.
-      onFocus={({ target }) => setHasFocus((target as Partial<Element>).matches?.(':focus-visible') ?? true)}
+      onFocus={({ target }) => setHasFocus((target as unknown as Partial<Element>).matches?.(':focus-visible') ?? true)}
       onBlur={({ currentTarget, nativeEvent }) =>
         setHasFocus(
-          (currentTarget as Partial<Element>).contains?.(
+          (currentTarget as unknown as Partial<Element>).contains?.(
             (nativeEvent as unknown as FocusEvent).relatedTarget as Node | null,
           ) ?? false,
         )

@@ -72,7 +72,12 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
             buttonStyle={isOwn ? styles.ownMenuButton : styles.menuButton}
           >
             {(triggerProps) => (
-              <Pressable {...triggerProps} accessible={message.kind === 'text'} style={styles.bubbleFrame}>
+              <Pressable
+                {...triggerProps}
+                testID="message-bubble"
+                accessible={message.kind === 'text'}
+                style={styles.bubbleFrame}
+              >
                 <MessageBubble
                   message={message}
                   deliveryState={deliveryState}

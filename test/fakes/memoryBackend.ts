@@ -1,0 +1,94 @@
+// Backend in memory, for component tests. It has no rules and no triggers; a test supplies the callables.
+import type { Backend, QuerySpec } from '../../src/types/backend';
+import { AppError } from '../../src/types/errors';
+
+const OPERATORS = {
+  '==': (left, right) => left === right,
+  '>': (left, right) => left > right,
+  '>=': (left, right) => left >= right,
+  '<=': (left, right) => left <= right,
+  in: (left, right) => right.includes(left),
+  'array-contains': (left, right) => left.includes(right),
+};
+
+function decodeValue(value) {
+  if (value?.$timestamp === undefined) return value;
+  return value.$timestamp === 'server' ? Date.now() : value.$timestamp;
+}
+
+export function createMemoryBackend(userId: string) {
+  const documents = new Map();
+  const listeners = new Set<() => void>();
+  const callables: Record<string, (request) => unknown> = {};
+
+  function setDocument(path: string, fields: object) {
+    documents.set(path, { ...documents.get(path), serverUpdatedAt: Date.now(), ...fields, id: path.split('/').at(-1) });
+    listeners.forEach((listener) => listener());
+  }
+
+  function runQuery({ path, isCollectionGroup, filters = [], order, limit }: QuerySpec) {
+    const matches = [...documents]
+      .filter(([documentPath]) => {
+        const segments = documentPath.split('/').slice(0, -1);
+        return (isCollectionGroup ? segments.at(-1) : segments.join('/')) === path;
+      })
+      .filter(([, value]) =>
+        filters.every(([field, operator, operand]) => OPERATORS[operator](value[field], decodeValue(operand))),
+      )
+      .map(([documentPath, value]) => ({ path: documentPath, value }));
+    if (order)
+      matches.sort(
+        (left, right) => (left.value[order.field] - right.value[order.field]) * (order.direction === 'asc' ? 1 : -1),
+      );
+    return matches.slice(0, limit);
+  }
+
+  function addListener(listener: () => void) {
+    const notifyListener = () => queueMicrotask(() => listeners.has(notifyListener) && listener());
+    listeners.add(notifyListener);
+    notifyListener();
+    return () => listeners.delete(notifyListener);
+  }
+
+  const backend: Backend = {
+    signIn: async () => undefined,
+    signOut: async () => undefined,
+    setNetworkEnabled: async () => undefined,
+    getAuthenticatedUserId: async () => userId,
+    async callFunction({ name, requestSchema }, request) {
+      if (!callables[name]) throw new AppError('common.errors.unreachable', `callables.${name} is not defined`);
+      return callables[name](requestSchema.parse(request));
+    },
+    async commitWrites(writes) {
+      for (const { path, fields, merge } of writes) {
+        if (!merge) documents.delete(path);
+        setDocument(
+          path,
+          Object.fromEntries(Object.entries(fields).map(([name, value]) => [name, decodeValue(value)])),
+        );
+      }
+    },
+    getDocument: async (path) => documents.get(path) ?? null,
+    getDocuments: async (query) => runQuery(query),
+    subscribeToDocument(path, onValue) {
+      let previousValue;
+      return addListener(() => {
+        const value = documents.get(path) ?? null;
+        if (value !== previousValue) onValue((previousValue = value));
+      });
+    },
+    subscribeToQuery(query, onUpdate) {
+      let previousValues;
+      return addListener(() => {
+        const results = runQuery(query);
+        const values = new Map(results.map(({ path, value }) => [path, value]));
+        const changedDocuments = results.filter(({ path, value }) => previousValues?.get(path) !== value);
+        const removedPaths = [...(previousValues?.keys() ?? [])].filter((path) => !values.has(path));
+        const hasChanged = !previousValues || changedDocuments.length + removedPaths.length > 0;
+        previousValues = values;
+        if (hasChanged) onUpdate({ changedDocuments, removedPaths, size: results.length, isFromServer: true });
+      });
+    },
+  };
+  return { ...backend, documents, callables, setDocument };
+}

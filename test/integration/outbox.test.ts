@@ -1,0 +1,112 @@
+import { SEND_TIMEOUT_MS } from '../../src/types/limits';
+import { createContactPair, database } from '../support/accounts';
+import { startDevice, stopAllDevices } from '../support/testDevice';
+import { waitUntil } from '../support/waitUntil';
+
+afterEach(stopAllDevices);
+
+const getBodies = (messages) => messages.map(({ body }) => body);
+const getOutbox = (device) => device.client.messaging.tables.outbox.listRecords();
+const isMessageWrite = (writes) => writes[0].path.includes('/messages/');
+
+test('sends messages queued offline once and in order, across two restarts', async () => {
+  const { alice, bob, conversationId } = await createContactPair();
+  const [sender, receiver] = await Promise.all([startDevice(alice), startDevice(bob)]);
+  const getReceived = receiver.openConversation(conversationId);
+  sender.setOnline(false);
+  sender.client.messaging.sendText(conversationId, 'a');
+  sender.client.messaging.sendText(conversationId, 'b');
+  await sender.restartApp();
+  expect(getOutbox(sender).map(({ state }) => state)).toEqual(['sending', 'sending']);
+  sender.setOnline(true);
+  await sender.restartApp();
+
+  await waitUntil(() => expect(getOutbox(sender)).toEqual([]));
+  await waitUntil(() => expect(getBodies(getReceived())).toEqual(['a', 'b']));
+});
+
+test('keeps the order of 20 messages when the connection drops at the eighth', async () => {
+  const { alice, bob, conversationId } = await createContactPair();
+  const devices = await Promise.all([startDevice(alice), startDevice(alice), startDevice(bob)]);
+  const expectedBodies = Array.from({ length: 20 }, (_, index) => String(index + 1));
+  for (const body of expectedBodies) {
+    devices[0].client.messaging.sendText(conversationId, body);
+    await new Promise(setImmediate);
+    if (body === '8') devices[0].setOnline(false);
+  }
+  devices[0].setOnline(true);
+  for (const device of devices) {
+    const getMessages = device.openConversation(conversationId);
+    await waitUntil(() => expect(getBodies(getMessages())).toEqual(expectedBodies));
+  }
+});
+
+test('keeps one document and its serverAt when the acknowledgement is lost', async () => {
+  const { alice, conversationId } = await createContactPair();
+  let dropsAcknowledgements = true;
+  const sender = await startDevice(alice, {
+    wrapBackend: (backend) => ({
+      ...backend,
+      commitWrites: (writes) =>
+        backend
+          .commitWrites(writes)
+          .then(() => (dropsAcknowledgements && isMessageWrite(writes) ? new Promise(() => {}) : undefined)),
+      // Without message sync, only the read-back can resolve the send.
+      subscribeToQuery: (query, onUpdate) =>
+        query.path.endsWith('/messages') ? () => {} : backend.subscribeToQuery(query, onUpdate),
+      getDocuments: () => new Promise(() => {}),
+    }),
+  });
+  const messages = database.collection(`conversations/${conversationId}/messages`);
+  sender.client.messaging.sendText(conversationId, 'once');
+  const expectedServerAt = await waitUntil(async () => (await messages.get()).docs[0].get('serverAt'));
+  dropsAcknowledgements = false;
+  await sender.restartApp();
+
+  await waitUntil(() => expect(getOutbox(sender)).toMatchObject([{ state: 'sent' }]));
+  expect((await messages.get()).docs.map((message) => message.get('serverAt'))).toEqual([expectedServerAt]);
+});
+
+test('fails a message after the timeout, lets later ones pass, and sends it on Retry', async () => {
+  const { alice, conversationId } = await createContactPair();
+  let releaseWrite;
+  const writeGate = new Promise((resolve) => (releaseWrite = resolve));
+  const sender = await startDevice(alice, {
+    wrapBackend: (backend) => ({
+      ...backend,
+      commitWrites: (writes) =>
+        writes[0].fields.body === 'stalled'
+          ? writeGate.then(() => backend.commitWrites(writes))
+          : backend.commitWrites(writes),
+    }),
+  });
+  const getMessages = sender.openConversation(conversationId);
+  const { id } = sender.client.messaging.sendText(conversationId, 'stalled');
+  await waitUntil(
+    () => expect(getOutbox(sender)).toMatchObject([{ state: 'failed', failure: 'timeout' }]),
+    2 * SEND_TIMEOUT_MS,
+  );
+  sender.client.messaging.sendText(conversationId, 'later');
+  await waitUntil(() => expect(getBodies(getMessages())).toEqual(['later']));
+
+  sender.client.messaging.outbox.retryMessage(id);
+  expect(getOutbox(sender)).toMatchObject([{ state: 'sending' }]);
+  releaseWrite();
+  await waitUntil(() => expect(getBodies(getMessages())).toEqual(['later', 'stalled']));
+});
+
+test('reports a store that rejects writes, and persists the queue once it accepts them', async () => {
+  const { alice, conversationId } = await createContactPair();
+  const device = await startDevice(alice);
+  device.setOnline(false);
+  device.adapters.keyValueStore.limits.rejectsWrites = true;
+  device.client.messaging.sendText(conversationId, 'queued');
+  device.client.messaging.saveDraft(conversationId, 'typed');
+  await waitUntil(() => expect(device.client.storage.status.getState().isWriteFailing).toBe(true));
+  device.adapters.keyValueStore.limits.rejectsWrites = false;
+  await waitUntil(() => expect(device.client.storage.status.getState().isWriteFailing).toBe(false));
+
+  await device.restartApp();
+  expect(getBodies(getOutbox(device))).toEqual(['queued']);
+  expect(device.getChat(conversationId).draftText).toBe('typed');
+});

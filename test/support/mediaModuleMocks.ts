@@ -1,0 +1,1 @@
+// Mocks of the native modules that attachments use.
