@@ -3,11 +3,15 @@ import { registerRootComponent } from 'expo';
 import { createApp } from './App';
 import { readFirebaseOptions } from './src/config/environment';
 import { createLazyBackend } from './src/services/backend/lazyBackend';
+import { createMediaAdapters } from './src/services/media/platform/mediaAdapters';
 import { createPlatformAdapters } from './src/services/platform/platformAdapters';
 
 const firebaseOptions = readFirebaseOptions();
 const backend = createLazyBackend(async () =>
   (await import('./src/services/backend/productionBackend')).createProductionBackend(firebaseOptions),
 );
+const mediaAdapters = createMediaAdapters(async (uploadFile) =>
+  (await import('./src/services/media/bucketMediaStore')).createBucketMediaStore(backend, uploadFile),
+);
 
-registerRootComponent(createApp({ ...createPlatformAdapters(), backend }));
+registerRootComponent(createApp({ ...createPlatformAdapters(), ...mediaAdapters, backend }));

@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { createApp } from '../App';
 import { createLazyBackend } from '../src/services/backend/lazyBackend';
+import { createMediaAdapters } from '../src/services/media/platform/mediaAdapters';
 import { createPlatformAdapters } from '../src/services/platform/platformAdapters';
 import { appServerUrl } from './appServerUrl';
 import { BASE_PORTS, getPorts, type ServiceAddresses } from './ports';
@@ -12,5 +13,8 @@ const addresses: ServiceAddresses = {
   ports: getPorts(Number(appServerUrl.port) - BASE_PORTS.app),
 };
 const backend = createLazyBackend(async () => (await import('./emulatorBackend')).createEmulatorBackend(addresses));
+const mediaAdapters = createMediaAdapters(async (uploadFile) =>
+  (await import('./media/diskMediaStore')).createDiskMediaStore(addresses, backend, uploadFile),
+);
 
-registerRootComponent(createApp({ ...createPlatformAdapters(), backend }));
+registerRootComponent(createApp({ ...createPlatformAdapters(), ...mediaAdapters, backend }));

@@ -23,7 +23,13 @@ export async function startServices({ shouldKeepData }: { shouldKeepData: boolea
   }
   configureAdminSdk(addresses);
   console.log('Starting the Firebase emulators…');
-  await Promise.all([startInbox(addresses), startEmulators(addresses, directory, shouldKeepData)]);
+  // Imported after configureAdminSdk, because it loads the Admin SDK.
+  const { startMediaServer } = await import('../media/mediaServer');
+  await Promise.all([
+    startInbox(addresses),
+    startMediaServer(addresses, path.join(directory, 'media')),
+    startEmulators(addresses, directory, shouldKeepData),
+  ]);
   return addresses;
 }
 

@@ -14,12 +14,23 @@ export function readServiceAddresses(): ServiceAddresses {
   return { host: process.env.DEV_HOST ?? '127.0.0.1', ports: getPorts(portOffset) };
 }
 
+/** Only `npm run test:s3` sets the `TEST_S3_` variables. The dev entry point never calls the bucket's functions. */
 export function getFunctionsParameters(): Record<string, string> {
-  return { MAIL_FROM: 'Tern <no-reply@tern.test>', CODE_REQUESTS_PER_IP_PER_HOUR: '100000' };
+  return {
+    MAIL_FROM: 'Tern <no-reply@tern.test>',
+    CODE_REQUESTS_PER_IP_PER_HOUR: '100000',
+    S3_BUCKET_URL: process.env.TEST_S3_BUCKET_URL ?? 'unset',
+    S3_REGION: process.env.TEST_S3_REGION ?? 'us-east-1',
+  };
 }
 
 export function getFunctionsSecrets({ host, ports }: ServiceAddresses): Record<string, string> {
-  return { SMTP_URL: `smtp://${host}:${ports.smtp}`, CODE_HASH_KEY: 'development-key' };
+  return {
+    SMTP_URL: `smtp://${host}:${ports.smtp}`,
+    CODE_HASH_KEY: 'development-key',
+    S3_ACCESS_KEY_ID: process.env.TEST_S3_ACCESS_KEY_ID ?? 'unset',
+    S3_SECRET_ACCESS_KEY: process.env.TEST_S3_SECRET_ACCESS_KEY ?? 'unset',
+  };
 }
 
 /** Must run before functions/src/common/database.ts is imported. */

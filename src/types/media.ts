@@ -1,4 +1,134 @@
-// Media adapters and routes.
+// Media adapters, routes and storage figures. A file's content is a Blob that stays outside the JavaScript heap: the
+// browser's on desktop, and expo-file-system's File on phones.
+import type { StoreApi } from 'zustand/vanilla';
+import type { Attachment, AttachmentKind } from './message';
 
-export type MediaAdapters = Record<never, never>;
-export type MediaRouteParams = Record<never, never>;
+export type MediaKind = AttachmentKind | 'avatar';
+export type ProgressListener = (transferredBytes: number) => void;
+
+export interface MediaUpload {
+  objectKey: string;
+  kind: MediaKind;
+  content: Blob;
+}
+
+/** Refusals are `AppError`s. */
+export interface MediaStore {
+  /** Objects are immutable: if `file.objectKey` exists, this resolves without a transfer. */
+  upload(file: MediaUpload, onProgress: ProgressListener, signal: AbortSignal): Promise<void>;
+  /** Rejects if the object does not exist. */
+  downloadUrl(key: string): Promise<string>;
+  /** Rejects if a message, favorite or profile references the object. */
+  remove(key: string): Promise<void>;
+}
+
+export interface TransferOptions {
+  onProgress: ProgressListener;
+  signal: AbortSignal;
+}
+
+/** Streams `content` in a PUT request and resolves to the HTTP status. */
+export type FileUploader = (
+  url: string,
+  content: Blob,
+  options: TransferOptions & { headers: Record<string, string> },
+) => Promise<number>;
+
+/** Paths are relative and use `/`. Writes create missing directories, and a missing directory lists as empty. */
+export interface FileStore {
+  listNames(directory: string): Promise<string[]>;
+  listFiles(directory: string): Promise<{ name: string; size: number }[]>;
+  openFile(path: string): Promise<Blob | null>;
+  writeFile(path: string, content: Blob | Uint8Array<ArrayBuffer>): Promise<void>;
+  downloadFile(path: string, url: string, options: TransferOptions): Promise<void>;
+  moveFile(sourcePath: string, targetPath: string): Promise<void>;
+  /** Removes a file or a directory tree, if it exists. */
+  removeEntry(path: string): Promise<void>;
+  /** A URI that an image or a player can load until `revokeUri`. */
+  createUri(content: Blob): string;
+  revokeUri(uri: string): void;
+}
+
+export interface NamedFile {
+  content: Blob;
+  fileName: string;
+  mime: string;
+}
+
+export interface ImageSize {
+  width: number;
+  height: number;
+}
+
+export interface ImageEncoding {
+  format: 'jpeg' | 'webp';
+  /** From 0 to 1. */
+  quality: number;
+  /** The part of the upright image to keep. */
+  region: ImageSize & { originX: number; originY: number };
+  outputSize: ImageSize;
+}
+
+/** Hands a stored file to the system. `stagingPath` is where a platform that needs a named copy may write one. */
+export type FileExporter = (file: NamedFile, stagingPath: string) => Promise<void>;
+
+/** The platform's pickers, image codecs, upload transport and network type. */
+export interface MediaDevice {
+  networkStatus: StoreApi<{ isOnWifi: boolean }>;
+  /** Resolves to an empty list if the user cancels. */
+  pickFiles(source: 'image' | 'file', allowsMultiple: boolean): Promise<NamedFile[]>;
+  /** Deletes the temporary copy that a picker made. */
+  releasePickedFile(content: Blob): void;
+  /** The upright size. Rejects if the device cannot decode `content`. */
+  measureImage(content: Blob): Promise<ImageSize>;
+  encodeImage(content: Blob, encoding: ImageEncoding): Promise<Uint8Array<ArrayBuffer>>;
+  uploadFile: FileUploader;
+  exporters: { save: FileExporter; share?: FileExporter };
+}
+
+export interface MediaAdapters {
+  fileStore: FileStore;
+  loadMediaDevice(): Promise<MediaDevice>;
+  loadMediaStore(uploadFile: FileUploader): Promise<MediaStore>;
+}
+
+/** An attachment and where it appears: in a message or, without `conversationId`, in Favorites. */
+export interface MediaItem {
+  /** The message id, or the attachment id of a favorite. */
+  id: string;
+  kind: AttachmentKind;
+  attachment: Attachment;
+  conversationId?: string;
+  serverAt?: number | null;
+}
+
+export type FileState =
+  /** `cleared`: removed or cancelled since the app started. */
+  | { status: 'missing' | 'cleared' }
+  | { status: 'downloading'; percent: number }
+  | { status: 'failed'; error: unknown }
+  | { status: 'stored'; uri: string };
+
+export type StorageCategory = 'messages' | 'images' | 'files' | 'cache';
+
+export interface ChatUsage {
+  conversationId: string;
+  bytes: number;
+  clearableMediaBytes: number;
+  clearableHistoryBytes: number;
+}
+
+export interface StorageUsage {
+  totalBytes: number;
+  categoryBytes: Record<StorageCategory, number>;
+  /** Largest first. With `otherBytes`, they add up to `totalBytes`. */
+  chats: ChatUsage[];
+  otherBytes: number;
+  clearableCacheBytes: number;
+}
+
+export type MediaRouteParams = {
+  Storage: undefined;
+  /** `itemId` is a `MediaItem.id`. */
+  ImageViewer: { itemId: string; conversationId?: string };
+};

@@ -1,18 +1,99 @@
-// Attachments and avatars.
-import type { Adapters } from '../../types/adapters';
+// Connects media to the outbox and to message removal, and loads the MediaLibrary at its first use.
+import { createStore } from 'zustand/vanilla';
+import { getChangedRecords } from '../../stores/recordStore';
+import type { Adapters, ReadonlyStore } from '../../types/adapters';
+import { createBatchedTask } from '../../utils/scheduling';
 import type { AccountCore, AccountService } from '../account/accountCore';
-import type { ProfileService } from '../account/profileService';
-import type { FavoriteService } from '../favorites/favoriteService';
-import type { MessagingService } from '../messaging/messagingService';
+import type { HistoryState } from '../messaging/messageHistory';
+import { waitForFileOperations } from './fileOperations';
+import type { MediaDependencies } from './mediaContext';
+import type { MediaLibrary } from './mediaLibrary';
 
-export type MediaService = AccountService;
+const CLEANUP_DELAY_MS = 250;
+/** This run covers removals that the previous process did not live to handle. */
+const STARTUP_CLEANUP_DELAY_MS = 15_000;
 
-interface MediaDependencies {
-  profile: ProfileService;
-  messaging: MessagingService;
-  favorites: FavoriteService;
+export interface MediaService extends AccountService {
+  store: ReadonlyStore<{ library?: MediaLibrary }>;
+  loadLibrary(): Promise<MediaLibrary>;
+  /** Soon deletes the local files that no visible message, unsent message or favorite references. */
+  scheduleFileCleanup(): void;
 }
 
-export const createMediaService: (core: AccountCore, dependencies: MediaDependencies) => MediaService = () => ({});
+export function createMediaService(core: AccountCore, dependencies: MediaDependencies): MediaService {
+  const { messaging } = dependencies;
+  const store = createStore<{ library?: MediaLibrary }>(() => ({}));
+  const observedConversationIds = new Set<string>();
+  const recalledMessageIds = new Set<string>();
+  const scheduleFileCleanup = createBatchedTask(
+    () => cleanUpFiles().catch(console.warn),
+    CLEANUP_DELAY_MS,
+    core.signal,
+  );
+  let libraryPromise: Promise<MediaLibrary> | undefined;
 
-export const wipeAccountFiles: (adapters: Adapters, retainedUserId: string | null) => Promise<void> = async () => {};
+  async function createLibrary(): Promise<MediaLibrary> {
+    const [{ createMediaLibrary }, device] = await Promise.all([
+      import('./mediaLibrary'),
+      core.adapters.loadMediaDevice(),
+    ]);
+    const library = createMediaLibrary(core, dependencies, device);
+    store.setState({ library });
+    return library;
+  }
+
+  function loadLibrary(): Promise<MediaLibrary> {
+    return (libraryPromise ??= createLibrary().catch((error: unknown) => {
+      libraryPromise = undefined;
+      throw error;
+    }));
+  }
+
+  async function cleanUpFiles(): Promise<void> {
+    if (!libraryPromise && (await listEntryNames(core.adapters, core.userId)).length === 0) return;
+    await (await loadLibrary()).removeUnreferencedFiles();
+  }
+
+  function detectRecalls({ messages }: HistoryState): void {
+    const previousCount = recalledMessageIds.size;
+    for (const { id, state } of messages) if (state === 'recalled') recalledMessageIds.add(id);
+    if (recalledMessageIds.size > previousCount) scheduleFileCleanup();
+  }
+
+  function observeHistory({ id }: { id: string }): void {
+    if (observedConversationIds.has(id)) return;
+    observedConversationIds.add(id);
+    const history = messaging.getHistory(id);
+    history.subscribe(detectRecalls);
+    detectRecalls(history.getState());
+  }
+
+  messaging.outbox.setAttachmentUploader(async (message, signal) =>
+    (await loadLibrary()).uploadAttachment(message, signal),
+  );
+  messaging.addClearHistoryHandler(cleanUpFiles);
+
+  return {
+    store,
+    loadLibrary,
+    scheduleFileCleanup,
+    startSync() {
+      const { hiddenMessages, summaries } = messaging.tables;
+      hiddenMessages.subscribe(scheduleFileCleanup);
+      // A recall changes its conversation's revision, and so its summary.
+      summaries.subscribe((state, previousState) => getChangedRecords(state, previousState).forEach(observeHistory));
+      createBatchedTask(scheduleFileCleanup, STARTUP_CLEANUP_DELAY_MS, core.signal)();
+    },
+  };
+}
+
+/** Private windows of Firefox and Safari deny the file system; they hold no files, and text chat must still work. */
+function listEntryNames({ fileStore }: Adapters, directory: string): Promise<string[]> {
+  return fileStore.listNames(directory).catch(() => []);
+}
+
+export async function wipeAccountFiles(adapters: Adapters, retainedUserId: string | null): Promise<void> {
+  await waitForFileOperations(adapters.fileStore);
+  const userIds = (await listEntryNames(adapters, '')).filter((userId) => userId !== retainedUserId);
+  await Promise.all(userIds.map(adapters.fileStore.removeEntry));
+}

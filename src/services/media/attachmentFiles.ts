@@ -1,0 +1,116 @@
+// The local copies of attachments: automatic and requested downloads, thumbnails, Save and Share.
+import { sortBy, uniqBy } from 'es-toolkit/array';
+import type { RecordState } from '../../stores/recordStore';
+import type { ReadonlyStore } from '../../types/adapters';
+import { AppError } from '../../types/errors';
+import type { FileExporter, FileState, MediaItem } from '../../types/media';
+import { hasAttachment } from '../../utils/mediaItems';
+import type { Downloads } from './downloads';
+import { getAttachmentPath, getExportPath, getMediaClearedKey, getThumbnailPath } from './filePaths';
+import { createThumbnailImage, THUMBNAIL_SIDE } from './imageProcessing';
+import type { MediaContext } from './mediaContext';
+
+export interface AttachmentFiles {
+  /** A conversation's stored and unsent attachments, oldest first; without `conversationId`, those of Favorites. */
+  listMediaItems(conversationId: string | undefined): Promise<MediaItem[]>;
+  /** Notifies of changes to the results of `getAttachmentState` and `getPreviewUri`. */
+  fileStates: ReadonlyStore<RecordState<FileState>>;
+  /** `undefined` until `loadAttachment` has looked at the disk. */
+  getAttachmentState(item: MediaItem): FileState | undefined;
+  /** Finds the local file. On Wi-Fi, also downloads an image that the user has not cleared. Never rejects. */
+  loadAttachment(item: MediaItem): Promise<void>;
+  downloadAttachment(item: MediaItem): Promise<void>;
+  cancelDownload(item: MediaItem): void;
+  /** The image for a list: the thumbnail of a large photo, once `loadPreview` has made it, or else the file itself. */
+  getPreviewUri(item: MediaItem): string | undefined;
+  loadPreview(item: MediaItem): Promise<void>;
+  exportAttachment(item: MediaItem, exportFile: FileExporter): Promise<void>;
+}
+
+/** Other formats may be transparent or animated, which a thumbnail would lose. */
+function needsThumbnail({ attachment: { mime, width = 0, height = 0 } }: MediaItem): boolean {
+  return mime === 'image/jpeg' && Math.max(width, height) > THUMBNAIL_SIDE;
+}
+
+export function createAttachmentFiles(context: MediaContext, downloads: Downloads): AttachmentFiles {
+  const { core, device, files, messaging, runExclusively } = context;
+  const getAttachmentState = (item: MediaItem): FileState | undefined => files.getFileState(getAttachmentPath(item));
+
+  function downloadAttachment(item: MediaItem): Promise<void> {
+    const { objectKey, bytes } = item.attachment;
+    return downloads.downloadObject({ objectKey, path: getAttachmentPath(item), minBytes: bytes, maxBytes: bytes });
+  }
+
+  async function shouldDownloadAutomatically(item: MediaItem): Promise<boolean> {
+    const { kind, conversationId, serverAt } = item;
+    const isOnWifi = core.adapters.deviceStatus.getState().isOnline && device.networkStatus.getState().isOnWifi;
+    if (kind !== 'image' || !isOnWifi || getAttachmentState(item)?.status === 'cleared') return false;
+    if (!conversationId || !serverAt) return true;
+    return serverAt > ((await core.storage.readValue<number>(getMediaClearedKey(conversationId))) ?? 0);
+  }
+
+  async function storeThumbnail(item: MediaItem): Promise<void> {
+    if (await files.openFile(getThumbnailPath(item))) return;
+    const content = await files.openFile(getAttachmentPath(item));
+    if (content) await files.writeFile(getThumbnailPath(item), (await createThumbnailImage(device, content)).bytes);
+  }
+
+  async function listMediaItems(conversationId: string | undefined): Promise<MediaItem[]> {
+    if (!conversationId) {
+      // Only an attachment that was sent as an image has dimensions.
+      const attachments = await context.favorites.listAttachments();
+      return attachments.map((attachment) => ({
+        id: attachment.id,
+        kind: attachment.width ? 'image' : 'file',
+        attachment,
+      }));
+    }
+    const unsentMessages = messaging.tables.outbox
+      .listRecords()
+      .filter((message) => message.conversationId === conversationId);
+    const messages = [
+      ...(await messaging.readStoredMessages(conversationId)),
+      ...sortBy(unsentMessages, ['clientSequence']),
+    ];
+    return messages.filter(hasAttachment);
+  }
+
+  return {
+    listMediaItems: async (conversationId) => uniqBy(await listMediaItems(conversationId), ({ id }) => id),
+    fileStates: files.states,
+    getAttachmentState,
+    downloadAttachment,
+    cancelDownload: (item) => downloads.cancelDownloads((path) => path === getAttachmentPath(item)),
+    async loadAttachment(item) {
+      const path = getAttachmentPath(item);
+      try {
+        if (getAttachmentState(item)?.status === 'downloading' || (await files.openFile(path))) return;
+        if (await shouldDownloadAutomatically(item)) await downloadAttachment(item);
+        else if (!getAttachmentState(item)) files.setFileState(path, { status: 'missing' });
+      } catch (error) {
+        files.setFileState(path, { status: 'failed', error });
+      }
+    },
+    getPreviewUri(item) {
+      const original = getAttachmentState(item);
+      if (original?.status !== 'stored') return undefined;
+      const preview = needsThumbnail(item) ? files.getFileState(getThumbnailPath(item)) : original;
+      return preview && (preview.status === 'stored' ? preview : original).uri;
+    },
+    async loadPreview(item) {
+      const path = getThumbnailPath(item);
+      if (!needsThumbnail(item) || (await files.openFile(path))) return;
+      await runExclusively(() => storeThumbnail(item)).catch((error: unknown) =>
+        files.setFileState(path, { status: 'failed', error }),
+      );
+    },
+    async exportAttachment(item, exportFile) {
+      const { fileName, mime, objectKey } = item.attachment;
+      const content = await files.openFile(getAttachmentPath(item));
+      if (!content) throw new AppError('media.errors.notFound', `objectKey ${objectKey} has no local file`);
+      // The receiving app may read a copy after the share sheet closes, so each copy stays until the next export.
+      await files.removeFiles(['exports']);
+      await exportFile({ content, fileName, mime }, files.toStorePath(getExportPath(fileName)));
+    },
+  };
+}

@@ -1,0 +1,105 @@
+// Copies outgoing files into the account's directory, queues their messages, and uploads them for the outbox.
+import { applyRecordChanges, createRecordStore, type RecordState } from '../../stores/recordStore';
+import type { ReadonlyStore } from '../../types/adapters';
+import type { AppError, ErrorReason } from '../../types/errors';
+import type { MediaItem, NamedFile } from '../../types/media';
+import type { Attachment, AttachmentKind, MessageContent, OutboxMessage } from '../../types/message';
+import { assertMediaSize, isObjectOwner } from '../../utils/mediaLimits';
+import type { AttachmentUploader } from '../messaging/outbox';
+import { getAttachmentPath } from './filePaths';
+import { prepareImage } from './imageProcessing';
+import type { MediaContext } from './mediaContext';
+import { createPercentListener, toAppError } from './transfers';
+
+const IMAGE_ONLY_REASONS: ErrorReason[] = ['media.errors.imageTooLarge', 'media.errors.undecodable'];
+
+export interface OutgoingFile
+  extends NamedFile, Pick<Attachment, 'durationMs'>, Pick<MessageContent, 'replyToMessageId'> {
+  kind: AttachmentKind;
+}
+
+export interface RefusedFile {
+  file: OutgoingFile;
+  error: AppError;
+  /** Whether the original, with its metadata, would be accepted as kind `file`. */
+  canSendAsFile: boolean;
+}
+
+export interface AttachmentSender {
+  /** By message id, while the upload runs. */
+  uploadPercents: ReadonlyStore<RecordState<number>>;
+  /** Queues one message per file, in order, and releases the accepted files. The caller releases the refused ones. */
+  sendFiles(conversationId: string, outgoingFiles: OutgoingFile[]): Promise<RefusedFile[]>;
+  /** Deletes the pickers' temporary copies, after any send that is using them. */
+  releaseFiles(pickedFiles: NamedFile[]): Promise<void>;
+  uploadAttachment: AttachmentUploader;
+}
+
+export function createAttachmentSender(context: MediaContext): AttachmentSender {
+  const { core, device, files, messaging, runExclusively } = context;
+  const uploadPercents = createRecordStore<number>();
+
+  async function enqueueFile(conversationId: string, file: OutgoingFile): Promise<void> {
+    const { kind, content, durationMs, replyToMessageId } = file;
+    assertMediaSize('file', content.size);
+    assertMediaSize(kind, content.size);
+    const image = kind === 'image' ? await prepareImage(device, file) : undefined;
+    const attachment: Attachment = {
+      id: core.adapters.generateId(),
+      objectKey: context.generateObjectKey(),
+      fileName: (image ?? file).fileName,
+      mime: (image ?? file).mime || 'application/octet-stream',
+      bytes: image?.bytes.length ?? content.size,
+      width: image?.width,
+      height: image?.height,
+      durationMs: durationMs && Math.round(durationMs),
+    };
+    // A converted image can be larger than its source.
+    assertMediaSize(kind, attachment.bytes);
+    await files.writeFile(getAttachmentPath({ kind, attachment }), image?.bytes ?? content);
+    messaging.outbox.enqueueMessage(conversationId, { kind, attachment, replyToMessageId });
+  }
+
+  function describeRefusal(file: OutgoingFile, cause: unknown): RefusedFile {
+    const error = toAppError(cause, 'media.errors.unreadable');
+    return { file, error, canSendAsFile: IMAGE_ONLY_REASONS.includes(error.reason) };
+  }
+
+  function releaseFiles(pickedFiles: NamedFile[]): Promise<void> {
+    return runExclusively(() => pickedFiles.forEach(({ content }) => device.releasePickedFile(content))).catch(
+      console.warn,
+    );
+  }
+
+  return {
+    uploadPercents,
+    releaseFiles,
+    async sendFiles(conversationId, outgoingFiles) {
+      const results = outgoingFiles.map((file) =>
+        runExclusively(() => enqueueFile(conversationId, file)).then(
+          () => releaseFiles([file]).then(() => []),
+          (error: unknown) => [describeRefusal(file, error)],
+        ),
+      );
+      return (await Promise.all(results)).flat();
+    },
+    async uploadAttachment(message, signal) {
+      const { id, kind, attachment } = message as OutboxMessage & MediaItem;
+      const { objectKey } = attachment;
+      const store = await context.connectToStore();
+      const content =
+        isObjectOwner(core.userId, objectKey) && (await files.openFile(getAttachmentPath({ kind, attachment })));
+      if (!content) {
+        // A forwarded attachment has nothing to upload, but its object must still exist.
+        await store.downloadUrl(objectKey);
+        return attachment;
+      }
+      const setPercent = (percent: number | null): void =>
+        uploadPercents.setState((state) => applyRecordChanges(state, [[id, percent]]));
+      await store
+        .upload({ objectKey, kind, content }, createPercentListener(content.size, setPercent), signal)
+        .finally(() => setPercent(null));
+      return attachment;
+    },
+  };
+}

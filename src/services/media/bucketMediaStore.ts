@@ -1,0 +1,25 @@
+// MediaStore on the operator's S3-compatible bucket, through URLs that the media functions presign.
+import type { Backend } from '../../types/backend';
+import { AppError } from '../../types/errors';
+import type { FileUploader, MediaStore } from '../../types/media';
+import { removeMediaContract, signMediaDownloadContract, signMediaUploadContract } from '../../types/mediaCallables';
+
+/** 412 answers `if-none-match` when an earlier attempt has stored the object. */
+const STORED_STATUSES = [200, 412];
+
+export function createBucketMediaStore(backend: Backend, uploadFile: FileUploader): MediaStore {
+  return {
+    async upload({ objectKey, kind, content }, onProgress, signal) {
+      const target = await backend.callFunction(signMediaUploadContract, { objectKey, kind, bytes: content.size });
+      if (target) {
+        const status = await uploadFile(target.url, content, { headers: target.headers, onProgress, signal });
+        if (!STORED_STATUSES.includes(status)) {
+          throw new AppError('media.errors.uploadFailed', `PUT ${objectKey} returned status ${status}`);
+        }
+      }
+      onProgress(content.size);
+    },
+    downloadUrl: (objectKey) => backend.callFunction(signMediaDownloadContract, { objectKey }),
+    remove: (objectKey) => backend.callFunction(removeMediaContract, { objectKey }),
+  };
+}

@@ -1,0 +1,78 @@
+// Downloads objects into local files: one transfer per path, cancellable, and checked against the expected size.
+import type { MediaContext } from './mediaContext';
+import { createPercentListener, toAppError } from './transfers';
+
+export interface DownloadRequest {
+  objectKey: string;
+  path: string;
+  minBytes: number;
+  maxBytes: number;
+}
+
+export interface Downloads {
+  /** Never rejects: the outcome is the state of the file. */
+  downloadObject(request: DownloadRequest): Promise<void>;
+  cancelDownloads(matchesPath: (path: string) => boolean): void;
+}
+
+export function createDownloads({ core, files, connectToStore }: MediaContext): Downloads {
+  const { fileStore } = core.adapters;
+  const transfers = new Map<string, { controller: AbortController; completion: Promise<void> }>();
+
+  async function transferObject(
+    { objectKey, path, minBytes, maxBytes }: DownloadRequest,
+    controller: AbortController,
+  ): Promise<void> {
+    const { signal } = controller;
+    const reportProgress = createPercentListener(maxBytes, (percent) =>
+      files.setFileState(path, { status: 'downloading', percent }),
+    );
+    function handleProgress(receivedBytes: number): void {
+      // The sender states the size, so an automatic download could otherwise be far larger than it appears.
+      if (receivedBytes > maxBytes) controller.abort();
+      if (!signal.aborted) reportProgress(receivedBytes);
+    }
+
+    const url = await (await connectToStore()).downloadUrl(objectKey);
+    await files.createFile(path, async (storePath) => {
+      await fileStore.downloadFile(storePath, url, { onProgress: handleProgress, signal });
+      const { size } = (await fileStore.openFile(storePath))!;
+      if (signal.aborted) throw new Error(`The download of ${objectKey} was aborted`);
+      if (size < minBytes || size > maxBytes)
+        throw new Error(`Expected ${minBytes} to ${maxBytes} bytes, received ${size}`);
+    });
+  }
+
+  function cancelDownloads(matchesPath: (path: string) => boolean): void {
+    for (const [path, { controller }] of transfers) {
+      if (!matchesPath(path)) continue;
+      transfers.delete(path);
+      controller.abort();
+      files.setFileState(path, { status: 'cleared' });
+    }
+  }
+
+  function startDownload(request: DownloadRequest): Promise<void> {
+    const { path } = request;
+    const controller = new AbortController();
+    const isCancelled = (): boolean => transfers.get(path)?.controller !== controller;
+    const completion = transferObject(request, controller)
+      .catch((error: unknown) => {
+        if (!isCancelled())
+          files.setFileState(path, { status: 'failed', error: toAppError(error, 'media.errors.downloadFailed') });
+      })
+      .finally(() => isCancelled() || transfers.delete(path));
+    transfers.set(path, { controller, completion });
+    return completion;
+  }
+
+  core.addCleanup(() => cancelDownloads(() => true));
+
+  return {
+    cancelDownloads,
+    async downloadObject(request) {
+      if (core.signal.aborted || files.getFileState(request.path)?.status === 'stored') return;
+      await (transfers.get(request.path)?.completion ?? startDownload(request));
+    },
+  };
+}

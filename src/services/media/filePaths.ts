@@ -1,0 +1,65 @@
+// The layout of an account's directory. Stored files are named by object key, never by a sender's file name.
+import type { MediaItem, StorageCategory } from '../../types/media';
+
+export const DIRECTORY_CATEGORIES = {
+  images: 'images',
+  files: 'files',
+  thumbnails: 'cache',
+  avatars: 'cache',
+  partial: 'cache',
+  exports: 'cache',
+} as const satisfies Record<string, StorageCategory>;
+
+export type DirectoryName = keyof typeof DIRECTORY_CATEGORIES;
+
+export const ATTACHMENT_DIRECTORIES: DirectoryName[] = ['images', 'files', 'thumbnails'];
+
+/** Native image loaders and players choose a decoder by extension. */
+const EXTENSIONS = new Map([
+  ['image/jpeg', '.jpg'],
+  ['image/png', '.png'],
+  ['image/gif', '.gif'],
+  ['image/webp', '.webp'],
+  ['audio/mp4', '.m4a'],
+  ['audio/webm', '.webm'],
+]);
+const MAX_NAME_BYTES = 255;
+
+export function getExtension(mime: string): string {
+  return EXTENSIONS.get(mime.split(';')[0]!) ?? '.bin';
+}
+
+export function getObjectName(objectKey: string): string {
+  return objectKey.replace(/[^\w-]/g, '_');
+}
+
+/** The inverse of the path functions below. */
+export function parseObjectName(path: string): string {
+  return path.split(/[/.]/)[1]!;
+}
+
+export function getAttachmentPath({ kind, attachment }: Pick<MediaItem, 'kind' | 'attachment'>): string {
+  return `${kind === 'image' ? 'images' : 'files'}/${getObjectName(attachment.objectKey)}${getExtension(attachment.mime)}`;
+}
+
+export function getThumbnailPath({ attachment }: MediaItem): string {
+  return `thumbnails/${getObjectName(attachment.objectKey)}.jpg`;
+}
+
+export function getAvatarPath(avatarKey: string): string {
+  return `avatars/${getObjectName(avatarKey)}.webp`;
+}
+
+/** The copy for a share sheet has the file's own name only if that is one plain path segment. */
+export function getExportPath(fileName: string): string {
+  const isPlainSegment =
+    /^[^\0-\x1f/\\]+$/.test(fileName) &&
+    !/\.\.|^\.$|^\s|\s$/.test(fileName) &&
+    new TextEncoder().encode(fileName).length <= MAX_NAME_BYTES;
+  return `exports/${isPlainSegment ? fileName : `attachment${/\.\w{1,10}$/.exec(fileName)?.[0] ?? ''}`}`;
+}
+
+/** The key of the row with the newest `serverAt` that Clear media has covered. */
+export function getMediaClearedKey(conversationId: string): string {
+  return `mediaClearedAt/${conversationId}`;
+}

@@ -1,0 +1,115 @@
+// One account's files in the FileStore, and the observable state of those in use. Paths are relative to its directory.
+import { applyRecordChanges, createRecordStore, type RecordState } from '../../stores/recordStore';
+import type { ReadonlyStore } from '../../types/adapters';
+import { AppError } from '../../types/errors';
+import type { FileState } from '../../types/media';
+import type { AccountCore } from '../account/accountCore';
+import { trackFileOperation } from './fileOperations';
+import type { DirectoryName } from './filePaths';
+
+/** How browsers, Android and iOS report a full disk. */
+const DISK_FULL_PATTERN = /QuotaExceededError|ENOSPC|No space left|enough space/;
+
+export interface StoredFile {
+  directory: DirectoryName;
+  path: string;
+  bytes: number;
+}
+
+export interface LocalFiles {
+  states: ReadonlyStore<RecordState<FileState>>;
+  getFileState(path: string): FileState | undefined;
+  setFileState(path: string, state: FileState): void;
+  toStorePath(path: string): string;
+  /** Also brings the file's state in line with the disk. */
+  openFile(path: string): Promise<Blob | null>;
+  /** `writeContent` fills a partial file, which becomes `path` only if it resolves. */
+  createFile(path: string, writeContent: (storePath: string) => Promise<void>): Promise<void>;
+  writeFile(path: string, content: Blob | Uint8Array<ArrayBuffer>): Promise<void>;
+  isBeingWritten(path: string): boolean;
+  listFiles(directories: DirectoryName[]): Promise<StoredFile[]>;
+  removeFiles(paths: string[]): Promise<void>;
+}
+
+export function createLocalFiles(core: AccountCore): LocalFiles {
+  const { fileStore, generateId } = core.adapters;
+  const states = createRecordStore<FileState>();
+  const partialPaths = new Set<string>();
+  const toStorePath = (path: string): string => `${core.userId}/${path}`;
+  const getFileState = (path: string): FileState | undefined => states.getState().records.get(path);
+
+  function revokeFileUri(state: FileState | undefined): void {
+    if (state?.status === 'stored') fileStore.revokeUri(state.uri);
+  }
+
+  function setFileStates(paths: string[], fileState: FileState): void {
+    if (paths.length === 0) return;
+    paths.map(getFileState).forEach(revokeFileUri);
+    states.setState((state) =>
+      applyRecordChanges(
+        state,
+        paths.map((path) => [path, fileState]),
+      ),
+    );
+  }
+
+  async function openFile(path: string): Promise<Blob | null> {
+    const previousState = getFileState(path);
+    const content = await fileStore.openFile(toStorePath(path));
+    const isCurrent = getFileState(path) === previousState && !core.signal.aborted;
+    if (isCurrent && Boolean(content) !== (previousState?.status === 'stored')) {
+      setFileStates([path], content ? { status: 'stored', uri: fileStore.createUri(content) } : { status: 'missing' });
+    }
+    return content;
+  }
+
+  async function writeAtomically(path: string, writeContent: (storePath: string) => Promise<void>): Promise<void> {
+    if (core.signal.aborted) throw new AppError('common.errors.signedOut', `Cannot write ${path} after disposal`);
+    const partialPath = `partial/${generateId()}`;
+    partialPaths.add(partialPath);
+    try {
+      await writeContent(toStorePath(partialPath));
+      await fileStore.moveFile(toStorePath(partialPath), toStorePath(path));
+    } catch (error) {
+      // A partial file that cannot be removed now goes in the next cleanup.
+      await fileStore.removeEntry(toStorePath(partialPath)).catch(console.warn);
+      if (!DISK_FULL_PATTERN.test(String(error))) throw error;
+      throw new AppError('media.errors.storageFull', `Writing ${path} failed: ${error}`);
+    } finally {
+      partialPaths.delete(partialPath);
+    }
+    await openFile(path);
+  }
+
+  const createFile: LocalFiles['createFile'] = (path, writeContent) =>
+    trackFileOperation(fileStore, writeAtomically(path, writeContent));
+
+  core.addCleanup(() => states.getState().records.forEach(revokeFileUri));
+
+  return {
+    states,
+    getFileState,
+    toStorePath,
+    openFile,
+    createFile,
+    setFileState: (path, state) => setFileStates([path], state),
+    writeFile: (path, content) => createFile(path, (storePath) => fileStore.writeFile(storePath, content)),
+    // Chromium writes through a sibling file whose name has a suffix.
+    isBeingWritten: (path) => partialPaths.has(path.split('.')[0]!),
+    async listFiles(directories) {
+      const listDirectory = async (directory: DirectoryName): Promise<StoredFile[]> =>
+        (await fileStore.listFiles(toStorePath(directory))).map(({ name, size }) => ({
+          directory,
+          path: `${directory}/${name}`,
+          bytes: size,
+        }));
+      return (await Promise.all(directories.map(listDirectory))).flat();
+    },
+    async removeFiles(paths) {
+      // After disposal, another window may own the directory.
+      if (core.signal.aborted) return;
+      await trackFileOperation(fileStore, Promise.all(paths.map((path) => fileStore.removeEntry(toStorePath(path)))));
+      setFileStates(paths.filter(getFileState), { status: 'cleared' });
+    },
+  };
+}

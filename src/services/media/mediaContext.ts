@@ -1,0 +1,24 @@
+// What the parts of the MediaLibrary share.
+import type { MediaDevice, MediaStore } from '../../types/media';
+import type { AccountCore } from '../account/accountCore';
+import type { ProfileService } from '../account/profileService';
+import type { FavoriteService } from '../favorites/favoriteService';
+import type { MessagingService } from '../messaging/messagingService';
+import type { LocalFiles } from './localFiles';
+
+export interface MediaDependencies {
+  profile: ProfileService;
+  messaging: MessagingService;
+  favorites: FavoriteService;
+}
+
+export interface MediaContext extends MediaDependencies {
+  core: AccountCore;
+  device: MediaDevice;
+  files: LocalFiles;
+  /** Rejects at once while offline. */
+  connectToStore(): Promise<MediaStore>;
+  generateObjectKey(): string;
+  /** Keeps a cleanup from running between the write of an outgoing file and the enqueueing of its message. */
+  runExclusively<T>(task: () => Promise<T> | T): Promise<T>;
+}

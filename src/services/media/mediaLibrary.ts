@@ -1,0 +1,44 @@
+// Composes sending, downloads, avatars and storage management for one account.
+import { AppError } from '../../types/errors';
+import type { MediaDevice } from '../../types/media';
+import { createSerialQueue } from '../../utils/scheduling';
+import type { AccountCore } from '../account/accountCore';
+import { createAttachmentFiles, type AttachmentFiles } from './attachmentFiles';
+import { createAttachmentSender, type AttachmentSender } from './attachmentSender';
+import { createAvatars, type Avatars } from './avatars';
+import { createDownloads } from './downloads';
+import { createLocalFiles } from './localFiles';
+import type { MediaContext, MediaDependencies } from './mediaContext';
+import { createStorageManager, type StorageManager } from './storageManager';
+
+export interface MediaLibrary extends AttachmentSender, AttachmentFiles, Avatars, StorageManager {
+  device: MediaDevice;
+}
+
+export function createMediaLibrary(
+  core: AccountCore,
+  dependencies: MediaDependencies,
+  device: MediaDevice,
+): MediaLibrary {
+  const { adapters } = core;
+  const context: MediaContext = {
+    ...dependencies,
+    core,
+    device,
+    files: createLocalFiles(core),
+    runExclusively: createSerialQueue(),
+    generateObjectKey: () => `${core.userId}/${adapters.generateId()}`,
+    async connectToStore() {
+      if (adapters.deviceStatus.getState().isOnline) return adapters.loadMediaStore(device.uploadFile);
+      throw new AppError('common.errors.offline', 'A media transfer requires isOnline to be true');
+    },
+  };
+  const downloads = createDownloads(context);
+  return {
+    device,
+    ...createAttachmentSender(context),
+    ...createAttachmentFiles(context, downloads),
+    ...createAvatars(context, downloads),
+    ...createStorageManager(context, downloads),
+  };
+}

@@ -1,0 +1,47 @@
+// FileStore on expo-file-system, for phones.
+import { Directory, File, Paths } from 'expo-file-system';
+import type { FileStore } from '../../../types/media';
+
+const ROOT_NAME = 'media';
+
+const getDirectory = (path: string): Directory => new Directory(Paths.document, ROOT_NAME, path);
+const getFile = (path: string): File => new File(Paths.document, ROOT_NAME, path);
+
+/** Creates the file's directory but not the file. */
+export function prepareTargetFile(path: string): File {
+  const file = getFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+function listEntries(path: string): (Directory | File)[] {
+  const directory = getDirectory(path);
+  return directory.exists ? directory.list() : [];
+}
+
+export function createFileStore(): FileStore {
+  return {
+    listNames: async (directory) => listEntries(directory).map(({ name }) => name),
+    listFiles: async (directory) => listEntries(directory).map(({ name, size }) => ({ name, size: size ?? 0 })),
+    async openFile(path) {
+      const file = getFile(path);
+      return file.exists ? file : null;
+    },
+    async writeFile(path, content) {
+      const file = prepareTargetFile(path);
+      if (content instanceof Uint8Array) file.write(content);
+      else await (content as File).copy(file);
+    },
+    async downloadFile(path, url, { onProgress, signal }) {
+      await File.downloadFileAsync(url, prepareTargetFile(path), {
+        signal,
+        onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+      });
+    },
+    moveFile: async (sourcePath, targetPath) =>
+      getFile(sourcePath).move(prepareTargetFile(targetPath), { overwrite: true }),
+    removeEntry: async (path) => [getFile(path), getDirectory(path)].find((entry) => entry.exists)?.delete(),
+    createUri: (content) => (content as File).uri,
+    revokeUri: () => undefined,
+  };
+}

@@ -1,0 +1,111 @@
+// MediaDevice on native modules, for phones.
+import NetInfo from '@react-native-community/netinfo';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { ImageManipulator, SaveFormat, type ImageManipulatorContext, type ImageRef } from 'expo-image-manipulator';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { launchImageLibrary } from 'react-native-image-picker';
+import { createStore } from 'zustand/vanilla';
+import { AppError } from '../../../types/errors';
+import type { FileExporter, MediaDevice, NamedFile } from '../../../types/media';
+import { prepareTargetFile } from './fileStore';
+
+const SAVE_FORMATS = { jpeg: SaveFormat.JPEG, webp: SaveFormat.WEBP };
+
+async function pickImages(allowsMultiple: boolean): Promise<NamedFile[]> {
+  const {
+    assets = [],
+    errorCode,
+    errorMessage,
+  } = await launchImageLibrary({
+    mediaType: 'photo',
+    selectionLimit: allowsMultiple ? 0 : 1,
+    assetRepresentationMode: 'compatible',
+  });
+  if (errorCode) {
+    const reason = errorCode === 'permission' ? 'media.errors.photosDenied' : 'common.errors.unexpected';
+    throw new AppError(reason, `launchImageLibrary failed with ${errorCode}: ${errorMessage}`);
+  }
+  return assets.map(({ uri, fileName, type = '' }) => {
+    const content = new File(uri!);
+    return { content, fileName: fileName ?? content.name, mime: type };
+  });
+}
+
+async function pickDocuments(multiple: boolean): Promise<NamedFile[]> {
+  const { assets } = await getDocumentAsync({ multiple, copyToCacheDirectory: true });
+  return (assets ?? []).map(({ uri, name, mimeType }) => ({
+    content: new File(uri),
+    fileName: name,
+    mime: mimeType ?? '',
+  }));
+}
+
+/** Releases the native bitmap as soon as `readImage` ends; the garbage collector does not see its size. */
+async function renderImage<T>(
+  context: ImageManipulatorContext,
+  readImage: (image: ImageRef) => T | Promise<T>,
+): Promise<T> {
+  let image: ImageRef | undefined;
+  try {
+    image = await context.renderAsync();
+    return await readImage(image);
+  } finally {
+    image?.release();
+    context.release();
+  }
+}
+
+async function stageCopy(content: Blob, stagingPath: string): Promise<File> {
+  const copy = prepareTargetFile(stagingPath);
+  await (content as File).copy(copy, { overwrite: true });
+  return copy;
+}
+
+const shareFile: FileExporter = async ({ content, mime }, stagingPath) =>
+  shareAsync((await stageCopy(content, stagingPath)).uri, { mimeType: mime });
+
+const saveFile: FileExporter = async ({ content }, stagingPath) => {
+  // The picker reports cancellation as a rejection.
+  const directory = await Directory.pickDirectoryAsync().catch(() => null);
+  if (!directory) return;
+  await (await stageCopy(content, stagingPath)).move(directory).catch((error: Error) => {
+    throw new AppError('media.errors.saveFailed', `Moving to the picked directory failed: ${error.message}`);
+  });
+};
+
+export function createMediaDevice(): MediaDevice {
+  const networkStatus = createStore(() => ({ isOnWifi: false }));
+  NetInfo.addEventListener(({ type }) => networkStatus.setState({ isOnWifi: ['wifi', 'ethernet'].includes(type) }));
+  const openImage = (content: Blob): ImageManipulatorContext => ImageManipulator.manipulate((content as File).uri);
+
+  return {
+    networkStatus,
+    exporters: { share: shareFile, save: saveFile },
+    pickFiles: (source, allowsMultiple) => (source === 'image' ? pickImages : pickDocuments)(allowsMultiple),
+    releasePickedFile(content) {
+      const file = content as File;
+      // iOS pickers always copy. An Android gallery may return the path of the user's original.
+      const isCopy = Platform.OS === 'ios' || file.uri.startsWith(Paths.cache.uri);
+      if (isCopy && file.exists) file.delete();
+    },
+    measureImage: async (content) => renderImage(openImage(content), ({ width, height }) => ({ width, height })),
+    async encodeImage(content, { format, quality, region, outputSize }) {
+      const { uri } = await renderImage(openImage(content).crop(region).resize(outputSize), (image) =>
+        image.saveAsync({ format: SAVE_FORMATS[format], compress: quality }),
+      );
+      const file = new File(uri);
+      return file.bytes().finally(() => file.delete());
+    },
+    async uploadFile(url, content, { headers, onProgress, signal }) {
+      const { status } = await (content as File).upload(url, {
+        httpMethod: 'PUT',
+        headers,
+        signal,
+        onProgress: ({ bytesSent }) => onProgress(bytesSent),
+      });
+      return status;
+    },
+  };
+}

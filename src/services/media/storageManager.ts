@@ -1,0 +1,86 @@
+// Measures local storage and removes files: on request, and when nothing references them any more.
+import { partition } from 'es-toolkit/array';
+import type { StorageUsage } from '../../types/media';
+import { isObjectOwner } from '../../utils/mediaLimits';
+import type { Downloads } from './downloads';
+import { ATTACHMENT_DIRECTORIES, getMediaClearedKey, getObjectName, parseObjectName } from './filePaths';
+import type { StoredFile } from './localFiles';
+import type { MediaContext } from './mediaContext';
+import { readInventory, type StorageInventory } from './storageInventory';
+import { getFileReferences, isClearableCache, isClearableMedia, summarizeUsage } from './storageUsage';
+
+export interface StorageManager {
+  /** Sums the stored rows and files; nothing is cached between calls. */
+  measureUsage(): Promise<StorageUsage>;
+  clearMedia(conversationId: string): Promise<void>;
+  clearCacheFiles(): Promise<void>;
+  removeUnreferencedFiles(): Promise<unknown>;
+  /** Discards an unsent message with its file and its object. Does nothing once the message is being written. */
+  cancelUpload(messageId: string): Promise<void>;
+}
+
+export function createStorageManager(context: MediaContext, downloads: Downloads): StorageManager {
+  const { core, files, runExclusively } = context;
+  const { outbox, tables } = context.messaging;
+
+  /** Resolves to the inventory of what remains. */
+  async function removeMatchingFiles(
+    inventory: StorageInventory,
+    matchesFile: (file: StoredFile) => boolean,
+  ): Promise<StorageInventory> {
+    // An export copy does not name its source, so it goes whenever any file does.
+    const hasMatch = inventory.files.some(matchesFile);
+    const [removedFiles, remainingFiles] = partition(
+      inventory.files,
+      (file) => matchesFile(file) || (hasMatch && file.directory === 'exports'),
+    );
+    await files.removeFiles(removedFiles.map(({ path }) => path));
+    return { ...inventory, files: remainingFiles };
+  }
+
+  /** Runs `task` on a current inventory, after removing the unreferenced files from it. */
+  function withInventory<T>(task: (inventory: StorageInventory) => T | Promise<T>): Promise<T> {
+    return runExclusively(async () => {
+      const inventory = await readInventory(context);
+      downloads.cancelDownloads(
+        (path) => !path.startsWith('avatars/') && !inventory.references.has(parseObjectName(path)),
+      );
+      const isUnreferenced = (file: StoredFile): boolean =>
+        file.directory === 'partial'
+          ? !files.isBeingWritten(file.path)
+          : ATTACHMENT_DIRECTORIES.includes(file.directory) && !getFileReferences(inventory, file);
+      return task(await removeMatchingFiles(inventory, isUnreferenced));
+    });
+  }
+
+  return {
+    measureUsage: () => withInventory(summarizeUsage),
+    removeUnreferencedFiles: () => withInventory(() => undefined),
+    async clearCacheFiles() {
+      await withInventory((inventory) => removeMatchingFiles(inventory, isClearableCache));
+    },
+    clearMedia: (conversationId) =>
+      withInventory(async (inventory) => {
+        const newestServerAt = tables.summaries.getRecord(conversationId)?.lastMessage?.serverAt ?? 0;
+        void core.storage.writeValue(getMediaClearedKey(conversationId), newestServerAt);
+        downloads.cancelDownloads((path) =>
+          isClearableMedia(inventory.references.get(parseObjectName(path)), conversationId),
+        );
+        await removeMatchingFiles(inventory, (file) =>
+          isClearableMedia(getFileReferences(inventory, file), conversationId),
+        );
+      }),
+    async cancelUpload(messageId) {
+      const objectKey = tables.outbox.getRecord(messageId)?.attachment?.objectKey;
+      if (!objectKey || !outbox.canDiscardMessage(messageId)) return;
+      outbox.discardMessage(messageId);
+      const isReferenced = await withInventory(({ references }) => references.has(getObjectName(objectKey)));
+      if (isReferenced || !isObjectOwner(core.userId, objectKey)) return;
+      // If this fails, the server's scheduled cleanup deletes the object.
+      await context
+        .connectToStore()
+        .then((store) => store.remove(objectKey))
+        .catch(() => undefined);
+    },
+  };
+}

@@ -1,0 +1,7 @@
+// The attachments of messages as media items.
+import type { MediaItem } from '../types/media';
+import type { Message } from '../types/message';
+
+export function hasAttachment<T extends Message>(message: T): message is T & MediaItem {
+  return message.attachment !== undefined;
+}

@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import {
+  collectionGroup,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  serverTimestamp,
+  setDoc,
+  Timestamp,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+import { MEDIA_LIMITS } from '../../src/utils/mediaLimits';
+import { setUpRulesEnvironment, USER_IDS } from '../support/rules';
+
+const { seedDocuments, isAllowed, getAllowedRoles } = setUpRulesEnvironment();
+const generateKey = (role) => `${USER_IDS[role]}/${randomUUID()}`;
+
+beforeAll(() => {
+  const membership = { conversationKind: 'group', joinedAt: Timestamp.fromMillis(1) };
+  return seedDocuments({
+    [`conversations/group/members/${USER_IDS.owner}`]: membership,
+    [`conversations/group/members/${USER_IDS.member}`]: membership,
+    [`users/${USER_IDS.owner}`]: { displayName: 'Owner', avatarKey: null, language: null },
+  });
+});
+
+const sendAttachment = (kind, fields) => (database) =>
+  setDoc(doc(database, `conversations/group/messages/${randomUUID()}`), {
+    conversationId: 'group',
+    senderId: USER_IDS.owner,
+    kind,
+    state: 'sent',
+    clientSequence: 1,
+    createdAt: Timestamp.now(),
+    serverAt: serverTimestamp(),
+    serverUpdatedAt: serverTimestamp(),
+    attachment: {
+      id: randomUUID(),
+      objectKey: generateKey('owner'),
+      mime: 'image/png',
+      bytes: 1,
+      fileName: 'a',
+      ...fields,
+    },
+  });
+
+const setAvatarKey = (avatarKey) => (database) =>
+  updateDoc(doc(database, `users/${USER_IDS.owner}`), { avatarKey, serverUpdatedAt: serverTimestamp() });
+
+test('only the sender can write an attachment message', async () => {
+  expect(await getAllowedRoles(sendAttachment('file', {}))).toEqual(['owner']);
+});
+
+test.each(['image', 'file', 'voice'])('the size limit of kind %s is inclusive', async (kind) => {
+  const { maxBytes } = MEDIA_LIMITS[kind];
+  const results = [];
+  for (const bytes of [-1, 0, maxBytes, maxBytes + 1])
+    results.push(await isAllowed('owner', sendAttachment(kind, { bytes })));
+  expect(results).toEqual([false, true, true, false]);
+});
+
+test.each([{ objectKey: '../a' }, { localPath: '/a' }, { width: 0 }, { height: 1.5 }, { fileName: 7 }])(
+  'denies an attachment with %j',
+  async (fields) => {
+    expect(await isAllowed('owner', sendAttachment('image', fields))).toBe(false);
+  },
+);
+
+test("allows a forward of another user's object", async () => {
+  expect(await isAllowed('owner', sendAttachment('file', { objectKey: generateKey('member') }))).toBe(true);
+});
+
+test('a profile takes only an avatar that its own user uploaded', async () => {
+  expect(await getAllowedRoles(setAvatarKey(generateKey('owner')))).toEqual(['owner']);
+  expect(await isAllowed('owner', setAvatarKey(generateKey('member')))).toBe(false);
+});
+
+test('no client can search messages by object key or read the cleanup cursor', async () => {
+  const filter = where('attachment.objectKey', '>', '');
+  expect(await getAllowedRoles((database) => getDocs(query(collectionGroup(database, 'messages'), filter)))).toEqual(
+    [],
+  );
+  expect(await getAllowedRoles((database) => getDoc(doc(database, 'maintenance/mediaCleanup')))).toEqual([]);
+});

@@ -1,0 +1,90 @@
+// Generates image files. Those with metadata carry `LOCATION_MARKER` in it.
+import { randomBytes } from 'node:crypto';
+import { crc32, deflateSync } from 'node:zlib';
+
+export const LOCATION_MARKER = 'GPSLatitude=48.8584';
+
+const encodeUint32 = (value: number) => Buffer.from(value.toString(16).padStart(8, '0'), 'hex');
+const joinParts = (...parts) => Buffer.concat(parts.map((part) => Buffer.from(part, 'latin1')));
+
+export function encodePngChunk(chunkType: string, payload: Buffer | string) {
+  const body = joinParts(chunkType, payload);
+  return joinParts(encodeUint32(payload.length), body, encodeUint32(crc32(body)));
+}
+
+/** Random RGBA pixels; the first one is fully transparent. */
+export function generatePng({ width = 40, height = 30, extraChunks = [] } = {}) {
+  const rows = randomBytes(height * (1 + 4 * width)).fill(0, 0, 5);
+  for (let row = 0; row < height; row++) rows[row * (1 + 4 * width)] = 0;
+  return joinParts(
+    '\x89PNG\r\n\x1a\n',
+    encodePngChunk('IHDR', joinParts(encodeUint32(width), encodeUint32(height), [8, 6, 0, 0, 0])),
+    ...extraChunks,
+    encodePngChunk('IDAT', deflateSync(rows)),
+    encodePngChunk('IEND', ''),
+  );
+}
+
+/** One pixel that alternates between red and blue. */
+export function generateAnimatedGif({ hasLocation = false } = {}) {
+  const encodeFrame = (pixelCode) => [
+    0x21,
+    0xf9,
+    4,
+    0,
+    20,
+    0,
+    0,
+    0,
+    0x2c,
+    0,
+    0,
+    0,
+    0,
+    1,
+    0,
+    1,
+    0,
+    0,
+    2,
+    2,
+    pixelCode,
+    1,
+    0,
+  ];
+  return joinParts(
+    'GIF89a',
+    [1, 0, 1, 0, 0x80, 0, 0, 255, 0, 0, 0, 0, 255],
+    '\x21\xff\x0bNETSCAPE2.0\x03\x01\0\0\0',
+    hasLocation ? joinParts('\x21\xff\x0bXMP DataXMP', [LOCATION_MARKER.length], LOCATION_MARKER, '\0') : '',
+    encodeFrame(0x44),
+    encodeFrame(0x4c),
+    ';',
+  );
+}
+
+export function encodeJpegSegment(marker: number, payload: Buffer | string) {
+  return joinParts([0xff, marker], encodeUint32(payload.length + 2).subarray(2), payload);
+}
+
+/** Adds little-endian Exif, XMP, a comment and a trailer, as a phone's motion photo has. */
+export function addJpegMetadata(jpeg: Buffer, orientation: number) {
+  const exif = joinParts(
+    'Exif\0\0II*\0',
+    [8, 0, 0, 0, 1, 0, 0x12, 1, 3, 0, 1, 0, 0, 0, orientation, 0, 0, 0, 0, 0, 0, 0],
+    LOCATION_MARKER,
+  );
+  return joinParts(
+    jpeg.subarray(0, 2),
+    encodeJpegSegment(0xe1, exif),
+    encodeJpegSegment(0xe1, `http://ns.adobe.com/xap/1.0/\0${LOCATION_MARKER}`),
+    encodeJpegSegment(0xfe, LOCATION_MARKER),
+    jpeg.subarray(2),
+    LOCATION_MARKER,
+  );
+}
+
+export function encodeRiffChunk(chunkType: string, ...parts) {
+  const payload = joinParts(...parts);
+  return joinParts(chunkType, encodeUint32(payload.length).reverse(), payload, payload.length % 2 ? '\0' : '');
+}
