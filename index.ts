@@ -10,8 +10,8 @@ const firebaseOptions = readFirebaseOptions();
 const backend = createLazyBackend(async () =>
   (await import('./src/services/backend/productionBackend')).createProductionBackend(firebaseOptions),
 );
-const mediaAdapters = createMediaAdapters(async (uploadFile) =>
-  (await import('./src/services/media/bucketMediaStore')).createBucketMediaStore(backend, uploadFile),
+const mediaAdapters = createMediaAdapters(async (putContent) =>
+  (await import('./src/services/media/bucketMediaStore')).createBucketMediaStore(backend, putContent),
 );
 
 registerRootComponent(createApp({ ...createPlatformAdapters(), ...mediaAdapters, backend }));

@@ -13,8 +13,8 @@ const addresses: ServiceAddresses = {
   ports: getPorts(Number(appServerUrl.port) - BASE_PORTS.app),
 };
 const backend = createLazyBackend(async () => (await import('./emulatorBackend')).createEmulatorBackend(addresses));
-const mediaAdapters = createMediaAdapters(async (uploadFile) =>
-  (await import('./media/diskMediaStore')).createDiskMediaStore(addresses, backend, uploadFile),
+const mediaAdapters = createMediaAdapters(async (putContent) =>
+  (await import('./media/diskMediaStore')).createDiskMediaStore(addresses, backend, putContent),
 );
 
 registerRootComponent(createApp({ ...createPlatformAdapters(), ...mediaAdapters, backend }));

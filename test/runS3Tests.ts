@@ -11,11 +11,8 @@ import { runProcess } from '../scripts/processes';
 process.env.PORT_OFFSET ??= '3000';
 
 runLauncher(async () => {
-  const {
-    TEST_S3_ACCESS_KEY_ID: accessKeyId,
-    TEST_S3_SECRET_ACCESS_KEY: secretAccessKey,
-    TEST_S3_REGION: region,
-  } = process.env;
+  const accessKeyId = process.env.TEST_S3_ACCESS_KEY_ID;
+  const secretAccessKey = process.env.TEST_S3_SECRET_ACCESS_KEY;
   const address = process.argv[2];
   if (!/^https?:\/\//.test(address) || !accessKeyId || !secretAccessKey) {
     throw new Error(
@@ -23,7 +20,7 @@ runLauncher(async () => {
     );
   }
   const bucketUrl = new URL(`/tern-test-${randomUUID()}`, address).href;
-  const client = new AwsClient({ service: 's3', region, accessKeyId, secretAccessKey });
+  const client = new AwsClient({ service: 's3', region: process.env.TEST_S3_REGION, accessKeyId, secretAccessKey });
 
   async function sendBucketRequest(method: string): Promise<void> {
     const response = await client.fetch(bucketUrl, { method }).catch((error) => {

@@ -7,7 +7,7 @@ import type { ServiceAddresses } from '../ports';
 export function createDiskMediaStore(
   { host, ports }: ServiceAddresses,
   backend: Backend,
-  uploadFile: FileUploader,
+  putContent: FileUploader,
 ): MediaStore {
   async function buildUrl(action: string, query: Record<string, string>): Promise<string> {
     const userId = (await backend.getAuthenticatedUserId()) ?? '';
@@ -25,7 +25,7 @@ export function createDiskMediaStore(
     async upload({ objectKey, kind, content }, onProgress, signal) {
       if (await callServer<boolean>('needsUpload', { objectKey, kind, bytes: String(content.size) })) {
         const url = await buildUrl('upload', { objectKey, kind });
-        const status = await uploadFile(url, content, { headers: {}, onProgress, signal });
+        const status = await putContent(url, content, { headers: {}, onProgress, signal });
         if (status !== 200) throw new AppError('media.errors.uploadFailed', `The media server returned ${status}`);
       }
       onProgress(content.size);

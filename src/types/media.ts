@@ -82,14 +82,14 @@ export interface MediaDevice {
   /** The upright size. Rejects if the device cannot decode `content`. */
   measureImage(content: Blob): Promise<ImageSize>;
   encodeImage(content: Blob, encoding: ImageEncoding): Promise<Uint8Array<ArrayBuffer>>;
-  uploadFile: FileUploader;
+  putContent: FileUploader;
   exporters: { save: FileExporter; share?: FileExporter };
 }
 
 export interface MediaAdapters {
   fileStore: FileStore;
   loadMediaDevice(): Promise<MediaDevice>;
-  loadMediaStore(uploadFile: FileUploader): Promise<MediaStore>;
+  loadMediaStore(putContent: FileUploader): Promise<MediaStore>;
 }
 
 /** An attachment and where it appears: in a message or, without `conversationId`, in Favorites. */

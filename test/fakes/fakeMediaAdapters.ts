@@ -33,7 +33,7 @@ function createFakeMediaDevice(): MediaDevice {
       return { width: header.readUInt32BE(16), height: header.readUInt32BE(20) };
     },
     encodeImage: async (_, { outputSize }) => generatePng(outputSize),
-    uploadFile: async (url, body, { headers, signal }) =>
+    putContent: async (url, body, { headers, signal }) =>
       (await fetch(url, { method: 'PUT', body, headers, signal })).status,
     exporters: { save: async () => undefined, share: async () => undefined },
   };

@@ -12,7 +12,7 @@ import { createFakeMediaAdapters } from '../fakes/fakeMediaAdapters';
 import { createContactPair, database, seedMessage } from '../support/accounts';
 import { createNodeBackend } from '../support/testDevice';
 
-const { uploadFile } = createFakeMediaAdapters().mediaDevice;
+const { putContent } = createFakeMediaAdapters().mediaDevice;
 const STORE_FACTORIES = {
   disk: (backend, uploader) => createDiskMediaStore(addresses, backend, uploader),
   ...(process.env.TEST_S3_BUCKET_URL && { bucket: createBucketMediaStore }),
@@ -28,7 +28,7 @@ describe.each(Object.entries(STORE_FACTORIES))('the %s store', (storeName, creat
     const backend = createNodeBackend();
     backends.push(backend);
     await backend.signIn(customToken);
-    const uploader = jest.fn(uploadFile);
+    const uploader = jest.fn(putContent);
     return { ...createStore(backend, uploader), backend, session, uploader };
   }
 
@@ -82,7 +82,7 @@ describe.each(Object.entries(STORE_FACTORIES))('the %s store', (storeName, creat
     const objectKey = generateKey();
     owner.uploader.mockImplementationOnce(async (...request) => {
       await uploadObject('first', { objectKey });
-      return uploadFile(...request);
+      return putContent(...request);
     });
     await uploadObject('second', { objectKey });
     expect(await (await fetchObject(objectKey)).text()).toBe('first');
@@ -144,9 +144,9 @@ describe.each(Object.entries(STORE_FACTORIES))('the %s store', (storeName, creat
       bytes: 2,
     });
     const statuses = await Promise.all([
-      uploadFile(url, 'abc', { headers }),
-      uploadFile(url, 'ab', { headers: { ...headers, 'content-type': 'text/html' } }),
-      uploadFile(url, 'ab', { headers: { 'content-type': headers['content-type'] } }),
+      putContent(url, 'abc', { headers }),
+      putContent(url, 'ab', { headers: { ...headers, 'content-type': 'text/html' } }),
+      putContent(url, 'ab', { headers: { 'content-type': headers['content-type'] } }),
     ]);
     expect(statuses).toEqual([403, 403, 403]);
     await expectMissing(objectKey);

@@ -5,6 +5,7 @@ import { AVATAR_FILLS, FONT_FAMILY } from '../../config/designTokens';
 import type { Chat } from '../../types/conversation';
 import type { PublicProfile } from '../../types/user';
 import { getNameInitials } from '../../utils/text';
+import { AvatarImage } from '../media/AvatarImage';
 
 export type AvatarSubject = Omit<PublicProfile, 'handle'>;
 
@@ -14,16 +15,26 @@ export function getChatAvatarSubject({ id, title, peer }: Pick<Chat, 'id' | 'tit
 
 export function ProfileAvatar({ profile, size }: { profile: AvatarSubject; size: number }): ReactNode {
   const backgroundColor = AVATAR_FILLS[parseInt(profile.id.slice(0, 2), 16) % AVATAR_FILLS.length];
+  const { avatarKey } = profile;
+  const initials = (
+    <Text allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.36 }]}>
+      {getNameInitials(profile.displayName)}
+    </Text>
+  );
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, borderRadius: size / 2, backgroundColor }]}>
-      <Text allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.36 }]}>
-        {getNameInitials(profile.displayName)}
-      </Text>
+      {avatarKey ? <AvatarImage key={avatarKey} avatarKey={avatarKey} fallback={initials} /> : initials}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  circle: { alignItems: 'center', justifyContent: 'center', borderWidth: 2, borderColor: 'rgba(255, 255, 255, 0.5)' },
+  circle: {
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: 'rgba(255, 255, 255, 0.5)',
+  },
   initials: { color: 'white', fontFamily: FONT_FAMILY.bold, userSelect: 'none' },
 });

@@ -1,4 +1,31 @@
-// The composer's Attach button.
-import type { ComponentType } from 'react';
+// The composer's Attach button and, on desktop, its paste and drop target.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOverlays } from '../../hooks/useOverlays';
+import type { NamedFile } from '../../types/media';
+import { createLazyComponent } from '../common/createLazyComponent';
+import { IconButton } from '../common/IconButton';
+import { FileDropTarget } from './FileDropTarget';
 
-export const AttachmentButton: ComponentType<{ conversationId: string }> = () => null;
+const AttachmentChooser = createLazyComponent(async () => (await import('./AttachmentChooser')).AttachmentChooser);
+
+export function AttachmentButton({ conversationId }: { conversationId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { openSheet } = useOverlays();
+
+  function openChooser(droppedFiles?: NamedFile[]): void {
+    openSheet({
+      title: t(droppedFiles ? 'media.previewTitle' : 'media.attach'),
+      renderContent: (closeSheet) => (
+        <AttachmentChooser conversationId={conversationId} droppedFiles={droppedFiles} onClose={closeSheet} />
+      ),
+    });
+  }
+
+  return (
+    <>
+      <IconButton icon="add" iconSize={28} label={t('media.attach')} onPress={() => openChooser()} />
+      <FileDropTarget onFiles={openChooser} />
+    </>
+  );
+}

@@ -1,5 +1,11 @@
 // The content of an image or file message's bubble.
-import type { ComponentType } from 'react';
+import type { ReactNode } from 'react';
+import { hasAttachment } from '../../utils/mediaItems';
 import type { BubbleContentProps } from '../conversation/bubbleContentProps';
+import { AttachmentFrame } from './AttachmentFrame';
 
-export const AttachmentContent: ComponentType<BubbleContentProps> = () => null;
+export function AttachmentContent({ message, ...props }: BubbleContentProps): ReactNode {
+  return (
+    hasAttachment(message) && <AttachmentFrame {...props} item={message} isSending={message.state === 'sending'} />
+  );
+}

@@ -1,5 +1,8 @@
 // An attachment outside a conversation, as in Favorites: downloads, opens and saves it.
-import type { ComponentType } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import type { Attachment, AttachmentKind } from '../../types/message';
+import { AttachmentFrame } from './AttachmentFrame';
 
-export const SavedAttachment: ComponentType<{ attachment: Attachment; kind: AttachmentKind }> = () => null;
+export function SavedAttachment({ attachment, kind }: { attachment: Attachment; kind: AttachmentKind }): ReactNode {
+  return <AttachmentFrame item={useMemo(() => ({ id: attachment.id, kind, attachment }), [attachment, kind])} />;
+}

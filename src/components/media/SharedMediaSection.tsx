@@ -1,4 +1,4 @@
 // The shared media of Contact Info and Group Info.
-import type { ComponentType } from 'react';
+import { createLazyComponent } from '../common/createLazyComponent';
 
-export const SharedMediaSection: ComponentType<{ conversationId: string }> = () => null;
+export const SharedMediaSection = createLazyComponent(async () => (await import('./SharedMediaList')).SharedMediaList);

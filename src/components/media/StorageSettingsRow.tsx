@@ -1,4 +1,20 @@
 // The Storage row under Me.
-import type { ComponentType } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation, useOpenDetail } from '../../hooks/useAppNavigation';
+import { SettingsRow } from '../common/SettingsRow';
 
-export const StorageSettingsRow: ComponentType = () => null;
+export function StorageSettingsRow(): ReactNode {
+  const { t } = useTranslation();
+  const { openDetail } = useAppNavigation();
+  return (
+    <SettingsRow
+      hasChevron
+      icon="pie-chart-outline"
+      label={t('media.storage.title')}
+      description={t('media.storage.description')}
+      isSelected={useOpenDetail()?.name === 'Storage'}
+      onPress={() => openDetail('Storage')}
+    />
+  );
+}

@@ -12,18 +12,21 @@ import { validateText } from '../../utils/text';
 import { ActionButton } from '../common/ActionButton';
 import { ErrorText } from '../common/ErrorText';
 import { FormField } from '../common/FormField';
-import { ProfileAvatar } from '../common/ProfileAvatar';
+import { AvatarField } from '../media/AvatarField';
 
 export function ProfileForm({ onSaved }: { onSaved?(): void }): ReactNode {
   const { t } = useTranslation();
-  const { profile, userId } = useAccountClient();
+  const { profile, media, userId } = useAccountClient();
   const { user } = useStore(profile.store);
   const [nameInput, setNameInput] = useState(user?.displayName ?? '');
   const [handleInput, setHandleInput] = useState(user?.handle ?? '');
+  /** `undefined` while the picture is unchanged. */
+  const [newAvatarKey, setNewAvatarKey] = useState<string | null>();
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { runAction, isPending, error, errorText, clearError } = useAsyncAction();
 
   const displayName = nameInput.trim();
+  const avatarKey = newAvatarKey === undefined ? (user?.avatarKey ?? null) : newAvatarKey;
   const nameValidity = validateText(displayName, DISPLAY_NAME_LIMIT);
   const nameErrors = {
     valid: undefined,
@@ -38,17 +41,17 @@ export function ProfileForm({ onSaved }: { onSaved?(): void }): ReactNode {
     setHasSubmitted(true);
     if (!handle || nameValidity !== 'valid') return;
     void runAction(async () => {
+      if (newAvatarKey) await (await media.loadLibrary()).uploadAvatarObject(newAvatarKey);
       if (handle === user?.handle) profile.updateProfile({ displayName });
       else await profile.saveProfile({ displayName, handle });
+      if (newAvatarKey !== undefined) profile.updateProfile({ avatarKey });
       onSaved?.();
     });
   }
 
   return (
     <View style={styles.form}>
-      <View style={styles.avatar}>
-        <ProfileAvatar profile={{ id: userId, displayName, avatarKey: user?.avatarKey ?? null }} size={110} />
-      </View>
+      <AvatarField profile={{ id: userId, displayName, avatarKey }} onChange={setNewAvatarKey} />
       <FormField
         label={t('profile.displayName')}
         icon="person-outline"
@@ -80,4 +83,4 @@ export function ProfileForm({ onSaved }: { onSaved?(): void }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: 16 }, avatar: { alignItems: 'center' } });
+const styles = StyleSheet.create({ form: { gap: 16 } });

@@ -7,12 +7,12 @@ import { removeMediaContract, signMediaDownloadContract, signMediaUploadContract
 /** 412 answers `if-none-match` when an earlier attempt has stored the object. */
 const STORED_STATUSES = [200, 412];
 
-export function createBucketMediaStore(backend: Backend, uploadFile: FileUploader): MediaStore {
+export function createBucketMediaStore(backend: Backend, putContent: FileUploader): MediaStore {
   return {
     async upload({ objectKey, kind, content }, onProgress, signal) {
       const target = await backend.callFunction(signMediaUploadContract, { objectKey, kind, bytes: content.size });
       if (target) {
-        const status = await uploadFile(target.url, content, { headers: target.headers, onProgress, signal });
+        const status = await putContent(target.url, content, { headers: target.headers, onProgress, signal });
         if (!STORED_STATUSES.includes(status)) {
           throw new AppError('media.errors.uploadFailed', `PUT ${objectKey} returned status ${status}`);
         }

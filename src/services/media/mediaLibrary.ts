@@ -29,7 +29,7 @@ export function createMediaLibrary(
     runExclusively: createSerialQueue(),
     generateObjectKey: () => `${core.userId}/${adapters.generateId()}`,
     async connectToStore() {
-      if (adapters.deviceStatus.getState().isOnline) return adapters.loadMediaStore(device.uploadFile);
+      if (adapters.deviceStatus.getState().isOnline) return adapters.loadMediaStore(device.putContent);
       throw new AppError('common.errors.offline', 'A media transfer requires isOnline to be true');
     },
   };

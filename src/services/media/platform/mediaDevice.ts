@@ -98,7 +98,7 @@ export function createMediaDevice(): MediaDevice {
       const file = new File(uri);
       return file.bytes().finally(() => file.delete());
     },
-    async uploadFile(url, content, { headers, onProgress, signal }) {
+    async putContent(url, content, { headers, onProgress, signal }) {
       const { status } = await (content as File).upload(url, {
         httpMethod: 'PUT',
         headers,

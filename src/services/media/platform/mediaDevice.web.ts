@@ -14,7 +14,7 @@ function createNetworkStatus(): MediaDevice['networkStatus'] {
 }
 
 /** `fetch` reports no upload progress. */
-const uploadFile: FileUploader = (url, content, { headers, onProgress, signal }) =>
+const putContent: FileUploader = (url, content, { headers, onProgress, signal }) =>
   new Promise((resolve, reject) => {
     signal.throwIfAborted();
     const request = new XMLHttpRequest();
@@ -38,7 +38,7 @@ const saveFile: FileExporter = async ({ content, fileName }) => {
 export function createMediaDevice(): MediaDevice {
   return {
     networkStatus: createNetworkStatus(),
-    uploadFile,
+    putContent,
     exporters: { save: saveFile },
     async pickFiles(source, multiple) {
       const { assets } = await getDocumentAsync({

@@ -1,0 +1,81 @@
+// A file's name and size. A tap downloads it, then saves or shares it.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { usePalette } from '../../context/PaletteContext';
+import { useOverlays } from '../../hooks/useOverlays';
+import { IconButton } from '../common/IconButton';
+import { useMenuHandler } from '../common/MenuTarget';
+import { PressableSurface } from '../common/PressableSurface';
+import { ThemedIcon } from '../common/ThemedIcon';
+import { ThemedText } from '../common/ThemedText';
+import { getExportActions } from './exportActions';
+import type { LoadedAttachmentProps } from './mediaProps';
+import { TransferProgress } from './TransferProgress';
+import { useAttachmentStatus } from './useAttachmentStatus';
+
+export function FileAttachment(props: LoadedAttachmentProps): ReactNode {
+  const { library, item, tone = 'primary', onLongPress } = props;
+  const { t } = useTranslation();
+  const { bevel } = usePalette();
+  const { runWithErrorToast } = useOverlays();
+  const { isStored, transfer, detailText, downloadHint } = useAttachmentStatus(props);
+  const exportActions = getExportActions(library, item, t);
+  const openExportMenu = useMenuHandler(() => exportActions);
+  const accentTone = tone === 'inverse' ? tone : 'accent';
+
+  function handlePress(event: GestureResponderEvent): void {
+    if (downloadHint) void library.downloadAttachment(item);
+    else if (isStored && exportActions.length > 1) openExportMenu(event);
+    else if (isStored) void runWithErrorToast(exportActions[0]!.onSelect);
+  }
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <PressableSurface onPress={handlePress} onLongPress={onLongPress} style={[styles.row, styles.surface]}>
+          <View style={[styles.tile, bevel]}>
+            <ThemedIcon
+              name={downloadHint ? 'arrow-down-circle-outline' : 'document-text-outline'}
+              size={24}
+              tone={accentTone}
+            />
+          </View>
+          <View style={styles.text}>
+            <ThemedText variant="label" tone={tone} numberOfLines={3}>
+              {item.attachment.fileName}
+            </ThemedText>
+            <View style={styles.details}>
+              <ThemedText variant="caption" tone={tone}>
+                {detailText}
+              </ThemedText>
+              {!transfer && (
+                <ThemedText variant="captionStrong" tone={accentTone}>
+                  {isStored ? t('common.save') : downloadHint}
+                </ThemedText>
+              )}
+            </View>
+          </View>
+        </PressableSurface>
+        {transfer && (
+          <IconButton
+            icon="close"
+            tone={accentTone}
+            label={t('common.cancel')}
+            disabled={!transfer.onCancel}
+            onPress={transfer.onCancel}
+          />
+        )}
+      </View>
+      {transfer && <TransferProgress transfer={transfer} tone={accentTone} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  surface: { flex: 1, gap: 10, paddingVertical: 4, borderRadius: 12, backgroundColor: 'transparent' },
+  tile: { width: 48, height: 48, borderRadius: 12, alignItems: 'center', justifyContent: 'center' },
+  text: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+});

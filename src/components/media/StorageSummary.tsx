@@ -1,0 +1,61 @@
+// The storage total, with a stacked bar and the size of each category.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CORNER_RADIUS } from '../../config/designTokens';
+import { STORAGE_FILLS } from '../../config/mediaTokens';
+import { usePalette } from '../../context/PaletteContext';
+import { formatByteSize } from '../../i18n/byteSizeText';
+import type { StorageCategory, StorageUsage } from '../../types/media';
+import { GlassCard } from '../common/GlassCard';
+import { ThemedText } from '../common/ThemedText';
+
+export function StorageSummary({ usage }: { usage: StorageUsage }): ReactNode {
+  const { t } = useTranslation();
+  const fills = STORAGE_FILLS[usePalette().isDark ? 'dark' : 'light'];
+  const categories = Object.entries(usage.categoryBytes) as [StorageCategory, number][];
+  return (
+    <GlassCard style={styles.card}>
+      <View accessible aria-live="polite">
+        <ThemedText variant="help" tone="secondary">
+          {t('media.storage.total')}
+        </ThemedText>
+        <ThemedText testID="storage-total" variant="display">
+          {formatByteSize(usage.totalBytes, t)}
+        </ThemedText>
+      </View>
+      <View aria-hidden style={styles.bar}>
+        {categories.map(
+          ([category, bytes]) =>
+            bytes > 0 && (
+              <View key={category} style={{ flexGrow: bytes, flexBasis: 6, backgroundColor: fills[category] }} />
+            ),
+        )}
+      </View>
+      {categories.map(([category, bytes]) => (
+        <View accessible key={category} style={styles.row}>
+          <View style={[styles.swatch, { backgroundColor: fills[category] }]} />
+          <ThemedText style={styles.name}>{t(`media.storage.categories.${category}`)}</ThemedText>
+          <ThemedText testID={`storage-${category}`} variant="label">
+            {formatByteSize(bytes, t)}
+          </ThemedText>
+        </View>
+      ))}
+    </GlassCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8, padding: 18, marginTop: 9 },
+  bar: {
+    height: 14,
+    flexDirection: 'row',
+    gap: 2,
+    marginBottom: 6,
+    borderRadius: CORNER_RADIUS.pill,
+    overflow: 'hidden',
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  swatch: { width: 12, height: 12, borderRadius: 6 },
+  name: { flex: 1 },
+});
