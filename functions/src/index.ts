@@ -2,6 +2,7 @@
 export * from './auth/authFunctions';
 export * from './calls/callFunctions';
 export * from './contacts/contactFunctions';
+export * from './groups/groupFunctions';
 export * from './media/mediaFunctions';
 export * from './messaging/messagingFunctions';
 export * from './profiles/profileFunctions';

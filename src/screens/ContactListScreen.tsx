@@ -2,6 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { ActionButton } from '../components/common/ActionButton';
 import { EmptyState, LoadingState } from '../components/common/EmptyState';
 import { RowFrame, RowList } from '../components/common/RowList';
 import { SearchField } from '../components/common/SearchField';
@@ -10,6 +11,7 @@ import { TabScreenLayout } from '../components/common/TabScreenLayout';
 import { ContactRow } from '../components/contacts/ContactRow';
 import { HandleSearchStatus } from '../components/contacts/HandleSearchStatus';
 import { useAccountClient } from '../context/AccountContext';
+import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useContactEntries } from '../hooks/useContactEntries';
 import { useHandleSearch } from '../hooks/useHandleSearch';
 import type { PublicProfile } from '../types/user';
@@ -23,6 +25,7 @@ export function ContactListScreen(): ReactNode {
   const { profile, contacts } = useAccountClient();
   const ownHandle = useStore(profile.store, (state) => state.user!.handle);
   const hasSynced = useStore(contacts.links.syncStatus, (status) => status.hasSynced);
+  const { openDetail } = useAppNavigation();
   const [query, setQuery] = useState('');
   const entries = useContactEntries();
   const search = useHandleSearch(query);
@@ -53,7 +56,12 @@ export function ContactListScreen(): ReactNode {
   }
 
   return (
-    <TabScreenLayout title={t('common.tabs.Contacts')}>
+    <TabScreenLayout
+      title={t('common.tabs.Contacts')}
+      actions={
+        <ActionButton isCompact icon="people" label={t('groups.newGroup')} onPress={() => openDetail('GroupCreate')} />
+      }
+    >
       <SearchField label={t('contacts.searchLabel')} value={query} onChangeText={setQuery} />
       {items.length === 0 ? (
         renderEmptyList()

@@ -36,6 +36,12 @@ export function MeScreen(): ReactNode {
         <SectionLabel text={t('profile.accountSection')} />
         <StorageSettingsRow />
         <SettingsRow
+          hasChevron
+          icon="ban-outline"
+          label={t('contacts.blockedTitle')}
+          onPress={() => openDetail('BlockedUsers')}
+        />
+        <SettingsRow
           isDestructive
           icon="log-out-outline"
           label={t('profile.signOut')}

@@ -11,10 +11,14 @@ export type TabRouteParams = Record<TabName, undefined>;
 export type ChatRouteParams = {
   /** `messageId` opens the conversation at that message. */
   Conversation: { conversationId: string; messageId?: string };
+  ChatInfo: { conversationId: string };
+  AddMembers: { conversationId: string };
+  GroupCreate: undefined;
 };
 
 export type SettingsRouteParams = {
   EditProfile: undefined;
+  BlockedUsers: undefined;
 };
 
 export type DetailRouteParams = ChatRouteParams & SettingsRouteParams & MediaRouteParams & FavoriteRouteParams;

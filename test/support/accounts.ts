@@ -1,7 +1,8 @@
 // Unique accounts for tests, and access to their sign-in codes.
 import { addresses } from './emulatorEnvironment';
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { seedAccount, seedContactLink } from '../../dev/seed/records';
+import { applyGroupChange } from '../../functions/src/groups/groupDocuments';
 
 export { seedContactLink, seedMessage } from '../../dev/seed/records';
 export { database, readDocument } from '../../functions/src/common/database';
@@ -17,6 +18,18 @@ export function createAccount(displayName = 'Test User') {
 export async function createContactPair() {
   const [alice, bob] = await Promise.all([createAccount('Alice Moreau'), createAccount('Bob Tanaka')]);
   return { alice, bob, conversationId: await seedContactLink(alice, bob) };
+}
+
+/** A group that Alice owns. Bob and Carol are her contacts, but not each other's. */
+export async function createGroup(title = 'Hiking') {
+  const [{ alice, bob, conversationId: directId }, carol] = await Promise.all([
+    createContactPair(),
+    createAccount('Carol Singh'),
+  ]);
+  await seedContactLink(alice, carol);
+  const groupId = randomUUID();
+  await applyGroupChange(alice.id, groupId, { action: 'create', title, userIds: [bob.id, carol.id] });
+  return { alice, bob, carol, groupId, directId };
 }
 
 export async function fetchInbox(email: string) {

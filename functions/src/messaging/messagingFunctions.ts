@@ -1,10 +1,17 @@
-// Message and group functions.
+// Message functions.
 import { onDocumentCreated } from 'firebase-functions/firestore';
+import { recallMessageContract } from '../../../src/types/messagingCallables';
+import { createSessionCallable } from '../common/callable';
 import { refreshPreview } from './conversationPreview';
+import { applyRecall } from './messageRecall';
 
 export const onMessageCreated = onDocumentCreated(
   { document: 'conversations/{conversationId}/messages/{messageId}', retry: true },
   async ({ data, params }) => {
     if (data) await refreshPreview(params.conversationId, data.createTime);
   },
+);
+
+export const recallMessage = createSessionCallable(recallMessageContract, ({ conversationId, messageId }, { userId }) =>
+  applyRecall(userId, conversationId, messageId),
 );

@@ -1,5 +1,5 @@
 // A button with hover, pressed and disabled feedback.
-import type { ReactNode, Ref } from 'react';
+import type { KeyboardEvent, ReactNode, Ref } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 
@@ -8,11 +8,21 @@ export interface PressableSurfaceProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** react-native-web activates only the `button` role with the space bar. */
+const SPACE_KEY_PROPS = {
+  onKeyDown(event: KeyboardEvent<HTMLElement>) {
+    if (event.key !== ' ' || event.target !== event.currentTarget) return;
+    event.preventDefault();
+    event.currentTarget.click();
+  },
+};
+
 export function PressableSurface({ style, ...props }: PressableSurfaceProps): ReactNode {
   const { hoverFill } = usePalette();
   return (
     <Pressable
       role="button"
+      {...(props.role && props.role !== 'button' && SPACE_KEY_PROPS)}
       {...props}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         hovered && { backgroundColor: hoverFill },

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS } from '../../config/designTokens';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Chat } from '../../types/conversation';
 import { PressableSurface } from '../common/PressableSurface';
 import { getChatAvatarSubject, ProfileAvatar } from '../common/ProfileAvatar';
@@ -10,9 +11,14 @@ import { ThemedText } from '../common/ThemedText';
 
 export function ConversationTitle({ chat }: { chat: Chat }): ReactNode {
   const { t } = useTranslation();
+  const { pushDetail } = useAppNavigation();
   const infoTitle = t(chat.kind === 'group' ? 'groups.infoTitle' : 'contacts.infoTitle');
   return (
-    <PressableSurface aria-label={`${chat.title}, ${infoTitle}`} style={styles.title}>
+    <PressableSurface
+      aria-label={`${chat.title}, ${infoTitle}`}
+      onPress={() => pushDetail('ChatInfo', { conversationId: chat.id })}
+      style={styles.title}
+    >
       <ProfileAvatar profile={getChatAvatarSubject(chat)} size={40} />
       <View style={styles.text}>
         <ThemedText variant="strong" numberOfLines={1}>

@@ -7,11 +7,14 @@ import { useOverlays } from '../../hooks/useOverlays';
 import type { Message } from '../../types/message';
 import type { MenuItem } from '../../types/overlays';
 import { canRecallMessage } from '../../utils/messages';
+import { createLazyComponent } from '../common/createLazyComponent';
+
+const MessageReaders = createLazyComponent(async () => (await import('../groups/MessageReaders')).MessageReaders);
 
 export function useMessageMenuItems(): (message: Message) => MenuItem[] {
   const { t } = useTranslation();
   const { messaging, clock, userId } = useAccountClient();
-  const { showToast, requestConfirmation } = useOverlays();
+  const { showToast, openSheet, requestConfirmation } = useOverlays();
   const getFavoriteItems = useFavoriteMenuItems();
 
   return useCallback(
@@ -29,6 +32,15 @@ export function useMessageMenuItems(): (message: Message) => MenuItem[] {
         });
       }
       items.push(...getFavoriteItems(message));
+      const chat = messaging.chatList.getState().chats.get(message.conversationId);
+      if (chat?.kind === 'group' && chat.isMember && message.senderId === userId && message.serverAt !== null) {
+        items.push({
+          label: t('groups.details'),
+          icon: 'information-circle-outline',
+          onSelect: () =>
+            openSheet({ title: t('groups.readBy'), renderContent: () => <MessageReaders message={message} /> }),
+        });
+      }
       if (canRecallMessage(message, userId, clock.getServerTime())) {
         items.push({
           label: t('chats.recall'),
@@ -51,6 +63,6 @@ export function useMessageMenuItems(): (message: Message) => MenuItem[] {
       });
       return items;
     },
-    [t, messaging, clock, userId, showToast, requestConfirmation, getFavoriteItems],
+    [t, messaging, clock, userId, showToast, openSheet, requestConfirmation, getFavoriteItems],
   );
 }

@@ -8,4 +8,9 @@ export const SETTINGS_ROUTES: DetailRoutes<keyof SettingsRouteParams> = {
     tab: 'Me',
     component: createLazyComponent(async () => (await import('../../screens/EditProfileScreen')).EditProfileScreen),
   },
+  BlockedUsers: {
+    path: 'me/blocked',
+    tab: 'Me',
+    component: createLazyComponent(async () => (await import('../../screens/BlockedUsersScreen')).BlockedUsersScreen),
+  },
 };

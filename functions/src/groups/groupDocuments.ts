@@ -1,0 +1,93 @@
+// Applies a group change to the conversation, memberships, roster and system messages in one transaction.
+import { randomUUID } from 'node:crypto';
+import { difference, keyBy } from 'es-toolkit/array';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { AppError } from '../../../src/types/errors';
+import type { GroupChange } from '../../../src/types/messagingCallables';
+import type { ContactLink, PublicProfile } from '../../../src/types/user';
+import { getContactLinkId } from '../../../src/utils/contactLinks';
+import { database, readDocument, SERVER_TIME } from '../common/database';
+import {
+  buildConversationFields,
+  buildMembershipFields,
+  createServerMessage,
+} from '../messaging/conversationDocuments';
+import { transitionGroup, type GroupStatus } from './groupTransition';
+
+/** Resolves to the profiles of the owner and of `contactIds`. */
+async function readContactProfiles(
+  transaction: Transaction,
+  ownerId: string,
+  contactIds: string[],
+): Promise<PublicProfile[]> {
+  if (contactIds.length === 0) return [];
+  const snapshots = await transaction.getAll(
+    ...contactIds.map((id) => database.doc(`contactLinks/${getContactLinkId(ownerId, id)}`)),
+  );
+  return snapshots.flatMap((snapshot, index) => {
+    const link = snapshot.data() as ContactLink | undefined;
+    if (link?.state !== 'accepted') {
+      throw new AppError(
+        'groups.errors.notContact',
+        `userId ${contactIds[index]} has no accepted link to ownerId ${ownerId}`,
+      );
+    }
+    return Object.values(link.profiles);
+  });
+}
+
+export async function applyGroupChange(userId: string, conversationId: string, change: GroupChange): Promise<void> {
+  const reference = database.doc(`conversations/${conversationId}`);
+  const members = reference.collection('members');
+
+  await database.runTransaction(async (transaction) => {
+    const group = await readDocument<GroupStatus>(reference.path, transaction);
+    const { title, ownerId, memberIds, events } = transitionGroup(group, userId, change);
+    if (events.length === 0) return;
+    const addedIds = difference(memberIds, group?.memberIds ?? []);
+    const addedProfiles = await readContactProfiles(transaction, userId, difference(addedIds, [userId]));
+
+    function setRemovedAt(memberId: string, removedAt: FieldValue | null): void {
+      transaction.set(
+        database.doc(`users/${memberId}/conversationStates/${conversationId}`),
+        { removedAt, serverUpdatedAt: SERVER_TIME },
+        { merge: true },
+      );
+    }
+
+    for (const memberId of difference(group?.memberIds ?? [], memberIds)) {
+      transaction.delete(members.doc(memberId));
+      setRemovedAt(memberId, SERVER_TIME);
+    }
+    // onConversationDeleted removes the messages.
+    if (memberIds.length === 0) return void transaction.delete(reference);
+
+    if (!group) transaction.create(reference, buildConversationFields('group', memberIds));
+    else if (ownerId !== group.ownerId)
+      transaction.update(members.doc(ownerId!), { role: 'owner', serverUpdatedAt: SERVER_TIME });
+    for (const memberId of addedIds) {
+      transaction.set(
+        members.doc(memberId),
+        buildMembershipFields(conversationId, 'group', memberId, memberId === ownerId ? 'owner' : 'member'),
+      );
+      setRemovedAt(memberId, null);
+    }
+    const revision = FieldValue.increment(addedIds.length > 0 ? 1 : 0);
+    if (addedIds.length > 0) {
+      const profiles = keyBy(addedProfiles, ({ id }) => id);
+      transaction.set(
+        reference.collection('rosters').doc('current'),
+        { conversationId, profiles, revision },
+        { merge: true },
+      );
+    }
+    transaction.update(reference, { title, ownerId, memberIds, rosterRevision: revision });
+    events.forEach((systemEvent, index) =>
+      createServerMessage(
+        transaction,
+        { id: randomUUID(), conversationId, senderId: userId, kind: 'system', systemEvent },
+        index,
+      ),
+    );
+  });
+}

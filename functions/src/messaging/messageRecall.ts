@@ -1,0 +1,43 @@
+// Recall: removes a message's content from the message and from the conversation's preview.
+import { FieldValue } from 'firebase-admin/firestore';
+import type { Conversation } from '../../../src/types/conversation';
+import { AppError } from '../../../src/types/errors';
+import { RECALL_WINDOW_MS } from '../../../src/types/limits';
+import type { ServerMessage } from '../../../src/types/message';
+import { canRecallMessage, getMessagesPath } from '../../../src/utils/messages';
+import { database, readDocument, SERVER_TIME } from '../common/database';
+
+const CONTENT_FIELDS = ['body', 'attachment', 'replyToMessageId', 'isForwarded'];
+
+function buildRecallFields(fieldPrefix: string): Record<string, unknown> {
+  return {
+    ...Object.fromEntries(CONTENT_FIELDS.map((field) => [fieldPrefix + field, FieldValue.delete()])),
+    [`${fieldPrefix}state`]: 'recalled',
+  };
+}
+
+export async function applyRecall(userId: string, conversationId: string, messageId: string): Promise<void> {
+  const messageReference = database.doc(`${getMessagesPath(conversationId)}/${messageId}`);
+  const conversationReference = database.doc(`conversations/${conversationId}`);
+  const requestTime = Date.now();
+  await database.runTransaction(async (transaction) => {
+    const conversation = await readDocument<Conversation>(conversationReference.path, transaction);
+    const message = await readDocument<ServerMessage>(messageReference.path, transaction);
+    if (!conversation || message?.senderId !== userId) {
+      throw new AppError('chats.errors.recallDenied', `messageId ${messageId} is not a message of userId ${userId}`);
+    }
+    if (message.state === 'recalled') return;
+    if (!canRecallMessage(message, userId, requestTime)) {
+      throw new AppError(
+        'chats.errors.recallExpired',
+        `messageId ${messageId} has no content newer than ${RECALL_WINDOW_MS} ms`,
+      );
+    }
+    transaction.update(messageReference, { ...buildRecallFields(''), serverUpdatedAt: SERVER_TIME });
+    transaction.update(conversationReference, {
+      ...(conversation.lastMessage?.id === messageId && buildRecallFields('lastMessage.')),
+      revision: FieldValue.increment(1),
+      serverUpdatedAt: SERVER_TIME,
+    });
+  });
+}

@@ -1,0 +1,59 @@
+// The parts that Contact Info and Group Info share.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAccountClient } from '../../context/AccountContext';
+import { useOverlays } from '../../hooks/useOverlays';
+import type { Chat } from '../../types/conversation';
+import { getChatAvatarSubject, ProfileAvatar } from '../common/ProfileAvatar';
+import { SettingsRow } from '../common/SettingsRow';
+import { ThemedText } from '../common/ThemedText';
+
+export function ChatIdentity({ chat, subtitle }: { chat: Chat; subtitle: string }): ReactNode {
+  return (
+    <View style={styles.identity}>
+      <ProfileAvatar profile={getChatAvatarSubject(chat)} size={96} />
+      <ThemedText selectable variant="title" style={styles.title}>
+        {chat.title}
+      </ThemedText>
+      <ThemedText selectable variant="help" tone="secondary">
+        {subtitle}
+      </ThemedText>
+    </View>
+  );
+}
+
+export function ChatOptionRows({ chat }: { chat: Chat }): ReactNode {
+  const { t } = useTranslation();
+  const { messaging } = useAccountClient();
+  return (
+    chat.isMember && (
+      <SettingsRow
+        icon="notifications-off-outline"
+        label={t('chats.mute')}
+        isChecked={chat.isMuted}
+        onPress={() => messaging.setMuted(chat.id, !chat.isMuted)}
+      />
+    )
+  );
+}
+
+export function ClearHistoryRow({ conversationId }: { conversationId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { messaging } = useAccountClient();
+  const { requestConfirmation } = useOverlays();
+  const confirmClearing = (): void =>
+    requestConfirmation({
+      title: t('chats.clearHistoryTitle'),
+      body: t('chats.clearHistoryBody'),
+      confirmLabel: t('common.clear'),
+      icon: 'trash-outline',
+      onConfirm: () => messaging.clearHistory(conversationId),
+    });
+  return <SettingsRow isDestructive icon="trash-outline" label={t('chats.clearHistory')} onPress={confirmClearing} />;
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center', paddingVertical: 12 },
+  title: { maxWidth: '100%', marginTop: 8, textAlign: 'center' },
+});

@@ -1,0 +1,49 @@
+// Contact Info.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccountClient } from '../../context/AccountContext';
+import { useBlockConfirmation } from '../../hooks/useBlockConfirmation';
+import { useContactRelation } from '../../hooks/useContactEntries';
+import { useOverlays } from '../../hooks/useOverlays';
+import type { Chat } from '../../types/conversation';
+import type { PublicProfile } from '../../types/user';
+import { CallButton } from '../calls/CallButton';
+import { ChatIdentity, ChatOptionRows, ClearHistoryRow } from '../chats/ChatInfoSections';
+import { DetailScreenLayout } from '../common/DetailScreenLayout';
+import { ScrollColumn } from '../common/ScrollColumn';
+import { SettingsRow } from '../common/SettingsRow';
+import { SharedMediaSection } from '../media/SharedMediaSection';
+
+export function ContactInfo({ chat, peer }: { chat: Chat; peer: PublicProfile }): ReactNode {
+  const { t } = useTranslation();
+  const { contacts } = useAccountClient();
+  const { runWithErrorToast } = useOverlays();
+  const confirmBlock = useBlockConfirmation();
+  const relation = useContactRelation(peer.id);
+  return (
+    <DetailScreenLayout title={t('contacts.infoTitle')}>
+      <ScrollColumn>
+        <ChatIdentity chat={chat} subtitle={`@${peer.handle}`} />
+        {relation === 'contact' && <CallButton conversationId={chat.id} variant="row" />}
+        <ChatOptionRows chat={chat} />
+        <SharedMediaSection conversationId={chat.id} />
+        <ClearHistoryRow conversationId={chat.id} />
+        {relation === 'blocked' && (
+          <SettingsRow
+            icon="ban-outline"
+            label={t('contacts.unblock')}
+            onPress={() => runWithErrorToast(() => contacts.updateLink(peer.id, 'unblock'))}
+          />
+        )}
+        {relation === 'contact' && (
+          <SettingsRow
+            isDestructive
+            icon="ban-outline"
+            label={t('contacts.block')}
+            onPress={() => confirmBlock(peer)}
+          />
+        )}
+      </ScrollColumn>
+    </DetailScreenLayout>
+  );
+}

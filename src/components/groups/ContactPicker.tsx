@@ -1,0 +1,67 @@
+// A searchable list of contacts with checkboxes.
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useContactEntries } from '../../hooks/useContactEntries';
+import { filterProfiles } from '../../utils/contactLinks';
+import { CheckMark } from '../common/CheckMark';
+import { EmptyState } from '../common/EmptyState';
+import { PressableCard } from '../common/PressableCard';
+import { ProfileSummary } from '../common/ProfileSummary';
+import { RowFrame, RowList } from '../common/RowList';
+import { SearchField } from '../common/SearchField';
+import { SectionLabel } from '../common/SectionLabel';
+
+interface ContactPickerProps {
+  /** In the order picked. */
+  selectedIds: string[];
+  excludedIds?: string[];
+  onChangeSelection(selectedIds: string[]): void;
+}
+
+export function ContactPicker({ selectedIds, excludedIds = [], onChangeSelection }: ContactPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const candidates = useContactEntries().contact.filter(({ id }) => !excludedIds.includes(id));
+  if (candidates.length === 0) return <EmptyState icon="people-outline" text={t('groups.noCandidates')} />;
+  return (
+    <>
+      <RowFrame>
+        <SearchField
+          label={t('groups.filterContacts')}
+          value={query}
+          onChangeText={setQuery}
+          boxStyle={styles.search}
+        />
+        <SectionLabel text={t('groups.selectedCount', { count: selectedIds.length })} />
+      </RowFrame>
+      <RowList
+        data={filterProfiles(candidates, query)}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: profile }) => {
+          const isChecked = selectedIds.includes(profile.id);
+          return (
+            <RowFrame>
+              <PressableCard
+                role="checkbox"
+                aria-checked={isChecked}
+                isSelected={isChecked}
+                onPress={() =>
+                  onChangeSelection(
+                    isChecked ? selectedIds.filter((id) => id !== profile.id) : [...selectedIds, profile.id],
+                  )
+                }
+              >
+                <ProfileSummary profile={profile}>
+                  <CheckMark isChecked={isChecked} />
+                </ProfileSummary>
+              </PressableCard>
+            </RowFrame>
+          );
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ search: { marginHorizontal: 0, marginTop: 6, marginBottom: 0 } });

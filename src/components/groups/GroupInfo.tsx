@@ -1,0 +1,86 @@
+// Group Info.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccountClient } from '../../context/AccountContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMemberProfiles } from '../../hooks/useChat';
+import { useOverlays } from '../../hooks/useOverlays';
+import { useRecord } from '../../hooks/useRecord';
+import type { Chat } from '../../types/conversation';
+import { ChatIdentity, ChatOptionRows, ClearHistoryRow } from '../chats/ChatInfoSections';
+import { DetailScreenLayout } from '../common/DetailScreenLayout';
+import { RowFrame, RowList } from '../common/RowList';
+import { SectionLabel } from '../common/SectionLabel';
+import { SettingsRow } from '../common/SettingsRow';
+import { SharedMediaSection } from '../media/SharedMediaSection';
+import { MemberRow } from './MemberRow';
+import { RenameGroupForm } from './RenameGroupForm';
+
+export function GroupInfo({ chat }: { chat: Chat }): ReactNode {
+  const { t } = useTranslation();
+  const { messaging, userId } = useAccountClient();
+  const { pushDetail } = useAppNavigation();
+  const { openSheet, requestConfirmation } = useOverlays();
+  const { ownerId, memberIds } = useRecord(messaging.tables.conversations, chat.id)!;
+  const profiles = useMemberProfiles(chat.id);
+  const canManage = chat.isMember && ownerId === userId;
+  const memberCountText = t('groups.memberCount', { count: chat.memberCount });
+
+  const openRenameSheet = (): void =>
+    openSheet({
+      title: t('groups.renameTitle'),
+      renderContent: (closeSheet) => <RenameGroupForm chat={chat} onSaved={closeSheet} />,
+    });
+  const confirmLeaving = (): void =>
+    requestConfirmation({
+      title: t('groups.leaveTitle'),
+      body: t(canManage && chat.memberCount > 1 ? 'groups.leaveOwnerBody' : 'groups.leaveBody'),
+      confirmLabel: t('groups.leave'),
+      icon: 'exit-outline',
+      onConfirm: () => messaging.updateGroup(chat.id, { action: 'leave' }),
+    });
+
+  return (
+    <DetailScreenLayout title={t('groups.infoTitle')}>
+      <RowList
+        data={chat.isMember ? memberIds.flatMap((id) => profiles[id] ?? []) : []}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: profile }) => (
+          <RowFrame>
+            <MemberRow
+              conversationId={chat.id}
+              profile={profile}
+              isOwner={profile.id === ownerId}
+              isRemovable={canManage && profile.id !== userId}
+            />
+          </RowFrame>
+        )}
+        ListHeaderComponent={
+          <RowFrame>
+            <ChatIdentity chat={chat} subtitle={chat.isMember ? memberCountText : t('groups.formerMember')} />
+            {canManage && <SettingsRow icon="create-outline" label={t('groups.rename')} onPress={openRenameSheet} />}
+            {canManage && (
+              <SettingsRow
+                hasChevron
+                icon="person-add-outline"
+                label={t('groups.addMembers')}
+                onPress={() => pushDetail('AddMembers', { conversationId: chat.id })}
+              />
+            )}
+            <ChatOptionRows chat={chat} />
+            <SharedMediaSection conversationId={chat.id} />
+            {chat.isMember && <SectionLabel text={memberCountText} />}
+          </RowFrame>
+        }
+        ListFooterComponent={
+          <RowFrame>
+            <ClearHistoryRow conversationId={chat.id} />
+            {chat.isMember && (
+              <SettingsRow isDestructive icon="exit-outline" label={t('groups.leave')} onPress={confirmLeaving} />
+            )}
+          </RowFrame>
+        }
+      />
+    </DetailScreenLayout>
+  );
+}

@@ -1,0 +1,49 @@
+// One member in Group Info.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAccountClient } from '../../context/AccountContext';
+import { useOverlays } from '../../hooks/useOverlays';
+import type { PublicProfile } from '../../types/user';
+import { GlassCard } from '../common/GlassCard';
+import { IconButton } from '../common/IconButton';
+import { ProfileSummary } from '../common/ProfileSummary';
+
+interface MemberRowProps {
+  conversationId: string;
+  profile: PublicProfile;
+  isOwner: boolean;
+  isRemovable: boolean;
+}
+
+export function MemberRow({ conversationId, profile, isOwner, isRemovable }: MemberRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { messaging } = useAccountClient();
+  const { requestConfirmation } = useOverlays();
+  const name = profile.displayName;
+  const confirmRemoval = (): void =>
+    requestConfirmation({
+      title: t('groups.removeTitle', { name }),
+      body: t('groups.removeBody'),
+      confirmLabel: t('groups.remove'),
+      icon: 'person-remove-outline',
+      onConfirm: () => messaging.updateGroup(conversationId, { action: 'remove', userId: profile.id }),
+    });
+  return (
+    <GlassCard testID="member-row" style={styles.card}>
+      <ProfileSummary profile={profile} detail={isOwner ? t('groups.owner') : undefined}>
+        {isRemovable && (
+          <IconButton
+            icon="person-remove-outline"
+            iconSize={20}
+            tone="destructive"
+            label={t('groups.removeMember', { name })}
+            onPress={confirmRemoval}
+          />
+        )}
+      </ProfileSummary>
+    </GlassCard>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: 10 } });

@@ -1,0 +1,31 @@
+// The content of the Rename sheet.
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccountClient } from '../../context/AccountContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import type { Chat } from '../../types/conversation';
+import { groupTitleSchema } from '../../types/inputSchemas';
+import { ActionButton } from '../common/ActionButton';
+import { ErrorText } from '../common/ErrorText';
+import { ScrollColumn } from '../common/ScrollColumn';
+import { GroupNameField } from './GroupNameField';
+
+export function RenameGroupForm({ chat, onSaved }: { chat: Chat; onSaved(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { messaging } = useAccountClient();
+  const [input, setInput] = useState(chat.title);
+  const { runAction, isPending, errorText } = useAsyncAction();
+
+  function submitTitle(): void {
+    const title = groupTitleSchema.safeParse(input).data;
+    if (title) void runAction(() => messaging.updateGroup(chat.id, { action: 'rename', title }).then(onSaved));
+  }
+
+  return (
+    <ScrollColumn>
+      <GroupNameField autoFocus hasSubmitted value={input} onChangeText={setInput} onSubmitEditing={submitTitle} />
+      <ErrorText text={errorText} />
+      <ActionButton label={t('common.save')} isPending={isPending} onPress={submitTitle} />
+    </ScrollColumn>
+  );
+}

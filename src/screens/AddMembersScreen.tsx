@@ -1,0 +1,47 @@
+// Adds the owner's contacts to a group.
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../components/common/ActionButton';
+import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
+import { ErrorText } from '../components/common/ErrorText';
+import { RowFrame } from '../components/common/RowList';
+import { ContactPicker } from '../components/groups/ContactPicker';
+import { useAccountClient } from '../context/AccountContext';
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useRecord } from '../hooks/useRecord';
+import type { ScreenProps } from '../types/routes';
+
+export function AddMembersScreen({ route, navigation }: ScreenProps<'AddMembers'>): ReactNode {
+  const { t } = useTranslation();
+  const { conversationId } = route.params;
+  const { messaging } = useAccountClient();
+  const memberIds = useRecord(messaging.tables.conversations, conversationId)?.memberIds;
+  const [userIds, setUserIds] = useState<string[]>([]);
+  const { runAction, isPending, errorText } = useAsyncAction();
+
+  const submitMembers = (): Promise<void> =>
+    runAction(async () => {
+      await messaging.updateGroup(conversationId, { action: 'add', userIds });
+      if (navigation.isFocused()) navigation.goBack();
+    });
+
+  return (
+    <DetailScreenLayout
+      title={t('groups.addMembers')}
+      actions={
+        <ActionButton
+          isCompact
+          label={t('contacts.add')}
+          disabled={userIds.length === 0}
+          isPending={isPending}
+          onPress={submitMembers}
+        />
+      }
+    >
+      <RowFrame>
+        <ErrorText text={errorText} />
+      </RowFrame>
+      <ContactPicker selectedIds={userIds} excludedIds={memberIds} onChangeSelection={setUserIds} />
+    </DetailScreenLayout>
+  );
+}

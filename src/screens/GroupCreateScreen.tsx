@@ -1,0 +1,50 @@
+// Creates a group from a name and at least two contacts.
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../components/common/ActionButton';
+import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
+import { ErrorText } from '../components/common/ErrorText';
+import { RowFrame } from '../components/common/RowList';
+import { ContactPicker } from '../components/groups/ContactPicker';
+import { GroupNameField } from '../components/groups/GroupNameField';
+import { useAccountClient } from '../context/AccountContext';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import { groupTitleSchema } from '../types/inputSchemas';
+import { MIN_GROUP_MEMBER_COUNT } from '../types/limits';
+
+export function GroupCreateScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { messaging, adapters } = useAccountClient();
+  const { openDetail } = useAppNavigation();
+  // One id for every attempt, so that a retry after a lost response does not create a second group.
+  const [conversationId] = useState(adapters.generateId);
+  const [titleInput, setTitleInput] = useState('');
+  const [userIds, setUserIds] = useState<string[]>([]);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const { runAction, isPending, errorText } = useAsyncAction();
+  const hasEnoughMembers = userIds.length + 1 >= MIN_GROUP_MEMBER_COUNT;
+
+  function submitGroup(): void {
+    setHasSubmitted(true);
+    const title = groupTitleSchema.safeParse(titleInput).data;
+    if (!title || !hasEnoughMembers) return;
+    void runAction(async () => {
+      await messaging.updateGroup(conversationId, { action: 'create', title, userIds });
+      openDetail('Conversation', { conversationId });
+    });
+  }
+
+  return (
+    <DetailScreenLayout
+      title={t('groups.newGroup')}
+      actions={<ActionButton isCompact label={t('groups.create')} isPending={isPending} onPress={submitGroup} />}
+    >
+      <RowFrame>
+        <GroupNameField hasSubmitted={hasSubmitted} value={titleInput} onChangeText={setTitleInput} />
+        <ErrorText text={hasSubmitted && !hasEnoughMembers ? t('groups.errors.selectTwo') : errorText} />
+      </RowFrame>
+      <ContactPicker selectedIds={userIds} onChangeSelection={setUserIds} />
+    </DetailScreenLayout>
+  );
+}

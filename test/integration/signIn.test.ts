@@ -1,0 +1,122 @@
+import {
+  createAccount,
+  createContactPair,
+  database,
+  fetchSignInCode,
+  generateEmail,
+  generateHandle,
+  readDocument,
+  seedMessage,
+} from '../support/accounts';
+import { randomUUID } from 'node:crypto';
+import { createDeviceSession, revokeDeviceSession } from '../../functions/src/auth/deviceSessions';
+import { consumeSignInCode, getSignInCodePath, issueSignInCode } from '../../functions/src/auth/signInCodes';
+import { writeProfile } from '../../functions/src/profiles/profiles';
+import {
+  findUserContract,
+  requestCodeContract,
+  revokeDeviceContract,
+  verifyCodeContract,
+} from '../../src/types/accountCallables';
+import { createNodeBackend, startDevice, stopAllDevices } from '../support/testDevice';
+import { waitUntil } from '../support/waitUntil';
+
+const backend = createNodeBackend();
+const DEVICE = { name: 'Test device', platform: 'desktop' };
+afterEach(stopAllDevices);
+afterEach(() => backend.signOut());
+
+const requestCode = (email) => backend.callFunction(requestCodeContract, { email, language: 'en' });
+const verifyCode = (email, code) => backend.callFunction(verifyCodeContract, { email, code, device: DEVICE });
+
+async function issueCode(email) {
+  let issuedCode;
+  await issueSignInCode(email, async (code) => void (issuedCode = code));
+  return issuedCode;
+}
+
+async function ageCodes(email, ageMs) {
+  const path = getSignInCodePath(email);
+  await database.doc(path).update({ issueTimes: (await readDocument(path)).issueTimes.map((time) => time - ageMs) });
+}
+
+test('an e-mailed code signs the normalized address in once, and only its hash is stored', async () => {
+  const account = await createAccount();
+  const typedEmail = ` ${account.email.toUpperCase()} `;
+  expect(await requestCode(typedEmail)).toEqual(await requestCode(generateEmail()));
+  const code = await fetchSignInCode(account.email);
+  expect(await readDocument(getSignInCodePath(account.email))).toEqual({
+    id: expect.any(String),
+    codeHash: expect.stringMatching(/^[0-9a-f]{64}$/),
+    attemptCount: 0,
+    issueTimes: [expect.any(Number)],
+    expiresAt: expect.any(Number),
+  });
+  const result = await verifyCode(typedEmail, `${code.slice(0, 3)} ${code.slice(3)}`);
+  expect(result.user.id).toBe(account.id);
+  await expect(verifyCode(account.email, code)).rejects.toMatchObject({ reason: 'auth.errors.codeExpired' });
+});
+
+test('a code allows five attempts', async () => {
+  const email = generateEmail();
+  const code = await issueCode(email);
+  for (let attempt = 0; attempt < 5; attempt++) {
+    await expect(consumeSignInCode(email, 'wrong')).rejects.toMatchObject({ reason: 'auth.errors.codeWrong' });
+  }
+  await expect(consumeSignInCode(email, code)).rejects.toMatchObject({ reason: 'auth.errors.tooManyAttempts' });
+});
+
+test('a code expires after 10 minutes, and a new code cancels the old one', async () => {
+  const email = generateEmail();
+  const oldCode = await issueCode(email);
+  await ageCodes(email, 601_000);
+  await expect(consumeSignInCode(email, oldCode)).rejects.toMatchObject({ reason: 'auth.errors.codeExpired' });
+  const newCode = await issueCode(email);
+  await expect(consumeSignInCode(email, oldCode)).rejects.toMatchObject({ reason: 'auth.errors.codeWrong' });
+  await expect(consumeSignInCode(email, newCode)).resolves.toBeUndefined();
+});
+
+test('resends have a cooldown and a daily limit, which a sign-in resets', async () => {
+  const email = generateEmail();
+  let code;
+  for (let codeCount = 0; codeCount < 10; codeCount++) {
+    code = await issueCode(email);
+    await expect(issueCode(email)).rejects.toMatchObject({ reason: 'auth.errors.cooldown' });
+    await ageCodes(email, 31_000);
+  }
+  await expect(issueCode(email)).rejects.toMatchObject({ reason: 'auth.errors.dailyLimit' });
+  await consumeSignInCode(email, code);
+  expect(await issueCode(email)).toMatch(/^\d{6}$/);
+});
+
+test('of two users who claim one handle at once, one succeeds', async () => {
+  const profile = { handle: generateHandle(), displayName: 'River' };
+  const results = await Promise.allSettled([writeProfile(randomUUID(), profile), writeProfile(randomUUID(), profile)]);
+  expect(results.flatMap((result) => result.reason?.reason ?? [])).toEqual(['profile.errors.handleTaken']);
+});
+
+test('a callable refuses a signed-out caller, a revoked device and another user’s deviceId', async () => {
+  const [own, other] = await Promise.all([
+    createDeviceSession(generateEmail(), DEVICE),
+    createDeviceSession(generateEmail(), DEVICE),
+  ]);
+  const findUser = () => backend.callFunction(findUserContract, { handle: 'river_7' });
+  await expect(findUser()).rejects.toMatchObject({ reason: 'common.errors.signedOut' });
+  await backend.signIn(own.customToken);
+  await expect(backend.callFunction(revokeDeviceContract, { deviceId: other.session.deviceId })).rejects.toMatchObject({
+    reason: 'common.errors.invalidRequest',
+  });
+  await revokeDeviceSession(own.session.userId, own.session.deviceId);
+  await expect(findUser()).rejects.toMatchObject({ reason: 'common.errors.signedOut' });
+});
+
+test('sign-out wipes the local store and removes the device', async () => {
+  const { alice, bob, conversationId } = await createContactPair();
+  await seedMessage(conversationId, bob, 'private');
+  const device = await startDevice(alice);
+  const { deviceId } = device.client;
+  await waitUntil(() => expect(device.adapters.keyValueStore.dumpRows()).toContain('private'));
+  await device.session.signOut();
+  expect(await device.adapters.keyValueStore.getKeys()).toEqual([]);
+  expect(await readDocument(`devices/${deviceId}`)).toBeNull();
+});

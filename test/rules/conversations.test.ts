@@ -1,0 +1,165 @@
+import { randomUUID } from 'node:crypto';
+import {
+  collection,
+  collectionGroup,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  serverTimestamp,
+  setDoc,
+  where,
+} from 'firebase/firestore';
+import { setUpRulesEnvironment, USER_IDS } from '../support/rules';
+
+const { seedDocuments, isAllowed, getAllowedRoles } = setUpRulesEnvironment();
+const JOINED_AT = new Date(10_000);
+const MEMBERS = ['owner', 'member'];
+const OWN_MEMBERSHIP = `conversations/group/members/${USER_IDS.owner}`;
+const serverUpdatedAt = serverTimestamp();
+const readPath = (path) => (database) => getDoc(doc(database, path));
+const mergeFields = (path, fields) => (database) => setDoc(doc(database, path), fields, { merge: true });
+const listMessages = (id, startTime) => (database) =>
+  getDocs(query(collection(database, `conversations/${id}/messages`), where('serverAt', '>=', startTime)));
+
+const createMessage =
+  (conversationId, overrides = {}, messageId?) =>
+  (database) =>
+    setDoc(doc(database, `conversations/${conversationId}/messages/${messageId ?? randomUUID()}`), {
+      conversationId,
+      senderId: USER_IDS.owner,
+      kind: 'text',
+      body: 'hi',
+      state: 'sent',
+      createdAt: new Date(),
+      clientSequence: 1,
+      serverAt: serverTimestamp(),
+      serverUpdatedAt,
+      ...overrides,
+    });
+const createOwnMessage = (conversationId) => (database, role) =>
+  createMessage(conversationId, { senderId: USER_IDS[role] ?? USER_IDS.owner })(database);
+
+function buildConversation(id, conversationKind, roles = MEMBERS) {
+  const memberIds = roles.map((role) => USER_IDS[role]);
+  return {
+    [`conversations/${id}`]: { memberIds, ownerId: USER_IDS.owner, title: 'Title' },
+    [`conversations/${id}/rosters/current`]: { profiles: {} },
+    [`conversations/${id}/messages/earlier`]: { senderId: 'other', serverAt: new Date(9_999) },
+    [`conversations/${id}/messages/later`]: { senderId: USER_IDS.owner, serverAt: JOINED_AT },
+    ...Object.fromEntries(
+      memberIds.map((userId) => [
+        `conversations/${id}/members/${userId}`,
+        { userId, conversationKind, role: 'member', joinedAt: JOINED_AT, lastReadAt: JOINED_AT },
+      ]),
+    ),
+  };
+}
+
+beforeAll(() =>
+  seedDocuments({
+    ...buildConversation('group', 'group'),
+    ...buildConversation('afterRemoval', 'group', ['owner']),
+    ...buildConversation('accepted', 'direct'),
+    ...buildConversation('blocked', 'direct'),
+    'contactLinks/accepted': { state: 'accepted' },
+    'contactLinks/blocked': { state: 'blocked' },
+  }),
+);
+
+test.each([
+  ['conversations/group', { title: 'Renamed', serverUpdatedAt }],
+  ['conversations/group/rosters/current', { profiles: {} }],
+  ['conversations/group/messages/later', { state: 'recalled', serverUpdatedAt }],
+])('members read %s, and no client changes or deletes it', async (path, fields) => {
+  expect(await getAllowedRoles(readPath(path))).toEqual(MEMBERS);
+  expect(await getAllowedRoles(mergeFields(path, fields))).toEqual([]);
+  expect(await getAllowedRoles((database) => deleteDoc(doc(database, path)))).toEqual([]);
+});
+
+describe('memberships', () => {
+  const marker = { lastReadMessageId: 'later', lastReadAt: new Date(20_000), serverUpdatedAt };
+
+  test('members read one, and only its user moves the read marker', async () => {
+    expect(await getAllowedRoles(readPath(OWN_MEMBERSHIP))).toEqual(MEMBERS);
+    expect(await getAllowedRoles(mergeFields(OWN_MEMBERSHIP, marker))).toEqual(['owner']);
+  });
+
+  test('a collection group query returns only the caller’s own', async () => {
+    expect(
+      await getAllowedRoles((database) =>
+        getDocs(query(collectionGroup(database, 'members'), where('userId', '==', USER_IDS.owner))),
+      ),
+    ).toEqual(['owner']);
+    expect(await getAllowedRoles((database) => getDocs(collectionGroup(database, 'members')))).toEqual([]);
+  });
+
+  test.each([
+    ['role', { role: 'owner' }],
+    ['joinedAt', { joinedAt: new Date(0) }],
+    ['an earlier marker', { lastReadAt: new Date(0) }],
+    ['a future marker', { lastReadAt: new Date(Date.now() + 3_600_000) }],
+    ['an extra field', { extraField: 1 }],
+  ])('no client writes %s', async (_name, fields) => {
+    expect(await getAllowedRoles(mergeFields(OWN_MEMBERSHIP, { ...marker, ...fields }))).toEqual([]);
+  });
+
+  test('no client joins, leaves or takes ownership directly', async () => {
+    expect(await getAllowedRoles(mergeFields(`conversations/group/members/${USER_IDS.nonMember}`, marker))).toEqual([]);
+    expect(await getAllowedRoles((database) => deleteDoc(doc(database, OWN_MEMBERSHIP)))).toEqual([]);
+    expect(
+      await getAllowedRoles(mergeFields('conversations/group', { ownerId: USER_IDS.member, serverUpdatedAt })),
+    ).toEqual([]);
+  });
+});
+
+describe('messages', () => {
+  test.each([
+    ['group', MEMBERS],
+    ['accepted', MEMBERS],
+    ['blocked', []],
+    ['afterRemoval', ['owner']],
+  ])('the senders in conversation %s are %j', async (conversationId, expectedRoles) => {
+    expect(await getAllowedRoles(createOwnMessage(conversationId))).toEqual(expectedRoles);
+  });
+
+  test('only the owner sends with the owner’s senderId, and only once per id', async () => {
+    const createWithFixedId = createMessage('group', {}, randomUUID());
+    expect(await getAllowedRoles(createWithFixedId)).toEqual(['owner']);
+    expect(await isAllowed('owner', createWithFixedId)).toBe(false);
+  });
+
+  test.each([
+    ['a forged serverAt', { serverAt: new Date() }],
+    ['a forged serverUpdatedAt', { serverUpdatedAt: new Date() }],
+    ['kind system', { kind: 'system' }],
+    ['kind call', { kind: 'call' }],
+    ['a systemEvent', { systemEvent: { type: 'left' } }],
+    ['state read', { state: 'read' }],
+    ['another conversationId', { conversationId: 'accepted' }],
+    ['a blank body', { body: ' \n' }],
+    ['a body over the cap', { body: 'x'.repeat(16_001) }],
+    ['a body that is not a string', { body: 7 }],
+    ['an extra field', { extraField: 1 }],
+  ])('a message with %s is denied', async (_name, overrides) => {
+    expect(await isAllowed('owner', createMessage('group', overrides))).toBe(false);
+  });
+
+  test('a body of 4,000 emoji with skin tones is allowed', async () => {
+    expect(await isAllowed('owner', createMessage('group', { body: '👍🏽'.repeat(4_000) }))).toBe(true);
+  });
+
+  test('a new member reads nothing from before joinedAt', async () => {
+    expect(await getAllowedRoles(readPath('conversations/group/messages/earlier'))).toEqual([]);
+    expect(await getAllowedRoles(listMessages('group', new Date(9_999)))).toEqual([]);
+    expect(await getAllowedRoles(listMessages('group', JOINED_AT))).toEqual(MEMBERS);
+  });
+
+  test('a removed member reads nothing', async () => {
+    for (const suffix of ['', '/messages/later', '/rosters/current']) {
+      expect(await getAllowedRoles(readPath(`conversations/afterRemoval${suffix}`))).toEqual(['owner']);
+    }
+    expect(await getAllowedRoles(listMessages('afterRemoval', JOINED_AT))).toEqual(['owner']);
+  });
+});
