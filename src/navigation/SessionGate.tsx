@@ -1,5 +1,6 @@
 // Chooses between sign-in, Profile Setup and the signed-in app.
 import { useEffect, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { createLazyComponent } from '../components/common/createLazyComponent';
 import { OverlayHost } from '../components/overlays/OverlayHost';
@@ -21,7 +22,12 @@ function AccountGate(): ReactNode {
   const hasProfile = useStore(useAccountClient().profile.store, (state) => state.user !== null);
   useEffect(() => {
     const timer = setTimeout(session.connectClient, CONNECT_DELAY_MS);
-    return () => clearTimeout(timer);
+    return () => {
+      clearTimeout(timer);
+      // The URL can name one of this account's chats, so the next account must not inherit it.
+      const hasSessionEnded = ['loading', 'signedOut'].includes(session.store.getState().status);
+      if (hasSessionEnded && Platform.OS === 'web') window.history.replaceState(null, '', '/');
+    };
   }, [session]);
 
   if (hasProfile) return <RootNavigator />;
