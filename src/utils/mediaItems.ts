@@ -1,4 +1,4 @@
-// The attachments of messages as media items.
+// Narrows a message with an attachment to a media item.
 import type { MediaItem } from '../types/media';
 import type { Message } from '../types/message';
 

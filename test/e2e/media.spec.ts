@@ -139,7 +139,10 @@ test('images arrive upright and without a location, and keep transparency and an
   const stored = await database.collection(`conversations/${conversationId}/messages`).orderBy('serverAt').get();
   expect(stored.docs.map((message) => message.get('attachment'))).toMatchObject([{ width: 300, height: 400 }, {}, {}]);
 
-  await getBubbleImages(bobPage).last().click();
+  await bobPage.getByRole('button', { name: /Contact info/i }).click();
+  const sharedImages = bobPage.getByTestId('shared-media').locator('img');
+  await expect(sharedImages).toHaveCount(3);
+  await sharedImages.first().click();
   const viewer = bobPage.getByRole('dialog');
   const saveViewedImage = async (name) => {
     await viewer.getByRole('img', { name }).waitFor();
@@ -155,7 +158,7 @@ test('images arrive upright and without a location, and keep transparency and an
   await getButton(bobPage, 'Zoom in').click();
   await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(400);
   await bobPage.keyboard.press('Escape');
-  await expect(getTextbox(bobPage, 'Message')).toBeVisible();
+  await expect(sharedImages.first()).toBeVisible();
 });
 
 test('pasted and dropped files are previewed, and a large photo gets a thumbnail', async ({ openDevice }) => {

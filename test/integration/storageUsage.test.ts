@@ -1,7 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
-import { FieldValue } from 'firebase-admin/firestore';
 import { ACCOUNTS_KEY_PREFIX } from '../../src/services/storage/accountStorage';
-import { createAccount, database, seedContactLink } from '../support/accounts';
+import { createAccount, seedContactLink } from '../support/accounts';
 import {
   createFile,
   createImage,
@@ -106,10 +105,20 @@ test('the file of a recalled or hidden message is removed, in a closed chat too'
   await Promise.all(messages.map((await loadLibrary(receiver)).downloadAttachment));
   const getFileCounts = () => [sender, receiver].map((device) => listFilePaths(device).length);
 
-  await database
-    .doc(`conversations/${conversationId}/messages/${messages[0].id}`)
-    .update({ state: 'recalled', attachment: FieldValue.delete(), serverUpdatedAt: FieldValue.serverTimestamp() });
+  await sender.client.messaging.recallMessage(messages[0]);
   await waitUntil(() => expect(getFileCounts()).toEqual([2, 2]), 10_000);
   receiver.client.messaging.hideMessage(messages[1]);
   await waitUntil(() => expect(getFileCounts()).toEqual([2, 1]));
+});
+
+test('a cleanup keeps a file whose message arrives while it runs', async () => {
+  const { receiver, sendFiles, waitForMessages } = await startMediaPair();
+  const library = await loadLibrary(receiver);
+  jest.spyOn(receiver.adapters.fileStore, 'listFiles').mockImplementationOnce(async (directory) => {
+    await sendFiles(createImage());
+    await library.downloadAttachment((await waitForMessages(1))[0]);
+    return receiver.adapters.fileStore.listFiles(directory);
+  });
+  await library.removeUnreferencedFiles();
+  expect(listFilePaths(receiver)).toHaveLength(1);
 });

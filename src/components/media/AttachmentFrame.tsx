@@ -15,7 +15,7 @@ function getFrameSize({ item, tileSide }: AttachmentViewProps): ViewStyle {
   if (tileSide) return { width: tileSide, height: tileSide };
   const { width = MAX_WIDTH, height = MAX_WIDTH } = item.attachment;
   const scale = Math.min(1, MAX_WIDTH / width, MAX_HEIGHT / height);
-  return { width: Math.max(MIN_SIDE, width * scale), minHeight: Math.max(MIN_SIDE, height * scale), marginVertical: 4 };
+  return { width: Math.max(MIN_SIDE, width * scale), minHeight: Math.max(MIN_SIDE, height * scale) };
 }
 
 export function AttachmentFrame(props: AttachmentViewProps): ReactNode {

@@ -31,7 +31,7 @@ export function FileAttachment(props: LoadedAttachmentProps): ReactNode {
   }
 
   return (
-    <View>
+    <View style={styles.container}>
       <View style={styles.row}>
         <PressableSurface onPress={handlePress} onLongPress={onLongPress} style={[styles.row, styles.surface]}>
           <View style={[styles.tile, bevel]}>
@@ -73,6 +73,7 @@ export function FileAttachment(props: LoadedAttachmentProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  container: { paddingHorizontal: 4 },
   row: { flexDirection: 'row', alignItems: 'center' },
   surface: { flex: 1, gap: 10, paddingVertical: 4, borderRadius: 12, backgroundColor: 'transparent' },
   tile: { width: 48, height: 48, borderRadius: 12, alignItems: 'center', justifyContent: 'center' },

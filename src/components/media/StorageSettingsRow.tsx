@@ -2,11 +2,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, useOpenDetail } from '../../hooks/useAppNavigation';
+import { useMediaLibrary } from '../../hooks/useMediaLibrary';
 import { SettingsRow } from '../common/SettingsRow';
 
 export function StorageSettingsRow(): ReactNode {
   const { t } = useTranslation();
   const { openDetail } = useAppNavigation();
+  // Loads the code that measures storage before the row is pressed.
+  useMediaLibrary();
   return (
     <SettingsRow
       hasChevron

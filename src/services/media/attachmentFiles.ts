@@ -5,6 +5,7 @@ import type { ReadonlyStore } from '../../types/adapters';
 import { AppError } from '../../types/errors';
 import type { FileExporter, FileState, MediaItem } from '../../types/media';
 import { hasAttachment } from '../../utils/mediaItems';
+import { getRecordId } from '../storage/recordTable';
 import type { Downloads } from './downloads';
 import { getAttachmentPath, getExportPath, getMediaClearedKey, getThumbnailPath } from './filePaths';
 import { createThumbnailImage, THUMBNAIL_SIDE } from './imageProcessing';
@@ -59,7 +60,7 @@ export function createAttachmentFiles(context: MediaContext, downloads: Download
     if (!conversationId) {
       // Only an attachment that was sent as an image has dimensions.
       const attachments = await context.favorites.listAttachments();
-      return attachments.map((attachment) => ({
+      return uniqBy(attachments, getRecordId).map((attachment) => ({
         id: attachment.id,
         kind: attachment.width ? 'image' : 'file',
         attachment,
@@ -72,11 +73,11 @@ export function createAttachmentFiles(context: MediaContext, downloads: Download
       ...(await messaging.readStoredMessages(conversationId)),
       ...sortBy(unsentMessages, ['clientSequence']),
     ];
-    return messages.filter(hasAttachment);
+    return uniqBy(messages.filter(hasAttachment), getRecordId);
   }
 
   return {
-    listMediaItems: async (conversationId) => uniqBy(await listMediaItems(conversationId), ({ id }) => id),
+    listMediaItems,
     fileStates: files.states,
     getAttachmentState,
     downloadAttachment,

@@ -12,8 +12,6 @@ export const DIRECTORY_CATEGORIES = {
 
 export type DirectoryName = keyof typeof DIRECTORY_CATEGORIES;
 
-export const ATTACHMENT_DIRECTORIES: DirectoryName[] = ['images', 'files', 'thumbnails'];
-
 /** Native image loaders and players choose a decoder by extension. */
 const EXTENSIONS = new Map([
   ['image/jpeg', '.jpg'],
@@ -44,6 +42,11 @@ export function getAttachmentPath({ kind, attachment }: Pick<MediaItem, 'kind' |
 
 export function getThumbnailPath({ attachment }: MediaItem): string {
   return `thumbnails/${getObjectName(attachment.objectKey)}.jpg`;
+}
+
+/** Whether `path` is an attachment or its thumbnail. */
+export function isAttachmentPath(path: string): boolean {
+  return /^(images|files|thumbnails)\//.test(path);
 }
 
 export function getAvatarPath(avatarKey: string): string {

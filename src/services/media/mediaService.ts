@@ -10,13 +10,13 @@ import type { MediaDependencies } from './mediaContext';
 import type { MediaLibrary } from './mediaLibrary';
 
 const CLEANUP_DELAY_MS = 250;
-/** This run covers removals that the previous process did not live to handle. */
+/** This run covers a cleanup that was pending when the previous process ended. */
 const STARTUP_CLEANUP_DELAY_MS = 15_000;
 
 export interface MediaService extends AccountService {
   store: ReadonlyStore<{ library?: MediaLibrary }>;
   loadLibrary(): Promise<MediaLibrary>;
-  /** Soon deletes the local files that no visible message, unsent message or favorite references. */
+  /** After `CLEANUP_DELAY_MS`, deletes the local files that no visible message, unsent message or favorite references. */
   scheduleFileCleanup(): void;
 }
 

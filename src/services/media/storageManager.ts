@@ -3,7 +3,7 @@ import { partition } from 'es-toolkit/array';
 import type { StorageUsage } from '../../types/media';
 import { isObjectOwner } from '../../utils/mediaLimits';
 import type { Downloads } from './downloads';
-import { ATTACHMENT_DIRECTORIES, getMediaClearedKey, getObjectName, parseObjectName } from './filePaths';
+import { getMediaClearedKey, getObjectName, isAttachmentPath, parseObjectName } from './filePaths';
 import type { StoredFile } from './localFiles';
 import type { MediaContext } from './mediaContext';
 import { readInventory, type StorageInventory } from './storageInventory';
@@ -41,15 +41,16 @@ export function createStorageManager(context: MediaContext, downloads: Downloads
   /** Runs `task` on a current inventory, after removing the unreferenced files from it. */
   function withInventory<T>(task: (inventory: StorageInventory) => T | Promise<T>): Promise<T> {
     return runExclusively(async () => {
+      const initialStates = files.states.getState().records;
       const inventory = await readInventory(context);
-      downloads.cancelDownloads(
-        (path) => !path.startsWith('avatars/') && !inventory.references.has(parseObjectName(path)),
-      );
-      const isUnreferenced = (file: StoredFile): boolean =>
-        file.directory === 'partial'
-          ? !files.isBeingWritten(file.path)
-          : ATTACHMENT_DIRECTORIES.includes(file.directory) && !getFileReferences(inventory, file);
-      return task(await removeMatchingFiles(inventory, isUnreferenced));
+      function isUnreferenced(path: string): boolean {
+        if (path.startsWith('partial/')) return !files.isBeingWritten(path);
+        // A path that came into use during the read may belong to a message that the read missed.
+        const isNewlyUsed = !initialStates.has(path) && files.getFileState(path) !== undefined;
+        return isAttachmentPath(path) && !isNewlyUsed && !inventory.references.has(parseObjectName(path));
+      }
+      downloads.cancelDownloads(isUnreferenced);
+      return task(await removeMatchingFiles(inventory, ({ path }) => isUnreferenced(path)));
     });
   }
 

@@ -1,12 +1,12 @@
 // Sums an inventory by category and by chat, and selects the files that each clearing action removes.
 import { sum, sumBy } from 'es-toolkit/math';
 import type { ChatUsage, StorageUsage } from '../../types/media';
-import { ATTACHMENT_DIRECTORIES, DIRECTORY_CATEGORIES, parseObjectName } from './filePaths';
+import { DIRECTORY_CATEGORIES, isAttachmentPath, parseObjectName } from './filePaths';
 import type { StoredFile } from './localFiles';
 import type { ObjectReferences, StorageInventory } from './storageInventory';
 
 export function getFileReferences({ references }: StorageInventory, file: StoredFile): ObjectReferences | undefined {
-  return ATTACHMENT_DIRECTORIES.includes(file.directory) ? references.get(parseObjectName(file.path)) : undefined;
+  return isAttachmentPath(file.path) ? references.get(parseObjectName(file.path)) : undefined;
 }
 
 function getOwningChatId(references: ObjectReferences | undefined): string | undefined {
