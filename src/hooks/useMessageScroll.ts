@@ -75,6 +75,11 @@ export function useMessageScroll(conversationId: string, messages: Message[], st
     listProps: {
       onContentSizeChange: followNewest,
       onCommitLayoutEffect() {
+        // A list that fits in its viewport is at its end without a scroll event.
+        const list = listRef.current;
+        if (list?.getLayout(0) && list.getChildContainerDimensions().height <= list.getWindowSize().height) {
+          positionRef.current.isAtEnd = true;
+        }
         followNewest();
         scheduleInspection();
       },

@@ -1,6 +1,6 @@
 // The `openDevice` fixture: one browser profile per device. A page error or an outside request fails the test.
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
-import { setOnline, signIn } from '../support/browser';
+import { closeDevice, setOnline, signIn } from '../support/browser';
 import { addresses } from '../support/emulatorEnvironment';
 
 type OpenDevice = (account?: { email: string }, options?: BrowserContextOptions) => Promise<Page>;
@@ -31,7 +31,7 @@ export const test = base.extend<{ openDevice: OpenDevice }>({
     for (const [index, page] of pages.entries()) {
       if (testInfo.status !== 'passed' && !page.isClosed())
         await page.screenshot({ path: testInfo.outputPath(`device-${index}.png`) });
-      await page.context().close();
+      await closeDevice(page.context());
     }
     expect(violations).toEqual([]);
   },

@@ -1,5 +1,5 @@
 // Chromium settings and user actions shared by the browser tests and the benchmark.
-import type { Page } from '@playwright/test';
+import type { BrowserContext, Page } from '@playwright/test';
 import { findChromium } from '../../dev/launcher/prerequisites';
 import { fetchSignInCode } from './accounts';
 import { addresses } from './emulatorEnvironment';
@@ -84,4 +84,10 @@ export async function setOnline(page: Page, isOnline: boolean) {
     downloadThroughput: -1,
     uploadThroughput: -1,
   });
+}
+
+/** Navigates away first, so that the app detaches its listeners: the emulator runs every attached query on each write. */
+export async function closeDevice(context: BrowserContext) {
+  await Promise.all(context.pages().map((page) => page.goto('about:blank')));
+  await context.close();
 }

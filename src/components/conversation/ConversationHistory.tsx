@@ -27,6 +27,9 @@ export const ConversationHistory = memo(function ConversationHistory({
   const isOnline = useDeviceStatus('isOnline');
   const { messages, isLoaded, hasSynced, hasOlder } = useConversationMessages({ id: conversationId, isMember });
   const [isTargetLoaded, setIsTargetLoaded] = useState(!targetMessageId);
+  // Messages that arrive in a chat that is open and empty are seen as they come.
+  const [wasEmpty, setWasEmpty] = useState(false);
+  if (isLoaded && hasSynced && messages.length === 0 && !wasEmpty) setWasEmpty(true);
 
   useEffect(() => {
     if (targetMessageId)
@@ -45,6 +48,7 @@ export const ConversationHistory = memo(function ConversationHistory({
           messages={messages}
           isGroup={isGroup}
           hasOlder={hasOlder}
+          opensAtUnread={!wasEmpty}
           targetMessageId={targetMessageId}
         />
       );

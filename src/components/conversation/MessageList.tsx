@@ -27,6 +27,7 @@ interface MessageListProps {
   messages: Message[];
   isGroup: boolean;
   hasOlder: boolean;
+  opensAtUnread: boolean;
   targetMessageId?: string;
 }
 
@@ -44,6 +45,7 @@ export function MessageList({
   messages,
   isGroup,
   hasOlder,
+  opensAtUnread,
   targetMessageId,
 }: MessageListProps): ReactNode {
   const { t } = useTranslation();
@@ -52,11 +54,10 @@ export function MessageList({
   const peerReadAt = useRecord(messaging.tables.peerReadMarkers, conversationId)?.lastReadAt ?? 0;
   const getMenuItems = useMessageMenuItems();
   const [{ firstUnreadId, initialIndex }] = useState(() => {
-    const unreadId = getUnreadMessages(
-      messaging.tables,
-      conversationId,
-      messaging.getHistory(conversationId).getState().messages,
-    )[0]?.id;
+    const unreadId = opensAtUnread
+      ? getUnreadMessages(messaging.tables, conversationId, messaging.getHistory(conversationId).getState().messages)[0]
+          ?.id
+      : undefined;
     return {
       firstUnreadId: unreadId,
       initialIndex: messages.findIndex(({ id }) => id === (targetMessageId ?? unreadId)),

@@ -12,6 +12,7 @@ export function createDeviceStatus(): ReadonlyStore<DeviceStatus> {
   for (const eventName of ['online', 'offline', 'focus', 'blur', 'visibilitychange', 'pageshow']) {
     window.addEventListener(eventName, () => store.setState(readStatus()));
   }
-  window.addEventListener('pagehide', () => store.setState({ isForeground: false, isFocused: false }));
+  // Going offline closes the Firestore streams, which the server would otherwise keep until they time out.
+  window.addEventListener('pagehide', () => store.setState({ isOnline: false, isForeground: false, isFocused: false }));
   return store;
 }
