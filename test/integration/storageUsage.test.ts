@@ -99,7 +99,7 @@ test("no clearing action removes a pending upload, a favorite's file or another 
 });
 
 test('the file of a recalled or hidden message is removed, in a closed chat too', async () => {
-  const { sender, receiver, conversationId, sendFiles, waitForMessages } = await startMediaPair();
+  const { sender, receiver, sendFiles, waitForMessages } = await startMediaPair();
   await sendFiles(createImage(), createFile(), createFile());
   const messages = await waitForMessages(3);
   await Promise.all(messages.map((await loadLibrary(receiver)).downloadAttachment));
