@@ -4,6 +4,7 @@ import { findChromium } from '../dev/launcher/prerequisites';
 import { exportPreview } from '../dev/launcher/previewExport';
 import { serveExportedApp, startServices } from '../dev/launcher/services';
 import { runProcess } from '../scripts/processes';
+import { checkIndexCoverage } from './support/indexCoverage';
 
 // Differs from the default of `npm run dev`, so that both can run at once.
 process.env.PORT_OFFSET ??= '1000';
@@ -15,5 +16,6 @@ runLauncher(async () => {
   await serveExportedApp(addresses);
   await runProcess('jest', ['--maxWorkers=2']);
   await runProcess('playwright', ['test']);
+  await checkIndexCoverage(addresses);
   return 0;
 });
