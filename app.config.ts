@@ -33,6 +33,7 @@ const config: ExpoConfig = {
     ['expo-audio', { microphonePermission: 'Tern uses the microphone for calls and voice messages.' }],
     ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 220, backgroundColor: '#0D7BC5' }],
     './plugins/withAsyncStorageSize',
+    './plugins/withCallForegroundService',
   ],
 };
 

@@ -15,5 +15,6 @@ export function createPlatformAdapters(): Omit<CoreAdapters, 'backend'> & CallAd
     describeDevice: async () => (await import('./deviceDescription')).describeDevice(),
     generateId: () => generateUuid({ random: getRandomBytes(16) }),
     getDeviceTime: () => Date.now(),
+    loadCallAudio: async () => (await import('../calls/callAudio')).callAudio,
   };
 }

@@ -1,0 +1,8 @@
+// The bundled call tones, which scripts/generateCallTones.ts writes.
+import type { CallTone } from '../../types/call';
+
+/** Metro resolves each to an asset id on phones and to a URL on desktop. */
+export const TONE_SOURCES: Record<CallTone, number | string> = {
+  ringtone: require('../../../assets/ringtone.wav'),
+  ringback: require('../../../assets/ringback.wav'),
+};

@@ -1,0 +1,171 @@
+import { createContactPair } from '../support/accounts';
+import { AppError } from '../../src/types/errors';
+import { backdateCall, countCallLeases, listCalls, listCallSignals, listCallSummaries } from '../support/calls';
+import { startDevice, stopAllDevices } from '../support/testDevice';
+import { waitUntil } from '../support/waitUntil';
+
+afterEach(stopAllDevices);
+
+const getCall = (device) => device.client.calls.store.getState().call;
+const getControls = (device) => device.client.calls.store.getState().controls;
+const waitForPhase = (device, phase) => waitUntil(() => expect(getCall(device)?.phase).toBe(phase));
+const waitForOutcomes = (conversationId, expectedOutcomes) =>
+  waitUntil(async () =>
+    expect((await listCallSummaries(conversationId)).map(({ outcome }) => outcome)).toEqual(expectedOutcomes),
+  );
+
+function waitForAudioRelease({ adapters: { callAudio } }) {
+  return waitUntil(() => {
+    expect(callAudio.openedMedia.filter(({ isOpen }) => isOpen)).toEqual([]);
+    expect([...callAudio.playingTones]).toEqual([]);
+  });
+}
+
+async function startPair(callerOptions = {}) {
+  const pair = await createContactPair();
+  const [caller, callee] = await Promise.all([startDevice(pair.alice, callerOptions), startDevice(pair.bob)]);
+  return { ...pair, caller, callee };
+}
+
+async function ringDevice(caller, callee) {
+  await caller.client.calls.startCall(callee.client.userId);
+  await Promise.all([waitForPhase(caller, 'ringing'), waitForPhase(callee, 'incoming')]);
+}
+
+async function connectCall(caller, callee) {
+  await ringDevice(caller, callee);
+  await getControls(callee).acceptCall();
+  await Promise.all([caller, callee].map((device) => waitForPhase(device, 'connected')));
+  return getCall(caller).id;
+}
+
+/** Offline first, so that the device sends nothing as it stops. */
+async function killApp(device) {
+  device.setOnline(false);
+  await device.stopApp();
+  device.setOnline(true);
+}
+
+test('all devices ring, and a late decline does not end the call that another device accepted', async () => {
+  const { alice, bob, caller, callee, conversationId } = await startPair();
+  const [phone, tablet] = await Promise.all([startDevice(bob), startDevice(bob)]);
+  await ringDevice(caller, callee);
+  await Promise.all([phone, tablet].map((device) => waitForPhase(device, 'incoming')));
+  expect([caller, tablet].map(({ adapters }) => [...adapters.callAudio.playingTones])).toEqual([
+    ['ringback'],
+    ['ringtone'],
+  ]);
+
+  await phone.client.backend.setNetworkEnabled(false);
+  await getControls(callee).acceptCall();
+  const callFunction = jest.spyOn(phone.client.backend, 'callFunction');
+  getControls(phone).leaveCall();
+  await waitUntil(() => expect(callFunction.mock.calls[0][1].action).toBe('hangUp'));
+  expect((await callFunction.mock.results[0].value).call.state).toBe('connected');
+  await Promise.all(
+    [phone, tablet].flatMap((device) => [waitForPhase(device, undefined), waitForAudioRelease(device)]),
+  );
+  await Promise.all([caller, callee].map((device) => waitForPhase(device, 'connected')));
+
+  const callId = getCall(caller).id;
+  expect(await listCallSignals(callId)).toHaveLength(2);
+  getControls(callee).leaveCall();
+  await waitForOutcomes(conversationId, ['ended']);
+  await Promise.all([caller, callee].map(waitForAudioRelease));
+  await waitUntil(async () => expect(await listCallSignals(callId)).toEqual([]));
+  expect(await countCallLeases([alice, bob])).toBe(0);
+});
+
+test('two users who call each other at once share one call', async () => {
+  const { alice, bob, caller, callee, conversationId } = await startPair();
+  await Promise.all([caller.client.calls.startCall(bob.id), callee.client.calls.startCall(alice.id)]);
+  await Promise.all([caller, callee].map((device) => waitForPhase(device, 'connected')));
+  expect(await listCalls(conversationId)).toHaveLength(1);
+  getControls(callee).leaveCall();
+  await waitForOutcomes(conversationId, ['ended']);
+  expect(await countCallLeases([alice, bob])).toBe(0);
+});
+
+test('a killed app ends the call by lease expiry or by its restart, and both can call again', async () => {
+  const { caller, callee, conversationId } = await startPair();
+  const callId = await connectCall(caller, callee);
+  await killApp(callee);
+  await backdateCall(callId, 45_000);
+  await Promise.all([waitForOutcomes(conversationId, ['failed']), waitForAudioRelease(caller)]);
+
+  await callee.restartApp();
+  await connectCall(callee, caller);
+  await killApp(caller);
+  await caller.restartApp();
+  await Promise.all([waitForOutcomes(conversationId, ['failed', 'failed']), waitForAudioRelease(callee)]);
+  await ringDevice(caller, callee);
+});
+
+test('cancel, decline, media failure and block each leave one record and release the audio', async () => {
+  const { alice, bob, caller, callee, conversationId } = await startPair();
+  await ringDevice(caller, callee);
+  getControls(caller).leaveCall();
+  await caller.client.calls.startCall(bob.id);
+  await waitUntil(() => expect(callee.getChat(conversationId).unreadCount).toBe(1));
+
+  await waitForPhase(caller, 'ringing');
+  getControls(callee).leaveCall();
+  await waitForAudioRelease(caller);
+
+  await connectCall(caller, callee);
+  callee.adapters.callAudio.openedMedia.at(-1).reportState('failed');
+  await waitForAudioRelease(caller);
+
+  await connectCall(caller, callee);
+  await callee.client.contacts.updateLink(alice.id, 'block');
+  await waitForOutcomes(conversationId, ['missed', 'declined', 'failed', 'ended']);
+  await Promise.all([caller, callee].map(waitForAudioRelease));
+  await expect(caller.client.calls.startCall(bob.id)).rejects.toMatchObject({ reason: 'calls.errors.cannotCall' });
+});
+
+test('an expired call never rings, on a device whose clock is slow', async () => {
+  const { alice, bob, conversationId } = await createContactPair();
+  const caller = await startDevice(alice);
+  await caller.client.calls.startCall(bob.id);
+  const callId = getCall(caller).id;
+  await killApp(caller);
+  await backdateCall(callId, 50_000);
+
+  const playTone = jest.fn();
+  const adapters = { getDeviceTime: () => Date.now() - 3_600_000, loadCallAudio: async () => ({ playTone }) };
+  await startDevice(bob, { adapters });
+  await waitForOutcomes(conversationId, ['missed']);
+  expect(playTone).not.toHaveBeenCalled();
+});
+
+test('cancels a call whose start response was lost', async () => {
+  const { bob, caller, callee, conversationId } = await startPair({
+    wrapBackend: (backend) => ({
+      ...backend,
+      async callFunction(contract, request) {
+        const response = await backend.callFunction(contract, request);
+        if (request.action === 'start') throw new AppError('common.errors.unreachable', 'Response dropped');
+        return response;
+      },
+    }),
+  });
+  await expect(caller.client.calls.startCall(bob.id)).rejects.toThrow('Response dropped');
+  await waitForOutcomes(conversationId, ['missed']);
+  await Promise.all([caller, callee].map(waitForAudioRelease));
+});
+
+test('sends an offline hang-up on reconnection, and hangs up on sign-out', async () => {
+  const { caller, callee, conversationId } = await startPair();
+  await connectCall(caller, callee);
+  caller.setOnline(false);
+  getControls(caller).leaveCall();
+  await waitForAudioRelease(caller);
+  await new Promise(setImmediate);
+  caller.setOnline(true);
+  await waitForAudioRelease(callee);
+
+  await connectCall(caller, callee);
+  await callee.session.signOut();
+  await waitForOutcomes(conversationId, ['ended', 'ended']);
+  await Promise.all([caller, callee].map(waitForAudioRelease));
+});
