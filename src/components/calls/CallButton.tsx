@@ -1,4 +1,48 @@
 // Starts a call from a conversation's header (`icon`) or from Contact Info (`row`).
-import type { ComponentType } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCallStarter } from '../../hooks/useCallStarter';
+import { useChat } from '../../hooks/useChat';
+import { useDeviceStatus } from '../../hooks/useDeviceStatus';
+import { useOverlays } from '../../hooks/useOverlays';
+import { createLazyComponent } from '../common/createLazyComponent';
+import { IconButton } from '../common/IconButton';
+import { SettingsRow } from '../common/SettingsRow';
 
-export const CallButton: ComponentType<{ conversationId: string; variant?: 'icon' | 'row' }> = () => null;
+const CallMemberPicker = createLazyComponent(async () => (await import('./CallMemberPicker')).CallMemberPicker);
+
+interface CallButtonProps {
+  conversationId: string;
+  variant?: 'icon' | 'row';
+}
+
+export function CallButton({ conversationId, variant = 'icon' }: CallButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { openSheet, showToast } = useOverlays();
+  const startCall = useCallStarter();
+  const isOnline = useDeviceStatus('isOnline');
+  const peer = useChat(conversationId)?.peer;
+  const offlineNotice = isOnline ? undefined : t('calls.errors.offline');
+
+  function handlePress(): void {
+    if (offlineNotice) return showToast({ title: offlineNotice, icon: 'cloud-offline-outline' });
+    if (peer) return void startCall(peer.id);
+    openSheet({
+      title: t('calls.pickMemberTitle'),
+      renderContent: (closeSheet) => (
+        <CallMemberPicker
+          conversationId={conversationId}
+          onSelect={(memberId) => {
+            closeSheet();
+            void startCall(memberId);
+          }}
+        />
+      ),
+    });
+  }
+
+  const props = { icon: 'call-outline', label: t('calls.call'), onPress: handlePress } as const;
+  if (variant === 'row') return <SettingsRow {...props} description={offlineNotice} />;
+  // Offline it is dimmed but not disabled, so that a press can give the reason.
+  return <IconButton {...props} accessibilityHint={offlineNotice} style={!isOnline && { opacity: 0.5 }} />;
+}

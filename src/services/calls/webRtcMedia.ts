@@ -72,7 +72,11 @@ function openConnection(platform: WebRtcPlatform, options: CallMediaOptions): ()
   };
 
   enqueueStep(async () => {
-    for (const track of platform.microphone.getAudioTracks()) connection.addTrack(track, platform.microphone);
+    for (const track of platform.microphone.getAudioTracks()) {
+      // The microphone was unplugged, or its permission was revoked.
+      track.onended = () => onStateChange('failed');
+      connection.addTrack(track, platform.microphone);
+    }
     if (isCaller) await sendDescription('offer', await connection.createOffer({}));
   });
   channel.setSignalHandler((signal) => enqueueStep(() => handleSignal(signal)));

@@ -84,6 +84,13 @@ test('a rejected description fails the media', async () => {
   await waitFor(() => expect(onStateChange).toHaveBeenCalledWith('failed'));
 });
 
+test('a microphone that disconnects fails the media', async () => {
+  const { track, sentSignals, onStateChange } = await startMedia(true);
+  await waitFor(() => expect(sentSignals).toHaveLength(1));
+  track.onended();
+  expect(onStateChange).toHaveBeenCalledWith('failed');
+});
+
 test('loops a tone until it is stopped', () => {
   const stopTone = callAudio.playTone('ringback');
   const player = createAudioPlayer.mock.results[0].value;

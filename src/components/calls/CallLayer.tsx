@@ -1,0 +1,50 @@
+// Chooses the call's view, and opens the conversation when a call ends on the full screen.
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useOverlays } from '../../hooks/useOverlays';
+import { startForegroundService } from '../../services/calls/foregroundService';
+import type { CallViewProps } from './callViewProps';
+import { IncomingCallPrompt } from './IncomingCallPrompt';
+import { MinimizedCallCard } from './MinimizedCallCard';
+import { OngoingCallView } from './OngoingCallView';
+
+export function CallLayer(props: CallViewProps): ReactNode {
+  const { phase, isMinimized, conversationId, peer, summary } = props.call;
+  const { t } = useTranslation();
+  const { openDetail } = useAppNavigation();
+  const { showToast } = useOverlays();
+  // Held here because the prompt is unmounted while its request is in flight.
+  const acceptance = useAsyncAction();
+  const hasEnded = phase === 'ended';
+  const endReason =
+    summary && summary.outcome !== 'ended'
+      ? t(`calls.endReasons.${summary.outcome}`, { name: peer.displayName })
+      : undefined;
+
+  useEffect(() => {
+    if (hasEnded && !isMinimized) openDetail('Conversation', { conversationId });
+    else if (endReason) showToast({ title: endReason, icon: 'call' });
+  }, [hasEnded, isMinimized, endReason, conversationId, openDetail, showToast]);
+
+  const isMicrophoneOpen = phase !== 'incoming' && !hasEnded;
+  useEffect(() => {
+    if (isMicrophoneOpen) return startForegroundService(t('calls.title'), t('calls.restore'));
+  }, [isMicrophoneOpen, t]);
+
+  if (isMinimized) return <MinimizedCallCard {...props} />;
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.layer]}>
+      {phase === 'incoming' ? (
+        <IncomingCallPrompt {...props} acceptance={acceptance} />
+      ) : (
+        <OngoingCallView {...props} endReason={endReason} />
+      )}
+    </View>
+  );
+}
+
+// On phones, covers a menu or a sheet that was open when the call arrived.
+const styles = StyleSheet.create({ layer: { zIndex: 1 } });

@@ -1,0 +1,96 @@
+// The frame of the full-screen call views: the other person, their status lines and a row of controls.
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CALL_COLORS } from '../../config/callTokens';
+import { LAYOUT } from '../../config/designTokens';
+import { usePalette } from '../../context/PaletteContext';
+import { useCallTimer } from '../../hooks/useCallTimer';
+import type { LocalCall } from '../../types/call';
+import { GradientView } from '../common/GradientView';
+import { ModalLayer } from '../common/ModalLayer';
+import { ThemedText } from '../common/ThemedText';
+import { CallAvatar } from './CallAvatar';
+
+interface CallScreenLayoutProps {
+  call: LocalCall;
+  /** Why the call ended, or why a control failed. */
+  notice: string | undefined;
+  header?: ReactNode;
+  /** Covers the screen. */
+  dialog?: ReactNode;
+  onClose(): void;
+  /** The controls. */
+  children: ReactNode;
+}
+
+export function CallScreenLayout({
+  call,
+  notice,
+  header,
+  dialog,
+  onClose,
+  children,
+}: CallScreenLayoutProps): ReactNode {
+  const { t } = useTranslation();
+  const { background } = usePalette();
+  const { top, bottom, left } = useSafeAreaInsets();
+  const timerText = useCallTimer(call);
+  const { phase, peer } = call;
+  const isIncoming = phase === 'incoming';
+  return (
+    <ModalLayer label={t('calls.callWith', { name: peer.displayName })} onClose={onClose}>
+      <StatusBar style="light" />
+      <GradientView colors={isIncoming ? CALL_COLORS.incomingBackground : background} style={styles.fill}>
+        {/* Takes the initial focus, so that a key typed as the call arrives does not press a control. */}
+        <View tabIndex={-1} style={[styles.fill, styles.focusTarget, !isIncoming && styles.scrim]}>
+          <View style={[styles.header, !isIncoming && styles.bar, { paddingTop: top + 8, paddingLeft: left + 8 }]}>
+            {header}
+          </View>
+          <ScrollView contentContainerStyle={styles.content}>
+            <CallAvatar profile={peer} isPulsing={isIncoming || phase === 'ringing'} />
+            <ThemedText role="heading" variant="display" tone="inverse" style={styles.text}>
+              {peer.displayName}
+            </ThemedText>
+            <ThemedText testID="call-phase" aria-live="polite" tone="inverse" style={styles.text}>
+              {t(`calls.phases.${phase}`)}
+            </ThemedText>
+            <View style={styles.details}>
+              {timerText && (
+                <ThemedText role="timer" variant="header" tone="inverse" style={styles.timer}>
+                  {timerText}
+                </ThemedText>
+              )}
+              {notice && (
+                <ThemedText role="alert" tone="inverse" style={styles.text}>
+                  {notice}
+                </ThemedText>
+              )}
+            </View>
+          </ScrollView>
+          <View
+            style={[styles.controls, !isIncoming && styles.bar, { paddingBottom: bottom + (isIncoming ? 44 : 20) }]}
+          >
+            {children}
+          </View>
+        </View>
+      </GradientView>
+      {dialog}
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  focusTarget: { outlineStyle: 'solid', outlineWidth: 0 },
+  scrim: { backgroundColor: CALL_COLORS.scrim },
+  bar: { backgroundColor: CALL_COLORS.bar },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 6, padding: 8 },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 4, padding: LAYOUT.formGutter },
+  text: { maxWidth: '100%', textAlign: 'center' },
+  details: { minHeight: 80, maxWidth: 340, alignItems: 'center', gap: 4 },
+  timer: { fontVariant: ['tabular-nums'] },
+  controls: { flexDirection: 'row', justifyContent: 'center', gap: 8, padding: LAYOUT.formGutter },
+});

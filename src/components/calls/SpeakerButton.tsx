@@ -1,0 +1,20 @@
+// Switches between the earpiece and the loudspeaker, on phones.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DEFAULT_OUTPUT_ID, LOUDSPEAKER_OUTPUT_ID } from '../../types/call';
+import { CallControlButton } from './CallControlButton';
+import type { SpeakerButtonProps } from './callViewProps';
+
+export function SpeakerButton({ outputId, disabled, onSelect }: SpeakerButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const isOn = outputId === LOUDSPEAKER_OUTPUT_ID;
+  return (
+    <CallControlButton
+      label={t('calls.speaker')}
+      icon={isOn ? 'volume-high' : 'volume-high-outline'}
+      isOn={isOn}
+      disabled={disabled}
+      onPress={() => onSelect(isOn ? DEFAULT_OUTPUT_ID : LOUDSPEAKER_OUTPUT_ID)}
+    />
+  );
+}
