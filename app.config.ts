@@ -13,6 +13,7 @@ const config: ExpoConfig = {
     supportsTablet: true,
     infoPlist: {
       NSPhotoLibraryUsageDescription: 'Tern opens your photos so that you can send one or set your picture.',
+      NSLocalNetworkUsageDescription: 'Tern connects a call directly when you are both on the same network.',
       UIBackgroundModes: ['audio'],
     },
   },

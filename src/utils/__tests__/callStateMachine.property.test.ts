@@ -19,20 +19,16 @@ const buildActorArbitrary = (userIds) =>
 /** Each call's events, every one delivered twice, in any order. */
 const eventsArbitrary = fc
   .array(
-    fc
-      .constantFrom(...PAIRS)
-      .chain(([callerId, calleeId]) =>
-        fc.tuple(
-          fc.record({
-            action: fc.constant('start'),
-            actor: buildActorArbitrary([callerId]),
-            calleeId: fc.constant(calleeId),
-          }),
-          fc.array(
-            fc.record({ action: fc.constantFrom(...ACTIONS), actor: buildActorArbitrary([callerId, calleeId]) }),
-          ),
-        ),
+    fc.constantFrom(...PAIRS).chain(([callerId, calleeId]) =>
+      fc.tuple(
+        fc.record({
+          action: fc.constant('start'),
+          actor: buildActorArbitrary([callerId]),
+          calleeId: fc.constant(calleeId),
+        }),
+        fc.array(fc.record({ action: fc.constantFrom(...ACTIONS), actor: buildActorArbitrary([callerId, calleeId]) })),
       ),
+    ),
     { minLength: 1, maxLength: 5 },
   )
   .map((calls) =>
