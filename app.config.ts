@@ -13,6 +13,7 @@ const config: ExpoConfig = {
     supportsTablet: true,
     infoPlist: {
       NSPhotoLibraryUsageDescription: 'Tern opens your photos so that you can send one or set your picture.',
+      NSLocalNetworkUsageDescription: 'Tern connects a call directly when you are both on the same network.',
       UIBackgroundModes: ['audio'],
     },
   },
@@ -33,6 +34,7 @@ const config: ExpoConfig = {
     ['expo-audio', { microphonePermission: 'Tern uses the microphone for calls and voice messages.' }],
     ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 220, backgroundColor: '#0D7BC5' }],
     './plugins/withAsyncStorageSize',
+    './plugins/withCallForegroundService',
   ],
 };
 
