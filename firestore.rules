@@ -161,6 +161,65 @@ service cloud.firestore {
       }
     }
 
+    match /favorites/{favoriteId} {
+      function hasExactFields(favorite, contentFields) {
+        return favorite.keys().toSet() == contentFields.concat([
+          'ownerId', 'kind', 'deleted', 'updatedAt', 'serverUpdatedAt', 'writeId', 'baseWriteId', 'revision', 'writeLog'
+        ]).toSet();
+      }
+
+      function isValidNote(note) {
+        return hasExactFields(note, ['title', 'bodyMarkdown', 'isConflictedCopy'])
+          && isString(note.title, 1600)
+          && isString(note.bodyMarkdown, 80000)
+          && note.isConflictedCopy is bool;
+      }
+
+      function isValidSavedItem(item) {
+        return favoriteId == item.ownerId + '_' + item.sourceMessageId
+          && item.source.keys().hasOnly(['conversationId', 'chatTitle', 'senderName', 'sentAt'])
+          && isDocumentId(item.source.conversationId)
+          && isString(item.source.chatTitle, 640)
+          && isString(item.source.senderName, 640)
+          && isIntegerInRange(item.source.sentAt, 0, 8640000000000000)
+          && (item.kind == 'message'
+            ? hasExactFields(item, ['sourceMessageId', 'source', 'bodyMarkdown'])
+              && isNonBlankString(item.bodyMarkdown, 16000)
+            : hasExactFields(item, ['sourceMessageId', 'source', 'attachment', 'attachmentKind'])
+              && item.attachmentKind in ['image', 'file', 'voice']
+              && isAttachment(item.attachment, item.attachmentKind));
+      }
+
+      // The id of a saved item is predictable, so its owner prefix keeps other users from occupying it.
+      function isValidFavorite(favorite) {
+        return favorite.kind in ['note', 'message', 'file']
+          && (favorite.kind == 'note' ? isUuid(favoriteId) : favoriteId.matches(favorite.ownerId + '_[0-9a-f-]{36}'))
+          && favorite.deleted is bool
+          && favorite.updatedAt is timestamp
+          && isUuid(favorite.writeId)
+          && favorite.writeLog is list && favorite.writeLog.size() <= 10 && favorite.writeLog.join('').size() <= 730
+          && (favorite.deleted
+            ? hasExactFields(favorite, [])
+            : (favorite.kind == 'note' ? isValidNote(favorite) : isValidSavedItem(favorite)));
+      }
+
+      function isValidWrite(baseWriteId, baseRevision) {
+        return isUser(request.resource.data.ownerId) && hasServerUpdatedAt()
+          && request.resource.data.baseWriteId == baseWriteId
+          && request.resource.data.revision == baseRevision + 1
+          && isValidFavorite(request.resource.data);
+      }
+
+      allow read: if isUser(resource.data.ownerId);
+      // A device reads an id back to distinguish a lost acknowledgement from a rejection. Another user's saved
+      // item is denied even when it is missing, or the result would reveal which messages they have saved.
+      allow get: if hasDeviceSession() && resource == null
+        && favoriteId.matches('(' + request.auth.uid + '_)?[0-9a-f-]{36}');
+      allow create: if isValidWrite(null, 0);
+      allow update: if request.auth.uid == resource.data.ownerId && request.resource.data.kind == resource.data.kind
+        && isValidWrite(resource.data.writeId, resource.data.revision);
+    }
+
     match /calls/{callId} {
       allow read: if hasDeviceSession() && request.auth.uid in resource.data.participantIds;
 

@@ -1,7 +1,10 @@
 // Jest projects: pure logic, components under both phone presets, and tests that need the emulators.
+const ESM_ONLY_PACKAGES = 'markdown-it-cjk-friendly|get-east-asian-width';
+
 const nodeProject = {
   testEnvironment: 'node',
-  transform: { '\\.ts$': '<rootDir>/test/support/esbuildTransform.js' },
+  transform: { '\\.[jt]s$': '<rootDir>/test/support/esbuildTransform.js' },
+  transformIgnorePatterns: [`node_modules/(?!${ESM_ONLY_PACKAGES})`],
   modulePathIgnorePatterns: ['<rootDir>/dev/.data'],
 };
 
@@ -14,7 +17,7 @@ const createPhoneProject = (platform) => ({
   testMatch: ['<rootDir>/src/**/__tests__/*.test.tsx'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
   transformIgnorePatterns: [
-    `node_modules/(?!${UNCOMPILED_PACKAGES})`,
+    `node_modules/(?!${UNCOMPILED_PACKAGES}|${ESM_ONLY_PACKAGES})`,
     'node_modules/@react-native/babel-preset',
     'node_modules/react-native-(reanimated|worklets)/plugin',
   ],

@@ -1,7 +1,9 @@
-// Fills an empty emulator with the demo accounts and their chats.
+// Fills an empty emulator with the demo accounts and their chats and notes.
 import { getEmailIndexPath } from '../../functions/src/auth/deviceSessions';
 import { readDocument } from '../../functions/src/common/database';
 import { DEMO_ACCOUNTS } from './demoAccounts';
+import { DEMO_NOTES } from './demoNotes';
+import { buildNote, seedFavorite } from './favoriteRecords';
 import { seedAccount, seedContactLink, seedMessage } from './records';
 
 export async function seedDemoData(): Promise<void> {
@@ -21,4 +23,8 @@ export async function seedDemoData(): Promise<void> {
 
   const arjunLuciaId = await seedContactLink(arjun, lucia);
   await seedMessage(arjunLuciaId, lucia, 'Could you send me that dal recipe?');
+
+  for (const { id, handle } of [mina, arjun, lucia]) {
+    for (const content of DEMO_NOTES[handle]!) await seedFavorite(id, buildNote(content));
+  }
 }

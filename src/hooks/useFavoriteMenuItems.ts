@@ -1,10 +1,33 @@
 // The message menu's entries that save to Favorites.
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccountClient } from '../context/AccountContext';
+import { getMemberName } from '../i18n/messageText';
 import type { Message } from '../types/message';
 import type { MenuItem } from '../types/overlays';
-
-const getNoItems = (): MenuItem[] => [];
+import { canSaveMessage } from '../utils/favorites';
+import { useOverlays } from './useOverlays';
 
 /** The returned function keeps its identity between renders. */
 export function useFavoriteMenuItems(): (message: Message) => MenuItem[] {
-  return getNoItems;
+  const { t } = useTranslation();
+  const { favorites, messaging, contacts } = useAccountClient();
+  const { showToast } = useOverlays();
+  return useCallback(
+    (message) => {
+      async function saveMessage(): Promise<void> {
+        const { conversationId, senderId } = message;
+        const members = contacts.links.getRecord(conversationId) ?? messaging.tables.rosters.getRecord(conversationId);
+        const isAdded = await favorites.saveMessage(message, {
+          chatTitle: messaging.chatList.getState().chats.get(conversationId)?.title ?? '',
+          senderName: getMemberName(members?.profiles ?? {}, senderId, t),
+        });
+        showToast({ title: t(isAdded ? 'favorites.added' : 'favorites.alreadyAdded'), icon: 'bookmark' });
+      }
+      return canSaveMessage(message)
+        ? [{ label: t('favorites.add'), icon: 'bookmark-outline', onSelect: saveMessage }]
+        : [];
+    },
+    [t, favorites, messaging, contacts, showToast],
+  );
 }

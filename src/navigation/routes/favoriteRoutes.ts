@@ -1,5 +1,19 @@
 // Routes of saved items and notes.
+import { createLazyComponent } from '../../components/common/createLazyComponent';
 import type { FavoriteRouteParams } from '../../types/favorite';
 import type { DetailRoutes } from '../../types/routes';
 
-export const FAVORITE_ROUTES: DetailRoutes<keyof FavoriteRouteParams> = {};
+const loadScreens = async () => (await import('../../screens/FavoritesScreen')).FAVORITE_DETAIL_SCREENS;
+
+export const FAVORITE_ROUTES: DetailRoutes<keyof FavoriteRouteParams> = {
+  NoteEditor: {
+    path: 'favorites/notes/:favoriteId',
+    tab: 'Favorites',
+    component: createLazyComponent(async () => (await loadScreens()).NoteEditorScreen),
+  },
+  SavedItem: {
+    path: 'favorites/saved/:favoriteId',
+    tab: 'Favorites',
+    component: createLazyComponent(async () => (await loadScreens()).SavedItemScreen),
+  },
+};

@@ -1,12 +1,153 @@
-// Saved messages and notes.
-import type { Attachment } from '../../types/message';
+// Saved messages and notes. Every change is stored on the device first and synced afterwards.
+import { createStore } from 'zustand/vanilla';
+import type { ReadonlyStore } from '../../types/adapters';
+import type { Unsubscribe } from '../../types/backend';
+import { AppError } from '../../types/errors';
+import type { Favorite, FavoriteVersion, Note, NoteContent } from '../../types/favorite';
+import type { Attachment, Message } from '../../types/message';
+import { canSaveMessage, getNoteLimitError, toSavedItem, type SourceNames } from '../../utils/favorites';
+import { createBatchedTask } from '../../utils/scheduling';
 import type { AccountCore, AccountService } from '../account/accountCore';
+import { createFavoriteTables, getVisibleFavorite, type FavoriteTables } from './favoriteTables';
 
-export interface FavoriteService extends AccountService {
+const START_RETRY_DELAY_MS = 5_000;
+
+/** The synchronous methods require that `loadFavorites` has resolved; the asynchronous ones call it. */
+export interface FavoriteService extends Required<AccountService> {
+  tables: FavoriteTables;
+  loadStatus: ReadonlyStore<'loading' | 'loaded' | 'failed'>;
+  loadFavorites(): Promise<void>;
+  subscribeToChanges(onChange: () => void): Unsubscribe;
+  getFavorite(id: string): Favorite | undefined;
+  getNote(id: string): Note | undefined;
+  /** Newest first. The array keeps its identity until a favorite changes. */
+  listFavorites(): Favorite[];
   /** The attachments of saved items. No clearing action removes their files. */
   listAttachments(): Promise<Attachment[]>;
+  /** Stores typed text. Content over a limit stays on this device until it is shortened. */
+  storeNote(id: string, content: NoteContent): void;
+  /** Resolves to the note's id. Rejects content over a limit. */
+  createNote(content: NoteContent): Promise<string>;
+  /** `getContent` also sees text that awaits its autosave. Rejects a missing note and content over a limit. */
+  updateNote(id: string, getContent: (note: Note) => NoteContent): Promise<void>;
+  /** Resolves to `false` if the message was already saved. */
+  saveMessage(message: Message, names: SourceNames): Promise<boolean>;
+  deleteFavorite(id: string): Promise<void>;
 }
 
-export const createFavoriteService: (core: AccountCore) => FavoriteService = () => ({
-  listAttachments: async () => [],
-});
+export function createFavoriteService(core: AccountCore): FavoriteService {
+  const tables = createFavoriteTables(core);
+  const { documents, edits, pendingAutosaves } = tables;
+  const loadStatus = createStore<'loading' | 'loaded' | 'failed'>(() => 'loading');
+  const scheduleStartRetry = createBatchedTask(startSync, START_RETRY_DELAY_MS, core.signal);
+  const getFavorite = (id: string): Favorite | undefined => getVisibleFavorite(tables, id);
+  const flushAutosaves = (): void => pendingAutosaves.forEach((flushAutosave) => flushAutosave());
+  let loadResult: Promise<void> | undefined;
+  let sortedFavorites: Favorite[] | undefined;
+
+  function loadFavorites(): Promise<void> {
+    return (loadResult ??= documents.loadRecords().then(
+      () => loadStatus.setState('loaded'),
+      (error: unknown) => {
+        loadResult = undefined;
+        loadStatus.setState('failed');
+        throw error;
+      },
+    ));
+  }
+
+  function startSync(): void {
+    Promise.all([import('./favoriteSync'), loadFavorites()]).then(([{ startFavoriteSync }]) => {
+      if (!core.signal.aborted) startFavoriteSync(core, tables);
+    }, scheduleStartRetry);
+  }
+
+  function subscribeToChanges(onChange: () => void): Unsubscribe {
+    const subscriptions = [documents.subscribe(onChange), edits.subscribe(onChange)];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  function listFavorites(): Favorite[] {
+    return (sortedFavorites ??= [...new Set([...documents.listRecords(), ...edits.listRecords()].map(({ id }) => id))]
+      .flatMap((id) => getFavorite(id) ?? [])
+      .sort((left, right) => right.updatedAt - left.updatedAt || (left.id < right.id ? -1 : 1)));
+  }
+
+  function getNote(id: string): Note | undefined {
+    const favorite = getFavorite(id);
+    return favorite?.kind === 'note' ? favorite : undefined;
+  }
+
+  function storeVersion(version: FavoriteVersion): void {
+    const { id } = version;
+    const previousEdit = edits.getRecord(id) ?? { baseWriteId: documents.getRecord(id)?.writeId ?? null };
+    void edits.putRecords([{ ...previousEdit, id, version, editId: core.adapters.generateId() }]);
+  }
+
+  function storeNote(id: string, { title, bodyMarkdown }: NoteContent): void {
+    const previousNote = getNote(id);
+    const isConflictedCopy = previousNote?.title === title && previousNote.isConflictedCopy;
+    const updatedAt = core.clock.getServerTime();
+    storeVersion({ id, kind: 'note', title, bodyMarkdown, isConflictedCopy, updatedAt, deleted: false });
+  }
+
+  function storeValidNote(id: string, content: NoteContent): void {
+    const reason = getNoteLimitError(content);
+    if (reason) throw new AppError(reason, `content of note ${id} exceeds NOTE_TITLE_LIMIT or NOTE_BODY_LIMIT`);
+    storeNote(id, content);
+  }
+
+  subscribeToChanges(() => (sortedFavorites = undefined));
+  core.addCleanup(core.adapters.deviceStatus.subscribe(({ isFocused }) => isFocused || flushAutosaves()));
+  core.addCleanup(flushAutosaves);
+
+  return {
+    tables,
+    loadStatus,
+    loadFavorites,
+    startSync,
+    subscribeToChanges,
+    getFavorite,
+    getNote,
+    listFavorites,
+    storeNote,
+    loadLocalState: edits.loadRecords,
+    countUnsyncedItems: () => edits.listRecords().filter(({ version }) => !version.deleted).length,
+    async listAttachments() {
+      await loadFavorites();
+      return listFavorites().flatMap((favorite) => (favorite.kind === 'file' ? favorite.attachment : []));
+    },
+    async createNote(content) {
+      await loadFavorites();
+      const id = core.adapters.generateId();
+      storeValidNote(id, content);
+      return id;
+    },
+    async updateNote(id, getContent) {
+      await loadFavorites();
+      pendingAutosaves.get(id)?.();
+      const note = getNote(id);
+      if (!note) throw new AppError('favorites.errors.notFound', `note ${id} does not exist`);
+      storeValidNote(id, getContent(note));
+    },
+    async saveMessage(message, names) {
+      if (!canSaveMessage(message)) {
+        throw new AppError(
+          'common.errors.invalidRequest',
+          `cannot save kind ${message.kind} in state ${message.state}`,
+        );
+      }
+      await loadFavorites();
+      const item = toSavedItem(message, names, core.userId, core.clock.getServerTime());
+      if (getFavorite(item.id)) return false;
+      storeVersion(item);
+      return true;
+    },
+    async deleteFavorite(id) {
+      await loadFavorites();
+      pendingAutosaves.get(id)?.();
+      const favorite = getFavorite(id);
+      if (favorite) storeVersion({ id, kind: favorite.kind, updatedAt: core.clock.getServerTime(), deleted: true });
+    },
+  };
+}

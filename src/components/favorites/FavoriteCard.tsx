@@ -1,0 +1,76 @@
+// One favorite in the list.
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDeleteConfirmation, useFavorites } from '../../hooks/useFavorites';
+import type { Favorite, SavedItem } from '../../types/favorite';
+import type { MenuItem } from '../../types/overlays';
+import { formatDate } from '../../utils/dateFormat';
+import { takeGraphemes } from '../../utils/text';
+import { MenuTarget } from '../common/MenuTarget';
+import { PressableCard } from '../common/PressableCard';
+import { RowFrame } from '../common/RowList';
+import { ThemedIcon } from '../common/ThemedIcon';
+import { ThemedText } from '../common/ThemedText';
+import { NoteCardContent } from './NoteCardContent';
+import { SavedItemSource } from './SavedItemSource';
+
+const EXCERPT_GRAPHEME_COUNT = 400;
+
+function SavedItemCardContent({ item }: { item: SavedItem }): ReactNode {
+  return (
+    <>
+      <SavedItemSource item={item} />
+      <ThemedText variant="help" numberOfLines={3}>
+        {item.kind === 'file' ? item.attachment.fileName : takeGraphemes(item.bodyMarkdown, EXCERPT_GRAPHEME_COUNT)}
+      </ThemedText>
+    </>
+  );
+}
+
+interface FavoriteCardProps {
+  favorite: Favorite;
+  isSelected: boolean;
+}
+
+export const FavoriteCard = memo(function FavoriteCard({ favorite, isSelected }: FavoriteCardProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { openDetail } = useAppNavigation();
+  const requestDeletion = useDeleteConfirmation(favorite, isSelected);
+  const isUnsynced = useFavorites(({ tables }) => tables.edits.getRecord(favorite.id) !== undefined);
+  const getMenuItems = (): MenuItem[] => [
+    { label: t('common.delete'), icon: 'trash-outline', isDestructive: true, onSelect: requestDeletion },
+  ];
+  return (
+    <RowFrame>
+      <MenuTarget getItems={getMenuItems} buttonStyle={styles.menuButton}>
+        {(triggerProps) => (
+          <PressableCard
+            {...triggerProps}
+            testID="favorite-row"
+            isSelected={isSelected}
+            onPress={() =>
+              openDetail(favorite.kind === 'note' ? 'NoteEditor' : 'SavedItem', { favoriteId: favorite.id })
+            }
+            style={styles.card}
+          >
+            {favorite.kind === 'note' ? <NoteCardContent note={favorite} /> : <SavedItemCardContent item={favorite} />}
+            <View style={styles.footer}>
+              <ThemedText variant="caption" tone="secondary">
+                {formatDate(favorite.updatedAt, 'dateTime', i18n.language)}
+              </ThemedText>
+              {isUnsynced && <ThemedIcon name="cloud-upload-outline" size={13} label={t('favorites.notSynced')} />}
+            </View>
+          </PressableCard>
+        )}
+      </MenuTarget>
+    </RowFrame>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: 8, paddingHorizontal: 16, paddingVertical: 14 },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  menuButton: { top: 10, right: 10 },
+});

@@ -1,0 +1,84 @@
+// The Edit and Preview tabs, with Undo and Redo.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { LAYOUT } from '../../config/designTokens';
+import { usePalette } from '../../context/PaletteContext';
+import type { NoteDraft } from '../../services/favorites/noteDraft';
+import { IconButton } from '../common/IconButton';
+import { PressableSurface } from '../common/PressableSurface';
+import { ThemedIcon } from '../common/ThemedIcon';
+import { ThemedText } from '../common/ThemedText';
+import { KEEP_FOCUS_PROPS } from './NoteToolbar';
+import { getToggleProps } from './toggleProps';
+
+const MODE_ICONS = { edit: 'create-outline', preview: 'eye-outline' } as const;
+export type NoteMode = keyof typeof MODE_ICONS;
+
+interface NoteModeBarProps {
+  draft: NoteDraft;
+  selectedMode: NoteMode;
+  onSelectMode(mode: NoteMode): void;
+  onCommand(command: 'undo' | 'redo'): void;
+}
+
+export function NoteModeBar({ draft, selectedMode, onSelectMode, onCommand }: NoteModeBarProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const isAvailable = {
+    undo: useStore(draft, ({ undoStack }) => undoStack.length > 0),
+    redo: useStore(draft, ({ redoStack }) => redoStack.length > 0),
+  };
+  return (
+    <View style={[styles.bar, { borderBottomColor: palette.divider }]}>
+      <View style={styles.modes}>
+        {(Object.keys(MODE_ICONS) as NoteMode[]).map((mode) => {
+          const isSelected = mode === selectedMode;
+          const tone = isSelected ? 'accent' : 'secondary';
+          return (
+            <PressableSurface
+              key={mode}
+              {...getToggleProps(isSelected)}
+              aria-label={t(`favorites.modes.${mode}`)}
+              onPress={() => onSelectMode(mode)}
+              style={[styles.mode, isSelected && { borderBottomColor: palette.text.accent }]}
+            >
+              <ThemedIcon name={MODE_ICONS[mode]} size={16} tone={tone} />
+              <ThemedText variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+                {t(`favorites.modes.${mode}`)}
+              </ThemedText>
+            </PressableSurface>
+          );
+        })}
+      </View>
+      {(['undo', 'redo'] as const).map((command) => (
+        <IconButton
+          key={command}
+          {...KEEP_FOCUS_PROPS}
+          icon={`arrow-${command}-outline`}
+          iconSize={20}
+          label={t(`favorites.${command}`)}
+          disabled={!isAvailable[command]}
+          onPress={() => onCommand(command)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', paddingLeft: 8, paddingRight: 4, borderBottomWidth: 1 },
+  modes: { flex: 1, flexDirection: 'row' },
+  mode: {
+    flexShrink: 1,
+    minHeight: LAYOUT.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 12,
+    borderBottomWidth: 2,
+    borderBottomColor: 'transparent',
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,38 @@
+// The title of the open note.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { FONT_FAMILY, LAYOUT } from '../../config/designTokens';
+import { usePalette } from '../../context/PaletteContext';
+import { useOverlays } from '../../hooks/useOverlays';
+import type { NoteDraft } from '../../services/favorites/noteDraft';
+import { NOTE_TITLE_LIMIT } from '../../types/limits';
+import { LengthCounter } from '../common/LengthCounter';
+import { NoteTextInput } from './NoteTextInput';
+
+export function NoteTitleField({ draft, onSubmit }: { draft: NoteDraft; onSubmit(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { runWithErrorToast } = useOverlays();
+  const title = useStore(draft, ({ content }) => content.title);
+  return (
+    <View style={[styles.row, { borderBottomColor: usePalette().divider }]}>
+      <NoteTextInput
+        aria-label={t('favorites.titleLabel')}
+        placeholder={t('favorites.titleLabel')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        value={title}
+        onChangeText={(text) => runWithErrorToast(() => draft.changeContent({ title: text }, 'title'))}
+        onSubmitEditing={onSubmit}
+        style={styles.input}
+      />
+      <LengthCounter text={title} limit={NOTE_TITLE_LIMIT} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: LAYOUT.formGutter, borderBottomWidth: 1 },
+  input: { flex: 1, minWidth: 0, paddingRight: 8, fontSize: 22, fontFamily: FONT_FAMILY.bold },
+});

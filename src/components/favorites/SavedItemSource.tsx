@@ -1,0 +1,28 @@
+// The sender and the chat of a saved item.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { SavedItem } from '../../types/favorite';
+import { IconCircle } from '../common/IconCircle';
+import { ThemedText } from '../common/ThemedText';
+
+const ATTACHMENT_ICONS = { image: 'image', file: 'document', voice: 'mic' } as const;
+
+export function SavedItemSource({ item }: { item: SavedItem }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <IconCircle icon={item.kind === 'file' ? ATTACHMENT_ICONS[item.attachmentKind] : 'chatbubble'} size={36} />
+      <View style={styles.names}>
+        <ThemedText variant="strong" numberOfLines={1}>
+          {item.source.senderName}
+        </ThemedText>
+        <ThemedText variant="detail" tone="secondary" numberOfLines={1}>
+          {t('favorites.sourceChat', { title: item.source.chatTitle })}
+        </ThemedText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center', gap: 10 }, names: { flex: 1 } });

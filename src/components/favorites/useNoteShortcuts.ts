@@ -1,0 +1,63 @@
+// The Note Editor's keyboard shortcuts on desktop.
+import { useEffect, useEffectEvent, type RefObject } from 'react';
+import { Platform, type View } from 'react-native';
+import type { NoteFormat } from '../../utils/noteFormatting';
+import { useIsPaneVisible } from '../common/Pane';
+
+export type NoteCommand = NoteFormat | 'indent' | 'outdent' | 'undo' | 'redo' | 'save' | 'togglePreview';
+
+/** With Control or Command. Lower-case names are `event.key`; the others are `event.code`, which Shift does not alter. */
+const SHORTCUTS: Record<string, NoteCommand> = {
+  b: 'bold',
+  e: 'togglePreview',
+  s: 'save',
+  y: 'redo',
+  z: 'undo',
+  ']': 'indent',
+  '[': 'outdent',
+  'Shift+z': 'redo',
+  'Shift+Digit1': 'heading',
+  'Shift+Digit7': 'numberedList',
+  'Shift+Digit8': 'bulletList',
+  'Shift+Digit9': 'todo',
+  'Shift+Enter': 'rule',
+};
+
+function findCommand({
+  key,
+  code,
+  ctrlKey,
+  metaKey,
+  altKey,
+  shiftKey,
+  isComposing,
+}: KeyboardEvent): NoteCommand | undefined {
+  // On Apple systems, Control with a letter moves the caret.
+  const hasModifier = /Mac|iPhone|iPad/.test(navigator.userAgent) ? metaKey : ctrlKey;
+  if (!hasModifier || altKey || isComposing) return undefined;
+  const prefix = shiftKey ? 'Shift+' : '';
+  // A layout without Latin letters, such as Thai, uses the key's position.
+  const keyName = /^[ -~]+$/.test(key) ? key : code.replace('Key', '');
+  return SHORTCUTS[prefix + keyName.toLowerCase()] ?? SHORTCUTS[prefix + code];
+}
+
+export function useNoteShortcuts(editorRef: RefObject<View | null>, runCommand: (command: NoteCommand) => void): void {
+  const isVisible = useIsPaneVisible();
+  const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
+    const command = findCommand(event);
+    if (!command) return;
+    const focusOwner = (event.target as Element).closest('input, textarea, [aria-modal]');
+    if (focusOwner && !(editorRef.current as unknown as Element).contains(focusOwner)) return;
+    event.preventDefault();
+    event.stopPropagation();
+    runCommand(command);
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !isVisible) return;
+    const listener = (event: KeyboardEvent): void => handleKeyDown(event);
+    // react-native-web stops the key events of a text input from bubbling.
+    window.addEventListener('keydown', listener, { capture: true });
+    return () => window.removeEventListener('keydown', listener, { capture: true });
+  }, [isVisible]);
+}

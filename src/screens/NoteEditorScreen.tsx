@@ -1,0 +1,66 @@
+// Writes and previews one note.
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
+import { InlineBanner } from '../components/common/InlineBanner';
+import { ThemedText } from '../components/common/ThemedText';
+import { MissingFavorite } from '../components/favorites/FavoritesLoader';
+import { NoteEditor } from '../components/favorites/NoteEditor';
+import { NoteSaveStatus } from '../components/favorites/NoteSaveStatus';
+import { useAccountClient } from '../context/AccountContext';
+import { useDeleteConfirmation, useFavorites } from '../hooks/useFavorites';
+import { createNoteDraft, type NoteDraftState } from '../services/favorites/noteDraft';
+import { uuidSchema } from '../types/inputSchemas';
+import type { ScreenProps } from '../types/routes';
+import { getNoteLimitError } from '../utils/favorites';
+
+const selectLimitError = ({ content }: NoteDraftState) => getNoteLimitError(content);
+
+function OpenNote({ noteId, isStored }: { noteId: string; isStored: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { favorites } = useAccountClient();
+  const [isNew] = useState(!isStored);
+  const draft = useMemo(() => createNoteDraft(favorites, noteId), [favorites, noteId]);
+  const limitError = useStore(draft, selectLimitError);
+  const isConflictedCopy = useFavorites(({ getNote }) => getNote(noteId)?.isConflictedCopy);
+  const requestDeletion = useDeleteConfirmation({ id: noteId, kind: 'note' }, true);
+  useEffect(() => draft.openDraft(), [draft]);
+
+  return (
+    <DetailScreenLayout
+      title={
+        <View style={styles.title}>
+          <ThemedText role="heading" variant="header">
+            {t(isNew ? 'favorites.newNote' : 'favorites.editNote')}
+          </ThemedText>
+          {isStored && <NoteSaveStatus noteId={noteId} isOverLimit={limitError !== null} />}
+        </View>
+      }
+    >
+      {(limitError || isConflictedCopy) && (
+        <View style={styles.banners}>
+          {limitError && <InlineBanner isError icon="alert-circle-outline" text={t(limitError)} />}
+          {isConflictedCopy && <InlineBanner icon="copy-outline" text={t('favorites.conflictedNotice')} />}
+        </View>
+      )}
+      <NoteEditor draft={draft} autoFocus={isNew} onDelete={requestDeletion} />
+    </DetailScreenLayout>
+  );
+}
+
+export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'>): ReactNode {
+  const { isNew } = route.params;
+  const noteId = route.params.favoriteId.toLowerCase();
+  const isLoaded = useStore(useAccountClient().favorites.loadStatus) === 'loaded';
+  const isStored = useFavorites(({ getNote }) => getNote(noteId) !== undefined);
+  useEffect(() => {
+    if (isNew && isStored) navigation.replaceParams({ favoriteId: noteId });
+  }, [isNew, isStored, navigation, noteId]);
+
+  const canOpen = isLoaded && (isStored || (isNew && uuidSchema.safeParse(noteId).success));
+  return canOpen ? <OpenNote key={noteId} noteId={noteId} isStored={isStored} /> : <MissingFavorite />;
+}
+
+const styles = StyleSheet.create({ title: { flex: 1, alignItems: 'center' }, banners: { paddingTop: 8 } });

@@ -1,0 +1,77 @@
+// A saved message, image or file. It renders from its own copy, without the chat.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActionButton } from '../components/common/ActionButton';
+import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
+import { GlassCard } from '../components/common/GlassCard';
+import { IconButton } from '../components/common/IconButton';
+import { LinkedText } from '../components/common/LinkedText';
+import { ScrollColumn } from '../components/common/ScrollColumn';
+import { ThemedText } from '../components/common/ThemedText';
+import { MissingFavorite } from '../components/favorites/FavoritesLoader';
+import { SavedItemSource } from '../components/favorites/SavedItemSource';
+import { SavedAttachment } from '../components/media/SavedAttachment';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useChat } from '../hooks/useChat';
+import { useCopyText } from '../hooks/useCopyText';
+import { useDeleteConfirmation, useFavorites } from '../hooks/useFavorites';
+import type { SavedItem } from '../types/favorite';
+import type { ScreenProps } from '../types/routes';
+import { formatDate } from '../utils/dateFormat';
+
+function SavedItemDetails({ item }: { item: SavedItem }): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { openDetail } = useAppNavigation();
+  const { conversationId, sentAt } = item.source;
+  const chat = useChat(conversationId);
+  const copyText = useCopyText();
+  const requestDeletion = useDeleteConfirmation(item, true);
+  return (
+    <DetailScreenLayout
+      title={t(`favorites.savedTitles.${item.kind}`)}
+      actions={
+        <IconButton icon="trash-outline" tone="destructive" label={t('common.delete')} onPress={requestDeletion} />
+      }
+    >
+      <ScrollColumn>
+        <GlassCard testID="saved-item" style={styles.card}>
+          <SavedItemSource item={item} />
+          {item.kind === 'file' ? (
+            <SavedAttachment attachment={item.attachment} kind={item.attachmentKind} />
+          ) : (
+            <ThemedText selectable>
+              <LinkedText text={item.bodyMarkdown} />
+            </ThemedText>
+          )}
+          <ThemedText variant="caption" tone="secondary">
+            {t('favorites.sentAt', { time: formatDate(sentAt, 'dateTime', i18n.language) })}
+          </ThemedText>
+        </GlassCard>
+        {item.kind === 'message' && (
+          <ActionButton
+            variant="secondary"
+            icon="copy-outline"
+            label={t('chats.copy')}
+            onPress={() => copyText(item.bodyMarkdown)}
+          />
+        )}
+        {chat && (
+          <ActionButton
+            variant="secondary"
+            icon="chatbubble-outline"
+            label={t('favorites.openChat')}
+            onPress={() => openDetail('Conversation', { conversationId })}
+          />
+        )}
+      </ScrollColumn>
+    </DetailScreenLayout>
+  );
+}
+
+export function SavedItemScreen({ route }: ScreenProps<'SavedItem'>): ReactNode {
+  const item = useFavorites(({ getFavorite }) => getFavorite(route.params.favoriteId));
+  return item && item.kind !== 'note' ? <SavedItemDetails item={item} /> : <MissingFavorite />;
+}
+
+const styles = StyleSheet.create({ card: { gap: 12, padding: 16 } });
