@@ -29,6 +29,7 @@ async function runSteps(steps) {
   }
 
   function deleteNote({ favorites }) {
+    drafts.get(favorites)?.flushAutosave();
     for (const word of favorites.getNote(noteId)?.bodyMarkdown.split(' ') ?? []) expectedWords.delete(word);
     return favorites.deleteFavorite(noteId);
   }
