@@ -21,10 +21,12 @@ service cloud.firestore {
       return hasDeviceSession() && exists(getMembershipPath(conversationId));
     }
 
-    // A direct conversation has the id of its contact link.
+    // A direct conversation has the id of its contact link. `||` ignores the error of a missing membership when its
+    // other operand is true, so membership is a condition of its own.
     function canDeliver(conversationId) {
-      return get(getMembershipPath(conversationId)).data.conversationKind == 'group'
-        || get(/databases/$(database)/documents/contactLinks/$(conversationId)).data.state == 'accepted';
+      return exists(getMembershipPath(conversationId))
+        && (get(getMembershipPath(conversationId)).data.conversationKind == 'group'
+          || get(/databases/$(database)/documents/contactLinks/$(conversationId)).data.state == 'accepted');
     }
 
     function changesOnly(fields) {
