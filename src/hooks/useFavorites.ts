@@ -1,5 +1,5 @@
-// Favorites as React state, and their deletion.
-import { useSyncExternalStore } from 'react';
+// Favorites as React state, and the overlays that report a conflict and confirm a deletion.
+import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../context/AccountContext';
@@ -15,6 +15,30 @@ export function useFavorites<T>(selectValue: (favorites: FavoriteService) => T):
 
 export function useFavoriteSyncStatus(field: 'hasSynced' | 'isCurrent'): boolean {
   return useStore(useAccountClient().favorites.tables.documents.syncStatus, (status) => status[field]);
+}
+
+/** Reports each new conflicted copy, since it may hold the text that just left the editor. */
+export function useConflictToast(): void {
+  const { t } = useTranslation();
+  const { favorites } = useAccountClient();
+  const { showToast } = useOverlays();
+  const { openDetail } = useAppNavigation();
+  useEffect(
+    () =>
+      favorites.tables.documents.subscribe(({ records }, previousState) => {
+        const favoriteId = [...records.keys()].find(
+          (id) => !previousState.records.has(id) && favorites.getNote(id)?.isConflictedCopy,
+        );
+        if (!favoriteId) return;
+        showToast({
+          title: t('favorites.conflictTitle'),
+          body: t('favorites.conflictBody'),
+          icon: 'copy',
+          onPress: () => openDetail('NoteEditor', { favoriteId }),
+        });
+      }),
+    [t, favorites, showToast, openDetail],
+  );
 }
 
 /** `isOpen`: the favorite's own screen is showing, and closes with the deletion. */

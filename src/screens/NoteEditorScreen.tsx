@@ -10,7 +10,7 @@ import { MissingFavorite } from '../components/favorites/FavoritesLoader';
 import { NoteEditor } from '../components/favorites/NoteEditor';
 import { NoteSaveStatus } from '../components/favorites/NoteSaveStatus';
 import { useAccountClient } from '../context/AccountContext';
-import { useDeleteConfirmation, useFavorites } from '../hooks/useFavorites';
+import { useConflictToast, useDeleteConfirmation, useFavorites } from '../hooks/useFavorites';
 import { createNoteDraft, type NoteDraftState } from '../services/favorites/noteDraft';
 import { uuidSchema } from '../types/inputSchemas';
 import type { ScreenProps } from '../types/routes';
@@ -27,6 +27,7 @@ function OpenNote({ noteId, isStored }: { noteId: string; isStored: boolean }): 
   const isConflictedCopy = useFavorites(({ getNote }) => getNote(noteId)?.isConflictedCopy);
   const requestDeletion = useDeleteConfirmation({ id: noteId, kind: 'note' }, true);
   useEffect(() => draft.openDraft(), [draft]);
+  useConflictToast();
 
   return (
     <DetailScreenLayout

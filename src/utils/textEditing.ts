@@ -19,6 +19,11 @@ export function createCaret(index: number): TextRange {
   return { start: index, end: index };
 }
 
+/** Also orders the ends of a selection that was made backwards. */
+export function clampRange({ start, end }: TextRange, textLength: number): TextRange {
+  return { start: Math.min(start, end, textLength), end: Math.min(Math.max(start, end), textLength) };
+}
+
 export function getLineAt(text: string, index: number): TextSpan {
   const start = index === 0 ? 0 : text.lastIndexOf('\n', index - 1) + 1;
   const newlineIndex = text.indexOf('\n', index);

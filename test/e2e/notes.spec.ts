@@ -59,8 +59,10 @@ test('acceptance 9: an edit reaches a second device, and a conflict keeps both t
   await seedFavorite(account.id, buildNote({ title: 'Plan', bodyMarkdown: 'Draft' }));
   const [firstPage, secondPage] = await Promise.all([openDevice(account), openDevice(account)]);
   await Promise.all([openFavorite(firstPage, 'Plan'), openFavorite(secondPage, 'Plan')]);
+  await getNoteBody(secondPage).press('End');
   await getNoteBody(firstPage).fill('Edited on the first device');
   await expect(getNoteBody(secondPage)).toHaveValue('Edited on the first device');
+  await expect(getNoteBody(secondPage)).toHaveJSProperty('selectionStart', 'Draft'.length);
 
   await waitForServiceWorker(secondPage);
   await setOnline(secondPage, false);
@@ -75,8 +77,9 @@ test('acceptance 9: an edit reaches a second device, and a conflict keeps both t
   await setOnline(secondPage, true);
 
   await expect(getNoteBody(secondPage)).toHaveValue('Newer text');
-  await openFavorite(firstPage, 'Plan (conflicted copy)');
-  await expect(getNoteBody(firstPage)).toHaveValue('Older text');
+  await secondPage.getByText('A note was changed on two devices').click();
+  await expect(getNoteBody(secondPage)).toHaveValue('Older text');
+  await expect(getFavoriteRow(firstPage, 'Plan (conflicted copy)')).toContainText('Older text');
   expect(await readServerBodies(account)).toEqual(['Newer text', 'Older text']);
 });
 

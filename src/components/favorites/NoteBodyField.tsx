@@ -1,5 +1,5 @@
 // The Markdown source of the open note, with list continuation.
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type TextInput, type TextInputChangeEvent } from 'react-native';
 import { useStore } from 'zustand';
@@ -8,7 +8,7 @@ import { useOverlays } from '../../hooks/useOverlays';
 import type { NoteDraft } from '../../services/favorites/noteDraft';
 import { NOTE_BODY_LIMIT } from '../../types/limits';
 import { continueList } from '../../utils/noteFormatting';
-import { createCaret, type EditorText, type TextRange } from '../../utils/textEditing';
+import { clampRange, createCaret, type EditorText, type TextRange } from '../../utils/textEditing';
 import { LengthCounter } from '../common/LengthCounter';
 import { NoteTextInput } from './NoteTextInput';
 
@@ -22,12 +22,14 @@ interface NoteBodyFieldProps {
   ref: Ref<NoteBodyHandle>;
   draft: NoteDraft;
   autoFocus: boolean;
+  /** Replaces the draft's text while the field is hidden, so that toggling a to-do does not lay the source out again. */
+  hiddenText: string | undefined;
 }
 
-export function NoteBodyField({ ref, draft, autoFocus }: NoteBodyFieldProps): ReactNode {
+export function NoteBodyField({ ref, draft, autoFocus, hiddenText }: NoteBodyFieldProps): ReactNode {
   const { t } = useTranslation();
   const { runWithErrorToast } = useOverlays();
-  const body = useStore(draft, ({ content }) => content.bodyMarkdown);
+  const body = useStore(draft, ({ content }) => hiddenText ?? content.bodyMarkdown);
   const inputRef = useRef<TextInput>(null);
   const reportedSelectionRef = useRef<TextRange>(null);
   // Set only until the input's next event: a permanently controlled selection interferes with input methods.
@@ -46,8 +48,7 @@ export function NoteBodyField({ ref, draft, autoFocus }: NoteBodyFieldProps): Re
   function getSelection(): TextRange {
     // A browser reports a selection change later than the key press that follows it.
     if (Platform.OS === 'web' && inputRef.current?.isFocused()) return readBrowserSelection();
-    const { start, end } = reportedSelectionRef.current ?? createCaret(body.length);
-    return { start: Math.min(start, end, body.length), end: Math.min(Math.max(start, end), body.length) };
+    return clampRange(reportedSelectionRef.current ?? createCaret(body.length), body.length);
   }
 
   function focusBody(selection = getSelection()): void {
@@ -71,6 +72,17 @@ export function NoteBodyField({ ref, draft, autoFocus }: NoteBodyFieldProps): Re
     if (continuation) changeBody(continuation.text, continuation.selection);
     else changeBody(text, undefined, text.length < body.length ? 'deletion' : 'insertion');
   }
+
+  // An edit from elsewhere, which empties the undo history, would move the caret to the end.
+  useEffect(
+    () =>
+      draft.subscribe(({ content, undoStack }) => {
+        const selection = reportedSelectionRef.current;
+        if (selection && undoStack.length === 0)
+          setRequestedSelection(clampRange(selection, content.bodyMarkdown.length));
+      }),
+    [draft],
+  );
 
   useImperativeHandle(ref, () => ({
     focusBody,

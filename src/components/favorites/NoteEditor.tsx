@@ -22,9 +22,10 @@ export function NoteEditor({ draft, autoFocus, onDelete }: NoteEditorProps): Rea
   const editorRef = useRef<View>(null);
   const bodyRef = useRef<NoteBodyHandle>(null);
   /** A new object for every choice, so that choosing Edit always focuses the body. */
-  const [modeChoice, setModeChoice] = useState<{ mode: NoteMode }>();
+  const [modeChoice, setModeChoice] = useState<{ mode: NoteMode; body: string }>();
   const mode = modeChoice?.mode ?? 'edit';
-  const selectMode = (nextMode: NoteMode): void => setModeChoice({ mode: nextMode });
+  const selectMode = (nextMode: NoteMode): void =>
+    setModeChoice({ mode: nextMode, body: draft.getState().content.bodyMarkdown });
 
   useLayoutEffect(() => {
     if (modeChoice?.mode === 'edit') bodyRef.current?.focusBody();
@@ -62,7 +63,12 @@ export function NoteEditor({ draft, autoFocus, onDelete }: NoteEditorProps): Rea
       <View style={styles.fill}>
         {/* The field stays mounted, so that it keeps its selection and scroll position. */}
         <Pane isVisible={mode === 'edit'}>
-          <NoteBodyField ref={bodyRef} draft={draft} autoFocus={autoFocus} />
+          <NoteBodyField
+            ref={bodyRef}
+            draft={draft}
+            autoFocus={autoFocus}
+            hiddenText={mode === 'edit' ? undefined : modeChoice?.body}
+          />
         </Pane>
         {mode === 'preview' && <NotePreview draft={draft} />}
       </View>

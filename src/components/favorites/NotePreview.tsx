@@ -11,7 +11,8 @@ import { EmptyState } from '../common/EmptyState';
 import { parseNoteBlocks, type NoteBlock } from './noteBlocks';
 import { createNoteRenderer } from './noteRenderer';
 
-const BATCH_BLOCK_COUNT = 30;
+const BATCH_BLOCK_COUNT = 24;
+const MOUNTED_SCREEN_COUNT = 7;
 
 export function NotePreview({ draft }: { draft: NoteDraft }): ReactNode {
   const { t } = useTranslation();
@@ -37,6 +38,7 @@ export function NotePreview({ draft }: { draft: NoteDraft }): ReactNode {
       renderItem={renderItem}
       initialNumToRender={BATCH_BLOCK_COUNT}
       maxToRenderPerBatch={BATCH_BLOCK_COUNT}
+      windowSize={MOUNTED_SCREEN_COUNT}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -25,7 +25,7 @@ export function NoteTitleField({ draft, onSubmit }: { draft: NoteDraft; onSubmit
         value={title}
         onChangeText={(text) => runWithErrorToast(() => draft.changeContent({ title: text }, 'title'))}
         onSubmitEditing={onSubmit}
-        style={styles.input}
+        style={[styles.input, { fontFamily: title ? FONT_FAMILY.bold : FONT_FAMILY.regular }]}
       />
       <LengthCounter text={title} limit={NOTE_TITLE_LIMIT} />
     </View>
@@ -34,5 +34,5 @@ export function NoteTitleField({ draft, onSubmit }: { draft: NoteDraft; onSubmit
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: LAYOUT.formGutter, borderBottomWidth: 1 },
-  input: { flex: 1, minWidth: 0, paddingRight: 8, fontSize: 22, fontFamily: FONT_FAMILY.bold },
+  input: { flex: 1, minWidth: 0, paddingRight: 8, fontSize: 22 },
 });
