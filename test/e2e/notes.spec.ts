@@ -57,7 +57,7 @@ test('acceptance 8: a formatted note renders, and a tapped to-do is checked and 
 test('acceptance 9: an edit reaches a second device, and a conflict keeps both texts', async ({ openDevice }) => {
   const account = await createAccount();
   await seedFavorite(account.id, buildNote({ title: 'Plan', bodyMarkdown: 'Draft' }));
-  const [firstPage, secondPage] = await Promise.all([openDevice(account), openDevice(account)]);
+  const [firstPage, secondPage] = [await openDevice(account), await openDevice(account)];
   await Promise.all([openFavorite(firstPage, 'Plan'), openFavorite(secondPage, 'Plan')]);
   await getNoteBody(secondPage).press('End');
   await getNoteBody(firstPage).fill('Edited on the first device');

@@ -6,7 +6,7 @@ import { createFavoriteService } from '../../src/services/favorites/favoriteServ
 import { createFakeAdapters } from './fakeAdapters';
 import { createMemoryBackend } from './memoryBackend';
 
-export const flushPromises = () => jest.advanceTimersByTimeAsync(0);
+const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
 export function createFavoriteNetwork() {
   const userId = randomUUID();

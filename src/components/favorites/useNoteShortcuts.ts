@@ -55,9 +55,9 @@ export function useNoteShortcuts(editorRef: RefObject<View | null>, runCommand: 
 
   useEffect(() => {
     if (Platform.OS !== 'web' || !isVisible) return;
-    const listener = (event: KeyboardEvent): void => handleKeyDown(event);
+    const forwardKeyDown = (event: KeyboardEvent): void => handleKeyDown(event);
     // react-native-web stops the key events of a text input from bubbling.
-    window.addEventListener('keydown', listener, { capture: true });
-    return () => window.removeEventListener('keydown', listener, { capture: true });
+    window.addEventListener('keydown', forwardKeyDown, { capture: true });
+    return () => window.removeEventListener('keydown', forwardKeyDown, { capture: true });
   }, [isVisible]);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createFavoriteNetwork, flushPromises } from '../../../../test/fakes/favoriteNetwork';
+import { createFavoriteNetwork } from '../../../../test/fakes/favoriteNetwork';
 import { AUTOSAVE_DELAY_MS, createNoteDraft, LOCAL_SAVE_INTERVAL_MS, MAX_DRAFT_CODE_UNITS } from '../noteDraft';
 
 jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
