@@ -4,7 +4,18 @@ import { AUTOSAVE_DELAY_MS, createNoteDraft } from '../noteDraft';
 
 jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
 
-const ACTION_WEIGHTS = { type: 6, pause: 5, packet: 12, snapshot: 4, disconnect: 2, connect: 3, restart: 2, delete: 1 };
+const ACTION_WEIGHTS = {
+  type: 10,
+  autosave: 8,
+  pause: 1,
+  packet: 10,
+  snapshot: 3,
+  deliverAll: 5,
+  disconnect: 2,
+  connect: 4,
+  restart: 2,
+  delete: 1,
+};
 const actionArbitrary = fc.oneof(
   ...Object.entries(ACTION_WEIGHTS).map(([action, weight]) => ({ arbitrary: fc.constant(action), weight })),
 );
@@ -39,6 +50,8 @@ async function runSteps(steps) {
     await {
       type: () => typeWord(device, `word${stepIndex}`),
       pause: () => jest.advanceTimersByTime(AUTOSAVE_DELAY_MS),
+      autosave: () => drafts.get(device.favorites)?.flushAutosave(),
+      deliverAll: network.deliverAll,
       packet: device.deliverPacket,
       snapshot: device.deliverSnapshot,
       disconnect: () => device.setOnline(false),
