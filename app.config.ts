@@ -14,6 +14,7 @@ const config: ExpoConfig = {
     infoPlist: {
       NSPhotoLibraryUsageDescription: 'Tern opens your photos so that you can send one or set your picture.',
       NSLocalNetworkUsageDescription: 'Tern connects a call directly when you are both on the same network.',
+      NSPhotoLibraryAddUsageDescription: 'Tern adds an image to your photos when you save it.',
       UIBackgroundModes: ['audio'],
     },
   },

@@ -1,4 +1,5 @@
 // Precaches the desktop app, so that it starts with no network.
+import { clientsClaim } from 'workbox-core';
 import {
   cleanupOutdatedCaches,
   createHandlerBoundToURL,
@@ -10,6 +11,8 @@ import { NavigationRoute, registerRoute } from 'workbox-routing';
 /** Defined by scripts/webExport.ts. */
 declare const PRECACHE_MANIFEST: PrecacheEntry[];
 
+// Serves lazy chunks offline during the first visit too.
+clientsClaim();
 precacheAndRoute(PRECACHE_MANIFEST);
 cleanupOutdatedCaches();
 registerRoute(new NavigationRoute(createHandlerBoundToURL('/index.html')));

@@ -3,6 +3,9 @@ import { test as base, expect, type BrowserContextOptions, type Page } from '@pl
 import { closeDevice, setOnline, signIn } from '../support/browser';
 import { addresses } from '../support/emulatorEnvironment';
 
+/** The Firestore SDK requests this when a stream fails. Chromium's resolver rules block it. */
+const CONNECTIVITY_PROBE_PATH = '/images/cleardot.gif';
+
 type OpenDevice = (account?: { email: string }, options?: BrowserContextOptions) => Promise<Page>;
 
 export const test = base.extend<{ openDevice: OpenDevice }>({
@@ -14,7 +17,8 @@ export const test = base.extend<{ openDevice: OpenDevice }>({
       const context = await browser.newContext(options);
       context.on('weberror', (error) => violations.push(`Page error: ${error.error().stack}`));
       context.on('request', (request) => {
-        const { protocol, hostname } = new URL(request.url());
+        const { protocol, hostname, pathname } = new URL(request.url());
+        if (pathname === CONNECTIVITY_PROBE_PATH) return;
         if (protocol.startsWith('http') && hostname !== addresses.host) violations.push(`Request to ${request.url()}`);
       });
       const page = await context.newPage();

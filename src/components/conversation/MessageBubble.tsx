@@ -54,10 +54,14 @@ export function MessageBubble({ message, deliveryState, onLongPress }: MessageBu
   return (
     <GradientView
       colors={isOwn ? [outgoingFill, outgoingFill] : PRIMARY_GRADIENT}
-      style={[styles.bubble, isOwn ? [styles.outgoing, { borderColor: divider }] : styles.incoming]}
+      style={[
+        styles.bubble,
+        message.attachment && styles.attachmentBubble,
+        isOwn ? [styles.outgoing, { borderColor: divider }] : styles.incoming,
+      ]}
     >
       {renderContent()}
-      <View style={styles.footer}>
+      <View style={[styles.footer, message.attachment && styles.attachmentFooter]}>
         <ThemedText variant="caption" tone={isOwn ? 'secondary' : 'inverse'} style={styles.time}>
           {formatDate(getMessageTime(message), 'time', i18n.language)}
         </ThemedText>
@@ -85,6 +89,8 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADIUS.row,
     boxShadow: BOX_SHADOW.low,
   },
+  attachmentBubble: { flexDirection: 'column', flexWrap: 'nowrap', paddingHorizontal: 4, paddingVertical: 4 },
+  attachmentFooter: { paddingTop: 2, paddingRight: 8 },
   incoming: { borderBottomLeftRadius: 4 },
   outgoing: { borderBottomRightRadius: 4, borderWidth: 1 },
   text: { flexShrink: 1, maxWidth: '100%' },

@@ -80,6 +80,11 @@ export function createMediaService(core: AccountCore, dependencies: MediaDepende
     startSync() {
       const { hiddenMessages, summaries } = messaging.tables;
       hiddenMessages.subscribe(scheduleFileCleanup);
+      dependencies.favorites.tables.documents.subscribe((state, previousState) => {
+        if (previousState.records.size === 0) return;
+        if (getChangedRecords(state, previousState).some(({ kind, deleted }) => deleted && kind === 'file'))
+          scheduleFileCleanup();
+      });
       // A recall changes its conversation's revision, and so its summary.
       summaries.subscribe((state, previousState) => getChangedRecords(state, previousState).forEach(observeHistory));
       createBatchedTask(scheduleFileCleanup, STARTUP_CLEANUP_DELAY_MS, core.signal)();
