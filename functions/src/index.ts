@@ -1,4 +1,5 @@
 // The deployed Cloud Functions.
+export * from './accountDeletion/accountDeletionFunctions';
 export * from './auth/authFunctions';
 export * from './calls/callFunctions';
 export * from './contacts/contactFunctions';
@@ -6,3 +7,4 @@ export * from './groups/groupFunctions';
 export * from './media/mediaFunctions';
 export * from './messaging/messagingFunctions';
 export * from './profiles/profileFunctions';
+export * from './push/pushFunctions';

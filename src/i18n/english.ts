@@ -1,4 +1,5 @@
 // The English strings: the source of the typed keys, and the fallback of every other language.
+import account from './locales/en/account.json';
 import auth from './locales/en/auth.json';
 import calls from './locales/en/calls.json';
 import chats from './locales/en/chats.json';
@@ -7,6 +8,25 @@ import contacts from './locales/en/contacts.json';
 import favorites from './locales/en/favorites.json';
 import groups from './locales/en/groups.json';
 import media from './locales/en/media.json';
+import messages from './locales/en/messages.json';
+import notifications from './locales/en/notifications.json';
 import profile from './locales/en/profile.json';
+import search from './locales/en/search.json';
+import settings from './locales/en/settings.json';
 
-export const english = { auth, calls, chats, common, contacts, favorites, groups, media, profile };
+export const english = {
+  account,
+  auth,
+  calls,
+  chats,
+  common,
+  contacts,
+  favorites,
+  groups,
+  media,
+  messages,
+  notifications,
+  profile,
+  search,
+  settings,
+};

@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { AccountDataRows } from '../components/account/AccountDataRows';
 import { ActionButton } from '../components/common/ActionButton';
 import { GlassCard } from '../components/common/GlassCard';
 import { ProfileSummary } from '../components/common/ProfileSummary';
@@ -41,6 +42,7 @@ export function MeScreen(): ReactNode {
           label={t('contacts.blockedTitle')}
           onPress={() => openDetail('BlockedUsers')}
         />
+        <AccountDataRows />
         <SettingsRow
           isDestructive
           icon="log-out-outline"

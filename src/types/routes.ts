@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { FavoriteRouteParams } from './favorite';
 import type { MediaRouteParams } from './media';
+import type { SettingsRouteParams } from './settings';
 
 export type TabName = 'Chats' | 'Contacts' | 'Favorites' | 'Me';
 export type TabRouteParams = Record<TabName, undefined>;
@@ -14,11 +15,6 @@ export type ChatRouteParams = {
   ChatInfo: { conversationId: string };
   AddMembers: { conversationId: string };
   GroupCreate: undefined;
-};
-
-export type SettingsRouteParams = {
-  EditProfile: undefined;
-  BlockedUsers: undefined;
 };
 
 export type DetailRouteParams = ChatRouteParams & SettingsRouteParams & MediaRouteParams & FavoriteRouteParams;

@@ -1,0 +1,2 @@
+// Account deletion functions.
+export {};

@@ -1,0 +1,2 @@
+// Push functions.
+export {};

@@ -1,0 +1,6 @@
+// Settings and their routes.
+
+export type SettingsRouteParams = {
+  EditProfile: undefined;
+  BlockedUsers: undefined;
+};
