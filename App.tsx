@@ -8,16 +8,22 @@ import { SkyBackground } from './src/components/common/SkyBackground';
 import { AppContext, type AppServices } from './src/context/AppContext';
 import { PaletteProvider } from './src/context/PaletteContext';
 import { createTranslator } from './src/i18n/translator';
+import { LanguageGate } from './src/navigation/LanguageGate';
 import { SessionGate } from './src/navigation/SessionGate';
 import { CrashScreen } from './src/screens/CrashScreen';
 import { createSessionController } from './src/services/auth/sessionController';
-import { cacheAppShell } from './src/services/platform/offlineShell';
+import { createAppShell } from './src/services/platform/appShell';
+import { createAppearanceService } from './src/services/settings/appearanceService';
 import type { Adapters } from './src/types/adapters';
 
 export function createApp(adapters: Adapters): ComponentType {
-  const services: AppServices = { adapters, session: createSessionController(adapters) };
-  const translator = createTranslator();
-  cacheAppShell();
+  const services: AppServices = {
+    adapters,
+    session: createSessionController(adapters),
+    translator: createTranslator(),
+    appearance: createAppearanceService(adapters.keyValueStore),
+    appShell: createAppShell(restartApp),
+  };
 
   async function restartApp(): Promise<void> {
     // Disposal stores the pending rows, the outbox among them.
@@ -28,12 +34,14 @@ export function createApp(adapters: Adapters): ComponentType {
   return function TernApp() {
     return (
       <AppContext value={services}>
-        <I18nextProvider i18n={translator}>
+        <I18nextProvider i18n={services.translator}>
           <PaletteProvider>
             <SkyBackground>
               <PlatformRoot>
                 <ErrorBoundary fallback={<CrashScreen onRestart={restartApp} />}>
-                  <SessionGate />
+                  <LanguageGate>
+                    <SessionGate />
+                  </LanguageGate>
                 </ErrorBoundary>
               </PlatformRoot>
             </SkyBackground>

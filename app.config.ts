@@ -1,5 +1,22 @@
 // Expo configuration of the released app.
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
+import englishSettings from './src/i18n/locales/en/settings.json';
+
+const LOCALES_DIRECTORY = path.join(__dirname, 'src/i18n/locales');
+
+/** The keys of `settings.permissionPrompts` are Info.plist keys. Android words its own prompts. */
+function readPermissionPrompts(fileName: string): Record<string, string> {
+  const locale = JSON.parse(readFileSync(path.join(LOCALES_DIRECTORY, fileName), 'utf8'));
+  return { ...englishSettings.permissionPrompts, ...locale.settings?.permissionPrompts };
+}
+
+const locales = Object.fromEntries(
+  readdirSync(LOCALES_DIRECTORY)
+    .filter((fileName) => fileName.endsWith('.json'))
+    .map((fileName) => [path.basename(fileName, '.json'), { ios: readPermissionPrompts(fileName) }]),
+);
 
 const config: ExpoConfig = {
   name: 'Tern',
@@ -8,13 +25,13 @@ const config: ExpoConfig = {
   version: '1.0.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  locales,
   ios: {
     bundleIdentifier: 'app.tern.messenger',
     supportsTablet: true,
     infoPlist: {
-      NSPhotoLibraryUsageDescription: 'Tern opens your photos so that you can send one or set your picture.',
-      NSLocalNetworkUsageDescription: 'Tern connects a call directly when you are both on the same network.',
-      NSPhotoLibraryAddUsageDescription: 'Tern adds an image to your photos when you save it.',
+      ...englishSettings.permissionPrompts,
+      CFBundleAllowMixedLocalizations: true,
       UIBackgroundModes: ['audio'],
     },
   },
@@ -29,10 +46,10 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-asset',
     'expo-image',
-    'expo-localization',
-    'expo-notifications',
+    ['expo-localization', { supportedLocales: ['en', ...Object.keys(locales)] }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#0D7BC5' }],
     '@config-plugins/react-native-webrtc',
-    ['expo-audio', { microphonePermission: 'Tern uses the microphone for calls and voice messages.' }],
+    ['expo-audio', { microphonePermission: englishSettings.permissionPrompts.NSMicrophoneUsageDescription }],
     ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 220, backgroundColor: '#0D7BC5' }],
     './plugins/withAsyncStorageSize',
     './plugins/withCallForegroundService',

@@ -13,5 +13,7 @@ const backend = createLazyBackend(async () =>
 const mediaAdapters = createMediaAdapters(async (putContent) =>
   (await import('./src/services/media/bucketMediaStore')).createBucketMediaStore(backend, putContent),
 );
+const loadNotificationAdapters = async () =>
+  (await import('./src/services/push/platform/notificationAdapters')).notificationAdapters;
 
-registerRootComponent(createApp({ ...createPlatformAdapters(), ...mediaAdapters, backend }));
+registerRootComponent(createApp({ ...createPlatformAdapters(), ...mediaAdapters, backend, loadNotificationAdapters }));

@@ -7,6 +7,7 @@ import { createMediaAdapters } from '../src/services/media/platform/mediaAdapter
 import { createPlatformAdapters } from '../src/services/platform/platformAdapters';
 import { appServerUrl } from './appServerUrl';
 import { BASE_PORTS, getPorts, type ServiceAddresses } from './ports';
+import { createFakePushService } from './push/fakePushService';
 
 const addresses: ServiceAddresses = {
   host: appServerUrl.hostname,
@@ -16,5 +17,12 @@ const backend = createLazyBackend(async () => (await import('./emulatorBackend')
 const mediaAdapters = createMediaAdapters(async (putContent) =>
   (await import('./media/diskMediaStore')).createDiskMediaStore(addresses, backend, putContent),
 );
+const pushService = createFakePushService();
+// For the developer console and the browser tests.
+Object.assign(globalThis, { pushService });
+const loadNotificationAdapters = async () => ({
+  pushService,
+  notifier: (await import('../src/services/push/platform/systemNotifier')).systemNotifier,
+});
 
-registerRootComponent(createApp({ ...createPlatformAdapters(), ...mediaAdapters, backend }));
+registerRootComponent(createApp({ ...createPlatformAdapters(), ...mediaAdapters, backend, loadNotificationAdapters }));

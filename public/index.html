@@ -12,6 +12,9 @@
     />
     <title>Tern</title>
     <link rel="icon" href="/favicon.png" />
+    <link rel="apple-touch-icon" href="/icons/maskable-512.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <meta name="theme-color" content="#87CEEB" />
     <style>
       html,
       body,

@@ -1,8 +1,17 @@
-// Exports an entry point as the desktop app: the Expo web build and its service worker.
+// Exports an entry point as the desktop app: the Expo web build and its service workers.
 import path from 'node:path';
 import { build } from 'esbuild';
 import { getManifest } from 'workbox-build';
 import { PROJECT_ROOT, runProcess } from './processes';
+
+export async function buildNotificationWorker(outputDirectory: string): Promise<void> {
+  await build({
+    entryPoints: [path.join(PROJECT_ROOT, 'src/serviceWorker/notificationWorker.ts')],
+    outfile: path.join(outputDirectory, 'notification-worker.js'),
+    bundle: true,
+    minify: true,
+  });
+}
 
 /** Writes to `dist` in `projectDirectory`. */
 export async function exportWebApp(projectDirectory: string, extraArguments: string[] = []): Promise<void> {
@@ -29,4 +38,5 @@ export async function exportWebApp(projectDirectory: string, extraArguments: str
     minify: true,
     define: { PRECACHE_MANIFEST: JSON.stringify(manifestEntries) },
   });
+  await buildNotificationWorker(outputDirectory);
 }

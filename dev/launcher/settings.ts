@@ -20,6 +20,8 @@ export function getFunctionsParameters(): Record<string, string> {
     MAIL_FROM: 'Tern <no-reply@tern.test>',
     CODE_REQUESTS_PER_IP_PER_HOUR: '100000',
     ICE_SERVER_URLS: '',
+    VAPID_PUBLIC_KEY: '',
+    VAPID_SUBJECT: 'mailto:operator@tern.test',
     S3_BUCKET_URL: process.env.TEST_S3_BUCKET_URL ?? 'unset',
     S3_REGION: process.env.TEST_S3_REGION ?? 'us-east-1',
   };
@@ -30,6 +32,7 @@ export function getFunctionsSecrets({ host, ports }: ServiceAddresses): Record<s
     SMTP_URL: `smtp://${host}:${ports.smtp}`,
     CODE_HASH_KEY: 'development-key',
     TURN_SECRET: 'development-key',
+    VAPID_PRIVATE_KEY: 'unset',
     S3_ACCESS_KEY_ID: process.env.TEST_S3_ACCESS_KEY_ID ?? 'unset',
     S3_SECRET_ACCESS_KEY: process.env.TEST_S3_SECRET_ACCESS_KEY ?? 'unset',
   };

@@ -1,5 +1,6 @@
 // Colors, type, radii, shadows and layout measures. LOOK.md explains them.
 import { Platform, type TextStyle } from 'react-native';
+import type { BackgroundName } from '../types/settings';
 
 export type Gradient = readonly [string, string, ...string[]];
 
@@ -49,12 +50,54 @@ export const DARK_PALETTE: Palette = {
   },
 };
 
+type BackgroundColors = Partial<Pick<Palette, 'background' | 'overlay'>>;
+
+/** Every text tone reaches 4.5:1 on each of these colors. */
+const BACKGROUNDS: Record<BackgroundName, { light: BackgroundColors; dark: BackgroundColors }> = {
+  sky: { light: {}, dark: {} },
+  lavender: {
+    light: { background: ['#CDC2F7', '#E2DCFB', '#F4F1FF'], overlay: '#F4F1FF' },
+    dark: { background: ['#0F0C29', '#302B63', '#24243E'], overlay: '#26224D' },
+  },
+  mint: {
+    light: { background: ['#94DDC0', '#C9F0DF', '#ECFBF4'], overlay: '#ECFBF4' },
+    dark: { background: ['#0A1F19', '#16382D', '#215041'], overlay: '#153329' },
+  },
+  sunset: {
+    light: { background: ['#FBBFA4', '#FDDDC6', '#FFF4E8'], overlay: '#FFF4E8' },
+    dark: { background: ['#241019', '#45202D', '#61342F'], overlay: '#3B1D27' },
+  },
+  stone: {
+    light: { background: ['#CBD2DA', '#E3E7EC', '#F6F7F9'], overlay: '#F6F7F9' },
+    dark: { background: ['#0C0D10', '#191B20', '#272A31'], overlay: '#22252B' },
+  },
+};
+
+export function buildPalette(backgroundName: BackgroundName, isDark: boolean): Palette {
+  const { light, dark } = BACKGROUNDS[backgroundName];
+  return isDark ? { ...DARK_PALETTE, ...dark } : { ...LIGHT_PALETTE, ...light };
+}
+
 /** White text reaches 4.5:1 on each of these fills. */
 export const PRIMARY_GRADIENT: Gradient = ['#0D7BC5', '#085FA3'];
 export const DESTRUCTIVE_GRADIENT: Gradient = ['#E02424', '#C0392B'];
 export const BADGE_FILLS = { unread: '#188842', muted: '#5C6F80', tab: '#E01414' };
 export const AVATAR_FILLS = ['#C25204', '#8250F5', '#DD1679', '#047F95', '#0B845C', '#A16707', '#5E61F0', '#E11D48'];
 export const SCRIM_COLOR = 'rgba(0, 0, 0, 0.45)';
+
+/** The call screens are dark in both color schemes. White text reaches 4.5:1 on each fill. */
+export const CALL_COLORS = {
+  incomingBackground: ['#0A1628', '#0D2244', '#173A6B'] as Gradient,
+  /** Covers the sky gradient. */
+  scrim: 'rgba(4, 18, 34, 0.66)',
+  bar: 'rgba(0, 0, 0, 0.35)',
+  card: '#0A1A30',
+  outline: 'rgba(255, 255, 255, 0.35)',
+  control: 'rgba(255, 255, 255, 0.18)',
+  selectedControl: '#0D7BC5',
+  accept: '#24883D',
+  hangUp: '#E02424',
+};
 
 export const CORNER_RADIUS = { small: 10, control: 14, row: 18, dialog: 20, card: 24, pill: 999 };
 

@@ -1,4 +1,4 @@
-// The production Firebase project, from validated build-time variables.
+// The production Firebase project and Web Push key, from validated build-time variables.
 import type { FirebaseOptions } from 'firebase/app';
 
 function requireVariable(name: string, value: string | undefined): string {
@@ -13,4 +13,9 @@ export function readFirebaseOptions(): FirebaseOptions {
     projectId: requireVariable('EXPO_PUBLIC_FIREBASE_PROJECT_ID', process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID),
     appId: requireVariable('EXPO_PUBLIC_FIREBASE_APP_ID', process.env.EXPO_PUBLIC_FIREBASE_APP_ID),
   };
+}
+
+/** `undefined` disables Web Push. */
+export function readVapidPublicKey(): string | undefined {
+  return process.env.EXPO_PUBLIC_VAPID_PUBLIC_KEY?.trim() || undefined;
 }

@@ -1,11 +1,16 @@
-// What exists for the whole life of the app: the adapters and the session controller.
+// What exists for the whole life of the app.
+import type { i18n } from 'i18next';
 import { createContext, use } from 'react';
 import type { SessionController } from '../services/auth/sessionController';
-import type { Adapters } from '../types/adapters';
+import type { AppearanceService } from '../services/settings/appearanceService';
+import type { Adapters, AppShellState, ReadonlyStore } from '../types/adapters';
 
 export interface AppServices {
   adapters: Adapters;
   session: SessionController;
+  translator: i18n;
+  appearance: AppearanceService;
+  appShell: ReadonlyStore<AppShellState>;
 }
 
 export const AppContext = createContext<AppServices | null>(null);

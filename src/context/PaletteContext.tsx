@@ -1,17 +1,25 @@
 // The active palette.
 import { StatusBar } from 'expo-status-bar';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '../config/designTokens';
+import { useStore } from 'zustand';
+import { buildPalette, LIGHT_PALETTE, type Palette } from '../config/designTokens';
+import { applySystemTheme } from '../services/platform/systemTheme';
+import { useAppServices } from './AppContext';
 
 const PaletteContext = createContext(LIGHT_PALETTE);
 
 export function PaletteProvider({ children }: { children: ReactNode }): ReactNode {
-  const palette = useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
+  const { settings, isLoaded } = useStore(useAppServices().appearance.store);
+  const { colorScheme, background } = settings;
+  const systemScheme = useColorScheme();
+  const isDark = (colorScheme === 'system' ? systemScheme : colorScheme) === 'dark';
+  const palette = useMemo(() => buildPalette(background, isDark), [background, isDark]);
+  useEffect(() => applySystemTheme(colorScheme, palette.background[0]), [colorScheme, palette]);
   return (
     <PaletteContext value={palette}>
-      <StatusBar style={palette.isDark ? 'light' : 'dark'} />
-      {children}
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {isLoaded && children}
     </PaletteContext>
   );
 }

@@ -7,9 +7,12 @@ import { Platform } from 'react-native';
 import { CallOverlay } from '../components/calls/CallOverlay';
 import { SkyBackground } from '../components/common/SkyBackground';
 import { OverlayHost } from '../components/overlays/OverlayHost';
+import { UpdatePrompt } from '../components/settings/UpdatePrompt';
 import { useIsSplitView } from '../hooks/useIsSplitView';
 import type { AppRouteParams, DetailRouteParams } from '../types/routes';
+import { KeyboardShortcuts } from './KeyboardShortcuts';
 import { DETAIL_ROUTES, LINKING_OPTIONS } from './linking';
+import { NotificationRouter } from './NotificationRouter';
 import { PaneLayout } from './PaneLayout';
 import { TabNavigator } from './TabNavigator';
 import { WindowTitle } from './WindowTitle';
@@ -22,6 +25,7 @@ export function RootNavigator(): ReactNode {
   const hasPanes = useIsSplitView() || Platform.OS === 'web';
   return (
     <NavigationContainer theme={NAVIGATION_THEME} linking={LINKING_OPTIONS} documentTitle={{ enabled: false }}>
+      <UpdatePrompt />
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         layout={({ state, descriptors, children }) =>
@@ -40,6 +44,8 @@ export function RootNavigator(): ReactNode {
         ))}
       </Stack.Navigator>
       <WindowTitle appName={t('common.appName')} />
+      <NotificationRouter />
+      {Platform.OS === 'web' && <KeyboardShortcuts />}
       <CallOverlay />
       <OverlayHost />
     </NavigationContainer>

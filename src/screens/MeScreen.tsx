@@ -1,6 +1,7 @@
 // The Me tab: the profile, settings and sign-out.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { AccountDataRows } from '../components/account/AccountDataRows';
 import { ActionButton } from '../components/common/ActionButton';
@@ -11,16 +12,40 @@ import { SectionLabel } from '../components/common/SectionLabel';
 import { SettingsRow } from '../components/common/SettingsRow';
 import { TabScreenLayout } from '../components/common/TabScreenLayout';
 import { StorageSettingsRow } from '../components/media/StorageSettingsRow';
+import { DesktopAppRows } from '../components/settings/DesktopAppRows';
+import { ShortcutList } from '../components/settings/ShortcutList';
 import { useAccountClient } from '../context/AccountContext';
-import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useAppServices } from '../context/AppContext';
+import { useAppNavigation, useOpenDetail } from '../hooks/useAppNavigation';
 import { useSignOutConfirmation } from '../hooks/useSignOutConfirmation';
+import { LANGUAGE_NAMES } from '../i18n/languages';
+import { canShowSystemNotifications } from '../services/push/notificationState';
+import type { SettingsRouteParams } from '../types/settings';
+import { AppearanceScreen } from './AppearanceScreen';
+import { DevicesScreen } from './DevicesScreen';
+import { LanguageScreen } from './LanguageScreen';
+import { NotificationsScreen } from './NotificationsScreen';
+
+/** Loaded with this tab as one chunk: code that separate chunks share would move into the start-up bundle. */
+export const SETTINGS_VIEWS = { AppearanceScreen, DevicesScreen, LanguageScreen, NotificationsScreen, ShortcutList };
 
 export function MeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { profile, email } = useAccountClient();
+  const { profile, notifications, email } = useAccountClient();
   const user = useStore(profile.store, (state) => state.user!);
   const { openDetail } = useAppNavigation();
   const confirmSignOut = useSignOutConfirmation();
+  const { settings } = useStore(useAppServices().appearance.store);
+  const notificationStatus = useStore(
+    notifications.store,
+    (state) => state.permission && (canShowSystemNotifications(state) ? 'on' : 'off'),
+  );
+  const openRouteName = useOpenDetail()?.name;
+  const getLinkProps = (name: keyof SettingsRouteParams) => ({
+    hasChevron: true,
+    isSelected: name === openRouteName,
+    onPress: () => openDetail(name),
+  });
   return (
     <TabScreenLayout title={t('common.tabs.Me')}>
       <ScrollColumn contentContainerStyle={{ paddingTop: 2 }}>
@@ -34,14 +59,30 @@ export function MeScreen(): ReactNode {
             />
           </ProfileSummary>
         </GlassCard>
-        <SectionLabel text={t('profile.accountSection')} />
-        <StorageSettingsRow />
+        <SectionLabel text={t('settings.preferencesSection')} />
         <SettingsRow
-          hasChevron
-          icon="ban-outline"
-          label={t('contacts.blockedTitle')}
-          onPress={() => openDetail('BlockedUsers')}
+          {...getLinkProps('Language')}
+          icon="language-outline"
+          label={t('settings.language.title')}
+          description={user.language ? LANGUAGE_NAMES[user.language] : t('settings.language.system')}
         />
+        <SettingsRow
+          {...getLinkProps('Notifications')}
+          icon={notificationStatus === 'off' ? 'notifications-off-outline' : 'notifications-outline'}
+          label={t('notifications.title')}
+          description={t(notificationStatus ? `notifications.${notificationStatus}` : 'common.loading')}
+        />
+        <SettingsRow
+          {...getLinkProps('Appearance')}
+          icon="color-palette-outline"
+          label={t('settings.appearance.title')}
+          description={t(`settings.appearance.schemes.${settings.colorScheme}`)}
+        />
+        <StorageSettingsRow />
+        {Platform.OS === 'web' && <DesktopAppRows />}
+        <SectionLabel text={t('profile.accountSection')} />
+        <SettingsRow {...getLinkProps('Devices')} icon="laptop-outline" label={t('settings.devices.title')} />
+        <SettingsRow {...getLinkProps('BlockedUsers')} icon="ban-outline" label={t('contacts.blockedTitle')} />
         <AccountDataRows />
         <SettingsRow
           isDestructive

@@ -10,9 +10,13 @@ import { NavigationRoute, registerRoute } from 'workbox-routing';
 
 /** Defined by scripts/webExport.ts. */
 declare const PRECACHE_MANIFEST: PrecacheEntry[];
+declare const self: Pick<Worker, 'addEventListener'> & { skipWaiting(): Promise<void> };
 
 // Serves lazy chunks offline during the first visit too.
 clientsClaim();
 precacheAndRoute(PRECACHE_MANIFEST);
 cleanupOutdatedCaches();
 registerRoute(new NavigationRoute(createHandlerBoundToURL('/index.html')));
+
+// Sent when the user accepts the update prompt.
+self.addEventListener('message', ({ data }) => data?.type === 'SKIP_WAITING' && self.skipWaiting());

@@ -3,6 +3,8 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Backend } from './backend';
 import type { CallAdapters } from './call';
 import type { MediaAdapters } from './media';
+import type { NotificationAdapters } from './notifications';
+import type { AppearanceSettings } from './settings';
 import type { Device } from './user';
 
 export type ReadonlyStore<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
@@ -28,6 +30,18 @@ export interface InstanceLock {
   stealLock(): void;
 }
 
+export interface AppShellState {
+  isInstalled: boolean;
+  /** Set while the browser offers its install dialog. */
+  promptInstall: (() => Promise<void>) | null;
+  /** Set once a new version has been downloaded. Restarts the app. */
+  activateUpdate: (() => void) | null;
+}
+
+export type CreateAppShell = (restartApp: () => Promise<void>) => ReadonlyStore<AppShellState>;
+
+export type ApplySystemTheme = (colorScheme: AppearanceSettings['colorScheme'], titleBarColor: string) => void;
+
 export interface CoreAdapters {
   backend: Backend;
   keyValueStore: KeyValueStore;
@@ -39,4 +53,4 @@ export interface CoreAdapters {
   getDeviceTime(): number;
 }
 
-export type Adapters = CoreAdapters & MediaAdapters & CallAdapters;
+export type Adapters = CoreAdapters & MediaAdapters & CallAdapters & NotificationAdapters;

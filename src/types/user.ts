@@ -1,4 +1,5 @@
 // Users, their devices and their contact links.
+import type { LanguageCode } from '../i18n/languages';
 
 export interface PublicProfile {
   id: string;
@@ -8,7 +9,8 @@ export interface PublicProfile {
 }
 
 export interface User extends PublicProfile {
-  language: string | null;
+  /** `null` follows each device's system language. */
+  language: LanguageCode | null;
   createdAt: number;
 }
 

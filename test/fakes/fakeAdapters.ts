@@ -3,12 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
 import { createFakeCallAdapters } from './fakeCallAdapters';
 import { createFakeMediaAdapters } from './fakeMediaAdapters';
+import { createFakeNotificationAdapters } from './fakeNotificationAdapters';
 import { createMemoryKeyValueStore } from './memoryKeyValueStore';
 
 export function createFakeAdapters() {
   return {
     ...createFakeMediaAdapters(),
     ...createFakeCallAdapters(),
+    ...createFakeNotificationAdapters(),
     keyValueStore: createMemoryKeyValueStore(),
     deviceStatus: createStore(() => ({ isOnline: true, isForeground: true, isFocused: true })),
     instanceLock: { requestLock: (onChange) => onChange(true), stealLock: () => undefined },

@@ -1,6 +1,8 @@
 // Sends the sign-in code over SMTP.
 import { error as logError } from 'firebase-functions/logger';
 import { defineSecret, defineString } from 'firebase-functions/params';
+import { matchLanguage } from '../../../src/i18n/languages';
+import { loadLocale } from '../../../src/i18n/localeLoader';
 import { createTranslator } from '../../../src/i18n/translator';
 import { AppError } from '../../../src/types/errors';
 
@@ -9,7 +11,7 @@ const mailFrom = defineString('MAIL_FROM');
 
 export async function sendCodeEmail(email: string, code: string, language: string): Promise<void> {
   const { createTransport } = await import('nodemailer');
-  const t = await createTranslator().changeLanguage(language);
+  const t = await loadLocale(createTranslator(), matchLanguage([language]));
   try {
     await createTransport(smtpUrl.value()).sendMail({
       from: mailFrom.value(),

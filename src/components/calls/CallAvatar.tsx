@@ -1,8 +1,7 @@
 // The other person's avatar in a ring, which pulses while the call rings.
 import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Animated, Platform, StyleSheet } from 'react-native';
-import { CALL_COLORS } from '../../config/callTokens';
-import { BOX_SHADOW, CORNER_RADIUS } from '../../config/designTokens';
+import { BOX_SHADOW, CALL_COLORS, CORNER_RADIUS } from '../../config/designTokens';
 import { ProfileAvatar, type AvatarSubject } from '../common/ProfileAvatar';
 
 const PULSE_TIMING = { duration: 1_000, useNativeDriver: Platform.OS !== 'web' };

@@ -1,12 +1,38 @@
 // Routes under Me.
 import { createLazyComponent } from '../../components/common/createLazyComponent';
-import type { DetailRoutes, SettingsRouteParams } from '../../types/routes';
+import type { SETTINGS_VIEWS } from '../../screens/MeScreen';
+import type { DetailRoutes } from '../../types/routes';
+import type { SettingsRouteParams } from '../../types/settings';
+
+export async function loadSettingsViews(): Promise<typeof SETTINGS_VIEWS> {
+  return (await import('../../screens/MeScreen')).SETTINGS_VIEWS;
+}
 
 export const SETTINGS_ROUTES: DetailRoutes<keyof SettingsRouteParams> = {
   EditProfile: {
     path: 'me/profile',
     tab: 'Me',
     component: createLazyComponent(async () => (await import('../../screens/EditProfileScreen')).EditProfileScreen),
+  },
+  Language: {
+    path: 'me/language',
+    tab: 'Me',
+    component: createLazyComponent(async () => (await loadSettingsViews()).LanguageScreen),
+  },
+  Notifications: {
+    path: 'me/notifications',
+    tab: 'Me',
+    component: createLazyComponent(async () => (await loadSettingsViews()).NotificationsScreen),
+  },
+  Appearance: {
+    path: 'me/appearance',
+    tab: 'Me',
+    component: createLazyComponent(async () => (await loadSettingsViews()).AppearanceScreen),
+  },
+  Devices: {
+    path: 'me/devices',
+    tab: 'Me',
+    component: createLazyComponent(async () => (await loadSettingsViews()).DevicesScreen),
   },
   BlockedUsers: {
     path: 'me/blocked',

@@ -6,6 +6,7 @@ import { createContactService, type ContactService } from '../contacts/contactSe
 import { createFavoriteService, type FavoriteService } from '../favorites/favoriteService';
 import { createMediaService, type MediaService } from '../media/mediaService';
 import { createMessagingService, type MessagingService } from '../messaging/messagingService';
+import { createNotificationService, type NotificationService } from '../push/notificationService';
 import { startConnectionMonitor } from '../sync/connectionMonitor';
 import { createAccountCore, type AccountCore, type AccountService } from './accountCore';
 import { createProfileService, type ProfileService } from './profileService';
@@ -17,6 +18,7 @@ export interface AccountClient extends AccountCore {
   favorites: FavoriteService;
   media: MediaService;
   calls: CallService;
+  notifications: NotificationService;
   startSync(): void;
   disposeClient(): Promise<void>;
 }
@@ -31,7 +33,8 @@ export async function createAccountClient(adapters: Adapters, session: DeviceSes
   const favorites = createFavoriteService(core);
   const media = createMediaService(core, { profile, messaging, favorites });
   const calls = createCallService(core, { contacts });
-  const services = { profile, contacts, messaging, favorites, media, calls };
+  const notifications = createNotificationService(core, { messaging, contacts, calls });
+  const services = { profile, contacts, messaging, favorites, media, calls, notifications };
   const serviceList: AccountService[] = Object.values(services);
 
   await Promise.all([

@@ -10,6 +10,7 @@ import type { Adapters, ReadonlyStore } from '../../types/adapters';
 import type { DeviceSession } from '../../types/user';
 import { createSerialQueue } from '../../utils/scheduling';
 import { createAccountClient, type AccountClient } from '../account/accountClient';
+import { stopNotifications } from '../push/notificationService';
 import { readStoredSession, wipeAccountData, writeStoredSession } from './sessionStorage';
 
 export type SessionState =
@@ -50,8 +51,10 @@ export function createSessionController(adapters: Adapters): SessionController {
   async function endSession({ deviceId }: DeviceSession, shouldRevoke: boolean): Promise<void> {
     if (store.getState().client?.deviceId !== deviceId) return;
     await replaceState({ status: 'loading' });
-    await writeStoredSession(adapters, null);
-    await wipeAccountData(adapters, null);
+    await Promise.all([
+      stopNotifications(adapters),
+      writeStoredSession(adapters, null).then(() => wipeAccountData(adapters, null)),
+    ]);
     // An unreachable server must not prevent the sign-out; the device can still be revoked from another one.
     if (shouldRevoke) await backend.callFunction(revokeDeviceContract, { deviceId }).catch(() => undefined);
     await backend.signOut();
@@ -89,7 +92,10 @@ export function createSessionController(adapters: Adapters): SessionController {
       const authenticatedUserId = await backend.getAuthenticatedUserId();
       if (client.signal.aborted) return;
       // Lost credentials are not a revocation: the outbox stays for the same user's next sign-in.
-      if (authenticatedUserId !== client.userId) return replaceState({ status: 'signedOut' });
+      if (authenticatedUserId !== client.userId) {
+        await replaceState({ status: 'signedOut' });
+        return stopNotifications(adapters);
+      }
       client.startSync();
       const unsubscribe = backend.subscribeToDocument(`deviceSessions/${client.deviceId}`, (deviceSession) => {
         if (!deviceSession) void runTransition(() => endSession(client, false));

@@ -1,0 +1,84 @@
+// Decides who gets a push message for each event. Without VAPID keys, each function returns before any read.
+import type { Agent } from 'node:https';
+import {
+  buildCallNotification,
+  buildMessageNotification,
+  buildRequestNotification,
+  type NotificationFormat,
+} from '../../../src/i18n/notificationText';
+import type { CallRecord } from '../../../src/types/call';
+import type { Conversation, ConversationState, Membership, Roster } from '../../../src/types/conversation';
+import type { ServerMessage } from '../../../src/types/message';
+import type { AppNotification } from '../../../src/types/notifications';
+import type { ContactLink } from '../../../src/types/user';
+import { countsAsUnread, getMessagesPath } from '../../../src/utils/messages';
+import { readDocument } from '../common/database';
+import { deliverToDevices, findSubscribedDevices, type SubscribedDevice } from './pushDelivery';
+import { isWebPushEnabled } from './webPush';
+
+export interface DocumentChange<T> {
+  before: T | null;
+  after: T | null;
+}
+
+async function isMuted(userId: string, conversationId: string): Promise<boolean> {
+  const state = await readDocument<ConversationState>(`users/${userId}/conversationStates/${conversationId}`);
+  return state?.muted ?? false;
+}
+
+function deliverNotification(
+  devices: SubscribedDevice[],
+  buildNotification: (format: NotificationFormat) => AppNotification,
+  agent?: Agent,
+): Promise<void> {
+  return deliverToDevices(devices, (format) => ({ type: 'show', notification: buildNotification(format) }), agent);
+}
+
+/** Notifies the other members of a message or, if it is recalled, dismisses their notification. */
+export async function sendMessagePush(conversationId: string, messageId: string, agent?: Agent): Promise<void> {
+  if (!isWebPushEnabled()) return;
+  const [conversation, message] = await Promise.all([
+    readDocument<Conversation>(`conversations/${conversationId}`),
+    readDocument<ServerMessage>(`${getMessagesPath(conversationId)}/${messageId}`),
+  ]);
+  if (!conversation || !message) return;
+  const isRecalled = message.state === 'recalled';
+  const userIds = conversation.memberIds.filter((userId) =>
+    isRecalled ? userId !== message.senderId : countsAsUnread(message, userId),
+  );
+  const devices = await findSubscribedDevices(userIds, async (userId) => {
+    const membership = await readDocument<Membership>(`conversations/${conversationId}/members/${userId}`);
+    if (!membership || membership.joinedAt > message.serverAt || (await isMuted(userId, conversationId))) return false;
+    return isRecalled || membership.lastReadAt < message.serverAt;
+  });
+  if (devices.length === 0) return;
+  if (isRecalled) return deliverToDevices(devices, () => ({ type: 'dismiss', eventId: messageId }), agent);
+
+  const profilesPath =
+    conversation.kind === 'group'
+      ? `conversations/${conversationId}/rosters/current`
+      : `contactLinks/${conversationId}`;
+  const profiles = (await readDocument<Roster | ContactLink>(profilesPath))?.profiles ?? {};
+  const chat = { groupTitle: conversation.title, profiles };
+  await deliverNotification(devices, (format) => buildMessageNotification(message, chat, format), agent);
+}
+
+const isUnanswered = (call: CallRecord | null): boolean => call?.state === 'calling' || call?.state === 'ringing';
+
+/** Notifies the callee when a call starts, and dismisses the notification when it stops ringing. */
+export async function sendCallPush({ before, after: call }: DocumentChange<CallRecord>, agent?: Agent): Promise<void> {
+  if (!isWebPushEnabled() || !call || isUnanswered(before) === isUnanswered(call)) return;
+  const devices = await findSubscribedDevices([call.calleeId], async (id) => !(await isMuted(id, call.conversationId)));
+  if (!isUnanswered(call)) return deliverToDevices(devices, () => ({ type: 'dismiss', eventId: call.id }), agent);
+  const caller = (await readDocument<ContactLink>(`contactLinks/${call.conversationId}`))?.profiles[call.callerId];
+  if (caller) await deliverNotification(devices, (format) => buildCallNotification(call, caller, format), agent);
+}
+
+export async function sendRequestPush(
+  { before, after: link }: DocumentChange<ContactLink>,
+  agent?: Agent,
+): Promise<void> {
+  if (!isWebPushEnabled() || link?.state !== 'pending' || before?.state === 'pending') return;
+  const devices = await findSubscribedDevices([link.addresseeId]);
+  await deliverNotification(devices, (format) => buildRequestNotification(link, format), agent);
+}

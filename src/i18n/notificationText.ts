@@ -1,0 +1,57 @@
+// Builds notifications in the reader's language, for the app and the push function.
+import type { TFunction } from 'i18next';
+import type { ServerMessage } from '../types/message';
+import type { AppNotification } from '../types/notifications';
+import type { ContactLink, PublicProfile } from '../types/user';
+import { toPreviewMessage } from '../utils/messages';
+import { describeMessage, getMemberName } from './messageText';
+
+export interface NotificationFormat {
+  t: TFunction;
+  /** When false, a notification has neither names nor message text. */
+  showsPreviews: boolean;
+}
+
+export function buildMessageNotification(
+  message: ServerMessage,
+  { groupTitle, profiles }: { groupTitle: string | null; profiles: Record<string, PublicProfile> },
+  { t, showsPreviews }: NotificationFormat,
+): AppNotification {
+  const { id: eventId, conversationId, serverAt: eventTime, senderId } = message;
+  const event = { kind: 'message', eventId, conversationId, eventTime } as const;
+  if (!showsPreviews) {
+    const body = t(message.call ? 'chats.callOutcomes.missed' : 'notifications.newMessage');
+    return { ...event, title: t('common.appName'), body };
+  }
+  const name = getMemberName(profiles, senderId, t);
+  const text = describeMessage(toPreviewMessage(message), profiles, t);
+  // A group's roster can arrive after its first message.
+  const body = groupTitle && profiles[senderId] ? t('chats.senderPreview', { name, text }) : text;
+  return { ...event, title: groupTitle ?? name, body };
+}
+
+export function buildCallNotification(
+  call: { id: string; conversationId: string; startedAt: number },
+  caller: PublicProfile,
+  { t, showsPreviews }: NotificationFormat,
+): AppNotification {
+  return {
+    kind: 'call',
+    eventId: call.id,
+    conversationId: call.conversationId,
+    eventTime: call.startedAt,
+    title: showsPreviews ? caller.displayName : t('common.appName'),
+    body: t('calls.phases.incoming'),
+  };
+}
+
+export function buildRequestNotification(link: ContactLink, { t, showsPreviews }: NotificationFormat): AppNotification {
+  return {
+    kind: 'contactRequest',
+    eventId: `${link.id}/${link.serverUpdatedAt}`,
+    conversationId: link.id,
+    eventTime: link.serverUpdatedAt,
+    title: showsPreviews ? getMemberName(link.profiles, link.requesterId, t) : t('common.appName'),
+    body: t('notifications.contactRequest'),
+  };
+}

@@ -1,0 +1,68 @@
+// The color scheme and the background of this device.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
+import { GradientView } from '../components/common/GradientView';
+import { ScrollColumn } from '../components/common/ScrollColumn';
+import { SectionLabel } from '../components/common/SectionLabel';
+import { ThemedIcon } from '../components/common/ThemedIcon';
+import { AppearancePreview } from '../components/settings/AppearancePreview';
+import { OptionTile } from '../components/settings/OptionTile';
+import { buildPalette, CORNER_RADIUS, LAYOUT } from '../config/designTokens';
+import { useAppServices } from '../context/AppContext';
+import { usePalette } from '../context/PaletteContext';
+import { useOverlays } from '../hooks/useOverlays';
+import { BACKGROUND_NAMES, COLOR_SCHEME_SETTINGS } from '../types/settings';
+
+const SCHEME_ICONS = { system: 'contrast-outline', light: 'sunny-outline', dark: 'moon-outline' } as const;
+
+export function AppearanceScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { store, updateSettings } = useAppServices().appearance;
+  const { settings } = useStore(store);
+  const { isDark, inputBorder } = usePalette();
+  const { runWithErrorToast } = useOverlays();
+  return (
+    <DetailScreenLayout title={t('settings.appearance.title')}>
+      <ScrollColumn>
+        <AppearancePreview />
+        <SectionLabel text={t('settings.appearance.theme')} />
+        <View role="radiogroup" aria-label={t('settings.appearance.theme')} style={styles.options}>
+          {COLOR_SCHEME_SETTINGS.map((colorScheme) => (
+            <OptionTile
+              key={colorScheme}
+              label={t(`settings.appearance.schemes.${colorScheme}`)}
+              isSelected={colorScheme === settings.colorScheme}
+              onSelect={() => runWithErrorToast(() => updateSettings({ colorScheme }))}
+            >
+              <ThemedIcon name={SCHEME_ICONS[colorScheme]} size={30} tone="accent" />
+            </OptionTile>
+          ))}
+        </View>
+        <SectionLabel text={t('settings.appearance.background')} />
+        <View role="radiogroup" aria-label={t('settings.appearance.background')} style={styles.options}>
+          {BACKGROUND_NAMES.map((background) => (
+            <OptionTile
+              key={background}
+              label={t(`settings.appearance.backgrounds.${background}`)}
+              isSelected={background === settings.background}
+              onSelect={() => runWithErrorToast(() => updateSettings({ background }))}
+            >
+              <GradientView
+                colors={buildPalette(background, isDark).background}
+                style={[styles.swatch, { borderColor: inputBorder }]}
+              />
+            </OptionTile>
+          ))}
+        </View>
+      </ScrollColumn>
+    </DetailScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: LAYOUT.rowGap },
+  swatch: { width: 66, height: 50, borderWidth: 1, borderRadius: CORNER_RADIUS.small },
+});

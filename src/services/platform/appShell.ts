@@ -1,0 +1,6 @@
+// A phone app is installed and updated by its store.
+import { createStore } from 'zustand/vanilla';
+import type { CreateAppShell } from '../../types/adapters';
+
+export const createAppShell: CreateAppShell = () =>
+  createStore(() => ({ isInstalled: true, promptInstall: null, activateUpdate: null }));

@@ -1,0 +1,127 @@
+// Presents each event once, as a toast in the focused app and otherwise as a system notification, and sets the badge.
+import type { StoreApi } from 'zustand/vanilla';
+import type { AppNotification, PushMessage } from '../../types/notifications';
+import { createBatchedTask, createSerialQueue } from '../../utils/scheduling';
+import type { AccountCore } from '../account/accountCore';
+import { createNotificationEvents, type EventSources } from './notificationEvents';
+import {
+  canShowSystemNotifications,
+  logNotificationError,
+  type NotificationSettings,
+  type NotificationState,
+} from './notificationState';
+import { startPushRegistration } from './pushRegistration';
+
+const STORAGE_KEY = 'notificationSettings';
+/** Merges a burst of messages, and lets the read markers and mute settings of the same sync arrive. */
+const RECONCILE_DELAY_MS = 150;
+
+export interface NotificationController {
+  /** Requests the permission if the system still allows that. */
+  enableNotifications(): Promise<void>;
+  updateSettings(changes: Partial<NotificationSettings>): Promise<void>;
+}
+
+export async function startNotificationController(
+  core: AccountCore,
+  sources: EventSources,
+  store: StoreApi<NotificationState>,
+  startTime: number,
+): Promise<NotificationController> {
+  const { deviceStatus } = core.adapters;
+  const [{ notifier, pushService }, storedSettings] = await Promise.all([
+    core.adapters.loadNotificationAdapters(),
+    core.storage.readValue<NotificationSettings>(STORAGE_KEY),
+  ]);
+  store.setState({ permission: await notifier.getPermission(), settings: storedSettings ?? store.getState().settings });
+  const events = createNotificationEvents(core, sources, startTime);
+  const runSerially = createSerialQueue();
+  let badgeCount: number | undefined;
+  let sessionLanguage: string | undefined;
+
+  function enqueueTask(task: () => Promise<void>): void {
+    runSerially(() => (core.signal.aborted ? undefined : task())).catch(logNotificationError);
+  }
+
+  function dismissNotifications(shouldDismiss: (notification: AppNotification) => boolean): Promise<void> {
+    const { toast } = store.getState();
+    if (toast && shouldDismiss(toast)) store.setState({ toast: null });
+    return notifier.dismissNotifications(shouldDismiss);
+  }
+
+  function isOnScreen({ kind, conversationId }: AppNotification): boolean {
+    const { view } = store.getState();
+    if (kind === 'message') return view?.openConversationId === conversationId;
+    // An incoming call has its own full-screen prompt.
+    return kind === 'call' || Boolean(view?.isContactListOpen);
+  }
+
+  async function presentNotification(notification: AppNotification): Promise<void> {
+    const isFirstReport = await notifier.claimEvent(notification.eventId);
+    if (!isFirstReport || core.signal.aborted || events.isObsolete(notification)) return;
+    if (deviceStatus.getState().isFocused) {
+      if (!isOnScreen(notification)) store.setState({ toast: notification });
+    } else if (canShowSystemNotifications(store.getState())) {
+      await notifier.showNotification(notification);
+    }
+  }
+
+  async function handlePushMessage(message: PushMessage): Promise<void> {
+    if (message.type === 'show') await presentNotification(message.notification);
+    else await dismissNotifications(({ eventId }) => eventId === message.eventId);
+  }
+
+  async function reconcileNotifications(): Promise<void> {
+    const { view, settings } = store.getState();
+    if (!view) return;
+    if (sessionLanguage !== view.language) {
+      await notifier.startSession({ deviceId: core.deviceId, channelName: view.t('notifications.channelName') });
+      sessionLanguage = view.language;
+      if (!notifier.requiresUserGesture && !settings.hasRequestedPermission)
+        enableNotifications().catch(logNotificationError);
+    }
+    for (const notification of events.collectNotifications({ t: view.t, showsPreviews: settings.showsPreviews })) {
+      await presentNotification(notification);
+    }
+    await dismissNotifications(events.isObsolete);
+    const { unreadCount } = sources.messaging.chatList.getState();
+    if (unreadCount !== badgeCount && !core.signal.aborted) await notifier.setBadgeCount((badgeCount = unreadCount));
+  }
+
+  async function refreshPermission(): Promise<void> {
+    const permission = await notifier.getPermission();
+    if (permission === store.getState().permission) return;
+    // iOS ignores a badge count that is set without the permission.
+    badgeCount = undefined;
+    store.setState({ permission });
+  }
+
+  async function updateSettings(changes: Partial<NotificationSettings>): Promise<void> {
+    const settings = { ...store.getState().settings, ...changes };
+    store.setState({ settings });
+    void core.storage.writeValue(STORAGE_KEY, settings);
+    if (changes.isEnabled === false || changes.showsPreviews === false) await dismissNotifications(() => true);
+  }
+
+  async function enableNotifications(): Promise<void> {
+    await updateSettings({ isEnabled: true, hasRequestedPermission: true });
+    if (store.getState().permission === 'undetermined') await notifier.requestPermission();
+    await refreshPermission();
+  }
+
+  const scheduleReconcile = createBatchedTask(
+    () => enqueueTask(reconcileNotifications),
+    RECONCILE_DELAY_MS,
+    core.signal,
+  );
+  for (const source of [store, sources.messaging.chatList, sources.contacts.links, sources.calls.store]) {
+    core.addCleanup(source.subscribe(scheduleReconcile));
+  }
+  // The user may have changed the permission in the system's settings.
+  core.addCleanup(deviceStatus.subscribe(() => enqueueTask(refreshPermission)));
+  core.addCleanup(pushService.onMessage((message) => enqueueTask(() => handlePushMessage(message))));
+  core.addCleanup(notifier.onOpen((openedNotification) => store.setState({ openedNotification })));
+  startPushRegistration(core, store, pushService).catch(logNotificationError);
+  scheduleReconcile();
+  return { enableNotifications, updateSettings };
+}

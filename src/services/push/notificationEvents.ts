@@ -1,0 +1,107 @@
+// Finds the events that need a notification in the synced state, and tells when a notification is obsolete.
+import {
+  buildCallNotification,
+  buildMessageNotification,
+  buildRequestNotification,
+  type NotificationFormat,
+} from '../../i18n/notificationText';
+import type { Chat } from '../../types/conversation';
+import type { ServerMessage } from '../../types/message';
+import type { AppNotification } from '../../types/notifications';
+import type { ContactLink } from '../../types/user';
+import { RING_TIMEOUT_MS } from '../../utils/callStateMachine';
+import { getContactRelation } from '../../utils/contactLinks';
+import { countsAsUnread } from '../../utils/messages';
+import type { AccountCore } from '../account/accountCore';
+import type { CallService } from '../calls/callService';
+import type { ContactService } from '../contacts/contactService';
+import type { MessagingService } from '../messaging/messagingService';
+
+export interface EventSources {
+  messaging: MessagingService;
+  contacts: ContactService;
+  calls: CallService;
+}
+
+export interface NotificationEvents {
+  /** Notifications of the events since the previous call. */
+  collectNotifications(format: NotificationFormat): AppNotification[];
+  /** False for an event that sync has not delivered yet, because a push message can arrive first. */
+  isObsolete(notification: AppNotification): boolean;
+}
+
+/** Messages and requests from before `startTime` produce no notification. */
+export function createNotificationEvents(
+  { userId, clock }: AccountCore,
+  { messaging: { tables, chatList }, contacts: { links }, calls }: EventSources,
+  startTime: number,
+): NotificationEvents {
+  const newestMessageTimes = new Map<string, number>();
+  const collectedCallIds = new Set<string>();
+  let pendingLinkIds = new Set<string>();
+
+  const isIncomingRequest = (link: ContactLink): boolean => getContactRelation(link, userId) === 'incoming';
+
+  function getNewestMessage({ id, lastMessage }: Chat): ServerMessage | null | undefined {
+    return lastMessage?.serverAt === null ? tables.conversations.getRecord(id)?.lastMessage : lastMessage;
+  }
+
+  function collectMessage(chat: Chat, format: NotificationFormat): AppNotification[] {
+    const message = getNewestMessage(chat);
+    if (!message || message.serverAt <= (newestMessageTimes.get(chat.id) ?? startTime)) return [];
+    newestMessageTimes.set(chat.id, message.serverAt);
+    if (!countsAsUnread(message, userId)) return [];
+    const isGroup = chat.kind === 'group';
+    const profiles = (isGroup ? tables.rosters : links).getRecord(chat.id)?.profiles ?? {};
+    return [buildMessageNotification(message, { groupTitle: isGroup ? chat.title : null, profiles }, format)];
+  }
+
+  function collectRequests(format: NotificationFormat): AppNotification[] {
+    const requests = links.listRecords().filter(isIncomingRequest);
+    const newRequests = requests.filter((link) => !pendingLinkIds.has(link.id) && link.serverUpdatedAt > startTime);
+    pendingLinkIds = new Set(requests.map(({ id }) => id));
+    return newRequests.map((link) => buildRequestNotification(link, format));
+  }
+
+  function collectCall(format: NotificationFormat): AppNotification[] {
+    const { call } = calls.store.getState();
+    if (call?.phase !== 'incoming' || collectedCallIds.has(call.id)) return [];
+    collectedCallIds.add(call.id);
+    return [buildCallNotification({ ...call, startedAt: clock.getServerTime() }, call.peer, format)];
+  }
+
+  function isMessageObsolete({ conversationId, eventId, eventTime }: AppNotification): boolean {
+    const preview = tables.conversations.getRecord(conversationId)?.lastMessage;
+    if ((preview?.id === eventId && preview.state === 'recalled') || tables.hiddenMessages.getRecord(eventId))
+      return true;
+    const lastReadAt = tables.memberships.getRecord(conversationId)?.lastReadAt ?? 0;
+    if (eventTime <= Math.max(lastReadAt, tables.prefs.getRecord(conversationId)?.hiddenBefore ?? 0)) return true;
+    // Covers the recall of a message that is no longer the preview.
+    const summary = tables.summaries.getRecord(conversationId);
+    return (summary?.lastMessage?.serverAt ?? 0) >= eventTime && !summary?.unreadTimes.includes(eventTime);
+  }
+
+  return {
+    collectNotifications: (format) => [
+      ...chatList
+        .getState()
+        .listedChats.flatMap((chat) => collectMessage(chat, format))
+        .reverse(),
+      ...collectRequests(format),
+      ...collectCall(format),
+    ],
+    isObsolete(notification) {
+      const { kind, conversationId, eventId, eventTime } = notification;
+      if (kind === 'contactRequest') {
+        const link = links.getRecord(conversationId);
+        return link !== undefined && link.serverUpdatedAt >= eventTime && !isIncomingRequest(link);
+      }
+      const state = tables.conversationStates.getRecord(conversationId);
+      if (state?.muted || (state?.removedAt ?? 0) >= eventTime) return true;
+      if (kind === 'message') return isMessageObsolete(notification);
+      const { call } = calls.store.getState();
+      if (call?.id === eventId) return call.phase !== 'incoming';
+      return collectedCallIds.has(eventId) || clock.getServerTime() > eventTime + RING_TIMEOUT_MS;
+    },
+  };
+}

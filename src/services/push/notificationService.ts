@@ -1,0 +1,57 @@
+// Notifications of one account. Only this store exists at start-up; the controller loads when sync starts.
+import { createStore } from 'zustand/vanilla';
+import type { Adapters, ReadonlyStore } from '../../types/adapters';
+import type { AccountCore, AccountService } from '../account/accountCore';
+import type { NotificationController } from './notificationController';
+import type { EventSources } from './notificationEvents';
+import { logNotificationError, type NotificationState, type NotificationView } from './notificationState';
+
+export interface NotificationService extends AccountService, NotificationController {
+  store: ReadonlyStore<NotificationState>;
+  setView(view: NotificationView): void;
+}
+
+/** Needs no connection and never rejects, so it cannot prevent a sign-out. */
+export async function stopNotifications(adapters: Adapters): Promise<void> {
+  try {
+    const { pushService, notifier } = await adapters.loadNotificationAdapters();
+    pushService.unregister().catch(logNotificationError);
+    await notifier.endSession();
+  } catch (error) {
+    logNotificationError(error);
+  }
+}
+
+export function createNotificationService(core: AccountCore, sources: EventSources): NotificationService {
+  const store = createStore<NotificationState>(() => ({
+    permission: null,
+    settings: { isEnabled: true, showsPreviews: true, hasRequestedPermission: false },
+    view: null,
+    toast: null,
+    openedNotification: null,
+  }));
+  let controllerPromise: Promise<NotificationController> | undefined;
+
+  function loadController(): Promise<NotificationController> {
+    const startTime = core.clock.getServerTime();
+    return (controllerPromise ??= import('./notificationController')
+      .then(({ startNotificationController }) => startNotificationController(core, sources, store, startTime))
+      .catch((error: unknown) => {
+        controllerPromise = undefined;
+        throw error;
+      }));
+  }
+
+  return {
+    store,
+    setView: (view) => store.setState({ view }),
+    startSync() {
+      const startController = (): void => void loadController().catch(logNotificationError);
+      // Repeats a failed chunk download when the connection returns.
+      core.addCleanup(core.adapters.deviceStatus.subscribe(startController));
+      startController();
+    },
+    enableNotifications: async () => (await loadController()).enableNotifications(),
+    updateSettings: async (changes) => (await loadController()).updateSettings(changes),
+  };
+}

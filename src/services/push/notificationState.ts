@@ -1,0 +1,36 @@
+// The state that the notification service, its controller and the interface share.
+import type { TFunction } from 'i18next';
+import type { AppNotification, NotifierPermission } from '../../types/notifications';
+
+export interface NotificationSettings {
+  isEnabled: boolean;
+  showsPreviews: boolean;
+  hasRequestedPermission: boolean;
+}
+
+/** What the interface shows. */
+export interface NotificationView {
+  t: TFunction;
+  language: string;
+  openConversationId?: string;
+  isContactListOpen: boolean;
+}
+
+export interface NotificationState {
+  /** `null` until the settings and the permission have been read. */
+  permission: NotifierPermission | null;
+  settings: NotificationSettings;
+  view: NotificationView | null;
+  /** The newest in-app notification, until it is obsolete. */
+  toast: AppNotification | null;
+  /** The system notification that the user opened last. */
+  openedNotification: AppNotification | null;
+}
+
+export function canShowSystemNotifications({ permission, settings }: NotificationState): boolean {
+  return permission === 'granted' && settings.isEnabled;
+}
+
+export function logNotificationError(error: unknown): void {
+  console.warn('A notification operation failed', error);
+}

@@ -1,0 +1,74 @@
+// SystemNotifier on expo-notifications, for phones.
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { AppNotification, SystemNotifier } from '../../../types/notifications';
+import { getNotificationTag } from '../../../utils/notificationTag';
+
+const CHANNEL_ID = 'alerts';
+const claimedEventIds = new Set<string>();
+
+function toAppNotification({ request }: Notifications.Notification): AppNotification | undefined {
+  // Android also lists the notification of a call's foreground service, which has no data.
+  return request.content.data?.notification as AppNotification | undefined;
+}
+
+export const systemNotifier: SystemNotifier = {
+  requiresUserGesture: false,
+  async getPermission() {
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted) return 'granted';
+    return canAskAgain ? 'undetermined' : 'denied';
+  },
+  requestPermission: async () => void (await Notifications.requestPermissionsAsync()),
+  async startSession({ channelName }) {
+    // Without a handler, iOS drops a notification while the app is inactive but not yet in the background.
+    Notifications.setNotificationHandler({
+      handleNotification: async () => ({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+    });
+    if (Platform.OS !== 'android') return;
+    const channel = { name: channelName, importance: Notifications.AndroidImportance.HIGH };
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, channel);
+  },
+  async endSession() {
+    claimedEventIds.clear();
+    await Notifications.dismissAllNotificationsAsync();
+    await Notifications.setBadgeCountAsync(0);
+  },
+  async claimEvent(eventId) {
+    if (claimedEventIds.has(eventId)) return false;
+    claimedEventIds.add(eventId);
+    return true;
+  },
+  async showNotification(notification) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: getNotificationTag(notification),
+      content: { title: notification.title, body: notification.body, sound: true, data: { notification } },
+      trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
+    });
+  },
+  async dismissNotifications(shouldDismiss) {
+    for (const presented of await Notifications.getPresentedNotificationsAsync()) {
+      const notification = toAppNotification(presented);
+      if (notification && shouldDismiss(notification))
+        await Notifications.dismissNotificationAsync(presented.request.identifier);
+    }
+  },
+  setBadgeCount: async (count) => void (await Notifications.setBadgeCountAsync(count)),
+  onOpen(listener) {
+    function handleResponse(response: Notifications.NotificationResponse | null): void {
+      const notification = response && toAppNotification(response.notification);
+      if (!notification) return;
+      Notifications.clearLastNotificationResponse();
+      listener(notification);
+    }
+    // The response that launched the app precedes the listener.
+    handleResponse(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
+};

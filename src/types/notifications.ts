@@ -1,0 +1,62 @@
+// Notifications, push messages and their adapters.
+import type { Unsubscribe } from './backend';
+
+export interface AppNotification {
+  kind: 'message' | 'call' | 'contactRequest';
+  /** The same whether sync or a push message reports the event. */
+  eventId: string;
+  /** Server time. */
+  eventTime: number;
+  /** For a contact request, the id of the link. */
+  conversationId: string;
+  title: string;
+  body: string;
+}
+
+export type PushMessage = { type: 'show'; notification: AppNotification } | { type: 'dismiss'; eventId: string };
+
+/** The decrypted body of a Web Push request. */
+export type PushPayload = PushMessage & { deviceId: string };
+
+/** From the notification worker to the app's windows. */
+export type WorkerMessage = { type: 'push'; message: PushMessage } | { type: 'open'; notification: AppNotification };
+
+/** `Device.pushToken` is this object as JSON. */
+export interface PushRegistration {
+  /** The result of `PushService.register`. */
+  token: string;
+  language: string;
+  showsPreviews: boolean;
+}
+
+export interface PushService {
+  /** Resolves to this device's token, or to `null` where no push provider is configured. */
+  register(): Promise<string | null>;
+  unregister(): Promise<void>;
+  onMessage(listener: (message: PushMessage) => void): Unsubscribe;
+}
+
+/** `denied` can be changed only in the system's or the browser's settings. */
+export type NotifierPermission = 'granted' | 'undetermined' | 'denied';
+
+/** The system's notification center and the app icon's badge. */
+export interface SystemNotifier {
+  requiresUserGesture: boolean;
+  getPermission(): Promise<NotifierPermission>;
+  requestPermission(): Promise<void>;
+  /** `channelName` labels the app's notifications in the system's settings. */
+  startSession(session: { deviceId: string; channelName: string }): Promise<void>;
+  /** Removes every notification and the badge. Needs no connection. */
+  endSession(): Promise<void>;
+  /** Resolves to true for the first caller with `eventId` on this device. */
+  claimEvent(eventId: string): Promise<boolean>;
+  /** Replaces the notification of the same kind and conversation. */
+  showNotification(notification: AppNotification): Promise<void>;
+  dismissNotifications(shouldDismiss: (notification: AppNotification) => boolean): Promise<void>;
+  setBadgeCount(count: number): Promise<void>;
+  onOpen(listener: (notification: AppNotification) => void): Unsubscribe;
+}
+
+export interface NotificationAdapters {
+  loadNotificationAdapters(): Promise<{ pushService: PushService; notifier: SystemNotifier }>;
+}

@@ -1,0 +1,101 @@
+// Installation, offline start, updates and keyboard shortcuts.
+import { createAccount, createContactPair, createGroup, seedMessage } from '../support/accounts';
+import {
+  getButton,
+  getChatRow,
+  getMessageRow,
+  getTextbox,
+  openDirectChat,
+  openTab,
+  sendText,
+  setOnline,
+  waitForServiceWorker,
+} from '../support/browser';
+import { getFavoriteRow, getNoteBody, waitUntilSaved } from '../support/noteActions';
+import { expect, test } from './fixtures';
+
+test('an offline reload shows chats and notes and queues a message', async ({ openDevice }) => {
+  const { alice, bob, conversationId } = await createContactPair();
+  await seedMessage(conversationId, bob, 'See you at the pier');
+  const page = await openDevice(alice);
+  await getChatRow(page, 'Bob Tanaka').click();
+  await getMessageRow(page, 'See you at the pier').waitFor();
+  await openTab(page, 'Favorites');
+  await getButton(page, 'New note').first().click();
+  await getNoteBody(page).fill('Ferry at 8');
+  await waitUntilSaved(page);
+  await waitForServiceWorker(page);
+
+  await setOnline(page, false);
+  await page.reload();
+  await expect(getFavoriteRow(page, 'Ferry at 8')).toBeVisible();
+  await openTab(page, 'Chats');
+  await getChatRow(page, 'Bob Tanaka').click();
+  await expect(getMessageRow(page, 'See you at the pier')).toBeVisible();
+  await sendText(page, 'On my way');
+  const messageState = getMessageRow(page, 'On my way').getByTestId('message-state');
+  await expect(messageState).toHaveAccessibleName('Sending');
+  await setOnline(page, true);
+  await expect(messageState).toHaveAccessibleName('Sent');
+});
+
+test('an update restarts the app and keeps a chat draft and an unsaved note', async ({ openDevice }) => {
+  const { alice } = await createContactPair();
+  const page = await openDevice(alice);
+  await waitForServiceWorker(page);
+  await openDirectChat(page, 'Bob Tanaka');
+  await getTextbox(page, 'Message').fill('Half a thought');
+  // The browser treats another script URL as a new version.
+  await page.evaluate(() => navigator.serviceWorker.register('/service-worker.js?version=2').then(() => undefined));
+  await getButton(page, 'Update').waitFor();
+  await openTab(page, 'Favorites');
+  await getButton(page, 'New note').first().click();
+  await getNoteBody(page).pressSequentially('Unsaved');
+  await Promise.all([page.waitForEvent('load'), getButton(page, 'Update').click()]);
+
+  await expect(getNoteBody(page)).toHaveValue('Unsaved');
+  expect(await page.evaluate(() => navigator.serviceWorker.controller.scriptURL)).toContain('version=2');
+  await openDirectChat(page, 'Bob Tanaka');
+  await expect(getTextbox(page, 'Message')).toHaveValue('Half a thought');
+});
+
+test('the app is installable, and Install Tern opens the browser’s dialog', async ({ openDevice }) => {
+  const page = await openDevice(await createAccount());
+  const session = await page.context().newCDPSession(page);
+  const { errors, data } = await session.send('Page.getAppManifest');
+  expect(errors).toEqual([]);
+  for (const { src, sizes } of JSON.parse(data).icons) {
+    const png = await (await page.request.get(src)).body();
+    expect(`${png.readUInt32BE(16)}x${png.readUInt32BE(20)}`).toBe(sizes);
+  }
+
+  await openTab(page, 'Me');
+  // Chromium sends no install event in the private profiles that tests use.
+  await page.evaluate(`dispatchEvent(Object.assign(new Event('beforeinstallprompt'), {
+    prompt: async () => dispatchEvent(new Event('appinstalled')),
+  }))`);
+  await getButton(page, 'Install Tern').click();
+  await expect(page.getByText('Install Tern')).toHaveCount(0);
+});
+
+test('keyboard shortcuts move between chats and tabs, focus the search and open the help', async ({ openDevice }) => {
+  const { alice, bob, groupId, directId } = await createGroup();
+  await seedMessage(directId, bob, 'Newest');
+  const page = await openDevice(alice);
+  await getChatRow(page, 'Newest').waitFor();
+  for (const [keys, expectedPath] of [
+    ['Alt+ArrowDown', `/chats/${directId}`],
+    ['Alt+ArrowDown', `/chats/${groupId}`],
+    ['Alt+ArrowUp', `/chats/${directId}`],
+    ['ControlOrMeta+2', '/contacts'],
+  ]) {
+    await page.keyboard.press(keys);
+    await expect(page).toHaveURL(expectedPath);
+  }
+  await page.keyboard.press('ControlOrMeta+k');
+  await expect(getTextbox(page, 'Search')).toBeFocused();
+  await page.keyboard.press('ControlOrMeta+/');
+  await expect(page.getByRole('dialog', { name: 'Keyboard shortcuts' })).toContainText('Next chat');
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

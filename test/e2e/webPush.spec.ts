@@ -1,0 +1,109 @@
+// The push functions against a mock push service. They run in this process, since Jest cannot load web-push's ES modules.
+import { createContactPair, createGroup, database, readDocument, seedMessage } from '../support/accounts';
+import { generateVAPIDKeys } from 'web-push';
+import { createDeviceSession } from '../../functions/src/auth/deviceSessions';
+import { applyRecall } from '../../functions/src/messaging/messageRecall';
+import { sendCallPush, sendMessagePush, sendRequestPush } from '../../functions/src/push/pushEvents';
+import { postPayload } from '../../functions/src/push/webPush';
+import spanish from '../../src/i18n/locales/es.json';
+import { startPushServer } from '../support/pushServer';
+import { expect, test } from './fixtures';
+
+let server;
+const vapidKeys = generateVAPIDKeys();
+
+test.beforeEach(async () => {
+  server = await startPushServer();
+  Object.assign(process.env, { VAPID_PUBLIC_KEY: vapidKeys.publicKey, VAPID_PRIVATE_KEY: vapidKeys.privateKey });
+});
+
+test.afterEach(() => {
+  process.env.VAPID_PUBLIC_KEY = '';
+  server.closeServer();
+});
+
+async function subscribeDevice(account, preferences = {}) {
+  const { deviceId } = (await createDeviceSession(account.email, { name: 'Laptop', platform: 'desktop' })).session;
+  const registration = { token: JSON.stringify(server.subscription), language: 'en', showsPreviews: true };
+  await database.doc(`devices/${deviceId}`).update({ pushToken: JSON.stringify({ ...registration, ...preferences }) });
+  return deviceId;
+}
+
+const takePayloads = () =>
+  Object.fromEntries(server.requests.splice(0).map(({ payload }) => [payload.deviceId, payload]));
+
+test('encrypts a message for each device in its own format, and dismisses it after a recall', async () => {
+  const { alice, bob, carol, groupId } = await createGroup();
+  const [previewDeviceId, privateDeviceId] = await Promise.all([
+    subscribeDevice(bob),
+    subscribeDevice(bob, { language: 'es', showsPreviews: false }),
+    subscribeDevice(alice),
+    subscribeDevice(carol),
+    database.doc(`users/${carol.id}/conversationStates/${groupId}`).set({ muted: true }),
+  ]);
+  const messageId = await seedMessage(groupId, alice, 'Summit at 9 ⛰️');
+  await sendMessagePush(groupId, messageId, server.agent);
+
+  const { headers } = server.requests[0];
+  expect(headers.authorization).toMatch(new RegExp(`^vapid t=.+, k=${vapidKeys.publicKey}$`));
+  expect(server.requests).toHaveLength(2);
+  expect(takePayloads()).toMatchObject({
+    [previewDeviceId]: { notification: { eventId: messageId, title: 'Hiking', body: 'Alice Moreau: Summit at 9 ⛰️' } },
+    [privateDeviceId]: { notification: { title: 'Tern', body: spanish.notifications.newMessage } },
+  });
+
+  await applyRecall(alice.id, groupId, messageId);
+  await sendMessagePush(groupId, messageId, server.agent);
+  expect(server.requests[0].headers.topic).toBe(headers.topic);
+  expect(takePayloads()[previewDeviceId]).toEqual({ type: 'dismiss', eventId: messageId, deviceId: previewDeviceId });
+
+  const earlierMessageId = await seedMessage(groupId, alice, 'Before Bob joined', { serverAt: new Date(1_000) });
+  await sendMessagePush(groupId, earlierMessageId, server.agent);
+  expect(server.requests).toEqual([]);
+});
+
+test('pushes a call until it stops ringing, and a contact request once', async () => {
+  const { alice, bob, conversationId } = await createContactPair();
+  await Promise.all([subscribeDevice(bob), subscribeDevice(alice)]);
+  const call = { id: 'call-1', conversationId, callerId: alice.id, calleeId: bob.id, startedAt: 1 };
+  const link = await readDocument(`contactLinks/${conversationId}`);
+  async function sendTransitions(sendPush, document, states) {
+    const versions = [null, ...states.map((state) => ({ ...document, state }))];
+    for (const index of states.keys())
+      await sendPush({ before: versions[index], after: versions[index + 1] }, server.agent);
+  }
+  await sendTransitions(sendCallPush, call, ['calling', 'ringing', 'connected', 'connected', 'ended']);
+  await sendTransitions(sendRequestPush, link, ['pending', 'pending', 'declined']);
+  expect(server.requests).toMatchObject([
+    { headers: { ttl: '45' }, payload: { notification: { title: 'Alice Moreau', body: 'Incoming voice call' } } },
+    { payload: { type: 'dismiss', eventId: 'call-1' } },
+    { payload: { notification: { title: 'Alice Moreau', body: 'New contact request' } } },
+  ]);
+});
+
+test('sends nothing without VAPID keys, keeps a subscription after a server error, and drops an expired one', async () => {
+  const { alice, bob, conversationId } = await createContactPair();
+  const deviceId = await subscribeDevice(bob);
+  const messageId = await seedMessage(conversationId, alice, 'hi');
+  async function sendAndReadToken(statusCode) {
+    server.statusCode = statusCode;
+    await sendMessagePush(conversationId, messageId, server.agent);
+    return (await readDocument(`devices/${deviceId}`)).pushToken;
+  }
+  process.env.VAPID_PUBLIC_KEY = '';
+  await sendAndReadToken(201);
+  expect(server.connectionCount).toBe(0);
+  process.env.VAPID_PUBLIC_KEY = vapidKeys.publicKey;
+  expect(await sendAndReadToken(503)).not.toBeNull();
+  expect(await sendAndReadToken(410)).toBeNull();
+});
+
+test('the default agent does not connect to the mock on loopback', async () => {
+  for (const host of ['127.0.0.1', 'localhost']) {
+    const subscription = { ...server.subscription, endpoint: `https://${host}:${server.port}/subscription` };
+    await expect(postPayload(subscription, { type: 'dismiss', eventId: 'event', deviceId: 'device' })).rejects.toThrow(
+      'private IP address',
+    );
+  }
+  expect(server.connectionCount).toBe(0);
+});
