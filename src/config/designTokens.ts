@@ -33,7 +33,7 @@ export const DARK_PALETTE: Palette = {
   isDark: true,
   background: ['#0F2027', '#203A43', '#2C5364'],
   overlay: '#1B333D',
-  text: { primary: '#FFFFFF', secondary: '#D3DEE4', accent: '#ADDEFF', destructive: '#FFC7C7', inverse: '#FFFFFF' },
+  text: { primary: '#FFFFFF', secondary: '#D3DEE4', accent: '#ADDEFF', destructive: '#FFCCCC', inverse: '#FFFFFF' },
   inputFill: 'rgba(0, 0, 0, 0.18)',
   inputBorder: '#93A9B5',
   bannerFill: 'rgba(30, 156, 240, 0.12)',
