@@ -59,6 +59,7 @@ export function createConversationSync(
     const unsubscribe = subscribeToMessages(core, {
       history,
       query: createMessageQuery(conversationId, startTime),
+      joinedAt: tables.memberships.getRecord(conversationId)!.joinedAt,
       hasUnreadRange: () => isUnreadRangeLoaded(tables, conversationId, history.getState().messages),
       onStatusChange(isCurrent) {
         listeners.delete(conversationId);
@@ -103,6 +104,12 @@ export function createConversationSync(
     const acknowledgedMessages = tables.outbox.listRecords().filter((message) => message.state === 'sent');
     const requiredIds = new Set([...retainedIds, ...acknowledgedMessages.map((message) => message.conversationId)]);
     requiredIds.forEach(startListener);
+    // No listener will bring the server's copy of a message that was sent before the user rejoined.
+    const unreachableMessages = acknowledgedMessages.filter(({ conversationId, createdAt }) => {
+      const listener = listeners.get(conversationId);
+      return listener?.isCurrent && createdAt < listener.startTime;
+    });
+    void tables.outbox.removeRecords(unreachableMessages.map(({ id }) => id));
 
     const conversations = tables.conversations
       .listRecords()

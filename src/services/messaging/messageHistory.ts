@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { ReadonlyStore } from '../../types/adapters';
 import { toTimestampValue, type QuerySpec } from '../../types/backend';
+import { RECALL_WINDOW_MS } from '../../types/limits';
 import type { ServerMessage } from '../../types/message';
 import { getMessagesPath } from '../../utils/messages';
 import { createSerialQueue } from '../../utils/scheduling';
@@ -30,7 +31,7 @@ export interface HistoryState {
 
 export interface MessageHistory extends ReadonlyStore<HistoryState> {
   /** Loads the newest stored messages, back to the read marker. */
-  loadWindow(): Promise<StoredRange>;
+  loadWindow(): Promise<void>;
   /** Extends the window by one page. Rejects if that needs the server and it is unreachable. */
   loadOlderMessages(): Promise<void>;
   /** Extends the window through the stored pages until it has `messageId`. Resolves to whether it does. */
@@ -39,6 +40,11 @@ export interface MessageHistory extends ReadonlyStore<HistoryState> {
   unloadPages(retainedPageCount: number): Promise<void>;
   evictPages(): Promise<boolean>;
   removeAllMessages(): Promise<void>;
+  /**
+   * Resolves to the checkpoint from which to sync. A user who rejoins a group cannot read its earlier messages again,
+   * so this first removes those that could still have been recalled after the stored checkpoint.
+   */
+  prepareSync(joinedAt: number): Promise<number | null>;
 }
 
 /** The rules deny a message query that lacks the `serverAt` filter. */
@@ -135,7 +141,7 @@ export function createMessageHistory(core: AccountCore, tables: ChatTables, conv
   return {
     ...store,
     storeMessages,
-    loadWindow: () => withPages((pages) => publishWindow(pages).then(pages.getRange)),
+    loadWindow: () => withPages(publishWindow),
     loadOlderMessages: () => (olderPageRequest ??= loadOlderPage().finally(() => (olderPageRequest = undefined))),
     loadThroughMessage: (messageId) =>
       withPages(async (pages) => {
@@ -149,6 +155,16 @@ export function createMessageHistory(core: AccountCore, tables: ChatTables, conv
         pages.unloadPages(retainedPageCount);
         if (retainedPageCount > 0) await publishWindow(pages);
         else store.setState({ messages: [], isLoaded: false });
+      }),
+    prepareSync: (joinedAt) =>
+      withPages(async (pages) => {
+        const { checkpoint } = pages.getRange();
+        if (checkpoint !== null && checkpoint < joinedAt) {
+          await pages.removeMessagesAfter(checkpoint - RECALL_WINDOW_MS);
+          await pages.upsertMessages([], { checkpoint: joinedAt });
+        }
+        await publishWindow(pages);
+        return pages.getRange().checkpoint;
       }),
     evictPages: () => withPages((pages) => pages.evictPages()),
     removeAllMessages: () =>

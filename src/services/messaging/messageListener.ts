@@ -8,6 +8,7 @@ import { createPageQuery, getOlderCursor, type MessageHistory } from './messageH
 interface MessageListenerOptions {
   history: MessageHistory;
   query: SyncQuery;
+  joinedAt: number;
   /** Whether the loaded messages reach back far enough to count the unread ones. */
   hasUnreadRange(): boolean;
   onStatusChange(isCurrent: boolean): void;
@@ -16,7 +17,7 @@ interface MessageListenerOptions {
 }
 
 export function subscribeToMessages(core: AccountCore, options: MessageListenerOptions): Unsubscribe {
-  const { history, query, hasUnreadRange, onStatusChange, onError } = options;
+  const { history, query, joinedAt, hasUnreadRange, onStatusChange, onError } = options;
   const confirmedServerTime = core.clock.getConfirmedTime();
   let isActive = true;
   let detachListener: Unsubscribe | undefined;
@@ -39,7 +40,7 @@ export function subscribeToMessages(core: AccountCore, options: MessageListenerO
   }
 
   async function attachListener(): Promise<void> {
-    const startCheckpoint = (await history.loadWindow()).checkpoint ?? (await fetchNewestPage());
+    const startCheckpoint = (await history.prepareSync(joinedAt)) ?? (await fetchNewestPage());
     if (!isActive) return;
     detachListener = subscribeFromCheckpoint<ServerMessage>({
       backend: core.backend,

@@ -39,6 +39,7 @@ export interface MessagePageStore {
   /** Removes the older half of the stored pages. Returns whether there were any to remove. */
   evictPages(): boolean;
   removeAllPages(): void;
+  removeMessagesAfter(time: number): Promise<void>;
 }
 
 export function getMessageKeyPrefix(conversationId: string): string {
@@ -144,6 +145,18 @@ export async function openMessagePageStore(storage: AccountStorage, conversation
       removeOldestPages(evictedPages.filter((page) => !page.messages).length);
       writeIndex();
       return true;
+    },
+    async removeMessagesAfter(time) {
+      const boundaryPage = index.pages.findLast(({ firstKey }) => firstKey.serverAt <= time);
+      const boundaryMessages = boundaryPage && (await readPage(boundaryPage));
+      while ((index.pages.at(-1)?.firstKey.serverAt ?? time) > time)
+        void storage.writeValue(getPageKey(index.pages.pop()!), null);
+      if (boundaryMessages)
+        replacePage(
+          boundaryPage,
+          boundaryMessages.filter(({ serverAt }) => serverAt <= time),
+        );
+      writeIndex();
     },
     removeAllPages() {
       removeOldestPages(index.pages.length);

@@ -1,0 +1,56 @@
+// Three users with two devices each, on the real client services, and the record of what they were promised.
+import { createAccount, createGroup, seedContactLink } from '../support/accounts';
+import { applyGroupChange } from '../../functions/src/groups/groupDocuments';
+import { getContactLinkId } from '../../src/utils/contactLinks';
+import { startDevice } from '../support/testDevice';
+import { waitUntil } from '../support/waitUntil';
+
+async function startFaultyDevice(account, conversationIds: string[]) {
+  const faults = { clockSkewMs: 0, lostAcknowledgementCount: 0 };
+  const device = await startDevice(account, {
+    adapters: { getDeviceTime: () => Date.now() + faults.clockSkewMs },
+    wrapBackend: (backend) => ({
+      ...backend,
+      async commitWrites(writes) {
+        await backend.commitWrites(writes);
+        if (faults.lostAcknowledgementCount === 0) return;
+        // The SDK sends a commit again when its acknowledgement is lost.
+        faults.lostAcknowledgementCount--;
+        await backend.commitWrites(writes);
+      },
+    }),
+  });
+  await waitUntil(() => expect(conversationIds.filter((id) => !device.getChat(id))).toEqual([]));
+  /** `unpersistedTokens` were typed while the device showed its storage notice. A crash may lose them. */
+  return { account, device, faults, conversationIds, unpersistedTokens: new Set<string>() };
+}
+
+export type Participant = Awaited<ReturnType<typeof startFaultyDevice>>;
+
+export async function startSimulation() {
+  const { alice, bob, carol, groupId } = await createGroup();
+  await seedContactLink(bob, carol);
+  // Two members without devices keep the group above its minimum size.
+  for (const passiveMember of await Promise.all([createAccount(), createAccount()])) {
+    await seedContactLink(alice, passiveMember);
+    await applyGroupChange(alice.id, groupId, { action: 'add', userIds: [passiveMember.id] });
+  }
+  const accounts = [alice, bob, carol];
+  const participants: Participant[] = [];
+  for (const account of [...accounts, ...accounts]) {
+    const directIds = accounts.filter((peer) => peer !== account).map((peer) => getContactLinkId(account.id, peer.id));
+    participants.push(await startFaultyDevice(account, [groupId, ...directIds]));
+  }
+  return {
+    groupId,
+    owner: alice,
+    members: [bob, carol],
+    participants,
+    /** Each message body and each word of a note is a unique token. */
+    sentMessages: [] as { id: string; conversationId: string; token: string; participant: Participant }[],
+    noteEdits: [] as { userId: string; token: string }[],
+    optionalTokens: new Set<string>(),
+  };
+}
+
+export type Simulation = Awaited<ReturnType<typeof startSimulation>>;
