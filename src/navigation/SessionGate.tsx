@@ -6,13 +6,15 @@ import { createLazyComponent } from '../components/common/createLazyComponent';
 import { OverlayHost } from '../components/overlays/OverlayHost';
 import { AccountProvider, useAccountClient } from '../context/AccountContext';
 import { useAppServices } from '../context/AppContext';
-import { EmailSignInScreen } from '../screens/EmailSignInScreen';
 import { OpenElsewhereScreen } from '../screens/OpenElsewhereScreen';
 import { RootNavigator } from './RootNavigator';
 
 /** Lets the first screen paint before the Firebase SDK is evaluated. A hidden window has no animation frames to wait for. */
 const CONNECT_DELAY_MS = 50;
 
+const EmailSignInScreen = createLazyComponent(
+  async () => (await import('../screens/EmailSignInScreen')).EmailSignInScreen,
+);
 const ProfileSetupScreen = createLazyComponent(
   async () => (await import('../screens/ProfileSetupScreen')).ProfileSetupScreen,
 );

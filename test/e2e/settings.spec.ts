@@ -4,19 +4,15 @@ import spanish from '../../src/i18n/locales/es.json';
 import thai from '../../src/i18n/locales/th.json';
 import { createAccount, createContactPair, fetchSignInCode, readDocument, seedMessage } from '../support/accounts';
 import { getButton, getChatRow, getTextbox, openTab, setOnline } from '../support/browser';
+import { listStoredKeys } from '../support/browserStorage';
 import { expect, test } from './fixtures';
 
 const listLoadedLocales = (page) =>
   page.evaluate(() =>
-    [...document.scripts].flatMap(({ src }) => src.match(/\/(\w\w|zh-Han[st])-[0-9a-f]{32}\.js$/)?.[1] ?? []),
+    performance
+      .getEntriesByType('resource')
+      .flatMap(({ name }) => name.match(/\/(\w\w|zh-Han[st])-[0-9a-f]{32}\.js$/)?.[1] ?? []),
   );
-
-const listStoredKeys = (page) =>
-  page.evaluate(async () => {
-    const getResult = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await getResult(indexedDB.open('tern'));
-    return getResult(database.transaction('entries').objectStore('entries').getAllKeys());
-  });
 
 test('acceptance 11: starts in Thai on a Thai device and switches to Spanish at once', async ({ openDevice }) => {
   const [account, page] = await Promise.all([createAccount(), openDevice(undefined, { locale: 'th-TH' })]);
@@ -60,7 +56,7 @@ test('a device that is signed out remotely wipes itself on its next connection',
 
   await setOnline(lostPage, true);
   await expect(getTextbox(lostPage, 'E-mail address')).toBeVisible();
-  expect(await listStoredKeys(lostPage)).toEqual([]);
+  expect(await listStoredKeys(lostPage, 'tern')).toEqual([]);
 });
 
 test('the appearance overrides the system and survives a reload, and the settings are accessible', async ({

@@ -1,23 +1,26 @@
-// The push functions against a mock push service. They run in this process, since Jest cannot load web-push's ES modules.
+// The push functions against a mock push service. They run in this process, since the emulator has no VAPID keys.
 import { createContactPair, createGroup, database, readDocument, seedMessage } from '../support/accounts';
-import { generateVAPIDKeys } from 'web-push';
 import { createDeviceSession } from '../../functions/src/auth/deviceSessions';
 import { applyRecall } from '../../functions/src/messaging/messageRecall';
 import { sendCallPush, sendMessagePush, sendRequestPush } from '../../functions/src/push/pushEvents';
 import { postPayload } from '../../functions/src/push/webPush';
 import spanish from '../../src/i18n/locales/es.json';
 import { startPushServer } from '../support/pushServer';
-import { expect, test } from './fixtures';
+
+// Node loads these ES modules itself, so the test runs them untransformed.
+const requireWithNode = process.getBuiltinModule('node:module').createRequire(__filename);
+for (const name of ['web-push', 'request-filtering-agent'])
+  jest.doMock(name, () => requireWithNode(name), { virtual: true });
 
 let server;
-const vapidKeys = generateVAPIDKeys();
+const vapidKeys = requireWithNode('web-push').generateVAPIDKeys();
 
-test.beforeEach(async () => {
+beforeEach(async () => {
   server = await startPushServer();
   Object.assign(process.env, { VAPID_PUBLIC_KEY: vapidKeys.publicKey, VAPID_PRIVATE_KEY: vapidKeys.privateKey });
 });
 
-test.afterEach(() => {
+afterEach(() => {
   process.env.VAPID_PUBLIC_KEY = '';
   server.closeServer();
 });
