@@ -1,7 +1,7 @@
 // Builds notifications in the reader's language, for the app and the push function.
 import type { TFunction } from 'i18next';
 import type { ServerMessage } from '../types/message';
-import type { AppNotification } from '../types/notifications';
+import type { EventNotification } from '../types/notifications';
 import type { ContactLink, PublicProfile } from '../types/user';
 import { toPreviewMessage } from '../utils/messages';
 import { describeMessage, getMemberName } from './messageText';
@@ -16,7 +16,7 @@ export function buildMessageNotification(
   message: ServerMessage,
   { groupTitle, profiles }: { groupTitle: string | null; profiles: Record<string, PublicProfile> },
   { t, showsPreviews }: NotificationFormat,
-): AppNotification {
+): EventNotification {
   const { id: eventId, conversationId, serverAt: eventTime, senderId } = message;
   const event = { kind: 'message', eventId, conversationId, eventTime } as const;
   if (!showsPreviews) {
@@ -34,7 +34,7 @@ export function buildCallNotification(
   call: { id: string; conversationId: string; startedAt: number },
   caller: PublicProfile,
   { t, showsPreviews }: NotificationFormat,
-): AppNotification {
+): EventNotification {
   return {
     kind: 'call',
     eventId: call.id,
@@ -45,7 +45,10 @@ export function buildCallNotification(
   };
 }
 
-export function buildRequestNotification(link: ContactLink, { t, showsPreviews }: NotificationFormat): AppNotification {
+export function buildRequestNotification(
+  link: ContactLink,
+  { t, showsPreviews }: NotificationFormat,
+): EventNotification {
   return {
     kind: 'contactRequest',
     eventId: `${link.id}/${link.serverUpdatedAt}`,

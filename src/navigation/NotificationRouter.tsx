@@ -4,7 +4,7 @@ import { use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountClient, useOverlayStore } from '../context/AccountContext';
 import { useAppNavigation } from '../hooks/useAppNavigation';
-import type { AppNotification } from '../types/notifications';
+import type { EventNotification } from '../types/notifications';
 import type { ToastRequest } from '../types/overlays';
 import type { ChatRouteParams } from '../types/routes';
 
@@ -29,7 +29,7 @@ export function NotificationRouter(): null {
 
   useEffect(() => {
     let toastRequest: ToastRequest | undefined;
-    function openTarget({ kind, conversationId }: AppNotification): void {
+    function openTarget({ kind, conversationId }: EventNotification): void {
       if (kind === 'contactRequest') navigation.openTab('Contacts');
       else navigation.openDetail('Conversation', { conversationId });
     }

@@ -21,13 +21,19 @@ import { useSignOutConfirmation } from '../hooks/useSignOutConfirmation';
 import { LANGUAGE_NAMES } from '../i18n/languages';
 import { canShowSystemNotifications } from '../services/push/notificationState';
 import type { SettingsRouteParams } from '../types/settings';
-import { AppearanceScreen } from './AppearanceScreen';
 import { DevicesScreen } from './DevicesScreen';
 import { LanguageScreen } from './LanguageScreen';
-import { NotificationsScreen } from './NotificationsScreen';
+import { NotificationOptionsScreen } from './NotificationOptionsScreen';
+import { ThemePickerScreen } from './ThemePickerScreen';
 
 /** Loaded with this tab as one chunk: code that separate chunks share would move into the start-up bundle. */
-export const SETTINGS_VIEWS = { AppearanceScreen, DevicesScreen, LanguageScreen, NotificationsScreen, ShortcutList };
+export const SETTINGS_VIEWS = {
+  ThemePickerScreen,
+  DevicesScreen,
+  LanguageScreen,
+  NotificationOptionsScreen,
+  ShortcutList,
+};
 
 export function MeScreen(): ReactNode {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import {
   readSessionDeviceId,
   showNotification,
 } from '../services/push/platform/browserNotifications';
-import type { AppNotification, PushPayload, WorkerMessage } from '../types/notifications';
+import type { EventNotification, PushPayload, WorkerMessage } from '../types/notifications';
 import { createSerialQueue } from '../utils/scheduling';
 
 interface WindowClient {
@@ -50,7 +50,7 @@ async function handlePush({ deviceId, ...message }: PushPayload): Promise<void> 
     await showNotification(self.registration, message.notification);
 }
 
-async function openNotification(notification: AppNotification): Promise<unknown> {
+async function openNotification(notification: EventNotification): Promise<unknown> {
   const windows = await listWindows();
   windows.forEach((client) => client.postMessage({ type: 'open', notification }));
   const path =
@@ -65,5 +65,5 @@ self.addEventListener('push', (event) => {
 
 self.addEventListener('notificationclick', (event) => {
   event.notification.close();
-  event.waitUntil(openNotification(event.notification.data as AppNotification));
+  event.waitUntil(openNotification(event.notification.data as EventNotification));
 });

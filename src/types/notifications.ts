@@ -1,7 +1,7 @@
 // Notifications, push messages and their adapters.
 import type { Unsubscribe } from './backend';
 
-export interface AppNotification {
+export interface EventNotification {
   kind: 'message' | 'call' | 'contactRequest';
   /** The same whether sync or a push message reports the event. */
   eventId: string;
@@ -13,13 +13,13 @@ export interface AppNotification {
   body: string;
 }
 
-export type PushMessage = { type: 'show'; notification: AppNotification } | { type: 'dismiss'; eventId: string };
+export type PushMessage = { type: 'show'; notification: EventNotification } | { type: 'dismiss'; eventId: string };
 
 /** The decrypted body of a Web Push request. */
 export type PushPayload = PushMessage & { deviceId: string };
 
 /** From the notification worker to the app's windows. */
-export type WorkerMessage = { type: 'push'; message: PushMessage } | { type: 'open'; notification: AppNotification };
+export type WorkerMessage = { type: 'push'; message: PushMessage } | { type: 'open'; notification: EventNotification };
 
 /** `Device.pushToken` is this object as JSON. */
 export interface PushRegistration {
@@ -51,10 +51,10 @@ export interface SystemNotifier {
   /** Resolves to true for the first caller with `eventId` on this device. */
   claimEvent(eventId: string): Promise<boolean>;
   /** Replaces the notification of the same kind and conversation. */
-  showNotification(notification: AppNotification): Promise<void>;
-  dismissNotifications(shouldDismiss: (notification: AppNotification) => boolean): Promise<void>;
+  showNotification(notification: EventNotification): Promise<void>;
+  dismissNotifications(shouldDismiss: (notification: EventNotification) => boolean): Promise<void>;
   setBadgeCount(count: number): Promise<void>;
-  onOpen(listener: (notification: AppNotification) => void): Unsubscribe;
+  onOpen(listener: (notification: EventNotification) => void): Unsubscribe;
 }
 
 export interface NotificationAdapters {

@@ -1,6 +1,6 @@
 // Identifies the notifications that replace each other.
-import type { AppNotification } from '../types/notifications';
+import type { EventNotification } from '../types/notifications';
 
-export function getNotificationTag({ kind, conversationId }: AppNotification): string {
+export function getNotificationTag({ kind, conversationId }: EventNotification): string {
   return `${kind}/${conversationId}`;
 }

@@ -9,7 +9,7 @@ import {
 import type { CallRecord } from '../../../src/types/call';
 import type { Conversation, ConversationState, Membership, Roster } from '../../../src/types/conversation';
 import type { ServerMessage } from '../../../src/types/message';
-import type { AppNotification } from '../../../src/types/notifications';
+import type { EventNotification } from '../../../src/types/notifications';
 import type { ContactLink } from '../../../src/types/user';
 import { countsAsUnread, getMessagesPath } from '../../../src/utils/messages';
 import { readDocument } from '../common/database';
@@ -28,7 +28,7 @@ async function isMuted(userId: string, conversationId: string): Promise<boolean>
 
 function deliverNotification(
   devices: SubscribedDevice[],
-  buildNotification: (format: NotificationFormat) => AppNotification,
+  buildNotification: (format: NotificationFormat) => EventNotification,
   agent?: Agent,
 ): Promise<void> {
   return deliverToDevices(devices, (format) => ({ type: 'show', notification: buildNotification(format) }), agent);

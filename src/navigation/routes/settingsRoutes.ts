@@ -22,12 +22,12 @@ export const SETTINGS_ROUTES: DetailRoutes<keyof SettingsRouteParams> = {
   Notifications: {
     path: 'me/notifications',
     tab: 'Me',
-    component: createLazyComponent(async () => (await loadSettingsViews()).NotificationsScreen),
+    component: createLazyComponent(async () => (await loadSettingsViews()).NotificationOptionsScreen),
   },
   Appearance: {
     path: 'me/appearance',
     tab: 'Me',
-    component: createLazyComponent(async () => (await loadSettingsViews()).AppearanceScreen),
+    component: createLazyComponent(async () => (await loadSettingsViews()).ThemePickerScreen),
   },
   Devices: {
     path: 'me/devices',

@@ -1,6 +1,6 @@
 // Presents each event once, as a toast in the focused app and otherwise as a system notification, and sets the badge.
 import type { StoreApi } from 'zustand/vanilla';
-import type { AppNotification, PushMessage } from '../../types/notifications';
+import type { EventNotification, PushMessage } from '../../types/notifications';
 import { createBatchedTask, createSerialQueue } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
 import { createNotificationEvents, type EventSources } from './notificationEvents';
@@ -43,20 +43,20 @@ export async function startNotificationController(
     runSerially(() => (core.signal.aborted ? undefined : task())).catch(logNotificationError);
   }
 
-  function dismissNotifications(shouldDismiss: (notification: AppNotification) => boolean): Promise<void> {
+  function dismissNotifications(shouldDismiss: (notification: EventNotification) => boolean): Promise<void> {
     const { toast } = store.getState();
     if (toast && shouldDismiss(toast)) store.setState({ toast: null });
     return notifier.dismissNotifications(shouldDismiss);
   }
 
-  function isOnScreen({ kind, conversationId }: AppNotification): boolean {
+  function isOnScreen({ kind, conversationId }: EventNotification): boolean {
     const { view } = store.getState();
     if (kind === 'message') return view?.openConversationId === conversationId;
     // An incoming call has its own full-screen prompt.
     return kind === 'call' || Boolean(view?.isContactListOpen);
   }
 
-  async function presentNotification(notification: AppNotification): Promise<void> {
+  async function presentNotification(notification: EventNotification): Promise<void> {
     const isFirstReport = await notifier.claimEvent(notification.eventId);
     if (!isFirstReport || core.signal.aborted || events.isObsolete(notification)) return;
     if (deviceStatus.getState().isFocused) {

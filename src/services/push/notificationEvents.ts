@@ -7,7 +7,7 @@ import {
 } from '../../i18n/notificationText';
 import type { Chat } from '../../types/conversation';
 import type { ServerMessage } from '../../types/message';
-import type { AppNotification } from '../../types/notifications';
+import type { EventNotification } from '../../types/notifications';
 import type { ContactLink } from '../../types/user';
 import { RING_TIMEOUT_MS } from '../../utils/callStateMachine';
 import { getContactRelation } from '../../utils/contactLinks';
@@ -25,9 +25,9 @@ export interface EventSources {
 
 export interface NotificationEvents {
   /** Notifications of the events since the previous call. */
-  collectNotifications(format: NotificationFormat): AppNotification[];
+  collectNotifications(format: NotificationFormat): EventNotification[];
   /** False for an event that sync has not delivered yet, because a push message can arrive first. */
-  isObsolete(notification: AppNotification): boolean;
+  isObsolete(notification: EventNotification): boolean;
 }
 
 /** Messages and requests from before `startTime` produce no notification. */
@@ -46,7 +46,7 @@ export function createNotificationEvents(
     return lastMessage?.serverAt === null ? tables.conversations.getRecord(id)?.lastMessage : lastMessage;
   }
 
-  function collectMessage(chat: Chat, format: NotificationFormat): AppNotification[] {
+  function collectMessage(chat: Chat, format: NotificationFormat): EventNotification[] {
     const message = getNewestMessage(chat);
     if (!message || message.serverAt <= (newestMessageTimes.get(chat.id) ?? startTime)) return [];
     newestMessageTimes.set(chat.id, message.serverAt);
@@ -56,21 +56,21 @@ export function createNotificationEvents(
     return [buildMessageNotification(message, { groupTitle: isGroup ? chat.title : null, profiles }, format)];
   }
 
-  function collectRequests(format: NotificationFormat): AppNotification[] {
+  function collectRequests(format: NotificationFormat): EventNotification[] {
     const requests = links.listRecords().filter(isIncomingRequest);
     const newRequests = requests.filter((link) => !pendingLinkIds.has(link.id) && link.serverUpdatedAt > startTime);
     pendingLinkIds = new Set(requests.map(({ id }) => id));
     return newRequests.map((link) => buildRequestNotification(link, format));
   }
 
-  function collectCall(format: NotificationFormat): AppNotification[] {
+  function collectCall(format: NotificationFormat): EventNotification[] {
     const { call } = calls.store.getState();
     if (call?.phase !== 'incoming' || collectedCallIds.has(call.id)) return [];
     collectedCallIds.add(call.id);
     return [buildCallNotification({ ...call, startedAt: clock.getServerTime() }, call.peer, format)];
   }
 
-  function isMessageObsolete({ conversationId, eventId, eventTime }: AppNotification): boolean {
+  function isMessageObsolete({ conversationId, eventId, eventTime }: EventNotification): boolean {
     const preview = tables.conversations.getRecord(conversationId)?.lastMessage;
     if ((preview?.id === eventId && preview.state === 'recalled') || tables.hiddenMessages.getRecord(eventId))
       return true;

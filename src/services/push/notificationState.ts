@@ -1,6 +1,6 @@
 // The state that the notification service, its controller and the interface share.
 import type { TFunction } from 'i18next';
-import type { AppNotification, NotifierPermission } from '../../types/notifications';
+import type { EventNotification, NotifierPermission } from '../../types/notifications';
 
 export interface NotificationSettings {
   isEnabled: boolean;
@@ -22,9 +22,9 @@ export interface NotificationState {
   settings: NotificationSettings;
   view: NotificationView | null;
   /** The newest in-app notification, until it is obsolete. */
-  toast: AppNotification | null;
+  toast: EventNotification | null;
   /** The system notification that the user opened last. */
-  openedNotification: AppNotification | null;
+  openedNotification: EventNotification | null;
 }
 
 export function canShowSystemNotifications({ permission, settings }: NotificationState): boolean {

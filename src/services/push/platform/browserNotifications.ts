@@ -1,6 +1,6 @@
 // Notification state and operations that the app's window and the notification worker share.
 import { clear, createStore, get, set, update } from 'idb-keyval';
-import type { AppNotification } from '../../../types/notifications';
+import type { EventNotification } from '../../../types/notifications';
 import { getNotificationTag } from '../../../utils/notificationTag';
 
 const MAX_CLAIMED_EVENT_COUNT = 500;
@@ -34,7 +34,7 @@ export async function claimEvent(eventId: string): Promise<boolean> {
 
 export function showNotification(
   registration: ServiceWorkerRegistration,
-  notification: AppNotification,
+  notification: EventNotification,
 ): Promise<void> {
   const options = {
     body: notification.body,
@@ -49,9 +49,9 @@ export function showNotification(
 
 export async function dismissNotifications(
   registration: ServiceWorkerRegistration,
-  shouldDismiss: (notification: AppNotification) => boolean,
+  shouldDismiss: (notification: EventNotification) => boolean,
 ): Promise<void> {
   for (const notification of await registration.getNotifications()) {
-    if (shouldDismiss(notification.data as AppNotification)) notification.close();
+    if (shouldDismiss(notification.data as EventNotification)) notification.close();
   }
 }

@@ -1,15 +1,15 @@
 // SystemNotifier on expo-notifications, for phones.
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { AppNotification, SystemNotifier } from '../../../types/notifications';
+import type { EventNotification, SystemNotifier } from '../../../types/notifications';
 import { getNotificationTag } from '../../../utils/notificationTag';
 
 const CHANNEL_ID = 'alerts';
 const claimedEventIds = new Set<string>();
 
-function toAppNotification({ request }: Notifications.Notification): AppNotification | undefined {
+function toEventNotification({ request }: Notifications.Notification): EventNotification | undefined {
   // Android also lists the notification of a call's foreground service, which has no data.
-  return request.content.data?.notification as AppNotification | undefined;
+  return request.content.data?.notification as EventNotification | undefined;
 }
 
 export const systemNotifier: SystemNotifier = {
@@ -53,7 +53,7 @@ export const systemNotifier: SystemNotifier = {
   },
   async dismissNotifications(shouldDismiss) {
     for (const presented of await Notifications.getPresentedNotificationsAsync()) {
-      const notification = toAppNotification(presented);
+      const notification = toEventNotification(presented);
       if (notification && shouldDismiss(notification))
         await Notifications.dismissNotificationAsync(presented.request.identifier);
     }
@@ -61,7 +61,7 @@ export const systemNotifier: SystemNotifier = {
   setBadgeCount: async (count) => void (await Notifications.setBadgeCountAsync(count)),
   onOpen(listener) {
     function handleResponse(response: Notifications.NotificationResponse | null): void {
-      const notification = response && toAppNotification(response.notification);
+      const notification = response && toEventNotification(response.notification);
       if (!notification) return;
       Notifications.clearLastNotificationResponse();
       listener(notification);

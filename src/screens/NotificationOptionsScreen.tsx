@@ -13,7 +13,7 @@ import { useAccountClient } from '../context/AccountContext';
 import { useOverlays } from '../hooks/useOverlays';
 import { canShowSystemNotifications } from '../services/push/notificationState';
 
-export function NotificationsScreen(): ReactNode {
+export function NotificationOptionsScreen(): ReactNode {
   const { t } = useTranslation();
   const { store, enableNotifications, updateSettings } = useAccountClient().notifications;
   const { runWithErrorToast } = useOverlays();

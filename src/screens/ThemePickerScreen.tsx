@@ -18,7 +18,7 @@ import { BACKGROUND_NAMES, COLOR_SCHEME_SETTINGS } from '../types/settings';
 
 const SCHEME_ICONS = { system: 'contrast-outline', light: 'sunny-outline', dark: 'moon-outline' } as const;
 
-export function AppearanceScreen(): ReactNode {
+export function ThemePickerScreen(): ReactNode {
   const { t } = useTranslation();
   const { store, updateSettings } = useAppServices().appearance;
   const { settings } = useStore(store);
