@@ -12,13 +12,14 @@ import { createLazyBackend } from '../../src/services/backend/lazyBackend';
 import type { Adapters } from '../../src/types/adapters';
 import type { Backend } from '../../src/types/backend';
 import { createFakeAdapters } from '../fakes/fakeAdapters';
+import { addStreamWatchdog } from './streamWatchdog';
 import { waitUntil } from './waitUntil';
 
 setLogLevel('silent');
 
 export function createNodeBackend(): Backend {
   return createLazyBackend(async () =>
-    createFirebaseBackend(connectToEmulators(addresses, inMemoryPersistence, randomUUID())),
+    addStreamWatchdog(createFirebaseBackend(connectToEmulators(addresses, inMemoryPersistence, randomUUID()))),
   );
 }
 
