@@ -1,12 +1,13 @@
 // Every locale has the keys, placeholders and plural forms that English and its own grammar require.
-import { flattenObject } from 'es-toolkit/object';
+import { flattenObject, pickBy } from 'es-toolkit/object';
 import { english } from '../english';
 import { LANGUAGE_CODES } from '../languages';
 import { loadLocale } from '../localeLoader';
 import { createTranslator } from '../translator';
 
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
-const englishStrings = flattenObject(english);
+const flattenStrings = (locale) => pickBy(flattenObject(locale), (value) => typeof value === 'string');
+const englishStrings = flattenStrings(english);
 const listPlaceholders = (text) => [...new Set(text.match(/\{\{.*?\}\}/g))].sort();
 
 /** Maps each key that `language` needs to its English source. */
@@ -28,7 +29,7 @@ describe.each(LANGUAGE_CODES)('locale %s', (language) => {
   beforeAll(async () => {
     const translator = createTranslator();
     await loadLocale(translator, language);
-    strings = flattenObject(translator.getResourceBundle(language, 'translation'));
+    strings = flattenStrings(translator.getResourceBundle(language, 'translation'));
   });
 
   test('has every key and plural form', () => {
