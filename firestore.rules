@@ -58,7 +58,9 @@ service cloud.firestore {
     }
 
     function isAttachment(attachment, kind) {
-      return attachment.keys().hasOnly(['id', 'objectKey', 'mime', 'bytes', 'fileName', 'width', 'height', 'durationMs'])
+      return attachment.keys().hasOnly([
+          'id', 'objectKey', 'mime', 'bytes', 'fileName', 'width', 'height', 'durationMs', 'waveform'
+        ])
         && isUuid(attachment.id)
         && attachment.objectKey.matches('[0-9a-f-]{36}/[0-9a-f-]{36}')
         && isString(attachment.mime, 255)
@@ -66,7 +68,8 @@ service cloud.firestore {
         && isIntegerInRange(attachment.bytes, 0, (kind == 'image' ? 20 : 100) * 1048576)
         && isIntegerInRange(attachment.get('width', 1), 1, 100000)
         && isIntegerInRange(attachment.get('height', 1), 1, 100000)
-        && isIntegerInRange(attachment.get('durationMs', 0), 0, 86400000);
+        && isIntegerInRange(attachment.get('durationMs', 0), 0, 86400000)
+        && attachment.get('waveform', '').matches('[0-9a-f]{0,32}');
     }
 
     match /users/{userId} {
@@ -135,6 +138,21 @@ service cloud.firestore {
           && request.resource.data.lastReadAt <= request.time;
       }
 
+      // Only a direct conversation has its members' ids in its own.
+      match /typingStates/{userId} {
+        function isDirectMember() {
+          return request.auth.uid in conversationId.split('_');
+        }
+
+        allow get: if hasDeviceSession() && isDirectMember();
+        // The app writes at most once in 5 s; the other second allows for network jitter.
+        allow create, update: if isUser(userId) && isDirectMember() && hasServerUpdatedAt()
+          && request.resource.data.keys().hasOnly(['userId', 'serverUpdatedAt'])
+          && request.resource.data.userId == userId
+          && (resource == null || request.time >= resource.data.serverUpdatedAt + duration.value(4, 's'))
+          && canDeliver(conversationId);
+      }
+
       match /messages/{messageId} {
         function isValidMessage(message) {
           return message.keys().hasOnly([
@@ -160,6 +178,30 @@ service cloud.firestore {
         allow get: if hasDeviceSession() && (resource == null || resource.data.senderId == request.auth.uid);
         allow create: if isUser(request.resource.data.senderId) && isUuid(messageId) && hasServerUpdatedAt()
           && isValidMessage(request.resource.data) && canDeliver(conversationId);
+
+        // Clients read reactions from the message's `reactions` field, which a function writes.
+        match /reactions/{userId} {
+          // Mirrors REACTION_EMOJIS in src/utils/reactions.ts. `null` removes the reaction.
+          function isValidReaction(reaction) {
+            return reaction.keys().hasOnly(['userId', 'emoji', 'serverUpdatedAt'])
+              && reaction.userId == userId
+              && reaction.emoji in [
+                null, '👍', '❤️', '😂', '😮', '🙏', '😢', '👎', '👏', '🎉', '🔥', '💯', '✅', '❌', '👀', '🤔',
+                '😍', '😊', '😅', '😎', '🥳', '😭', '😡', '😱', '😴', '🤗', '🤝', '💪', '👌', '🙌', '💔'
+              ];
+          }
+
+          function acceptsReactions(message) {
+            return message.state == 'sent' && message.kind in ['text', 'image', 'file', 'voice']
+              && message.serverAt >= get(getMembershipPath(conversationId)).data.joinedAt;
+          }
+
+          allow create, update: if isUser(userId) && hasServerUpdatedAt()
+            && isValidReaction(request.resource.data) && canDeliver(conversationId)
+            && acceptsReactions(
+              get(/databases/$(database)/documents/conversations/$(conversationId)/messages/$(messageId)).data
+            );
+        }
       }
     }
 

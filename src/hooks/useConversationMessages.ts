@@ -6,6 +6,7 @@ import { useAccountClient } from '../context/AccountContext';
 import type { HistoryState } from '../services/messaging/messageHistory';
 import type { Chat } from '../types/conversation';
 import type { Message } from '../types/message';
+import { applyReaction } from '../utils/reactions';
 
 /** Keeps the listener's set-up out of the frame that opens the conversation. */
 const PEER_MARKER_DELAY_MS = 50;
@@ -16,7 +17,7 @@ export interface ConversationMessages extends Omit<HistoryState, 'messages'> {
 }
 
 export function useConversationMessages({ id, isMember }: Pick<Chat, 'id' | 'isMember'>): ConversationMessages {
-  const { messaging } = useAccountClient();
+  const { messaging, userId } = useAccountClient();
   const history = useStore(
     messaging.getHistory(id),
     useShallow((state) => state),
@@ -25,6 +26,7 @@ export function useConversationMessages({ id, isMember }: Pick<Chat, 'id' | 'isM
     messaging.tables.outbox,
     useShallow((state) => [...state.records.values()].filter((message) => message.conversationId === id)),
   );
+  const pendingReactions = useStore(messaging.tables.pendingReactions, (state) => state.records);
 
   useLayoutEffect(() => messaging.retainConversation(id), [messaging, id]);
   useEffect(() => {
@@ -37,11 +39,19 @@ export function useConversationMessages({ id, isMember }: Pick<Chat, 'id' | 'isM
     };
   }, [messaging, id, isMember]);
 
-  const messages = useMemo(() => {
+  const joinedMessages = useMemo(() => {
     if (outboxMessages.length === 0) return history.messages;
     const storedIds = new Set(history.messages.map((message) => message.id));
     const unsentMessages = outboxMessages.filter((message) => !storedIds.has(message.id));
     return [...history.messages, ...unsentMessages.sort((left, right) => left.clientSequence - right.clientSequence)];
   }, [history.messages, outboxMessages]);
+  const messages = useMemo(() => {
+    if (pendingReactions.size === 0) return joinedMessages;
+    return joinedMessages.map((message) => {
+      const reaction = pendingReactions.get(message.id);
+      if (reaction?.conversationId !== id || message.state === 'recalled') return message;
+      return { ...message, reactions: applyReaction(message.reactions, userId, reaction.emoji) };
+    });
+  }, [joinedMessages, pendingReactions, id, userId]);
   return { ...history, messages };
 }

@@ -7,11 +7,13 @@ import { ConversationFooter } from '../components/conversation/ConversationFoote
 import { ConversationHistory } from '../components/conversation/ConversationHistory';
 import { ConversationTitle } from '../components/conversation/ConversationTitle';
 import { useChat } from '../hooks/useChat';
+import { useVoicePlaybackScope } from '../hooks/useVoicePlaybackScope';
 import type { ScreenProps } from '../types/routes';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {
   const { conversationId, messageId } = route.params;
   const chat = useChat(conversationId);
+  useVoicePlaybackScope();
   if (!chat) return <MissingChat />;
   return (
     <DetailScreenLayout

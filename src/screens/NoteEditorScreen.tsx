@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
+import { IconButton } from '../components/common/IconButton';
 import { InlineBanner } from '../components/common/InlineBanner';
 import { ThemedText } from '../components/common/ThemedText';
 import { MissingFavorite } from '../components/favorites/FavoritesLoader';
 import { NoteEditor } from '../components/favorites/NoteEditor';
 import { NoteSaveStatus } from '../components/favorites/NoteSaveStatus';
+import { useSendToChat } from '../components/favorites/useSendToChat';
 import { useAccountClient } from '../context/AccountContext';
 import { useConflictToast, useDeleteConfirmation, useFavorites } from '../hooks/useFavorites';
 import { createNoteDraft, type NoteDraftState } from '../services/favorites/noteDraft';
@@ -26,6 +28,7 @@ function OpenNote({ noteId, isStored }: { noteId: string; isStored: boolean }): 
   const limitError = useStore(draft, selectLimitError);
   const isConflictedCopy = useFavorites(({ getNote }) => getNote(noteId)?.isConflictedCopy);
   const requestDeletion = useDeleteConfirmation({ id: noteId, kind: 'note' }, true);
+  const sendToChat = useSendToChat();
   useEffect(() => draft.openDraft(), [draft]);
   useConflictToast();
 
@@ -38,6 +41,13 @@ function OpenNote({ noteId, isStored }: { noteId: string; isStored: boolean }): 
           </ThemedText>
           {isStored && <NoteSaveStatus noteId={noteId} isOverLimit={limitError !== null} />}
         </View>
+      }
+      actions={
+        <IconButton
+          icon="arrow-redo-outline"
+          label={t('messages.sendToChat')}
+          onPress={() => sendToChat({ ...draft.getState().content, kind: 'note' })}
+        />
       }
     >
       {(limitError || isConflictedCopy) && (

@@ -11,11 +11,13 @@ import { ScrollColumn } from '../components/common/ScrollColumn';
 import { ThemedText } from '../components/common/ThemedText';
 import { MissingFavorite } from '../components/favorites/FavoritesLoader';
 import { SavedItemSource } from '../components/favorites/SavedItemSource';
+import { useSendToChat } from '../components/favorites/useSendToChat';
 import { SavedAttachment } from '../components/media/SavedAttachment';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useChat } from '../hooks/useChat';
 import { useCopyText } from '../hooks/useCopyText';
 import { useDeleteConfirmation, useFavorites } from '../hooks/useFavorites';
+import { useVoicePlaybackScope } from '../hooks/useVoicePlaybackScope';
 import type { SavedItem } from '../types/favorite';
 import type { ScreenProps } from '../types/routes';
 import { formatDate } from '../utils/dateFormat';
@@ -27,6 +29,8 @@ function SavedItemDetails({ item }: { item: SavedItem }): ReactNode {
   const chat = useChat(conversationId);
   const copyText = useCopyText();
   const requestDeletion = useDeleteConfirmation(item, true);
+  const sendToChat = useSendToChat();
+  useVoicePlaybackScope();
   return (
     <DetailScreenLayout
       title={t(`favorites.savedTitles.${item.kind}`)}
@@ -48,6 +52,7 @@ function SavedItemDetails({ item }: { item: SavedItem }): ReactNode {
             {t('favorites.sentAt', { time: formatDate(sentAt, 'dateTime', i18n.language) })}
           </ThemedText>
         </GlassCard>
+        <ActionButton icon="arrow-redo-outline" label={t('messages.sendToChat')} onPress={() => sendToChat(item)} />
         {item.kind === 'message' && (
           <ActionButton
             variant="secondary"

@@ -69,6 +69,12 @@ export interface ConversationSummary {
 export interface Draft {
   id: string;
   text: string;
+  replyToMessageId?: string;
+}
+
+export interface TypingState {
+  userId: string;
+  serverUpdatedAt: number;
 }
 
 /** A conversation as this user sees it on this device. */

@@ -72,7 +72,7 @@ export interface ImageEncoding {
 /** Hands a stored file to the system. `stagingPath` is where a platform that needs a named copy may write one. */
 export type FileExporter = (file: NamedFile, stagingPath: string) => Promise<void>;
 
-/** The platform's pickers, image codecs, upload transport and network type. */
+/** The platform's pickers, image and audio codecs, upload transport and network type. */
 export interface MediaDevice {
   networkStatus: StoreApi<{ isOnWifi: boolean }>;
   /** Resolves to an empty list if the user cancels. */
@@ -82,6 +82,9 @@ export interface MediaDevice {
   /** The upright size. Rejects if the device cannot decode `content`. */
   measureImage(content: Blob): Promise<ImageSize>;
   encodeImage(content: Blob, encoding: ImageEncoding): Promise<Uint8Array<ArrayBuffer>>;
+  /** The recorder's output at `uri`, in a format that every platform plays. */
+  readRecording(uri: string): Promise<NamedFile>;
+  releaseRecording(uri: string): void;
   putContent: FileUploader;
   exporters: { save: FileExporter; share?: FileExporter };
 }
@@ -108,6 +111,15 @@ export type FileState =
   | { status: 'downloading'; percent: number }
   | { status: 'failed'; error: unknown }
   | { status: 'stored'; uri: string };
+
+/** The one voice message that is playing or paused. */
+export interface VoicePlaybackState {
+  /** A `MediaItem.id`. */
+  itemId?: string;
+  positionMs: number;
+  /** Set while it plays. */
+  controls?: { seekPlayer(positionMs: number): void; stopPlayer(): void };
+}
 
 export type StorageCategory = 'messages' | 'images' | 'files' | 'cache';
 

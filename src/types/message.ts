@@ -14,6 +14,8 @@ export interface Attachment {
   width?: number;
   height?: number;
   durationMs?: number;
+  /** The amplitude of a voice message over time, one hexadecimal digit per bar. */
+  waveform?: string;
 }
 
 export interface SystemEvent {
@@ -37,6 +39,22 @@ export interface MessageContent {
   isForwarded?: boolean;
 }
 
+/** One emoji per user id. */
+export type ReactionsByUser = Record<string, string>;
+
+export interface Reaction {
+  userId: string;
+  /** `null` after a removal. */
+  emoji: string | null;
+}
+
+/** The user's reaction to the message `id`, until the message's `reactions` field has it. */
+export interface PendingReaction extends Pick<Reaction, 'emoji'> {
+  id: string;
+  conversationId: string;
+  isAcknowledged?: boolean;
+}
+
 interface BaseMessage extends MessageContent {
   id: string;
   conversationId: string;
@@ -45,6 +63,8 @@ interface BaseMessage extends MessageContent {
   clientSequence: number;
   systemEvent?: SystemEvent;
   call?: CallSummary;
+  /** Written by a function. Absent when there are none. */
+  reactions?: ReactionsByUser;
 }
 
 export interface ServerMessage extends BaseMessage {

@@ -7,6 +7,11 @@ export type IconName = keyof typeof Ionicons.glyphMap;
 export interface MenuItem {
   label: string;
   icon: IconName;
+  /** Shown instead of `icon`. */
+  emoji?: string;
+  /** Compact items come first and share one row, without visible labels. */
+  isCompact?: boolean;
+  isSelected?: boolean;
   isDestructive?: boolean;
   /** An error or a rejection is shown in a toast. */
   onSelect(): unknown;

@@ -1,6 +1,6 @@
 // Rules about messages that the app and the functions share.
 import { RECALL_WINDOW_MS } from '../types/limits';
-import type { DeliveryState, Message, MessageContent, MessageOrderKey, ServerMessage } from '../types/message';
+import type { DeliveryState, Message, MessageOrderKey, ServerMessage } from '../types/message';
 import { takeGraphemes } from './text';
 
 const PREVIEW_GRAPHEME_COUNT = 120;
@@ -21,13 +21,19 @@ export function getMessagesPath(conversationId: string): string {
   return `conversations/${conversationId}/messages`;
 }
 
-export function toPreviewMessage<T extends Pick<MessageContent, 'body'>>(message: T): T {
-  return message.body ? { ...message, body: takeGraphemes(message.body, PREVIEW_GRAPHEME_COUNT) } : message;
+export function toPreviewMessage<T extends Pick<Message, 'body' | 'reactions'>>(message: T): T {
+  const { reactions, ...preview } = message;
+  return (message.body ? { ...preview, body: takeGraphemes(message.body, PREVIEW_GRAPHEME_COUNT) } : preview) as T;
 }
 
 /** Whether the message has text or an attachment that a person sent. */
 export function hasUserContent(message: Message): boolean {
   return message.state !== 'recalled' && message.kind !== 'system' && message.kind !== 'call';
+}
+
+/** Whether a reply or a reaction can refer to the message. */
+export function canReferenceMessage(message: Message): boolean {
+  return message.state === 'sent' && hasUserContent(message);
 }
 
 export function countsAsUnread(message: ServerMessage, userId: string): boolean {

@@ -33,6 +33,8 @@ function createFakeMediaDevice(): MediaDevice {
       return { width: header.readUInt32BE(16), height: header.readUInt32BE(20) };
     },
     encodeImage: async (_, { outputSize }) => generatePng(outputSize),
+    readRecording: async (uri) => ({ content: new Blob([uri]), fileName: 'voice.m4a', mime: 'audio/mp4' }),
+    releaseRecording: () => undefined,
     putContent: async (url, body, { headers, signal }) =>
       (await fetch(url, { method: 'PUT', body, headers, signal })).status,
     exporters: { save: async () => undefined, share: async () => undefined },

@@ -7,7 +7,7 @@ import type { ServerMessage } from '../../../src/types/message';
 import { canRecallMessage, getMessagesPath } from '../../../src/utils/messages';
 import { database, readDocument, SERVER_TIME } from '../common/database';
 
-const CONTENT_FIELDS = ['body', 'attachment', 'replyToMessageId', 'isForwarded'];
+const CONTENT_FIELDS = ['body', 'attachment', 'replyToMessageId', 'isForwarded', 'reactions'];
 
 function buildRecallFields(fieldPrefix: string): Record<string, unknown> {
   return {

@@ -5,8 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
 import { useConversationMessages } from '../../hooks/useConversationMessages';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
+import { useMessageJump } from '../../hooks/useMessageJump';
 import { EmptyState, LoadingState } from '../common/EmptyState';
 import { MessageList } from './MessageList';
+import { OpenMessageContext } from './MessageQuote';
 
 interface ConversationHistoryProps {
   conversationId: string;
@@ -26,6 +28,7 @@ export const ConversationHistory = memo(function ConversationHistory({
   const { messaging } = useAccountClient();
   const isOnline = useDeviceStatus('isOnline');
   const { messages, isLoaded, hasSynced, hasOlder } = useConversationMessages({ id: conversationId, isMember });
+  const { jumpCount, highlightedId, jumpToMessage } = useMessageJump(conversationId);
   const [isTargetLoaded, setIsTargetLoaded] = useState(!targetMessageId);
   // Messages that arrive in a chat that is open and empty are seen as they come.
   const [wasEmpty, setWasEmpty] = useState(false);
@@ -44,12 +47,13 @@ export const ConversationHistory = memo(function ConversationHistory({
     if (messages.length > 0)
       return (
         <MessageList
+          key={jumpCount}
           conversationId={conversationId}
           messages={messages}
           isGroup={isGroup}
           hasOlder={hasOlder}
-          opensAtUnread={!wasEmpty}
-          targetMessageId={targetMessageId}
+          opensAtUnread={!wasEmpty && jumpCount === 0}
+          targetMessageId={jumpCount === 0 ? targetMessageId : highlightedId}
         />
       );
     if (!isMember) return null;
@@ -57,7 +61,11 @@ export const ConversationHistory = memo(function ConversationHistory({
     return isOnline ? <LoadingState /> : <EmptyState icon="cloud-offline-outline" text={t('chats.historyOffline')} />;
   }
 
-  return <View style={styles.history}>{renderContent()}</View>;
+  return (
+    <View style={styles.history}>
+      <OpenMessageContext value={jumpToMessage}>{renderContent()}</OpenMessageContext>
+    </View>
+  );
 });
 
 const styles = StyleSheet.create({ history: { flex: 1 } });

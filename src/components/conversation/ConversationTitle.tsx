@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS } from '../../config/designTokens';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { usePeerTyping } from '../../hooks/usePeerTyping';
 import type { Chat } from '../../types/conversation';
 import { PressableSurface } from '../common/PressableSurface';
 import { getChatAvatarSubject, ProfileAvatar } from '../common/ProfileAvatar';
@@ -12,6 +13,8 @@ import { ThemedText } from '../common/ThemedText';
 export function ConversationTitle({ chat }: { chat: Chat }): ReactNode {
   const { t } = useTranslation();
   const { pushDetail } = useAppNavigation();
+  const isPeerTyping = usePeerTyping(chat);
+  const subtitle = chat.peer ? `@${chat.peer.handle}` : t('groups.memberCount', { count: chat.memberCount });
   const infoTitle = t(chat.kind === 'group' ? 'groups.infoTitle' : 'contacts.infoTitle');
   return (
     <PressableSurface
@@ -25,8 +28,8 @@ export function ConversationTitle({ chat }: { chat: Chat }): ReactNode {
           {chat.title}
         </ThemedText>
         {chat.isMember && (
-          <ThemedText variant="detail" tone="secondary" numberOfLines={1}>
-            {chat.peer ? `@${chat.peer.handle}` : t('groups.memberCount', { count: chat.memberCount })}
+          <ThemedText variant="detail" tone={isPeerTyping ? 'accent' : 'secondary'} numberOfLines={1}>
+            {isPeerTyping ? t('messages.typing') : subtitle}
           </ThemedText>
         )}
       </View>

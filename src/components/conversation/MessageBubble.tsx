@@ -13,6 +13,7 @@ import { LinkedText } from '../common/LinkedText';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
 import { AttachmentContent } from '../media/AttachmentContent';
+import { MessageQuote } from './MessageQuote';
 
 const STATE_ICONS = {
   sending: { name: 'time-outline', tone: 'secondary' },
@@ -33,6 +34,7 @@ export function MessageBubble({ message, deliveryState, onLongPress }: MessageBu
   const { outgoingFill, divider } = usePalette();
   const isOwn = deliveryState !== undefined;
   const tone = isOwn ? 'primary' : 'inverse';
+  const isStacked = Boolean(message.attachment || message.replyToMessageId || message.isForwarded);
 
   function renderContent(): ReactNode {
     if (message.state === 'recalled') {
@@ -45,7 +47,7 @@ export function MessageBubble({ message, deliveryState, onLongPress }: MessageBu
     if (message.call) return <CallRecordContent message={message} tone={tone} onLongPress={onLongPress} />;
     if (message.attachment) return <AttachmentContent message={message} tone={tone} onLongPress={onLongPress} />;
     return (
-      <ThemedText tone={tone} style={styles.text}>
+      <ThemedText tone={tone} style={isStacked ? styles.stackedText : styles.text}>
         <LinkedText text={message.body ?? ''} />
       </ThemedText>
     );
@@ -56,12 +58,20 @@ export function MessageBubble({ message, deliveryState, onLongPress }: MessageBu
       colors={isOwn ? [outgoingFill, outgoingFill] : PRIMARY_GRADIENT}
       style={[
         styles.bubble,
-        message.attachment && styles.attachmentBubble,
+        isStacked && styles.stackedBubble,
         isOwn ? [styles.outgoing, { borderColor: divider }] : styles.incoming,
       ]}
     >
+      {message.isForwarded && (
+        <ThemedText variant="caption" tone={isOwn ? 'secondary' : 'inverse'} style={styles.stackedText}>
+          <ThemedIcon name="arrow-redo" size={11} tone={isOwn ? 'secondary' : 'inverse'} /> {t('messages.forwarded')}
+        </ThemedText>
+      )}
+      {message.replyToMessageId !== undefined && (
+        <MessageQuote message={message} tone={tone} onLongPress={onLongPress} />
+      )}
       {renderContent()}
-      <View style={[styles.footer, message.attachment && styles.attachmentFooter]}>
+      <View style={[styles.footer, isStacked && styles.stackedFooter]}>
         <ThemedText variant="caption" tone={isOwn ? 'secondary' : 'inverse'} style={styles.time}>
           {formatDate(getMessageTime(message), 'time', i18n.language)}
         </ThemedText>
@@ -89,8 +99,15 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADIUS.row,
     boxShadow: BOX_SHADOW.low,
   },
-  attachmentBubble: { flexDirection: 'column', flexWrap: 'nowrap', paddingHorizontal: 4, paddingVertical: 4 },
-  attachmentFooter: { paddingTop: 2, paddingRight: 8 },
+  stackedBubble: {
+    flexDirection: 'column',
+    flexWrap: 'nowrap',
+    alignItems: 'stretch',
+    paddingHorizontal: 4,
+    paddingVertical: 4,
+  },
+  stackedText: { paddingHorizontal: 9, paddingTop: 3 },
+  stackedFooter: { paddingTop: 2, paddingRight: 8 },
   incoming: { borderBottomLeftRadius: 4 },
   outgoing: { borderBottomRightRadius: 4, borderWidth: 1 },
   text: { flexShrink: 1, maxWidth: '100%' },

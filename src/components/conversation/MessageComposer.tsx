@@ -1,16 +1,21 @@
-// The message field with its Attach and Send buttons. The text is kept as the chat's draft.
-import { memo, useRef, useState, type ReactNode } from 'react';
+// The message field with its Attach, Record and Send buttons. The text and the reply target are kept as the chat's draft.
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type TextInput, type TextInputKeyPressEvent, type TextStyle } from 'react-native';
+import { useStore } from 'zustand';
 import { CORNER_RADIUS } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { MESSAGE_BODY_LIMIT } from '../../types/limits';
 import { validateText } from '../../utils/text';
+import { createLazyComponent } from '../common/createLazyComponent';
 import { IconButton } from '../common/IconButton';
 import { InlineBanner } from '../common/InlineBanner';
 import { InputBox } from '../common/InputBox';
 import { LengthCounter } from '../common/LengthCounter';
 import { AttachmentButton } from '../media/AttachmentButton';
+import { DraftQuote } from './MessageQuote';
+
+const RecordingBar = createLazyComponent(async () => (await import('../media/AttachmentView')).RecordingBar);
 
 const LINE_HEIGHT = 22;
 const MAX_LINE_COUNT = 6;
@@ -29,28 +34,55 @@ export const MessageComposer = memo(function MessageComposer({
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState(() => messaging.tables.drafts.getRecord(conversationId)?.text ?? '');
   const validity = validateText(text.trim(), MESSAGE_BODY_LIMIT);
+  const [isRecorderOpen, setIsRecorderOpen] = useState(false);
+  const replyTargetId = useStore(
+    messaging.tables.drafts,
+    ({ records }) => records.get(conversationId)?.replyToMessageId,
+  );
+
+  useEffect(() => {
+    if (!replyTargetId) return;
+    // A closing menu first returns the focus to its trigger.
+    const timer = setTimeout(() => inputRef.current?.focus());
+    return () => clearTimeout(timer);
+  }, [replyTargetId]);
 
   function changeText(newText: string): void {
     setText(newText);
     messaging.saveDraft(conversationId, newText);
+    if (newText !== '') messaging.reportTyping(conversationId);
   }
 
   function submitText(): void {
     if (validity !== 'valid') return;
-    messaging.sendText(conversationId, text);
+    messaging.sendText(conversationId, text, { replyToMessageId: messaging.takeReplyTarget(conversationId) });
     changeText('');
     inputRef.current?.focus();
   }
 
   function handleKeyPress(event: TextInputKeyPressEvent): void {
     const { key, shiftKey, isComposing, keyCode } = event.nativeEvent as unknown as KeyboardEvent;
-    if (key !== 'Enter' || shiftKey || isComposing || keyCode === IME_KEY_CODE) return;
+    if (isComposing || keyCode === IME_KEY_CODE) return;
+    if (key === 'Escape') messaging.setReplyTarget(conversationId, undefined);
+    if (key !== 'Enter' || shiftKey) return;
     event.preventDefault();
     submitText();
   }
 
+  const quote = replyTargetId !== undefined && <DraftQuote conversationId={conversationId} messageId={replyTargetId} />;
+  if (isRecorderOpen) {
+    return (
+      <View>
+        {quote}
+        <View style={styles.recorder}>
+          <RecordingBar conversationId={conversationId} onOpenChange={setIsRecorderOpen} />
+        </View>
+      </View>
+    );
+  }
   return (
     <View>
+      {quote}
       {validity === 'tooLong' && <InlineBanner isError icon="alert-circle-outline" text={t('chats.errors.tooLong')} />}
       <View style={styles.counter}>
         <LengthCounter text={text} limit={MESSAGE_BODY_LIMIT} />
@@ -71,10 +103,10 @@ export const MessageComposer = memo(function MessageComposer({
         />
         <IconButton
           variant="primary"
-          icon="send"
-          label={t('chats.send')}
-          disabled={validity !== 'valid'}
-          onPress={submitText}
+          icon={text ? 'send' : 'mic'}
+          label={t(text ? 'chats.send' : 'messages.voice.record')}
+          disabled={text !== '' && validity !== 'valid'}
+          onPress={text ? submitText : () => setIsRecorderOpen(true)}
         />
       </View>
     </View>
@@ -83,6 +115,7 @@ export const MessageComposer = memo(function MessageComposer({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, padding: 8 },
+  recorder: { minHeight: 62, justifyContent: 'center', padding: 8 },
   counter: { paddingHorizontal: 16 },
   box: { flex: 1, borderRadius: CORNER_RADIUS.card },
   input: {

@@ -13,7 +13,9 @@ import { MenuTarget } from '../common/MenuTarget';
 import { ProfileAvatar } from '../common/ProfileAvatar';
 import { ThemedText } from '../common/ThemedText';
 import { MessageBubble } from './MessageBubble';
+import { MessageRowFrame } from './MessageRowFrame';
 import { DateSeparator, UnreadDivider } from './MessageSeparators';
+import { ReactionChips } from './ReactionChips';
 import { SendFailureNotice } from './SendFailureNotice';
 
 const AVATAR_SIZE = 32;
@@ -49,7 +51,8 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
           {describeMessage(message, profiles, t)}
         </ThemedText>
       ) : (
-        <View
+        <MessageRowFrame
+          message={message}
           testID="message-row"
           style={[
             styles.row,
@@ -75,7 +78,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
               <Pressable
                 {...triggerProps}
                 testID="message-bubble"
-                accessible={message.kind === 'text'}
+                accessible={message.kind === 'text' && !message.replyToMessageId}
                 style={styles.bubbleFrame}
               >
                 <MessageBubble
@@ -86,8 +89,9 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
               </Pressable>
             )}
           </MenuTarget>
+          {message.reactions && <ReactionChips message={message} />}
           {message.state === 'failed' && <SendFailureNotice message={message} />}
-        </View>
+        </MessageRowFrame>
       )}
     </>
   );

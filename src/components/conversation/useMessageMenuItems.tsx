@@ -2,37 +2,87 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountClient } from '../../context/AccountContext';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useFavoriteMenuItems } from '../../hooks/useFavoriteMenuItems';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { Message } from '../../types/message';
 import type { MenuItem } from '../../types/overlays';
-import { canRecallMessage } from '../../utils/messages';
+import { canSaveMessage } from '../../utils/favorites';
+import { canRecallMessage, canReferenceMessage } from '../../utils/messages';
+import { REACTION_EMOJIS } from '../../utils/reactions';
 import { createLazyComponent } from '../common/createLazyComponent';
+import { useChatPicker } from './useChatPicker';
+
+const MENU_EMOJI_COUNT = 5;
 
 const MessageReaders = createLazyComponent(async () => (await import('../groups/MessageReaders')).MessageReaders);
+const NotePicker = createLazyComponent(async () => (await import('../favorites/NotePicker')).NotePicker);
+const ReactionSheet = createLazyComponent(async () => (await import('./ReactionSheet')).ReactionSheet);
 
 export function useMessageMenuItems(): (message: Message) => MenuItem[] {
   const { t } = useTranslation();
   const { messaging, clock, userId } = useAccountClient();
-  const { showToast, openSheet, requestConfirmation } = useOverlays();
+  const { openSheet, requestConfirmation } = useOverlays();
+  const copyText = useCopyText();
+  const openChatPicker = useChatPicker();
   const getFavoriteItems = useFavoriteMenuItems();
 
   return useCallback(
     (message) => {
-      const { body } = message;
+      const { id, conversationId, kind, body, attachment, reactions } = message;
+      const chat = messaging.chatList.getState().chats.get(conversationId);
+      const todoText = kind === 'file' ? attachment?.fileName : body;
       const items: MenuItem[] = [];
-      if (body) {
-        items.push({
-          label: t('chats.copy'),
-          icon: 'copy-outline',
-          async onSelect() {
-            await (await import('expo-clipboard')).setStringAsync(body);
-            showToast({ title: t('chats.copied') });
+      const openReactions = (): void =>
+        openSheet({
+          title: t('messages.reactions'),
+          renderContent: (closeSheet) => <ReactionSheet message={message} onClose={closeSheet} />,
+        });
+
+      if (chat?.isMember && canReferenceMessage(message)) {
+        for (const emoji of REACTION_EMOJIS.slice(0, MENU_EMOJI_COUNT)) {
+          const isSelected = reactions?.[userId] === emoji;
+          items.push({
+            label: isSelected ? t('messages.removeReaction', { emoji }) : emoji,
+            icon: 'happy-outline',
+            emoji,
+            isCompact: true,
+            isSelected,
+            onSelect: () => messaging.setReaction(message, isSelected ? null : emoji),
+          });
+        }
+        items.push(
+          { label: t('messages.moreReactions'), icon: 'add', isCompact: true, onSelect: openReactions },
+          {
+            label: t('messages.reply'),
+            icon: 'arrow-undo-outline',
+            onSelect: () => messaging.setReplyTarget(conversationId, id),
           },
+        );
+      }
+      if (canSaveMessage(message)) {
+        items.push({
+          label: t('messages.forward'),
+          icon: 'arrow-redo-outline',
+          onSelect: () => openChatPicker(t('messages.forward'), [{ kind, body, attachment, isForwarded: true }]),
         });
       }
+      if (body) items.push({ label: t('chats.copy'), icon: 'copy-outline', onSelect: () => copyText(body) });
       items.push(...getFavoriteItems(message));
-      const chat = messaging.chatList.getState().chats.get(message.conversationId);
+      if (todoText) {
+        items.push({
+          label: t('messages.addToNote'),
+          icon: 'checkbox-outline',
+          onSelect: () =>
+            openSheet({
+              title: t('messages.addToNote'),
+              renderContent: (closeSheet) => <NotePicker todoText={todoText} onClose={closeSheet} />,
+            }),
+        });
+      }
+      if (reactions && chat?.kind === 'group') {
+        items.push({ label: t('messages.reactions'), icon: 'happy-outline', onSelect: openReactions });
+      }
       if (chat?.kind === 'group' && chat.isMember && message.senderId === userId && message.serverAt !== null) {
         items.push({
           label: t('groups.details'),
@@ -63,6 +113,6 @@ export function useMessageMenuItems(): (message: Message) => MenuItem[] {
       });
       return items;
     },
-    [t, messaging, clock, userId, showToast, openSheet, requestConfirmation, getFavoriteItems],
+    [t, messaging, clock, userId, copyText, openChatPicker, openSheet, requestConfirmation, getFavoriteItems],
   );
 }

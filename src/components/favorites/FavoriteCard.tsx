@@ -15,15 +15,21 @@ import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
 import { NoteCardContent } from './NoteCardContent';
 import { SavedItemSource } from './SavedItemSource';
+import { useSendToChat } from './useSendToChat';
 
 const EXCERPT_GRAPHEME_COUNT = 400;
 
 function SavedItemCardContent({ item }: { item: SavedItem }): ReactNode {
+  const { t } = useTranslation();
+  function getExcerpt(): string {
+    if (item.kind === 'message') return takeGraphemes(item.bodyMarkdown, EXCERPT_GRAPHEME_COUNT);
+    return item.attachmentKind === 'voice' ? t('chats.kinds.voice') : item.attachment.fileName;
+  }
   return (
     <>
       <SavedItemSource item={item} />
       <ThemedText variant="help" numberOfLines={3}>
-        {item.kind === 'file' ? item.attachment.fileName : takeGraphemes(item.bodyMarkdown, EXCERPT_GRAPHEME_COUNT)}
+        {getExcerpt()}
       </ThemedText>
     </>
   );
@@ -39,7 +45,9 @@ export const FavoriteCard = memo(function FavoriteCard({ favorite, isSelected }:
   const { openDetail } = useAppNavigation();
   const requestDeletion = useDeleteConfirmation(favorite, isSelected);
   const isUnsynced = useFavorites(({ tables }) => tables.edits.getRecord(favorite.id) !== undefined);
+  const sendToChat = useSendToChat();
   const getMenuItems = (): MenuItem[] => [
+    { label: t('messages.sendToChat'), icon: 'arrow-redo-outline', onSelect: () => sendToChat(favorite) },
     { label: t('common.delete'), icon: 'trash-outline', isDestructive: true, onSelect: requestDeletion },
   ];
   return (

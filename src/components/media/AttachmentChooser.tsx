@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
+import { useAccountClient } from '../../context/AccountContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useMediaLibrary } from '../../hooks/useMediaLibrary';
@@ -29,6 +30,7 @@ interface AttachmentChooserProps {
 
 export function AttachmentChooser({ conversationId, droppedFiles, onClose }: AttachmentChooserProps): ReactNode {
   const { t } = useTranslation();
+  const { messaging } = useAccountClient();
   const { selectedFill } = usePalette();
   const { openSheet, runWithErrorToast } = useOverlays();
   const { runAction, isPending } = useAsyncAction();
@@ -37,7 +39,11 @@ export function AttachmentChooser({ conversationId, droppedFiles, onClose }: Att
 
   const submitFiles = (files: OutgoingFile[]): Promise<void> =>
     runAction(async () => {
-      const refusals = await library.sendFiles(conversationId, files);
+      const replyToMessageId = messaging.takeReplyTarget(conversationId);
+      const refusals = await library.sendFiles(
+        conversationId,
+        files.map((file, index) => (index === 0 ? { ...file, replyToMessageId } : file)),
+      );
       if (refusals.length === 0) return onClose();
       openSheet({
         title: t('media.refusalsTitle'),

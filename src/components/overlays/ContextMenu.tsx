@@ -15,6 +15,7 @@ import { ThemedText } from '../common/ThemedText';
 import { Backdrop } from './Backdrop';
 
 const MENU_WIDTH = 240;
+const COMPACT_ROW_MENU_WIDTH = 280;
 const ITEM_HEIGHT = 46;
 const FOCUS_STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
 
@@ -24,12 +25,15 @@ export function ContextMenu({ items, anchor, onClose }: MenuRequest & { onClose(
   const { runWithErrorToast } = useOverlays();
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const [height, setHeight] = useState(items.length * ITEM_HEIGHT);
+  const compactCount = items.filter(({ isCompact }) => isCompact).length;
+  const width = compactCount > 0 ? COMPACT_ROW_MENU_WIDTH : MENU_WIDTH;
+  const [height, setHeight] = useState((items.length - Math.max(0, compactCount - 1)) * ITEM_HEIGHT);
   const [activeIndex, setActiveIndex] = useState(-1);
   const itemRefs = useRef<(View | null)[]>([]);
   const margin = LAYOUT.listGutter;
   const frame = {
-    left: Math.max(margin, Math.min(anchor.x, windowSize.width - MENU_WIDTH - margin)),
+    width,
+    left: Math.max(margin, Math.min(anchor.x, windowSize.width - width - margin)),
     top: Math.max(insets.top + margin, Math.min(anchor.y, windowSize.height - insets.bottom - height - margin)),
     maxHeight: windowSize.height - insets.top - insets.bottom - 2 * margin,
   };
@@ -48,7 +52,7 @@ export function ContextMenu({ items, anchor, onClose }: MenuRequest & { onClose(
         style={[styles.menu, palette.bevel, frame, { backgroundColor: palette.overlay }]}
       >
         <ScrollView role="menu" contentContainerStyle={styles.items}>
-          {items.map(({ label, icon, isDestructive, onSelect }, index) => (
+          {items.map(({ label, icon, emoji, isCompact, isSelected, isDestructive, onSelect }, index) => (
             <PressableSurface
               key={label}
               ref={(view) => void (itemRefs.current[index] = view)}
@@ -60,12 +64,25 @@ export function ContextMenu({ items, anchor, onClose }: MenuRequest & { onClose(
                 onClose();
                 void runWithErrorToast(onSelect);
               }}
-              style={[styles.item, index === activeIndex && { backgroundColor: palette.selectedFill }]}
+              style={[
+                styles.item,
+                isCompact && styles.compactItem,
+                isSelected && { borderWidth: 1.5, borderColor: palette.text.accent },
+                index === activeIndex && { backgroundColor: palette.selectedFill },
+              ]}
             >
-              <ThemedIcon name={icon} tone={isDestructive ? 'destructive' : 'accent'} />
-              <ThemedText variant="label" tone={isDestructive ? 'destructive' : 'primary'} style={styles.label}>
-                {label}
-              </ThemedText>
+              {emoji ? (
+                <ThemedText variant="title" allowFontScaling={false}>
+                  {emoji}
+                </ThemedText>
+              ) : (
+                <ThemedIcon name={icon} tone={isDestructive ? 'destructive' : 'accent'} />
+              )}
+              {!isCompact && (
+                <ThemedText variant="label" tone={isDestructive ? 'destructive' : 'primary'} style={styles.label}>
+                  {label}
+                </ThemedText>
+              )}
             </PressableSurface>
           ))}
         </ScrollView>
@@ -75,9 +92,10 @@ export function ContextMenu({ items, anchor, onClose }: MenuRequest & { onClose(
 }
 
 const styles = StyleSheet.create({
-  menu: { position: 'absolute', width: MENU_WIDTH, borderRadius: CORNER_RADIUS.row, boxShadow: BOX_SHADOW.high },
-  items: { padding: 5 },
+  menu: { position: 'absolute', borderRadius: CORNER_RADIUS.row, boxShadow: BOX_SHADOW.high },
+  items: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', padding: 5 },
   item: {
+    width: '100%',
     minHeight: ITEM_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
@@ -85,5 +103,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     borderRadius: 12,
   },
+  compactItem: { width: LAYOUT.touchTarget, justifyContent: 'center', paddingHorizontal: 0 },
   label: { flex: 1 },
 });

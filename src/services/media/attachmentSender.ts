@@ -14,7 +14,7 @@ import { createPercentListener, toAppError } from './transfers';
 const IMAGE_ONLY_REASONS: ErrorReason[] = ['media.errors.imageTooLarge', 'media.errors.undecodable'];
 
 export interface OutgoingFile
-  extends NamedFile, Pick<Attachment, 'durationMs'>, Pick<MessageContent, 'replyToMessageId'> {
+  extends NamedFile, Pick<Attachment, 'durationMs' | 'waveform'>, Pick<MessageContent, 'replyToMessageId'> {
   kind: AttachmentKind;
 }
 
@@ -40,7 +40,7 @@ export function createAttachmentSender(context: MediaContext): AttachmentSender 
   const uploadPercents = createRecordStore<number>();
 
   async function enqueueFile(conversationId: string, file: OutgoingFile): Promise<void> {
-    const { kind, content, durationMs, replyToMessageId } = file;
+    const { kind, content, durationMs, waveform, replyToMessageId } = file;
     assertMediaSize('file', content.size);
     assertMediaSize(kind, content.size);
     const image = kind === 'image' ? await prepareImage(device, file) : undefined;
@@ -53,6 +53,7 @@ export function createAttachmentSender(context: MediaContext): AttachmentSender 
       width: image?.width,
       height: image?.height,
       durationMs: durationMs && Math.round(durationMs),
+      waveform,
     };
     // A converted image can be larger than its source.
     assertMediaSize(kind, attachment.bytes);

@@ -19,6 +19,7 @@ const EXTENSIONS = new Map([
   ['image/gif', '.gif'],
   ['image/webp', '.webp'],
   ['audio/mp4', '.m4a'],
+  ['audio/wav', '.wav'],
   ['audio/webm', '.webm'],
 ]);
 const MAX_NAME_BYTES = 255;

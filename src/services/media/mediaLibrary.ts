@@ -1,6 +1,7 @@
 // Composes sending, downloads, avatars and storage management for one account.
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { AppError } from '../../types/errors';
-import type { MediaDevice } from '../../types/media';
+import type { MediaDevice, VoicePlaybackState } from '../../types/media';
 import { createSerialQueue } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
 import { createAttachmentFiles, type AttachmentFiles } from './attachmentFiles';
@@ -13,6 +14,7 @@ import { createStorageManager, type StorageManager } from './storageManager';
 
 export interface MediaLibrary extends AttachmentSender, AttachmentFiles, Avatars, StorageManager {
   device: MediaDevice;
+  voicePlayback: StoreApi<VoicePlaybackState>;
 }
 
 export function createMediaLibrary(
@@ -36,6 +38,7 @@ export function createMediaLibrary(
   const downloads = createDownloads(context);
   return {
     device,
+    voicePlayback: createStore<VoicePlaybackState>(() => ({ positionMs: 0 })),
     ...createAttachmentSender(context),
     ...createAttachmentFiles(context, downloads),
     ...createAvatars(context, downloads),

@@ -1,5 +1,5 @@
 // What a user can do to a chat or a message.
-import type { LocalChatPrefs } from '../../types/conversation';
+import type { Draft, LocalChatPrefs } from '../../types/conversation';
 import { AppError } from '../../types/errors';
 import { MESSAGE_BODY_LIMIT } from '../../types/limits';
 import type { Message, MessageContent, OutboxMessage } from '../../types/message';
@@ -18,7 +18,13 @@ export interface ChatActions {
     text: string,
     options?: Pick<MessageContent, 'replyToMessageId' | 'isForwarded'>,
   ): OutboxMessage;
+  /** Queues `contents`, in order, in each conversation. An attachment keeps its object, so nothing is uploaded. */
+  sendToChats(conversationIds: string[], contents: MessageContent[]): void;
   saveDraft(conversationId: string, text: string): void;
+  /** Stores, with the draft, the message that the next sent message replies to. */
+  setReplyTarget(conversationId: string, messageId: string | undefined): void;
+  /** Removes the draft's reply target and returns it. */
+  takeReplyTarget(conversationId: string): string | undefined;
   /** Delete for me, on all of the user's devices. */
   hideMessage(message: Message): void;
   recallMessage(message: Message): Promise<void>;
@@ -43,6 +49,11 @@ export function createChatActions(
 
   function updatePrefs(id: string, fields: Partial<LocalChatPrefs>): void {
     void tables.prefs.putRecords([{ ...tables.prefs.getRecord(id), ...fields, id }]);
+  }
+
+  function updateDraft(id: string, fields: Partial<Draft>): void {
+    const draft = { id, text: '', ...tables.drafts.getRecord(id), ...fields };
+    void (draft.text || draft.replyToMessageId ? tables.drafts.putRecords([draft]) : tables.drafts.removeRecords([id]));
   }
 
   function hideMessage({ id, conversationId }: Message): void {
@@ -80,8 +91,17 @@ export function createChatActions(
       }
       return outbox.enqueueMessage(conversationId, { ...options, kind: 'text', body });
     },
-    saveDraft(id, text) {
-      void (text === '' ? tables.drafts.removeRecords([id]) : tables.drafts.putRecords([{ id, text }]));
+    sendToChats(conversationIds, contents) {
+      for (const conversationId of conversationIds) {
+        for (const content of contents) outbox.enqueueMessage(conversationId, content);
+      }
+    },
+    saveDraft: (conversationId, text) => updateDraft(conversationId, { text }),
+    setReplyTarget: (conversationId, replyToMessageId) => updateDraft(conversationId, { replyToMessageId }),
+    takeReplyTarget(conversationId) {
+      const messageId = tables.drafts.getRecord(conversationId)?.replyToMessageId;
+      if (messageId) updateDraft(conversationId, { replyToMessageId: undefined });
+      return messageId;
     },
     recallMessage: ({ conversationId, id }) =>
       core.callFunction(recallMessageContract, { conversationId, messageId: id }),

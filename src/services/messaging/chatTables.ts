@@ -8,12 +8,12 @@ import type {
   Membership,
   Roster,
 } from '../../types/conversation';
-import type { HiddenMessage, OutboxMessage, ServerMessage } from '../../types/message';
+import type { HiddenMessage, OutboxMessage, PendingReaction, ServerMessage } from '../../types/message';
 import type { AccountCore } from '../account/accountCore';
 import { createRecordTable, getRecordId, type RecordTable } from '../storage/recordTable';
 import { createSyncedTable, type SyncedTable } from '../sync/syncedTable';
 
-/** Keyed by conversation id, except `hiddenMessages` and `outbox`, which are keyed by message id. */
+/** Keyed by conversation id, except `hiddenMessages`, `outbox` and `pendingReactions`, which are keyed by message id. */
 export type ChatTables = {
   conversations: SyncedTable<Conversation>;
   memberships: SyncedTable<Membership>;
@@ -26,6 +26,7 @@ export type ChatTables = {
   prefs: RecordTable<LocalChatPrefs>;
   drafts: RecordTable<Draft>;
   outbox: RecordTable<OutboxMessage>;
+  pendingReactions: RecordTable<PendingReaction>;
 };
 
 export function createChatTables(core: AccountCore): ChatTables {
@@ -57,6 +58,7 @@ export function createChatTables(core: AccountCore): ChatTables {
     prefs: createLocalTable('chatPrefs'),
     drafts: createLocalTable('drafts'),
     outbox: createLocalTable('outbox'),
+    pendingReactions: createLocalTable('pendingReactions'),
   };
 }
 

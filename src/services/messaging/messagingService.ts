@@ -9,17 +9,23 @@ import { createChatList, type ChatList } from './chatList';
 import { createChatTables, isMessageVisible, type ChatTables } from './chatTables';
 import { createConversationSync, type ConversationSync } from './conversationSync';
 import { createMessageHistory, type MessageHistory } from './messageHistory';
+import type { LookupCache } from './messageLookup';
 import { getPageKeyPrefix } from './messagePageStore';
 import { createOutbox, type Outbox } from './outbox';
+import { createReactionSender, type ReactionSender } from './reactionSender';
 import { createReadMarkers, type ReadMarkers } from './readMarkers';
 import { startRosterSync } from './rosterSync';
+import { createTypingStates, type TypingStates } from './typingStates';
 
-export interface MessagingService extends AccountService, ChatActions, ReadMarkers {
+export interface MessagingService extends AccountService, ChatActions, ReadMarkers, TypingStates {
   tables: ChatTables;
   chatList: ChatList;
   outbox: Outbox;
   getHistory(conversationId: string): MessageHistory;
   retainConversation: ConversationSync['retainConversation'];
+  setReaction: ReactionSender['setReaction'];
+  /** Resolves to `null` if the message is missing, denied or unreachable. The result may be hidden or cleared. */
+  findMessage(conversationId: string, messageId: string): Promise<ServerMessage | null>;
   /** Every visible message of the conversation that is stored on this device, oldest first. */
   readStoredMessages(conversationId: string): Promise<ServerMessage[]>;
 }
@@ -28,6 +34,8 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
   const tables = createChatTables(core);
   const histories = new Map<string, MessageHistory>();
   const outbox = createOutbox(core, tables.outbox);
+  const reactionSender = createReactionSender(core, tables.pendingReactions);
+  const lookupCache: LookupCache = new Map();
   const chatList = createChatList(core, tables, contacts);
   const conversationSync = createConversationSync(core, tables, getHistory);
 
@@ -45,11 +53,15 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
   return {
     ...createChatActions(core, tables, outbox, getHistory),
     ...createReadMarkers(core, tables),
+    ...createTypingStates(core, tables),
     tables,
     chatList,
     outbox,
     getHistory,
     retainConversation: conversationSync.retainConversation,
+    setReaction: reactionSender.setReaction,
+    findMessage: async (conversationId, messageId) =>
+      (await import('./messageLookup')).lookUpMessage(core, lookupCache, conversationId, messageId),
     async loadLocalState() {
       await Promise.all(Object.values(tables).map((table) => table.loadRecords()));
       tables.hiddenMessages.subscribe((state, previousState) => {
@@ -59,6 +71,7 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
     },
     startSync() {
       outbox.startSending();
+      reactionSender.startSending();
       for (const table of Object.values(tables)) {
         if ('startSync' in table) table.startSync();
       }

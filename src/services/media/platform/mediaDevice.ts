@@ -98,6 +98,11 @@ export function createMediaDevice(): MediaDevice {
       const file = new File(uri);
       return file.bytes().finally(() => file.delete());
     },
+    readRecording: async (uri) => ({ content: new File(uri), fileName: 'voice.m4a', mime: 'audio/mp4' }),
+    releaseRecording(uri) {
+      const file = new File(uri);
+      if (file.exists) file.delete();
+    },
     async putContent(url, content, { headers, onProgress, signal }) {
       const { status } = await (content as File).upload(url, {
         httpMethod: 'PUT',

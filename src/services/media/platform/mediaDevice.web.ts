@@ -2,6 +2,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { createStore } from 'zustand/vanilla';
 import type { FileExporter, FileUploader, MediaDevice } from '../../../types/media';
+import { encodeWav } from '../../../utils/wavEncoding';
+
+const VOICE_SAMPLE_RATE = 16_000;
 
 type NetworkInformation = EventTarget & { type?: string; saveData?: boolean };
 
@@ -52,6 +55,19 @@ export function createMediaDevice(): MediaDevice {
       });
     },
     releasePickedFile: () => undefined,
+    // Browsers share no recording format that iOS also plays, so the recording is converted to PCM.
+    async readRecording(uri) {
+      const recording = await (await fetch(uri)).arrayBuffer();
+      const audio = await new OfflineAudioContext(1, 1, VOICE_SAMPLE_RATE).decodeAudioData(recording);
+      const channels = Array.from({ length: audio.numberOfChannels }, (_, index) => audio.getChannelData(index));
+      const mime = 'audio/wav';
+      return {
+        content: new Blob([encodeWav(channels, audio.sampleRate)], { type: mime }),
+        fileName: 'voice.wav',
+        mime,
+      };
+    },
+    releaseRecording: (uri) => URL.revokeObjectURL(uri),
     async measureImage(content) {
       const bitmap = await createImageBitmap(content);
       const { width, height } = bitmap;

@@ -1,0 +1,119 @@
+// The content of the Forward and Send to chat sheets: a searchable list of chats with checkboxes.
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAccountClient } from '../../context/AccountContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useOverlays } from '../../hooks/useOverlays';
+import type { AccountClient } from '../../services/account/accountClient';
+import type { Chat } from '../../types/conversation';
+import type { MessageContent } from '../../types/message';
+import { getContactRelation } from '../../utils/contactLinks';
+import { foldSearchText } from '../../utils/text';
+import { ActionButton } from '../common/ActionButton';
+import { CheckMark } from '../common/CheckMark';
+import { EmptyState } from '../common/EmptyState';
+import { InlineBanner } from '../common/InlineBanner';
+import { PressableCard } from '../common/PressableCard';
+import { getChatAvatarSubject, ProfileAvatar } from '../common/ProfileAvatar';
+import { RowFrame, RowList } from '../common/RowList';
+import { SearchField } from '../common/SearchField';
+import { SectionLabel } from '../common/SectionLabel';
+import { ThemedText } from '../common/ThemedText';
+
+/** In the order of the chat list, followed by the contacts that have no messages. */
+function listWritableChats({ messaging, contacts, userId }: AccountClient): Chat[] {
+  const { listedChats, chats } = messaging.chatList.getState();
+  return [...new Set([...listedChats, ...chats.values()])].filter(({ id, kind, isMember }) =>
+    kind === 'group' ? isMember : getContactRelation(contacts.links.getRecord(id), userId) === 'contact',
+  );
+}
+
+function ChatOption({ chat, isChecked, onToggle }: { chat: Chat; isChecked: boolean; onToggle(): void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RowFrame>
+      <PressableCard
+        role="checkbox"
+        aria-checked={isChecked}
+        isSelected={isChecked}
+        onPress={onToggle}
+        style={styles.option}
+      >
+        <ProfileAvatar profile={getChatAvatarSubject(chat)} size={44} />
+        <View style={styles.fill}>
+          <ThemedText variant="strong" numberOfLines={1}>
+            {chat.title}
+          </ThemedText>
+          <ThemedText variant="detail" tone="secondary" numberOfLines={1}>
+            {chat.peer ? `@${chat.peer.handle}` : t('groups.memberCount', { count: chat.memberCount })}
+          </ThemedText>
+        </View>
+        <CheckMark isChecked={isChecked} />
+      </PressableCard>
+    </RowFrame>
+  );
+}
+
+export function ChatPicker({ contents, onClose }: { contents: MessageContent[]; onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const client = useAccountClient();
+  const { showToast } = useOverlays();
+  const { openDetail } = useAppNavigation();
+  // A snapshot, so that an incoming message cannot move another chat under the pointer.
+  const [chats] = useState(() => listWritableChats(client));
+  const [query, setQuery] = useState('');
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  if (chats.length === 0) return <EmptyState icon="chatbubbles-outline" text={t('chats.empty')} />;
+
+  const foldedQuery = foldSearchText(query.trim());
+  const matches = chats.filter(({ title, peer }) =>
+    foldSearchText(peer ? `${title} @${peer.handle}` : title).includes(foldedQuery),
+  );
+
+  function toggleChat(chatId: string): void {
+    setSelectedIds((ids) => (ids.includes(chatId) ? ids.filter((id) => id !== chatId) : [...ids, chatId]));
+  }
+
+  function submitContents(): void {
+    client.messaging.sendToChats(selectedIds, contents);
+    onClose();
+    showToast({
+      title: t('messages.sendingToChats', { count: selectedIds.length }),
+      icon: 'arrow-redo',
+      onPress: () => openDetail('Conversation', { conversationId: selectedIds[0]! }),
+    });
+  }
+
+  return (
+    <View style={styles.picker}>
+      {contents.length > 1 && (
+        <InlineBanner icon="information-circle-outline" text={t('messages.splitNotice', { count: contents.length })} />
+      )}
+      <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />
+      <RowList
+        data={matches}
+        keyExtractor={({ id }) => id}
+        ListEmptyComponent={<EmptyState icon="search-outline" text={t('chats.noMatch', { query })} />}
+        renderItem={({ item: chat }) => (
+          <ChatOption chat={chat} isChecked={selectedIds.includes(chat.id)} onToggle={() => toggleChat(chat.id)} />
+        )}
+      />
+      <RowFrame>
+        <SectionLabel text={t('groups.selectedCount', { count: selectedIds.length })} />
+        <ActionButton
+          icon="send"
+          label={t('chats.send')}
+          disabled={selectedIds.length === 0}
+          onPress={submitContents}
+        />
+      </RowFrame>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { height: 520, flexShrink: 1, paddingTop: 4 },
+  option: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,55 @@
+// A message's reactions with their counts. A press adds or removes the user's own.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
+import { useAccountClient } from '../../context/AccountContext';
+import { usePalette } from '../../context/PaletteContext';
+import { useOverlays } from '../../hooks/useOverlays';
+import type { Message } from '../../types/message';
+import { countReactions } from '../../utils/reactions';
+import { PressableSurface } from '../common/PressableSurface';
+import { ThemedText } from '../common/ThemedText';
+
+const CHIP_HIT_SLOP = { top: 7, bottom: 7 };
+
+export function ReactionChips({ message }: { message: Message }): ReactNode {
+  const { t } = useTranslation();
+  const { messaging, userId } = useAccountClient();
+  const { runWithErrorToast } = useOverlays();
+  const { outgoingFill, divider, text } = usePalette();
+  const { reactions = {} } = message;
+  return (
+    <View style={styles.chips}>
+      {countReactions(reactions).map(({ emoji, count }) => {
+        const isOwn = reactions[userId] === emoji;
+        return (
+          <PressableSurface
+            key={emoji}
+            role="checkbox"
+            aria-checked={isOwn}
+            aria-label={t('messages.reactionCount', { emoji, count })}
+            hitSlop={CHIP_HIT_SLOP}
+            onPress={() => runWithErrorToast(() => messaging.setReaction(message, isOwn ? null : emoji))}
+            style={[styles.chip, { backgroundColor: outgoingFill, borderColor: isOwn ? text.accent : divider }]}
+          >
+            <ThemedText variant="label" tone={isOwn ? 'accent' : 'secondary'} selectable={false}>
+              {emoji} {count}
+            </ThemedText>
+          </PressableSurface>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { maxWidth: '80%', flexDirection: 'row', flexWrap: 'wrap', gap: 4, paddingVertical: 4 },
+  chip: {
+    minWidth: LAYOUT.touchTarget,
+    paddingHorizontal: 9,
+    paddingVertical: 3,
+    borderWidth: 1.5,
+    borderRadius: CORNER_RADIUS.pill,
+  },
+});

@@ -1,0 +1,7 @@
+// Props of the phone and desktop implementations of MessageRowFrame.
+import type { ViewProps } from 'react-native';
+import type { Message } from '../../types/message';
+
+export interface MessageRowFrameProps extends ViewProps {
+  message: Message;
+}

@@ -1,0 +1,16 @@
+// Opens the sheet that sends a message or a favorite to chosen chats.
+import { useCallback } from 'react';
+import { useOverlays } from '../../hooks/useOverlays';
+import type { MessageContent } from '../../types/message';
+import { createLazyComponent } from '../common/createLazyComponent';
+
+const ChatPicker = createLazyComponent(async () => (await import('./ChatPicker')).ChatPicker);
+
+export function useChatPicker(): (title: string, contents: MessageContent[]) => void {
+  const { openSheet } = useOverlays();
+  return useCallback(
+    (title, contents) =>
+      openSheet({ title, renderContent: (closeSheet) => <ChatPicker contents={contents} onClose={closeSheet} /> }),
+    [openSheet],
+  );
+}

@@ -1,0 +1,125 @@
+// Replaces the composer while a voice message is recorded. Mounting it starts the recording.
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useAudioRecorder } from 'expo-audio';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { CORNER_RADIUS } from '../../config/designTokens';
+import { useAccountClient } from '../../context/AccountContext';
+import { usePalette } from '../../context/PaletteContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { buildMicrophonePrompt } from '../../hooks/useCallStarter';
+import { useOverlays } from '../../hooks/useOverlays';
+import { getErrorText } from '../../i18n/translator';
+import {
+  createRecordingSession,
+  MAX_VOICE_DURATION_MS,
+  VOICE_RECORDER_OPTIONS,
+} from '../../services/voice/recordingSession';
+import { hasErrorReason } from '../../types/errors';
+import { formatCallDuration } from '../../utils/callDuration';
+import { IconButton } from '../common/IconButton';
+import { InlineBanner } from '../common/InlineBanner';
+import { ThemedIcon } from '../common/ThemedIcon';
+import { ThemedText } from '../common/ThemedText';
+
+/** Send has the position of Record, so a double press must not send. */
+const MIN_VOICE_DURATION_MS = 600;
+const PHASE_LABELS = {
+  starting: 'common.loading',
+  recording: 'messages.voice.recording',
+  stopped: 'messages.voice.stopped',
+} as const;
+
+interface RecordingBarProps {
+  conversationId: string;
+  onOpenChange(isOpen: boolean): void;
+}
+
+export function RecordingBar({ conversationId, onOpenChange }: RecordingBarProps): ReactNode {
+  const { t } = useTranslation();
+  const client = useAccountClient();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { inputFill, inputBorder } = usePalette();
+  const { requestConfirmation, showToast } = useOverlays();
+  const { runAction, isPending, errorText } = useAsyncAction();
+  const recorder = useAudioRecorder(VOICE_RECORDER_OPTIONS);
+  const [session] = useState(() => createRecordingSession(client, recorder));
+  const { phase, durationMs } = useStore(session);
+  const canSend = durationMs >= MIN_VOICE_DURATION_MS && !isPending;
+
+  const handleStartError = useEffectEvent((error: unknown) => {
+    const title = getErrorText(error, t);
+    onOpenChange(false);
+    if (!hasErrorReason(error, 'messages.errors.microphoneDenied')) return showToast({ title, isError: true });
+    requestConfirmation({ ...buildMicrophonePrompt(t, () => onOpenChange(true)), title });
+  });
+  useEffect(() => {
+    let isMounted = true;
+    session.startCapture().catch((error: unknown) => isMounted && handleStartError(error));
+    return () => {
+      isMounted = false;
+      session.closeSession().catch(console.warn);
+    };
+  }, [session]);
+  useEffect(() => {
+    if (!isFocused) session.stopCapture().catch(console.warn);
+  }, [session, isFocused]);
+  usePreventRemove(canSend, ({ data }) =>
+    requestConfirmation({
+      title: t('messages.voice.discardTitle'),
+      body: t('messages.voice.discardBody'),
+      confirmLabel: t('messages.voice.discard'),
+      icon: 'trash-outline',
+      onConfirm: () => navigation.dispatch(data.action),
+    }),
+  );
+
+  return (
+    <>
+      {errorText !== undefined && <InlineBanner isError icon="alert-circle-outline" text={errorText} />}
+      <View testID="recording-bar" style={styles.bar}>
+        <IconButton
+          icon="trash-outline"
+          tone="destructive"
+          label={t('common.cancel')}
+          onPress={() => onOpenChange(false)}
+        />
+        <View style={[styles.status, { backgroundColor: inputFill, borderColor: inputBorder }]}>
+          <ThemedIcon name="ellipse" size={12} tone={phase === 'recording' ? 'destructive' : 'secondary'} />
+          <ThemedText role="timer" variant="strong" style={styles.timer}>
+            {formatCallDuration(Math.floor(durationMs / 1_000))}
+          </ThemedText>
+          <ThemedText aria-live="polite" variant="help" tone="secondary" style={styles.label}>
+            {t(durationMs >= MAX_VOICE_DURATION_MS ? 'messages.voice.limitReached' : PHASE_LABELS[phase])}
+          </ThemedText>
+        </View>
+        <IconButton
+          variant="primary"
+          icon="send"
+          label={t('chats.send')}
+          disabled={!canSend}
+          onPress={() => runAction(() => session.submitRecording(conversationId).then(() => onOpenChange(false)))}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  status: {
+    flex: 1,
+    minHeight: 46,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderRadius: CORNER_RADIUS.card,
+  },
+  timer: { fontVariant: ['tabular-nums'] },
+  label: { flex: 1 },
+});

@@ -1,0 +1,99 @@
+// A voice message's waveform. A tap, a drag, the arrow keys and a screen reader's adjust actions seek.
+import { useState, type KeyboardEvent, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { LAYOUT, type TextTone } from '../../config/designTokens';
+import { usePalette } from '../../context/PaletteContext';
+import type { Attachment } from '../../types/message';
+import { decodeWaveform } from '../../utils/waveform';
+
+const SEEK_STEP_MS = 5_000;
+/** By key or accessibility action. */
+const SEEK_STEP_COUNTS: Record<string, number> = {
+  ArrowRight: 1,
+  ArrowLeft: -1,
+  Home: -Infinity,
+  End: Infinity,
+  increment: 1,
+  decrement: -1,
+};
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface WaveformSliderProps {
+  attachment: Attachment;
+  positionMs: number;
+  valueText: string;
+  tone: TextTone;
+  onSeek(positionMs: number): void;
+}
+
+export function WaveformSlider({ attachment, positionMs, valueText, tone, onSeek }: WaveformSliderProps): ReactNode {
+  const { t } = useTranslation();
+  const { waveform, durationMs = 0 } = attachment;
+  const backgroundColor = usePalette().text[tone];
+  const [width, setWidth] = useState(1);
+  const [dragPositionMs, setDragPositionMs] = useState<number>();
+  const levels = decodeWaveform(waveform);
+  const clampPosition = (valueMs: number): number => Math.max(0, Math.min(durationMs, valueMs));
+  const getPointerPosition = ({ nativeEvent }: GestureResponderEvent): number =>
+    clampPosition((nativeEvent.locationX / width) * durationMs);
+  const fraction = clampPosition(dragPositionMs ?? positionMs) / (durationMs || 1);
+
+  function seekBySteps(actionName: string): boolean {
+    const stepCount = SEEK_STEP_COUNTS[actionName];
+    if (stepCount) onSeek(clampPosition(positionMs + stepCount * SEEK_STEP_MS));
+    return Boolean(stepCount);
+  }
+  const keyboardProps = { onKeyDown: (event: KeyboardEvent) => seekBySteps(event.key) && event.preventDefault() };
+
+  return (
+    <View
+      {...keyboardProps}
+      accessible
+      tabIndex={0}
+      role="slider"
+      aria-label={t('messages.voice.position')}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(100 * fraction)}
+      aria-valuetext={valueText}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) => seekBySteps(nativeEvent.actionName)}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || 1)}
+      onStartShouldSetResponder={() => true}
+      onResponderMove={(event) => setDragPositionMs(getPointerPosition(event))}
+      onResponderTerminate={() => setDragPositionMs(undefined)}
+      onResponderRelease={(event) => {
+        setDragPositionMs(undefined);
+        onSeek(getPointerPosition(event));
+      }}
+      style={styles.slider}
+    >
+      {levels.map((level, index) => (
+        <View
+          key={index}
+          style={[
+            styles.bar,
+            { backgroundColor, height: 4 + 24 * level, opacity: index < fraction * levels.length ? 1 : 0.55 },
+          ]}
+        />
+      ))}
+      <View style={[styles.thumb, { backgroundColor, left: `${100 * fraction}%` }]} />
+    </View>
+  );
+}
+
+// `locationX` is relative to the touched view, so the children take no pointer events.
+const styles = StyleSheet.create({
+  slider: {
+    flex: 1,
+    height: LAYOUT.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    cursor: 'pointer',
+    userSelect: 'none',
+  },
+  bar: { flex: 1, borderRadius: 2, pointerEvents: 'none' },
+  thumb: { position: 'absolute', width: 12, height: 12, marginLeft: -6, borderRadius: 6, pointerEvents: 'none' },
+});

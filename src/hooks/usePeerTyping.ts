@@ -1,0 +1,33 @@
+// Whether the other user of a direct chat is typing.
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useAccountClient } from '../context/AccountContext';
+import type { Chat } from '../types/conversation';
+
+/** Keeps the listener's set-up out of the frame that opens the conversation. */
+const SUBSCRIPTION_DELAY_MS = 100;
+
+export function usePeerTyping({ id, peer }: Chat): boolean {
+  const { messaging } = useAccountClient();
+  const [typedAt, setTypedAt] = useState(0);
+  const peerId = peer?.id;
+  useEffect(() => {
+    if (!peerId) return;
+    let unsubscribe: (() => void) | undefined;
+    const timer = setTimeout(
+      () => (unsubscribe = messaging.subscribeToPeerTyping(id, peerId, setTypedAt)),
+      SUBSCRIPTION_DELAY_MS,
+    );
+    return () => {
+      clearTimeout(timer);
+      unsubscribe?.();
+      setTypedAt(0);
+    };
+  }, [messaging, id, peerId]);
+  // The arrival of the typed message ends the status.
+  return useStore(
+    messaging.getHistory(id),
+    ({ messages }) =>
+      typedAt > 0 && typedAt > (messages.findLast(({ senderId }) => senderId === peerId)?.serverAt ?? 0),
+  );
+}
