@@ -54,8 +54,10 @@ test('typing status, replies and reactions reach the other user, after an offlin
   openDevice,
 }) => {
   const { alicePage, bobPage, directId } = await openChatOnBothSides(openDevice);
-  await getTextbox(bobPage, 'Message').fill('Lunch');
-  await expect(alicePage.getByText('typing…')).toBeVisible();
+  await expect(async () => {
+    await getTextbox(bobPage, 'Message').press('a');
+    await expect(alicePage.getByText('typing…')).toBeVisible({ timeout: 500 });
+  }).toPass({ intervals: [0] });
   await sendText(bobPage, 'Lunch at the pier?');
   await expect(getMessageRow(alicePage, 'pier')).toBeVisible();
   expect(await alicePage.getByText('typing…').count()).toBe(0);
@@ -185,6 +187,8 @@ test('a voice message is cancelled, recorded offline, played and sought @phone',
   expect(Math.abs((await readPercent()) - 50)).toBeLessThan(3);
   await getButton(bobPage, 'Play').click();
   await expect.poll(readPercent).toBe(0);
+  await slider.click({ delay: 800 });
+  await expect(bobPage.getByRole('menuitem', { name: 'Reply' })).toBeVisible();
 
   const { docs } = await database.collection(`conversations/${directId}/messages`).get();
   expect(docs.map((document) => document.get('attachment'))).toMatchObject([

@@ -8,7 +8,7 @@ import { useDeviceStatus } from '../../hooks/useDeviceStatus';
 import { useMessageJump } from '../../hooks/useMessageJump';
 import { EmptyState, LoadingState } from '../common/EmptyState';
 import { MessageList } from './MessageList';
-import { OpenMessageContext } from './MessageQuote';
+import { OpenMessageContext } from './openMessageContext';
 
 interface ConversationHistoryProps {
   conversationId: string;

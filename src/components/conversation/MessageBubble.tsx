@@ -8,12 +8,14 @@ import type { DeliveryState, Message } from '../../types/message';
 import { formatDate } from '../../utils/dateFormat';
 import { getMessageTime, hasUserContent } from '../../utils/messages';
 import { CallRecordContent } from '../calls/CallRecordContent';
+import { createLazyComponent } from '../common/createLazyComponent';
 import { GradientView } from '../common/GradientView';
 import { LinkedText } from '../common/LinkedText';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
 import { AttachmentContent } from '../media/AttachmentContent';
-import { MessageQuote } from './MessageQuote';
+
+const MessageQuote = createLazyComponent(async () => (await import('./MessageQuote')).MessageQuote);
 
 const STATE_ICONS = {
   sending: { name: 'time-outline', tone: 'secondary' },
@@ -68,7 +70,9 @@ export function MessageBubble({ message, deliveryState, onLongPress }: MessageBu
         </ThemedText>
       )}
       {message.replyToMessageId !== undefined && (
-        <MessageQuote message={message} tone={tone} onLongPress={onLongPress} />
+        <View style={styles.quoteFrame}>
+          <MessageQuote message={message} tone={tone} onLongPress={onLongPress} />
+        </View>
       )}
       {renderContent()}
       <View style={[styles.footer, isStacked && styles.stackedFooter]}>
@@ -106,6 +110,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
     paddingVertical: 4,
   },
+  quoteFrame: { minHeight: 49 },
   stackedText: { paddingHorizontal: 9, paddingTop: 3 },
   stackedFooter: { paddingTop: 2, paddingRight: 8 },
   incoming: { borderBottomLeftRadius: 4 },

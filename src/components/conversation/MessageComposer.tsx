@@ -13,8 +13,8 @@ import { InlineBanner } from '../common/InlineBanner';
 import { InputBox } from '../common/InputBox';
 import { LengthCounter } from '../common/LengthCounter';
 import { AttachmentButton } from '../media/AttachmentButton';
-import { DraftQuote } from './MessageQuote';
 
+const DraftQuote = createLazyComponent(async () => (await import('./MessageQuote')).DraftQuote);
 const RecordingBar = createLazyComponent(async () => (await import('../media/AttachmentView')).RecordingBar);
 
 const LINE_HEIGHT = 22;

@@ -1,5 +1,5 @@
 // The quoted message of a reply: inside its bubble, and in the bar above the composer.
-import { createContext, use, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
@@ -14,12 +14,10 @@ import { IconButton } from '../common/IconButton';
 import { PressableSurface } from '../common/PressableSurface';
 import { ThemedText } from '../common/ThemedText';
 import type { BubbleContentProps } from './bubbleContentProps';
+import { OpenMessageContext } from './openMessageContext';
 
 /** Darkens the incoming bubble, so white text keeps its contrast. */
 const INCOMING_QUOTE_FILL = 'rgba(0, 0, 0, 0.18)';
-
-/** Scrolls the conversation to a message. */
-export const OpenMessageContext = createContext<((messageId: string) => void) | null>(null);
 
 interface QuoteTextProps extends Pick<BubbleContentProps, 'tone'> {
   original: ServerMessage | null | undefined;

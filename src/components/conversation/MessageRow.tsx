@@ -9,14 +9,16 @@ import type { DeliveryState, Message } from '../../types/message';
 import type { MenuItem } from '../../types/overlays';
 import type { PublicProfile } from '../../types/user';
 import { getMessageTime } from '../../utils/messages';
+import { createLazyComponent } from '../common/createLazyComponent';
 import { MenuTarget } from '../common/MenuTarget';
 import { ProfileAvatar } from '../common/ProfileAvatar';
 import { ThemedText } from '../common/ThemedText';
 import { MessageBubble } from './MessageBubble';
 import { MessageRowFrame } from './MessageRowFrame';
 import { DateSeparator, UnreadDivider } from './MessageSeparators';
-import { ReactionChips } from './ReactionChips';
 import { SendFailureNotice } from './SendFailureNotice';
+
+const ReactionChips = createLazyComponent(async () => (await import('./ReactionChips')).ReactionChips);
 
 const AVATAR_SIZE = 32;
 const MENU_BUTTON_GUTTER = 40;
@@ -89,7 +91,11 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
               </Pressable>
             )}
           </MenuTarget>
-          {message.reactions && <ReactionChips message={message} />}
+          {message.reactions && (
+            <View style={styles.reactions}>
+              <ReactionChips message={message} />
+            </View>
+          )}
           {message.state === 'failed' && <SendFailureNotice message={message} />}
         </MessageRowFrame>
       )}
@@ -108,5 +114,6 @@ const styles = StyleSheet.create({
   menuButton: { top: 4, right: 0 },
   ownMenuButton: { top: 4, left: 0 },
   bubbleFrame: { maxWidth: LAYOUT.maxBubbleWidth, borderRadius: CORNER_RADIUS.row, cursor: 'auto' },
+  reactions: { maxWidth: '80%', minHeight: 38 },
   systemText: { alignSelf: 'center', maxWidth: '80%', paddingVertical: 6, textAlign: 'center' },
 });

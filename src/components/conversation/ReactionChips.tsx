@@ -44,7 +44,7 @@ export function ReactionChips({ message }: { message: Message }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chips: { maxWidth: '80%', flexDirection: 'row', flexWrap: 'wrap', gap: 4, paddingVertical: 4 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, paddingVertical: 4 },
   chip: {
     minWidth: LAYOUT.touchTarget,
     paddingHorizontal: 9,

@@ -48,6 +48,7 @@ export function VoiceAttachment(props: LoadedAttachmentProps): ReactNode {
           valueText={progressText}
           tone={accentTone}
           onSeek={(targetMs) => seekVoiceMessage(library, item, targetMs)}
+          onLongPress={onLongPress}
         />
         {transfer?.onCancel && (
           <IconButton icon="close" tone={accentTone} label={t('common.cancel')} onPress={transfer.onCancel} />

@@ -1,5 +1,5 @@
 // A voice message's waveform. A tap, a drag, the arrow keys and a screen reader's adjust actions seek.
-import { useState, type KeyboardEvent, type ReactNode } from 'react';
+import { useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { LAYOUT, type TextTone } from '../../config/designTokens';
@@ -7,6 +7,8 @@ import { usePalette } from '../../context/PaletteContext';
 import type { Attachment } from '../../types/message';
 import { decodeWaveform } from '../../utils/waveform';
 
+const LONG_PRESS_DELAY_MS = 400;
+const DRAG_THRESHOLD = 6;
 const SEEK_STEP_MS = 5_000;
 /** By key or accessibility action. */
 const SEEK_STEP_COUNTS: Record<string, number> = {
@@ -25,19 +27,46 @@ interface WaveformSliderProps {
   valueText: string;
   tone: TextTone;
   onSeek(positionMs: number): void;
+  onLongPress?(event: GestureResponderEvent): void;
 }
 
-export function WaveformSlider({ attachment, positionMs, valueText, tone, onSeek }: WaveformSliderProps): ReactNode {
+export function WaveformSlider(props: WaveformSliderProps): ReactNode {
+  const { attachment, positionMs, valueText, tone, onSeek, onLongPress } = props;
   const { t } = useTranslation();
   const { waveform, durationMs = 0 } = attachment;
   const backgroundColor = usePalette().text[tone];
   const [width, setWidth] = useState(1);
   const [dragPositionMs, setDragPositionMs] = useState<number>();
+  const pressRef = useRef<{ startX: number; timer?: ReturnType<typeof setTimeout>; isLongPress?: boolean }>({
+    startX: 0,
+  });
   const levels = decodeWaveform(waveform);
   const clampPosition = (valueMs: number): number => Math.max(0, Math.min(durationMs, valueMs));
   const getPointerPosition = ({ nativeEvent }: GestureResponderEvent): number =>
     clampPosition((nativeEvent.locationX / width) * durationMs);
   const fraction = clampPosition(dragPositionMs ?? positionMs) / (durationMs || 1);
+
+  function startPress(event: GestureResponderEvent): void {
+    event.persist();
+    pressRef.current = { startX: event.nativeEvent.pageX };
+    if (!onLongPress) return;
+    pressRef.current.timer = setTimeout(() => {
+      pressRef.current.isLongPress = true;
+      onLongPress(event);
+    }, LONG_PRESS_DELAY_MS);
+  }
+
+  function movePress(event: GestureResponderEvent): void {
+    const { startX, timer, isLongPress } = pressRef.current;
+    if (isLongPress || Math.abs(event.nativeEvent.pageX - startX) < DRAG_THRESHOLD) return;
+    clearTimeout(timer);
+    setDragPositionMs(getPointerPosition(event));
+  }
+
+  function endPress(): void {
+    clearTimeout(pressRef.current.timer);
+    setDragPositionMs(undefined);
+  }
 
   function seekBySteps(actionName: string): boolean {
     const stepCount = SEEK_STEP_COUNTS[actionName];
@@ -61,11 +90,12 @@ export function WaveformSlider({ attachment, positionMs, valueText, tone, onSeek
       onAccessibilityAction={({ nativeEvent }) => seekBySteps(nativeEvent.actionName)}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || 1)}
       onStartShouldSetResponder={() => true}
-      onResponderMove={(event) => setDragPositionMs(getPointerPosition(event))}
-      onResponderTerminate={() => setDragPositionMs(undefined)}
+      onResponderGrant={startPress}
+      onResponderMove={movePress}
+      onResponderTerminate={endPress}
       onResponderRelease={(event) => {
-        setDragPositionMs(undefined);
-        onSeek(getPointerPosition(event));
+        endPress();
+        if (!pressRef.current.isLongPress) onSeek(getPointerPosition(event));
       }}
       style={styles.slider}
     >

@@ -12,7 +12,7 @@ import { createMessageHistory, type MessageHistory } from './messageHistory';
 import type { LookupCache } from './messageLookup';
 import { getPageKeyPrefix } from './messagePageStore';
 import { createOutbox, type Outbox } from './outbox';
-import { createReactionSender, type ReactionSender } from './reactionSender';
+import type { ReactionSender } from './reactionSender';
 import { createReadMarkers, type ReadMarkers } from './readMarkers';
 import { startRosterSync } from './rosterSync';
 import { createTypingStates, type TypingStates } from './typingStates';
@@ -34,7 +34,8 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
   const tables = createChatTables(core);
   const histories = new Map<string, MessageHistory>();
   const outbox = createOutbox(core, tables.outbox);
-  const reactionSender = createReactionSender(core, tables.pendingReactions);
+  const loadReactionSender = async (): Promise<ReactionSender> =>
+    (await import('./reactionSender')).createReactionSender(core, tables.pendingReactions);
   const lookupCache: LookupCache = new Map();
   const chatList = createChatList(core, tables, contacts);
   const conversationSync = createConversationSync(core, tables, getHistory);
@@ -59,7 +60,7 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
     outbox,
     getHistory,
     retainConversation: conversationSync.retainConversation,
-    setReaction: reactionSender.setReaction,
+    setReaction: async (message, emoji) => (await loadReactionSender()).setReaction(message, emoji),
     findMessage: async (conversationId, messageId) =>
       (await import('./messageLookup')).lookUpMessage(core, lookupCache, conversationId, messageId),
     async loadLocalState() {
@@ -71,7 +72,8 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
     },
     startSync() {
       outbox.startSending();
-      reactionSender.startSending();
+      if (tables.pendingReactions.listRecords().length > 0)
+        loadReactionSender().then(({ startSending }) => startSending(), console.warn);
       for (const table of Object.values(tables)) {
         if ('startSync' in table) table.startSync();
       }

@@ -84,7 +84,8 @@ export function createRecordingSession(
     clearInterval(meteringTimer);
     store.setState({ phase: 'stopped' });
     try {
-      await recorder.stop();
+      // If a browser's microphone was unplugged, its recorder has ended and stop() would never resolve.
+      if (Platform.OS !== 'web' || recorder.isRecording) await recorder.stop();
       uri ??= recorder.uri;
     } finally {
       if (!calls.store.getState().call) await setVoiceAudioMode(calls, false);
@@ -93,6 +94,7 @@ export function createRecordingSession(
 
   async function submitRecording(conversationId: string): Promise<void> {
     await stopCapture();
+    if (!uri) throw new AppError('calls.errors.microphoneUnavailable', 'recorder.uri is null after the capture');
     const library = await media.loadLibrary();
     const [refusal] = await library.sendFiles(conversationId, [
       {
