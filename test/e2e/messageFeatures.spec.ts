@@ -155,7 +155,7 @@ test('an image is forwarded offline without an upload, and its favorite outlives
   await expect(alicePage.locator('img[src^="blob:"]:visible')).not.toHaveJSProperty('naturalWidth', 0);
 });
 
-test('a voice message is cancelled, recorded offline, played and sought @phone', async ({ openDevice }) => {
+test('a voice message is cancelled, recorded offline, played and sought', async ({ openDevice }) => {
   const { alicePage, bobPage, directId } = await openChatOnBothSides(openDevice, { permissions: ['microphone'] });
   await bobPage.context().grantPermissions([]);
   await getButton(bobPage, 'Record voice message').click();
@@ -196,7 +196,7 @@ test('a voice message is cancelled, recorded offline, played and sought @phone',
   ]);
 });
 
-test('messages become to-dos of a note, and the note is sent to a chat @phone', async ({ openDevice }) => {
+test('messages become to-dos of a note, and the note is sent to a chat', async ({ openDevice }) => {
   const { alicePage, bobPage } = await openChatOnBothSides(openDevice);
   await sendText(bobPage, 'Bring the tent');
   await sendText(bobPage, 'Buy milk\nand eggs');
