@@ -18,6 +18,10 @@ interface MessageScroll {
   scrollToNewest(): void;
 }
 
+function fitsInViewport(list: FlashListRef<Message>): boolean {
+  return list.getChildContainerDimensions().height <= list.getWindowSize().height;
+}
+
 export function useMessageScroll(conversationId: string, messages: Message[], startsAtEnd: boolean): MessageScroll {
   const { messaging } = useAccountClient();
   const listRef = useRef<FlashListRef<Message>>(null);
@@ -30,7 +34,10 @@ export function useMessageScroll(conversationId: string, messages: Message[], st
 
   function inspectVisibleRows(): void {
     if (!listRef.current?.getLayout(0)) return;
-    const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
+    // A list that cannot scroll gets no event that corrects the estimated offset of `initialScrollIndex`.
+    const { startIndex, endIndex } = fitsInViewport(listRef.current)
+      ? { startIndex: 0, endIndex: messages.length - 1 }
+      : listRef.current.computeVisibleIndices();
     if (endIndex < 0) return;
     const history = messaging.getHistory(conversationId);
     // A failed request is repeated at the next scroll or reconnection.
@@ -77,7 +84,7 @@ export function useMessageScroll(conversationId: string, messages: Message[], st
       onCommitLayoutEffect() {
         // A list that fits in its viewport is at its end without a scroll event.
         const list = listRef.current;
-        if (list?.getLayout(0) && list.getChildContainerDimensions().height <= list.getWindowSize().height) {
+        if (list?.getLayout(0) && fitsInViewport(list)) {
           positionRef.current.isAtEnd = true;
         }
         followNewest();

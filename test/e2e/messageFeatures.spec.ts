@@ -221,3 +221,20 @@ test('messages become to-dos of a note, and the note is sent to a chat', async (
   await sendToChats(alicePage, ['Bob Tanaka']);
   await expect(getMessageRow(bobPage, 'Camping')).toContainText('Bring the tent');
 });
+
+test('a chat that fits on the screen shows every row and is read, at its unread divider and after a quote jump', async ({
+  openDevice,
+}) => {
+  const { alice, bob, directId } = await createGroup();
+  const messageIds = [];
+  for (let index = 0; index < 8; index++) messageIds.push(await seedMessage(directId, alice, `#${index}#`));
+  await seedMessage(directId, bob, 'Answer', { replyToMessageId: messageIds[6] });
+  const page = await openDevice(alice);
+  await expect(page).toHaveTitle('(1) Tern');
+  await getChatRow(page, bob.displayName).click();
+  await expect(page).toHaveTitle('Tern');
+  await expect(page.getByTestId('message-row')).toHaveCount(9);
+  await getQuote(page, 'Answer').click();
+  await expect(page.getByText('Unread messages')).toHaveCount(0);
+  await expect(page.getByTestId('message-row')).toHaveCount(9);
+});
