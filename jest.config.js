@@ -5,11 +5,11 @@ const nodeProject = {
   testEnvironment: 'node',
   transform: { '\\.[jt]s$': '<rootDir>/test/support/esbuildTransform.js' },
   transformIgnorePatterns: [`node_modules/(?!${ESM_ONLY_PACKAGES})`],
-  modulePathIgnorePatterns: ['<rootDir>/dev/.data'],
+  modulePathIgnorePatterns: ['<rootDir>/dev/data'],
 };
 
 const UNCOMPILED_PACKAGES =
-  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|uuid|@formatjs|standard-navigation';
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|uuid|standard-navigation';
 
 const createPhoneProject = (platform) => ({
   displayName: platform,

@@ -4,7 +4,7 @@ import { PROJECT_ROOT } from '../../scripts/processes';
 import { EMULATOR_PROJECT_ID, getPorts, type ServiceAddresses } from '../ports';
 
 export const DEV_DIRECTORY = path.join(PROJECT_ROOT, 'dev');
-export const DATA_DIRECTORY = path.join(DEV_DIRECTORY, '.data');
+export const DATA_DIRECTORY = path.join(DEV_DIRECTORY, 'data');
 
 export function readServiceAddresses(): ServiceAddresses {
   const portOffset = Number(process.env.PORT_OFFSET ?? 0);

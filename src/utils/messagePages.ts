@@ -5,9 +5,13 @@ import { compareMessages } from './messages';
 /** In UTF-16 units of JSON. A page stays far below the 2 MB row limit of Android's SQLite cursor. */
 export const MAX_PAGE_SIZE = 48_000;
 const MESSAGE_OVERHEAD_SIZE = 400;
+const REACTION_SIZE = 48;
 
 function estimateMessageSize(message: ServerMessage): number {
-  return MESSAGE_OVERHEAD_SIZE + (message.body?.length ?? 0) + (message.attachment?.fileName.length ?? 0);
+  const reactionsSize = REACTION_SIZE * Object.keys(message.reactions ?? {}).length;
+  return (
+    MESSAGE_OVERHEAD_SIZE + reactionsSize + (message.body?.length ?? 0) + (message.attachment?.fileName.length ?? 0)
+  );
 }
 
 /** A recall is final, even when an older copy of the message arrives after it. */

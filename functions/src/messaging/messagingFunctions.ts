@@ -2,14 +2,17 @@
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
 import { recallMessageContract } from '../../../src/types/messagingCallables';
 import { createSessionCallable } from '../common/callable';
+import { sendMessagePush } from '../push/pushEvents';
+import { vapidPrivateKey } from '../push/webPush';
 import { refreshPreview } from './conversationPreview';
 import { applyRecall } from './messageRecall';
 import { aggregateReaction } from './reactionAggregate';
 
 export const onMessageCreated = onDocumentCreated(
-  { document: 'conversations/{conversationId}/messages/{messageId}', retry: true },
+  { document: 'conversations/{conversationId}/messages/{messageId}', retry: true, secrets: [vapidPrivateKey] },
   async ({ data, params }) => {
     if (data) await refreshPreview(params.conversationId, data.createTime);
+    await sendMessagePush(params.conversationId, params.messageId);
   },
 );
 
@@ -18,6 +21,11 @@ export const onReactionWritten = onDocumentWritten(
   ({ params }) => aggregateReaction(params.conversationId, params.messageId, params.userId),
 );
 
-export const recallMessage = createSessionCallable(recallMessageContract, ({ conversationId, messageId }, { userId }) =>
-  applyRecall(userId, conversationId, messageId),
+export const recallMessage = createSessionCallable(
+  recallMessageContract,
+  async ({ conversationId, messageId }, { userId }) => {
+    await applyRecall(userId, conversationId, messageId);
+    await sendMessagePush(conversationId, messageId);
+  },
+  { secrets: [vapidPrivateKey] },
 );
