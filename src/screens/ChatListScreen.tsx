@@ -1,9 +1,10 @@
 // The Chats tab.
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ChatRow } from '../components/chats/ChatRow';
 import { ActionButton } from '../components/common/ActionButton';
+import { createLazyComponent } from '../components/common/createLazyComponent';
 import { EmptyState, LoadingState } from '../components/common/EmptyState';
 import { RowList } from '../components/common/RowList';
 import { SearchField } from '../components/common/SearchField';
@@ -12,16 +13,16 @@ import { useAccountClient } from '../context/AccountContext';
 import { useAppNavigation, useOpenDetail } from '../hooks/useAppNavigation';
 import { useChatMenuItems } from '../hooks/useChatMenuItems';
 import { useDeviceStatus } from '../hooks/useDeviceStatus';
-import { foldSearchText } from '../utils/text';
 
-function EmptyChatList({ query }: { query: string }): ReactNode {
+const GlobalSearchResults = createLazyComponent(async () => (await import('./ChatSearchScreen')).GlobalSearchResults);
+
+function EmptyChatList(): ReactNode {
   const { t } = useTranslation();
   const { openTab } = useAppNavigation();
   const hasSynced = useStore(useAccountClient().messaging.chatList, (state) => state.hasSynced);
   const isOnline = useDeviceStatus('isOnline');
   if (!hasSynced)
     return isOnline ? <LoadingState /> : <EmptyState icon="cloud-offline-outline" text={t('chats.firstSyncOffline')} />;
-  if (query) return <EmptyState icon="search-outline" text={t('chats.noMatch', { query })} />;
   return (
     <EmptyState icon="chatbubbles-outline" text={t('chats.empty')}>
       <ActionButton isCompact label={t('chats.findPeople')} onPress={() => openTab('Contacts')} />
@@ -29,16 +30,12 @@ function EmptyChatList({ query }: { query: string }): ReactNode {
   );
 }
 
-function ChatRows({ query }: { query: string }): ReactNode {
-  const listedChats = useStore(useAccountClient().messaging.chatList, (state) => state.listedChats);
+function ChatRows(): ReactNode {
+  const chats = useStore(useAccountClient().messaging.chatList, (state) => state.listedChats);
   const selectedId = useOpenDetail()?.params?.conversationId;
   const getMenuItems = useChatMenuItems();
-  const chats = useMemo(() => {
-    const foldedQuery = foldSearchText(query);
-    return query ? listedChats.filter((chat) => foldSearchText(chat.title).includes(foldedQuery)) : listedChats;
-  }, [listedChats, query]);
 
-  if (chats.length === 0) return <EmptyChatList query={query} />;
+  if (chats.length === 0) return <EmptyChatList />;
   return (
     <RowList
       data={chats}
@@ -51,10 +48,20 @@ function ChatRows({ query }: { query: string }): ReactNode {
 export function ChatListScreen(): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const [isFieldFocused, setIsFieldFocused] = useState(false);
+  const hasQuery = query.trim() !== '';
   return (
     <TabScreenLayout title={t('common.tabs.Chats')}>
-      <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />
-      <ChatRows query={query.trim()} />
+      <SearchField
+        label={t('common.search')}
+        value={query}
+        onChangeText={setQuery}
+        onFocus={() => setIsFieldFocused(true)}
+        onBlur={() => setIsFieldFocused(false)}
+      />
+      {/* Mounted on focus, so the index is built before the first character. */}
+      {(hasQuery || isFieldFocused) && <GlobalSearchResults query={query} />}
+      {!hasQuery && <ChatRows />}
     </TabScreenLayout>
   );
 }

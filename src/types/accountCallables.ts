@@ -1,4 +1,4 @@
-// Contracts of the sign-in, profile and contact functions.
+// Contracts of the sign-in, profile, contact and account deletion functions.
 import { z } from 'zod/v3';
 import { defineCallable } from './backend';
 import { displayNameSchema, emailSchema, handleSchema, signInCodeSchema, uuidSchema } from './inputSchemas';
@@ -40,4 +40,10 @@ export type ContactAction = z.infer<typeof contactActionSchema>;
 export const updateContactLinkContract = defineCallable()(
   'updateContactLink',
   z.object({ peerId: uuidSchema, action: contactActionSchema }),
+);
+
+/** `code` comes from `requestCode` for the account's own `email`. */
+export const deleteAccountContract = defineCallable()(
+  'deleteAccount',
+  z.object({ email: emailSchema, code: signInCodeSchema }),
 );

@@ -13,11 +13,18 @@ export type ChatRouteParams = {
   /** `messageId` opens the conversation at that message. */
   Conversation: { conversationId: string; messageId?: string };
   ChatInfo: { conversationId: string };
+  ChatSearch: { conversationId: string };
   AddMembers: { conversationId: string };
   GroupCreate: undefined;
 };
 
-export type DetailRouteParams = ChatRouteParams & SettingsRouteParams & MediaRouteParams & FavoriteRouteParams;
+export type AccountRouteParams = { ExportData: undefined; DeleteAccount: undefined };
+
+export type DetailRouteParams = ChatRouteParams &
+  AccountRouteParams &
+  SettingsRouteParams &
+  MediaRouteParams &
+  FavoriteRouteParams;
 export type AppRouteParams = DetailRouteParams & { Tabs: NavigatorScreenParams<TabRouteParams> | undefined };
 
 export type ScreenProps<Name extends keyof AppRouteParams> = NativeStackScreenProps<AppRouteParams, Name>;

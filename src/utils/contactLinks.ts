@@ -12,6 +12,11 @@ export function getPeerProfile(link: ContactLink, userId: string): PublicProfile
   return link.profiles[link.requesterId === userId ? link.addresseeId : link.requesterId]!;
 }
 
+/** The tombstone of a deleted account is the only profile without a handle. */
+export function isDeletedProfile(profile: PublicProfile | null | undefined): boolean {
+  return profile?.handle === '';
+}
+
 /** A block by the other user alone is not shown: the link keeps the appearance that it had. */
 export function getContactRelation(link: ContactLink | undefined, userId: string): ContactRelation {
   switch (link?.state) {

@@ -1,2 +1,26 @@
 // Account deletion functions.
-export {};
+import { onDocumentCreated } from 'firebase-functions/firestore';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { deleteAccountContract } from '../../../src/types/accountCallables';
+import { codeHashKey } from '../auth/signInCodes';
+import { createSessionCallable } from '../common/callable';
+import { BUCKET_SECRETS, deleteObject } from '../media/bucket';
+import { closeAccount } from './accountClosure';
+import { completeDeletions, purgeAccount } from './accountPurge';
+
+const PURGE_OPTIONS = { secrets: BUCKET_SECRETS, timeoutSeconds: 540 };
+
+export const deleteAccount = createSessionCallable(
+  deleteAccountContract,
+  ({ email, code }, { userId }) => closeAccount(userId, email, code),
+  { secrets: [codeHashKey] },
+);
+
+export const onAccountClosed = onDocumentCreated(
+  { ...PURGE_OPTIONS, document: 'accountDeletions/{userId}', retry: true },
+  ({ params }) => purgeAccount(params.userId, deleteObject),
+);
+
+export const completeAccountDeletions = onSchedule({ ...PURGE_OPTIONS, schedule: 'every 60 minutes' }, () =>
+  completeDeletions(deleteObject, Date.now()),
+);

@@ -1,6 +1,6 @@
 // Unique handles, and the copies of a profile in contact links and group rosters.
 import { isDeepStrictEqual } from 'node:util';
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
 import { AppError } from '../../../src/types/errors';
 import type { PublicProfile, User } from '../../../src/types/user';
 import { database, readDocument, SERVER_TIME } from '../common/database';
@@ -36,8 +36,18 @@ export async function writeProfile(userId: string, profile: Pick<User, 'displayN
   return (await readDocument<User>(userPath))!;
 }
 
+export async function writeRosterProfile(group: DocumentReference, profile: PublicProfile): Promise<void> {
+  await database
+    .batch()
+    .update(group.collection('rosters').doc('current'), {
+      [`profiles.${profile.id}`]: profile,
+      revision: FieldValue.increment(1),
+    })
+    .update(group, { rosterRevision: FieldValue.increment(1), serverUpdatedAt: SERVER_TIME })
+    .commit();
+}
+
 export async function writeProfileCopies(profile: PublicProfile): Promise<void> {
-  const profileUpdate = { [`profiles.${profile.id}`]: profile };
   const [links, groups] = await Promise.all([
     database.collection('contactLinks').where('userIds', 'array-contains', profile.id).select().get(),
     database
@@ -48,14 +58,8 @@ export async function writeProfileCopies(profile: PublicProfile): Promise<void> 
       .get(),
   ]);
   await Promise.all([
-    ...links.docs.map(({ ref }) => ref.update({ ...profileUpdate, serverUpdatedAt: SERVER_TIME })),
-    ...groups.docs.map(({ ref }) =>
-      database
-        .batch()
-        .update(ref.collection('rosters').doc('current'), { ...profileUpdate, revision: FieldValue.increment(1) })
-        .update(ref, { rosterRevision: FieldValue.increment(1), serverUpdatedAt: SERVER_TIME })
-        .commit(),
-    ),
+    ...links.docs.map(({ ref }) => ref.update({ [`profiles.${profile.id}`]: profile, serverUpdatedAt: SERVER_TIME })),
+    ...groups.docs.map(({ ref }) => writeRosterProfile(ref, profile)),
   ]);
 }
 

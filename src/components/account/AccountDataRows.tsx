@@ -1,4 +1,30 @@
 // The export and account deletion rows under Me.
-import type { ComponentType } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation, useOpenDetail } from '../../hooks/useAppNavigation';
+import { SettingsRow } from '../common/SettingsRow';
 
-export const AccountDataRows: ComponentType = () => null;
+export function AccountDataRows(): ReactNode {
+  const { t } = useTranslation();
+  const { openDetail } = useAppNavigation();
+  const openName = useOpenDetail()?.name;
+  return (
+    <>
+      <SettingsRow
+        hasChevron
+        icon="download-outline"
+        label={t('account.export.title')}
+        isSelected={openName === 'ExportData'}
+        onPress={() => openDetail('ExportData')}
+      />
+      <SettingsRow
+        hasChevron
+        isDestructive
+        icon="trash-outline"
+        label={t('account.deletion.title')}
+        isSelected={openName === 'DeleteAccount'}
+        onPress={() => openDetail('DeleteAccount')}
+      />
+    </>
+  );
+}

@@ -4,9 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { CORNER_RADIUS } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
+import { AppError } from '../../types/errors';
 import { normalizeSignInCode } from '../../types/inputSchemas';
 import { SIGN_IN_CODE_LENGTH } from '../../types/limits';
 import { ThemedText } from '../common/ThemedText';
+
+export function assertCodeComplete(code: string): void {
+  if (code.length === SIGN_IN_CODE_LENGTH) return;
+  throw new AppError('auth.errors.codeIncomplete', `code has ${code.length} of ${SIGN_IN_CODE_LENGTH} digits`);
+}
 
 export function CodeInput({ code, onChangeCode }: { code: string; onChangeCode(code: string): void }): ReactNode {
   const { t } = useTranslation();

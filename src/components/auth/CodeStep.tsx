@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppServices } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { AppError, hasErrorReason } from '../../types/errors';
+import { hasErrorReason } from '../../types/errors';
 import { SIGN_IN_CODE_LENGTH } from '../../types/limits';
 import { ActionButton } from '../common/ActionButton';
 import { BrandPanel } from '../common/BrandPanel';
 import { ErrorText } from '../common/ErrorText';
-import { CodeInput } from './CodeInput';
+import { assertCodeComplete, CodeInput } from './CodeInput';
 import { ResendButton } from './ResendButton';
 
 export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail(): void }): ReactNode {
@@ -21,12 +21,7 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
 
   const submitCode = (submittedCode: string): Promise<void> =>
     runAction(async () => {
-      if (submittedCode.length < SIGN_IN_CODE_LENGTH) {
-        throw new AppError(
-          'auth.errors.codeIncomplete',
-          `code has ${submittedCode.length} of ${SIGN_IN_CODE_LENGTH} digits`,
-        );
-      }
+      assertCodeComplete(submittedCode);
       await session.verifyCode(email, submittedCode).catch((verifyError: unknown) => {
         if (hasErrorReason(verifyError, 'auth.errors.codeWrong')) setCode('');
         throw verifyError;

@@ -3,20 +3,24 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOverlays } from '../../hooks/useOverlays';
+import { getChatTitle } from '../../i18n/profileText';
 import type { Chat } from '../../types/conversation';
+import { isDeletedProfile } from '../../utils/contactLinks';
 import { getChatAvatarSubject, ProfileAvatar } from '../common/ProfileAvatar';
 import { SettingsRow } from '../common/SettingsRow';
 import { ThemedText } from '../common/ThemedText';
 
 export function ChatIdentity({ chat, subtitle }: { chat: Chat; subtitle: string }): ReactNode {
+  const { t } = useTranslation();
   return (
     <View style={styles.identity}>
       <ProfileAvatar profile={getChatAvatarSubject(chat)} size={96} />
       <ThemedText selectable variant="title" style={styles.title}>
-        {chat.title}
+        {getChatTitle(chat, t)}
       </ThemedText>
-      <ThemedText selectable variant="help" tone="secondary">
+      <ThemedText selectable variant="help" tone="secondary" style={styles.subtitle}>
         {subtitle}
       </ThemedText>
     </View>
@@ -26,15 +30,24 @@ export function ChatIdentity({ chat, subtitle }: { chat: Chat; subtitle: string 
 export function ChatOptionRows({ chat }: { chat: Chat }): ReactNode {
   const { t } = useTranslation();
   const { messaging } = useAccountClient();
+  const { pushDetail } = useAppNavigation();
   return (
-    chat.isMember && (
+    <>
+      {chat.isMember && !isDeletedProfile(chat.peer) && (
+        <SettingsRow
+          icon="notifications-off-outline"
+          label={t('chats.mute')}
+          isChecked={chat.isMuted}
+          onPress={() => messaging.setMuted(chat.id, !chat.isMuted)}
+        />
+      )}
       <SettingsRow
-        icon="notifications-off-outline"
-        label={t('chats.mute')}
-        isChecked={chat.isMuted}
-        onPress={() => messaging.setMuted(chat.id, !chat.isMuted)}
+        hasChevron
+        icon="search-outline"
+        label={t('common.search')}
+        onPress={() => pushDetail('ChatSearch', { conversationId: chat.id })}
       />
-    )
+    </>
   );
 }
 
@@ -56,4 +69,5 @@ export function ClearHistoryRow({ conversationId }: { conversationId: string }):
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', paddingVertical: 12 },
   title: { maxWidth: '100%', marginTop: 8, textAlign: 'center' },
+  subtitle: { textAlign: 'center' },
 });

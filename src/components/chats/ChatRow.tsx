@@ -6,6 +6,7 @@ import { useAccountClient } from '../../context/AccountContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMemberProfiles } from '../../hooks/useChat';
 import { describeMessage, getMemberName } from '../../i18n/messageText';
+import { getChatTitle } from '../../i18n/profileText';
 import type { Chat } from '../../types/conversation';
 import type { MenuItem } from '../../types/overlays';
 import { formatListTime } from '../../utils/dateFormat';
@@ -21,10 +22,17 @@ import { ThemedText } from '../common/ThemedText';
 interface ChatRowProps {
   chat: Chat;
   isSelected: boolean;
+  /** Replaces the plain title. */
+  titleContent?: ReactNode;
   getMenuItems(chat: Chat): MenuItem[];
 }
 
-export const ChatRow = memo(function ChatRow({ chat, isSelected, getMenuItems }: ChatRowProps): ReactNode {
+export const ChatRow = memo(function ChatRow({
+  chat,
+  isSelected,
+  titleContent,
+  getMenuItems,
+}: ChatRowProps): ReactNode {
   const { t, i18n } = useTranslation();
   const { messaging, clock, userId } = useAccountClient();
   const { openDetail } = useAppNavigation();
@@ -62,7 +70,7 @@ export const ChatRow = memo(function ChatRow({ chat, isSelected, getMenuItems }:
             <View style={styles.fill}>
               <View style={styles.line}>
                 <ThemedText variant="strong" numberOfLines={1} style={styles.fill}>
-                  {chat.title}
+                  {titleContent ?? getChatTitle(chat, t)}
                 </ThemedText>
                 <ThemedText variant="caption" tone="secondary">
                   {formatListTime(chat.lastActivityAt, clock.getServerTime(), i18n.language)}

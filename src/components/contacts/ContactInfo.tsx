@@ -7,6 +7,7 @@ import { useContactRelation } from '../../hooks/useContactEntries';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { Chat } from '../../types/conversation';
 import type { PublicProfile } from '../../types/user';
+import { isDeletedProfile } from '../../utils/contactLinks';
 import { CallButton } from '../calls/CallButton';
 import { ChatIdentity, ChatOptionRows, ClearHistoryRow } from '../chats/ChatInfoSections';
 import { DetailScreenLayout } from '../common/DetailScreenLayout';
@@ -23,7 +24,7 @@ export function ContactInfo({ chat, peer }: { chat: Chat; peer: PublicProfile })
   return (
     <DetailScreenLayout title={t('contacts.infoTitle')}>
       <ScrollColumn>
-        <ChatIdentity chat={chat} subtitle={`@${peer.handle}`} />
+        <ChatIdentity chat={chat} subtitle={isDeletedProfile(peer) ? t('account.deletedNotice') : `@${peer.handle}`} />
         {relation === 'contact' && <CallButton conversationId={chat.id} variant="row" />}
         <ChatOptionRows chat={chat} />
         <SharedMediaSection conversationId={chat.id} />

@@ -1,14 +1,19 @@
-// Routes of conversations, groups and contacts.
+// Routes of conversations, groups, contacts and the account's data.
 import { createLazyComponent } from '../../components/common/createLazyComponent';
 import { ConversationScreen } from '../../screens/ConversationScreen';
-import type { ChatRouteParams, DetailRoutes } from '../../types/routes';
+import type { AccountRouteParams, ChatRouteParams, DetailRoutes } from '../../types/routes';
 
-export const CHAT_ROUTES: DetailRoutes<keyof ChatRouteParams> = {
+export const CHAT_ROUTES: DetailRoutes<keyof (ChatRouteParams & AccountRouteParams)> = {
   Conversation: { path: 'chats/:conversationId', tab: 'Chats', component: ConversationScreen },
   ChatInfo: {
     path: 'chats/:conversationId/info',
     tab: 'Chats',
     component: createLazyComponent(async () => (await import('../../screens/ChatInfoScreen')).ChatInfoScreen),
+  },
+  ChatSearch: {
+    path: 'chats/:conversationId/search',
+    tab: 'Chats',
+    component: createLazyComponent(async () => (await import('../../screens/ChatSearchScreen')).ChatSearchScreen),
   },
   AddMembers: {
     path: 'chats/:conversationId/add-members',
@@ -19,5 +24,15 @@ export const CHAT_ROUTES: DetailRoutes<keyof ChatRouteParams> = {
     path: 'contacts/new-group',
     tab: 'Contacts',
     component: createLazyComponent(async () => (await import('../../screens/GroupCreateScreen')).GroupCreateScreen),
+  },
+  ExportData: {
+    path: 'me/export',
+    tab: 'Me',
+    component: createLazyComponent(async () => (await import('../../screens/ExportDataScreen')).ExportDataScreen),
+  },
+  DeleteAccount: {
+    path: 'me/delete-account',
+    tab: 'Me',
+    component: createLazyComponent(async () => (await import('../../screens/DeleteAccountScreen')).DeleteAccountScreen),
   },
 };

@@ -1,0 +1,66 @@
+// Deletes a closed account's data. Every step is idempotent, so a run can be interrupted and repeated.
+import { Timestamp, type Query } from 'firebase-admin/firestore';
+import type { TerminalCallState } from '../../../src/types/call';
+import { database, readDocument } from '../common/database';
+import { HOUR_MS } from '../common/rateLimit';
+import { createUserQuery, DELETIONS_PATH, type AccountDeletion } from './accountClosure';
+import { closeContactLinks, removeFromGroups } from './sharedDocuments';
+
+const DELETE_BATCH_SIZE = 200;
+const TERMINAL_CALL_STATES: TerminalCallState[] = ['ended', 'missed', 'declined', 'failed'];
+
+type ObjectRemover = (objectKey: string) => Promise<void>;
+
+async function deleteQueryResults(query: Query): Promise<void> {
+  const { docs } = await query.select().limit(DELETE_BATCH_SIZE).get();
+  if (docs.length === 0) return;
+  await docs.reduce((batch, { ref }) => batch.delete(ref), database.batch()).commit();
+  await deleteQueryResults(query);
+}
+
+/**
+ * Has no effect on an account that `closeAccount` has not closed. The Auth user, which holds only `userId`, stays: a
+ * device that was offline needs a valid token to observe the deletion of its session and wipe itself.
+ */
+export async function purgeAccount(userId: string, deleteObject: ObjectRemover): Promise<void> {
+  const deletion = await readDocument<AccountDeletion>(`${DELETIONS_PATH}/${userId}`);
+  if (!deletion) return;
+  // Without a profile, no contact link can be created or accepted.
+  await database.runTransaction(async (transaction) => {
+    const queries = ['devices', 'deviceSessions', 'handleIndex'].map((path) => createUserQuery(path, userId));
+    const results = await Promise.all(queries.map((query) => transaction.get(query)));
+    for (const { ref } of results.flatMap(({ docs }) => docs)) transaction.delete(ref);
+    transaction.delete(database.doc(`users/${userId}`));
+  });
+  // Links precede groups: while one is accepted, that contact can add the user to a group.
+  await closeContactLinks(userId);
+  await removeFromGroups(userId);
+  const calls = database.collection('calls').where('participantIds', 'array-contains', userId);
+  await Promise.all([
+    database.recursiveDelete(database.doc(`users/${userId}`)),
+    deleteQueryResults(database.collection('favorites').where('ownerId', '==', userId)),
+    deleteQueryResults(database.collectionGroup('reactions').where('userId', '==', userId)),
+    // A live call ends at its next lease renewal or expiry, and the last purge deletes it.
+    deleteQueryResults(calls.where('state', 'in', TERMINAL_CALL_STATES)),
+  ]);
+  // Last, so that an unreachable bucket delays nothing else.
+  if (deletion.avatarKey) await deleteObject(deletion.avatarKey);
+}
+
+/**
+ * Purges each account closed over an hour before `currentTime` once more, then deletes its `AccountDeletion`. This
+ * covers a failed trigger, and writes of requests that were in flight at the closure.
+ */
+export async function completeDeletions(deleteObject: ObjectRemover, currentTime: number): Promise<void> {
+  const maxClosedAt = Timestamp.fromMillis(currentTime - HOUR_MS);
+  const { docs } = await database.collection(DELETIONS_PATH).where('closedAt', '<=', maxClosedAt).get();
+  const errors: unknown[] = [];
+  for (const { id, ref } of docs) {
+    await purgeAccount(id, deleteObject).then(
+      () => ref.delete(),
+      (error: unknown) => errors.push(error),
+    );
+  }
+  if (errors.length > 0)
+    throw new AggregateError(errors, `purgeAccount failed for ${errors.length} of ${docs.length} accounts`);
+}

@@ -1,0 +1,82 @@
+// Sends a code to the account's address, then deletes the account with it.
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAccountClient } from '../../context/AccountContext';
+import { useAppServices } from '../../context/AppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { deleteAccountContract } from '../../types/accountCallables';
+import { hasErrorReason } from '../../types/errors';
+import { assertCodeComplete, CodeInput } from '../auth/CodeInput';
+import { ResendButton } from '../auth/ResendButton';
+import { ActionButton } from '../common/ActionButton';
+import { ErrorText } from '../common/ErrorText';
+import { GlassCard } from '../common/GlassCard';
+import { ThemedText } from '../common/ThemedText';
+
+/** `children` are shown until a code is sent, which then leaves room for the keyboard. */
+export function DeletionForm({ children }: { children: ReactNode }): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { session } = useAppServices();
+  const { email, callFunction } = useAccountClient();
+  const [code, setCode] = useState('');
+  const [sendCount, setSendCount] = useState(0);
+  const { runAction, isPending, errorText, clearError } = useAsyncAction();
+
+  const requestDeletionCode = (): Promise<void> =>
+    runAction(async () => {
+      await session.requestCode(email, i18n.language);
+      setCode('');
+      setSendCount(sendCount + 1);
+    });
+
+  const submitDeletion = (): Promise<void> =>
+    runAction(async () => {
+      assertCodeComplete(code);
+      await callFunction(deleteAccountContract, { email, code }).catch((error: unknown) => {
+        if (hasErrorReason(error, 'auth.errors.codeWrong')) setCode('');
+        throw error;
+      });
+      await session.signOut();
+    });
+
+  // Unlike at sign-in, the sixth digit does not submit: autofill must not delete an account.
+  function changeCode(newCode: string): void {
+    setCode(newCode);
+    clearError();
+  }
+
+  if (sendCount === 0) {
+    return (
+      <>
+        {children}
+        <GlassCard style={styles.card}>
+          <ThemedText variant="help">{t('account.deletion.codeHelp', { email })}</ThemedText>
+          <ErrorText text={errorText} />
+          <ActionButton
+            variant="destructive"
+            label={t('auth.sendCode')}
+            isPending={isPending}
+            onPress={requestDeletionCode}
+          />
+        </GlassCard>
+      </>
+    );
+  }
+  return (
+    <GlassCard style={styles.card}>
+      <ThemedText variant="help">{t('auth.codeHelp', { email })}</ThemedText>
+      <CodeInput code={code} onChangeCode={changeCode} />
+      <ErrorText text={errorText} />
+      <ActionButton
+        variant="destructive"
+        label={t('account.deletion.confirm')}
+        isPending={isPending}
+        onPress={submitDeletion}
+      />
+      <ResendButton key={sendCount} onPress={requestDeletionCode} />
+    </GlassCard>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 12 } });

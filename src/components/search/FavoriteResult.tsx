@@ -1,0 +1,43 @@
+// A matching note or saved item.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { getFavoriteSearchText } from '../../services/search/searchEntries';
+import type { Favorite } from '../../types/favorite';
+import { IconCircle } from '../common/IconCircle';
+import { HighlightedText } from './HighlightedText';
+import { ResultCard } from './ResultCard';
+
+const KIND_ICONS = { note: 'document-text', message: 'bookmark', file: 'attach' } as const;
+
+interface FavoriteResultProps {
+  favorite: Favorite;
+  foldedQuery: string;
+  isSelected: boolean;
+}
+
+export function FavoriteResult({ favorite, foldedQuery, isSelected }: FavoriteResultProps): ReactNode {
+  const { t } = useTranslation();
+  const { openDetail } = useAppNavigation();
+
+  function renderTitle(): ReactNode {
+    if (favorite.kind !== 'note') return favorite.source.senderName;
+    return favorite.title.trim() ? (
+      <HighlightedText text={favorite.title} foldedQuery={foldedQuery} />
+    ) : (
+      t('favorites.untitled')
+    );
+  }
+
+  return (
+    <ResultCard
+      leading={<IconCircle icon={KIND_ICONS[favorite.kind]} size={40} />}
+      title={renderTitle()}
+      timeMs={favorite.updatedAt}
+      isSelected={isSelected}
+      onPress={() => openDetail(favorite.kind === 'note' ? 'NoteEditor' : 'SavedItem', { favoriteId: favorite.id })}
+    >
+      <HighlightedText text={getFavoriteSearchText(favorite)} foldedQuery={foldedQuery} />
+    </ResultCard>
+  );
+}

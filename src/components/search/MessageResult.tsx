@@ -1,0 +1,57 @@
+// A matching message, which opens its chat at that message.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccountClient } from '../../context/AccountContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useChat, useMemberProfiles } from '../../hooks/useChat';
+import { getMemberName } from '../../i18n/messageText';
+import { getChatTitle } from '../../i18n/profileText';
+import { getMessageSearchText } from '../../services/search/searchEntries';
+import type { Message } from '../../types/message';
+import { getMessageTime } from '../../utils/messages';
+import { getChatAvatarSubject, ProfileAvatar } from '../common/ProfileAvatar';
+import { ThemedIcon } from '../common/ThemedIcon';
+import { HighlightedText } from './HighlightedText';
+import { ResultCard } from './ResultCard';
+
+interface MessageResultProps {
+  message: Message;
+  foldedQuery: string;
+  isSelected: boolean;
+  /** In the search of one chat, the card shows the sender instead of the chat. */
+  isChatScoped: boolean;
+}
+
+export function MessageResult({ message, foldedQuery, isSelected, isChatScoped }: MessageResultProps): ReactNode {
+  const { id: messageId, conversationId, senderId } = message;
+  const { t } = useTranslation();
+  const { openDetail, pushDetail } = useAppNavigation();
+  const isOwn = useAccountClient().userId === senderId;
+  const chat = useChat(conversationId);
+  const profiles = useMemberProfiles(conversationId);
+  if (!chat) return null;
+  const senderName = isOwn ? t('chats.you') : getMemberName(profiles, senderId, t);
+  const sender = profiles[senderId] ?? { id: senderId, displayName: senderName, avatarKey: null };
+  const hasSenderPrefix = !isChatScoped && (isOwn || chat.kind === 'group');
+
+  function openMessage(): void {
+    if (!isChatScoped) return openDetail('Conversation', { conversationId, messageId });
+    // Back returns to the results, and the conversation underneath them closes, so it is never mounted twice.
+    openDetail('ChatSearch', { conversationId });
+    pushDetail('Conversation', { conversationId, messageId });
+  }
+
+  return (
+    <ResultCard
+      leading={<ProfileAvatar profile={isChatScoped ? sender : getChatAvatarSubject(chat)} size={40} />}
+      title={isChatScoped ? senderName : getChatTitle(chat, t)}
+      timeMs={getMessageTime(message)}
+      isSelected={isSelected}
+      onPress={openMessage}
+    >
+      {hasSenderPrefix && t('chats.senderPreview', { name: senderName, text: '' })}
+      {message.attachment && <ThemedIcon name="attach" size={14} />}
+      <HighlightedText text={getMessageSearchText(message)} foldedQuery={foldedQuery} />
+    </ResultCard>
+  );
+}

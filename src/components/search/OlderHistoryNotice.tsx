@@ -1,0 +1,59 @@
+// States that older messages were not searched, and downloads them on request.
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAccountClient } from '../../context/AccountContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDeviceStatus } from '../../hooks/useDeviceStatus';
+import { loadMissingHistory } from '../../services/search/olderHistory';
+import { ActionButton } from '../common/ActionButton';
+import { ErrorText } from '../common/ErrorText';
+import { InlineBanner } from '../common/InlineBanner';
+import { RowFrame } from '../common/RowList';
+
+export function OlderHistoryNotice({ conversationIds }: { conversationIds: string[] }): ReactNode {
+  const { t } = useTranslation();
+  const client = useAccountClient();
+  const isOnline = useDeviceStatus('isOnline');
+  const { runAction, isPending, errorText } = useAsyncAction();
+  const abortControllerRef = useRef<AbortController>(undefined);
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
+
+  function toggleLoading(): void {
+    if (isPending) return abortControllerRef.current?.abort();
+    void runAction(() => {
+      abortControllerRef.current = new AbortController();
+      return loadMissingHistory(client, conversationIds, abortControllerRef.current.signal);
+    });
+  }
+
+  return (
+    <RowFrame>
+      {isOnline ? (
+        <InlineBanner
+          hasMargin={false}
+          icon="cloud-download-outline"
+          text={t(isPending ? 'search.loadingOlder' : 'search.olderMissing')}
+        >
+          <ActionButton
+            isCompact
+            variant="text"
+            label={t(isPending ? 'common.cancel' : 'search.loadOlder')}
+            isPending={isPending}
+            onPress={toggleLoading}
+            style={styles.button}
+          />
+        </InlineBanner>
+      ) : (
+        <InlineBanner
+          hasMargin={false}
+          icon="cloud-offline-outline"
+          text={`${t('search.olderMissing')}\n${t('chats.olderOffline')}`}
+        />
+      )}
+      {isOnline && <ErrorText text={errorText} />}
+    </RowFrame>
+  );
+}
+
+const styles = StyleSheet.create({ button: { maxWidth: '35%', paddingHorizontal: 4 } });

@@ -1,0 +1,49 @@
+// The card of a message or a favorite among search results.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAccountClient } from '../../context/AccountContext';
+import { formatListTime } from '../../utils/dateFormat';
+import { PressableCard } from '../common/PressableCard';
+import { RowFrame } from '../common/RowList';
+import { ThemedText } from '../common/ThemedText';
+
+interface ResultCardProps {
+  leading: ReactNode;
+  title: ReactNode;
+  timeMs: number;
+  isSelected: boolean;
+  onPress(): void;
+  children: ReactNode;
+}
+
+export function ResultCard({ leading, title, timeMs, children, ...props }: ResultCardProps): ReactNode {
+  const { language } = useTranslation().i18n;
+  const { clock } = useAccountClient();
+  return (
+    <RowFrame>
+      <PressableCard {...props} testID="search-result" style={styles.card}>
+        {leading}
+        <View style={styles.fill}>
+          <View style={styles.heading}>
+            <ThemedText variant="label" numberOfLines={1} style={styles.fill}>
+              {title}
+            </ThemedText>
+            <ThemedText variant="caption" tone="secondary">
+              {formatListTime(timeMs, clock.getServerTime(), language)}
+            </ThemedText>
+          </View>
+          <ThemedText variant="help" tone="secondary" numberOfLines={3}>
+            {children}
+          </ThemedText>
+        </View>
+      </PressableCard>
+    </RowFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  fill: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

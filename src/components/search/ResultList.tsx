@@ -1,0 +1,83 @@
+// The sections of one query's results.
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useOpenDetail } from '../../hooks/useAppNavigation';
+import { useChatMenuItems } from '../../hooks/useChatMenuItems';
+import { getChatTitle } from '../../i18n/profileText';
+import { ChatRow } from '../chats/ChatRow';
+import { ActionButton } from '../common/ActionButton';
+import { RowFrame, RowList } from '../common/RowList';
+import { SectionLabel } from '../common/SectionLabel';
+import { FavoriteResult } from './FavoriteResult';
+import { HighlightedText } from './HighlightedText';
+import { MessageResult } from './MessageResult';
+import { buildResultRows, getRowKey, type ResultRow, type SearchMatches, type SectionName } from './resultRows';
+
+interface ResultListProps {
+  matches: SearchMatches;
+  foldedQuery: string;
+  isChatScoped: boolean;
+}
+
+export function ResultList({ matches, foldedQuery, isChatScoped }: ResultListProps): ReactNode {
+  const { t } = useTranslation();
+  const openParams = useOpenDetail()?.params;
+  const getMenuItems = useChatMenuItems();
+  const [expandedSections, setExpandedSections] = useState<SectionName[]>([]);
+  const rows = useMemo(() => buildResultRows(matches, expandedSections), [matches, expandedSections]);
+
+  function renderResultRow({ item: row }: { item: ResultRow }): ReactElement {
+    switch (row.type) {
+      case 'heading':
+        return (
+          <RowFrame>
+            <SectionLabel
+              text={t('search.sectionTitle', { name: t(`search.sections.${row.section}`), total: row.total })}
+            />
+          </RowFrame>
+        );
+      case 'showAll':
+        return (
+          <RowFrame>
+            <ActionButton
+              isCompact
+              variant="text"
+              label={t('search.showAll', { total: row.total })}
+              onPress={() => setExpandedSections([...expandedSections, row.section])}
+            />
+          </RowFrame>
+        );
+      case 'chat':
+        return (
+          <View testID="search-result">
+            <ChatRow
+              chat={row.item}
+              titleContent={<HighlightedText text={getChatTitle(row.item, t)} foldedQuery={foldedQuery} />}
+              isSelected={row.item.id === openParams?.conversationId && !openParams.messageId}
+              getMenuItems={getMenuItems}
+            />
+          </View>
+        );
+      case 'favorite':
+        return (
+          <FavoriteResult
+            favorite={row.item}
+            foldedQuery={foldedQuery}
+            isSelected={row.item.id === openParams?.favoriteId}
+          />
+        );
+      case 'message':
+        return (
+          <MessageResult
+            message={row.item}
+            foldedQuery={foldedQuery}
+            isSelected={row.item.id === openParams?.messageId}
+            isChatScoped={isChatScoped}
+          />
+        );
+    }
+  }
+
+  return <RowList data={rows} keyExtractor={getRowKey} getItemType={({ type }) => type} renderItem={renderResultRow} />;
+}

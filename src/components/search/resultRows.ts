@@ -1,0 +1,51 @@
+// Arranges matches as the rows of one list: chats, favorites, then messages.
+import type { Chat } from '../../types/conversation';
+import type { Favorite } from '../../types/favorite';
+import type { Message } from '../../types/message';
+
+/** Short first sections keep the messages within reach. */
+const COLLAPSED_ROW_COUNTS = { chats: 5, favorites: 3, messages: Infinity };
+
+export type SectionName = keyof typeof COLLAPSED_ROW_COUNTS;
+
+export interface SearchMatches {
+  chats: Chat[];
+  favorites: Favorite[];
+  messages: Message[];
+}
+
+export type ResultRow =
+  | { type: 'heading' | 'showAll'; section: SectionName; total: number }
+  | { type: 'chat'; item: Chat }
+  | { type: 'favorite'; item: Favorite }
+  | { type: 'message'; item: Message };
+
+export function getRowKey(row: ResultRow): string {
+  // A message id is unique only within its conversation.
+  if (row.type === 'message') return `${row.item.conversationId}/${row.item.id}`;
+  return `${row.type}/${'item' in row ? row.item.id : row.section}`;
+}
+
+export function buildResultRows(matches: SearchMatches, expandedSections: SectionName[]): ResultRow[] {
+  function buildSection(section: SectionName, rows: ResultRow[]): ResultRow[] {
+    const total = rows.length;
+    if (total === 0) return [];
+    const rowCount = expandedSections.includes(section) ? total : COLLAPSED_ROW_COUNTS[section];
+    const footer: ResultRow[] = rowCount < total ? [{ type: 'showAll', section, total }] : [];
+    return [{ type: 'heading', section, total }, ...rows.slice(0, rowCount), ...footer];
+  }
+  return [
+    ...buildSection(
+      'chats',
+      matches.chats.map((item) => ({ type: 'chat', item })),
+    ),
+    ...buildSection(
+      'favorites',
+      matches.favorites.map((item) => ({ type: 'favorite', item })),
+    ),
+    ...buildSection(
+      'messages',
+      matches.messages.map((item) => ({ type: 'message', item })),
+    ),
+  ];
+}

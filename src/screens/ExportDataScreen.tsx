@@ -1,0 +1,74 @@
+// Creates a ZIP archive of the account's chats and favorites.
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ExplanationCard } from '../components/account/ExplanationCard';
+import { ExportResult, type ExportResultProps } from '../components/account/ExportResult';
+import { ActionButton } from '../components/common/ActionButton';
+import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
+import { ErrorText } from '../components/common/ErrorText';
+import { GlassCard } from '../components/common/GlassCard';
+import { ScrollColumn } from '../components/common/ScrollColumn';
+import { ThemedText } from '../components/common/ThemedText';
+import { TransferProgress } from '../components/media/TransferProgress';
+import { useAccountClient } from '../context/AccountContext';
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import { buildExportArchive } from '../services/export/accountExport';
+
+export function ExportDataScreen(): ReactNode {
+  const { t } = useTranslation();
+  const client = useAccountClient();
+  const { runAction, isPending, errorText } = useAsyncAction();
+  const [percent, setPercent] = useState(0);
+  const [result, setResult] = useState<ExportResultProps | null>(null);
+  const abortControllerRef = useRef<AbortController>(undefined);
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
+
+  const startExport = (): Promise<void> =>
+    runAction(async () => {
+      abortControllerRef.current = new AbortController();
+      setResult(null);
+      setPercent(0);
+      const [archive, { device }] = await Promise.all([
+        buildExportArchive(client, { t, signal: abortControllerRef.current.signal, onProgress: setPercent }),
+        client.media.loadLibrary(),
+      ]);
+      setResult(archive && { archive, exporters: device.exporters });
+    });
+
+  return (
+    <DetailScreenLayout title={t('account.export.title')}>
+      <ScrollColumn>
+        <ExplanationCard
+          items={[
+            ['archive-outline', t('account.export.contents')],
+            ['images-outline', t('account.export.attachments')],
+            ['eye-off-outline', t('account.export.exclusions')],
+          ]}
+        />
+        <ErrorText text={errorText} />
+        {result && <ExportResult {...result} />}
+        {isPending ? (
+          <GlassCard style={styles.progress}>
+            <ThemedText variant="strong">{t('account.export.progress')}</ThemedText>
+            <TransferProgress tone="accent" transfer={{ label: t('account.export.progress'), percent }} />
+            <ActionButton
+              isCompact
+              variant="text"
+              label={t('common.cancel')}
+              onPress={() => abortControllerRef.current?.abort()}
+            />
+          </GlassCard>
+        ) : (
+          <ActionButton
+            variant={result ? 'text' : 'primary'}
+            label={t(result ? 'account.export.restart' : 'account.export.start')}
+            onPress={startExport}
+          />
+        )}
+      </ScrollColumn>
+    </DetailScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { gap: 12 } });

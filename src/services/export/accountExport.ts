@@ -1,0 +1,149 @@
+// Builds the ZIP archive of an account's chats and favorites, and hands it to the system.
+import type { TFunction } from 'i18next';
+import { getChatTitle } from '../../i18n/profileText';
+import type { Chat } from '../../types/conversation';
+import { AppError } from '../../types/errors';
+import type { Favorite } from '../../types/favorite';
+import type { FileExporter } from '../../types/media';
+import type { AccountClient } from '../account/accountClient';
+import { trackFileOperation } from '../media/fileOperations';
+import type { DirectoryName } from '../media/filePaths';
+import { createHistoryReader, type HistoryGap } from './chatHistory';
+import { createNameAllocator } from './entryNames';
+import {
+  formatJson,
+  formatLocalTimestamp,
+  formatNote,
+  formatTranscript,
+  toExportedMessage,
+  toExportedSavedItem,
+} from './exportFormat';
+import { createZipWriter, type ZipWriter } from './zipWriter';
+
+const FORMAT_VERSION = 1;
+const CHAT_BATCH_SIZE = 8;
+const EXPORT_DIRECTORY: DirectoryName = 'exports';
+
+/** Data that the archive may lack. `chatTitles` is empty for `notSynced`. */
+export interface ExportGap {
+  reason: HistoryGap | 'notSynced';
+  chatTitles: string[];
+}
+
+export interface ExportArchive {
+  fileName: string;
+  bytes: Uint8Array<ArrayBuffer>;
+  totals: { chatCount: number; messageCount: number; favoriteCount: number };
+  gaps: ExportGap[];
+}
+
+export interface ExportOptions {
+  t: TFunction;
+  signal: AbortSignal;
+  onProgress(percent: number): void;
+}
+
+function isDeviceCurrent({ adapters, contacts, messaging, favorites }: AccountClient): boolean {
+  const { conversations, memberships, hiddenMessages } = messaging.tables;
+  const tables = [contacts.links, conversations, memberships, hiddenMessages, favorites.tables.documents];
+  return adapters.deviceStatus.getState().isOnline && tables.every((table) => table.syncStatus.getState().isCurrent);
+}
+
+async function writeChats(
+  client: AccountClient,
+  zip: ZipWriter,
+  chats: Chat[],
+  { t, signal, onProgress }: ExportOptions,
+) {
+  const readHistory = createHistoryReader(client, signal);
+  const allocateName = createNameAllocator();
+  const gapTitles: Record<HistoryGap, string[]> = { unreachable: [], formerMember: [] };
+  const totals = { chatCount: 0, messageCount: 0 };
+  let completedCount = 0;
+
+  async function writeChat(chat: Chat): Promise<void> {
+    const { id, kind } = chat;
+    const title = getChatTitle(chat, t);
+    const path = `chats/${allocateName(title)}`;
+    const history = await readHistory(id);
+    if (history.gap) gapTitles[history.gap].push(title);
+    if (history.messages.length === 0 || signal.aborted) return;
+    const profiles = (client.contacts.links.getRecord(id) ?? client.messaging.tables.rosters.getRecord(id))?.profiles;
+    const messages = history.messages.map((message) => toExportedMessage(message, profiles ?? {}, t));
+    const isComplete = history.gap === null;
+    await zip.addFile(`${path}.txt`, formatTranscript(messages, t));
+    await zip.addFile(
+      `${path}.json`,
+      formatJson({ formatVersion: FORMAT_VERSION, id, kind, title, isComplete, messages }),
+    );
+    totals.chatCount++;
+    totals.messageCount += messages.length;
+  }
+
+  // Favorites count as one more step.
+  const reportStep = (): void => onProgress(Math.floor((100 * ++completedCount) / (chats.length + 1)));
+  for (let index = 0; index < chats.length && !signal.aborted; index += CHAT_BATCH_SIZE) {
+    await Promise.all(chats.slice(index, index + CHAT_BATCH_SIZE).map((chat) => writeChat(chat).then(reportStep)));
+  }
+  const gaps = Object.entries(gapTitles).map(([reason, chatTitles]) => ({ reason, chatTitles }) as ExportGap);
+  return { totals, gaps: gaps.filter(({ chatTitles }) => chatTitles.length > 0) };
+}
+
+async function writeFavorites(zip: ZipWriter, favorites: Favorite[], t: TFunction): Promise<void> {
+  const allocateName = createNameAllocator();
+  for (const note of favorites.filter((favorite) => favorite.kind === 'note')) {
+    const title = note.title.trim() || t('favorites.untitled');
+    const name = allocateName(note.isConflictedCopy ? t('favorites.conflictedTitle', { title }) : title);
+    await zip.addFile(`notes/${name}.md`, formatNote(note));
+  }
+  const messages = favorites.filter((favorite) => favorite.kind !== 'note').map(toExportedSavedItem);
+  if (messages.length === 0) return;
+  await zip.addFile('saved-messages.txt', formatTranscript(messages, t));
+  await zip.addFile('saved-messages.json', formatJson({ formatVersion: FORMAT_VERSION, messages }));
+}
+
+/** Resolves to `null` if `options.signal` is aborted. */
+export async function buildExportArchive(client: AccountClient, options: ExportOptions): Promise<ExportArchive | null> {
+  const { t, signal, onProgress } = options;
+  const zip = createZipWriter();
+  await client.favorites.loadFavorites();
+  client.messaging.chatList.rebuildList();
+  const syncGaps: ExportGap[] = isDeviceCurrent(client) ? [] : [{ reason: 'notSynced', chatTitles: [] }];
+  const favorites = client.favorites.listFavorites();
+  const chatResult = await writeChats(client, zip, [...client.messaging.chatList.getState().chats.values()], options);
+  if (!signal.aborted) await writeFavorites(zip, favorites, t);
+  if (signal.aborted) return null;
+
+  const totals = { ...chatResult.totals, favoriteCount: favorites.length };
+  const gaps = [...syncGaps, ...chatResult.gaps];
+  const title = `Tern ${formatLocalTimestamp(new Date(client.clock.getServerTime()))}`;
+  const paragraphs = [
+    title,
+    t('account.export.totals', totals),
+    ...gaps.map(({ reason, chatTitles }) => [t(`account.export.gaps.${reason}`), ...chatTitles].join('\n- ')),
+    t('account.export.attachments'),
+    t('account.export.exclusions'),
+  ];
+  await zip.addFile('README.txt', `${paragraphs.join('\n\n')}\n`);
+  onProgress(100);
+  return { fileName: `${title.replace(/[ :]/g, '-')}.zip`, bytes: zip.finishArchive(), totals, gaps };
+}
+
+/** The stored copy is cache: the next export, Clear cache and sign-out each remove it. */
+export async function deliverArchive(
+  { adapters: { fileStore }, userId }: AccountClient,
+  { fileName, bytes }: ExportArchive,
+  exportFile: FileExporter,
+): Promise<void> {
+  const directory = `${userId}/${EXPORT_DIRECTORY}`;
+  const path = `${directory}/archive.zip`;
+  async function storeArchive(): Promise<Blob> {
+    await fileStore.removeEntry(directory);
+    await fileStore.writeFile(path, bytes);
+    return (await fileStore.openFile(path))!;
+  }
+  const content = await trackFileOperation(fileStore, storeArchive()).catch((error: unknown) => {
+    throw new AppError('account.errors.exportNotStored', `Writing ${path} failed: ${error}`);
+  });
+  await exportFile({ content, fileName, mime: 'application/zip' }, `${directory}/${fileName}`);
+}

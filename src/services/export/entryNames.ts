@@ -1,0 +1,24 @@
+// File names, derived from titles, that extract on Windows, macOS and Linux.
+
+/** At four bytes each, this leaves room for a counter and an extension within 255 bytes. */
+const MAX_CODE_POINT_COUNT = 56;
+const FORBIDDEN_PATTERN = /[\0-\x1f\x7f/\\:*?"<>|\u202a-\u202e\u2066-\u2069\ud800-\udfff]/gu;
+const WINDOWS_DEVICE_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(?= *(\.|$))/i;
+
+/** Returns a function that maps a title to a name, without extension, that it has not returned in any letter case. */
+export function createNameAllocator(): (title: string) => string {
+  const usedKeys = new Set<string>();
+  const getKey = (name: string): string => name.toLowerCase().toUpperCase();
+  return (title) => {
+    const codePoints = [...title.normalize('NFC').replace(FORBIDDEN_PATTERN, '_')];
+    const trimmedName = codePoints
+      .slice(0, MAX_CODE_POINT_COUNT)
+      .join('')
+      .replace(/^[\s.]+|[\s.]+$/g, '');
+    const baseName = trimmedName.replace(WINDOWS_DEVICE_PATTERN, '$1_') || '_';
+    let name = baseName;
+    for (let counter = 2; usedKeys.has(getKey(name)); counter++) name = `${baseName} (${counter})`;
+    usedKeys.add(getKey(name));
+    return name;
+  };
+}

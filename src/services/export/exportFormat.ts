@@ -1,0 +1,80 @@
+// The text, JSON and Markdown forms of exported data. docs/account.md describes them.
+import type { TFunction } from 'i18next';
+import { describeMessage, getMemberName } from '../../i18n/messageText';
+import type { Note, SavedItem } from '../../types/favorite';
+import type { Attachment, AttachmentKind, Message } from '../../types/message';
+import type { PublicProfile } from '../../types/user';
+import { getMessageTime } from '../../utils/messages';
+
+export interface ExportedMessage extends Pick<
+  Message,
+  'id' | 'kind' | 'state' | 'replyToMessageId' | 'isForwarded' | 'call'
+> {
+  /** ISO 8601, in UTC. */
+  sentAt: string;
+  senderId?: string;
+  senderName: string;
+  chatTitle?: string;
+  text?: string;
+  attachment?: Omit<Attachment, 'id' | 'objectKey'>;
+}
+
+/** Omits `objectKey`, which grants any signed-in user the download. */
+function toExportedAttachment({ id, objectKey, ...fields }: Attachment): ExportedMessage['attachment'] {
+  return fields;
+}
+
+export function toExportedMessage(
+  message: Message,
+  profiles: Record<string, PublicProfile>,
+  t: TFunction,
+): ExportedMessage {
+  const { id, kind, state, senderId, attachment, replyToMessageId, isForwarded, call } = message;
+  const sentAt = new Date(getMessageTime(message)).toISOString();
+  const senderName = getMemberName(profiles, senderId, t);
+  const content = attachment
+    ? { attachment: toExportedAttachment(attachment) }
+    : { text: describeMessage(message, profiles, t) };
+  return { id, kind, state, sentAt, senderId, senderName, ...content, replyToMessageId, isForwarded, call };
+}
+
+export function toExportedSavedItem(item: SavedItem): ExportedMessage {
+  const { senderName, chatTitle, sentAt } = item.source;
+  const fields = {
+    id: item.sourceMessageId,
+    state: 'sent' as const,
+    sentAt: new Date(sentAt).toISOString(),
+    senderName,
+    chatTitle,
+  };
+  return item.kind === 'file'
+    ? { ...fields, kind: item.attachmentKind, attachment: toExportedAttachment(item.attachment) }
+    : { ...fields, kind: 'text', text: item.bodyMarkdown };
+}
+
+/** `YYYY-MM-DD hh:mm:ss` in the device's time zone. */
+export function formatLocalTimestamp(date: Date): string {
+  return new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 19).replace('T', ' ');
+}
+
+export function formatTranscript(messages: ExportedMessage[], t: TFunction): string {
+  const lines = messages.map(({ kind, state, sentAt, senderName, chatTitle, text, attachment }) => {
+    const author = kind === 'system' ? '' : `${senderName}${chatTitle ? ` (${chatTitle})` : ''}: `;
+    const content = attachment ? `<${t(`chats.kinds.${kind as AttachmentKind}`)}> ${attachment.fileName}` : text;
+    const status = state === 'sending' || state === 'failed' ? ` <${t(`chats.states.${state}`)}>` : '';
+    // The indent keeps a line of one message from reading as another message.
+    const entry = `${author}${content}${status}`.replace(/\r\n|[\n\r\u2028\u2029]/g, '\n    ');
+    return `[${formatLocalTimestamp(new Date(sentAt))}] ${entry}\n`;
+  });
+  return lines.join('');
+}
+
+export function formatNote({ title, bodyMarkdown }: Note): string {
+  if (title.trim() === '') return bodyMarkdown;
+  // A title is plain text.
+  return `# ${title.replace(/[\\`*_[\]<>#&~]/g, '\\$&').replace(/\s+/g, ' ')}\n\n${bodyMarkdown}`;
+}
+
+export function formatJson(value: object): string {
+  return `${JSON.stringify(value, null, 2)}\n`;
+}

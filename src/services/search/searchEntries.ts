@@ -1,0 +1,38 @@
+// The searchable text of messages and favorites.
+import type { Favorite } from '../../types/favorite';
+import type { Message } from '../../types/message';
+import { foldSearchText } from '../../utils/text';
+
+/** What the note toolbar writes: rules, heading, list and to-do markers, and bold. */
+const NOTE_MARKUP_PATTERN = /^[ \t]*(?:-{3,}$|#{1,6} |[-*+] (?:\[[ xX]\] )?)|\*\*/gm;
+
+export interface SearchEntry<Item> {
+  item: Item;
+  foldedText: string;
+}
+
+/** Empty for recalled, system and call messages, and for voice messages, whose file name is generated. */
+export function getMessageSearchText({ kind, body, attachment }: Message): string {
+  return kind === 'voice' ? '' : (body ?? attachment?.fileName ?? '');
+}
+
+/** Excludes a note's title. */
+export function getFavoriteSearchText(favorite: Favorite): string {
+  if (favorite.kind === 'file') return favorite.attachment.fileName;
+  return favorite.kind === 'note'
+    ? favorite.bodyMarkdown.replace(NOTE_MARKUP_PATTERN, '').trim()
+    : favorite.bodyMarkdown;
+}
+
+export function createMessageEntry(item: Message): SearchEntry<Message> {
+  return { item, foldedText: foldSearchText(getMessageSearchText(item)) };
+}
+
+export function createFavoriteEntry(item: Favorite): SearchEntry<Favorite> {
+  const title = item.kind === 'note' ? item.title : '';
+  return { item, foldedText: foldSearchText(`${title}\n${getFavoriteSearchText(item)}`) };
+}
+
+export function findMatchingItems<Item>(entries: SearchEntry<Item>[], foldedQuery: string): Item[] {
+  return entries.filter(({ foldedText }) => foldedText.includes(foldedQuery)).map(({ item }) => item);
+}

@@ -1,0 +1,46 @@
+// Locates a folded query in the original text, for highlighting.
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { foldSearchText } from './text';
+
+const LEADING_GRAPHEME_COUNT = 20;
+const TRAILING_GRAPHEME_COUNT = 60;
+const ELLIPSIS: SnippetSegment = { text: '…', isMatch: false };
+
+export interface SnippetSegment {
+  text: string;
+  isMatch: boolean;
+}
+
+function joinSegments(segments: SnippetSegment[]): SnippetSegment[] {
+  const runs: SnippetSegment[] = [];
+  for (const segment of segments) {
+    const lastRun = runs.at(-1);
+    if (lastRun?.isMatch === segment.isMatch) lastRun.text += segment.text;
+    else runs.push({ ...segment });
+  }
+  return runs.map(({ text, isMatch }) => ({ text: text.replace(/\s+/g, ' '), isMatch }));
+}
+
+/** One line around the first match, or from the start if there is none. A match covers whole graphemes. */
+export function buildSnippet(text: string, foldedQuery: string): SnippetSegment[] {
+  const foldedText = foldSearchText(text);
+  const graphemes: SnippetSegment[] = [];
+  let matchStart = foldedQuery === '' ? -1 : foldedText.indexOf(foldedQuery);
+  const firstMatchEnd = matchStart < 0 ? 0 : matchStart + foldedQuery.length;
+  // Folding changes lengths, so offsets in `foldedText` are accumulated per grapheme.
+  let foldedOffset = 0;
+  let trailingCount = 0;
+  for (const grapheme of splitGraphemes(text)) {
+    if (foldedOffset >= firstMatchEnd && ++trailingCount > TRAILING_GRAPHEME_COUNT) {
+      graphemes.push(ELLIPSIS);
+      break;
+    }
+    if (matchStart >= 0 && foldedOffset >= matchStart + foldedQuery.length) {
+      matchStart = foldedText.indexOf(foldedQuery, foldedOffset);
+    }
+    foldedOffset += foldSearchText(grapheme).length;
+    graphemes.push({ text: grapheme, isMatch: matchStart >= 0 && foldedOffset > matchStart });
+  }
+  const startIndex = graphemes.findIndex(({ isMatch }) => isMatch) - LEADING_GRAPHEME_COUNT;
+  return joinSegments(startIndex > 0 ? [ELLIPSIS, ...graphemes.slice(startIndex)] : graphemes);
+}

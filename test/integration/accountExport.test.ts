@@ -1,0 +1,110 @@
+import { createGroup, seedMessage } from '../support/accounts';
+import { applyRecall } from '../../functions/src/messaging/messageRecall';
+import { createTranslator } from '../../src/i18n/translator';
+import { buildExportArchive } from '../../src/services/export/accountExport';
+import { EXPORT_PAGE_SIZE } from '../../src/services/export/chatHistory';
+import { createFile, startMediaPair } from '../support/mediaDevices';
+import { readArchive } from '../support/messageHistory';
+import { startDevice, stopAllDevices } from '../support/testDevice';
+import { waitUntil } from '../support/waitUntil';
+
+afterEach(stopAllDevices);
+
+async function exportAccount(client, options = {}) {
+  const defaults = { t: createTranslator().t, signal: new AbortController().signal, onProgress: () => undefined };
+  const archive = await buildExportArchive(client, { ...defaults, ...options });
+  return archive && { ...archive, files: readArchive(archive.bytes) };
+}
+const listTexts = (json) => JSON.parse(json).messages.map(({ text, attachment }) => text ?? attachment.fileName);
+
+test('exports chats, notes and saved copies, without recalled, hidden and cleared messages', async () => {
+  const { alice, sender, receiver, conversationId, sendFiles, waitForMessages } = await startMediaPair();
+  const { messaging, favorites } = receiver.client;
+  for (const body of ['recalled text', 'hidden text', '渋谷\nline two'])
+    sender.client.messaging.sendText(conversationId, body);
+  await sendFiles(createFile('scan.pdf'));
+  const [recalledMessage, hiddenMessage, , fileMessage] = await waitForMessages(4);
+  await favorites.saveMessage(recalledMessage, { chatTitle: 'Alice', senderName: 'Alice Moreau' });
+  await favorites.createNote({ title: 'a/b *', bodyMarkdown: '- [x] Milk' });
+  messaging.hideMessage(hiddenMessage);
+  await applyRecall(alice.id, conversationId, recalledMessage.id);
+
+  const onProgress = jest.fn();
+  const { files, totals } = await waitUntil(async () => {
+    const result = await exportAccount(receiver.client, { onProgress: onProgress.mockClear() });
+    expect(result.gaps).toEqual([]);
+    return result;
+  });
+  expect(onProgress.mock.calls).toEqual([[50], [100]]);
+  expect(totals).toEqual({ chatCount: 1, messageCount: 2, favoriteCount: 2 });
+  expect(files['chats/Alice Moreau.txt'].replace(/^\[[\d-]{10} [\d:]{8}\] /gm, '')).toBe(
+    'Alice Moreau: 渋谷\n    line two\nAlice Moreau: <File> scan.pdf\n',
+  );
+  expect(listTexts(files['chats/Alice Moreau.json'])).toEqual(['渋谷\nline two', 'scan.pdf']);
+  expect(files['notes/a_b _.md']).toBe('# a/b \\*\n\n- [x] Milk');
+  expect(listTexts(files['saved-messages.json'])).toEqual(['recalled text']);
+  expect(JSON.stringify(files)).not.toContain(fileMessage.attachment.objectKey);
+
+  await messaging.clearHistory(conversationId);
+  expect(Object.keys((await exportAccount(receiver.client)).files)).toEqual([
+    'notes/a_b _.md',
+    'saved-messages.txt',
+    'saved-messages.json',
+    'README.txt',
+  ]);
+});
+
+test('pages through history that only the server has, and stops when it is aborted', async () => {
+  const { bob, directId } = await createGroup();
+  const { client } = await startDevice(bob);
+  // In the emulator, each of these messages would run a trigger.
+  const history = Array.from({ length: 2 * EXPORT_PAGE_SIZE }, (_, index) => ({
+    id: `id${index}`,
+    conversationId: directId,
+    senderId: bob.id,
+    kind: 'text',
+    state: 'sent',
+    body: String(index),
+    clientSequence: index,
+    serverAt: index + 1,
+    serverUpdatedAt: index + 1,
+  }));
+  async function getDocuments({ path, order, limit }) {
+    const endTime = order.startAfter?.value.$timestamp ?? Infinity;
+    const messages = history.filter(({ serverAt }) => path.includes(directId) && serverAt < endTime);
+    return messages
+      .slice(-limit)
+      .reverse()
+      .map((value) => ({ value }));
+  }
+  const pagedClient = { ...client, backend: { getDocuments } };
+  const { files } = await exportAccount(pagedClient);
+  expect(listTexts(files['chats/Alice Moreau.json'])).toEqual(history.map(({ body }) => body));
+
+  const abortController = new AbortController();
+  const options = { signal: abortController.signal, onProgress: () => abortController.abort() };
+  expect(await exportAccount(pagedClient, options)).toBeNull();
+});
+
+test('names the chats that an offline export or a former membership leaves incomplete', async () => {
+  const { alice, bob, groupId, directId } = await createGroup();
+  await seedMessage(groupId, alice, 'in the group');
+  const device = await startDevice(bob);
+  const getMessages = device.openConversation(groupId);
+  await waitUntil(() => expect(getMessages()).toHaveLength(2));
+  await device.client.messaging.updateGroup(groupId, { action: 'leave' });
+  await waitUntil(() => expect(device.getChat(groupId).isMember).toBe(false));
+  device.setOnline(false);
+  device.client.messaging.sendText(directId, 'queued');
+
+  const { files, gaps } = await exportAccount(device.client);
+  expect(gaps).toEqual([
+    { reason: 'notSynced', chatTitles: [] },
+    { reason: 'unreachable', chatTitles: ['Alice Moreau'] },
+    { reason: 'formerMember', chatTitles: ['Hiking'] },
+  ]);
+  expect(files['README.txt']).toContain('only the messages on this device:\n- Alice Moreau');
+  expect(files['chats/Alice Moreau.txt']).toContain('Bob Tanaka: queued <Sending>');
+  expect(files['chats/Hiking.txt']).toContain('in the group');
+  expect(JSON.parse(files['chats/Hiking.json']).isComplete).toBe(false);
+});
