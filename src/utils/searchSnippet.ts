@@ -4,6 +4,7 @@ import { foldSearchText } from './text';
 
 const LEADING_GRAPHEME_COUNT = 20;
 const TRAILING_GRAPHEME_COUNT = 60;
+const MAX_PARTIAL_WORD_LENGTH = 10;
 const ELLIPSIS: SnippetSegment = { text: '…', isMatch: false };
 
 export interface SnippetSegment {
@@ -42,5 +43,8 @@ export function buildSnippet(text: string, foldedQuery: string): SnippetSegment[
     graphemes.push({ text: grapheme, isMatch: matchStart >= 0 && foldedOffset > matchStart });
   }
   const startIndex = graphemes.findIndex(({ isMatch }) => isMatch) - LEADING_GRAPHEME_COUNT;
-  return joinSegments(startIndex > 0 ? [ELLIPSIS, ...graphemes.slice(startIndex)] : graphemes);
+  if (startIndex <= 0) return joinSegments(graphemes);
+  const wordOffset =
+    graphemes.slice(startIndex, startIndex + MAX_PARTIAL_WORD_LENGTH).findIndex((segment) => segment.text === ' ') + 1;
+  return joinSegments([ELLIPSIS, ...graphemes.slice(startIndex + wordOffset)]);
 }

@@ -31,6 +31,9 @@ test('search finds chats, messages and notes, loads older history and works offl
   await expect(getChatRow(page, 'Bob Tanaka').getByTestId('search-match')).toHaveText('Tana');
   await searchField.fill('ข้าว');
   await expect(page.getByRole('heading', { name: `Messages · ${HISTORY_PAGE_SIZE}` })).toBeVisible();
+  await getResults(page).last().scrollIntoViewIfNeeded();
+  await searchField.fill('กิน');
+  await expect(page.getByRole('heading', { name: `Messages · ${HISTORY_PAGE_SIZE}` })).toBeInViewport();
   await searchField.fill('ข่าว');
   await expect(page.getByText('Nothing matches “ข่าว”.')).toBeVisible();
 

@@ -12,13 +12,15 @@ import { buildNote, seedFavorite } from '../../dev/seed/favoriteRecords';
 import { seedAccount } from '../../dev/seed/records';
 import { closeAccount } from '../../functions/src/accountDeletion/accountClosure';
 import { completeDeletions, purgeAccount } from '../../functions/src/accountDeletion/accountPurge';
-import { getEmailIndexPath } from '../../functions/src/auth/deviceSessions';
+import { createDeviceSession, getEmailIndexPath } from '../../functions/src/auth/deviceSessions';
 import { issueSignInCode } from '../../functions/src/auth/signInCodes';
 import { applyContactAction } from '../../functions/src/contacts/contactLinks';
 import { applyGroupChange } from '../../functions/src/groups/groupDocuments';
+import { createSessionController } from '../../src/services/auth/sessionController';
 import { deleteAccountContract } from '../../src/types/accountCallables';
 import { getContactLinkId } from '../../src/utils/contactLinks';
-import { startDevice, stopAllDevices } from '../support/testDevice';
+import { createFakeAdapters } from '../fakes/fakeAdapters';
+import { createNodeBackend, startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 
 afterEach(() => {
@@ -32,6 +34,17 @@ async function issueCode({ email }) {
   return issuedCode;
 }
 const closeWithCode = async (account) => closeAccount(account.id, account.email, await issueCode(account));
+
+/**
+ * A device that is disconnected during the deletion; the browser test covers connected ones. It has had no listeners,
+ * because the emulator fails a commit that concerns a denied listener of a closed gRPC stream.
+ */
+async function signInWithoutSync({ email }) {
+  const adapters = { ...createFakeAdapters(), backend: createNodeBackend() };
+  const session = createSessionController(adapters);
+  await session.completeSignIn(await createDeviceSession(email, await adapters.describeDevice()));
+  return { adapters, session, client: session.store.getState().client };
+}
 
 async function listExistingPaths(paths) {
   const snapshots = await database.getAll(...paths.map((path) => database.doc(path)));
@@ -78,9 +91,7 @@ test('deletes the account’s data, signs out its devices, hands over its group 
   const [aliceNoteId, bobNoteId] = await Promise.all(
     [alice, bob].map(({ id }) => seedFavorite(id, buildNote({ title: 'Note', bodyMarkdown: '' }))),
   );
-  const [bobDevice, ...aliceDevices] = await Promise.all([bob, alice, alice].map((account) => startDevice(account)));
-  // The browser test covers connected devices.
-  for (const device of aliceDevices) device.setOnline(false);
+  const [bobDevice, ...aliceDevices] = await Promise.all([startDevice(bob), ...[alice, alice].map(signInWithoutSync)]);
   const deletedPaths = [
     ...Object.keys(seededDocuments),
     ...aliceDevices.flatMap(({ client }) => [`devices/${client.deviceId}`, `deviceSessions/${client.deviceId}`]),
@@ -93,13 +104,13 @@ test('deletes the account’s data, signs out its devices, hands over its group 
   ];
   expect(await listExistingPaths(deletedPaths)).toEqual(deletedPaths);
 
-  await aliceDevices[0].client.backend.callFunction(deleteAccountContract, {
+  await aliceDevices[0].client.callFunction(deleteAccountContract, {
     email: alice.email,
     code: await issueCode(alice),
   });
   await waitUntil(async () => expect(await listExistingPaths(deletedPaths)).toEqual([]));
   for (const device of aliceDevices) {
-    device.setOnline(true);
+    await device.session.connectClient();
     await waitUntil(() => expect(device.session.store.getState().status).toBe('signedOut'));
     expect((await device.adapters.keyValueStore.getKeys()).join()).not.toContain(alice.id);
   }

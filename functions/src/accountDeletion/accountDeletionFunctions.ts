@@ -1,5 +1,6 @@
 // Account deletion functions.
 import { onDocumentCreated } from 'firebase-functions/firestore';
+import { warn as logWarning } from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { deleteAccountContract } from '../../../src/types/accountCallables';
 import { codeHashKey } from '../auth/signInCodes';
@@ -18,7 +19,13 @@ export const deleteAccount = createSessionCallable(
 
 export const onAccountClosed = onDocumentCreated(
   { ...PURGE_OPTIONS, document: 'accountDeletions/{userId}', retry: true },
-  ({ params }) => purgeAccount(params.userId, deleteObject),
+  ({ params }) =>
+    purgeAccount(params.userId, (objectKey) =>
+      // Left to completeAccountDeletions: a retry of this trigger would repeat the whole purge while the bucket is down.
+      deleteObject(objectKey).catch((error: unknown) =>
+        logWarning(`deleteObject failed for objectKey ${objectKey}`, error),
+      ),
+    ),
 );
 
 export const completeAccountDeletions = onSchedule({ ...PURGE_OPTIONS, schedule: 'every 60 minutes' }, () =>

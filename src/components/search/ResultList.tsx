@@ -1,5 +1,6 @@
 // The sections of one query's results.
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOpenDetail } from '../../hooks/useAppNavigation';
@@ -7,12 +8,15 @@ import { useChatMenuItems } from '../../hooks/useChatMenuItems';
 import { getChatTitle } from '../../i18n/profileText';
 import { ChatRow } from '../chats/ChatRow';
 import { ActionButton } from '../common/ActionButton';
-import { RowFrame, RowList } from '../common/RowList';
+import { RowFrame } from '../common/RowList';
 import { SectionLabel } from '../common/SectionLabel';
 import { FavoriteResult } from './FavoriteResult';
 import { HighlightedText } from './HighlightedText';
 import { MessageResult } from './MessageResult';
 import { buildResultRows, getRowKey, type ResultRow, type SearchMatches, type SectionName } from './resultRows';
+
+/** Every keystroke renders the rows within this distance of the viewport. */
+const DRAW_DISTANCE = 100;
 
 interface ResultListProps {
   matches: SearchMatches;
@@ -24,8 +28,14 @@ export function ResultList({ matches, foldedQuery, isChatScoped }: ResultListPro
   const { t } = useTranslation();
   const openParams = useOpenDetail()?.params;
   const getMenuItems = useChatMenuItems();
-  const [expandedSections, setExpandedSections] = useState<SectionName[]>([]);
-  const rows = useMemo(() => buildResultRows(matches, expandedSections), [matches, expandedSections]);
+  const listRef = useRef<FlashListRef<ResultRow>>(null);
+  // The query for which each section was expanded.
+  const [expandedQueries, setExpandedQueries] = useState<Partial<Record<SectionName, string>>>({});
+  const rows = useMemo(
+    () => buildResultRows(matches, (section) => expandedQueries[section] === foldedQuery),
+    [matches, expandedQueries, foldedQuery],
+  );
+  useLayoutEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [foldedQuery]);
 
   function renderResultRow({ item: row }: { item: ResultRow }): ReactElement {
     switch (row.type) {
@@ -44,7 +54,7 @@ export function ResultList({ matches, foldedQuery, isChatScoped }: ResultListPro
               isCompact
               variant="text"
               label={t('search.showAll', { total: row.total })}
-              onPress={() => setExpandedSections([...expandedSections, row.section])}
+              onPress={() => setExpandedQueries({ ...expandedQueries, [row.section]: foldedQuery })}
             />
           </RowFrame>
         );
@@ -79,5 +89,16 @@ export function ResultList({ matches, foldedQuery, isChatScoped }: ResultListPro
     }
   }
 
-  return <RowList data={rows} keyExtractor={getRowKey} getItemType={({ type }) => type} renderItem={renderResultRow} />;
+  return (
+    <FlashList
+      ref={listRef}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      drawDistance={DRAW_DISTANCE}
+      data={rows}
+      keyExtractor={getRowKey}
+      getItemType={({ type }) => type}
+      renderItem={renderResultRow}
+    />
+  );
 }

@@ -51,14 +51,7 @@ export function SearchResults({ query, conversationId }: SearchResultsProps): Re
   return (
     <>
       {incompleteIds.length > 0 && <OlderHistoryNotice conversationIds={incompleteIds} />}
-      {hasMatches && (
-        <ResultList
-          key={foldedQuery}
-          matches={matches}
-          foldedQuery={foldedQuery}
-          isChatScoped={Boolean(conversationId)}
-        />
-      )}
+      {hasMatches && <ResultList matches={matches} foldedQuery={foldedQuery} isChatScoped={Boolean(conversationId)} />}
       {!hasMatches && status === 'loading' && <LoadingState />}
       {!hasMatches && status === 'ready' && (
         <EmptyState icon="search-outline" text={t('search.noMatch', { query: query.trim() })} />

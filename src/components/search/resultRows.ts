@@ -26,11 +26,11 @@ export function getRowKey(row: ResultRow): string {
   return `${row.type}/${'item' in row ? row.item.id : row.section}`;
 }
 
-export function buildResultRows(matches: SearchMatches, expandedSections: SectionName[]): ResultRow[] {
+export function buildResultRows(matches: SearchMatches, isExpanded: (section: SectionName) => boolean): ResultRow[] {
   function buildSection(section: SectionName, rows: ResultRow[]): ResultRow[] {
     const total = rows.length;
     if (total === 0) return [];
-    const rowCount = expandedSections.includes(section) ? total : COLLAPSED_ROW_COUNTS[section];
+    const rowCount = isExpanded(section) ? total : COLLAPSED_ROW_COUNTS[section];
     const footer: ResultRow[] = rowCount < total ? [{ type: 'showAll', section, total }] : [];
     return [{ type: 'heading', section, total }, ...rows.slice(0, rowCount), ...footer];
   }
