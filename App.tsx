@@ -2,11 +2,11 @@
 import { reloadAppAsync } from 'expo';
 import type { ComponentType } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { I18nextProvider } from 'react-i18next';
 import { PlatformRoot } from './src/components/common/PlatformRoot';
 import { SkyBackground } from './src/components/common/SkyBackground';
 import { AppContext, type AppServices } from './src/context/AppContext';
 import { PaletteProvider } from './src/context/PaletteContext';
+import { TranslationProvider } from './src/context/TranslationContext';
 import { createTranslator } from './src/i18n/translator';
 import { LanguageGate } from './src/navigation/LanguageGate';
 import { SessionGate } from './src/navigation/SessionGate';
@@ -34,7 +34,7 @@ export function createApp(adapters: Adapters): ComponentType {
   return function TernApp() {
     return (
       <AppContext value={services}>
-        <I18nextProvider i18n={services.translator}>
+        <TranslationProvider translator={services.translator}>
           <PaletteProvider>
             <SkyBackground>
               <PlatformRoot>
@@ -46,7 +46,7 @@ export function createApp(adapters: Adapters): ComponentType {
               </PlatformRoot>
             </SkyBackground>
           </PaletteProvider>
-        </I18nextProvider>
+        </TranslationProvider>
       </AppContext>
     );
   };

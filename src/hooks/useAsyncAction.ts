@@ -1,6 +1,6 @@
 // The pending state and the translated error of a form's submission.
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useAppTranslation } from '../context/TranslationContext';
 import { getErrorText } from '../i18n/translator';
 
 export interface AsyncAction {
@@ -13,7 +13,7 @@ export interface AsyncAction {
 }
 
 export function useAsyncAction(): AsyncAction {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState<unknown>();
   const isRunningRef = useRef(false);

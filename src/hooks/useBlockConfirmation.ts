@@ -1,11 +1,11 @@
 // Blocks a user after confirmation.
-import { useTranslation } from 'react-i18next';
 import { useAccountClient } from '../context/AccountContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import type { PublicProfile } from '../types/user';
 import { useOverlays } from './useOverlays';
 
 export function useBlockConfirmation(): (profile: PublicProfile) => void {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { contacts } = useAccountClient();
   const { requestConfirmation } = useOverlays();
   return (profile) =>

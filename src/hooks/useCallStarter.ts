@@ -1,8 +1,8 @@
 // Starts a call and explains a refusal.
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { useAccountClient } from '../context/AccountContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import { hasErrorReason } from '../types/errors';
 import type { ConfirmationRequest } from '../types/overlays';
 import { useOverlays } from './useOverlays';
@@ -23,7 +23,7 @@ export function buildMicrophonePrompt(t: TFunction, onRetry: () => unknown): Con
 export function useCallStarter(): (peerId: string) => Promise<void> {
   const { calls } = useAccountClient();
   const { requestConfirmation, runWithErrorToast } = useOverlays();
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
 
   return function startCall(peerId): Promise<void> {
     return runWithErrorToast(() =>

@@ -1,13 +1,13 @@
 // The menu of a chat row.
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountClient } from '../context/AccountContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import type { Chat } from '../types/conversation';
 import type { MenuItem } from '../types/overlays';
 import { useOverlays } from './useOverlays';
 
 export function useChatMenuItems(): (chat: Chat) => MenuItem[] {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { messaging } = useAccountClient();
   const { requestConfirmation } = useOverlays();
   return useCallback(

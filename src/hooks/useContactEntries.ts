@@ -1,15 +1,15 @@
 // The user's contact links, grouped by relation and sorted by name.
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../context/AccountContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import type { PublicProfile } from '../types/user';
 import { getContactLinkId, getContactRelation, getPeerProfile, type ContactRelation } from '../utils/contactLinks';
 import { useRecord } from './useRecord';
 
 export function useContactEntries(): Record<ContactRelation, PublicProfile[]> {
   const { contacts, userId } = useAccountClient();
-  const { language } = useTranslation().i18n;
+  const { language } = useAppTranslation().i18n;
   const links = useStore(contacts.links, (state) => state.records);
   return useMemo(() => {
     const entries: Record<ContactRelation, PublicProfile[]> = {

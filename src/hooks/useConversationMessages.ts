@@ -9,7 +9,7 @@ import type { Message } from '../types/message';
 import { applyReaction } from '../utils/reactions';
 
 /** Keeps the listener's set-up out of the frame that opens the conversation. */
-const PEER_MARKER_DELAY_MS = 50;
+const PEER_MARKER_DELAY_MS = 150;
 
 export interface ConversationMessages extends Omit<HistoryState, 'messages'> {
   /** Oldest first; unsent messages follow in queue order. */

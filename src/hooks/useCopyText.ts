@@ -1,10 +1,10 @@
 // Copies text to the clipboard and shows the outcome in a toast.
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useAppTranslation } from '../context/TranslationContext';
 import { useOverlays } from './useOverlays';
 
 export function useCopyText(): (text: string) => Promise<void> {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { showToast, runWithErrorToast } = useOverlays();
   return useCallback(
     (text) =>

@@ -1,7 +1,7 @@
 // The message menu's entries that save to Favorites.
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountClient } from '../context/AccountContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import { getMemberName } from '../i18n/messageText';
 import type { Message } from '../types/message';
 import type { MenuItem } from '../types/overlays';
@@ -10,7 +10,7 @@ import { useOverlays } from './useOverlays';
 
 /** The returned function keeps its identity between renders. */
 export function useFavoriteMenuItems(): (message: Message) => MenuItem[] {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { favorites, messaging, contacts } = useAccountClient();
   const { showToast } = useOverlays();
   return useCallback(

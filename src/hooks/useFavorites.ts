@@ -1,8 +1,8 @@
 // Favorites as React state, and the overlays that report a conflict and confirm a deletion.
 import { useEffect, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../context/AccountContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import type { FavoriteService } from '../services/favorites/favoriteService';
 import type { Favorite } from '../types/favorite';
 import { useAppNavigation } from './useAppNavigation';
@@ -19,7 +19,7 @@ export function useFavoriteSyncStatus(field: 'hasSynced' | 'isCurrent'): boolean
 
 /** Reports each new conflicted copy, since it may hold the text that just left the editor. */
 export function useConflictToast(): void {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { favorites } = useAccountClient();
   const { showToast } = useOverlays();
   const { openDetail } = useAppNavigation();
@@ -43,7 +43,7 @@ export function useConflictToast(): void {
 
 /** `isOpen`: the favorite's own screen is showing, and closes with the deletion. */
 export function useDeleteConfirmation({ id, kind }: Pick<Favorite, 'id' | 'kind'>, isOpen: boolean): () => void {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { favorites } = useAccountClient();
   const { requestConfirmation } = useOverlays();
   const { goBack } = useAppNavigation();

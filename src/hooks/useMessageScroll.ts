@@ -7,13 +7,17 @@ import type { Message } from '../types/message';
 import { useDeviceStatus } from './useDeviceStatus';
 
 const END_TOLERANCE = 24;
+const SCROLLING_DRAW_DISTANCE = 400;
 const JUMP_BUTTON_DISTANCE = 300;
 /** Prepending near the top of the viewport shifts the rows, so older pages load well before it. */
 const PRELOAD_ROW_COUNT = 20;
 
 interface MessageScroll {
   listRef: RefObject<FlashListRef<Message> | null>;
-  listProps: Pick<FlashListProps<Message>, 'onScroll' | 'onCommitLayoutEffect' | 'onContentSizeChange'>;
+  listProps: Pick<
+    FlashListProps<Message>,
+    'onScroll' | 'onCommitLayoutEffect' | 'onContentSizeChange' | 'drawDistance'
+  >;
   isFarFromEnd: boolean;
   scrollToNewest(): void;
 }
@@ -28,6 +32,7 @@ export function useMessageScroll(conversationId: string, messages: Message[], st
   const positionRef = useRef({ isAtEnd: startsAtEnd, offset: 0 });
   const inspectionTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const [hasLeftEnd, setHasLeftEnd] = useState(!startsAtEnd);
   const isScreenFocused = useIsFocused();
   const isViewed = useDeviceStatus('isFocused') && isScreenFocused;
   const isOnline = useDeviceStatus('isOnline');
@@ -80,6 +85,8 @@ export function useMessageScroll(conversationId: string, messages: Message[], st
     isFarFromEnd,
     scrollToNewest,
     listProps: {
+      // Opening renders only the visible rows.
+      drawDistance: hasLeftEnd ? SCROLLING_DRAW_DISTANCE : END_TOLERANCE,
       onContentSizeChange: followNewest,
       onCommitLayoutEffect() {
         // A list that fits in its viewport is at its end without a scroll event.
@@ -98,6 +105,7 @@ export function useMessageScroll(conversationId: string, messages: Message[], st
           isAtEnd: distanceFromEnd < END_TOLERANCE || (isAtEnd && contentOffset.y >= offset),
           offset: contentOffset.y,
         };
+        if (!positionRef.current.isAtEnd) setHasLeftEnd(true);
         setIsFarFromEnd(!positionRef.current.isAtEnd && distanceFromEnd > JUMP_BUTTON_DISTANCE);
         scheduleInspection();
       },

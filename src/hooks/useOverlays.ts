@@ -1,7 +1,7 @@
 // Opens menus, sheets, confirmation dialogs and toasts.
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useOverlayStore } from '../context/AccountContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import { getErrorText } from '../i18n/translator';
 import type { ConfirmationRequest, MenuRequest, SheetRequest, ToastRequest } from '../types/overlays';
 
@@ -16,7 +16,7 @@ export interface Overlays {
 
 export function useOverlays(): Overlays {
   const store = useOverlayStore();
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   return useMemo(
     () => ({
       openMenu: (menu) => store.setState({ menu }),

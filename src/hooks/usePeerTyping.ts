@@ -5,7 +5,7 @@ import { useAccountClient } from '../context/AccountContext';
 import type { Chat } from '../types/conversation';
 
 /** Keeps the listener's set-up out of the frame that opens the conversation. */
-const SUBSCRIPTION_DELAY_MS = 100;
+const SUBSCRIPTION_DELAY_MS = 150;
 
 export function usePeerTyping({ id, peer }: Chat): boolean {
   const { messaging } = useAccountClient();

@@ -1,11 +1,11 @@
 // Signs out after a confirmation that counts what exists only on this device.
-import { useTranslation } from 'react-i18next';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppServices } from '../context/AppContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import { useOverlays } from './useOverlays';
 
 export function useSignOutConfirmation(): () => void {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { session } = useAppServices();
   const { messaging, favorites } = useAccountClient();
   const { requestConfirmation } = useOverlays();

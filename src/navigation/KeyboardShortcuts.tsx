@@ -1,8 +1,8 @@
 // Runs the desktop app's keyboard shortcuts.
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { createLazyComponent } from '../components/common/createLazyComponent';
 import { useAccountClient } from '../context/AccountContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import { useAppNavigation, useOpenDetail } from '../hooks/useAppNavigation';
 import { useOverlays } from '../hooks/useOverlays';
 import { findAppCommand, type AppCommand } from '../utils/appShortcuts';
@@ -16,7 +16,7 @@ function focusSearchField(): void {
 }
 
 export function KeyboardShortcuts(): null {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { chatList } = useAccountClient().messaging;
   const { openTab, openDetail } = useAppNavigation();
   const { openSheet } = useOverlays();

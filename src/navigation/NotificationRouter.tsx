@@ -1,15 +1,15 @@
 // Tells the notification service what is on screen, shows its toasts, and opens the target of a notification.
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountClient, useOverlayStore } from '../context/AccountContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import type { EventNotification } from '../types/notifications';
 import type { ToastRequest } from '../types/overlays';
 import type { ChatRouteParams } from '../types/routes';
 
 export function NotificationRouter(): null {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useAppTranslation();
   const { language } = i18n;
   const { notifications } = useAccountClient();
   const overlayStore = useOverlayStore();

@@ -2,12 +2,12 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { CallOverlay } from '../components/calls/CallOverlay';
 import { SkyBackground } from '../components/common/SkyBackground';
 import { OverlayHost } from '../components/overlays/OverlayHost';
 import { UpdatePrompt } from '../components/settings/UpdatePrompt';
+import { useAppTranslation } from '../context/TranslationContext';
 import { useIsSplitView } from '../hooks/useIsSplitView';
 import type { AppRouteParams, DetailRouteParams } from '../types/routes';
 import { KeyboardShortcuts } from './KeyboardShortcuts';
@@ -21,7 +21,7 @@ const Stack = createNativeStackNavigator<AppRouteParams>();
 const NAVIGATION_THEME: Theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: 'transparent' } };
 
 export function RootNavigator(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const hasPanes = useIsSplitView() || Platform.OS === 'web';
   return (
     <NavigationContainer theme={NAVIGATION_THEME} linking={LINKING_OPTIONS} documentTitle={{ enabled: false }}>

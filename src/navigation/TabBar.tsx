@@ -1,7 +1,6 @@
 // The tab pill: horizontal in the phone layout, a vertical rail in the split view.
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { CountBadge } from '../components/common/CountBadge';
@@ -12,13 +11,14 @@ import { ThemedText } from '../components/common/ThemedText';
 import { BOX_SHADOW, CORNER_RADIUS, LAYOUT, PRIMARY_GRADIENT } from '../config/designTokens';
 import { useAccountClient } from '../context/AccountContext';
 import { usePalette } from '../context/PaletteContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import type { TabName } from '../types/routes';
 import { getContactRelation } from '../utils/contactLinks';
 
 const TAB_ICONS = { Chats: 'chatbubble', Contacts: 'people', Favorites: 'bookmark', Me: 'person-circle' } as const;
 
 export function TabBar({ state, navigation, insets, isRail }: BottomTabBarProps & { isRail: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { messaging, contacts, userId } = useAccountClient();
   const badgeCounts: Partial<Record<TabName, number>> = {
     Chats: useStore(messaging.chatList, (list) => list.unreadCount),

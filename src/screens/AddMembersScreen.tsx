@@ -1,18 +1,18 @@
 // Adds the owner's contacts to a group.
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../components/common/ActionButton';
 import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
 import { ErrorText } from '../components/common/ErrorText';
 import { RowFrame } from '../components/common/RowList';
 import { ContactPicker } from '../components/groups/ContactPicker';
 import { useAccountClient } from '../context/AccountContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useRecord } from '../hooks/useRecord';
 import type { ScreenProps } from '../types/routes';
 
 export function AddMembersScreen({ route, navigation }: ScreenProps<'AddMembers'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { conversationId } = route.params;
   const { messaging } = useAccountClient();
   const memberIds = useRecord(messaging.tables.conversations, conversationId)?.memberIds;

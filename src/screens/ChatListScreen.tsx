@@ -1,6 +1,5 @@
 // The Chats tab.
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ChatRow } from '../components/chats/ChatRow';
 import { ActionButton } from '../components/common/ActionButton';
@@ -10,6 +9,7 @@ import { RowList } from '../components/common/RowList';
 import { SearchField } from '../components/common/SearchField';
 import { TabScreenLayout } from '../components/common/TabScreenLayout';
 import { useAccountClient } from '../context/AccountContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import { useAppNavigation, useOpenDetail } from '../hooks/useAppNavigation';
 import { useChatMenuItems } from '../hooks/useChatMenuItems';
 import { useDeviceStatus } from '../hooks/useDeviceStatus';
@@ -17,7 +17,7 @@ import { useDeviceStatus } from '../hooks/useDeviceStatus';
 const GlobalSearchResults = createLazyComponent(async () => (await import('./ChatSearchScreen')).GlobalSearchResults);
 
 function EmptyChatList(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { openTab } = useAppNavigation();
   const hasSynced = useStore(useAccountClient().messaging.chatList, (state) => state.hasSynced);
   const isOnline = useDeviceStatus('isOnline');
@@ -46,7 +46,7 @@ function ChatRows(): ReactNode {
 }
 
 export function ChatListScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const [query, setQuery] = useState('');
   const [isFieldFocused, setIsFieldFocused] = useState(false);
   const hasQuery = query.trim() !== '';

@@ -1,6 +1,5 @@
 // Search within one chat.
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MissingChat } from '../components/chats/MissingChat';
 import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
@@ -8,6 +7,7 @@ import { EmptyState } from '../components/common/EmptyState';
 import { RowFrame } from '../components/common/RowList';
 import { SearchField } from '../components/common/SearchField';
 import { SearchResults } from '../components/search/SearchResults';
+import { useAppTranslation } from '../context/TranslationContext';
 import { useChat } from '../hooks/useChat';
 import { getChatTitle } from '../i18n/profileText';
 import type { ScreenProps } from '../types/routes';
@@ -16,7 +16,7 @@ import type { ScreenProps } from '../types/routes';
 export const GlobalSearchResults = SearchResults;
 
 export function ChatSearchScreen({ route }: ScreenProps<'ChatSearch'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const [query, setQuery] = useState('');
   const chat = useChat(route.params.conversationId);
   if (!chat) return <MissingChat />;

@@ -1,6 +1,5 @@
 // The Contacts tab: handle search, requests and accepted contacts.
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ActionButton } from '../components/common/ActionButton';
 import { EmptyState, LoadingState } from '../components/common/EmptyState';
@@ -11,6 +10,7 @@ import { TabScreenLayout } from '../components/common/TabScreenLayout';
 import { ContactRow } from '../components/contacts/ContactRow';
 import { HandleSearchStatus } from '../components/contacts/HandleSearchStatus';
 import { useAccountClient } from '../context/AccountContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useContactEntries } from '../hooks/useContactEntries';
 import { useHandleSearch } from '../hooks/useHandleSearch';
@@ -21,7 +21,7 @@ import { filterProfiles } from '../utils/contactLinks';
 type ListItem = string | PublicProfile;
 
 export function ContactListScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { profile, contacts } = useAccountClient();
   const ownHandle = useStore(profile.store, (state) => state.user!.handle);
   const hasSynced = useStore(contacts.links.syncStatus, (status) => status.hasSynced);

@@ -1,6 +1,5 @@
 // Explains account deletion and confirms it with a code.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DeletionForm } from '../components/account/DeletionForm';
 import { ExplanationCard } from '../components/account/ExplanationCard';
@@ -9,10 +8,11 @@ import { IconCircle } from '../components/common/IconCircle';
 import { ScrollColumn } from '../components/common/ScrollColumn';
 import { SettingsRow } from '../components/common/SettingsRow';
 import { ThemedText } from '../components/common/ThemedText';
+import { useAppTranslation } from '../context/TranslationContext';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 
 export function DeleteAccountScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { pushDetail } = useAppNavigation();
   return (
     <DetailScreenLayout title={t('account.deletion.title')}>

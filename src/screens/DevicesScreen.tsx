@@ -1,6 +1,5 @@
 // The account's signed-in devices.
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
 import { EmptyState, LoadingState } from '../components/common/EmptyState';
 import { InlineBanner } from '../components/common/InlineBanner';
@@ -8,12 +7,13 @@ import { ScrollColumn } from '../components/common/ScrollColumn';
 import { SectionLabel } from '../components/common/SectionLabel';
 import { DeviceCard } from '../components/settings/DeviceCard';
 import { useAccountClient } from '../context/AccountContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import { useDeviceStatus } from '../hooks/useDeviceStatus';
 import { subscribeToDevices } from '../services/account/deviceList';
 import type { Device } from '../types/user';
 
 function DeviceList(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const client = useAccountClient();
   const isOnline = useDeviceStatus('isOnline');
   const [devices, setDevices] = useState<Device[]>();
@@ -43,7 +43,7 @@ function DeviceList(): ReactNode {
 }
 
 export function DevicesScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   return (
     <DetailScreenLayout title={t('settings.devices.title')}>
       <DeviceList />

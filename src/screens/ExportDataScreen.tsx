@@ -1,6 +1,5 @@
 // Creates a ZIP archive of the account's chats and favorites.
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ExplanationCard } from '../components/account/ExplanationCard';
 import { ExportResult, type ExportResultProps } from '../components/account/ExportResult';
@@ -12,11 +11,12 @@ import { ScrollColumn } from '../components/common/ScrollColumn';
 import { ThemedText } from '../components/common/ThemedText';
 import { TransferProgress } from '../components/media/TransferProgress';
 import { useAccountClient } from '../context/AccountContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { buildExportArchive } from '../services/export/accountExport';
 
 export function ExportDataScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const client = useAccountClient();
   const { runAction, isPending, errorText } = useAsyncAction();
   const [percent, setPercent] = useState(0);

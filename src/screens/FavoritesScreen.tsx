@@ -1,6 +1,5 @@
 // The Favorites tab.
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState, LoadingState } from '../components/common/EmptyState';
 import { IconButton } from '../components/common/IconButton';
@@ -11,6 +10,7 @@ import { FavoriteCard } from '../components/favorites/FavoriteCard';
 import { FavoritesLoader } from '../components/favorites/FavoritesLoader';
 import { FilterPills, type FavoriteFilter } from '../components/favorites/FilterPills';
 import { useAccountClient } from '../context/AccountContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import { useAppNavigation, useOpenDetail } from '../hooks/useAppNavigation';
 import { useDeviceStatus } from '../hooks/useDeviceStatus';
 import { useFavorites, useFavoriteSyncStatus } from '../hooks/useFavorites';
@@ -21,7 +21,7 @@ import { SavedItemScreen } from './SavedItemScreen';
 export const FAVORITE_DETAIL_SCREENS = { NoteEditorScreen, SavedItemScreen };
 
 function EmptyFavorites({ filter }: { filter: FavoriteFilter }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const hasSynced = useFavoriteSyncStatus('hasSynced');
   const isOnline = useDeviceStatus('isOnline');
   if (!hasSynced) {
@@ -59,7 +59,7 @@ function FavoriteRows({ filter }: { filter: FavoriteFilter }): ReactNode {
 }
 
 export function FavoritesScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { adapters } = useAccountClient();
   const { openDetail } = useAppNavigation();
   const [filter, setFilter] = useState<FavoriteFilter>('all');

@@ -1,6 +1,5 @@
 // Creates a group from a name and at least two contacts.
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../components/common/ActionButton';
 import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
 import { ErrorText } from '../components/common/ErrorText';
@@ -8,13 +7,14 @@ import { RowFrame } from '../components/common/RowList';
 import { ContactPicker } from '../components/groups/ContactPicker';
 import { GroupNameField } from '../components/groups/GroupNameField';
 import { useAccountClient } from '../context/AccountContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { groupTitleSchema } from '../types/inputSchemas';
 import { MIN_GROUP_MEMBER_COUNT } from '../types/limits';
 
 export function GroupCreateScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { messaging, adapters } = useAccountClient();
   const { openDetail } = useAppNavigation();
   // One id for every attempt, so that a retry after a lost response does not create a second group.

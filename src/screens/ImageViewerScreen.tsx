@@ -1,7 +1,6 @@
 // The full-screen viewer, which steps through the images of a conversation.
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '../components/common/IconButton';
@@ -9,6 +8,7 @@ import { ModalLayer } from '../components/common/ModalLayer';
 import { ThemedText } from '../components/common/ThemedText';
 import { ViewerPage } from '../components/media/ViewerPage';
 import { MEDIA_FILLS } from '../config/mediaTokens';
+import { useAppTranslation } from '../context/TranslationContext';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useArrowKeys } from '../hooks/useArrowKeys';
 import { useMediaItems } from '../hooks/useMediaItems';
@@ -17,7 +17,7 @@ import type { ScreenProps } from '../types/routes';
 
 export function ImageViewerScreen({ navigation, route }: ScreenProps<'ImageViewer'>): ReactNode {
   const { itemId, conversationId } = route.params;
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { goBack } = useAppNavigation();
   const library = useMediaLibrary();
   const items = useMediaItems(conversationId);

@@ -1,6 +1,5 @@
 // Chooses the interface language for all of the account's devices.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
@@ -9,11 +8,12 @@ import { ScrollColumn } from '../components/common/ScrollColumn';
 import { ThemedIcon } from '../components/common/ThemedIcon';
 import { ThemedText } from '../components/common/ThemedText';
 import { useAccountClient } from '../context/AccountContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import { useSystemLanguage } from '../hooks/useSystemLanguage';
 import { LANGUAGE_CODES, LANGUAGE_NAMES } from '../i18n/languages';
 
 export function LanguageScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { profile } = useAccountClient();
   const chosenLanguage = useStore(profile.store, ({ user }) => user!.language);
   const options = [

@@ -1,6 +1,5 @@
 // The Me tab: the profile, settings and sign-out.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { AccountDataRows } from '../components/account/AccountDataRows';
@@ -16,6 +15,7 @@ import { DesktopAppRows } from '../components/settings/DesktopAppRows';
 import { ShortcutList } from '../components/settings/ShortcutList';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppServices } from '../context/AppContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import { useAppNavigation, useOpenDetail } from '../hooks/useAppNavigation';
 import { useSignOutConfirmation } from '../hooks/useSignOutConfirmation';
 import { LANGUAGE_NAMES } from '../i18n/languages';
@@ -36,7 +36,7 @@ export const SETTINGS_VIEWS = {
 };
 
 export function MeScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { profile, notifications, email } = useAccountClient();
   const user = useStore(profile.store, (state) => state.user!);
   const { openDetail } = useAppNavigation();

@@ -1,6 +1,5 @@
 // Writes and previews one note.
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
@@ -12,6 +11,7 @@ import { NoteEditor } from '../components/favorites/NoteEditor';
 import { NoteSaveStatus } from '../components/favorites/NoteSaveStatus';
 import { useSendToChat } from '../components/favorites/useSendToChat';
 import { useAccountClient } from '../context/AccountContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import { useConflictToast, useDeleteConfirmation, useFavorites } from '../hooks/useFavorites';
 import { createNoteDraft, type NoteDraftState } from '../services/favorites/noteDraft';
 import { uuidSchema } from '../types/inputSchemas';
@@ -21,7 +21,7 @@ import { getNoteLimitError } from '../utils/favorites';
 const selectLimitError = ({ content }: NoteDraftState) => getNoteLimitError(content);
 
 function OpenNote({ noteId, isStored }: { noteId: string; isStored: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { favorites } = useAccountClient();
   const [isNew] = useState(!isStored);
   const draft = useMemo(() => createNoteDraft(favorites, noteId), [favorites, noteId]);

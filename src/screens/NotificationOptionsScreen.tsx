@@ -1,6 +1,5 @@
 // The notification permission and settings of this device.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { ActionButton } from '../components/common/ActionButton';
@@ -10,11 +9,12 @@ import { ScrollColumn } from '../components/common/ScrollColumn';
 import { SettingsRow } from '../components/common/SettingsRow';
 import { ThemedText } from '../components/common/ThemedText';
 import { useAccountClient } from '../context/AccountContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import { useOverlays } from '../hooks/useOverlays';
 import { canShowSystemNotifications } from '../services/push/notificationState';
 
 export function NotificationOptionsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { store, enableNotifications, updateSettings } = useAccountClient().notifications;
   const { runWithErrorToast } = useOverlays();
   const state = useStore(store);

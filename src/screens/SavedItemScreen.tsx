@@ -1,6 +1,5 @@
 // A saved message, image or file. It renders from its own copy, without the chat.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '../components/common/ActionButton';
 import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
@@ -13,6 +12,7 @@ import { MissingFavorite } from '../components/favorites/FavoritesLoader';
 import { SavedItemSource } from '../components/favorites/SavedItemSource';
 import { useSendToChat } from '../components/favorites/useSendToChat';
 import { SavedAttachment } from '../components/media/SavedAttachment';
+import { useAppTranslation } from '../context/TranslationContext';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useChat } from '../hooks/useChat';
 import { useCopyText } from '../hooks/useCopyText';
@@ -23,7 +23,7 @@ import type { ScreenProps } from '../types/routes';
 import { formatDate } from '../utils/dateFormat';
 
 function SavedItemDetails({ item }: { item: SavedItem }): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useAppTranslation();
   const { openDetail } = useAppNavigation();
   const { conversationId, sentAt } = item.source;
   const chat = useChat(conversationId);

@@ -1,6 +1,5 @@
 // What the account stores on this device, and the actions that free space.
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../components/common/ActionButton';
 import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
 import { EmptyState, LoadingState } from '../components/common/EmptyState';
@@ -11,12 +10,13 @@ import { ChatStorageRow, OtherStorageRow } from '../components/media/ChatStorage
 import { ClearActionRow } from '../components/media/ClearActionRow';
 import { StorageSummary } from '../components/media/StorageSummary';
 import { useAccountClient } from '../context/AccountContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import { useOverlays } from '../hooks/useOverlays';
 import { getErrorText } from '../i18n/translator';
 import type { ChatUsage, StorageUsage } from '../types/media';
 
 function StorageDetails(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { media, messaging } = useAccountClient();
   const { openSheet } = useOverlays();
   const [{ usage, error }, setResult] = useState<{ usage?: StorageUsage; error?: unknown }>({});
@@ -97,7 +97,7 @@ function StorageDetails(): ReactNode {
 }
 
 export function StorageScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   return (
     <DetailScreenLayout title={t('media.storage.title')}>
       <StorageDetails />

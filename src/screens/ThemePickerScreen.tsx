@@ -1,6 +1,5 @@
 // The color scheme and the background of this device.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
@@ -13,13 +12,14 @@ import { OptionTile } from '../components/settings/OptionTile';
 import { buildPalette, CORNER_RADIUS, LAYOUT } from '../config/designTokens';
 import { useAppServices } from '../context/AppContext';
 import { usePalette } from '../context/PaletteContext';
+import { useAppTranslation } from '../context/TranslationContext';
 import { useOverlays } from '../hooks/useOverlays';
 import { BACKGROUND_NAMES, COLOR_SCHEME_SETTINGS } from '../types/settings';
 
 const SCHEME_ICONS = { system: 'contrast-outline', light: 'sunny-outline', dark: 'moon-outline' } as const;
 
 export function ThemePickerScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { store, updateSettings } = useAppServices().appearance;
   const { settings } = useStore(store);
   const { isDark, inputBorder } = usePalette();

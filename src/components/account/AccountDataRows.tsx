@@ -1,11 +1,11 @@
 // The export and account deletion rows under Me.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation, useOpenDetail } from '../../hooks/useAppNavigation';
 import { SettingsRow } from '../common/SettingsRow';
 
 export function AccountDataRows(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { openDetail } = useAppNavigation();
   const openName = useOpenDetail()?.name;
   return (

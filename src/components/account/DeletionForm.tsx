@@ -1,9 +1,9 @@
 // Sends a code to the account's address, then deletes the account with it.
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppServices } from '../../context/AppContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { deleteAccountContract } from '../../types/accountCallables';
 import { hasErrorReason } from '../../types/errors';
@@ -16,7 +16,7 @@ import { ThemedText } from '../common/ThemedText';
 
 /** `children` are shown until a code is sent, which then leaves room for the keyboard. */
 export function DeletionForm({ children }: { children: ReactNode }): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useAppTranslation();
   const { session } = useAppServices();
   const { email, callFunction } = useAccountClient();
   const [code, setCode] = useState('');

@@ -1,8 +1,8 @@
 // A finished export: its totals, what it may lack, and the platform's Save and Share actions.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { deliverArchive, type ExportArchive, type ExportGap } from '../../services/export/accountExport';
 import type { FileExporter, MediaDevice } from '../../types/media';
@@ -20,7 +20,7 @@ export interface ExportResultProps {
 }
 
 export function ExportResult({ archive, exporters: { save, share } }: ExportResultProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const client = useAccountClient();
   const { runAction, errorText } = useAsyncAction();
   const runExporter = (exportFile: FileExporter): Promise<void> =>

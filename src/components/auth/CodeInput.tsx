@@ -1,9 +1,9 @@
 // Six digit boxes over one text input, so that paste and autofill work.
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { CORNER_RADIUS } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { AppError } from '../../types/errors';
 import { normalizeSignInCode } from '../../types/inputSchemas';
 import { SIGN_IN_CODE_LENGTH } from '../../types/limits';
@@ -15,7 +15,7 @@ export function assertCodeComplete(code: string): void {
 }
 
 export function CodeInput({ code, onChangeCode }: { code: string; onChangeCode(code: string): void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(code.length, SIGN_IN_CODE_LENGTH - 1) : -1;

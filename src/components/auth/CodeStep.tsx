@@ -1,8 +1,8 @@
 // The second step of sign-in: verifies the code.
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppServices } from '../../context/AppContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { hasErrorReason } from '../../types/errors';
 import { SIGN_IN_CODE_LENGTH } from '../../types/limits';
@@ -13,7 +13,7 @@ import { assertCodeComplete, CodeInput } from './CodeInput';
 import { ResendButton } from './ResendButton';
 
 export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail(): void }): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useAppTranslation();
   const { session } = useAppServices();
   const [code, setCode] = useState('');
   const [sendCount, setSendCount] = useState(1);

@@ -1,7 +1,7 @@
 // The first step of sign-in: asks for a code.
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppServices } from '../../context/AppContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { AppError, hasErrorReason } from '../../types/errors';
 import { emailSchema } from '../../types/inputSchemas';
@@ -16,7 +16,7 @@ export function EmailStep({
   initialEmail: string;
   onCodeSent(email: string): void;
 }): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useAppTranslation();
   const { session } = useAppServices();
   const [input, setInput] = useState(initialEmail);
   const { runAction, isPending, error, errorText, clearError } = useAsyncAction();

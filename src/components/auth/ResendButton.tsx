@@ -1,13 +1,13 @@
 // Counts the resend cooldown down from its mount, then offers a new code.
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { RESEND_COOLDOWN_MS } from '../../types/limits';
 import { ActionButton } from '../common/ActionButton';
 import { ThemedText } from '../common/ThemedText';
 
 export function ResendButton({ onPress }: { onPress(): void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const [remainingMs, setRemainingMs] = useState(RESEND_COOLDOWN_MS);
   useEffect(() => {
     // Timers pause while the user is in their mail app, so the clock decides.

@@ -1,6 +1,6 @@
 // Starts a call from a conversation's header (`icon`) or from Contact Info (`row`).
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useCallStarter } from '../../hooks/useCallStarter';
 import { useChat } from '../../hooks/useChat';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
@@ -17,7 +17,7 @@ interface CallButtonProps {
 }
 
 export function CallButton({ conversationId, variant = 'icon' }: CallButtonProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { openSheet, showToast } = useOverlays();
   const startCall = useCallStarter();
   const isOnline = useDeviceStatus('isOnline');

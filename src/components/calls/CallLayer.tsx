@@ -1,7 +1,7 @@
 // Chooses the call's view, and opens the conversation when a call ends on the full screen.
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -13,7 +13,7 @@ import { OngoingCallView } from './OngoingCallView';
 
 export function CallLayer(props: CallViewProps): ReactNode {
   const { phase, isMinimized, conversationId, peer, summary } = props.call;
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { openDetail } = useAppNavigation();
   const { showToast } = useOverlays();
   // Held here because the prompt is unmounted while its request is in flight.

@@ -1,9 +1,9 @@
 // The members of a group whom the user can call.
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { LAYOUT } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useContactEntries } from '../../hooks/useContactEntries';
 import { useRecord } from '../../hooks/useRecord';
 import { filterProfiles } from '../../utils/contactLinks';
@@ -21,7 +21,7 @@ interface CallMemberPickerProps {
 }
 
 export function CallMemberPicker({ conversationId, onSelect }: CallMemberPickerProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const [query, setQuery] = useState('');
   const conversation = useRecord(useAccountClient().messaging.tables.conversations, conversationId);
   const memberIds = new Set(conversation?.memberIds);

@@ -1,8 +1,8 @@
 // The content of a call message's bubble. Pressing it calls back.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LAYOUT } from '../../config/designTokens';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useCallStarter } from '../../hooks/useCallStarter';
 import { useChat } from '../../hooks/useChat';
 import { formatCallDuration } from '../../utils/callDuration';
@@ -12,7 +12,7 @@ import { ThemedText } from '../common/ThemedText';
 import type { BubbleContentProps } from '../conversation/bubbleContentProps';
 
 export function CallRecordContent({ message, tone, onLongPress }: BubbleContentProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const startCall = useCallStarter();
   const peer = useChat(message.conversationId)?.peer;
   const { outcome, durationSec } = message.call!;

@@ -1,11 +1,11 @@
 // The frame of the full-screen call views: the other person, their status lines and a row of controls.
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CALL_COLORS, LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useCallTimer } from '../../hooks/useCallTimer';
 import type { LocalCall } from '../../types/call';
 import { GradientView } from '../common/GradientView';
@@ -33,7 +33,7 @@ export function CallScreenLayout({
   onClose,
   children,
 }: CallScreenLayoutProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { background } = usePalette();
   const { top, bottom, left } = useSafeAreaInsets();
   const timerText = useCallTimer(call);

@@ -1,6 +1,6 @@
 // The full-screen Accept and Decline prompt.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useAppTranslation } from '../../context/TranslationContext';
 import type { AsyncAction } from '../../hooks/useAsyncAction';
 import { buildMicrophonePrompt } from '../../hooks/useCallStarter';
 import { hasErrorReason } from '../../types/errors';
@@ -16,7 +16,7 @@ export function IncomingCallPrompt({
   controls,
   acceptance,
 }: CallViewProps & { acceptance: AsyncAction }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const isMicrophoneDenied = hasErrorReason(acceptance.error, 'calls.errors.microphoneDenied');
   const acceptCall = (): Promise<void> => acceptance.runAction(controls.acceptCall);
   const dialog = isMicrophoneDenied && (

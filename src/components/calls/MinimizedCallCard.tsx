@@ -1,9 +1,9 @@
 // The minimized call: a card above the screens that can be dragged aside.
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BOX_SHADOW, CALL_COLORS, CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useCallTimer } from '../../hooks/useCallTimer';
 import { PressableSurface } from '../common/PressableSurface';
 import { ProfileAvatar } from '../common/ProfileAvatar';
@@ -21,7 +21,7 @@ const clampOffset = (offset: number, min: number, max: number): number =>
   Math.max(min + LAYOUT.listGutter, Math.min(offset, max - LAYOUT.listGutter));
 
 export function MinimizedCallCard({ call, controls }: CallViewProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const timerText = useCallTimer(call);

@@ -1,6 +1,6 @@
 // The call screen, from Calling to Ended.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { IconButton } from '../common/IconButton';
 import { ThemedText } from '../common/ThemedText';
@@ -10,7 +10,7 @@ import type { CallViewProps } from './callViewProps';
 import { SpeakerButton } from './SpeakerButton';
 
 export function OngoingCallView({ call, controls, endReason }: CallViewProps & { endReason?: string }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const outputSelection = useAsyncAction();
   const hasEnded = call.phase === 'ended';
   const closeView = (): void => (hasEnded ? controls.dismissCall() : controls.setMinimized(true));

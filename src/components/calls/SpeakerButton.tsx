@@ -1,12 +1,12 @@
 // Switches between the earpiece and the loudspeaker, on phones.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { DEFAULT_OUTPUT_ID, LOUDSPEAKER_OUTPUT_ID } from '../../types/call';
 import { CallControlButton } from './CallControlButton';
 import type { SpeakerButtonProps } from './callViewProps';
 
 export function SpeakerButton({ outputId, disabled, onSelect }: SpeakerButtonProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const isOn = outputId === LOUDSPEAKER_OUTPUT_ID;
   return (
     <CallControlButton

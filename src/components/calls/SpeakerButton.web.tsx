@@ -1,6 +1,6 @@
 // Opens a menu of the output devices, on desktop.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useOverlays } from '../../hooks/useOverlays';
 import { listBrowserOutputs } from '../../services/calls/browserOutputs';
 import { DEFAULT_OUTPUT_ID } from '../../types/call';
@@ -8,7 +8,7 @@ import { CallControlButton } from './CallControlButton';
 import type { SpeakerButtonProps } from './callViewProps';
 
 export function SpeakerButton({ outputId, disabled, onSelect }: SpeakerButtonProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { openMenu } = useOverlays();
 
   async function openOutputMenu(button: Element): Promise<void> {

@@ -1,8 +1,8 @@
 // The parts that Contact Info and Group Info share.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOverlays } from '../../hooks/useOverlays';
 import { getChatTitle } from '../../i18n/profileText';
@@ -13,7 +13,7 @@ import { SettingsRow } from '../common/SettingsRow';
 import { ThemedText } from '../common/ThemedText';
 
 export function ChatIdentity({ chat, subtitle }: { chat: Chat; subtitle: string }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   return (
     <View style={styles.identity}>
       <ProfileAvatar profile={getChatAvatarSubject(chat)} size={96} />
@@ -28,7 +28,7 @@ export function ChatIdentity({ chat, subtitle }: { chat: Chat; subtitle: string 
 }
 
 export function ChatOptionRows({ chat }: { chat: Chat }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { messaging } = useAccountClient();
   const { pushDetail } = useAppNavigation();
   return (
@@ -52,7 +52,7 @@ export function ChatOptionRows({ chat }: { chat: Chat }): ReactNode {
 }
 
 export function ClearHistoryRow({ conversationId }: { conversationId: string }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { messaging } = useAccountClient();
   const { requestConfirmation } = useOverlays();
   const confirmClearing = (): void =>

@@ -1,8 +1,8 @@
 // One chat in the list.
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMemberProfiles } from '../../hooks/useChat';
 import { describeMessage, getMemberName } from '../../i18n/messageText';
@@ -33,7 +33,7 @@ export const ChatRow = memo(function ChatRow({
   titleContent,
   getMenuItems,
 }: ChatRowProps): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useAppTranslation();
   const { messaging, clock, userId } = useAccountClient();
   const { openDetail } = useAppNavigation();
   const profiles = useMemberProfiles(chat.id);

@@ -1,13 +1,13 @@
 // Stands in for a screen whose chat is not on this device. A chat that was just created arrives within the wait.
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { DetailScreenLayout } from '../common/DetailScreenLayout';
 import { EmptyState, LoadingState } from '../common/EmptyState';
 
 const ARRIVAL_TIMEOUT_MS = 5_000;
 
 export function MissingChat(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const [hasTimedOut, setHasTimedOut] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setHasTimedOut(true), ARRIVAL_TIMEOUT_MS);

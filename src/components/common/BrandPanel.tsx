@@ -1,15 +1,15 @@
 // The app's mark and name, above a card when it has content.
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BOX_SHADOW, CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { GlassCard } from './GlassCard';
 import { ScrollColumn } from './ScrollColumn';
 import { ThemedText } from './ThemedText';
 
 export function BrandMark(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   return (
     <View style={styles.brand}>
       <View aria-hidden style={styles.markFrame}>

@@ -1,8 +1,8 @@
 // An unread count.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { BADGE_FILLS, CORNER_RADIUS } from '../../config/designTokens';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { MAX_BADGE_COUNT } from '../../types/limits';
 import { ThemedText } from './ThemedText';
 
@@ -15,7 +15,7 @@ export function CountBadge({
   fill: keyof typeof BADGE_FILLS;
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   return (
     <View
       role="img"

@@ -1,10 +1,10 @@
 // The frame of a screen above the tabs: Back, title, actions and, in the phone layout, the status banners.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useIsSplitView } from '../../hooks/useIsSplitView';
@@ -21,7 +21,7 @@ interface DetailScreenLayoutProps {
 }
 
 export function DetailScreenLayout({ title, actions, children }: DetailScreenLayoutProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { goBack } = useAppNavigation();
   const isSplitView = useIsSplitView();
   const isVisible = useIsPaneVisible();

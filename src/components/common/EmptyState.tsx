@@ -1,8 +1,8 @@
 // What a list shows when it has no rows, or while it loads.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import type { IconName } from '../../types/overlays';
 import { ThemedIcon } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
@@ -28,7 +28,7 @@ export function EmptyState({
 }
 
 export function LoadingState(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   return (
     <ActivityIndicator aria-label={t('common.loading')} color={usePalette().text.accent} style={styles.indicator} />
   );

@@ -1,7 +1,7 @@
 // The length of a text, shown once it nears its limit.
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAppTranslation } from '../../context/TranslationContext';
 import type { TextLimit } from '../../types/limits';
 import { measureText } from '../../utils/text';
 import { ThemedText } from './ThemedText';
@@ -9,7 +9,7 @@ import { ThemedText } from './ThemedText';
 const VISIBLE_FRACTION = 0.8;
 
 export function LengthCounter({ text, limit }: { text: string; limit: TextLimit }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const deferredText = useDeferredValue(text);
   const threshold = limit.maxGraphemes * VISIBLE_FRACTION;
   const length = useMemo(

@@ -1,6 +1,5 @@
 // Opens a menu by long press, right-click, the menu key, or a button that appears on hover and on focus.
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Platform,
   View,
@@ -10,6 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useOverlayStore } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import type { MenuItem } from '../../types/overlays';
 import { IconButton } from './IconButton';
 
@@ -44,7 +44,7 @@ export function useMenuHandler(getItems: () => MenuItem[]): MenuHandler {
 }
 
 function HoverButton(props: { style: StyleProp<ViewStyle>; onPress: MenuHandler }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   return (
     <IconButton
       variant="opaque"

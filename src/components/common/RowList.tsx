@@ -14,7 +14,12 @@ export function RowFrame({ children }: PropsWithChildren): ReactNode {
 
 export function RowList<T>(props: FlashListProps<T>): ReactNode {
   return (
-    <FlashList keyboardShouldPersistTaps="handled" maintainVisibleContentPosition={NO_POSITION_ANCHOR} {...props} />
+    <FlashList
+      drawDistance={200}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={NO_POSITION_ANCHOR}
+      {...props}
+    />
   );
 }
 

@@ -1,8 +1,8 @@
 // The search pill.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { IconButton } from './IconButton';
 import { InputBox, type InputBoxProps } from './InputBox';
 
@@ -12,7 +12,7 @@ interface SearchFieldProps extends InputBoxProps {
 }
 
 export function SearchField({ boxStyle, ...props }: SearchFieldProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const clearButton = (
     <IconButton
       icon="close-circle"

@@ -1,13 +1,13 @@
 // The offline and storage-full notices.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
 import { InlineBanner } from './InlineBanner';
 
 export function StatusBanners(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const isOnline = useDeviceStatus('isOnline');
   const { isWriteFailing } = useStore(useAccountClient().storage.status);
   return (

@@ -1,11 +1,11 @@
 // Loads a component's code at its first render. React.lazy would add Suspense's 300 ms reveal delay.
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { ActionButton } from './ActionButton';
 import { EmptyState } from './EmptyState';
 
 function LoadFailure({ onRetry }: { onRetry(): void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   return (
     <EmptyState icon="cloud-offline-outline" text={t('common.errors.unreachable')}>
       <ActionButton isCompact label={t('common.tryAgain')} onPress={onRetry} />

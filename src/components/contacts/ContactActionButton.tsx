@@ -1,8 +1,8 @@
 // A button that changes a contact link.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOverlays } from '../../hooks/useOverlays';
 import { ActionButton } from '../common/ActionButton';
@@ -22,7 +22,7 @@ interface ContactActionButtonProps {
 }
 
 export function ContactActionButton({ peerId, action, style }: ContactActionButtonProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { contacts } = useAccountClient();
   const { runWithErrorToast } = useOverlays();
   const { runAction, isPending } = useAsyncAction();

@@ -1,7 +1,7 @@
 // Contact Info.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useBlockConfirmation } from '../../hooks/useBlockConfirmation';
 import { useContactRelation } from '../../hooks/useContactEntries';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -16,7 +16,7 @@ import { SettingsRow } from '../common/SettingsRow';
 import { SharedMediaSection } from '../media/SharedMediaSection';
 
 export function ContactInfo({ chat, peer }: { chat: Chat; peer: PublicProfile }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { contacts } = useAccountClient();
   const { runWithErrorToast } = useOverlays();
   const confirmBlock = useBlockConfirmation();

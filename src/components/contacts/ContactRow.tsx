@@ -1,8 +1,8 @@
 // A person, with the actions that the contact link allows.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBlockConfirmation } from '../../hooks/useBlockConfirmation';
 import { useContactRelation } from '../../hooks/useContactEntries';
@@ -16,7 +16,7 @@ import { ThemedIcon } from '../common/ThemedIcon';
 import { ContactActionButton } from './ContactActionButton';
 
 export function ContactRow({ profile }: { profile: PublicProfile }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { userId } = useAccountClient();
   const { openDetail } = useAppNavigation();
   const confirmBlock = useBlockConfirmation();

@@ -1,12 +1,12 @@
 // Why a handle search shows no row.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useAppTranslation } from '../../context/TranslationContext';
 import type { HandleSearch } from '../../hooks/useHandleSearch';
 import { getErrorText } from '../../i18n/translator';
 import { EmptyState, LoadingState } from '../common/EmptyState';
 
 export function HandleSearchStatus({ search }: { search: HandleSearch }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   switch (search.status) {
     case 'invalid':
       return <EmptyState icon="at-outline" text={t('profile.errors.handleInvalid')} />;

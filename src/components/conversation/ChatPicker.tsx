@@ -1,8 +1,8 @@
 // The content of the Forward and Send to chat sheets: a searchable list of chats with checkboxes.
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { AccountClient } from '../../services/account/accountClient';
@@ -30,7 +30,7 @@ function listWritableChats({ messaging, contacts, userId }: AccountClient): Chat
 }
 
 function ChatOption({ chat, isChecked, onToggle }: { chat: Chat; isChecked: boolean; onToggle(): void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   return (
     <RowFrame>
       <PressableCard
@@ -56,7 +56,7 @@ function ChatOption({ chat, isChecked, onToggle }: { chat: Chat; isChecked: bool
 }
 
 export function ChatPicker({ contents, onClose }: { contents: MessageContent[]; onClose(): void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const client = useAccountClient();
   const { showToast } = useOverlays();
   const { openDetail } = useAppNavigation();

@@ -1,6 +1,6 @@
 // The composer, or the reason why the user cannot write in this chat.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useContactRelation } from '../../hooks/useContactEntries';
 import type { Chat } from '../../types/conversation';
 import { InlineBanner } from '../common/InlineBanner';
@@ -8,7 +8,7 @@ import { ContactActionButton } from '../contacts/ContactActionButton';
 import { MessageComposer } from './MessageComposer';
 
 export function ConversationFooter({ chat: { id, peer, isMember } }: { chat: Chat }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const relation = useContactRelation(peer?.id);
   if (!isMember) return <InlineBanner icon="lock-closed-outline" text={t('groups.formerMember')} />;
   return (

@@ -1,8 +1,8 @@
 // A conversation's messages, or its loading, offline or empty state.
 import { memo, useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useConversationMessages } from '../../hooks/useConversationMessages';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
 import { useMessageJump } from '../../hooks/useMessageJump';
@@ -24,7 +24,7 @@ export const ConversationHistory = memo(function ConversationHistory({
   isMember,
   targetMessageId,
 }: ConversationHistoryProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { messaging } = useAccountClient();
   const isOnline = useDeviceStatus('isOnline');
   const { messages, isLoaded, hasSynced, hasOlder } = useConversationMessages({ id: conversationId, isMember });

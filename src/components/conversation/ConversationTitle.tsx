@@ -1,8 +1,8 @@
 // The chat's avatar and name in the header.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS } from '../../config/designTokens';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePeerTyping } from '../../hooks/usePeerTyping';
 import type { Chat } from '../../types/conversation';
@@ -11,7 +11,7 @@ import { getChatAvatarSubject, ProfileAvatar } from '../common/ProfileAvatar';
 import { ThemedText } from '../common/ThemedText';
 
 export function ConversationTitle({ chat }: { chat: Chat }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { pushDetail } = useAppNavigation();
   const isPeerTyping = usePeerTyping(chat);
   const subtitle = chat.peer ? `@${chat.peer.handle}` : t('groups.memberCount', { count: chat.memberCount });

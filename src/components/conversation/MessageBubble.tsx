@@ -1,9 +1,9 @@
 // A message's content, time and delivery state. Incoming bubbles are blue, outgoing ones pale.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { BOX_SHADOW, CORNER_RADIUS, PRIMARY_GRADIENT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import type { DeliveryState, Message } from '../../types/message';
 import { formatDate } from '../../utils/dateFormat';
 import { getMessageTime, hasUserContent } from '../../utils/messages';
@@ -32,7 +32,7 @@ interface MessageBubbleProps {
 }
 
 export function MessageBubble({ message, deliveryState, onLongPress }: MessageBubbleProps): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useAppTranslation();
   const { outgoingFill, divider } = usePalette();
   const isOwn = deliveryState !== undefined;
   const tone = isOwn ? 'primary' : 'inverse';

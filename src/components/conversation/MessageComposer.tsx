@@ -1,10 +1,10 @@
 // The message field with its Attach, Record and Send buttons. The text and the reply target are kept as the chat's draft.
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type TextInput, type TextInputKeyPressEvent, type TextStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { CORNER_RADIUS } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { MESSAGE_BODY_LIMIT } from '../../types/limits';
 import { validateText } from '../../utils/text';
 import { createLazyComponent } from '../common/createLazyComponent';
@@ -29,7 +29,7 @@ export const MessageComposer = memo(function MessageComposer({
 }: {
   conversationId: string;
 }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { messaging } = useAccountClient();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState(() => messaging.tables.drafts.getRecord(conversationId)?.text ?? '');

@@ -1,10 +1,10 @@
 // The virtualized messages of a conversation, newest at the bottom.
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BOX_SHADOW, LAYOUT } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useMemberProfiles } from '../../hooks/useChat';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
 import { useMessageScroll } from '../../hooks/useMessageScroll';
@@ -32,7 +32,7 @@ interface MessageListProps {
 }
 
 function OlderMessagesNotice(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   return (
     <ThemedText variant="detail" tone="secondary" style={styles.notice}>
       {t(useDeviceStatus('isOnline') ? 'common.loading' : 'chats.olderOffline')}
@@ -48,7 +48,7 @@ export function MessageList({
   opensAtUnread,
   targetMessageId,
 }: MessageListProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { messaging, userId } = useAccountClient();
   const profiles = useMemberProfiles(conversationId);
   const peerReadAt = useRecord(messaging.tables.peerReadMarkers, conversationId)?.lastReadAt ?? 0;

@@ -1,10 +1,10 @@
 // The quoted message of a reply: inside its bubble, and in the bar above the composer.
 import { use, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useMemberProfiles } from '../../hooks/useChat';
 import { useQuotedMessage } from '../../hooks/useQuotedMessage';
 import { describeMessage, getMemberName } from '../../i18n/messageText';
@@ -25,7 +25,7 @@ interface QuoteTextProps extends Pick<BubbleContentProps, 'tone'> {
 }
 
 function QuoteText({ original, tone, isDraft }: QuoteTextProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const profiles = useMemberProfiles(original?.conversationId ?? '');
   const accentTone = tone === 'inverse' ? tone : 'accent';
   const name = original && getMemberName(profiles, original.senderId, t);
@@ -62,7 +62,7 @@ export function MessageQuote({ message, tone, onLongPress }: BubbleContentProps)
 }
 
 export function DraftQuote({ conversationId, messageId }: { conversationId: string; messageId: string }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { messaging } = useAccountClient();
   return (
     <View testID="reply-bar" style={[styles.bar, { borderTopColor: usePalette().divider }]}>

@@ -1,9 +1,9 @@
 // One message with the separators above it and, in a group, its sender.
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { describeMessage, getMemberName } from '../../i18n/messageText';
 import type { DeliveryState, Message } from '../../types/message';
 import type { MenuItem } from '../../types/overlays';
@@ -38,7 +38,7 @@ interface MessageRowProps {
 
 export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactNode {
   const { message, profiles, deliveryState, hasAvatarColumn, getMenuItems } = props;
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { selectedFill } = usePalette();
   const isOwn = deliveryState !== undefined;
   const showsSender = hasAvatarColumn && props.startsSenderRun;

@@ -1,15 +1,15 @@
 // The date pill and the unread divider between messages.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CORNER_RADIUS } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { formatDate, getLocalDayIndex } from '../../utils/dateFormat';
 import { ThemedText } from '../common/ThemedText';
 
 export function DateSeparator({ timeMs }: { timeMs: number }): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useAppTranslation();
   const ageInDays = getLocalDayIndex(useAccountClient().clock.getServerTime()) - getLocalDayIndex(timeMs);
   return (
     <ThemedText variant="caption" tone="secondary" style={[styles.date, { borderColor: usePalette().divider }]}>
@@ -19,7 +19,7 @@ export function DateSeparator({ timeMs }: { timeMs: number }): ReactNode {
 }
 
 export function UnreadDivider(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   return (
     <ThemedText
       variant="captionStrong"

@@ -1,10 +1,10 @@
 // A message's reactions with their counts. A press adds or removes the user's own.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { Message } from '../../types/message';
 import { countReactions } from '../../utils/reactions';
@@ -14,7 +14,7 @@ import { ThemedText } from '../common/ThemedText';
 const CHIP_HIT_SLOP = { top: 7, bottom: 7 };
 
 export function ReactionChips({ message }: { message: Message }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { messaging, userId } = useAccountClient();
   const { runWithErrorToast } = useOverlays();
   const { outgoingFill, divider, text } = usePalette();

@@ -1,10 +1,10 @@
 // The content of the Reactions sheet: every reaction emoji, and who has reacted.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useChat, useMemberProfiles } from '../../hooks/useChat';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { Message } from '../../types/message';
@@ -16,7 +16,7 @@ import { ScrollColumn } from '../common/ScrollColumn';
 import { ThemedText } from '../common/ThemedText';
 
 export function ReactionSheet({ message, onClose }: { message: Message; onClose(): void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { messaging, userId } = useAccountClient();
   const { runWithErrorToast } = useOverlays();
   const { text } = usePalette();

@@ -1,14 +1,14 @@
 // Why a message failed, and its Retry button.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import type { OutboxMessage } from '../../types/message';
 import { ActionButton } from '../common/ActionButton';
 import { ErrorText } from '../common/ErrorText';
 
 export function SendFailureNotice({ message }: { message: OutboxMessage }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { outbox } = useAccountClient().messaging;
   return (
     <View style={styles.notice}>

@@ -1,7 +1,7 @@
 // The menu of a message.
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useFavoriteMenuItems } from '../../hooks/useFavoriteMenuItems';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -20,7 +20,7 @@ const NotePicker = createLazyComponent(async () => (await import('../favorites/N
 const ReactionSheet = createLazyComponent(async () => (await import('./ReactionSheet')).ReactionSheet);
 
 export function useMessageMenuItems(): (message: Message) => MenuItem[] {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { messaging, clock, userId } = useAccountClient();
   const { openSheet, requestConfirmation } = useOverlays();
   const copyText = useCopyText();

@@ -1,7 +1,7 @@
 // One favorite in the list.
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDeleteConfirmation, useFavorites } from '../../hooks/useFavorites';
 import type { Favorite, SavedItem } from '../../types/favorite';
@@ -20,7 +20,7 @@ import { useSendToChat } from './useSendToChat';
 const EXCERPT_GRAPHEME_COUNT = 400;
 
 function SavedItemCardContent({ item }: { item: SavedItem }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   function getExcerpt(): string {
     if (item.kind === 'message') return takeGraphemes(item.bodyMarkdown, EXCERPT_GRAPHEME_COUNT);
     return item.attachmentKind === 'voice' ? t('chats.kinds.voice') : item.attachment.fileName;
@@ -41,7 +41,7 @@ interface FavoriteCardProps {
 }
 
 export const FavoriteCard = memo(function FavoriteCard({ favorite, isSelected }: FavoriteCardProps): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useAppTranslation();
   const { openDetail } = useAppNavigation();
   const requestDeletion = useDeleteConfirmation(favorite, isSelected);
   const isUnsynced = useFavorites(({ tables }) => tables.edits.getRecord(favorite.id) !== undefined);

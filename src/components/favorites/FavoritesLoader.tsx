@@ -1,8 +1,8 @@
 // Loading and missing states of the screens that show favorites.
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
 import { useFavoriteSyncStatus } from '../../hooks/useFavorites';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -12,7 +12,7 @@ import { EmptyState, LoadingState } from '../common/EmptyState';
 
 /** Renders its children once the stored favorites are in memory. */
 export function FavoritesLoader({ children }: PropsWithChildren): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { favorites } = useAccountClient();
   const { runWithErrorToast } = useOverlays();
   const status = useStore(favorites.loadStatus);
@@ -27,7 +27,7 @@ export function FavoritesLoader({ children }: PropsWithChildren): ReactNode {
 
 /** The screen of a favorite that is not in memory: still loading or syncing, or deleted. */
 export function MissingFavorite(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const isOnline = useDeviceStatus('isOnline');
   const isSyncing = !useFavoriteSyncStatus('isCurrent') && isOnline;
   return (

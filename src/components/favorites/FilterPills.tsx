@@ -1,9 +1,9 @@
 // Selects which kind of favorite the list shows.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, LAYOUT, PRIMARY_GRADIENT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { GradientView } from '../common/GradientView';
 import { PressableSurface } from '../common/PressableSurface';
 import { ThemedText } from '../common/ThemedText';
@@ -18,7 +18,7 @@ interface FilterPillsProps {
 }
 
 export function FilterPills({ selectedFilter, onSelect }: FilterPillsProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { bevel } = usePalette();
   return (
     <View style={styles.row}>

@@ -1,9 +1,9 @@
 // The Markdown source of the open note, with list continuation.
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type TextInput, type TextInputChangeEvent } from 'react-native';
 import { useStore } from 'zustand';
 import { LAYOUT, TEXT_STYLES } from '../../config/designTokens';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { NoteDraft } from '../../services/favorites/noteDraft';
 import { NOTE_BODY_LIMIT } from '../../types/limits';
@@ -27,7 +27,7 @@ interface NoteBodyFieldProps {
 }
 
 export function NoteBodyField({ ref, draft, autoFocus, hiddenText }: NoteBodyFieldProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { runWithErrorToast } = useOverlays();
   const body = useStore(draft, ({ content }) => hiddenText ?? content.bodyMarkdown);
   const inputRef = useRef<TextInput>(null);

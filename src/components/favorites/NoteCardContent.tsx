@@ -1,8 +1,8 @@
 // A note on its card: title, formatted excerpt and to-do progress.
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import type { Note } from '../../types/favorite';
 import type { TodoItem } from '../../utils/noteMarkdown';
 import { summarizeNote, type ExcerptLine } from '../../utils/noteSummary';
@@ -32,7 +32,7 @@ function ExcerptRow({ marker, segments }: ExcerptLine): ReactNode {
 }
 
 function TodoProgress({ todos }: { todos: TodoItem[] }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const palette = usePalette();
   const doneCount = todos.filter(({ isChecked }) => isChecked).length;
   return (
@@ -48,7 +48,7 @@ function TodoProgress({ todos }: { todos: TodoItem[] }): ReactNode {
 }
 
 export function NoteCardContent({ note }: { note: Note }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { bodyMarkdown } = note;
   const { lines, todos } = useMemo(() => summarizeNote(bodyMarkdown), [bodyMarkdown]);
   const title = note.title.trim() || t('favorites.untitled');

@@ -1,8 +1,8 @@
 // A bulleted, numbered or to-do item in the preview.
 import type { KeyboardEvent, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { CheckMark } from '../common/CheckMark';
 import { PressableSurface } from '../common/PressableSurface';
 import { ThemedText } from '../common/ThemedText';
@@ -26,7 +26,7 @@ interface NoteTodoItemProps {
 }
 
 export function NoteTodoItem({ label, isChecked, onToggle, children }: NoteTodoItemProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
 
   // react-native-web maps the space key to a press for buttons only.
   function handleKeyDown(event: KeyboardEvent): void {

@@ -1,10 +1,10 @@
 // The Edit and Preview tabs, with Undo and Redo.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import type { NoteDraft } from '../../services/favorites/noteDraft';
 import { IconButton } from '../common/IconButton';
 import { PressableSurface } from '../common/PressableSurface';
@@ -24,7 +24,7 @@ interface NoteModeBarProps {
 }
 
 export function NoteModeBar({ draft, selectedMode, onSelectMode, onCommand }: NoteModeBarProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const palette = usePalette();
   const isAvailable = {
     undo: useStore(draft, ({ undoStack }) => undoStack.length > 0),

@@ -1,8 +1,8 @@
 // The content of the Add to note sheet: appends a to-do to a new or an existing note.
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -50,7 +50,7 @@ function NoteOption({ icon, title, detail, onPress }: NoteOptionProps): ReactNod
 }
 
 export function NotePicker({ todoText, onClose }: { todoText: string; onClose(): void }): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useAppTranslation();
   const { favorites } = useAccountClient();
   const { showToast, runWithErrorToast } = useOverlays();
   const { pushDetail } = useAppNavigation();

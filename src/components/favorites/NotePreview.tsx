@@ -1,10 +1,10 @@
 // The formatted note, with to-dos that can be toggled. Blocks below the first screen render in batches.
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
 import { useStore } from 'zustand';
 import { LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import type { NoteDraft } from '../../services/favorites/noteDraft';
 import { toggleTodo } from '../../utils/noteMarkdown';
 import { EmptyState } from '../common/EmptyState';
@@ -15,7 +15,7 @@ const BATCH_BLOCK_COUNT = 24;
 const MOUNTED_SCREEN_COUNT = 7;
 
 export function NotePreview({ draft }: { draft: NoteDraft }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const palette = usePalette();
   const markdown = useStore(draft, ({ content }) => content.bodyMarkdown);
   const blocks = useMemo(() => parseNoteBlocks(markdown), [markdown]);

@@ -1,14 +1,14 @@
 // Whether the open note is saved, and where.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
 import { useFavorites } from '../../hooks/useFavorites';
 import { ThemedText } from '../common/ThemedText';
 
 export function NoteSaveStatus({ noteId, isOverLimit }: { noteId: string; isOverLimit: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const isOnline = useDeviceStatus('isOnline');
   const { isWriteFailing } = useStore(useAccountClient().storage.status);
   const saveState = useFavorites(({ tables }) => {

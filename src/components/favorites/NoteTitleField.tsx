@@ -1,10 +1,10 @@
 // The title of the open note.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { FONT_FAMILY, LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { NoteDraft } from '../../services/favorites/noteDraft';
 import { NOTE_TITLE_LIMIT } from '../../types/limits';
@@ -12,7 +12,7 @@ import { LengthCounter } from '../common/LengthCounter';
 import { NoteTextInput } from './NoteTextInput';
 
 export function NoteTitleField({ draft, onSubmit }: { draft: NoteDraft; onSubmit(): void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { runWithErrorToast } = useOverlays();
   const title = useStore(draft, ({ content }) => content.title);
   return (

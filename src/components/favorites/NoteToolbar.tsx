@@ -1,9 +1,9 @@
 // The formatting buttons and Delete, below the note.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import type { NoteFormat } from '../../utils/noteFormatting';
 import { IconButton } from '../common/IconButton';
 import { PressableSurface } from '../common/PressableSurface';
@@ -39,7 +39,7 @@ interface NoteToolbarProps {
 }
 
 export function NoteToolbar({ canFormat, onFormat, onDelete }: NoteToolbarProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { divider } = usePalette();
   return (
     <View style={[styles.bar, { borderTopColor: divider }]}>

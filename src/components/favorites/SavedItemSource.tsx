@@ -1,7 +1,7 @@
 // The sender and the chat of a saved item.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAppTranslation } from '../../context/TranslationContext';
 import type { SavedItem } from '../../types/favorite';
 import { IconCircle } from '../common/IconCircle';
 import { ThemedText } from '../common/ThemedText';
@@ -9,7 +9,7 @@ import { ThemedText } from '../common/ThemedText';
 const ATTACHMENT_ICONS = { image: 'image', file: 'document', voice: 'mic' } as const;
 
 export function SavedItemSource({ item }: { item: SavedItem }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   return (
     <View style={styles.row}>
       <IconCircle icon={item.kind === 'file' ? ATTACHMENT_ICONS[item.attachmentKind] : 'chatbubble'} size={36} />

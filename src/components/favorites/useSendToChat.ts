@@ -1,11 +1,11 @@
 // Opens the Send to chat sheet for a favorite.
-import { useTranslation } from 'react-i18next';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useOverlays } from '../../hooks/useOverlays';
 import { toMessageContents, type SendableFavorite } from '../../utils/favoriteMessages';
 import { useChatPicker } from '../conversation/useChatPicker';
 
 export function useSendToChat(): (favorite: SendableFavorite) => void {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { showToast } = useOverlays();
   const openChatPicker = useChatPicker();
   return (favorite) => {

@@ -1,7 +1,7 @@
 // A searchable list of contacts with checkboxes.
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useContactEntries } from '../../hooks/useContactEntries';
 import { filterProfiles } from '../../utils/contactLinks';
 import { CheckMark } from '../common/CheckMark';
@@ -20,7 +20,7 @@ interface ContactPickerProps {
 }
 
 export function ContactPicker({ selectedIds, excludedIds = [], onChangeSelection }: ContactPickerProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const [query, setQuery] = useState('');
   const candidates = useContactEntries().contact.filter(({ id }) => !excludedIds.includes(id));
   if (candidates.length === 0) return <EmptyState icon="people-outline" text={t('groups.noCandidates')} />;

@@ -1,7 +1,7 @@
 // Group Info.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMemberProfiles } from '../../hooks/useChat';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -17,7 +17,7 @@ import { MemberRow } from './MemberRow';
 import { RenameGroupForm } from './RenameGroupForm';
 
 export function GroupInfo({ chat }: { chat: Chat }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { messaging, userId } = useAccountClient();
   const { pushDetail } = useAppNavigation();
   const { openSheet, requestConfirmation } = useOverlays();

@@ -1,7 +1,7 @@
 // The group name input with its validation message.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { GROUP_TITLE_LIMIT } from '../../types/limits';
 import { validateText } from '../../utils/text';
 import { FormField } from '../common/FormField';
@@ -10,7 +10,7 @@ export function GroupNameField({
   hasSubmitted,
   ...props
 }: TextInputProps & { value: string; hasSubmitted: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const errors = {
     valid: undefined,
     blank: hasSubmitted ? t('groups.errors.nameBlank') : undefined,

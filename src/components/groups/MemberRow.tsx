@@ -1,8 +1,8 @@
 // One member in Group Info.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { PublicProfile } from '../../types/user';
 import { GlassCard } from '../common/GlassCard';
@@ -17,7 +17,7 @@ interface MemberRowProps {
 }
 
 export function MemberRow({ conversationId, profile, isOwner, isRemovable }: MemberRowProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { messaging } = useAccountClient();
   const { requestConfirmation } = useOverlays();
   const name = profile.displayName;

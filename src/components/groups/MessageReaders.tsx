@@ -1,7 +1,7 @@
 // The content of a group message's Details sheet: who has read it.
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useMemberProfiles } from '../../hooks/useChat';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
 import type { ServerMessage } from '../../types/message';
@@ -11,7 +11,7 @@ import { ProfileSummary } from '../common/ProfileSummary';
 import { ScrollColumn } from '../common/ScrollColumn';
 
 export function MessageReaders({ message }: { message: ServerMessage }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { messaging } = useAccountClient();
   const profiles = useMemberProfiles(message.conversationId);
   const isOnline = useDeviceStatus('isOnline');

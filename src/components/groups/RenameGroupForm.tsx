@@ -1,7 +1,7 @@
 // The content of the Rename sheet.
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { Chat } from '../../types/conversation';
 import { groupTitleSchema } from '../../types/inputSchemas';
@@ -11,7 +11,7 @@ import { ScrollColumn } from '../common/ScrollColumn';
 import { GroupNameField } from './GroupNameField';
 
 export function RenameGroupForm({ chat, onSaved }: { chat: Chat; onSaved(): void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { messaging } = useAccountClient();
   const [input, setInput] = useState(chat.title);
   const { runAction, isPending, errorText } = useAsyncAction();

@@ -1,6 +1,6 @@
 // The composer's Attach button and, on desktop, its paste and drop target.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { NamedFile } from '../../types/media';
 import { createLazyComponent } from '../common/createLazyComponent';
@@ -10,7 +10,7 @@ import { FileDropTarget } from './FileDropTarget';
 const AttachmentChooser = createLazyComponent(async () => (await import('./AttachmentChooser')).AttachmentChooser);
 
 export function AttachmentButton({ conversationId }: { conversationId: string }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { openSheet } = useOverlays();
 
   function openChooser(droppedFiles?: NamedFile[]): void {

@@ -1,10 +1,10 @@
 // The attachment sheet: the Image and File pickers, or the preview of pasted and dropped files.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useMediaLibrary } from '../../hooks/useMediaLibrary';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -29,7 +29,7 @@ interface AttachmentChooserProps {
 }
 
 export function AttachmentChooser({ conversationId, droppedFiles, onClose }: AttachmentChooserProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { messaging } = useAccountClient();
   const { selectedFill } = usePalette();
   const { openSheet, runWithErrorToast } = useOverlays();

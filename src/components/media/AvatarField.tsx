@@ -1,9 +1,9 @@
 // The picture of the profile form, with its Add, Change and Remove actions.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BOX_SHADOW, CORNER_RADIUS } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { ActionButton } from '../common/ActionButton';
 import { ErrorText } from '../common/ErrorText';
@@ -17,7 +17,7 @@ interface AvatarFieldProps {
 }
 
 export function AvatarField({ profile, onChange }: AvatarFieldProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { media } = useAccountClient();
   const { runAction, errorText } = useAsyncAction();
 

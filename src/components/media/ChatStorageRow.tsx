@@ -1,7 +1,7 @@
 // A chat and its size on the Storage screen.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useChat } from '../../hooks/useChat';
 import { formatByteSize } from '../../i18n/byteSizeText';
 import type { ChatUsage } from '../../types/media';
@@ -15,7 +15,7 @@ import { ThemedText } from '../common/ThemedText';
 const AVATAR_SIZE = 40;
 
 function SizeLabel({ title, bytes }: { title: string; bytes: number }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   return (
     <>
       <ThemedText variant="label" numberOfLines={2} style={styles.title}>
@@ -29,7 +29,7 @@ function SizeLabel({ title, bytes }: { title: string; bytes: number }): ReactNod
 }
 
 export function ChatStorageRow({ usage, onPress }: { usage: ChatUsage; onPress(title: string): void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const chat = useChat(usage.conversationId) ?? { id: usage.conversationId, title: t('chats.unknownUser'), peer: null };
   return (
     <PressableCard testID="storage-chat-row" onPress={() => onPress(chat.title)} style={styles.row}>
@@ -42,7 +42,7 @@ export function ChatStorageRow({ usage, onPress }: { usage: ChatUsage; onPress(t
 
 /** What belongs to no chat, so that the list adds up to the total. */
 export function OtherStorageRow({ bytes }: { bytes: number }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   return (
     <GlassCard accessible style={[styles.row, styles.otherRow]}>
       <IconCircle icon="bookmark" size={AVATAR_SIZE} />

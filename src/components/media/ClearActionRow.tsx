@@ -1,6 +1,6 @@
 // A clearing action that states what it frees, in its row and in its confirmation.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useOverlays } from '../../hooks/useOverlays';
 import { formatByteSize } from '../../i18n/byteSizeText';
 import { SettingsRow } from '../common/SettingsRow';
@@ -35,7 +35,7 @@ interface ClearActionRowProps {
 }
 
 export function ClearActionRow({ action, bytes, onConfirm, onPress }: ClearActionRowProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { requestConfirmation } = useOverlays();
   const { icon, label, title, body } = CLEAR_ACTIONS[action];
   const size = formatByteSize(bytes, t);

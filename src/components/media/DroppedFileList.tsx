@@ -1,9 +1,9 @@
 // Pasted or dropped files, shown before they are sent. Another paste or drop adds to the list.
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LAYOUT } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { formatByteSize } from '../../i18n/byteSizeText';
 import type { OutgoingFile } from '../../services/media/attachmentSender';
 import type { NamedFile } from '../../types/media';
@@ -42,7 +42,7 @@ function ImagePreview({ content }: { content: Blob }): ReactNode {
 }
 
 export function DroppedFileList({ droppedFiles, onSend, onEmpty }: DroppedFileListProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const [batches, setBatches] = useState([droppedFiles]);
   const [removedFiles, setRemovedFiles] = useState<NamedFile[]>([]);
   if (!batches.includes(droppedFiles)) setBatches([...batches, droppedFiles]);

@@ -1,8 +1,8 @@
 // A file's name and size. A tap downloads it, then saves or shares it.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useOverlays } from '../../hooks/useOverlays';
 import { IconButton } from '../common/IconButton';
 import { useMenuHandler } from '../common/MenuTarget';
@@ -16,7 +16,7 @@ import { useAttachmentStatus } from './useAttachmentStatus';
 
 export function FileAttachment(props: LoadedAttachmentProps): ReactNode {
   const { library, item, tone = 'primary', onLongPress } = props;
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { bevel } = usePalette();
   const { runWithErrorToast } = useOverlays();
   const { isStored, transfer, detailText, downloadHint } = useAttachmentStatus(props);

@@ -1,15 +1,15 @@
 // Receives files that are pasted or dropped anywhere in the window while its pane is visible.
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { CORNER_RADIUS, SCRIM_COLOR } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useIsPaneVisible } from '../common/Pane';
 import { ThemedText } from '../common/ThemedText';
 import type { FileDropTargetProps } from './mediaProps';
 
 export function FileDropTarget({ onFiles }: FileDropTargetProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { overlay } = usePalette();
   const isVisible = useIsPaneVisible();
   const [isDragging, setIsDragging] = useState(false);

@@ -1,9 +1,9 @@
 // An image in a bubble, in Favorites or in the shared media grid. A tap downloads it or opens the viewer.
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { MEDIA_FILLS } from '../../config/mediaTokens';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { IconButton } from '../common/IconButton';
 import { PressableSurface } from '../common/PressableSurface';
@@ -16,7 +16,7 @@ import { useAttachmentStatus } from './useAttachmentStatus';
 
 export function ImageAttachment(props: LoadedAttachmentProps): ReactNode {
   const { library, item, onLongPress } = props;
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { pushDetail } = useAppNavigation();
   const { isStored, transfer, detailText, downloadHint } = useAttachmentStatus(props);
   const uri = useStore(library.fileStates, () => library.getPreviewUri(item));

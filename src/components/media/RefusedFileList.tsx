@@ -1,7 +1,7 @@
 // Why files were not sent, with the offer to send an image's original as a file.
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { getErrorText } from '../../i18n/translator';
 import type { RefusedFile } from '../../services/media/attachmentSender';
@@ -25,7 +25,7 @@ export function RefusedFileList({
   initialRefusals,
   onClose,
 }: RefusedFileListProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { runAction, isPending } = useAsyncAction();
   const [refusals, setRefusals] = useState(initialRefusals);
   useEffect(() => () => void library.releaseFiles(initialRefusals.map(({ file }) => file)), [library, initialRefusals]);

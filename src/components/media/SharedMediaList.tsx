@@ -1,8 +1,8 @@
 // The images and files among a conversation's stored messages, newest first.
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LAYOUT } from '../../config/designTokens';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useMediaItems } from '../../hooks/useMediaItems';
 import { ActionButton } from '../common/ActionButton';
 import { GlassCard } from '../common/GlassCard';
@@ -16,7 +16,7 @@ const MIN_TILE_SIDE = 110;
 const TILE_GAP = 6;
 
 export function SharedMediaList({ conversationId }: { conversationId: string }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const items = useMediaItems(conversationId)
     ?.filter(({ kind }) => kind !== 'voice')
     .reverse();

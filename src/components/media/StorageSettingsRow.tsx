@@ -1,12 +1,12 @@
 // The Storage row under Me.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation, useOpenDetail } from '../../hooks/useAppNavigation';
 import { useMediaLibrary } from '../../hooks/useMediaLibrary';
 import { SettingsRow } from '../common/SettingsRow';
 
 export function StorageSettingsRow(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { openDetail } = useAppNavigation();
   // Loads the code that measures storage before the row is pressed.
   useMediaLibrary();

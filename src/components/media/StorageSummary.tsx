@@ -1,17 +1,17 @@
 // The storage total, with a stacked bar and the size of each category.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS } from '../../config/designTokens';
 import { STORAGE_FILLS } from '../../config/mediaTokens';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { formatByteSize } from '../../i18n/byteSizeText';
 import type { StorageCategory, StorageUsage } from '../../types/media';
 import { GlassCard } from '../common/GlassCard';
 import { ThemedText } from '../common/ThemedText';
 
 export function StorageSummary({ usage }: { usage: StorageUsage }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const fills = STORAGE_FILLS[usePalette().isDark ? 'dark' : 'light'];
   const categories = Object.entries(usage.categoryBytes) as [StorageCategory, number][];
   return (

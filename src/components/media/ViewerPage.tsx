@@ -1,7 +1,7 @@
 // One image of the viewer: its name, Save and Share, and the zoomable picture or its download.
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAttachmentState } from '../../hooks/useAttachmentState';
 import type { ImageSize } from '../../types/media';
@@ -29,7 +29,7 @@ function FittedImage({ uri, attachment, frame }: { uri: string; attachment: Atta
 }
 
 export function ViewerPage({ library, item, onClose }: LoadedAttachmentProps & { onClose(): void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { runAction, errorText } = useAsyncAction();
   const state = useAttachmentState(library, item);
   const [frame, setFrame] = useState<ImageSize>();

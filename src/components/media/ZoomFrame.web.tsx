@@ -1,15 +1,15 @@
 // Zooms its child with the wheel, a pinch, a double click or buttons, on desktop.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TransformComponent, TransformWrapper } from 'react-zoom-pan-pinch';
 import { CORNER_RADIUS } from '../../config/designTokens';
 import { MEDIA_FILLS } from '../../config/mediaTokens';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { IconButton } from '../common/IconButton';
 import type { ZoomFrameProps } from './mediaProps';
 
 export function ZoomFrame({ maxScale, children }: ZoomFrameProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   return (
     <TransformWrapper
       centerOnInit

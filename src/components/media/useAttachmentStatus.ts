@@ -1,7 +1,7 @@
 // What an attachment shows about its file and its running upload or download.
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAttachmentState } from '../../hooks/useAttachmentState';
 import { useOverlays } from '../../hooks/useOverlays';
 import { formatByteSize } from '../../i18n/byteSizeText';
@@ -24,7 +24,7 @@ export interface AttachmentStatus {
 }
 
 export function useAttachmentStatus({ library, item, isSending }: LoadedAttachmentProps): AttachmentStatus {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { outbox } = useAccountClient().messaging;
   const { runWithErrorToast } = useOverlays();
   const state = useAttachmentState(library, item);

@@ -1,9 +1,9 @@
 // Asks before an action.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BOX_SHADOW, CORNER_RADIUS } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { ConfirmationRequest } from '../../types/overlays';
 import { ActionButton } from '../common/ActionButton';
@@ -22,7 +22,7 @@ export function ConfirmDialog({
   onConfirm,
   onClose,
 }: ConfirmationRequest & { onClose(): void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { runWithErrorToast } = useOverlays();
 
   function confirmAction(): void {

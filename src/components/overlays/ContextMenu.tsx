@@ -1,10 +1,10 @@
 // A menu at the pointer, kept inside the window.
 import { useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BOX_SHADOW, CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useIsSplitView } from '../../hooks/useIsSplitView';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { MenuRequest } from '../../types/overlays';
@@ -20,7 +20,7 @@ const ITEM_HEIGHT = 46;
 const FOCUS_STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
 
 export function ContextMenu({ items, anchor, onClose }: MenuRequest & { onClose(): void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const palette = usePalette();
   const { runWithErrorToast } = useOverlays();
   const windowSize = useWindowDimensions();

@@ -1,9 +1,9 @@
 // A bottom sheet in the phone layout, a centered dialog in the split view.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BOX_SHADOW, CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useIsSplitView } from '../../hooks/useIsSplitView';
 import type { SheetRequest } from '../../types/overlays';
@@ -15,7 +15,7 @@ import { Backdrop } from './Backdrop';
 import { SlideIn } from './SlideIn';
 
 export function ModalSheet({ title, renderContent, onClose }: SheetRequest & { onClose(): void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const isCentered = useIsSplitView();
   const paddingBottom = useBottomInset() + 8;
   return (

@@ -1,10 +1,10 @@
 // A notice at the top of the window that closes by itself.
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BOX_SHADOW, CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import type { ToastRequest } from '../../types/overlays';
 import { IconButton } from '../common/IconButton';
 import { IconCircle } from '../common/IconCircle';
@@ -16,7 +16,7 @@ const TOAST_DURATION_MS = 4_000;
 const ERROR_TOAST_DURATION_MS = 8_000;
 
 export function ToastCard({ toast, onClose }: { toast: ToastRequest; onClose(): void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const palette = usePalette();
   const { title, body, isError, icon = isError ? 'alert' : 'checkmark', onPress } = toast;
 

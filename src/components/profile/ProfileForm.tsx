@@ -1,9 +1,9 @@
 // The display name and handle form of Profile Setup and Edit profile.
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { hasErrorReason } from '../../types/errors';
 import { handleSchema } from '../../types/inputSchemas';
@@ -15,7 +15,7 @@ import { FormField } from '../common/FormField';
 import { AvatarField } from '../media/AvatarField';
 
 export function ProfileForm({ onSaved }: { onSaved?(): void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { profile, media, userId } = useAccountClient();
   const { user } = useStore(profile.store);
   const [nameInput, setNameInput] = useState(user?.displayName ?? '');

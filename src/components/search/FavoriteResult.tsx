@@ -1,6 +1,6 @@
 // A matching note or saved item.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { getFavoriteSearchText } from '../../services/search/searchEntries';
 import type { Favorite } from '../../types/favorite';
@@ -17,7 +17,7 @@ interface FavoriteResultProps {
 }
 
 export function FavoriteResult({ favorite, foldedQuery, isSelected }: FavoriteResultProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { openDetail } = useAppNavigation();
 
   function renderTitle(): ReactNode {

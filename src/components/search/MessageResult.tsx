@@ -1,7 +1,7 @@
 // A matching message, which opens its chat at that message.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useChat, useMemberProfiles } from '../../hooks/useChat';
 import { getMemberName } from '../../i18n/messageText';
@@ -24,7 +24,7 @@ interface MessageResultProps {
 
 export function MessageResult({ message, foldedQuery, isSelected, isChatScoped }: MessageResultProps): ReactNode {
   const { id: messageId, conversationId, senderId } = message;
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { openDetail, pushDetail } = useAppNavigation();
   const isOwn = useAccountClient().userId === senderId;
   const chat = useChat(conversationId);

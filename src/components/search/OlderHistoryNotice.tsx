@@ -1,8 +1,8 @@
 // States that older messages were not searched, and downloads them on request.
 import { useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
 import { loadMissingHistory } from '../../services/search/olderHistory';
@@ -12,7 +12,7 @@ import { InlineBanner } from '../common/InlineBanner';
 import { RowFrame } from '../common/RowList';
 
 export function OlderHistoryNotice({ conversationIds }: { conversationIds: string[] }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const client = useAccountClient();
   const isOnline = useDeviceStatus('isOnline');
   const { runAction, isPending, errorText } = useAsyncAction();

@@ -1,8 +1,8 @@
 // The card of a message or a favorite among search results.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { formatListTime } from '../../utils/dateFormat';
 import { PressableCard } from '../common/PressableCard';
 import { RowFrame } from '../common/RowList';
@@ -18,7 +18,7 @@ interface ResultCardProps {
 }
 
 export function ResultCard({ leading, title, timeMs, children, ...props }: ResultCardProps): ReactNode {
-  const { language } = useTranslation().i18n;
+  const { language } = useAppTranslation().i18n;
   const { clock } = useAccountClient();
   return (
     <RowFrame>

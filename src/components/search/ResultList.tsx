@@ -1,8 +1,8 @@
 // The sections of one query's results.
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useOpenDetail } from '../../hooks/useAppNavigation';
 import { useChatMenuItems } from '../../hooks/useChatMenuItems';
 import { getChatTitle } from '../../i18n/profileText';
@@ -25,7 +25,7 @@ interface ResultListProps {
 }
 
 export function ResultList({ matches, foldedQuery, isChatScoped }: ResultListProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const openParams = useOpenDetail()?.params;
   const getMenuItems = useChatMenuItems();
   const listRef = useRef<FlashListRef<ResultRow>>(null);

@@ -1,8 +1,8 @@
 // Searches this device for a query and shows the results, or the loading, empty or error state.
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { getChatTitle } from '../../i18n/profileText';
 import { findMatchingItems } from '../../services/search/searchEntries';
@@ -20,7 +20,7 @@ interface SearchResultsProps {
 }
 
 export function SearchResults({ query, conversationId }: SearchResultsProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { status, messages, favorites, incompleteIds, rebuildIndex } = useSearchIndex(conversationId);
   const listedChats = useStore(useAccountClient().messaging.chatList, (state) => state.listedChats);
   const foldedQuery = foldSearchText(query.trim());

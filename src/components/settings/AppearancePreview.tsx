@@ -1,14 +1,14 @@
 // Two sample bubbles on the chosen background.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BOX_SHADOW, CORNER_RADIUS, PRIMARY_GRADIENT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { GradientView } from '../common/GradientView';
 import { ThemedText } from '../common/ThemedText';
 
 export function AppearancePreview(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { background, bevel, outgoingFill } = usePalette();
   return (
     <View style={[styles.frame, bevel]}>

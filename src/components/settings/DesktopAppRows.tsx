@@ -1,9 +1,9 @@
 // The install and keyboard shortcuts rows under Me, on desktop.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { LAYOUT } from '../../config/designTokens';
 import { useAppServices } from '../../context/AppContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useOverlays } from '../../hooks/useOverlays';
 import { SectionLabel } from '../common/SectionLabel';
 import { SettingsRow } from '../common/SettingsRow';
@@ -11,7 +11,7 @@ import { ThemedText } from '../common/ThemedText';
 import { ShortcutList } from './ShortcutList';
 
 export function DesktopAppRows(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { openSheet, runWithErrorToast } = useOverlays();
   const { isInstalled, promptInstall } = useStore(useAppServices().appShell);
 

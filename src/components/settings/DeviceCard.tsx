@@ -1,10 +1,10 @@
 // One signed-in device, with Sign out unless it is this one.
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, PRIMARY_GRADIENT } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useOverlays } from '../../hooks/useOverlays';
 import { revokeDevice } from '../../services/account/deviceList';
 import type { Device } from '../../types/user';
@@ -16,7 +16,7 @@ import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
 
 export function DeviceCard({ device }: { device: Device }): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useAppTranslation();
   const client = useAccountClient();
   const { selectedFill } = usePalette();
   const { requestConfirmation } = useOverlays();

@@ -1,8 +1,8 @@
 // The content of the keyboard shortcuts dialog.
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { isAppleUserAgent } from '../../utils/appShortcuts';
 import { ScrollColumn } from '../common/ScrollColumn';
 import { SectionLabel } from '../common/SectionLabel';
@@ -50,7 +50,7 @@ const SECTIONS = [
 ] as const;
 
 export function ShortcutList(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { bevel, inputFill } = usePalette();
   const keyNames = isAppleUserAgent(navigator.userAgent) ? APPLE_KEY_NAMES : {};
   return (

@@ -1,16 +1,16 @@
 // Offers to restart the desktop app when a new version has been downloaded.
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppServices } from '../../context/AppContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { ActionButton } from '../common/ActionButton';
 import { IconButton } from '../common/IconButton';
 import { InlineBanner } from '../common/InlineBanner';
 
 export function UpdatePrompt(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { calls, storage } = useAccountClient();
   const { activateUpdate } = useStore(useAppServices().appShell);
   // A restart would end the call, or lose the changes that could not be stored.

@@ -2,12 +2,12 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { CORNER_RADIUS } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { buildMicrophonePrompt } from '../../hooks/useCallStarter';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -38,7 +38,7 @@ interface RecordingBarProps {
 }
 
 export function RecordingBar({ conversationId, onOpenChange }: RecordingBarProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const client = useAccountClient();
   const navigation = useNavigation();
   const isFocused = useIsFocused();

@@ -1,10 +1,10 @@
 // A voice message: Play or Pause, the waveform and the time. Play downloads it first if necessary.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { LAYOUT } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import { useOverlays } from '../../hooks/useOverlays';
 import { playVoiceMessage, seekVoiceMessage } from '../../services/voice/voicePlayback';
 import { formatCallDuration } from '../../utils/callDuration';
@@ -19,7 +19,7 @@ const CONTROL_GAP = 12;
 
 export function VoiceAttachment(props: LoadedAttachmentProps): ReactNode {
   const { library, item, tone = 'primary', onLongPress } = props;
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { calls } = useAccountClient();
   const { runWithErrorToast } = useOverlays();
   const { transfer, detailText } = useAttachmentStatus(props);

@@ -1,9 +1,9 @@
 // A voice message's waveform. A tap, a drag, the arrow keys and a screen reader's adjust actions seek.
 import { useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { LAYOUT, type TextTone } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
+import { useAppTranslation } from '../../context/TranslationContext';
 import type { Attachment } from '../../types/message';
 import { decodeWaveform } from '../../utils/waveform';
 
@@ -32,7 +32,7 @@ interface WaveformSliderProps {
 
 export function WaveformSlider(props: WaveformSliderProps): ReactNode {
   const { attachment, positionMs, valueText, tone, onSeek, onLongPress } = props;
-  const { t } = useTranslation();
+  const { t } = useAppTranslation();
   const { waveform, durationMs = 0 } = attachment;
   const backgroundColor = usePalette().text[tone];
   const [width, setWidth] = useState(1);

@@ -142,8 +142,8 @@ export function createConversationSync(
     retainConversation(conversationId) {
       const history = getHistory(conversationId);
       retainedIds.push(conversationId);
-      void history.loadWindow();
-      scheduleReconcile();
+      // The stored messages render before the listener starts.
+      void history.loadWindow().then(() => setTimeout(scheduleReconcile));
       return () => {
         retainedIds.splice(retainedIds.indexOf(conversationId), 1);
         if (!retainedIds.includes(conversationId)) void history.unloadPages(1);
