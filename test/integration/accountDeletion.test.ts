@@ -36,14 +36,16 @@ async function issueCode({ email }) {
 const closeWithCode = async (account) => closeAccount(account.id, account.email, await issueCode(account));
 
 /**
- * A device that is disconnected during the deletion; the browser test covers connected ones. It has had no listeners,
- * because the emulator fails a commit that concerns a denied listener of a closed gRPC stream.
+ * A device whose only listener is that of its session; the browser test covers the others. Over gRPC, denied listeners
+ * make the emulator fail commits and leave sockets open.
  */
 async function signInWithoutSync({ email }) {
   const adapters = { ...createFakeAdapters(), backend: createNodeBackend() };
   const session = createSessionController(adapters);
   await session.completeSignIn(await createDeviceSession(email, await adapters.describeDevice()));
-  return { adapters, session, client: session.store.getState().client };
+  const { client } = session.store.getState();
+  jest.spyOn(client, 'startSync').mockReturnValue(undefined);
+  return { adapters, session, client };
 }
 
 async function listExistingPaths(paths) {
