@@ -4,7 +4,7 @@ import { PROJECT_ROOT } from '../../scripts/processes';
 import { EMULATOR_PROJECT_ID, getPorts, type ServiceAddresses } from '../ports';
 
 export const DEV_DIRECTORY = path.join(PROJECT_ROOT, 'dev');
-export const DATA_DIRECTORY = path.join(DEV_DIRECTORY, '.data');
+export const DATA_DIRECTORY = path.join(DEV_DIRECTORY, 'data');
 
 export function readServiceAddresses(): ServiceAddresses {
   const portOffset = Number(process.env.PORT_OFFSET ?? 0);
@@ -20,6 +20,8 @@ export function getFunctionsParameters(): Record<string, string> {
     MAIL_FROM: 'Tern <no-reply@tern.test>',
     CODE_REQUESTS_PER_IP_PER_HOUR: '100000',
     ICE_SERVER_URLS: '',
+    VAPID_PUBLIC_KEY: '',
+    VAPID_SUBJECT: 'mailto:operator@tern.test',
     S3_BUCKET_URL: process.env.TEST_S3_BUCKET_URL ?? 'unset',
     S3_REGION: process.env.TEST_S3_REGION ?? 'us-east-1',
   };
@@ -30,6 +32,7 @@ export function getFunctionsSecrets({ host, ports }: ServiceAddresses): Record<s
     SMTP_URL: `smtp://${host}:${ports.smtp}`,
     CODE_HASH_KEY: 'development-key',
     TURN_SECRET: 'development-key',
+    VAPID_PRIVATE_KEY: 'unset',
     S3_ACCESS_KEY_ID: process.env.TEST_S3_ACCESS_KEY_ID ?? 'unset',
     S3_SECRET_ACCESS_KEY: process.env.TEST_S3_SECRET_ACCESS_KEY ?? 'unset',
   };

@@ -9,12 +9,16 @@ import type { DeliveryState, Message } from '../../types/message';
 import type { MenuItem } from '../../types/overlays';
 import type { PublicProfile } from '../../types/user';
 import { getMessageTime } from '../../utils/messages';
+import { createLazyComponent } from '../common/createLazyComponent';
 import { MenuTarget } from '../common/MenuTarget';
 import { ProfileAvatar } from '../common/ProfileAvatar';
 import { ThemedText } from '../common/ThemedText';
 import { MessageBubble } from './MessageBubble';
+import { MessageRowFrame } from './MessageRowFrame';
 import { DateSeparator, UnreadDivider } from './MessageSeparators';
 import { SendFailureNotice } from './SendFailureNotice';
+
+const ReactionChips = createLazyComponent(async () => (await import('./ReactionChips')).ReactionChips);
 
 const AVATAR_SIZE = 32;
 const MENU_BUTTON_GUTTER = 40;
@@ -49,7 +53,8 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
           {describeMessage(message, profiles, t)}
         </ThemedText>
       ) : (
-        <View
+        <MessageRowFrame
+          message={message}
           testID="message-row"
           style={[
             styles.row,
@@ -75,7 +80,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
               <Pressable
                 {...triggerProps}
                 testID="message-bubble"
-                accessible={message.kind === 'text'}
+                accessible={message.kind === 'text' && !message.replyToMessageId}
                 style={styles.bubbleFrame}
               >
                 <MessageBubble
@@ -86,8 +91,13 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
               </Pressable>
             )}
           </MenuTarget>
+          {message.reactions && (
+            <View style={styles.reactions}>
+              <ReactionChips message={message} />
+            </View>
+          )}
           {message.state === 'failed' && <SendFailureNotice message={message} />}
-        </View>
+        </MessageRowFrame>
       )}
     </>
   );
@@ -104,5 +114,6 @@ const styles = StyleSheet.create({
   menuButton: { top: 4, right: 0 },
   ownMenuButton: { top: 4, left: 0 },
   bubbleFrame: { maxWidth: LAYOUT.maxBubbleWidth, borderRadius: CORNER_RADIUS.row, cursor: 'auto' },
+  reactions: { maxWidth: '80%', minHeight: 38 },
   systemText: { alignSelf: 'center', maxWidth: '80%', paddingVertical: 6, textAlign: 'center' },
 });
