@@ -2,11 +2,13 @@
 import type { TFunction } from 'i18next';
 import type { Message } from '../types/message';
 import type { PublicProfile } from '../types/user';
+import { getProfileName } from './profileText';
 
 type Profiles = Record<string, PublicProfile>;
 
 export function getMemberName(profiles: Profiles, userId: string, t: TFunction): string {
-  return profiles[userId]?.displayName ?? t('chats.unknownUser');
+  const profile = profiles[userId];
+  return profile ? getProfileName(profile, t) : t('chats.unknownUser');
 }
 
 export function describeMessage(message: Message, profiles: Profiles, t: TFunction): string {

@@ -9,6 +9,7 @@ import { ConversationTitle } from '../components/conversation/ConversationTitle'
 import { useChat } from '../hooks/useChat';
 import { useVoicePlaybackScope } from '../hooks/useVoicePlaybackScope';
 import type { ScreenProps } from '../types/routes';
+import { isDeletedProfile } from '../utils/contactLinks';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {
   const { conversationId, messageId } = route.params;
@@ -19,7 +20,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
     <DetailScreenLayout
       key={chat.id}
       title={<ConversationTitle chat={chat} />}
-      actions={chat.isMember && <CallButton conversationId={chat.id} />}
+      actions={chat.isMember && !isDeletedProfile(chat.peer) && <CallButton conversationId={chat.id} />}
     >
       <ConversationHistory
         key={messageId}

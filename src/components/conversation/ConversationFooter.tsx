@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useContactRelation } from '../../hooks/useContactEntries';
 import type { Chat } from '../../types/conversation';
+import { isDeletedProfile } from '../../utils/contactLinks';
 import { InlineBanner } from '../common/InlineBanner';
 import { ContactActionButton } from '../contacts/ContactActionButton';
 import { MessageComposer } from './MessageComposer';
@@ -10,6 +11,7 @@ import { MessageComposer } from './MessageComposer';
 export function ConversationFooter({ chat: { id, peer, isMember } }: { chat: Chat }): ReactNode {
   const { t } = useAppTranslation();
   const relation = useContactRelation(peer?.id);
+  if (isDeletedProfile(peer)) return <InlineBanner icon="lock-closed-outline" text={t('account.deletedNotice')} />;
   if (!isMember) return <InlineBanner icon="lock-closed-outline" text={t('groups.formerMember')} />;
   return (
     <>

@@ -5,7 +5,9 @@ import { CORNER_RADIUS } from '../../config/designTokens';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePeerTyping } from '../../hooks/usePeerTyping';
+import { getChatTitle } from '../../i18n/profileText';
 import type { Chat } from '../../types/conversation';
+import { isDeletedProfile } from '../../utils/contactLinks';
 import { PressableSurface } from '../common/PressableSurface';
 import { getChatAvatarSubject, ProfileAvatar } from '../common/ProfileAvatar';
 import { ThemedText } from '../common/ThemedText';
@@ -18,16 +20,16 @@ export function ConversationTitle({ chat }: { chat: Chat }): ReactNode {
   const infoTitle = t(chat.kind === 'group' ? 'groups.infoTitle' : 'contacts.infoTitle');
   return (
     <PressableSurface
-      aria-label={`${chat.title}, ${infoTitle}`}
+      aria-label={`${getChatTitle(chat, t)}, ${infoTitle}`}
       onPress={() => pushDetail('ChatInfo', { conversationId: chat.id })}
       style={styles.title}
     >
       <ProfileAvatar profile={getChatAvatarSubject(chat)} size={40} />
       <View style={styles.text}>
         <ThemedText variant="strong" numberOfLines={1}>
-          {chat.title}
+          {getChatTitle(chat, t)}
         </ThemedText>
-        {chat.isMember && (
+        {chat.isMember && !isDeletedProfile(chat.peer) && (
           <ThemedText variant="detail" tone={isPeerTyping ? 'accent' : 'secondary'} numberOfLines={1}>
             {isPeerTyping ? t('messages.typing') : subtitle}
           </ThemedText>
