@@ -8,6 +8,6 @@ process.env.FAULT_OPERATION_COUNT ??= '10000';
 
 runLauncher(async () => {
   await startServices({ shouldKeepData: false });
-  await runProcess('jest', ['--verbose', '--testPathPattern', 'faultInjection']);
+  await runProcess('jest', ['--verbose', '--forceExit', '--testPathPattern', 'faultInjection']);
   return 0;
 });

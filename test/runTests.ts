@@ -14,7 +14,12 @@ runLauncher(async () => {
   const addresses = await startServices({ shouldKeepData: false });
   await exportPreview();
   await serveExportedApp(addresses);
-  await runProcess('jest', ['--maxWorkers=2']);
+  // The emulator can fail a commit while a gRPC stream closes, so its test files run one at a time.
+  const jestRuns = [['emulator'], ['unit', 'ios', 'android']].map((projects) =>
+    runProcess('jest', ['--runInBand', '--forceExit', '--selectProjects', ...projects]),
+  );
+  await Promise.allSettled(jestRuns);
+  await Promise.all(jestRuns);
   await runProcess('playwright', ['test']);
   await checkIndexCoverage(addresses);
   return 0;
