@@ -35,8 +35,27 @@
         display: flex;
       }
       :where(:focus-visible) {
-        outline: 2px solid #0d7bc5;
+        outline: 2px solid;
+        outline-color: light-dark(#074f88, #addeff);
         outline-offset: -2px;
+      }
+      a:focus-visible {
+        outline-color: currentColor;
+        outline-offset: 1px;
+      }
+      [tabindex='-1']:focus-visible {
+        outline: none;
+      }
+      /* A control's gradient covers its outline. This ring is above it, and one of its two tones contrasts with any fill. */
+      :is(button, [role][tabindex='0']:not(a)):focus-visible::after {
+        content: '';
+        position: absolute;
+        inset: 0;
+        border-radius: inherit;
+        box-shadow:
+          inset 0 0 0 2px #074f88,
+          inset 0 0 0 4px #fff;
+        pointer-events: none;
       }
       @media (prefers-reduced-motion) {
         * {

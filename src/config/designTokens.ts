@@ -113,6 +113,7 @@ export const LAYOUT = {
   rowGap: 10,
   touchTarget: 44,
   splitViewMinWidth: 900,
+  shortWindowHeight: 560,
   tabRailWidth: 96,
   listPaneWidth: 360,
   maxBubbleWidth: 560,

@@ -1,11 +1,17 @@
 // Lays the stack out as a list pane and a detail pane: side by side in the split view, otherwise one at a time.
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BrandMark } from '../components/common/BrandPanel';
 import { Pane } from '../components/common/Pane';
+import { useFocusRestoration } from '../components/common/screenFocus';
 import { LAYOUT } from '../config/designTokens';
 import { usePalette } from '../context/PaletteContext';
 import { useIsSplitView } from '../hooks/useIsSplitView';
+
+function DetailPane(props: PropsWithChildren<{ isVisible: boolean }>): ReactNode {
+  useFocusRestoration();
+  return <Pane {...props} />;
+}
 
 /** `screens` is the stack from the bottom; the first is the tabs. */
 export function PaneLayout({ screens }: { screens: { key: string; element: ReactNode }[] }): ReactNode {
@@ -24,9 +30,9 @@ export function PaneLayout({ screens }: { screens: { key: string; element: React
       <Pane isVisible={isSplitView || hasDetail} style={isSplitView ? styles.detailPane : undefined}>
         {isSplitView && !hasDetail && <BrandMark />}
         {details.map(({ key, element }, index) => (
-          <Pane key={key} isVisible={index === details.length - 1}>
+          <DetailPane key={key} isVisible={index === details.length - 1}>
             {element}
-          </Pane>
+          </DetailPane>
         ))}
       </Pane>
     </View>

@@ -35,6 +35,7 @@ export function AddMembersScreen({ route, navigation }: ScreenProps<'AddMembers'
           disabled={userIds.length === 0}
           isPending={isPending}
           onPress={submitMembers}
+          style={{ marginRight: 8 }}
         />
       }
     >

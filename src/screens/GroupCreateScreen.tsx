@@ -1,5 +1,6 @@
 // Creates a group from a name and at least two contacts.
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../components/common/ActionButton';
 import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
 import { ErrorText } from '../components/common/ErrorText';
@@ -38,13 +39,25 @@ export function GroupCreateScreen(): ReactNode {
   return (
     <DetailScreenLayout
       title={t('groups.newGroup')}
-      actions={<ActionButton isCompact label={t('groups.create')} isPending={isPending} onPress={submitGroup} />}
+      actions={
+        <ActionButton
+          isCompact
+          label={t('groups.create')}
+          isPending={isPending}
+          onPress={submitGroup}
+          style={styles.action}
+        />
+      }
     >
       <RowFrame>
-        <GroupNameField hasSubmitted={hasSubmitted} value={titleInput} onChangeText={setTitleInput} />
+        <View style={styles.nameField}>
+          <GroupNameField hasSubmitted={hasSubmitted} value={titleInput} onChangeText={setTitleInput} />
+        </View>
         <ErrorText text={hasSubmitted && !hasEnoughMembers ? t('groups.errors.selectTwo') : errorText} />
       </RowFrame>
       <ContactPicker selectedIds={userIds} onChangeSelection={setUserIds} />
     </DetailScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({ action: { marginRight: 8 }, nameField: { marginTop: 8 } });

@@ -44,7 +44,7 @@ function OpenNote({ noteId, isStored }: { noteId: string; isStored: boolean }): 
       }
       actions={
         <IconButton
-          icon="arrow-redo-outline"
+          icon="paper-plane-outline"
           label={t('messages.sendToChat')}
           onPress={() => sendToChat({ ...draft.getState().content, kind: 'note' })}
         />

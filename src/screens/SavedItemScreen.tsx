@@ -52,7 +52,7 @@ function SavedItemDetails({ item }: { item: SavedItem }): ReactNode {
             {t('favorites.sentAt', { time: formatDate(sentAt, 'dateTime', i18n.language) })}
           </ThemedText>
         </GlassCard>
-        <ActionButton icon="arrow-redo-outline" label={t('messages.sendToChat')} onPress={() => sendToChat(item)} />
+        <ActionButton icon="paper-plane-outline" label={t('messages.sendToChat')} onPress={() => sendToChat(item)} />
         {item.kind === 'message' && (
           <ActionButton
             variant="secondary"

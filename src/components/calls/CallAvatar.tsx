@@ -3,10 +3,12 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Animated, Platform, StyleSheet } from 'react-native';
 import { BOX_SHADOW, CALL_COLORS, CORNER_RADIUS } from '../../config/designTokens';
 import { ProfileAvatar, type AvatarSubject } from '../common/ProfileAvatar';
+import { useIsShortWindow } from '../common/useIsShortWindow';
 
 const PULSE_TIMING = { duration: 1_000, useNativeDriver: Platform.OS !== 'web' };
 
 export function CallAvatar({ profile, isPulsing }: { profile: AvatarSubject; isPulsing: boolean }): ReactNode {
+  const isShortWindow = useIsShortWindow();
   const [scale] = useState(() => new Animated.Value(1));
   const [isMotionReduced, setIsMotionReduced] = useState(true);
   useEffect(() => void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced), []);
@@ -19,8 +21,8 @@ export function CallAvatar({ profile, isPulsing }: { profile: AvatarSubject; isP
   }, [isPulsing, isMotionReduced, scale]);
 
   return (
-    <Animated.View style={[styles.ring, { transform: [{ scale }] }]}>
-      <ProfileAvatar profile={profile} size={120} />
+    <Animated.View style={[styles.ring, isShortWindow && styles.compactRing, { transform: [{ scale }] }]}>
+      <ProfileAvatar profile={profile} size={isShortWindow ? 56 : 120} />
     </Animated.View>
   );
 }
@@ -34,4 +36,5 @@ const styles = StyleSheet.create({
     borderColor: CALL_COLORS.outline,
     boxShadow: BOX_SHADOW.medium,
   },
+  compactRing: { marginBottom: 0 },
 });

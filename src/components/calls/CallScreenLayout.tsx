@@ -11,6 +11,7 @@ import type { LocalCall } from '../../types/call';
 import { GradientView } from '../common/GradientView';
 import { ModalLayer } from '../common/ModalLayer';
 import { ThemedText } from '../common/ThemedText';
+import { useIsShortWindow } from '../common/useIsShortWindow';
 import { CallAvatar } from './CallAvatar';
 
 interface CallScreenLayoutProps {
@@ -37,6 +38,7 @@ export function CallScreenLayout({
   const { background } = usePalette();
   const { top, bottom, left } = useSafeAreaInsets();
   const timerText = useCallTimer(call);
+  const isShortWindow = useIsShortWindow();
   const { phase, peer } = call;
   const isIncoming = phase === 'incoming';
   return (
@@ -48,7 +50,7 @@ export function CallScreenLayout({
           <View style={[styles.header, !isIncoming && styles.bar, { paddingTop: top + 8, paddingLeft: left + 8 }]}>
             {header}
           </View>
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView contentContainerStyle={[styles.content, isShortWindow && styles.compactContent]}>
             <CallAvatar profile={peer} isPulsing={isIncoming || phase === 'ringing'} />
             <ThemedText role="heading" variant="display" tone="inverse" style={styles.text}>
               {peer.displayName}
@@ -56,7 +58,7 @@ export function CallScreenLayout({
             <ThemedText testID="call-phase" aria-live="polite" tone="inverse" style={styles.text}>
               {t(`calls.phases.${phase}`)}
             </ThemedText>
-            <View style={styles.details}>
+            <View style={[styles.details, isShortWindow && styles.compactDetails]}>
               {timerText && (
                 <ThemedText role="timer" variant="header" tone="inverse" style={styles.timer}>
                   {timerText}
@@ -88,8 +90,10 @@ const styles = StyleSheet.create({
   bar: { backgroundColor: CALL_COLORS.bar },
   header: { flexDirection: 'row', alignItems: 'center', gap: 6, padding: 8 },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 4, padding: LAYOUT.formGutter },
+  compactContent: { paddingVertical: 6 },
   text: { maxWidth: '100%', textAlign: 'center' },
   details: { minHeight: 80, maxWidth: 340, alignItems: 'center', gap: 4 },
+  compactDetails: { minHeight: 26 },
   timer: { fontVariant: ['tabular-nums'] },
   controls: { flexDirection: 'row', justifyContent: 'center', gap: 8, padding: LAYOUT.formGutter },
 });

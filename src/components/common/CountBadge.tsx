@@ -22,7 +22,7 @@ export function CountBadge({
       aria-label={t('common.unreadCount', { count })}
       style={[styles.badge, { backgroundColor: BADGE_FILLS[fill] }, style]}
     >
-      <ThemedText variant="captionStrong" tone="inverse">
+      <ThemedText variant="captionStrong" tone="inverse" maxFontSizeMultiplier={1.3}>
         {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
       </ThemedText>
     </View>

@@ -10,6 +10,7 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { useIsSplitView } from '../../hooks/useIsSplitView';
 import { IconButton } from './IconButton';
 import { useIsPaneVisible } from './Pane';
+import { useInitialFocus } from './screenFocus';
 import { StatusBanners } from './StatusBanners';
 import { ThemedText } from './ThemedText';
 
@@ -25,9 +26,10 @@ export function DetailScreenLayout({ title, actions, children }: DetailScreenLay
   const { goBack } = useAppNavigation();
   const isSplitView = useIsSplitView();
   const isVisible = useIsPaneVisible();
+  const headerRef = useInitialFocus(isVisible);
   return (
     <View style={[styles.screen, { paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomInset() }]}>
-      <View style={[styles.divider, { borderBottomColor: usePalette().divider }]}>
+      <View ref={headerRef} tabIndex={-1} style={[styles.divider, { borderBottomColor: usePalette().divider }]}>
         <View style={styles.header}>
           <IconButton icon="chevron-back" iconSize={24} label={t('common.back')} onPress={goBack} />
           {typeof title === 'string' ? (

@@ -1,11 +1,12 @@
 // What a list shows when it has no rows, or while it loads.
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { IconName } from '../../types/overlays';
 import { ThemedIcon } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
+import { useIsShortWindow } from './useIsShortWindow';
 
 export function EmptyState({
   icon,
@@ -16,14 +17,20 @@ export function EmptyState({
   text: string;
   children?: ReactNode;
 }): ReactNode {
+  const paddingTop = useIsShortWindow() ? 16 : 72;
   return (
-    <View style={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.frame}
+      contentContainerStyle={[styles.container, { paddingTop }]}
+    >
       <ThemedIcon name={icon} size={52} />
       <ThemedText tone="secondary" style={styles.text}>
         {text}
       </ThemedText>
       {children}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -35,7 +42,8 @@ export function LoadingState(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: 12, paddingTop: 72, paddingBottom: 24, paddingHorizontal: 28 },
+  frame: { flexGrow: 0 },
+  container: { alignItems: 'center', gap: 12, paddingBottom: 24, paddingHorizontal: 28 },
   text: { textAlign: 'center', maxWidth: 360 },
   indicator: { padding: 24 },
 });

@@ -18,7 +18,7 @@ export function ProfileSummary({ profile, detail, avatarSize = 44, children }: P
     <View style={styles.row}>
       <ProfileAvatar profile={profile} size={avatarSize} />
       <View style={styles.text}>
-        <ThemedText variant="strong" numberOfLines={1}>
+        <ThemedText variant="strong" numberOfLines={2}>
           {profile.displayName}
         </ThemedText>
         <ThemedText variant="detail" tone="secondary" numberOfLines={2}>

@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
   ownTarget: { maxWidth: '92%', paddingLeft: MENU_BUTTON_GUTTER },
   menuButton: { top: 4, right: 0 },
   ownMenuButton: { top: 4, left: 0 },
-  bubbleFrame: { maxWidth: LAYOUT.maxBubbleWidth, borderRadius: CORNER_RADIUS.row, cursor: 'auto' },
+  bubbleFrame: { maxWidth: LAYOUT.maxBubbleWidth, borderRadius: CORNER_RADIUS.row, cursor: 'auto', outlineOffset: 2 },
   reactions: { maxWidth: '80%', minHeight: 38 },
   systemText: { alignSelf: 'center', maxWidth: '80%', paddingVertical: 6, textAlign: 'center' },
 });

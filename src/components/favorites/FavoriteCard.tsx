@@ -47,7 +47,7 @@ export const FavoriteCard = memo(function FavoriteCard({ favorite, isSelected }:
   const isUnsynced = useFavorites(({ tables }) => tables.edits.getRecord(favorite.id) !== undefined);
   const sendToChat = useSendToChat();
   const getMenuItems = (): MenuItem[] => [
-    { label: t('messages.sendToChat'), icon: 'arrow-redo-outline', onSelect: () => sendToChat(favorite) },
+    { label: t('messages.sendToChat'), icon: 'paper-plane-outline', onSelect: () => sendToChat(favorite) },
     { label: t('common.delete'), icon: 'trash-outline', isDestructive: true, onSelect: requestDeletion },
   ];
   return (

@@ -38,6 +38,7 @@ export function ContactPicker({ selectedIds, excludedIds = [], onChangeSelection
       <RowList
         data={filterProfiles(candidates, query)}
         keyExtractor={({ id }) => id}
+        ListEmptyComponent={<EmptyState icon="search-outline" text={t('search.noMatch', { query: query.trim() })} />}
         renderItem={({ item: profile }) => {
           const isChecked = selectedIds.includes(profile.id);
           return (

@@ -18,9 +18,10 @@ interface MemberRowProps {
 
 export function MemberRow({ conversationId, profile, isOwner, isRemovable }: MemberRowProps): ReactNode {
   const { t } = useAppTranslation();
-  const { messaging } = useAccountClient();
+  const { messaging, userId } = useAccountClient();
   const { requestConfirmation } = useOverlays();
   const name = profile.displayName;
+  const detail = [profile.id === userId && t('chats.you'), isOwner && t('groups.owner')].filter(Boolean).join(' · ');
   const confirmRemoval = (): void =>
     requestConfirmation({
       title: t('groups.removeTitle', { name }),
@@ -31,7 +32,7 @@ export function MemberRow({ conversationId, profile, isOwner, isRemovable }: Mem
     });
   return (
     <GlassCard testID="member-row" style={styles.card}>
-      <ProfileSummary profile={profile} detail={isOwner ? t('groups.owner') : undefined}>
+      <ProfileSummary profile={profile} detail={detail}>
         {isRemovable && (
           <IconButton
             icon="person-remove-outline"

@@ -23,6 +23,7 @@ export function ConfirmDialog({
   onClose,
 }: ConfirmationRequest & { onClose(): void }): ReactNode {
   const { t } = useAppTranslation();
+  const { background, bevel, isDark } = usePalette();
   const { runWithErrorToast } = useOverlays();
 
   function confirmAction(): void {
@@ -34,7 +35,7 @@ export function ConfirmDialog({
     <ModalLayer label={title} onClose={onClose}>
       <View style={styles.layer}>
         <Backdrop onPress={onClose} />
-        <GradientView colors={usePalette().background} style={styles.dialog}>
+        <GradientView colors={background} style={[styles.dialog, isDark && bevel]}>
           <ScrollView contentContainerStyle={styles.content}>
             <IconCircle icon={icon} size={60} isDestructive={isDestructive} />
             <ThemedText role="heading" variant="title" style={styles.text}>

@@ -16,6 +16,7 @@ import { SlideIn } from './SlideIn';
 
 export function ModalSheet({ title, renderContent, onClose }: SheetRequest & { onClose(): void }): ReactNode {
   const { t } = useAppTranslation();
+  const { background, bevel, isDark } = usePalette();
   const isCentered = useIsSplitView();
   const paddingBottom = useBottomInset() + 8;
   return (
@@ -24,8 +25,8 @@ export function ModalSheet({ title, renderContent, onClose }: SheetRequest & { o
         <Backdrop onPress={onClose} />
         <SlideIn fromEdge="bottom" style={styles.frame}>
           <GradientView
-            colors={usePalette().background}
-            style={[styles.sheet, isCentered && styles.dialog, { paddingBottom }]}
+            colors={background}
+            style={[styles.sheet, isDark && bevel, isCentered ? styles.dialog : styles.bottomSheet, { paddingBottom }]}
           >
             <View style={styles.header}>
               <ThemedText role="heading" variant="header" style={styles.title}>
@@ -51,6 +52,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: CORNER_RADIUS.card,
     boxShadow: BOX_SHADOW.high,
   },
+  bottomSheet: { borderBottomWidth: 0 },
   dialog: { borderRadius: CORNER_RADIUS.card },
   header: {
     flexDirection: 'row',

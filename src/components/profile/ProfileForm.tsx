@@ -1,6 +1,6 @@
 // The display name and handle form of Profile Setup and Edit profile.
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
@@ -24,6 +24,8 @@ export function ProfileForm({ onSaved }: { onSaved?(): void }): ReactNode {
   const [newAvatarKey, setNewAvatarKey] = useState<string | null>();
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { runAction, isPending, error, errorText, clearError } = useAsyncAction();
+  const nameRef = useRef<TextInput>(null);
+  const handleRef = useRef<TextInput>(null);
 
   const displayName = nameInput.trim();
   const avatarKey = newAvatarKey === undefined ? (user?.avatarKey ?? null) : newAvatarKey;
@@ -39,7 +41,8 @@ export function ProfileForm({ onSaved }: { onSaved?(): void }): ReactNode {
 
   function submitProfile(): void {
     setHasSubmitted(true);
-    if (!handle || nameValidity !== 'valid') return;
+    if (nameValidity !== 'valid') return nameRef.current?.focus();
+    if (!handle) return handleRef.current?.focus();
     void runAction(async () => {
       if (newAvatarKey) await (await media.loadLibrary()).uploadAvatarObject(newAvatarKey);
       if (handle === user?.handle) profile.updateProfile({ displayName });
@@ -53,6 +56,9 @@ export function ProfileForm({ onSaved }: { onSaved?(): void }): ReactNode {
     <View style={styles.form}>
       <AvatarField profile={{ id: userId, displayName, avatarKey }} onChange={setNewAvatarKey} />
       <FormField
+        ref={nameRef}
+        autoFocus={!user}
+        blurOnSubmit={false}
         label={t('profile.displayName')}
         icon="person-outline"
         autoComplete="name"
@@ -60,9 +66,11 @@ export function ProfileForm({ onSaved }: { onSaved?(): void }): ReactNode {
         value={nameInput}
         errorText={nameErrors[nameValidity]}
         onChangeText={setNameInput}
-        onSubmitEditing={submitProfile}
+        onSubmitEditing={handleInput ? submitProfile : () => handleRef.current?.focus()}
       />
       <FormField
+        ref={handleRef}
+        blurOnSubmit={false}
         label={t('profile.handle')}
         icon="at-outline"
         autoCapitalize="none"

@@ -21,6 +21,7 @@ import { hasErrorReason } from '../../types/errors';
 import { formatCallDuration } from '../../utils/callDuration';
 import { IconButton } from '../common/IconButton';
 import { InlineBanner } from '../common/InlineBanner';
+import { useInitialFocus } from '../common/screenFocus';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
 
@@ -48,6 +49,7 @@ export function RecordingBar({ conversationId, onOpenChange }: RecordingBarProps
   const recorder = useAudioRecorder(VOICE_RECORDER_OPTIONS);
   const [session] = useState(() => createRecordingSession(client, recorder));
   const { phase, durationMs } = useStore(session);
+  const statusRef = useInitialFocus(isFocused);
   const canSend = durationMs >= MIN_VOICE_DURATION_MS && !isPending;
 
   const handleStartError = useEffectEvent((error: unknown) => {
@@ -87,7 +89,11 @@ export function RecordingBar({ conversationId, onOpenChange }: RecordingBarProps
           label={t('common.cancel')}
           onPress={() => onOpenChange(false)}
         />
-        <View style={[styles.status, { backgroundColor: inputFill, borderColor: inputBorder }]}>
+        <View
+          ref={statusRef}
+          tabIndex={-1}
+          style={[styles.status, { backgroundColor: inputFill, borderColor: inputBorder }]}
+        >
           <ThemedIcon name="ellipse" size={12} tone={phase === 'recording' ? 'destructive' : 'secondary'} />
           <ThemedText role="timer" variant="strong" style={styles.timer}>
             {formatCallDuration(Math.floor(durationMs / 1_000))}
