@@ -38,6 +38,7 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'emulator',
+      setupFilesAfterEnv: ['<rootDir>/test/support/emulatorRetries.ts'],
       testMatch: ['<rootDir>/test/{rules,integration}/**/*.test.ts'],
       setupFiles: ['<rootDir>/test/support/emulatorEnvironment.ts', '<rootDir>/test/support/commonSetup.ts'],
     },

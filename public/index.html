@@ -24,6 +24,7 @@
       }
       body {
         overflow: hidden;
+        line-break: strict;
         background: linear-gradient(#87ceeb, #c5e8f7, #e8f6ff);
       }
       @media (prefers-color-scheme: dark) {
@@ -59,6 +60,7 @@
       }
       @media (prefers-reduced-motion) {
         * {
+          font-synthesis-weight: none;
           animation-duration: 0s !important;
         }
       }

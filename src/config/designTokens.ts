@@ -130,9 +130,16 @@ export const FONT_FAMILY = {
   bold: withFallback('Inter_700Bold'),
 };
 
+/** Each Inter weight is its own family. In a browser, `fontWeight` selects the weight of the fallback font. */
+export const FONT_STYLES = {
+  regular: { fontFamily: FONT_FAMILY.regular },
+  semiBold: { fontFamily: FONT_FAMILY.semiBold, fontWeight: Platform.select({ web: '600' as const }) },
+  bold: { fontFamily: FONT_FAMILY.bold, fontWeight: Platform.select({ web: '700' as const }) },
+} satisfies Record<string, TextStyle>;
+
 /** A line height of 1.5 leaves room for Thai and Devanagari marks. */
 function createTextStyle(fontSize: number, weight: keyof typeof FONT_FAMILY): TextStyle {
-  return { fontSize, lineHeight: Math.round(fontSize * 1.5), fontFamily: FONT_FAMILY[weight] };
+  return { fontSize, lineHeight: Math.round(fontSize * 1.5), ...FONT_STYLES[weight] };
 }
 
 export const TEXT_STYLES = {

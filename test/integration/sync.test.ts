@@ -59,6 +59,24 @@ test('resuming replaces a stalled connection', async () => {
   await waitUntil(() => expect(getBodies(getMessages())).toEqual(['while suspended']));
 });
 
+test('a listener that does not deliver the previewed message is replaced', async () => {
+  const { alice, bob, conversationId } = await createContactPair();
+  let listenerCount = 0;
+  const device = await startDevice(alice, {
+    wrapBackend: (backend) => ({
+      ...backend,
+      subscribeToQuery: (query, onUpdate) =>
+        query.path.endsWith('/messages') && ++listenerCount === 1
+          ? () => {}
+          : backend.subscribeToQuery(query, onUpdate),
+    }),
+  });
+  const getMessages = device.openConversation(conversationId);
+  await waitUntil(() => expect(listenerCount).toBe(1));
+  await seedMessage(conversationId, bob, 'undelivered');
+  await waitUntil(() => expect(getBodies(getMessages())).toEqual(['undelivered']));
+});
+
 test('concurrent and repeated preview triggers leave the newest message', async () => {
   const { bob, conversationId } = await createContactPair();
   const refreshes = [];

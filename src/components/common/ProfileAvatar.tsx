@@ -1,7 +1,7 @@
 // A user's picture, or initials on a color that depends only on the id.
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { AVATAR_FILLS, FONT_FAMILY } from '../../config/designTokens';
+import { AVATAR_FILLS, FONT_STYLES } from '../../config/designTokens';
 import type { Chat } from '../../types/conversation';
 import type { PublicProfile } from '../../types/user';
 import { getNameInitials } from '../../utils/text';
@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: 'rgba(255, 255, 255, 0.5)',
   },
-  initials: { color: 'white', fontFamily: FONT_FAMILY.bold, userSelect: 'none' },
+  initials: { color: 'white', ...FONT_STYLES.bold, userSelect: 'none' },
 });

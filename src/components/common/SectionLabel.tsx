@@ -12,5 +12,5 @@ export function SectionLabel({ text }: { text: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  label: { textTransform: 'uppercase', letterSpacing: 0.8, paddingHorizontal: 4, paddingTop: 8 },
+  label: { textTransform: 'uppercase', paddingHorizontal: 4, paddingTop: 8 },
 });

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { FONT_FAMILY, LAYOUT } from '../../config/designTokens';
+import { FONT_STYLES, LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -25,7 +25,7 @@ export function NoteTitleField({ draft, onSubmit }: { draft: NoteDraft; onSubmit
         value={title}
         onChangeText={(text) => runWithErrorToast(() => draft.changeContent({ title: text }, 'title'))}
         onSubmitEditing={onSubmit}
-        style={[styles.input, { fontFamily: title ? FONT_FAMILY.bold : FONT_FAMILY.regular }]}
+        style={[styles.input, title ? FONT_STYLES.bold : FONT_STYLES.regular]}
       />
       <LengthCounter text={title} limit={NOTE_TITLE_LIMIT} />
     </View>

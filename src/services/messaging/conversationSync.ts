@@ -3,10 +3,11 @@ import type { Unsubscribe } from '../../types/backend';
 import type { Conversation } from '../../types/conversation';
 import { createBatchedTask } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
-import { getSyncStartTime, type ChatTables } from './chatTables';
+import { getSyncStartTime, isMessageVisible, type ChatTables } from './chatTables';
 import { isUnreadRangeLoaded } from './conversationSummary';
 import { createMessageQuery, type MessageHistory } from './messageHistory';
 import { subscribeToMessages } from './messageListener';
+import { createStallDetector } from './stallDetector';
 
 const RECONCILE_DELAY_MS = 40;
 const ERROR_RETRY_DELAY_MS = 2_000;
@@ -39,7 +40,23 @@ export function createConversationSync(
   const failedIds = new Set<string>();
   const scheduleReconcile = createBatchedTask(reconcileListeners, RECONCILE_DELAY_MS, core.signal);
   const scheduleRetry = createBatchedTask(retryFailedListeners, ERROR_RETRY_DELAY_MS, core.signal);
+  const reportProgress = createStallDetector(restartStalledListener, core.signal);
   let isStarted = false;
+
+  /** Whether the preview or an acknowledgement shows a message that the listener has not delivered. */
+  function isBehindServer(conversationId: string): boolean {
+    const preview = tables.conversations.getRecord(conversationId)?.lastMessage;
+    const storedTime = tables.summaries.getRecord(conversationId)?.lastMessage?.serverAt ?? 0;
+    if (preview && preview.serverAt > storedTime && isMessageVisible(tables, preview)) return true;
+    return tables.outbox
+      .listRecords()
+      .some((message) => message.conversationId === conversationId && message.state === 'sent');
+  }
+
+  function restartStalledListener(conversationId: string): void {
+    if (listeners.has(conversationId) && isBehindServer(conversationId)) stopListener(conversationId);
+    scheduleReconcile();
+  }
 
   function retryFailedListeners(): void {
     failedIds.clear();
@@ -98,8 +115,9 @@ export function createConversationSync(
   function reconcileListeners(): void {
     if (!isStarted || !core.adapters.deviceStatus.getState().isOnline) return;
     for (const [conversationId, listener] of listeners) {
+      const isBehind = isBehindServer(conversationId);
       if (listener.startTime !== getSyncStartTime(tables, conversationId)) stopListener(conversationId);
-      else if (listener.isCurrent) markRevisionSynced(conversationId);
+      else if (listener.isCurrent && !isBehind) markRevisionSynced(conversationId);
     }
     const acknowledgedMessages = tables.outbox.listRecords().filter((message) => message.state === 'sent');
     const requiredIds = new Set([...retainedIds, ...acknowledgedMessages.map((message) => message.conversationId)]);
@@ -120,6 +138,7 @@ export function createConversationSync(
     }
     const idleIds = [...listeners.keys()].filter((id) => listeners.get(id)!.isCurrent && !requiredIds.has(id));
     idleIds.slice(0, -MAX_IDLE_LISTENER_COUNT).forEach(stopListener);
+    for (const conversationId of listeners.keys()) reportProgress(conversationId, isBehindServer(conversationId));
   }
 
   return {
