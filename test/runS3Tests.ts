@@ -37,6 +37,6 @@ runLauncher(async () => {
     await sendBucketRequest('DELETE');
   });
   await startServices({ shouldKeepData: false });
-  await runProcess('jest', ['--selectProjects', 'emulator', '--testPathPattern', 'mediaStoreContract']);
+  await runProcess('jest', ['--forceExit', '--selectProjects', 'emulator', '--testPathPattern', 'mediaStoreContract']);
   return 0;
 });

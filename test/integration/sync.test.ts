@@ -1,4 +1,4 @@
-import { createContactPair, database, readDocument, seedMessage } from '../support/accounts';
+import { createContactPair, readDocument, seedMessage } from '../support/accounts';
 import { Timestamp } from 'firebase-admin/firestore';
 import { refreshPreview } from '../../functions/src/messaging/conversationPreview';
 import { createOperationCounter } from '../support/operationCounter';

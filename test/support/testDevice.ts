@@ -78,8 +78,6 @@ export async function startDevice(account: { email: string }, options: TestDevic
   return device;
 }
 
-export type TestDevice = Awaited<ReturnType<typeof startDevice>>;
-
 export async function stopAllDevices() {
   await Promise.all([...runningDevices].map((device) => device.stopApp()));
 }
