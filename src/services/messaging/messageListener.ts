@@ -16,6 +16,11 @@ interface MessageListenerOptions {
   onError(): void;
 }
 
+/** The order of `createPageQuery`: `serverAt`, then the document id, both descending. */
+function compareInPageOrder(left: ServerMessage, right: ServerMessage): number {
+  return right.serverAt - left.serverAt || (left.id < right.id ? 1 : -1);
+}
+
 export function subscribeToMessages(core: AccountCore, options: MessageListenerOptions): Unsubscribe {
   const { history, query, joinedAt, hasUnreadRange, onStatusChange, onError } = options;
   const confirmedServerTime = core.clock.getConfirmedTime();
@@ -27,9 +32,16 @@ export function subscribeToMessages(core: AccountCore, options: MessageListenerO
   }
 
   async function fetchNewestPage(): Promise<number> {
-    const page = (await core.backend.getDocuments<ServerMessage>(createPageQuery(query, null))).map(
-      ({ value }) => value,
-    );
+    // A listener can be cancelled, unlike a read, which a replacement would join even if it had stalled.
+    const page = await new Promise<ServerMessage[]>((resolve) => {
+      const messagesByPath = new Map<string, ServerMessage>();
+      detachListener = core.backend.subscribeToQuery<ServerMessage>(createPageQuery(query, null), (update) => {
+        for (const path of update.removedPaths) messagesByPath.delete(path);
+        for (const { path, value } of update.changedDocuments) messagesByPath.set(path, value);
+        if (update.isFromServer) resolve([...messagesByPath.values()].sort(compareInPageOrder));
+      });
+    });
+    detachListener?.();
     const checkpoint = Math.max(confirmedServerTime, ...page.map((message) => message.serverUpdatedAt));
     if (isActive) await history.storeMessages(page, { checkpoint, olderCursor: getOlderCursor(page) });
     return checkpoint;
