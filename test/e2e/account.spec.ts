@@ -3,7 +3,6 @@ import { readFile } from 'node:fs/promises';
 import { buildNote, seedFavorite } from '../../dev/seed/favoriteRecords';
 import { HISTORY_PAGE_SIZE } from '../../src/services/messaging/messageHistory';
 import {
-  chooseMenuItem,
   getButton,
   getChatRow,
   getMessageRow,
@@ -42,7 +41,13 @@ test('search finds chats, messages and notes, loads older history and works offl
   await openDirectChat(bobPage, alice.displayName);
   await sendText(bobPage, 'CAFE at nine');
   await expect(getResults(page)).toHaveCount(2);
-  await chooseMenuItem(getMessageRow(bobPage, 'CAFE at nine'), 'Recall');
+  // A menu that opens before the server's copy arrives has no Recall item.
+  await expect(async () => {
+    await bobPage.keyboard.press('Escape');
+    await getMessageRow(bobPage, 'CAFE at nine').getByTestId('message-bubble').click({ button: 'right' });
+    await expect(bobPage.getByRole('menuitem', { name: 'Recall' })).toBeVisible({ timeout: 1_000 });
+  }).toPass();
+  await bobPage.getByRole('menuitem', { name: 'Recall' }).click();
   await expect(getResults(page)).toHaveCount(1);
 
   await searchField.fill('渋谷');
