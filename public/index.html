@@ -60,7 +60,6 @@
       }
       @media (prefers-reduced-motion) {
         * {
-          font-synthesis-weight: none;
           animation-duration: 0s !important;
         }
       }

@@ -35,8 +35,8 @@ export interface QuerySpec {
   path: string;
   isCollectionGroup?: boolean;
   filters?: QueryFilter[];
-  /** Ties are ordered by document id. `startAfter.documentId` is the full path in a collection group. */
-  order?: { field: string; direction: 'asc' | 'desc'; startAfter?: { value: unknown; documentId: string } };
+  /** Ties are ordered by document id. A document that lacks one of `fields` does not match. */
+  order?: { fields: string[]; direction: 'asc' | 'desc'; startAfter?: { values: unknown[]; documentId: string } };
   limit: number;
 }
 

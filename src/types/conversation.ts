@@ -29,15 +29,21 @@ export interface Roster {
   profiles: Record<string, PublicProfile>;
 }
 
-export interface Membership {
+/** The position of the newest message that a member has read. */
+export interface ReadMarker {
+  /** Its `serverAt`, or 0. */
+  lastReadAt: number;
+  /** Its `clientSequence`. Without it, the marker covers every message of that `serverAt`. */
+  lastReadSequence?: number;
+}
+
+export interface Membership extends ReadMarker {
   conversationId: string;
   conversationKind: ConversationKind;
   userId: string;
   role: 'owner' | 'member';
   joinedAt: number;
   lastReadMessageId: string | null;
-  /** `serverAt` of `lastReadMessageId`, or 0. */
-  lastReadAt: number;
 }
 
 /** Synced between one user's devices and invisible to other members. */
@@ -64,6 +70,8 @@ export interface ConversationSummary {
   lastMessage: ServerMessage | null;
   /** `serverAt` of the newest unread messages. */
   unreadTimes: number[];
+  /** Their `clientSequence`, at the same indexes. */
+  unreadSequences?: number[];
 }
 
 export interface Draft {

@@ -1,5 +1,5 @@
 // Pure operations on sorted pages of messages.
-import type { ServerMessage } from '../types/message';
+import type { Message, ServerMessage } from '../types/message';
 import { compareMessages } from './messages';
 
 /** In UTF-16 units of JSON. A page stays far below the 2 MB row limit of Android's SQLite cursor. */
@@ -7,7 +7,7 @@ export const MAX_PAGE_SIZE = 48_000;
 const MESSAGE_OVERHEAD_SIZE = 400;
 const REACTION_SIZE = 48;
 
-function estimateMessageSize(message: ServerMessage): number {
+function estimateMessageSize(message: Message): number {
   const reactionsSize = REACTION_SIZE * Object.keys(message.reactions ?? {}).length;
   return (
     MESSAGE_OVERHEAD_SIZE + reactionsSize + (message.body?.length ?? 0) + (message.attachment?.fileName.length ?? 0)
@@ -28,8 +28,8 @@ export function mergeMessages(storedMessages: ServerMessage[], incomingMessages:
   return hasChanged ? [...messagesById.values()].sort(compareMessages) : storedMessages;
 }
 
-export function splitIntoPages(messages: ServerMessage[]): ServerMessage[][] {
-  const pages: ServerMessage[][] = [];
+export function splitIntoPages<T extends Message>(messages: T[]): T[][] {
+  const pages: T[][] = [];
   let pageSize = Infinity;
   for (const message of messages) {
     const messageSize = estimateMessageSize(message);

@@ -1,4 +1,5 @@
 // Rules about messages that the app and the functions share.
+import type { ReadMarker } from '../types/conversation';
 import { RECALL_WINDOW_MS } from '../types/limits';
 import type { DeliveryState, Message, MessageOrderKey, ServerMessage } from '../types/message';
 import { takeGraphemes } from './text';
@@ -11,6 +12,10 @@ export function compareMessages(left: MessageOrderKey, right: MessageOrderKey): 
     left.clientSequence - right.clientSequence ||
     Number(left.id > right.id) - Number(left.id < right.id)
   );
+}
+
+export function getOrderKey({ serverAt, clientSequence, id }: MessageOrderKey): MessageOrderKey {
+  return { serverAt, clientSequence, id };
 }
 
 export function getMessageTime(message: Message): number {
@@ -47,8 +52,18 @@ export function canRecallMessage(message: Message, userId: string, serverTime: n
   return hasUserContent(message) && serverTime - message.serverAt <= RECALL_WINDOW_MS;
 }
 
-/** `peerReadAt` is the newest read marker among the other members. */
-export function getDeliveryState(message: Message, peerReadAt: number): DeliveryState {
+/** The messages of one commit share a `serverAt`, so the sequence decides among them. */
+export function isMarkerAhead(marker: ReadMarker, otherMarker: ReadMarker): boolean {
+  if (marker.lastReadAt !== otherMarker.lastReadAt) return marker.lastReadAt > otherMarker.lastReadAt;
+  return (marker.lastReadSequence ?? Infinity) > (otherMarker.lastReadSequence ?? Infinity);
+}
+
+export function isAfterMarker({ serverAt, clientSequence }: Omit<MessageOrderKey, 'id'>, marker: ReadMarker): boolean {
+  return isMarkerAhead({ lastReadAt: serverAt, lastReadSequence: clientSequence }, marker);
+}
+
+/** `peerMarker` is the newest read marker among the other members. */
+export function getDeliveryState(message: Message, peerMarker: ReadMarker | undefined): DeliveryState {
   if (message.serverAt === null) return message.state;
-  return message.serverAt <= peerReadAt ? 'read' : 'sent';
+  return !peerMarker || isAfterMarker(message, peerMarker) ? 'sent' : 'read';
 }

@@ -36,10 +36,8 @@ export function createMemoryBackend(userId: string) {
         filters.every(([field, operator, operand]) => OPERATORS[operator](value[field], decodeValue(operand))),
       )
       .map(([documentPath, value]) => ({ path: documentPath, value }));
-    if (order)
-      matches.sort(
-        (left, right) => (left.value[order.field] - right.value[order.field]) * (order.direction === 'asc' ? 1 : -1),
-      );
+    for (const field of order?.fields.toReversed() ?? [])
+      matches.sort((left, right) => (left.value[field] - right.value[field]) * (order.direction === 'asc' ? 1 : -1));
     return matches.slice(0, limit);
   }
 

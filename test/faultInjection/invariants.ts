@@ -49,9 +49,9 @@ async function checkReplica(
   if (!membership) return;
   const isSinceJoining = ({ serverAt }) => serverAt >= membership.joinedAt;
   const expectedMessages = serverMessages.filter(isSinceJoining);
-  const unreadMessages = expectedMessages.filter(
-    ({ senderId, body, serverAt }) => senderId !== account.id && body && serverAt > membership.lastReadAt,
-  );
+  const unreadMessages = expectedMessages
+    .slice(expectedMessages.findIndex(({ id }) => id === membership.lastReadMessageId) + 1)
+    .filter(({ senderId, body }) => senderId !== account.id && body);
   const recalledIds = serverMessages.filter(({ state }) => state === 'recalled').map(({ id }) => id);
   const recalledTokens = simulation.sentMessages.filter(({ id }) => recalledIds.includes(id)).map(({ token }) => token);
 

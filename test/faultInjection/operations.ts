@@ -63,7 +63,8 @@ const OPERATIONS: Record<string, [weight: number, applyStep: (step: Step) => unk
       const conversationId = selectItem(conversationIds);
       const releaseConversation = messaging.retainConversation(conversationId);
       await messaging.getHistory(conversationId).loadWindow();
-      messaging.getHistory(conversationId).getState().messages.slice(-1).forEach(messaging.markMessageRead);
+      const message = selectItem(messaging.getHistory(conversationId).getState().messages.slice(-3));
+      if (message) messaging.markMessageRead(message);
       releaseConversation();
     },
   ],

@@ -70,7 +70,7 @@ test('pages through history that only the server has, and stops when it is abort
     serverUpdatedAt: index + 1,
   }));
   async function getDocuments({ path, order, limit }) {
-    const endTime = order.startAfter?.value.$timestamp ?? Infinity;
+    const endTime = order.startAfter?.values[0].$timestamp ?? Infinity;
     const messages = history.filter(({ serverAt }) => path.includes(directId) && serverAt < endTime);
     return messages
       .slice(-limit)

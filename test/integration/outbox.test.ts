@@ -1,4 +1,6 @@
+import { HISTORY_PAGE_SIZE } from '../../src/services/messaging/messageHistory';
 import { SEND_TIMEOUT_MS } from '../../src/types/limits';
+import { getDeliveryState } from '../../src/utils/messages';
 import { createContactPair, database } from '../support/accounts';
 import { startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
@@ -39,6 +41,56 @@ test('keeps the order of 20 messages when the connection drops at the eighth', a
     const getMessages = device.openConversation(conversationId);
     await waitUntil(() => expect(getBodies(getMessages())).toEqual(expectedBodies));
   }
+});
+
+test('sends a backlog in one commit, whose messages are paged and read one by one', async () => {
+  const { alice, bob, conversationId } = await createContactPair();
+  const sender = await startDevice(alice);
+  const { messaging } = sender.client;
+  const expectedBodies = Array.from({ length: HISTORY_PAGE_SIZE + 5 }, (_, index) => String(index));
+  sender.setOnline(false);
+  for (const body of expectedBodies) messaging.sendText(conversationId, body);
+  await new Promise(setImmediate);
+  sender.setOnline(true);
+  const getSent = sender.openConversation(conversationId);
+  await waitUntil(() => expect(getBodies(getSent())).toEqual(expectedBodies));
+  expect(new Set(getSent().map(({ serverAt }) => serverAt)).size).toBe(1);
+
+  const receiver = await startDevice(bob);
+  await waitUntil(() => expect(receiver.getChat(conversationId).unreadCount).toBe(expectedBodies.length));
+  receiver.client.messaging.markMessageRead(getSent().at(-3));
+  sender.client.addCleanup(messaging.subscribeToPeerMarkers(conversationId));
+  await waitUntil(() => {
+    const marker = messaging.tables.peerReadMarkers.getRecord(conversationId);
+    const states = getSent().map((message) => getDeliveryState(message, marker));
+    expect(states.slice(-4)).toEqual(['read', 'read', 'sent', 'sent']);
+  });
+  expect(await Promise.all(getSent().slice(-3, -1).map(messaging.fetchReaderIds))).toEqual([[bob.id], []]);
+
+  const newDevice = await startDevice(bob);
+  const getReceived = newDevice.openConversation(conversationId);
+  await waitUntil(() => expect(getBodies(getReceived())).toEqual(expectedBodies.slice(-HISTORY_PAGE_SIZE)));
+  await waitUntil(() => expect(newDevice.getChat(conversationId).unreadCount).toBe(2));
+  await newDevice.client.messaging.getHistory(conversationId).loadOlderMessages();
+  expect(getBodies(getReceived())).toEqual(expectedBodies);
+});
+
+test('keeps the order of a backlog of several commits whose first message is already on the server', async () => {
+  const { alice, conversationId } = await createContactPair();
+  const sender = await startDevice(alice);
+  const getMessages = sender.openConversation(conversationId);
+  const { messaging } = sender.client;
+  const duplicate = messaging.sendText(conversationId, 'duplicate');
+  await waitUntil(() => expect(getOutbox(sender)).toEqual([]));
+  await waitUntil(() => expect(messaging.outbox.canDiscardMessage(duplicate.id)).toBe(true));
+  sender.setOnline(false);
+  const longBodies = Array.from({ length: 14 }, (_, index) => String(index).padEnd(4_000, 'x'));
+  for (const body of longBodies) messaging.sendText(conversationId, body);
+  await messaging.tables.outbox.putRecords([duplicate]);
+  sender.setOnline(true);
+
+  await waitUntil(() => expect(getOutbox(sender)).toEqual([]));
+  expect(getBodies(getMessages())).toEqual(['duplicate', ...longBodies]);
 });
 
 test('keeps one document and its serverAt when the acknowledgement is lost', async () => {

@@ -51,7 +51,7 @@ export function MessageList({
   const { t } = useAppTranslation();
   const { messaging, userId } = useAccountClient();
   const profiles = useMemberProfiles(conversationId);
-  const peerReadAt = useRecord(messaging.tables.peerReadMarkers, conversationId)?.lastReadAt ?? 0;
+  const peerMarker = useRecord(messaging.tables.peerReadMarkers, conversationId);
   const getMenuItems = useMessageMenuItems();
   const [{ firstUnreadId, initialIndex }] = useState(() => {
     const unreadId = opensAtUnread
@@ -92,7 +92,7 @@ export function MessageList({
             <MessageRow
               message={message}
               profiles={profiles}
-              deliveryState={isOwn ? getDeliveryState(message, peerReadAt) : undefined}
+              deliveryState={isOwn ? getDeliveryState(message, peerMarker) : undefined}
               startsDay={startsDay}
               startsUnread={message.id === firstUnreadId}
               isHighlighted={message.id === targetMessageId}

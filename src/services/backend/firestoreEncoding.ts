@@ -27,9 +27,9 @@ export function buildQuery(firestore: Firestore, spec: QuerySpec): Query {
   const constraints: QueryConstraint[] = filters.map(([field, operator, value]) =>
     where(field, operator, encodeValue(value)),
   );
-  if (order) constraints.push(orderBy(order.field, order.direction));
+  if (order) constraints.push(...order.fields.map((field) => orderBy(field, order.direction)));
   if (order?.startAfter) {
-    const cursor = startAfter(encodeValue(order.startAfter.value), order.startAfter.documentId);
+    const cursor = startAfter(...order.startAfter.values.map(encodeValue), order.startAfter.documentId);
     constraints.push(orderBy(documentId(), order.direction), cursor);
   }
   const source = spec.isCollectionGroup ? collectionGroup(firestore, spec.path) : collection(firestore, spec.path);

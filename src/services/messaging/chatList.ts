@@ -10,6 +10,7 @@ import { createBatchedTask } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
 import type { ContactService } from '../contacts/contactService';
 import { isMessageVisible, type ChatTables } from './chatTables';
+import { countUnreadMessages } from './conversationSummary';
 
 /** Keeps the list's render out of the frame that shows a new message or a typed character. */
 const REBUILD_DELAY_MS = 40;
@@ -59,8 +60,6 @@ export function createChatList(core: AccountCore, tables: ChatTables, { links }:
     const peer = link ? getPeerProfile(link, core.userId) : null;
     const prefs = tables.prefs.getRecord(id);
     const state = tables.conversationStates.getRecord(id);
-    const lastReadAt = tables.memberships.getRecord(id)?.lastReadAt ?? Infinity;
-    const unreadTimes = state?.removedAt ? [] : (tables.summaries.getRecord(id)?.unreadTimes ?? []);
     const draftText = tables.drafts.getRecord(id)?.text.trim() ?? '';
     const lastServerMessage = getLastServerMessage(conversation);
     const isOutboxNewer =
@@ -77,7 +76,7 @@ export function createChatList(core: AccountCore, tables: ChatTables, { links }:
       memberCount: conversation.memberIds.length,
       lastMessage,
       lastActivityAt: Math.max(conversation.lastMessageAt, lastMessage ? getMessageTime(lastMessage) : 0),
-      unreadCount: unreadTimes.filter((serverAt) => serverAt > lastReadAt).length,
+      unreadCount: state?.removedAt ? 0 : countUnreadMessages(tables, id),
       draftText,
       isPinned: prefs?.pinned ?? false,
       isMuted: state?.muted ?? false,

@@ -6,9 +6,11 @@ import type {
   Draft,
   LocalChatPrefs,
   Membership,
+  ReadMarker,
   Roster,
 } from '../../types/conversation';
 import type { HiddenMessage, OutboxMessage, PendingReaction, ServerMessage } from '../../types/message';
+import { isMarkerAhead } from '../../utils/messages';
 import type { AccountCore } from '../account/accountCore';
 import { createRecordTable, getRecordId, type RecordTable } from '../storage/recordTable';
 import { createSyncedTable, type SyncedTable } from '../sync/syncedTable';
@@ -22,7 +24,7 @@ export type ChatTables = {
   rosters: RecordTable<Roster>;
   summaries: RecordTable<ConversationSummary>;
   /** The newest read marker among the other members. */
-  peerReadMarkers: RecordTable<{ id: string; lastReadAt: number }>;
+  peerReadMarkers: RecordTable<ReadMarker & { id: string }>;
   prefs: RecordTable<LocalChatPrefs>;
   drafts: RecordTable<Draft>;
   outbox: RecordTable<OutboxMessage>;
@@ -47,8 +49,10 @@ export function createChatTables(core: AccountCore): ChatTables {
       query: { path: 'members', isCollectionGroup: true, filters: [['userId', '==', userId]] },
       getKey: (membership) => membership.conversationId,
       // The local read marker is ahead of the server's while its write is queued.
-      mergeRecord: (remote, { lastReadAt, lastReadMessageId }) =>
-        lastReadAt > remote.lastReadAt ? { ...remote, lastReadAt, lastReadMessageId } : remote,
+      mergeRecord: (remote, { lastReadAt, lastReadSequence, lastReadMessageId }) => {
+        const localMarker = { lastReadAt, lastReadSequence, lastReadMessageId };
+        return isMarkerAhead(localMarker, remote) ? { ...remote, ...localMarker } : remote;
+      },
     }),
     conversationStates: createUserTable('conversationStates'),
     hiddenMessages: createUserTable('hiddenMessages'),

@@ -1,7 +1,7 @@
 // Derives a conversation's unread messages and preview from its stored messages.
 import { MAX_BADGE_COUNT } from '../../types/limits';
 import type { ServerMessage } from '../../types/message';
-import { countsAsUnread, toPreviewMessage } from '../../utils/messages';
+import { countsAsUnread, isAfterMarker, toPreviewMessage } from '../../utils/messages';
 import type { ChatTables } from './chatTables';
 
 /** Bounds the history that is loaded to reach the read marker. */
@@ -14,16 +14,26 @@ export function getUnreadMessages(
 ): ServerMessage[] {
   const membership = tables.memberships.getRecord(conversationId);
   if (!membership) return [];
-  const { lastReadAt, joinedAt, userId } = membership;
+  const { joinedAt, userId } = membership;
   return messages.filter(
-    (message) => message.serverAt > lastReadAt && message.serverAt >= joinedAt && countsAsUnread(message, userId),
+    (message) => isAfterMarker(message, membership) && message.serverAt >= joinedAt && countsAsUnread(message, userId),
   );
 }
 
 /** Whether `messages`, the newest of the conversation, reach back to the read marker. */
 export function isUnreadRangeLoaded(tables: ChatTables, conversationId: string, messages: ServerMessage[]): boolean {
-  const lastReadAt = tables.memberships.getRecord(conversationId)?.lastReadAt ?? Infinity;
-  return (messages[0]?.serverAt ?? Infinity) <= lastReadAt || messages.length >= MAX_UNREAD_RANGE_SIZE;
+  const membership = tables.memberships.getRecord(conversationId);
+  if (!membership || messages.length >= MAX_UNREAD_RANGE_SIZE) return true;
+  return messages.length > 0 && !isAfterMarker(messages[0]!, membership);
+}
+
+export function countUnreadMessages(tables: ChatTables, conversationId: string): number {
+  const summary = tables.summaries.getRecord(conversationId);
+  const membership = tables.memberships.getRecord(conversationId);
+  if (!summary || !membership) return 0;
+  return summary.unreadTimes.filter((serverAt, index) =>
+    isAfterMarker({ serverAt, clientSequence: summary.unreadSequences?.[index] ?? 0 }, membership),
+  ).length;
 }
 
 export function updateSummary(tables: ChatTables, conversationId: string, messages: ServerMessage[]): void {
@@ -35,6 +45,7 @@ export function updateSummary(tables: ChatTables, conversationId: string, messag
     revision: previousSummary?.revision ?? -1,
     lastMessage: lastMessage ? toPreviewMessage(lastMessage) : null,
     unreadTimes: unreadMessages.map(({ serverAt }) => serverAt),
+    unreadSequences: unreadMessages.map(({ clientSequence }) => clientSequence),
   };
   if (JSON.stringify(summary) !== JSON.stringify(previousSummary)) void tables.summaries.putRecords([summary]);
 }

@@ -1,6 +1,7 @@
 // Decides which conversations have a message listener: the open ones, and changed ones until they have caught up.
 import type { Unsubscribe } from '../../types/backend';
 import type { Conversation } from '../../types/conversation';
+import { compareMessages, isAfterMarker } from '../../utils/messages';
 import { createBatchedTask } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
 import { getSyncStartTime, isMessageVisible, type ChatTables } from './chatTables';
@@ -46,8 +47,8 @@ export function createConversationSync(
   /** Whether the preview or an acknowledgement shows a message that the listener has not delivered. */
   function isBehindServer(conversationId: string): boolean {
     const preview = tables.conversations.getRecord(conversationId)?.lastMessage;
-    const storedTime = tables.summaries.getRecord(conversationId)?.lastMessage?.serverAt ?? 0;
-    if (preview && preview.serverAt > storedTime && isMessageVisible(tables, preview)) return true;
+    const stored = tables.summaries.getRecord(conversationId)?.lastMessage;
+    if (preview && isMessageVisible(tables, preview) && (!stored || compareMessages(preview, stored) > 0)) return true;
     return tables.outbox
       .listRecords()
       .some((message) => message.conversationId === conversationId && message.state === 'sent');
@@ -96,10 +97,10 @@ export function createConversationSync(
     const summary = tables.summaries.getRecord(conversation.id);
     if (summary) return summary.revision !== conversation.revision;
     if (!conversation.lastMessage) return false;
-    const lastReadAt = tables.memberships.getRecord(conversation.id)?.lastReadAt ?? Infinity;
+    const membership = tables.memberships.getRecord(conversation.id);
     return (
       recencyIndex < PREFETCHED_CHAT_COUNT ||
-      conversation.lastMessageAt > lastReadAt ||
+      (membership !== undefined && isAfterMarker(conversation.lastMessage, membership)) ||
       conversation.lastMessageAt > core.signedInAt
     );
   }

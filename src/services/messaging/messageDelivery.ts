@@ -1,30 +1,64 @@
-// One attempt to write an outbox message to the server.
-import { SERVER_TIMESTAMP, toTimestampValue, type Backend } from '../../types/backend';
+// Writes outbox messages to the server in queue order. Messages that are ready together share a commit.
+import { SERVER_TIMESTAMP, toTimestampValue, type Backend, type DocumentWrite } from '../../types/backend';
 import { isPermissionDenied } from '../../types/errors';
 import type { OutboxMessage, ServerMessage } from '../../types/message';
+import { splitIntoPages } from '../../utils/messagePages';
 import { getMessagesPath } from '../../utils/messages';
+import { createSerialQueue } from '../../utils/scheduling';
 
 /** `unknown`: the server could not be asked, so the message stays queued. */
 export type DeliveryResult = 'sent' | 'rejected' | 'unknown';
 
-export async function deliverMessage(backend: Backend, message: OutboxMessage): Promise<DeliveryResult> {
-  const { id, failure, ...messageFields } = message;
-  const path = `${getMessagesPath(message.conversationId)}/${id}`;
-  const fields = {
-    ...messageFields,
-    state: 'sent',
-    createdAt: toTimestampValue(message.createdAt),
-    serverAt: SERVER_TIMESTAMP,
-    serverUpdatedAt: SERVER_TIMESTAMP,
+/** Returns one result for each message. */
+export type MessageWriter = (messages: OutboxMessage[]) => Promise<DeliveryResult>[];
+
+function toDocumentWrite({ id, failure, ...message }: OutboxMessage): DocumentWrite {
+  return {
+    path: `${getMessagesPath(message.conversationId)}/${id}`,
+    fields: {
+      ...message,
+      state: 'sent',
+      createdAt: toTimestampValue(message.createdAt),
+      serverAt: SERVER_TIMESTAMP,
+      serverUpdatedAt: SERVER_TIMESTAMP,
+    },
   };
+}
+
+async function deliverMessage(backend: Backend, message: OutboxMessage): Promise<DeliveryResult> {
+  const write = toDocumentWrite(message);
   try {
-    await backend.commitWrites([{ path, fields }]);
+    await backend.commitWrites([write]);
     return 'sent';
   } catch {
     // The create-only rule also denies a resend after a lost acknowledgement, so only a read gives the outcome.
-    return backend.getDocument<ServerMessage>(path).then(
+    return backend.getDocument<ServerMessage>(write.path).then(
       (storedMessage) => (storedMessage?.senderId === message.senderId ? 'sent' : 'rejected'),
       (error: unknown) => (isPermissionDenied(error) ? 'rejected' : 'unknown'),
     );
   }
+}
+
+/** A writer serves one conversation: the rules of one commit may look up only 20 documents. */
+export function createMessageWriter(backend: Backend, signal: AbortSignal): MessageWriter {
+  const runSerially = createSerialQueue();
+
+  /** Resolves once no later write can overtake the batch. Single writes are therefore pipelined. */
+  async function submitBatch(batch: OutboxMessage[]): Promise<Promise<DeliveryResult>[]> {
+    if (batch.length > 1 && !signal.aborted) {
+      try {
+        await backend.commitWrites(batch.map(toDocumentWrite));
+        return batch.map(async () => 'sent');
+      } catch {
+        // One duplicate or invalid message denies the whole commit.
+      }
+    }
+    return batch.map(async (message) => (signal.aborted ? 'unknown' : deliverMessage(backend, message)));
+  }
+
+  return (messages) =>
+    splitIntoPages(messages).flatMap((batch) => {
+      const submission = runSerially(() => submitBatch(batch));
+      return batch.map(async (_, index) => (await submission)[index]!);
+    });
 }

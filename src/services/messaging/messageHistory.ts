@@ -5,7 +5,7 @@ import type { ReadonlyStore } from '../../types/adapters';
 import { toTimestampValue, type QuerySpec } from '../../types/backend';
 import { RECALL_WINDOW_MS } from '../../types/limits';
 import type { ServerMessage } from '../../types/message';
-import { getMessagesPath } from '../../utils/messages';
+import { compareMessages, getMessagesPath, getOrderKey } from '../../utils/messages';
 import { createSerialQueue } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
 import type { SyncQuery } from '../sync/checkpointedListener';
@@ -53,14 +53,20 @@ export function createMessageQuery(conversationId: string, startTime: number): S
 }
 
 export function createPageQuery(query: SyncQuery, cursor: StoredRange['olderCursor']): QuerySpec {
-  const startAfter = cursor ? { value: toTimestampValue(cursor.serverAt), documentId: cursor.id } : undefined;
-  return { ...query, order: { field: 'serverAt', direction: 'desc', startAfter }, limit: HISTORY_PAGE_SIZE };
+  const startAfter = cursor
+    ? { values: [toTimestampValue(cursor.serverAt), cursor.clientSequence], documentId: cursor.id }
+    : undefined;
+  return {
+    ...query,
+    order: { fields: ['serverAt', 'clientSequence'], direction: 'desc', startAfter },
+    limit: HISTORY_PAGE_SIZE,
+  };
 }
 
 /** `page` is the result of a page query, newest first. */
 export function getOlderCursor(page: ServerMessage[]): StoredRange['olderCursor'] {
   const oldestMessage = page[HISTORY_PAGE_SIZE - 1];
-  return oldestMessage ? { serverAt: oldestMessage.serverAt, id: oldestMessage.id } : null;
+  return oldestMessage ? getOrderKey(oldestMessage) : null;
 }
 
 export function createMessageHistory(core: AccountCore, tables: ChatTables, conversationId: string): MessageHistory {
@@ -104,11 +110,11 @@ export function createMessageHistory(core: AccountCore, tables: ChatTables, conv
 
   function storeMessages(messages: ServerMessage[], rangeUpdate: Partial<StoredRange>): Promise<void> {
     return withPages(async (pages) => {
-      const rangeStartTime = { ...pages.getRange(), ...rangeUpdate }.olderCursor?.serverAt ?? 0;
+      const { olderCursor } = { ...pages.getRange(), ...rangeUpdate };
       const hiddenBefore = tables.prefs.getRecord(conversationId)?.hiddenBefore ?? 0;
       const messagesInRange: ServerMessage[] = [];
       for (const message of messages.filter(({ serverAt }) => serverAt > hiddenBefore)) {
-        if (message.serverAt < rangeStartTime) {
+        if (olderCursor && compareMessages(message, olderCursor) < 0) {
           outOfRangeUpdates.set(message.id, message);
         } else {
           messagesInRange.push(outOfRangeUpdates.get(message.id) ?? message);

@@ -1,6 +1,7 @@
 // Keeps one conversation's history current: the newest page on first use, then every change since the checkpoint.
 import type { Unsubscribe } from '../../types/backend';
 import type { ServerMessage } from '../../types/message';
+import { compareMessages } from '../../utils/messages';
 import type { AccountCore } from '../account/accountCore';
 import { subscribeFromCheckpoint, type SyncQuery } from '../sync/checkpointedListener';
 import { createPageQuery, getOlderCursor, type MessageHistory } from './messageHistory';
@@ -14,11 +15,6 @@ interface MessageListenerOptions {
   onStatusChange(isCurrent: boolean): void;
   /** A page request failed. The caller unsubscribes and tries again later. */
   onError(): void;
-}
-
-/** The order of `createPageQuery`: `serverAt`, then the document id, both descending. */
-function compareInPageOrder(left: ServerMessage, right: ServerMessage): number {
-  return right.serverAt - left.serverAt || (left.id < right.id ? 1 : -1);
 }
 
 export function subscribeToMessages(core: AccountCore, options: MessageListenerOptions): Unsubscribe {
@@ -38,7 +34,7 @@ export function subscribeToMessages(core: AccountCore, options: MessageListenerO
       detachListener = core.backend.subscribeToQuery<ServerMessage>(createPageQuery(query, null), (update) => {
         for (const path of update.removedPaths) messagesByPath.delete(path);
         for (const { path, value } of update.changedDocuments) messagesByPath.set(path, value);
-        if (update.isFromServer) resolve([...messagesByPath.values()].sort(compareInPageOrder));
+        if (update.isFromServer) resolve([...messagesByPath.values()].sort(compareMessages).reverse());
       });
     });
     detachListener?.();

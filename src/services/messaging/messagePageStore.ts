@@ -2,17 +2,17 @@
 // Operations must not overlap; MessageHistory serializes them.
 import type { MessageOrderKey, ServerMessage } from '../../types/message';
 import { mergeMessages, splitIntoPages } from '../../utils/messagePages';
-import { compareMessages } from '../../utils/messages';
+import { compareMessages, getOrderKey } from '../../utils/messages';
 import type { AccountStorage } from '../storage/accountStorage';
 
-/** Sorts after every message id, so a cursor with it includes all messages of its `serverAt`. */
-const MAX_MESSAGE_ID = '~';
+/** A cursor with these fields sorts after every message of its `serverAt`. */
+const MAX_ORDER_FIELDS = { clientSequence: Number.MAX_SAFE_INTEGER, id: '~' };
 
 export interface StoredRange {
   /** `null` until the newest page has been fetched. */
   checkpoint: number | null;
   /** The server cursor for older messages; `null` when the range reaches the start of the conversation. */
-  olderCursor: Pick<ServerMessage, 'serverAt' | 'id'> | null;
+  olderCursor: MessageOrderKey | null;
 }
 
 interface Page {
@@ -53,15 +53,16 @@ export function getPageKeyPrefix(conversationId: string): string {
 export async function openMessagePageStore(storage: AccountStorage, conversationId: string): Promise<MessagePageStore> {
   const indexKey = `${getMessageKeyPrefix(conversationId)}index`;
   const getPageKey = (page: Page): string => getPageKeyPrefix(conversationId) + page.id;
-  const getCursorBefore = (page: Page) => ({ serverAt: page.firstKey.serverAt, id: MAX_MESSAGE_ID });
   const index = (await storage.readValue<PageIndex>(indexKey)) ?? { pages: [], checkpoint: null, olderCursor: null };
+  // A stored cursor need not have a `clientSequence`.
+  index.olderCursor &&= { ...MAX_ORDER_FIELDS, ...index.olderCursor };
   let nextPageId = Math.max(0, ...index.pages.map((page) => page.id)) + 1;
 
   function writeIndex(): void {
     const storedPages = index.pages.filter((page) => !page.isMemoryOnly);
     void storage.writeValue(indexKey, {
       checkpoint: index.checkpoint,
-      olderCursor: storedPages.length < index.pages.length ? getCursorBefore(storedPages[0]!) : index.olderCursor,
+      olderCursor: storedPages.length < index.pages.length ? storedPages[0]!.firstKey : index.olderCursor,
       pages: storedPages.map(({ id, firstKey }) => ({ id, firstKey })),
     } satisfies PageIndex);
   }
@@ -69,8 +70,7 @@ export async function openMessagePageStore(storage: AccountStorage, conversation
   function removeOldestPages(pageCount: number): void {
     if (pageCount === 0) return;
     for (const page of index.pages.splice(0, pageCount)) void storage.writeValue(getPageKey(page), null);
-    const [oldestPage] = index.pages;
-    index.olderCursor = oldestPage ? getCursorBefore(oldestPage) : { serverAt: index.checkpoint!, id: MAX_MESSAGE_ID };
+    index.olderCursor = index.pages[0]?.firstKey ?? { serverAt: index.checkpoint!, ...MAX_ORDER_FIELDS };
   }
 
   /** A page is missing if the app ended during an eviction; the range then starts after it. */
@@ -82,10 +82,9 @@ export async function openMessagePageStore(storage: AccountStorage, conversation
 
   function replacePage(page: Page | undefined, messages: ServerMessage[]): void {
     const newPages = splitIntoPages(messages).map((pageMessages, offset) => {
-      const { serverAt, clientSequence, id } = pageMessages[0]!;
       const newPage: Page = {
         id: page && offset === 0 ? page.id : nextPageId++,
-        firstKey: { serverAt, clientSequence, id },
+        firstKey: getOrderKey(pageMessages[0]!),
         messages: !page || page.messages ? pageMessages : undefined,
         isMemoryOnly: page?.isMemoryOnly,
       };

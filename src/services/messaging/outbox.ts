@@ -1,11 +1,11 @@
-// The persistent send queue: ordering, pipelining, uploads, the send timeout and Retry.
+// The persistent send queue: ordering, uploads, the send timeout and Retry.
 import { SEND_TIMEOUT_MS } from '../../types/limits';
 import type { Attachment, MessageContent, OutboxMessage } from '../../types/message';
 import { createBatchedTask } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
 import type { RecordTable } from '../storage/recordTable';
 import { resetConnection } from '../sync/connectionMonitor';
-import { deliverMessage } from './messageDelivery';
+import { createMessageWriter, type DeliveryResult, type MessageWriter } from './messageDelivery';
 
 const REDELIVERY_DELAY_MS = 1_000;
 
@@ -37,6 +37,8 @@ export function createOutbox(core: AccountCore, table: RecordTable<OutboxMessage
   const uploads = new Map<string, { messageId: string; controller: AbortController }>();
   /** The timeout timer of each write that is in flight. */
   const inFlightTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  /** By conversation id. */
+  const writers = new Map<string, MessageWriter>();
   const scheduleRedelivery = createBatchedTask(flushQueue, REDELIVERY_DELAY_MS, core.signal);
   let uploadAttachment: AttachmentUploader;
   let lastSequence = 0;
@@ -58,9 +60,9 @@ export function createOutbox(core: AccountCore, table: RecordTable<OutboxMessage
     uploads.forEach(({ controller }) => controller.abort());
   }
 
-  async function writeMessage(message: OutboxMessage): Promise<void> {
+  async function trackDelivery(message: OutboxMessage, delivery: Promise<DeliveryResult>): Promise<void> {
     restartTimeout(message.id);
-    const result = await deliverMessage(core.backend, message);
+    const result = await delivery;
     clearTimeout(inFlightTimers.get(message.id));
     inFlightTimers.delete(message.id);
     if (result === 'unknown') return scheduleRedelivery();
@@ -70,6 +72,12 @@ export function createOutbox(core: AccountCore, table: RecordTable<OutboxMessage
       message.id,
       result === 'sent' ? { state: 'sent', failure: undefined } : { state: 'failed', failure: 'rejected' },
     );
+  }
+
+  function sendMessages(messages: OutboxMessage[], conversationId: string): void {
+    const writeMessages = writers.get(conversationId) ?? createMessageWriter(core.backend, core.signal);
+    writers.set(conversationId, writeMessages);
+    writeMessages(messages).forEach((delivery, index) => void trackDelivery(messages[index]!, delivery));
   }
 
   async function runUpload(message: OutboxMessage): Promise<void> {
@@ -89,6 +97,7 @@ export function createOutbox(core: AccountCore, table: RecordTable<OutboxMessage
     if (!isStarted || core.signal.aborted || !deviceStatus.getState().isOnline) return;
     /** By conversation id: whether later messages wait for an upload only, or for a message that none may pass. */
     const barriers = new Map<string, 'upload' | 'message'>();
+    const readyMessages = new Map<string, OutboxMessage[]>();
     const queue = table.listRecords().filter(({ id, state }) => state === 'sending' && !inFlightTimers.has(id));
     for (const message of queue.sort((left, right) => left.clientSequence - right.clientSequence)) {
       const { id, conversationId, attachment } = message;
@@ -98,10 +107,11 @@ export function createOutbox(core: AccountCore, table: RecordTable<OutboxMessage
       } else if (attachment && (barrier || !uploadedIds.has(id))) {
         barriers.set(conversationId, 'upload');
         if (!uploads.has(conversationId)) void runUpload(message);
-      } else {
-        void writeMessage(message);
+      } else if (!readyMessages.get(conversationId)?.push(message)) {
+        readyMessages.set(conversationId, [message]);
       }
     }
+    readyMessages.forEach(sendMessages);
   }
 
   return {

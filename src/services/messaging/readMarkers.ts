@@ -3,6 +3,7 @@ import { toTimestampValue, type Unsubscribe } from '../../types/backend';
 import type { Membership } from '../../types/conversation';
 import { MAX_GROUP_MEMBER_COUNT } from '../../types/limits';
 import type { ServerMessage } from '../../types/message';
+import { isAfterMarker, isMarkerAhead } from '../../utils/messages';
 import type { AccountCore } from '../account/accountCore';
 import { getSyncStartTime, type ChatTables } from './chatTables';
 
@@ -21,38 +22,48 @@ export function createReadMarkers(core: AccountCore, tables: ChatTables): ReadMa
   const getMembersPath = (conversationId: string): string => `conversations/${conversationId}/members`;
 
   return {
-    markMessageRead({ id, conversationId, serverAt }) {
+    markMessageRead(message) {
+      const { id, conversationId, serverAt, clientSequence } = message;
       const membership = tables.memberships.getRecord(conversationId);
-      if (!membership || serverAt <= membership.lastReadAt || getSyncStartTime(tables, conversationId) === null) return;
-      void tables.memberships.putRecords([{ ...membership, lastReadMessageId: id, lastReadAt: serverAt }]);
+      if (!membership || !isAfterMarker(message, membership) || getSyncStartTime(tables, conversationId) === null)
+        return;
+      const marker = { lastReadMessageId: id, lastReadAt: serverAt, lastReadSequence: clientSequence };
+      void tables.memberships.putRecords([{ ...membership, ...marker }]);
       core.writeQueue.enqueueWrite(
         `${getMembersPath(conversationId)}/${core.userId}`,
-        { lastReadMessageId: id, lastReadAt: toTimestampValue(serverAt) },
+        { ...marker, lastReadAt: toTimestampValue(serverAt) },
         MARKER_WRITE_DELAY_MS,
       );
     },
     // One of the two newest markers is another member's, whatever the size of the group.
     subscribeToPeerMarkers: (conversationId) =>
       core.backend.subscribeToQuery<Membership>(
-        { path: getMembersPath(conversationId), order: { field: 'lastReadAt', direction: 'desc' }, limit: 2 },
+        {
+          path: getMembersPath(conversationId),
+          order: { fields: ['lastReadAt', 'lastReadSequence'], direction: 'desc' },
+          limit: 2,
+        },
         ({ changedDocuments }) => {
-          for (const { userId, lastReadAt } of changedDocuments.map(({ value }) => value)) {
-            const storedReadAt = tables.peerReadMarkers.getRecord(conversationId)?.lastReadAt ?? 0;
-            if (userId !== core.userId && lastReadAt > storedReadAt) {
-              void tables.peerReadMarkers.putRecords([{ id: conversationId, lastReadAt }]);
-            }
+          for (const { userId, lastReadAt, lastReadSequence } of changedDocuments.map(({ value }) => value)) {
+            const marker = { id: conversationId, lastReadAt, lastReadSequence };
+            const storedMarker = tables.peerReadMarkers.getRecord(conversationId) ?? { lastReadAt: 0 };
+            if (userId !== core.userId && isMarkerAhead(marker, storedMarker))
+              void tables.peerReadMarkers.putRecords([marker]);
           }
         },
       ),
-    async fetchReaderIds({ conversationId, senderId, serverAt }) {
+    async fetchReaderIds(message) {
+      const { conversationId, senderId, serverAt } = message;
       const documents = await core.backend.getDocuments<Membership>({
         path: getMembersPath(conversationId),
         filters: [['lastReadAt', '>=', toTimestampValue(serverAt)]],
-        order: { field: 'lastReadAt', direction: 'desc' },
+        order: { fields: ['lastReadAt'], direction: 'desc' },
         limit: MAX_GROUP_MEMBER_COUNT,
       });
       return documents
-        .filter(({ value }) => value.userId !== senderId && value.joinedAt <= serverAt)
+        .filter(
+          ({ value }) => value.userId !== senderId && value.joinedAt <= serverAt && !isAfterMarker(message, value),
+        )
         .map(({ value }) => value.userId);
     },
   };

@@ -41,7 +41,7 @@ export function subscribeFromCheckpoint<T>(options: CheckpointedListenerOptions<
     const pageQuery: QuerySpec = {
       ...query,
       filters: [...(query.filters ?? []), ['serverUpdatedAt', '>', toTimestampValue(startTime)]],
-      order: { field: 'serverUpdatedAt', direction: 'asc' },
+      order: { fields: ['serverUpdatedAt'], direction: 'asc' },
       limit,
     };
 
