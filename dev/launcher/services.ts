@@ -4,6 +4,7 @@ import { rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import path from 'node:path';
 import sirv from 'sirv';
+import { HASHED_FILE_PATTERN } from '../../scripts/webExport';
 import { startInbox } from '../inbox/inboxServer';
 import type { ServiceAddresses } from '../ports';
 import { DEMO_ACCOUNTS } from '../seed/demoAccounts';
@@ -34,7 +35,15 @@ export async function startServices({ shouldKeepData }: { shouldKeepData: boolea
 }
 
 export async function serveExportedApp({ host, ports }: ServiceAddresses): Promise<void> {
-  const serveFile = sirv(path.join(DEV_DIRECTORY, 'dist'), { single: true, dev: true, etag: true });
+  const serveFile = sirv(path.join(DEV_DIRECTORY, 'dist'), {
+    single: true,
+    dev: true,
+    etag: true,
+    // The caching that docs/deployment.md asks of a host.
+    setHeaders(response, pathname) {
+      if (HASHED_FILE_PATTERN.test(pathname)) response.setHeader('Cache-Control', 'max-age=31536000, immutable');
+    },
+  });
   await once(createServer(serveFile).listen(ports.app, host), 'listening');
 }
 
