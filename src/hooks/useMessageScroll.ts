@@ -32,7 +32,8 @@ export function useMessageScroll(conversationId: string, messages: Message[], st
   const positionRef = useRef({ isAtEnd: startsAtEnd, offset: 0 });
   const inspectionTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
-  const [hasLeftEnd, setHasLeftEnd] = useState(!startsAtEnd);
+  // Opening at the end renders only the visible rows.
+  const [drawDistance, setDrawDistance] = useState(startsAtEnd ? 0 : SCROLLING_DRAW_DISTANCE);
   const isScreenFocused = useIsFocused();
   const isViewed = useDeviceStatus('isFocused') && isScreenFocused;
   const isOnline = useDeviceStatus('isOnline');
@@ -85,10 +86,11 @@ export function useMessageScroll(conversationId: string, messages: Message[], st
     isFarFromEnd,
     scrollToNewest,
     listProps: {
-      // Opening renders only the visible rows.
-      drawDistance: hasLeftEnd ? SCROLLING_DRAW_DISTANCE : END_TOLERANCE,
+      drawDistance,
       onContentSizeChange: followNewest,
       onCommitLayoutEffect() {
+        // The first commit has the last row alone. A changed prop adds the rows above it within the same frame.
+        if (drawDistance === 0) setDrawDistance(END_TOLERANCE);
         // A list that fits in its viewport is at its end without a scroll event.
         const list = listRef.current;
         if (list?.getLayout(0) && fitsInViewport(list)) {
@@ -105,7 +107,7 @@ export function useMessageScroll(conversationId: string, messages: Message[], st
           isAtEnd: distanceFromEnd < END_TOLERANCE || (isAtEnd && contentOffset.y >= offset),
           offset: contentOffset.y,
         };
-        if (!positionRef.current.isAtEnd) setHasLeftEnd(true);
+        if (!positionRef.current.isAtEnd) setDrawDistance(SCROLLING_DRAW_DISTANCE);
         setIsFarFromEnd(!positionRef.current.isAtEnd && distanceFromEnd > JUMP_BUTTON_DISTANCE);
         scheduleInspection();
       },

@@ -1,5 +1,5 @@
 // The Chats tab.
-import { useState, type ReactNode } from 'react';
+import { createContext, use, useState, type ComponentProps, type PropsWithChildren, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { ChatRow } from '../components/chats/ChatRow';
 import { ActionButton } from '../components/common/ActionButton';
@@ -30,18 +30,30 @@ function EmptyChatList(): ReactNode {
   );
 }
 
+/** Opening a chat renders two rows through this context, and not the list with its layout passes. */
+const SelectedIdContext = createContext<unknown>(undefined);
+
+function SelectedIdProvider({ children }: PropsWithChildren): ReactNode {
+  return <SelectedIdContext value={useOpenDetail()?.params?.conversationId}>{children}</SelectedIdContext>;
+}
+
+function SelectableChatRow(props: Omit<ComponentProps<typeof ChatRow>, 'isSelected'>): ReactNode {
+  return <ChatRow {...props} isSelected={use(SelectedIdContext) === props.chat.id} />;
+}
+
 function ChatRows(): ReactNode {
   const chats = useStore(useAccountClient().messaging.chatList, (state) => state.listedChats);
-  const selectedId = useOpenDetail()?.params?.conversationId;
   const getMenuItems = useChatMenuItems();
 
   if (chats.length === 0) return <EmptyChatList />;
   return (
-    <RowList
-      data={chats}
-      keyExtractor={(chat) => chat.id}
-      renderItem={({ item }) => <ChatRow chat={item} isSelected={item.id === selectedId} getMenuItems={getMenuItems} />}
-    />
+    <SelectedIdProvider>
+      <RowList
+        data={chats}
+        keyExtractor={(chat) => chat.id}
+        renderItem={({ item }) => <SelectableChatRow chat={item} getMenuItems={getMenuItems} />}
+      />
+    </SelectedIdProvider>
   );
 }
 

@@ -6,6 +6,8 @@ import { LAYOUT } from '../../config/designTokens';
 
 /** Without this, a row that moves to the top would be inserted above the viewport. */
 const NO_POSITION_ANCHOR = { disabled: true };
+/** Fills the viewport in fewer layout passes than the default of two rows at a time. */
+const FIRST_DRAW_OPTIONS = { initialDrawBatchSize: 12 };
 
 /** Wraps each row, header and footer of a `RowList`. */
 export function RowFrame({ children }: PropsWithChildren): ReactNode {
@@ -16,6 +18,7 @@ export function RowList<T>(props: FlashListProps<T>): ReactNode {
   return (
     <FlashList
       drawDistance={200}
+      overrideProps={FIRST_DRAW_OPTIONS}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_POSITION_ANCHOR}
       {...props}

@@ -17,6 +17,9 @@ import { createReadMarkers, type ReadMarkers } from './readMarkers';
 import { startRosterSync } from './rosterSync';
 import { createTypingStates, type TypingStates } from './typingStates';
 
+/** The chats at the top of the list open without waiting for the local store. */
+const PRELOADED_CHAT_COUNT = 5;
+
 export interface MessagingService extends AccountService, ChatActions, ReadMarkers, TypingStates {
   tables: ChatTables;
   chatList: ChatList;
@@ -79,6 +82,8 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
       }
       conversationSync.startSync();
       startRosterSync(core, tables);
+      for (const { id } of chatList.getState().listedChats.slice(0, PRELOADED_CHAT_COUNT))
+        void getHistory(id).loadWindow();
     },
     countUnsyncedItems: () => tables.outbox.listRecords().filter((message) => message.state !== 'sent').length,
     async readStoredMessages(conversationId) {
