@@ -35,6 +35,9 @@
       #root {
         display: flex;
       }
+      div:has(> [data-list-cell]) {
+        reading-flow: source-order;
+      }
       :where(:focus-visible) {
         outline: 2px solid;
         outline-color: light-dark(#074f88, #addeff);

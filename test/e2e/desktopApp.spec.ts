@@ -78,7 +78,9 @@ test('the app is installable, and Install Tern opens the browser’s dialog', as
   await expect(page.getByText('Install Tern')).toHaveCount(0);
 });
 
-test('keyboard shortcuts move between chats and tabs, focus the search and open the help', async ({ openDevice }) => {
+test('shortcuts reach chats, tabs, the search and the help, and Tab follows a reordered list', async ({
+  openDevice,
+}) => {
   const { alice, bob, groupId, directId } = await createGroup();
   await seedMessage(directId, bob, 'Newest');
   const page = await openDevice(alice);
@@ -98,4 +100,9 @@ test('keyboard shortcuts move between chats and tabs, focus the search and open 
   await expect(page.getByRole('dialog', { name: 'Keyboard shortcuts' })).toContainText('Next chat');
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await seedMessage(groupId, bob, 'Moved to the top');
+  await getChatRow(page, 'Moved to the top').waitFor();
+  await getTextbox(page, 'Search').press('Tab');
+  await expect(getChatRow(page, 'Moved to the top')).toBeFocused();
 });

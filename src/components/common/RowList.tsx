@@ -3,6 +3,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LAYOUT } from '../../config/designTokens';
+import { ListCell } from './ListCell';
 
 /** Without this, a row that moves to the top would be inserted above the viewport. */
 const NO_POSITION_ANCHOR = { disabled: true };
@@ -17,6 +18,7 @@ export function RowFrame({ children }: PropsWithChildren): ReactNode {
 export function RowList<T>(props: FlashListProps<T>): ReactNode {
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       drawDistance={200}
       overrideProps={FIRST_DRAW_OPTIONS}
       keyboardShouldPersistTaps="handled"

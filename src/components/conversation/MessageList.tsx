@@ -14,6 +14,7 @@ import type { Message } from '../../types/message';
 import { getLocalDayIndex } from '../../utils/dateFormat';
 import { getDeliveryState, getMessageTime } from '../../utils/messages';
 import { IconButton } from '../common/IconButton';
+import { ListCell } from '../common/ListCell';
 import { ThemedText } from '../common/ThemedText';
 import { MessageRow } from './MessageRow';
 import { useMessageMenuItems } from './useMessageMenuItems';
@@ -72,6 +73,7 @@ export function MessageList({
   return (
     <>
       <FlashList
+        CellRendererComponent={ListCell}
         ref={listRef}
         {...listProps}
         testID="message-list"

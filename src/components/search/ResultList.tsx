@@ -7,6 +7,7 @@ import { useOpenDetail } from '../../hooks/useAppNavigation';
 import { useChatMenuItems } from '../../hooks/useChatMenuItems';
 import { getChatTitle } from '../../i18n/profileText';
 import { ChatRow } from '../chats/ChatRow';
+import { ListCell } from '../common/ListCell';
 import { ActionButton } from '../common/ActionButton';
 import { RowFrame } from '../common/RowList';
 import { SectionLabel } from '../common/SectionLabel';
@@ -91,6 +92,7 @@ export function ResultList({ matches, foldedQuery, isChatScoped }: ResultListPro
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={listRef}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
