@@ -96,7 +96,8 @@ export function createConversationSync(
   function needsSync(conversation: Conversation, recencyIndex: number): boolean {
     const summary = tables.summaries.getRecord(conversation.id);
     if (summary) return summary.revision !== conversation.revision;
-    if (!conversation.lastMessage) return false;
+    // The first sync delivers the oldest chats first.
+    if (!conversation.lastMessage || !tables.conversations.syncStatus.getState().hasSynced) return false;
     const membership = tables.memberships.getRecord(conversation.id);
     return (
       recencyIndex < PREFETCHED_CHAT_COUNT ||
@@ -148,6 +149,7 @@ export function createConversationSync(
       const { conversations, memberships, conversationStates, prefs, outbox } = tables;
       for (const source of [
         conversations,
+        conversations.syncStatus,
         memberships,
         conversationStates,
         prefs,

@@ -6,7 +6,7 @@ import { createRecordTable, type RecordTable } from '../storage/recordTable';
 import { subscribeFromCheckpoint, type SyncQuery } from './checkpointedListener';
 
 export interface SyncedTable<T> extends RecordTable<T> {
-  /** `hasSynced`: the server has answered on this device, now or in an earlier run. `isCurrent`: caught up now. */
+  /** `hasSynced`: caught up once in this run, or stored from an earlier one. `isCurrent`: caught up now. */
   syncStatus: ReadonlyStore<{ hasSynced: boolean; isCurrent: boolean }>;
   startSync(): void;
 }
@@ -49,7 +49,7 @@ export function createSyncedTable<T>(core: AccountCore, options: SyncedTableOpti
           void table.putRecords(documents.map(mergeWithLocal));
           if (checkpoint !== storedCheckpoint) void core.storage.writeValue(checkpointKey, checkpoint);
           storedCheckpoint = checkpoint;
-          syncStatus.setState({ hasSynced: checkpoint > 0, isCurrent });
+          syncStatus.setState(({ hasSynced }) => ({ hasSynced: hasSynced || isCurrent, isCurrent }));
         },
       });
       core.addCleanup(unsubscribe);
