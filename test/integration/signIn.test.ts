@@ -2,6 +2,7 @@ import {
   createAccount,
   createContactPair,
   database,
+  fetchInbox,
   fetchSignInCode,
   generateEmail,
   generateHandle,
@@ -9,8 +10,15 @@ import {
   seedMessage,
 } from '../support/accounts';
 import { randomUUID } from 'node:crypto';
+import { Timestamp } from 'firebase-admin/firestore';
+import { EMULATOR_PROJECT_ID } from '../../dev/ports';
 import { createDeviceSession, revokeDeviceSession } from '../../functions/src/auth/deviceSessions';
-import { consumeSignInCode, getSignInCodePath, issueSignInCode } from '../../functions/src/auth/signInCodes';
+import {
+  computeKeyedHash,
+  consumeSignInCode,
+  getSignInCodePath,
+  issueSignInCode,
+} from '../../functions/src/auth/signInCodes';
 import { writeProfile } from '../../functions/src/profiles/profiles';
 import {
   findUserContract,
@@ -18,6 +26,7 @@ import {
   revokeDeviceContract,
   verifyCodeContract,
 } from '../../src/types/accountCallables';
+import { addresses } from '../support/emulatorEnvironment';
 import { createNodeBackend, startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 
@@ -87,6 +96,69 @@ test('resends have a cooldown and a daily limit, which a sign-in resets', async 
   await expect(issueCode(email)).rejects.toMatchObject({ reason: 'auth.errors.dailyLimit' });
   await consumeSignInCode(email, code);
   expect(await issueCode(email)).toMatch(/^\d{6}$/);
+});
+
+test.each([
+  ['203.0.113.7', ['203.0.113.7', '198.51.100.1, 203.0.113.7', '203.0.113.7,203.0.113.8']],
+  ['2001:db8:0:7::/64', ['2001:db8:0:7::1', '2001:db8:0:7:a:b:c:d', '2001:db8:0:8::1']],
+])('the per-IP limit of %s counts only the last X-Forwarded-For entry', async (network, headerValues) => {
+  await database.doc(`rateLimits/requestCode_${computeKeyedHash(network)}`).set({
+    count: Number(process.env.CODE_REQUESTS_PER_IP_PER_HOUR) - 1,
+    expiresAt: Timestamp.fromMillis(Date.now() + 600_000),
+  });
+  const url = `http://${addresses.host}:${addresses.ports.functions}/${EMULATOR_PROJECT_ID}/us-central1/requestCode`;
+  const results = [];
+  for (const headerValue of headerValues) {
+    const email = generateEmail();
+    const response = await fetch(url, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json', 'x-forwarded-for': headerValue },
+      body: JSON.stringify({ data: { email, language: 'en' } }),
+    });
+    const { error } = await response.json();
+    results.push({ reason: error?.details.reason, emailCount: (await fetchInbox(email)).length });
+  }
+  expect(results).toEqual([
+    { emailCount: 1 },
+    { reason: 'common.errors.rateLimited', emailCount: 0 },
+    { emailCount: 1 },
+  ]);
+});
+
+describe('a code whose delivery fails', () => {
+  async function issueUndeliveredCode(email, runDuringDelivery) {
+    const deliverCode = async (code) => {
+      await runDuringDelivery(code);
+      throw new Error('SMTP timeout');
+    };
+    await expect(issueSignInCode(email, deliverCode)).rejects.toThrow('SMTP timeout');
+  }
+
+  test('is void and starts no cooldown', async () => {
+    const email = generateEmail();
+    let undeliveredCode;
+    await issueUndeliveredCode(email, (code) => (undeliveredCode = code));
+    await expect(consumeSignInCode(email, undeliveredCode)).rejects.toMatchObject({
+      reason: 'auth.errors.codeExpired',
+    });
+    expect(await issueCode(email)).toMatch(/^\d{6}$/);
+  });
+
+  test('counts toward the limits if it had an attempt', async () => {
+    const email = generateEmail();
+    await issueUndeliveredCode(email, () => expect(consumeSignInCode(email, 'wrong')).rejects.toThrow('codeHash'));
+    await expect(issueCode(email)).rejects.toMatchObject({ reason: 'auth.errors.cooldown' });
+  });
+
+  test('does not cancel a code that was sent during its delivery', async () => {
+    const email = generateEmail();
+    let resentCode;
+    await issueUndeliveredCode(email, async () => {
+      await ageCodes(email, 31_000);
+      resentCode = await issueCode(email);
+    });
+    await expect(consumeSignInCode(email, resentCode)).resolves.toBeUndefined();
+  });
 });
 
 test('of two users who claim one handle at once, one succeeds', async () => {

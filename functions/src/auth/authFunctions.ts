@@ -3,6 +3,7 @@ import { defineInt } from 'firebase-functions/params';
 import { requestCodeContract, revokeDeviceContract, verifyCodeContract } from '../../../src/types/accountCallables';
 import { createPublicCallable, createSessionCallable } from '../common/callable';
 import { consumeRateLimit, HOUR_MS } from '../common/rateLimit';
+import { getClientNetwork } from './clientNetwork';
 import { sendCodeEmail, smtpUrl } from './codeEmail';
 import { createDeviceSession, revokeDeviceSession } from './deviceSessions';
 import { codeHashKey, computeKeyedHash, consumeSignInCode, issueSignInCode } from './signInCodes';
@@ -12,9 +13,8 @@ const codeRequestsPerIpPerHour = defineInt('CODE_REQUESTS_PER_IP_PER_HOUR', { de
 export const requestCode = createPublicCallable(
   requestCodeContract,
   async ({ email, language }, { rawRequest }) => {
-    // Google's front end appends the peer address; earlier entries are supplied by the client.
-    const ipAddress = rawRequest.header('x-forwarded-for')?.split(',').at(-1)?.trim() ?? String(rawRequest.ip);
-    await consumeRateLimit(`requestCode_${computeKeyedHash(ipAddress)}`, codeRequestsPerIpPerHour.value(), HOUR_MS);
+    const network = getClientNetwork(rawRequest);
+    await consumeRateLimit(`requestCode_${computeKeyedHash(network)}`, codeRequestsPerIpPerHour.value(), HOUR_MS);
     await issueSignInCode(email, (code) => sendCodeEmail(email, code, language));
   },
   { secrets: [codeHashKey, smtpUrl] },

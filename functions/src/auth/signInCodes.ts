@@ -28,10 +28,24 @@ export function getSignInCodePath(email: string): string {
   return `signInCodes/${computeKeyedHash(email)}`;
 }
 
+/**
+ * Voids an undelivered code, unless a newer one has replaced it. It counts toward the cooldown and the daily limit only
+ * if it had an attempt: otherwise a failing SMTP server would allow unlimited attempts.
+ */
+function voidSignInCode(path: string, codeHash: string): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const stored = await readDocument<SignInCode>(path, transaction);
+    if (stored?.codeHash !== codeHash) return;
+    const issueTimes = stored.attemptCount === 0 ? stored.issueTimes.slice(0, -1) : stored.issueTimes;
+    transaction.update(database.doc(path), { issueTimes, attemptCount: MAX_ATTEMPT_COUNT });
+  });
+}
+
 export async function issueSignInCode(email: string, deliverCode: (code: string) => Promise<void>): Promise<void> {
   const reference = database.doc(getSignInCodePath(email));
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  const previousIssueTimes = await database.runTransaction(async (transaction) => {
+  const codeHash = computeKeyedHash(`${email}:${code}`);
+  await database.runTransaction(async (transaction) => {
     const stored = await readDocument<SignInCode>(reference.path, transaction);
     const currentTime = Date.now();
     const issueTimes = (stored?.issueTimes ?? []).filter((issueTime) => currentTime - issueTime < DAY_MS);
@@ -42,18 +56,16 @@ export async function issueSignInCode(email: string, deliverCode: (code: string)
       throw new AppError('auth.errors.dailyLimit', `email has ${MAX_DAILY_CODE_COUNT} unused codes within 24 h`);
     }
     transaction.set(reference, {
-      codeHash: computeKeyedHash(`${email}:${code}`),
+      codeHash,
       attemptCount: 0,
       issueTimes: [...issueTimes, currentTime],
       expiresAt: Timestamp.fromMillis(currentTime + DAY_MS),
     });
-    return issueTimes;
   });
   try {
     await deliverCode(code);
   } catch (error) {
-    // An undelivered code is void and counts toward neither the cooldown nor the daily limit.
-    await reference.update({ issueTimes: previousIssueTimes, attemptCount: MAX_ATTEMPT_COUNT });
+    await voidSignInCode(reference.path, codeHash);
     throw error;
   }
 }
