@@ -14,6 +14,7 @@ import { closeAccount } from '../../functions/src/accountDeletion/accountClosure
 import { completeDeletions, purgeAccount } from '../../functions/src/accountDeletion/accountPurge';
 import { createDeviceSession, getEmailIndexPath } from '../../functions/src/auth/deviceSessions';
 import { issueSignInCode } from '../../functions/src/auth/signInCodes';
+import { applyCallRequest } from '../../functions/src/calls/callTransitions';
 import { applyContactAction } from '../../functions/src/contacts/contactLinks';
 import { applyGroupChange } from '../../functions/src/groups/groupDocuments';
 import { createSessionController } from '../../src/services/auth/sessionController';
@@ -167,11 +168,15 @@ test('the scheduled run completes an interrupted purge and repeats no system mes
   expect(docs.map((message) => message.get('systemEvent.type')).sort()).toEqual(['created', 'left', 'ownerChanged']);
 });
 
-test('a direct chat is deleted with its second user', async () => {
+test('a direct chat and its live call are deleted with the second user', async () => {
   const { alice, bob, conversationId } = await createContactPair();
   const conversationPath = `conversations/${conversationId}`;
   const messagePath = `${conversationPath}/messages/${await seedMessage(conversationId, alice, 'Hello')}`;
+  const callId = randomUUID();
+  await applyCallRequest({ action: 'start', callId, calleeId: bob.id }, { userId: alice.id, deviceId: 'caller' });
+  await applyCallRequest({ action: 'accept', callId }, { userId: bob.id, deviceId: 'callee' });
   await Promise.all([alice, bob].map(closeWithCode));
-  const paths = [`contactLinks/${conversationId}`, conversationPath, messagePath];
+  const callPaths = [`calls/${callId}`, `callLeases/${alice.id}`, `callLeases/${bob.id}`];
+  const paths = [`contactLinks/${conversationId}`, conversationPath, messagePath, ...callPaths];
   await waitUntil(async () => expect(await listExistingPaths(paths)).toEqual([]));
 });

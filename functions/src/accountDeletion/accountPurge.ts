@@ -1,6 +1,7 @@
 // Deletes a closed account's data. Every step is idempotent, so a run can be interrupted and repeated.
 import { Timestamp, type Query } from 'firebase-admin/firestore';
 import type { TerminalCallState } from '../../../src/types/call';
+import { endLiveCall } from '../calls/callTransitions';
 import { database, readDocument } from '../common/database';
 import { HOUR_MS } from '../common/rateLimit';
 import { createUserQuery, DELETIONS_PATH, type AccountDeletion } from './accountClosure';
@@ -32,6 +33,8 @@ export async function purgeAccount(userId: string, deleteObject: ObjectRemover):
     for (const { ref } of results.flatMap(({ docs }) => docs)) transaction.delete(ref);
     transaction.delete(database.doc(`users/${userId}`));
   });
+  // The call precedes links: its record needs the direct conversation, which is deleted with its second user.
+  await endLiveCall(userId);
   // Links precede groups: while one is accepted, that contact can add the user to a group.
   await closeContactLinks(userId);
   await removeFromGroups(userId);
@@ -40,7 +43,7 @@ export async function purgeAccount(userId: string, deleteObject: ObjectRemover):
     database.recursiveDelete(database.doc(`users/${userId}`)),
     deleteQueryResults(database.collection('favorites').where('ownerId', '==', userId)),
     deleteQueryResults(database.collectionGroup('reactions').where('userId', '==', userId)),
-    // A live call ends at its next lease renewal or expiry, and the last purge deletes it.
+    // A call that started before its link was closed expires, and the last purge deletes it.
     deleteQueryResults(calls.where('state', 'in', TERMINAL_CALL_STATES)),
   ]);
   // Last, so that an unreachable bucket delays nothing else.

@@ -60,6 +60,10 @@ function writeCall(transaction: Transaction, call: CallRecord, sequence: number)
   );
 }
 
+function deleteSignals({ id }: CallRecord): Promise<void> {
+  return database.recursiveDelete(database.collection(`calls/${id}/signals`));
+}
+
 async function commitTransition(
   resolveTransition: (transaction: Transaction) => Promise<Transition>,
 ): Promise<CallRecord> {
@@ -70,7 +74,7 @@ async function commitTransition(
   });
   // Includes an unchanged `call`, so a repeated request completes an interrupted deletion.
   const closedCalls = [...new Set([call, ...changedCalls])].filter((record) => !isCallLive(record));
-  await Promise.all(closedCalls.map(({ id }) => database.recursiveDelete(database.collection(`calls/${id}/signals`))));
+  await Promise.all(closedCalls.map(deleteSignals));
   return call;
 }
 
@@ -115,6 +119,19 @@ export function applyCallRequest(request: CallRequest, actor: CallActor): Promis
       ? resolveStart(transaction, { ...request, ...actor })
       : resolveAction(transaction, request.callId, request.action, actor),
   );
+}
+
+/** Closes the live call of `userId`, if there is one, as a hang-up by its caller. */
+export async function endLiveCall(userId: string): Promise<void> {
+  const endedCall = await database.runTransaction(async (transaction) => {
+    const lease = await readDocument<{ callId: string }>(getLeasePath(userId), transaction);
+    const call = lease && (await readCall(lease.callId, transaction));
+    if (!call) return null;
+    const caller = { userId: call.callerId, deviceId: call.callerDeviceId };
+    writeCall(transaction, applyCallAction(call, 'hangUp', caller, Date.now()), 0);
+    return call;
+  });
+  if (endedCall) await deleteSignals(endedCall);
 }
 
 /** Closes the calls whose devices are both gone. */
