@@ -102,10 +102,13 @@ test('when the owner and the next owner leave at once, the remaining member owns
   expect(await readDocument(`conversations/${groupId}/members/${carol.id}`)).toMatchObject({ role: 'owner' });
 });
 
-test('an empty group is removed with its messages', async () => {
+test('an empty group is removed with its messages, and a repeated create request does not restore it', async () => {
   const { alice, bob, carol, groupId } = await createGroup();
   await seedMessage(groupId, bob, 'Last message');
   for (const { id } of [alice, bob, carol]) await applyGroupChange(id, groupId, { action: 'leave' });
+  await expect(
+    applyGroupChange(alice.id, groupId, { action: 'create', title: 'Hiking', userIds: [bob.id, carol.id] }),
+  ).rejects.toMatchObject({ reason: 'groups.errors.notMember' });
   expect(await readGroup(groupId)).toBeNull();
   await waitUntil(async () => expect(await database.doc(`conversations/${groupId}`).listCollections()).toHaveLength(0));
 });

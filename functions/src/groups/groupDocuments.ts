@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { difference, keyBy } from 'es-toolkit/array';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import type { ConversationState } from '../../../src/types/conversation';
 import { AppError } from '../../../src/types/errors';
 import type { GroupChange } from '../../../src/types/messagingCallables';
 import type { ContactLink, PublicProfile } from '../../../src/types/user';
@@ -13,6 +14,10 @@ import {
   createServerMessage,
 } from '../messaging/conversationDocuments';
 import { transitionGroup, type GroupStatus } from './groupTransition';
+
+function getStatePath(userId: string, conversationId: string): string {
+  return `users/${userId}/conversationStates/${conversationId}`;
+}
 
 /** Resolves to the profiles of the owner and of `contactIds`. */
 async function readContactProfiles(
@@ -36,6 +41,14 @@ async function readContactProfiles(
   });
 }
 
+/** onConversationDeleted may still run for a removed group, and would delete a new group with the same id. */
+async function assertNotFormerMember(transaction: Transaction, userId: string, conversationId: string): Promise<void> {
+  const state = await readDocument<ConversationState>(getStatePath(userId, conversationId), transaction);
+  if (state?.removedAt) {
+    throw new AppError('groups.errors.notMember', `userId ${userId} has left conversationId ${conversationId}`);
+  }
+}
+
 export async function applyGroupChange(userId: string, conversationId: string, change: GroupChange): Promise<void> {
   const reference = database.doc(`conversations/${conversationId}`);
   const members = reference.collection('members');
@@ -44,12 +57,13 @@ export async function applyGroupChange(userId: string, conversationId: string, c
     const group = await readDocument<GroupStatus>(reference.path, transaction);
     const { title, ownerId, memberIds, events } = transitionGroup(group, userId, change);
     if (events.length === 0) return;
+    if (!group) await assertNotFormerMember(transaction, userId, conversationId);
     const addedIds = difference(memberIds, group?.memberIds ?? []);
     const addedProfiles = await readContactProfiles(transaction, userId, difference(addedIds, [userId]));
 
     function setRemovedAt(memberId: string, removedAt: FieldValue | null): void {
       transaction.set(
-        database.doc(`users/${memberId}/conversationStates/${conversationId}`),
+        database.doc(getStatePath(memberId, conversationId)),
         { removedAt, serverUpdatedAt: SERVER_TIME },
         { merge: true },
       );
