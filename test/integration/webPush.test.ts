@@ -65,6 +65,16 @@ test('encrypts a message for each device in its own format, and dismisses it aft
   expect(server.requests).toEqual([]);
 });
 
+test('a recall request that is repeated long after the recall sends no dismissal', async () => {
+  const { alice, bob, conversationId } = await createContactPair();
+  await subscribeDevice(bob);
+  const recallFields = { state: 'recalled', serverUpdatedAt: new Date(Date.now() - 600_000) };
+  const messageId = await seedMessage(conversationId, alice, 'hi', recallFields);
+  await applyRecall(alice.id, conversationId, messageId);
+  await sendMessagePush(conversationId, messageId, server.agent);
+  expect(server.requests).toEqual([]);
+});
+
 test('pushes a call until it stops ringing, and a contact request once', async () => {
   const { alice, bob, conversationId } = await createContactPair();
   await Promise.all([subscribeDevice(bob), subscribeDevice(alice)]);

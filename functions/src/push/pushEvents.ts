@@ -16,6 +16,8 @@ import { readDocument } from '../common/database';
 import { deliverToDevices, findSubscribedDevices, type SubscribedDevice } from './pushDelivery';
 import { isWebPushEnabled } from './webPush';
 
+const MAX_DISMISSAL_DELAY_MS = 60_000;
+
 export interface DocumentChange<T> {
   before: T | null;
   after: T | null;
@@ -43,6 +45,8 @@ export async function sendMessagePush(conversationId: string, messageId: string,
   ]);
   if (!conversation || !message) return;
   const isRecalled = message.state === 'recalled';
+  // A repeated recall request succeeds at any time, also from a sender who has since been blocked or removed.
+  if (isRecalled && Date.now() - message.serverUpdatedAt > MAX_DISMISSAL_DELAY_MS) return;
   const userIds = conversation.memberIds.filter((userId) =>
     isRecalled ? userId !== message.senderId : countsAsUnread(message, userId),
   );
