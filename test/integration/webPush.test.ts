@@ -75,6 +75,20 @@ test('a recall request that is repeated long after the recall sends no dismissal
   expect(server.requests).toEqual([]);
 });
 
+test('of the messages of one commit, pushes only those after the read marker', async () => {
+  const { alice, bob, conversationId } = await createContactPair();
+  await subscribeDevice(bob);
+  const serverAt = new Date();
+  await database
+    .doc(`conversations/${conversationId}/members/${bob.id}`)
+    .update({ lastReadAt: serverAt, lastReadSequence: 0 });
+  for (const [clientSequence, body] of ['read', 'unread'].entries()) {
+    const messageId = await seedMessage(conversationId, alice, body, { serverAt, clientSequence });
+    await sendMessagePush(conversationId, messageId, server.agent);
+  }
+  expect(server.requests.map(({ payload }) => payload.notification.body)).toEqual(['unread']);
+});
+
 test('pushes a call until it stops ringing, and a contact request once', async () => {
   const { alice, bob, conversationId } = await createContactPair();
   await Promise.all([subscribeDevice(bob), subscribeDevice(alice)]);

@@ -11,7 +11,7 @@ import type { Conversation, ConversationState, Membership, Roster } from '../../
 import type { ServerMessage } from '../../../src/types/message';
 import type { EventNotification } from '../../../src/types/notifications';
 import type { ContactLink } from '../../../src/types/user';
-import { countsAsUnread, getMessagesPath } from '../../../src/utils/messages';
+import { countsAsUnread, getMessagesPath, isAfterMarker } from '../../../src/utils/messages';
 import { readDocument } from '../common/database';
 import { deliverToDevices, findSubscribedDevices, type SubscribedDevice } from './pushDelivery';
 import { isWebPushEnabled } from './webPush';
@@ -53,7 +53,7 @@ export async function sendMessagePush(conversationId: string, messageId: string,
   const devices = await findSubscribedDevices(userIds, async (userId) => {
     const membership = await readDocument<Membership>(`conversations/${conversationId}/members/${userId}`);
     if (!membership || membership.joinedAt > message.serverAt || (await isMuted(userId, conversationId))) return false;
-    return isRecalled || membership.lastReadAt < message.serverAt;
+    return isRecalled || isAfterMarker(message, membership);
   });
   if (devices.length === 0) return;
   if (isRecalled) return deliverToDevices(devices, () => ({ type: 'dismiss', eventId: messageId }), agent);
