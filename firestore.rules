@@ -132,9 +132,12 @@ service cloud.firestore {
       match /members/{userId} {
         allow read: if isMember(conversationId);
         allow update: if isUser(userId) && hasServerUpdatedAt()
-          && changesOnly(['lastReadMessageId', 'lastReadAt', 'serverUpdatedAt'])
+          && changesOnly(['lastReadMessageId', 'lastReadAt', 'lastReadSequence', 'serverUpdatedAt'])
           && isDocumentId(request.resource.data.lastReadMessageId)
-          && request.resource.data.lastReadAt >= resource.data.lastReadAt
+          && request.resource.data.get('lastReadSequence', 0) is int
+          && (request.resource.data.lastReadAt > resource.data.lastReadAt
+            || request.resource.data.lastReadAt == resource.data.lastReadAt
+              && request.resource.data.get('lastReadSequence', 0) >= resource.data.get('lastReadSequence', 0))
           && request.resource.data.lastReadAt <= request.time;
       }
 

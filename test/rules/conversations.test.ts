@@ -51,7 +51,7 @@ function buildConversation(id, conversationKind, roles = MEMBERS) {
     ...Object.fromEntries(
       memberIds.map((userId) => [
         `conversations/${id}/members/${userId}`,
-        { userId, conversationKind, role: 'member', joinedAt: JOINED_AT, lastReadAt: JOINED_AT },
+        { userId, conversationKind, role: 'member', joinedAt: JOINED_AT, lastReadAt: JOINED_AT, lastReadSequence: 5 },
       ]),
     ),
   };
@@ -79,7 +79,7 @@ test.each([
 });
 
 describe('memberships', () => {
-  const marker = { lastReadMessageId: 'later', lastReadAt: new Date(20_000), serverUpdatedAt };
+  const marker = { lastReadMessageId: 'later', lastReadAt: JOINED_AT, lastReadSequence: 6, serverUpdatedAt };
 
   test('members read one, and only its user moves the read marker', async () => {
     expect(await getAllowedRoles(readPath(OWN_MEMBERSHIP))).toEqual(MEMBERS);
@@ -99,6 +99,8 @@ describe('memberships', () => {
     ['role', { role: 'owner' }],
     ['joinedAt', { joinedAt: new Date(0) }],
     ['an earlier marker', { lastReadAt: new Date(0) }],
+    ['an earlier marker within one commit', { lastReadSequence: 4 }],
+    ['a sequence that is not an integer', { lastReadAt: new Date(30_000), lastReadSequence: '6' }],
     ['a future marker', { lastReadAt: new Date(Date.now() + 3_600_000) }],
     ['an extra field', { extraField: 1 }],
   ])('no client writes %s', async (_name, fields) => {
