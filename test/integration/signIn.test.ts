@@ -10,6 +10,7 @@ import {
   seedMessage,
 } from '../support/accounts';
 import { randomUUID } from 'node:crypto';
+import { getAuth } from 'firebase-admin/auth';
 import { Timestamp } from 'firebase-admin/firestore';
 import { EMULATOR_PROJECT_ID } from '../../dev/ports';
 import { createDeviceSession, revokeDeviceSession } from '../../functions/src/auth/deviceSessions';
@@ -19,6 +20,7 @@ import {
   getSignInCodePath,
   issueSignInCode,
 } from '../../functions/src/auth/signInCodes';
+import { adminApp } from '../../functions/src/common/database';
 import { writeProfile } from '../../functions/src/profiles/profiles';
 import {
   findUserContract,
@@ -191,4 +193,9 @@ test('sign-out wipes the local store and removes the device', async () => {
   await device.session.signOut();
   expect(await device.adapters.keyValueStore.getKeys()).toEqual([]);
   expect(await readDocument(`devices/${deviceId}`)).toBeNull();
+});
+
+test('the Auth user exists before the first device signs in', async () => {
+  const { session } = await createDeviceSession(generateEmail(), DEVICE);
+  expect(await getAuth(adminApp).getUser(session.userId)).toMatchObject({ email: undefined, providerData: [] });
 });

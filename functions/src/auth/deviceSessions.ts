@@ -23,6 +23,15 @@ function getOrCreateUserId(email: string): Promise<string> {
   });
 }
 
+/** Deployments disable sign-up by end users, so a device's sign-in must not be what creates its Auth user. */
+async function createAuthUser(userId: string): Promise<void> {
+  try {
+    await getAuth(adminApp).createUser({ uid: userId });
+  } catch (error) {
+    if ((error as { code?: string }).code !== 'auth/uid-already-exists') throw error;
+  }
+}
+
 export async function createDeviceSession(
   email: string,
   device: Pick<Device, 'name' | 'platform'>,
@@ -37,6 +46,7 @@ export async function createDeviceSession(
     batch.commit(),
     getAuth(adminApp).createCustomToken(userId, { deviceId }),
     readDocument<User>(`users/${userId}`),
+    createAuthUser(userId),
   ]);
   return { customToken, user, session: { userId, deviceId, email, signedInAt: writeResults[0]!.writeTime.toMillis() } };
 }
