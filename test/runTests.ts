@@ -8,6 +8,8 @@ import { checkIndexCoverage } from './support/indexCoverage';
 
 // Differs from the default of `npm run dev`, so that both can run at once.
 process.env.PORT_OFFSET ??= '1000';
+// In a run this short, the JVM's optimizing compiler costs the Firestore emulator more CPU time than it saves.
+process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
 runLauncher(async () => {
   findChromium();

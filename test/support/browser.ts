@@ -7,12 +7,21 @@ import { addresses } from './emulatorEnvironment';
 export const APP_URL = `http://${addresses.host}:${addresses.ports.app}`;
 export const VIEWPORTS = { phone: { width: 390, height: 844 }, desktop: { width: 1280, height: 800 } };
 
+const DISABLED_FEATURES = [
+  // These render two pages for every profile, at a tenth of the tests' CPU time.
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup',
+  // The switch replaces Playwright's own list. These entries of it affect navigation or make background requests.
+  'AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,HttpsUpgrades,PaintHolding',
+  'AimEnabled,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch',
+];
+
 export function getLaunchOptions() {
   return {
     executablePath: findChromium(),
     args: [
       '--disable-background-networking',
       '--disable-component-update',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       '--disable-sync',
       '--disable-quic',
       '--disable-gpu',
