@@ -82,6 +82,16 @@ test('calls back from a record, and refuses a second call', async () => {
   expect(audio.openedMedia).toHaveLength(1);
 });
 
+test('a missed call reads No answer for its caller only', async () => {
+  await openChat((server, chatId) => {
+    for (const caller of [ALICE, BOB]) {
+      server.seedMessage(chatId, caller, { kind: 'call', call: { outcome: 'missed', durationSec: 0 } });
+    }
+  });
+  expect(await screen.findByRole('button', { name: /No answer.*0:00 · Call again/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Missed call.*0:00 · Call back/ })).toBeOnTheScreen();
+});
+
 test('a group call offers only the members who are contacts', async () => {
   const { transitionCall, pressButton } = await openChat((server) => {
     const groupId = randomUUID();
