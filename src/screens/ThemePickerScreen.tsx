@@ -1,15 +1,14 @@
 // The color scheme and the background of this device.
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
 import { GradientView } from '../components/common/GradientView';
 import { ScrollColumn } from '../components/common/ScrollColumn';
-import { SectionLabel } from '../components/common/SectionLabel';
 import { ThemedIcon } from '../components/common/ThemedIcon';
 import { AppearancePreview } from '../components/settings/AppearancePreview';
-import { OptionTile } from '../components/settings/OptionTile';
-import { buildPalette, CORNER_RADIUS, LAYOUT } from '../config/designTokens';
+import { OptionTile, OptionTileGroup } from '../components/settings/OptionTile';
+import { buildPalette, CORNER_RADIUS } from '../config/designTokens';
 import { useAppServices } from '../context/AppContext';
 import { usePalette } from '../context/PaletteContext';
 import { useAppTranslation } from '../context/TranslationContext';
@@ -28,8 +27,7 @@ export function ThemePickerScreen(): ReactNode {
     <DetailScreenLayout title={t('settings.appearance.title')}>
       <ScrollColumn>
         <AppearancePreview />
-        <SectionLabel text={t('settings.appearance.theme')} />
-        <View role="radiogroup" aria-label={t('settings.appearance.theme')} style={styles.options}>
+        <OptionTileGroup label={t('settings.appearance.theme')}>
           {COLOR_SCHEME_SETTINGS.map((colorScheme) => (
             <OptionTile
               key={colorScheme}
@@ -40,9 +38,8 @@ export function ThemePickerScreen(): ReactNode {
               <ThemedIcon name={SCHEME_ICONS[colorScheme]} size={30} tone="accent" />
             </OptionTile>
           ))}
-        </View>
-        <SectionLabel text={t('settings.appearance.background')} />
-        <View role="radiogroup" aria-label={t('settings.appearance.background')} style={styles.options}>
+        </OptionTileGroup>
+        <OptionTileGroup label={t('settings.appearance.background')}>
           {BACKGROUND_NAMES.map((background) => (
             <OptionTile
               key={background}
@@ -56,13 +53,12 @@ export function ThemePickerScreen(): ReactNode {
               />
             </OptionTile>
           ))}
-        </View>
+        </OptionTileGroup>
       </ScrollColumn>
     </DetailScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: LAYOUT.rowGap },
   swatch: { width: 66, height: 50, borderWidth: 1, borderRadius: CORNER_RADIUS.small },
 });

@@ -1,48 +1,57 @@
-// A radio button drawn as a tile with a picture above its label.
+// Radio buttons drawn as tiles with a picture above the label, in a grid of three columns.
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CORNER_RADIUS } from '../../config/designTokens';
+import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { IconCircle } from '../common/IconCircle';
 import { PressableSurface } from '../common/PressableSurface';
+import { SectionLabel } from '../common/SectionLabel';
 import { ThemedText } from '../common/ThemedText';
 
 type OptionTileProps = PropsWithChildren<{ label: string; isSelected: boolean; onSelect(): void }>;
+
+export function OptionTileGroup({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
+  return (
+    <>
+      <SectionLabel text={label} />
+      <View role="radiogroup" aria-label={label} style={styles.grid}>
+        {children}
+      </View>
+    </>
+  );
+}
 
 export function OptionTile({ label, isSelected, onSelect, children }: OptionTileProps): ReactNode {
   const { bevel, text, selectedFill } = usePalette();
   const selectedStyle = { borderWidth: bevel.borderWidth, borderColor: text.accent, backgroundColor: selectedFill };
   return (
-    <PressableSurface
-      role="radio"
-      aria-label={label}
-      aria-checked={isSelected}
-      onPress={onSelect}
-      style={[styles.tile, isSelected ? selectedStyle : bevel]}
-    >
-      {children}
-      <ThemedText variant="captionStrong" style={styles.label}>
-        {label}
-      </ThemedText>
-      {isSelected && (
-        <View style={styles.badge}>
-          <IconCircle icon="checkmark" size={22} />
-        </View>
-      )}
-    </PressableSurface>
+    <View style={styles.cell}>
+      <PressableSurface
+        role="radio"
+        aria-label={label}
+        aria-checked={isSelected}
+        onPress={onSelect}
+        style={[styles.tile, isSelected ? selectedStyle : bevel]}
+      >
+        {children}
+        <ThemedText variant="captionStrong" style={styles.label}>
+          {label}
+        </ThemedText>
+        {isSelected && (
+          <View style={styles.badge}>
+            <IconCircle icon="checkmark" size={22} />
+          </View>
+        )}
+      </PressableSurface>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    flexBasis: 96,
-    flexGrow: 1,
-    maxWidth: '32.3%',
-    alignItems: 'center',
-    gap: 6,
-    padding: 12,
-    borderRadius: CORNER_RADIUS.control,
-  },
+  // Cells have padding because a percentage width does not subtract `gap`.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -LAYOUT.rowGap / 2 },
+  cell: { width: '33.33%', padding: LAYOUT.rowGap / 2 },
+  tile: { flexGrow: 1, alignItems: 'center', gap: 6, padding: 12, borderRadius: CORNER_RADIUS.control },
   label: { textAlign: 'center' },
   badge: { position: 'absolute', top: 5, right: 5 },
 });
