@@ -51,7 +51,7 @@ export function GroupCreateScreen(): ReactNode {
     >
       <RowFrame>
         <View style={styles.nameField}>
-          <GroupNameField hasSubmitted={hasSubmitted} value={titleInput} onChangeText={setTitleInput} />
+          <GroupNameField autoFocus hasSubmitted={hasSubmitted} value={titleInput} onChangeText={setTitleInput} />
         </View>
         <ErrorText text={hasSubmitted && !hasEnoughMembers ? t('groups.errors.selectTwo') : errorText} />
       </RowFrame>

@@ -10,6 +10,8 @@ import { ActionButton } from '../common/ActionButton';
 import { ErrorText } from '../common/ErrorText';
 import { GlassCard } from '../common/GlassCard';
 import { InlineBanner } from '../common/InlineBanner';
+import { useIsPaneVisible } from '../common/Pane';
+import { useInitialFocus } from '../common/screenFocus';
 import { ThemedText } from '../common/ThemedText';
 
 const MAX_LISTED_CHAT_COUNT = 5;
@@ -23,6 +25,7 @@ export function ExportResult({ archive, exporters: { save, share } }: ExportResu
   const { t } = useAppTranslation();
   const client = useAccountClient();
   const { runAction, errorText } = useAsyncAction();
+  const saveButtonRef = useInitialFocus(useIsPaneVisible());
   const runExporter = (exportFile: FileExporter): Promise<void> =>
     runAction(() => deliverArchive(client, archive, exportFile));
 
@@ -44,7 +47,12 @@ export function ExportResult({ archive, exporters: { save, share } }: ExportResu
         <InlineBanner key={gap.reason} isError hasMargin={false} icon="warning-outline" text={describeGap(gap)} />
       ))}
       <ErrorText text={errorText} />
-      <ActionButton icon="download-outline" label={t('common.save')} onPress={() => runExporter(save)} />
+      <ActionButton
+        ref={saveButtonRef}
+        icon="download-outline"
+        label={t('common.save')}
+        onPress={() => runExporter(save)}
+      />
       {share && (
         <ActionButton
           variant="secondary"

@@ -10,6 +10,7 @@ import type { NamedFile } from '../../types/media';
 import { ActionButton } from '../common/ActionButton';
 import { GlassCard } from '../common/GlassCard';
 import { IconButton } from '../common/IconButton';
+import { useInitialFocus } from '../common/screenFocus';
 import { ScrollColumn } from '../common/ScrollColumn';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
@@ -43,6 +44,7 @@ function ImagePreview({ content }: { content: Blob }): ReactNode {
 
 export function DroppedFileList({ droppedFiles, onSend, onEmpty }: DroppedFileListProps): ReactNode {
   const { t } = useAppTranslation();
+  const sendButtonRef = useInitialFocus(true);
   const [batches, setBatches] = useState([droppedFiles]);
   const [removedFiles, setRemovedFiles] = useState<NamedFile[]>([]);
   if (!batches.includes(droppedFiles)) setBatches([...batches, droppedFiles]);
@@ -79,12 +81,14 @@ export function DroppedFileList({ droppedFiles, onSend, onEmpty }: DroppedFileLi
           </GlassCard>
         ))}
       </ScrollColumn>
-      <ActionButton
-        icon="send"
-        label={t('chats.send')}
-        onPress={() => onSend(files.map((file) => ({ ...file, kind: getFileKind(file) })))}
-        style={styles.button}
-      />
+      <View style={styles.footer}>
+        <ActionButton
+          ref={sendButtonRef}
+          icon="send"
+          label={t('chats.send')}
+          onPress={() => onSend(files.map((file) => ({ ...file, kind: getFileKind(file) })))}
+        />
+      </View>
     </>
   );
 }
@@ -94,5 +98,5 @@ const styles = StyleSheet.create({
   preview: { height: 180, marginVertical: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   text: { flex: 1 },
-  button: { marginHorizontal: LAYOUT.listGutter, marginBottom: 8 },
+  footer: { marginHorizontal: LAYOUT.listGutter, marginBottom: 8 },
 });
