@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     minHeight: LAYOUT.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 12,
+    paddingHorizontal: 7,
     borderRadius: CORNER_RADIUS.pill,
   },
   shape: { borderRadius: CORNER_RADIUS.pill },

@@ -1,4 +1,4 @@
-// The sender and the chat of a saved item.
+// The sender of a saved item, and its chat unless that has the sender's name.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppTranslation } from '../../context/TranslationContext';
@@ -10,16 +10,19 @@ const ATTACHMENT_ICONS = { image: 'image', file: 'document', voice: 'mic' } as c
 
 export function SavedItemSource({ item }: { item: SavedItem }): ReactNode {
   const { t } = useAppTranslation();
+  const { senderName, chatTitle } = item.source;
   return (
     <View style={styles.row}>
       <IconCircle icon={item.kind === 'file' ? ATTACHMENT_ICONS[item.attachmentKind] : 'chatbubble'} size={36} />
       <View style={styles.names}>
         <ThemedText variant="strong" numberOfLines={1}>
-          {item.source.senderName}
+          {senderName}
         </ThemedText>
-        <ThemedText variant="detail" tone="secondary" numberOfLines={1}>
-          {t('favorites.sourceChat', { title: item.source.chatTitle })}
-        </ThemedText>
+        {chatTitle !== senderName && (
+          <ThemedText variant="detail" tone="secondary" numberOfLines={1}>
+            {t('favorites.sourceChat', { title: chatTitle })}
+          </ThemedText>
+        )}
       </View>
     </View>
   );
