@@ -11,10 +11,12 @@ import type { Conversation, ConversationState, Membership, Roster } from '../../
 import type { ServerMessage } from '../../../src/types/message';
 import type { EventNotification } from '../../../src/types/notifications';
 import type { ContactLink } from '../../../src/types/user';
-import { countsAsUnread, getMessagesPath } from '../../../src/utils/messages';
+import { countsAsUnread, getMessagesPath, isAfterMarker } from '../../../src/utils/messages';
 import { readDocument } from '../common/database';
 import { deliverToDevices, findSubscribedDevices, type SubscribedDevice } from './pushDelivery';
 import { isWebPushEnabled } from './webPush';
+
+const MAX_DISMISSAL_DELAY_MS = 60_000;
 
 export interface DocumentChange<T> {
   before: T | null;
@@ -43,13 +45,15 @@ export async function sendMessagePush(conversationId: string, messageId: string,
   ]);
   if (!conversation || !message) return;
   const isRecalled = message.state === 'recalled';
+  // A repeated recall request succeeds at any time, also from a sender who has since been blocked or removed.
+  if (isRecalled && Date.now() - message.serverUpdatedAt > MAX_DISMISSAL_DELAY_MS) return;
   const userIds = conversation.memberIds.filter((userId) =>
     isRecalled ? userId !== message.senderId : countsAsUnread(message, userId),
   );
   const devices = await findSubscribedDevices(userIds, async (userId) => {
     const membership = await readDocument<Membership>(`conversations/${conversationId}/members/${userId}`);
     if (!membership || membership.joinedAt > message.serverAt || (await isMuted(userId, conversationId))) return false;
-    return isRecalled || membership.lastReadAt < message.serverAt;
+    return isRecalled || isAfterMarker(message, membership);
   });
   if (devices.length === 0) return;
   if (isRecalled) return deliverToDevices(devices, () => ({ type: 'dismiss', eventId: messageId }), agent);

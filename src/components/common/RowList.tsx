@@ -3,9 +3,12 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LAYOUT } from '../../config/designTokens';
+import { ListCell } from './ListCell';
 
 /** Without this, a row that moves to the top would be inserted above the viewport. */
 const NO_POSITION_ANCHOR = { disabled: true };
+/** Fills the viewport in fewer layout passes than the default of two rows at a time. */
+const FIRST_DRAW_OPTIONS = { initialDrawBatchSize: 12 };
 
 /** Wraps each row, header and footer of a `RowList`. */
 export function RowFrame({ children }: PropsWithChildren): ReactNode {
@@ -15,7 +18,9 @@ export function RowFrame({ children }: PropsWithChildren): ReactNode {
 export function RowList<T>(props: FlashListProps<T>): ReactNode {
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       drawDistance={200}
+      overrideProps={FIRST_DRAW_OPTIONS}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_POSITION_ANCHOR}
       {...props}

@@ -14,6 +14,7 @@ import type { Message } from '../../types/message';
 import { getLocalDayIndex } from '../../utils/dateFormat';
 import { getDeliveryState, getMessageTime } from '../../utils/messages';
 import { IconButton } from '../common/IconButton';
+import { ListCell } from '../common/ListCell';
 import { ThemedText } from '../common/ThemedText';
 import { MessageRow } from './MessageRow';
 import { useMessageMenuItems } from './useMessageMenuItems';
@@ -51,7 +52,7 @@ export function MessageList({
   const { t } = useAppTranslation();
   const { messaging, userId } = useAccountClient();
   const profiles = useMemberProfiles(conversationId);
-  const peerReadAt = useRecord(messaging.tables.peerReadMarkers, conversationId)?.lastReadAt ?? 0;
+  const peerMarker = useRecord(messaging.tables.peerReadMarkers, conversationId);
   const getMenuItems = useMessageMenuItems();
   const [{ firstUnreadId, initialIndex }] = useState(() => {
     const unreadId = opensAtUnread
@@ -72,6 +73,7 @@ export function MessageList({
   return (
     <>
       <FlashList
+        CellRendererComponent={ListCell}
         ref={listRef}
         {...listProps}
         testID="message-list"
@@ -92,7 +94,7 @@ export function MessageList({
             <MessageRow
               message={message}
               profiles={profiles}
-              deliveryState={isOwn ? getDeliveryState(message, peerReadAt) : undefined}
+              deliveryState={isOwn ? getDeliveryState(message, peerMarker) : undefined}
               startsDay={startsDay}
               startsUnread={message.id === firstUnreadId}
               isHighlighted={message.id === targetMessageId}
