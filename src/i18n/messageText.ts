@@ -11,11 +11,9 @@ export function getMemberName(profiles: Profiles, userId: string, t: TFunction):
   return profile ? getProfileName(profile, t) : t('chats.unknownUser');
 }
 
-/** A missed call is described as unanswered when `readerId` is its caller. */
-export function describeMessage(message: Message, profiles: Profiles, t: TFunction, readerId?: string): string {
+export function describeMessage(message: Message, profiles: Profiles, t: TFunction): string {
   const { kind, systemEvent, call } = message;
   if (message.state === 'recalled') return t('chats.recalled');
-  if (call?.outcome === 'missed' && message.senderId === readerId) return t('chats.callOutcomes.unanswered');
   if (call) return t(`chats.callOutcomes.${call.outcome}`);
   if (systemEvent) {
     const targetNames = (systemEvent.targetIds ?? []).map((userId) => getMemberName(profiles, userId, t));

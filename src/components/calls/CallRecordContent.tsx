@@ -2,11 +2,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LAYOUT } from '../../config/designTokens';
-import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useCallStarter } from '../../hooks/useCallStarter';
 import { useChat } from '../../hooks/useChat';
-import { describeMessage } from '../../i18n/messageText';
 import { formatCallDuration } from '../../utils/callDuration';
 import { PressableSurface } from '../common/PressableSurface';
 import { ThemedIcon } from '../common/ThemedIcon';
@@ -15,7 +13,6 @@ import type { BubbleContentProps } from '../conversation/bubbleContentProps';
 
 export function CallRecordContent({ message, tone, onLongPress }: BubbleContentProps): ReactNode {
   const { t } = useAppTranslation();
-  const { userId } = useAccountClient();
   const startCall = useCallStarter();
   const peer = useChat(message.conversationId)?.peer;
   const { outcome, durationSec } = message.call!;
@@ -36,10 +33,10 @@ export function CallRecordContent({ message, tone, onLongPress }: BubbleContentP
       />
       <View style={styles.text}>
         <ThemedText variant="label" tone={tone}>
-          {describeMessage(message, {}, t, userId)}
+          {t(`chats.callOutcomes.${outcome}`)}
         </ThemedText>
         <ThemedText variant="detail" tone={tone}>
-          {formatCallDuration(durationSec)} · {t(message.senderId === userId ? 'calls.callAgain' : 'calls.callBack')}
+          {formatCallDuration(durationSec)} · {t('calls.callBack')}
         </ThemedText>
       </View>
     </PressableSurface>
