@@ -181,6 +181,7 @@ test('pasted and dropped files are previewed, and a large photo gets a thumbnail
 
   await dispatchFile('paste', 'photo.jpg', 'image/jpeg', [...buffer]);
   await expect(page.getByRole('dialog').locator('img')).toBeVisible();
+  await expect(getButton(page.getByRole('dialog'), 'Send')).toBeFocused();
   await dispatchFile('drop', 'kept.txt', 'text/plain', [1]);
   await expect(page.getByRole('dialog')).toContainText('kept.txt');
   await dispatchFile('drop', 'removed.txt', 'text/plain', [2]);

@@ -7,6 +7,7 @@ import { useAppTranslation } from '../../context/TranslationContext';
 import { GlassCard } from './GlassCard';
 import { ScrollColumn } from './ScrollColumn';
 import { ThemedText } from './ThemedText';
+import { useIsShortWindow } from './useIsShortWindow';
 
 export function BrandMark(): ReactNode {
   const { t } = useAppTranslation();
@@ -30,12 +31,13 @@ export function BrandPanel({
   children,
 }: PropsWithChildren<{ title: string; helpText: string; hasMark?: boolean }>): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   return (
     <ScrollColumn
       role="main"
       contentContainerStyle={[styles.content, { paddingTop: top + 24, paddingBottom: bottom + 48 }]}
     >
-      {hasMark && <BrandMark />}
+      {hasMark && !isShortWindow && <BrandMark />}
       <GlassCard style={styles.card}>
         <View style={styles.heading}>
           <ThemedText role="heading" variant="title">

@@ -1,6 +1,14 @@
 // A bordered text input with an optional icon, a trailing control and a focus ring.
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 import { CORNER_RADIUS, FONT_FAMILY, LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import type { IconName } from '../../types/overlays';
@@ -43,6 +51,8 @@ export function InputBox({
         aria-label={label}
         placeholderTextColor={palette.text.secondary}
         keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+        // On desktop, Enter would otherwise leave no element focused.
+        blurOnSubmit={Platform.OS === 'web' ? false : undefined}
         {...props}
         onFocus={(event) => {
           setIsFocused(true);
