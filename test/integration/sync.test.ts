@@ -1,8 +1,10 @@
 import { createContactPair, readDocument, seedMessage } from '../support/accounts';
 import { Timestamp } from 'firebase-admin/firestore';
+import { createDeviceSession } from '../../functions/src/auth/deviceSessions';
 import { refreshPreview } from '../../functions/src/messaging/conversationPreview';
+import { SERVER_TIMESTAMP } from '../../src/types/backend';
 import { createOperationCounter } from '../support/operationCounter';
-import { startDevice, stopAllDevices } from '../support/testDevice';
+import { createNodeBackend, startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 
 afterEach(stopAllDevices);
@@ -58,6 +60,20 @@ test('resuming replaces a stalled connection', async () => {
   device.adapters.deviceStatus.setState({ isForeground: true });
   await waitUntil(() => expect(getBodies(getMessages())).toEqual(['while suspended']));
 });
+
+test('a write that precedes the start of sync does not break the connection', async () => {
+  const { alice, conversationId } = await createContactPair();
+  const { customToken } = await createDeviceSession(alice.email, { name: 'Test device', platform: 'desktop' });
+  const backend = createNodeBackend();
+  await backend.signIn(customToken);
+  const path = `conversations/${conversationId}/typingStates/${alice.id}`;
+  await Promise.all([
+    backend.commitWrites([{ path, fields: { userId: alice.id, serverUpdatedAt: SERVER_TIMESTAMP } }]),
+    backend.setNetworkEnabled(true),
+  ]);
+  expect(await backend.getDocument(path)).toMatchObject({ userId: alice.id });
+  await backend.signOut();
+}, 15_000);
 
 test('a listener that does not deliver the previewed message is replaced', async () => {
   const { alice, bob, conversationId } = await createContactPair();

@@ -57,6 +57,7 @@ function subscribeWithRetry(attachListener: (onError: () => void) => Unsubscribe
 }
 
 export function createFirebaseBackend({ app, auth, firestore, functions }: FirebaseConnection): Backend {
+  let isNetworkEnabled = true;
   return {
     async signIn(customToken) {
       await signInWithCustomToken(auth, customToken);
@@ -112,6 +113,11 @@ export function createFirebaseBackend({ app, auth, firestore, functions }: Fireb
           next: (snapshot) => onUpdate(toQueryUpdate(snapshot)),
         }),
       ),
-    setNetworkEnabled: (isEnabled) => (isEnabled ? enableNetwork(firestore) : disableNetwork(firestore)),
+    async setNetworkEnabled(isEnabled) {
+      // On an enabled client, enableNetwork starts each open stream a second time, which fails the SDK permanently.
+      if (isEnabled === isNetworkEnabled) return;
+      isNetworkEnabled = isEnabled;
+      await (isEnabled ? enableNetwork(firestore) : disableNetwork(firestore));
+    },
   };
 }
