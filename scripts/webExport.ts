@@ -4,9 +4,6 @@ import { build } from 'esbuild';
 import { getManifest } from 'workbox-build';
 import { PROJECT_ROOT, runProcess } from './processes';
 
-/** Scripts and assets, whose names contain a hash of their content. */
-export const HASHED_FILE_PATTERN = /^\/?(_expo\/static|assets)\//;
-
 export async function buildNotificationWorker(outputDirectory: string): Promise<void> {
   await build({
     entryPoints: [path.join(PROJECT_ROOT, 'src/serviceWorker/notificationWorker.ts')],
@@ -32,7 +29,6 @@ export async function exportWebApp(projectDirectory: string, extraArguments: str
     globDirectory: outputDirectory,
     globPatterns: ['**/*'],
     globIgnores: ['**/*.map', 'metadata.json'],
-    dontCacheBustURLsMatching: HASHED_FILE_PATTERN,
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
   });
   await build({

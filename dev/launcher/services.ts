@@ -4,7 +4,6 @@ import { rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import path from 'node:path';
 import sirv from 'sirv';
-import { HASHED_FILE_PATTERN } from '../../scripts/webExport';
 import { startInbox } from '../inbox/inboxServer';
 import type { ServiceAddresses } from '../ports';
 import { DEMO_ACCOUNTS } from '../seed/demoAccounts';
@@ -12,6 +11,9 @@ import { startEmulators } from './emulators';
 import { addShutdownTask } from './lifecycle';
 import { checkPrerequisites } from './prerequisites';
 import { configureAdminSdk, DATA_DIRECTORY, DEV_DIRECTORY, readServiceAddresses } from './settings';
+
+/** Scripts and assets, whose names contain a hash of their content. */
+const HASHED_FILE_PATTERN = /^\/(_expo\/static|assets)\//;
 
 export async function startServices({ shouldKeepData }: { shouldKeepData: boolean }): Promise<ServiceAddresses> {
   const addresses = readServiceAddresses();
