@@ -15,6 +15,13 @@ export interface KeyValueStore {
   getKeys(): Promise<readonly string[]>;
   /** A `null` value removes its key. The other values are stored all together or not at all. */
   writeEntries(entries: [key: string, value: string | null][]): Promise<void>;
+  /** On desktop, where closing a window aborts its unfinished writes. */
+  exitJournal?: {
+    /** Synchronous. The next `writeEntries` of a running app discards the journal. */
+    recordEntries(entries: [key: string, value: string | null][]): void;
+    /** Requires the instance lock. */
+    replayEntries(): Promise<void>;
+  };
 }
 
 export interface DeviceStatus {

@@ -83,6 +83,24 @@ test('acceptance 9: an edit reaches a second device, and a conflict keeps both t
   expect(await readServerBodies(account)).toEqual(['Newer text', 'Older text']);
 });
 
+test('a reload keeps text that was typed during an unfinished local write', async ({ openDevice }) => {
+  const account = await createAccount();
+  await seedFavorite(account.id, buildNote({ title: 'Plan', bodyMarkdown: 'Draft' }));
+  const page = await openDevice(account);
+  // These listeners run before the app's own.
+  await page.addInitScript(() => {
+    for (const text of [' one', ' two'])
+      addEventListener('pagehide', () => document.execCommand('insertText', false, text), { capture: true });
+  });
+  await page.reload();
+  await openFavorite(page, 'Plan');
+  await getNoteBody(page).press('End');
+  await page.reload();
+  await expect(getNoteBody(page)).toHaveValue('Draft one two');
+  await expect.poll(() => readServerBodies(account)).toEqual(['Draft one two']);
+  expect(await page.evaluate(() => localStorage.length)).toBe(0);
+});
+
 test('shortcuts format, undo and preview; switching notes saves; Delete asks first', async ({ openDevice }) => {
   const account = await createAccount();
   const otherBody = '![map](https://example.test/map.png) [call](tel:123)\n(c) -- "x"';

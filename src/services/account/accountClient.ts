@@ -36,6 +36,10 @@ export async function createAccountClient(adapters: Adapters, session: DeviceSes
   const notifications = createNotificationService(core, { messaging, contacts, calls });
   const services = { profile, contacts, messaging, favorites, media, calls, notifications };
   const serviceList: AccountService[] = Object.values(services);
+  // Subscribed after the services, which store unsaved text when the app leaves the foreground.
+  core.addCleanup(
+    adapters.deviceStatus.subscribe(({ isForeground }) => isForeground || core.storage.journalPendingRows()),
+  );
 
   await Promise.all([
     core.clock.loadMeasurement(),

@@ -41,6 +41,7 @@ export function createSessionController(adapters: Adapters): SessionController {
   }
 
   async function restoreSession(): Promise<void> {
+    await adapters.keyValueStore.exitJournal?.replayEntries();
     const session = await readStoredSession(adapters);
     if (session) return replaceState({ status: 'signedIn', client: await createAccountClient(adapters, session) });
     await replaceState({ status: 'signedOut' });

@@ -20,6 +20,8 @@ export interface AccountStorage {
   writeValue(key: string, value: unknown): Promise<boolean>;
   /** `evictCache` runs after a rejected write and resolves to whether it removed anything. */
   setEvictionHandler(evictCache: () => Promise<boolean>): void;
+  /** Copies the pending values to the store's exit journal. */
+  journalPendingRows(): void;
   /** Stores the pending values and ignores later writes. */
   closeStorage(): Promise<void>;
 }
@@ -34,11 +36,15 @@ export function createAccountStorage(keyValueStore: KeyValueStore, userId: strin
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let isClosed = false;
 
+  function getPendingEntries(): [string, string | null][] {
+    return [...pendingRows].map(([key, json]) => [accountPrefix + key, json]);
+  }
+
   async function writePendingRows(): Promise<boolean> {
     const rows = [...pendingRows];
     if (rows.length === 0) return true;
     try {
-      await keyValueStore.writeEntries(rows.map(([key, json]) => [accountPrefix + key, json]));
+      await keyValueStore.writeEntries(getPendingEntries());
     } catch {
       return !isClosed && (await evictCache()) && writePendingRows();
     }
@@ -83,6 +89,9 @@ export function createAccountStorage(keyValueStore: KeyValueStore, userId: strin
     },
     setEvictionHandler(handler) {
       evictCache = handler;
+    },
+    journalPendingRows() {
+      if (pendingRows.size > 0) keyValueStore.exitJournal?.recordEntries(getPendingEntries());
     },
     async closeStorage() {
       isClosed = true;
