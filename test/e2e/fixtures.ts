@@ -1,6 +1,6 @@
 // The `openDevice` fixture: one browser profile per device. A page error or an outside request fails the test.
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
-import { closeDevice, setOnline, signIn } from '../support/browser';
+import { closeDevice, createDeviceContext, setOnline, signIn } from '../support/browser';
 import { addresses } from '../support/emulatorEnvironment';
 
 /** The Firestore SDK requests this when a stream fails. Chromium's resolver rules block it. */
@@ -14,7 +14,7 @@ export const test = base.extend<{ openDevice: OpenDevice }>({
     const violations: string[] = [];
 
     await provideFixture(async (account, options) => {
-      const context = await browser.newContext(options);
+      const context = await createDeviceContext(browser, options);
       context.on('weberror', (error) => violations.push(`Page error: ${error.error().stack}`));
       context.on('request', (request) => {
         const { protocol, hostname, pathname } = new URL(request.url());

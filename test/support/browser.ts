@@ -1,7 +1,7 @@
 // Chromium settings and user actions shared by the browser tests and the benchmark.
-import type { BrowserContext, Page } from '@playwright/test';
+import type { Browser, BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
 import { findChromium } from '../../dev/launcher/prerequisites';
-import { fetchSignInCode } from './accounts';
+import { database, fetchSignInCode } from './accounts';
 import { addresses } from './emulatorEnvironment';
 
 export const APP_URL = `http://${addresses.host}:${addresses.ports.app}`;
@@ -95,8 +95,25 @@ export async function setOnline(page: Page, isOnline: boolean) {
   });
 }
 
-/** Navigates away first, so that the app detaches its listeners: the emulator runs every attached query on each write. */
+const deviceIdsByContext = new WeakMap<BrowserContext, string[]>();
+
+/** A browser profile whose device sessions `closeDevice` revokes. */
+export async function createDeviceContext(browser: Browser, options?: BrowserContextOptions) {
+  const context = await browser.newContext(options);
+  const deviceIds: string[] = [];
+  deviceIdsByContext.set(context, deviceIds);
+  context.on('response', async (response) => {
+    if (!response.url().endsWith('/verifyCode')) return;
+    const { result } = await response.json().catch(() => ({}));
+    if (result) deviceIds.push(result.session.deviceId);
+  });
+  return context;
+}
+
+/** The emulator keeps the listeners of a reloaded or disconnected page, and runs them on each write until they are denied. */
 export async function closeDevice(context: BrowserContext) {
   await Promise.all(context.pages().map((page) => page.goto('about:blank')));
   await context.close();
+  for (const deviceId of deviceIdsByContext.get(context) ?? [])
+    await database.doc(`deviceSessions/${deviceId}`).delete();
 }
