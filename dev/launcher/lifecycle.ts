@@ -34,7 +34,8 @@ export function superviseProcess(name: string, child: ChildProcess): void {
 export function runLauncher(main: () => Promise<number | void>): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => shutDown(130));
   const reportFailure = (error: Error): Promise<void> => {
-    console.error(`\n${process.env.DEBUG ? error.stack : error.message}`);
+    // Writing to a closed stderr raises another uncaught exception.
+    if (!isShuttingDown) console.error(`\n${process.env.DEBUG ? error.stack : error.message}`);
     return shutDown(1);
   };
   process.on('uncaughtException', reportFailure);
