@@ -16,7 +16,7 @@ const zones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['**/dist', 'dist-phone', '**/.expo', 'functions/lib', 'dev/data', 'test-results'] },
+  { ignores: ['**/dist', 'dist-phone', '**/.expo', 'functions/lib', 'dev/data', 'dev/public', 'test-results'] },
   expoConfig,
   {
     // The type checker covers these, and they parse every imported package.
