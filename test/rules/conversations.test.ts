@@ -10,6 +10,7 @@ import {
   serverTimestamp,
   setDoc,
   where,
+  writeBatch,
 } from 'firebase/firestore';
 import { setUpRulesEnvironment, USER_IDS } from '../support/rules';
 
@@ -23,21 +24,22 @@ const mergeFields = (path, fields) => (database) => setDoc(doc(database, path), 
 const listMessages = (id, startTime) => (database) =>
   getDocs(query(collection(database, `conversations/${id}/messages`), where('serverAt', '>=', startTime)));
 
-const createMessage =
-  (conversationId, overrides = {}, messageId?) =>
-  (database) =>
-    setDoc(doc(database, `conversations/${conversationId}/messages/${messageId ?? randomUUID()}`), {
-      conversationId,
-      senderId: USER_IDS.owner,
-      kind: 'text',
-      body: 'hi',
-      state: 'sent',
-      createdAt: new Date(),
-      clientSequence: 1,
-      serverAt: serverTimestamp(),
-      serverUpdatedAt,
-      ...overrides,
-    });
+const getMessageReference = (database, conversationId, messageId = randomUUID()) =>
+  doc(database, `conversations/${conversationId}/messages/${messageId}`);
+const buildMessage = (conversationId, overrides) => ({
+  conversationId,
+  senderId: USER_IDS.owner,
+  kind: 'text',
+  body: 'hi',
+  state: 'sent',
+  createdAt: new Date(),
+  clientSequence: 1,
+  serverAt: serverTimestamp(),
+  serverUpdatedAt,
+  ...overrides,
+});
+const createMessage = (conversationId, overrides?, messageId?) => (database) =>
+  setDoc(getMessageReference(database, conversationId, messageId), buildMessage(conversationId, overrides));
 const createOwnMessage = (conversationId) => (database, role) =>
   createMessage(conversationId, { senderId: USER_IDS[role] ?? USER_IDS.owner })(database);
 
@@ -84,6 +86,12 @@ describe('memberships', () => {
   test('members read one, and only its user moves the read marker', async () => {
     expect(await getAllowedRoles(readPath(OWN_MEMBERSHIP))).toEqual(MEMBERS);
     expect(await getAllowedRoles(mergeFields(OWN_MEMBERSHIP, marker))).toEqual(['owner']);
+  });
+
+  test('a marker moves to a later commit with a lower sequence', async () => {
+    const path = `conversations/accepted/members/${USER_IDS.owner}`;
+    const laterMarker = { ...marker, lastReadAt: new Date(20_000), lastReadSequence: 1 };
+    expect(await getAllowedRoles(mergeFields(path, laterMarker))).toEqual(['owner']);
   });
 
   test('a collection group query returns only the caller’s own', async () => {
@@ -146,6 +154,17 @@ describe('messages', () => {
     ['an extra field', { extraField: 1 }],
   ])('a message with %s is denied', async (_name, overrides) => {
     expect(await isAllowed('owner', createMessage('group', overrides))).toBe(false);
+  });
+
+  test('a shared commit is allowed only if every message has the caller’s senderId', async () => {
+    const commitMessages = (senderIds) => (database) => {
+      const batch = writeBatch(database);
+      for (const senderId of senderIds)
+        batch.set(getMessageReference(database, 'accepted'), buildMessage('accepted', { senderId }));
+      return batch.commit();
+    };
+    expect(await getAllowedRoles(commitMessages([USER_IDS.owner, USER_IDS.owner]))).toEqual(['owner']);
+    expect(await getAllowedRoles(commitMessages([USER_IDS.owner, USER_IDS.member]))).toEqual([]);
   });
 
   test('a body of 4,000 emoji with skin tones is allowed', async () => {

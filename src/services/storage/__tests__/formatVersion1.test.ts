@@ -1,7 +1,10 @@
 import { createFakeAdapters } from '../../../../test/fakes/fakeAdapters';
 import { createMemoryBackend } from '../../../../test/fakes/memoryBackend';
+import { compareMessages } from '../../../utils/messages';
 import { createAccountClient } from '../../account/accountClient';
 import { readStoredSession } from '../../auth/sessionStorage';
+import { openMessagePageStore } from '../../messaging/messagePageStore';
+import { createAccountStorage } from '../accountStorage';
 
 const MESSAGE = { conversationId: 'chat', senderId: 'user', kind: 'text', createdAt: 5, clientSequence: 1 };
 
@@ -52,4 +55,13 @@ test('a version 1 local store opens with its messages, outbox, drafts, settings 
   expect(messaging.tables.prefs.getRecord('chat').pinned).toBe(true);
   expect(favorites.listFavorites()).toMatchObject([{ title: 'List', bodyMarkdown: '- [ ] Milk' }]);
   await disposeClient();
+});
+
+test('a stored cursor without a clientSequence follows every message of its serverAt', async () => {
+  const storage = createAccountStorage(createFakeAdapters().keyValueStore, 'user');
+  await storage.writeValue('messages/chat/index', { checkpoint: 5, olderCursor: { serverAt: 5, id: 'a' }, pages: [] });
+  const { olderCursor } = (await openMessagePageStore(storage, 'chat')).getRange();
+
+  expect(compareMessages({ serverAt: 5, clientSequence: 9, id: 'z' }, olderCursor)).toBeLessThan(0);
+  expect(compareMessages({ serverAt: 6, clientSequence: 0, id: 'a' }, olderCursor)).toBeGreaterThan(0);
 });
