@@ -40,6 +40,7 @@ export interface LocalCall {
   connectedAt: number | null;
   /** Set when `phase` is `ended`. */
   summary: CallSummary | null;
+  isEndedByUser: boolean;
   isMuted: boolean;
   isMinimized: boolean;
   outputId: string;

@@ -12,7 +12,7 @@ import { MinimizedCallCard } from './MinimizedCallCard';
 import { OngoingCallView } from './OngoingCallView';
 
 export function CallLayer(props: CallViewProps): ReactNode {
-  const { phase, isMinimized, conversationId, peer, summary } = props.call;
+  const { phase, isMinimized, conversationId, peer, summary, isEndedByUser } = props.call;
   const { t } = useAppTranslation();
   const { openDetail } = useAppNavigation();
   const { showToast } = useOverlays();
@@ -20,7 +20,7 @@ export function CallLayer(props: CallViewProps): ReactNode {
   const acceptance = useAsyncAction();
   const hasEnded = phase === 'ended';
   const endReason =
-    summary && summary.outcome !== 'ended'
+    summary && summary.outcome !== 'ended' && !isEndedByUser
       ? t(`calls.endReasons.${summary.outcome}`, { name: peer.displayName })
       : undefined;
 

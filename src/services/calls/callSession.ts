@@ -60,7 +60,7 @@ interface CallSessionOptions {
 }
 
 export function createCallSession({ core, store, audio, initialCall, peer, onExit }: CallSessionOptions): CallSession {
-  const settings = { isMuted: false, isMinimized: false, outputId: DEFAULT_OUTPUT_ID };
+  const settings = { isEndedByUser: false, isMuted: false, isMinimized: false, outputId: DEFAULT_OUTPUT_ID };
   const timers: Partial<Record<'expiry' | 'renewal' | 'media' | 'dismissal', ReturnType<typeof setTimeout>>> = {};
   const cleanups: (() => void)[] = [];
   let call = initialCall;
@@ -234,7 +234,10 @@ export function createCallSession({ core, store, audio, initialCall, peer, onExi
       }
     },
     acceptCall: async () => session.acceptWithMedia(await audio.openMedia()),
-    leaveCall: () => exitWithAction('hangUp'),
+    leaveCall() {
+      settings.isEndedByUser = true;
+      exitWithAction('hangUp');
+    },
     setMuted(isMuted) {
       if (isActive) media?.mute(isMuted);
       updateSettings({ isMuted });
