@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BOX_SHADOW, CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
+import { useIsSplitView } from '../../hooks/useIsSplitView';
 import type { ToastRequest } from '../../types/overlays';
 import { IconButton } from '../common/IconButton';
 import { IconCircle } from '../common/IconCircle';
@@ -45,7 +46,7 @@ export function ToastCard({ toast, onClose }: { toast: ToastRequest; onClose(): 
     </>
   );
   return (
-    <View style={[styles.layer, { top: useSafeAreaInsets().top + 68 }]}>
+    <View style={[styles.layer, useIsSplitView() && styles.splitViewLayer, { top: useSafeAreaInsets().top + 68 }]}>
       <SlideIn
         fromEdge="top"
         role="alert"
@@ -73,6 +74,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  splitViewLayer: { left: LAYOUT.tabRailWidth + LAYOUT.listPaneWidth + LAYOUT.listGutter },
   toast: {
     width: '100%',
     maxWidth: 420,

@@ -117,8 +117,9 @@ export async function startNotificationController(
   for (const source of [store, sources.messaging.chatList, sources.contacts.links, sources.calls.store]) {
     core.addCleanup(source.subscribe(scheduleReconcile));
   }
+  store.subscribe(({ toast }) => toast && isOnScreen(toast) && store.setState({ toast: null }));
   // The user may have changed the permission in the system's settings.
-  core.addCleanup(deviceStatus.subscribe(() => enqueueTask(refreshPermission)));
+  core.addCleanup(deviceStatus.subscribe(({ isForeground }) => isForeground && enqueueTask(refreshPermission)));
   core.addCleanup(pushService.onMessage((message) => enqueueTask(() => handlePushMessage(message))));
   core.addCleanup(notifier.onOpen((openedNotification) => store.setState({ openedNotification })));
   startPushRegistration(core, store, pushService).catch(logNotificationError);
