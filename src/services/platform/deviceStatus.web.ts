@@ -9,16 +9,9 @@ function readStatus(): DeviceStatus {
 
 export function createDeviceStatus(): ReadonlyStore<DeviceStatus> {
   const store = createStore(readStatus);
-  let isPageShown = true;
-  window.addEventListener('pageshow', () => (isPageShown = true));
   for (const eventName of ['online', 'offline', 'focus', 'blur', 'visibilitychange', 'pageshow']) {
-    window.addEventListener(eventName, () => isPageShown && store.setState(readStatus()));
+    window.addEventListener(eventName, () => store.setState(readStatus()));
   }
-  // Going offline closes the Firestore streams, which the server would otherwise keep until they time out.
-  // The `visibilitychange` that can follow must not open them again.
-  window.addEventListener('pagehide', () => {
-    isPageShown = false;
-    store.setState({ isOnline: false, isForeground: false, isFocused: false });
-  });
+  window.addEventListener('pagehide', () => store.setState({ isForeground: false, isFocused: false }));
   return store;
 }
