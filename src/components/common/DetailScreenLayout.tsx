@@ -1,5 +1,5 @@
 // The frame of a screen above the tabs: Back, title, actions and, in the phone layout, the status banners.
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LAYOUT } from '../../config/designTokens';
@@ -21,15 +21,25 @@ interface DetailScreenLayoutProps {
   children: ReactNode;
 }
 
-export function DetailScreenLayout({ title, actions, children }: DetailScreenLayoutProps): ReactNode {
-  const { t } = useAppTranslation();
-  const { goBack } = useAppNavigation();
+/** The only part that renders when the pane's visibility changes. */
+function HeaderFrame({ children }: PropsWithChildren): ReactNode {
   const isSplitView = useIsSplitView();
   const isVisible = useIsPaneVisible();
   const headerRef = useInitialFocus(isVisible);
   return (
+    <View ref={headerRef} tabIndex={-1} style={[styles.divider, { borderBottomColor: usePalette().divider }]}>
+      {children}
+      {!isSplitView && isVisible && <StatusBanners />}
+    </View>
+  );
+}
+
+export function DetailScreenLayout({ title, actions, children }: DetailScreenLayoutProps): ReactNode {
+  const { t } = useAppTranslation();
+  const { goBack } = useAppNavigation();
+  return (
     <View style={[styles.screen, { paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomInset() }]}>
-      <View ref={headerRef} tabIndex={-1} style={[styles.divider, { borderBottomColor: usePalette().divider }]}>
+      <HeaderFrame>
         <View style={styles.header}>
           <IconButton icon="chevron-back" iconSize={24} label={t('common.back')} onPress={goBack} />
           {typeof title === 'string' ? (
@@ -41,8 +51,7 @@ export function DetailScreenLayout({ title, actions, children }: DetailScreenLay
           )}
           <View style={styles.actions}>{actions}</View>
         </View>
-        {!isSplitView && isVisible && <StatusBanners />}
-      </View>
+      </HeaderFrame>
       {children}
     </View>
   );

@@ -1,5 +1,5 @@
 // A round button with an icon and an accessible name.
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { LAYOUT, type TextTone } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
@@ -17,7 +17,7 @@ interface IconButtonProps extends PressableSurfaceProps {
   iconSize?: number;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   variant = 'plain',
@@ -40,7 +40,7 @@ export function IconButton({
       )}
     </PressableSurface>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

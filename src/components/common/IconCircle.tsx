@@ -1,12 +1,12 @@
 // A white icon on a gradient circle.
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DESTRUCTIVE_GRADIENT, PRIMARY_GRADIENT } from '../../config/designTokens';
 import type { IconName } from '../../types/overlays';
 import { GradientView } from './GradientView';
 import { ThemedIcon } from './ThemedIcon';
 
-export function IconCircle({
+export const IconCircle = memo(function IconCircle({
   icon,
   size,
   isDestructive,
@@ -23,6 +23,6 @@ export function IconCircle({
       <ThemedIcon name={icon} size={Math.round(size * 0.45)} tone="inverse" />
     </GradientView>
   );
-}
+});
 
 const styles = StyleSheet.create({ circle: { alignItems: 'center', justifyContent: 'center' } });

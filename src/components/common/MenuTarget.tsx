@@ -1,5 +1,5 @@
 // Opens a menu by long press, right-click, the menu key, or a button that appears on hover and on focus.
-import { useState, type ReactNode } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import {
   Platform,
   View,
@@ -64,7 +64,7 @@ export function MenuTarget({ getItems, style, buttonStyle, children }: MenuTarge
   return (
     <View
       style={style}
-      onPointerEnter={({ nativeEvent }) => setIsHovered(nativeEvent.pointerType === 'mouse')}
+      onPointerEnter={({ nativeEvent }) => startTransition(() => setIsHovered(nativeEvent.pointerType === 'mouse'))}
       onPointerLeave={() => setIsHovered(false)}
       // Only a browser distinguishes keyboard focus from the focus that a click gives.
       onFocus={({ target }) => setHasFocus((target as unknown as Partial<Element>).matches?.(':focus-visible') ?? true)}

@@ -1,5 +1,5 @@
 // A user's picture, or initials on a color that depends only on the id.
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { AVATAR_FILLS, FONT_STYLES } from '../../config/designTokens';
 import type { Chat } from '../../types/conversation';
@@ -13,7 +13,13 @@ export function getChatAvatarSubject({ id, title, peer }: Pick<Chat, 'id' | 'tit
   return peer ?? { id, displayName: title, avatarKey: null };
 }
 
-export function ProfileAvatar({ profile, size }: { profile: AvatarSubject; size: number }): ReactNode {
+export const ProfileAvatar = memo(function ProfileAvatar({
+  profile,
+  size,
+}: {
+  profile: AvatarSubject;
+  size: number;
+}): ReactNode {
   const backgroundColor = AVATAR_FILLS[parseInt(profile.id.slice(0, 2), 16) % AVATAR_FILLS.length];
   const { avatarKey } = profile;
   const initials = (
@@ -26,7 +32,7 @@ export function ProfileAvatar({ profile, size }: { profile: AvatarSubject; size:
       {avatarKey ? <AvatarImage key={avatarKey} avatarKey={avatarKey} fallback={initials} /> : initials}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: {

@@ -1,6 +1,6 @@
 // A virtualized list of cards with the list gutter, centered in wide panes.
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LAYOUT } from '../../config/designTokens';
 import { ListCell } from './ListCell';
@@ -9,6 +9,7 @@ import { ListCell } from './ListCell';
 const NO_POSITION_ANCHOR = { disabled: true };
 /** Fills the viewport in fewer layout passes than the default of two rows at a time. */
 const FIRST_DRAW_OPTIONS = { initialDrawBatchSize: 12 };
+const SCROLLING_DRAW_DISTANCE = 200;
 
 /** Wraps each row, header and footer of a `RowList`. */
 export function RowFrame({ children }: PropsWithChildren): ReactNode {
@@ -16,10 +17,13 @@ export function RowFrame({ children }: PropsWithChildren): ReactNode {
 }
 
 export function RowList<T>(props: FlashListProps<T>): ReactNode {
+  // The first frame has only the visible rows.
+  const [drawDistance, setDrawDistance] = useState(0);
   return (
     <FlashList
       CellRendererComponent={ListCell}
-      drawDistance={200}
+      drawDistance={drawDistance}
+      onLoad={() => setDrawDistance(SCROLLING_DRAW_DISTANCE)}
       overrideProps={FIRST_DRAW_OPTIONS}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_POSITION_ANCHOR}

@@ -1,5 +1,5 @@
 // The composer's Attach button and, on desktop, its paste and drop target.
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { NamedFile } from '../../types/media';
@@ -9,7 +9,11 @@ import { FileDropTarget } from './FileDropTarget';
 
 const AttachmentChooser = createLazyComponent(async () => (await import('./AttachmentChooser')).AttachmentChooser);
 
-export function AttachmentButton({ conversationId }: { conversationId: string }): ReactNode {
+export const AttachmentButton = memo(function AttachmentButton({
+  conversationId,
+}: {
+  conversationId: string;
+}): ReactNode {
   const { t } = useAppTranslation();
   const { openSheet } = useOverlays();
 
@@ -28,4 +32,4 @@ export function AttachmentButton({ conversationId }: { conversationId: string })
       <FileDropTarget onFiles={openChooser} />
     </>
   );
-}
+});
