@@ -8,19 +8,19 @@ import { useOverlays } from './useOverlays';
 
 export function useChatMenuItems(): (chat: Chat) => MenuItem[] {
   const { t } = useAppTranslation();
-  const { messaging } = useAccountClient();
+  const { messaging, loadLocalState } = useAccountClient();
   const { requestConfirmation } = useOverlays();
   return useCallback(
     ({ id, isPinned, isMuted }) => [
       {
         label: t(isPinned ? 'chats.unpin' : 'chats.pin'),
         icon: 'pin-outline',
-        onSelect: () => messaging.setPinned(id, !isPinned),
+        onSelect: () => loadLocalState().then(() => messaging.setPinned(id, !isPinned)),
       },
       {
         label: t(isMuted ? 'chats.unmute' : 'chats.mute'),
         icon: isMuted ? 'notifications-outline' : 'notifications-off-outline',
-        onSelect: () => messaging.setMuted(id, !isMuted),
+        onSelect: () => loadLocalState().then(() => messaging.setMuted(id, !isMuted)),
       },
       {
         label: t('chats.deleteLocally'),
@@ -32,10 +32,10 @@ export function useChatMenuItems(): (chat: Chat) => MenuItem[] {
             body: t('chats.clearHistoryBody'),
             confirmLabel: t('common.delete'),
             icon: 'trash-outline',
-            onConfirm: () => messaging.deleteChatLocally(id),
+            onConfirm: () => loadLocalState().then(() => messaging.deleteChatLocally(id)),
           }),
       },
     ],
-    [t, messaging, requestConfirmation],
+    [t, messaging, loadLocalState, requestConfirmation],
   );
 }

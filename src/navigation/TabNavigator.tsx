@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { createLazyComponent } from '../components/common/createLazyComponent';
+import { LocalStateGate } from '../components/common/LocalStateGate';
 import { Pane } from '../components/common/Pane';
 import { useIsSplitView } from '../hooks/useIsSplitView';
 import { ChatListScreen } from '../screens/ChatListScreen';
@@ -29,7 +30,11 @@ export function TabNavigator(): ReactNode {
       detachInactiveScreens={false}
       tabBar={(props) => <TabBar {...props} isRail={isRail} />}
       screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
-      screenLayout={({ route, children }) => <TabPane routeKey={route.key}>{children}</TabPane>}
+      screenLayout={({ route, children }) => (
+        <TabPane routeKey={route.key}>
+          {route.name === 'Chats' ? children : <LocalStateGate>{children}</LocalStateGate>}
+        </TabPane>
+      )}
     >
       <Tab.Screen name="Chats" component={ChatListScreen} />
       <Tab.Screen name="Contacts" component={ContactListScreen} />

@@ -5,6 +5,7 @@ import { ChatRow } from '../components/chats/ChatRow';
 import { ActionButton } from '../components/common/ActionButton';
 import { createLazyComponent } from '../components/common/createLazyComponent';
 import { EmptyState, LoadingState } from '../components/common/EmptyState';
+import { LocalStateGate } from '../components/common/LocalStateGate';
 import { RowList } from '../components/common/RowList';
 import { SearchField } from '../components/common/SearchField';
 import { TabScreenLayout } from '../components/common/TabScreenLayout';
@@ -16,13 +17,15 @@ import { useDeviceStatus } from '../hooks/useDeviceStatus';
 
 const GlobalSearchResults = createLazyComponent(async () => (await import('./ChatSearchScreen')).GlobalSearchResults);
 
+function FirstSyncStatus(): ReactNode {
+  const { t } = useAppTranslation();
+  const isOnline = useDeviceStatus('isOnline');
+  return isOnline ? <LoadingState /> : <EmptyState icon="cloud-offline-outline" text={t('chats.firstSyncOffline')} />;
+}
+
 function EmptyChatList(): ReactNode {
   const { t } = useAppTranslation();
   const { openTab } = useAppNavigation();
-  const hasSynced = useStore(useAccountClient().messaging.chatList, (state) => state.hasSynced);
-  const isOnline = useDeviceStatus('isOnline');
-  if (!hasSynced)
-    return isOnline ? <LoadingState /> : <EmptyState icon="cloud-offline-outline" text={t('chats.firstSyncOffline')} />;
   return (
     <EmptyState icon="chatbubbles-outline" text={t('chats.empty')}>
       <ActionButton isCompact label={t('chats.findPeople')} onPress={() => openTab('Contacts')} />
@@ -42,15 +45,18 @@ function SelectableChatRow(props: Omit<ComponentProps<typeof ChatRow>, 'isSelect
 }
 
 function ChatRows(): ReactNode {
-  const chats = useStore(useAccountClient().messaging.chatList, (state) => state.listedChats);
+  const { chatList } = useAccountClient().messaging;
+  const chats = useStore(chatList, (state) => state.listedChats);
+  const hasSynced = useStore(chatList, (state) => state.hasSynced);
   const getMenuItems = useChatMenuItems();
 
-  if (chats.length === 0) return <EmptyChatList />;
+  if (chats.length === 0) return hasSynced ? <EmptyChatList /> : <FirstSyncStatus />;
   return (
     <SelectedIdProvider>
       <RowList
         data={chats}
         keyExtractor={(chat) => chat.id}
+        ListFooterComponent={hasSynced ? undefined : FirstSyncStatus}
         renderItem={({ item }) => <SelectableChatRow chat={item} getMenuItems={getMenuItems} />}
       />
     </SelectedIdProvider>
@@ -72,7 +78,11 @@ export function ChatListScreen(): ReactNode {
         onBlur={() => setIsFieldFocused(false)}
       />
       {/* Mounted on focus, so the index is built before the first character. */}
-      {(hasQuery || isFieldFocused) && <GlobalSearchResults query={query} />}
+      {(hasQuery || isFieldFocused) && (
+        <LocalStateGate>
+          <GlobalSearchResults query={query} />
+        </LocalStateGate>
+      )}
       {!hasQuery && <ChatRows />}
     </TabScreenLayout>
   );

@@ -92,10 +92,13 @@ export interface Chat {
   title: string;
   /** The other user of a direct chat. */
   peer: PublicProfile | null;
+  /** By user id. A group's profiles include its former members. */
+  profiles: Record<string, PublicProfile>;
   memberCount: number;
   lastMessage: Message | null;
   lastActivityAt: number;
   unreadCount: number;
+  /** Truncated like a preview. */
   draftText: string;
   isPinned: boolean;
   isMuted: boolean;

@@ -19,11 +19,13 @@ export interface AccountClient extends AccountCore {
   media: MediaService;
   calls: CallService;
   notifications: NotificationService;
-  startSync(): void;
+  /** Must resolve before any use of the client other than showing the profile and the chat list. */
+  loadLocalState(): Promise<void>;
+  startSync(): Promise<void>;
   disposeClient(): Promise<void>;
 }
 
-/** Resolves once the local state is loaded, without using the network. */
+/** Resolves once the chat list can be shown, without using the network. */
 export async function createAccountClient(adapters: Adapters, session: DeviceSession): Promise<AccountClient> {
   const abortController = new AbortController();
   const core = createAccountCore(adapters, session, abortController.signal);
@@ -31,7 +33,7 @@ export async function createAccountClient(adapters: Adapters, session: DeviceSes
   const contacts = createContactService(core);
   const messaging = createMessagingService(core, contacts);
   const favorites = createFavoriteService(core);
-  const media = createMediaService(core, { profile, messaging, favorites });
+  const media = createMediaService(core, { profile, contacts, messaging, favorites });
   const calls = createCallService(core, { contacts });
   const notifications = createNotificationService(core, { messaging, contacts, calls });
   const services = { profile, contacts, messaging, favorites, media, calls, notifications };
@@ -41,20 +43,29 @@ export async function createAccountClient(adapters: Adapters, session: DeviceSes
     adapters.deviceStatus.subscribe(({ isForeground }) => isForeground || core.storage.journalPendingRows()),
   );
 
-  await Promise.all([
+  async function loadTables(): Promise<void> {
+    await Promise.all([core.writeQueue.loadWrites(), ...serviceList.map((service) => service.loadLocalState?.())]);
+    messaging.chatList.observeTables();
+  }
+
+  let loadResult: Promise<void> | undefined;
+  const loadLocalState = (): Promise<void> => (loadResult ??= loadTables());
+  const [hasSnapshot] = await Promise.all([
+    messaging.chatList.restoreSnapshot(),
     core.clock.loadMeasurement(),
-    core.writeQueue.loadWrites(),
-    ...serviceList.map((service) => service.loadLocalState?.()),
+    profile.loadProfile(),
   ]);
-  messaging.chatList.rebuildList();
+  if (!hasSnapshot) await loadLocalState();
 
   return {
     ...core,
     ...services,
-    startSync() {
+    loadLocalState,
+    async startSync() {
       startConnectionMonitor(core);
       core.writeQueue.startSending();
-      serviceList.forEach((service) => service.startSync?.());
+      await messaging.showRecentChats();
+      if (!core.signal.aborted) serviceList.forEach((service) => service.startSync?.());
     },
     async disposeClient() {
       abortController.abort();

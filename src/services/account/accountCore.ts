@@ -21,7 +21,7 @@ export interface AccountCore extends DeviceSession {
 }
 
 export interface AccountService {
-  /** Reads what the first screen needs from the local store. It delays start-up, so other data loads on demand. */
+  /** Every screen but the chat list waits for it, so large or rarely used data loads on demand instead. */
   loadLocalState?(): Promise<unknown>;
   /** Attaches listeners and resumes queued work. Runs after the first paint, offline too. */
   startSync?(): void;

@@ -10,6 +10,7 @@ const STORAGE_KEY = 'profile';
 export interface ProfileService extends AccountService {
   /** `user` is `null` until Profile Setup is complete. */
   store: ReadonlyStore<{ user: User | null }>;
+  loadProfile(): Promise<void>;
   storeUser(user: User): void;
   /** Creates the profile or changes its handle. Needs a connection. */
   saveProfile(profile: Pick<User, 'displayName' | 'handle'>): Promise<void>;
@@ -29,7 +30,7 @@ export function createProfileService(core: AccountCore): ProfileService {
   return {
     store,
     storeUser,
-    async loadLocalState() {
+    async loadProfile() {
       store.setState({ user: await core.storage.readValue<User>(STORAGE_KEY) });
     },
     startSync() {

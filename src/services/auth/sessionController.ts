@@ -23,7 +23,7 @@ export interface SessionController {
   requestCode(email: string, language: string): Promise<void>;
   verifyCode(email: string, code: string): Promise<void>;
   completeSignIn(result: SignInResult): Promise<void>;
-  /** Loads Firebase and starts the signed-in client's sync. The interface calls it after its first paint. */
+  /** Loads the local state and Firebase, and starts the client's sync. The interface calls it after its first paint. */
   connectClient(): Promise<void>;
   signOut(): Promise<void>;
 }
@@ -39,6 +39,8 @@ export function createSessionController(adapters: Adapters): SessionController {
     store.setState(state, true);
     await client?.disposeClient();
   }
+
+  const reportFailure = (error: unknown): Promise<void> => replaceState({ status: 'failed', error });
 
   async function restoreSession(): Promise<void> {
     await adapters.keyValueStore.exitJournal?.replayEntries();
@@ -73,9 +75,7 @@ export function createSessionController(adapters: Adapters): SessionController {
   }
 
   adapters.instanceLock.requestLock((isHeld) => {
-    runTransition(() => (isHeld ? restoreSession() : replaceState({ status: 'openElsewhere' }))).catch(
-      (error: unknown) => replaceState({ status: 'failed', error }),
-    );
+    runTransition(() => (isHeld ? restoreSession() : replaceState({ status: 'openElsewhere' }))).catch(reportFailure);
   });
 
   return {
@@ -90,6 +90,9 @@ export function createSessionController(adapters: Adapters): SessionController {
       const { client } = store.getState();
       if (!client || connectedClients.has(client)) return;
       connectedClients.add(client);
+      await client
+        .loadLocalState()
+        .catch((error: unknown) => (client.signal.aborted ? undefined : reportFailure(error)));
       const authenticatedUserId = await backend.getAuthenticatedUserId();
       if (client.signal.aborted) return;
       // Lost credentials are not a revocation: the outbox stays for the same user's next sign-in.
@@ -97,11 +100,11 @@ export function createSessionController(adapters: Adapters): SessionController {
         await replaceState({ status: 'signedOut' });
         return stopNotifications(adapters);
       }
-      client.startSync();
       const unsubscribe = backend.subscribeToDocument(`deviceSessions/${client.deviceId}`, (deviceSession) => {
         if (!deviceSession) void runTransition(() => endSession(client, false));
       });
       client.addCleanup(unsubscribe);
+      await client.startSync();
     },
     async signOut() {
       const { client } = store.getState();

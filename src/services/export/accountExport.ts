@@ -68,8 +68,7 @@ async function writeChats(
     const history = await readHistory(id);
     if (history.gap) gapTitles[history.gap].push(title);
     if (history.messages.length === 0 || signal.aborted) return;
-    const profiles = (client.contacts.links.getRecord(id) ?? client.messaging.tables.rosters.getRecord(id))?.profiles;
-    const messages = history.messages.map((message) => toExportedMessage(message, profiles ?? {}, t));
+    const messages = history.messages.map((message) => toExportedMessage(message, chat.profiles, t));
     const isComplete = history.gap === null;
     await zip.addFile(`${path}.txt`, formatTranscript(messages, t));
     await zip.addFile(

@@ -2,12 +2,14 @@
 import type { MediaDevice, MediaStore } from '../../types/media';
 import type { AccountCore } from '../account/accountCore';
 import type { ProfileService } from '../account/profileService';
+import type { ContactService } from '../contacts/contactService';
 import type { FavoriteService } from '../favorites/favoriteService';
 import type { MessagingService } from '../messaging/messagingService';
 import type { LocalFiles } from './localFiles';
 
 export interface MediaDependencies {
   profile: ProfileService;
+  contacts: ContactService;
   messaging: MessagingService;
   favorites: FavoriteService;
 }

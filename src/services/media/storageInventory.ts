@@ -1,8 +1,8 @@
-// Reads everything that an account stores on the device, and finds which chats and favorites use each file.
-import { sumBy } from 'es-toolkit/math';
-import type { ServerMessage } from '../../types/message';
+// Measures what an account stores on the device, and finds which chats and favorites use each file.
+import { partition } from 'es-toolkit/array';
 import { isMessageVisible } from '../messaging/chatTables';
-import { getPageKeyPrefix } from '../messaging/messagePageStore';
+import { isPageRow, readPageStatistics } from '../messaging/pageStatistics';
+import { measureRowBytes } from '../storage/accountStorage';
 import { DIRECTORY_CATEGORIES, getObjectName, type DirectoryName } from './filePaths';
 import type { StoredFile } from './localFiles';
 import type { MediaContext } from './mediaContext';
@@ -18,14 +18,15 @@ export interface StorageInventory {
   files: StoredFile[];
   /** By object name. */
   references: Map<string, ObjectReferences>;
-  rowBytes: number;
-  /** The part of `rowBytes` in message pages, by conversation id. */
+  /** The size of the message pages, by conversation id. */
   pageBytes: Map<string, number>;
 }
 
 /** Must run under `runExclusively`. */
-export async function readInventory({ core, files, messaging, favorites }: MediaContext): Promise<StorageInventory> {
-  const encoder = new TextEncoder();
+export async function readInventory(
+  { core, files, messaging, favorites }: MediaContext,
+  rowKeys: Promise<Set<string>>,
+): Promise<StorageInventory> {
   const references = new Map<string, ObjectReferences>();
   const pageBytes = new Map<string, number>();
 
@@ -37,27 +38,42 @@ export async function readInventory({ core, files, messaging, favorites }: Media
     return entry;
   }
 
-  function addRow([key, json]: [string, string]): number {
-    const bytes = key.length + encoder.encode(json).length;
-    const conversationId = key.split('/')[1] ?? '';
-    if (!key.startsWith(getPageKeyPrefix(conversationId))) return bytes;
-    pageBytes.set(conversationId, (pageBytes.get(conversationId) ?? 0) + bytes);
-    const messages = json.includes('"objectKey"') ? (JSON.parse(json) as ServerMessage[]) : [];
-    for (const message of messages) {
-      if (message.attachment && isMessageVisible(messaging.tables, message))
-        addReference(message.attachment.objectKey, conversationId);
-    }
-    return bytes;
-  }
-
   // A reference moves from the outbox to a page to a favorite. Reading in that order cannot miss one that is moving.
   for (const { attachment, conversationId, state } of messaging.tables.outbox.listRecords()) {
     if (attachment) addReference(attachment.objectKey, conversationId).isUnsent ||= state !== 'sent';
   }
-  const [storedFiles, rowBytes] = await Promise.all([
+  const [storedFiles, pages] = await Promise.all([
     files.listFiles(Object.keys(DIRECTORY_CATEGORIES) as DirectoryName[]),
-    core.storage.readRows('').then((rows) => sumBy([...rows], addRow)),
+    rowKeys.then((keys) => readPageStatistics(core.storage, keys)),
   ]);
+  for (const { conversationId, bytes, attachments } of pages) {
+    pageBytes.set(conversationId, (pageBytes.get(conversationId) ?? 0) + bytes);
+    for (const { objectKey, ...message } of attachments) {
+      if (isMessageVisible(messaging.tables, { ...message, conversationId })) addReference(objectKey, conversationId);
+    }
+  }
   for (const { objectKey } of await favorites.listAttachments()) addReference(objectKey).isFavorite = true;
-  return { files: storedFiles, references, rowBytes, pageBytes };
+  return { files: storedFiles, references, pageBytes };
+}
+
+/** The size of the rows among `keys` that `StorageInventory.pageBytes` does not count. */
+export async function measureOtherRows(
+  { core: { storage }, contacts, messaging, favorites }: MediaContext,
+  keys: Set<string>,
+): Promise<number> {
+  await favorites.loadFavorites();
+  const loadedTables = [contacts.links, favorites.tables.documents, ...Object.values(messaging.tables)];
+  const getRows = async (keyPrefix: string): Promise<Iterable<[string, string]>> =>
+    loadedTables.find(({ name }) => name === keyPrefix)?.serializeRows() ?? storage.readRows(keyPrefix);
+  // A chat's index shares its key prefix with its pages, so it is read singly.
+  const [indexKeys, tableKeys] = partition(
+    [...keys].filter((key) => !isPageRow(key)),
+    (key) => key.endsWith('/index'),
+  );
+  const keyPrefixes = new Set(tableKeys.map((key) => key.split('/', 1)[0]!));
+  const [indexRows, tables] = await Promise.all([
+    Promise.all(indexKeys.map(async (key) => [key, JSON.stringify(await storage.readValue(key))] as const)),
+    Promise.all([...keyPrefixes].map(getRows)),
+  ]);
+  return measureRowBytes([...new Map([...indexRows, ...tables.flatMap((rows) => [...rows])])]);
 }

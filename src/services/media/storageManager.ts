@@ -6,7 +6,7 @@ import type { Downloads } from './downloads';
 import { getMediaClearedKey, getObjectName, isAttachmentPath, parseObjectName } from './filePaths';
 import type { StoredFile } from './localFiles';
 import type { MediaContext } from './mediaContext';
-import { readInventory, type StorageInventory } from './storageInventory';
+import { measureOtherRows, readInventory, type StorageInventory } from './storageInventory';
 import { getFileReferences, isClearableCache, isClearableMedia, summarizeUsage } from './storageUsage';
 
 export interface StorageManager {
@@ -39,10 +39,13 @@ export function createStorageManager(context: MediaContext, downloads: Downloads
   }
 
   /** Runs `task` on a current inventory, after removing the unreferenced files from it. */
-  function withInventory<T>(task: (inventory: StorageInventory) => T | Promise<T>): Promise<T> {
+  function withInventory<T>(
+    task: (inventory: StorageInventory) => T | Promise<T>,
+    rowKeys = core.storage.listKeys(),
+  ): Promise<T> {
     return runExclusively(async () => {
       const initialStates = files.states.getState().records;
-      const inventory = await readInventory(context);
+      const inventory = await readInventory(context, rowKeys);
       function isUnreferenced(path: string): boolean {
         if (path.startsWith('partial/')) return !files.isBeingWritten(path);
         // A path that came into use during the read may belong to a message that the read missed.
@@ -55,7 +58,14 @@ export function createStorageManager(context: MediaContext, downloads: Downloads
   }
 
   return {
-    measureUsage: () => withInventory(summarizeUsage),
+    async measureUsage() {
+      const rowKeys = core.storage.listKeys();
+      const [inventory, otherRowBytes] = await Promise.all([
+        withInventory((currentInventory) => currentInventory, rowKeys),
+        rowKeys.then((keys) => measureOtherRows(context, keys)),
+      ]);
+      return summarizeUsage(inventory, otherRowBytes);
+    },
     removeUnreferencedFiles: () => withInventory(() => undefined),
     async clearCacheFiles() {
       await withInventory((inventory) => removeMatchingFiles(inventory, isClearableCache));

@@ -22,8 +22,9 @@ export function isClearableCache({ directory }: StoredFile): boolean {
   return DIRECTORY_CATEGORIES[directory] === 'cache' && directory !== 'partial';
 }
 
-export function summarizeUsage(inventory: StorageInventory): StorageUsage {
-  const categoryBytes = { messages: inventory.rowBytes, images: 0, files: 0, cache: 0 };
+export function summarizeUsage(inventory: StorageInventory, otherRowBytes: number): StorageUsage {
+  const rowBytes = otherRowBytes + sum([...inventory.pageBytes.values()]);
+  const categoryBytes = { messages: rowBytes, images: 0, files: 0, cache: 0 };
   const chats = new Map<string, ChatUsage>();
 
   function getChatUsage(conversationId: string): ChatUsage {

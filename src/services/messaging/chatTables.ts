@@ -13,6 +13,7 @@ import type { HiddenMessage, OutboxMessage, PendingReaction, ServerMessage } fro
 import { isMarkerAhead } from '../../utils/messages';
 import type { AccountCore } from '../account/accountCore';
 import { createRecordTable, getRecordId, type RecordTable } from '../storage/recordTable';
+import type { SyncQuery } from '../sync/checkpointedListener';
 import { createSyncedTable, type SyncedTable } from '../sync/syncedTable';
 
 /** Keyed by conversation id, except `hiddenMessages`, `outbox` and `pendingReactions`, which are keyed by message id. */
@@ -31,6 +32,10 @@ export type ChatTables = {
   pendingReactions: RecordTable<PendingReaction>;
 };
 
+export function createConversationQuery(userId: string): SyncQuery {
+  return { path: 'conversations', filters: [['memberIds', 'array-contains', userId]] };
+}
+
 export function createChatTables(core: AccountCore): ChatTables {
   const { storage, userId } = core;
   const createUserTable = <T extends { id: string }>(name: string): SyncedTable<T> =>
@@ -41,7 +46,7 @@ export function createChatTables(core: AccountCore): ChatTables {
   return {
     conversations: createSyncedTable<Conversation>(core, {
       name: 'conversations',
-      query: { path: 'conversations', filters: [['memberIds', 'array-contains', userId]] },
+      query: createConversationQuery(userId),
       getKey: getRecordId,
     }),
     memberships: createSyncedTable<Membership>(core, {
@@ -67,7 +72,10 @@ export function createChatTables(core: AccountCore): ChatTables {
 }
 
 /** False for a message that was deleted for this user or cleared from this device. */
-export function isMessageVisible(tables: ChatTables, message: ServerMessage): boolean {
+export function isMessageVisible(
+  tables: ChatTables,
+  message: Pick<ServerMessage, 'id' | 'conversationId' | 'serverAt'>,
+): boolean {
   const hiddenBefore = tables.prefs.getRecord(message.conversationId)?.hiddenBefore ?? 0;
   return (
     message.serverAt > hiddenBefore &&

@@ -4,6 +4,7 @@ import type { Conversation } from '../../types/conversation';
 import { compareMessages, isAfterMarker } from '../../utils/messages';
 import { createBatchedTask } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
+import { hasTableSynced } from '../sync/syncedTable';
 import { getSyncStartTime, isMessageVisible, type ChatTables } from './chatTables';
 import { isUnreadRangeLoaded } from './conversationSummary';
 import { createMessageQuery, type MessageHistory } from './messageHistory';
@@ -97,7 +98,7 @@ export function createConversationSync(
     const summary = tables.summaries.getRecord(conversation.id);
     if (summary) return summary.revision !== conversation.revision;
     // The first sync delivers the oldest chats first.
-    if (!conversation.lastMessage || !tables.conversations.syncStatus.getState().hasSynced) return false;
+    if (!conversation.lastMessage || !hasTableSynced(tables.conversations)) return false;
     const membership = tables.memberships.getRecord(conversation.id);
     return (
       recencyIndex < PREFETCHED_CHAT_COUNT ||

@@ -4,6 +4,7 @@ import type { MessageOrderKey, ServerMessage } from '../../types/message';
 import { mergeMessages, splitIntoPages } from '../../utils/messagePages';
 import { compareMessages, getOrderKey } from '../../utils/messages';
 import type { AccountStorage } from '../storage/accountStorage';
+import { writePage } from './pageStatistics';
 
 /** A cursor with these fields sorts after every message of its `serverAt`. */
 const MAX_ORDER_FIELDS = { clientSequence: Number.MAX_SAFE_INTEGER, id: '~' };
@@ -69,7 +70,7 @@ export async function openMessagePageStore(storage: AccountStorage, conversation
 
   function removeOldestPages(pageCount: number): void {
     if (pageCount === 0) return;
-    for (const page of index.pages.splice(0, pageCount)) void storage.writeValue(getPageKey(page), null);
+    for (const page of index.pages.splice(0, pageCount)) writePage(storage, getPageKey(page), null);
     index.olderCursor = index.pages[0]?.firstKey ?? { serverAt: index.checkpoint!, ...MAX_ORDER_FIELDS };
   }
 
@@ -88,7 +89,7 @@ export async function openMessagePageStore(storage: AccountStorage, conversation
         messages: !page || page.messages ? pageMessages : undefined,
         isMemoryOnly: page?.isMemoryOnly,
       };
-      if (!newPage.isMemoryOnly) void storage.writeValue(getPageKey(newPage), pageMessages);
+      if (!newPage.isMemoryOnly) writePage(storage, getPageKey(newPage), pageMessages);
       return newPage;
     });
     index.pages.splice(page ? index.pages.indexOf(page) : 0, 1, ...newPages);
@@ -139,7 +140,7 @@ export async function openMessagePageStore(storage: AccountStorage, conversation
       if (evictedPages.length === 0) return false;
       for (const page of evictedPages) {
         page.isMemoryOnly = true;
-        void storage.writeValue(getPageKey(page), null);
+        writePage(storage, getPageKey(page), null);
       }
       removeOldestPages(evictedPages.filter((page) => !page.messages).length);
       writeIndex();
@@ -149,7 +150,7 @@ export async function openMessagePageStore(storage: AccountStorage, conversation
       const boundaryPage = index.pages.findLast(({ firstKey }) => firstKey.serverAt <= time);
       const boundaryMessages = boundaryPage && (await readPage(boundaryPage));
       while ((index.pages.at(-1)?.firstKey.serverAt ?? time) > time)
-        void storage.writeValue(getPageKey(index.pages.pop()!), null);
+        writePage(storage, getPageKey(index.pages.pop()!), null);
       if (boundaryMessages)
         replacePage(
           boundaryPage,

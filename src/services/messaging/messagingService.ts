@@ -14,6 +14,7 @@ import { getPageKeyPrefix } from './messagePageStore';
 import { createOutbox, type Outbox } from './outbox';
 import type { ReactionSender } from './reactionSender';
 import { createReadMarkers, type ReadMarkers } from './readMarkers';
+import { fetchRecentChats } from './recentChats';
 import { startRosterSync } from './rosterSync';
 import { createTypingStates, type TypingStates } from './typingStates';
 
@@ -27,6 +28,8 @@ export interface MessagingService extends AccountService, ChatActions, ReadMarke
   getHistory(conversationId: string): MessageHistory;
   retainConversation: ConversationSync['retainConversation'];
   setReaction: ReactionSender['setReaction'];
+  /** On a new device, lists the most recent chats. It must settle before `startSync`, whose records are newer. */
+  showRecentChats(): Promise<void>;
   /** Resolves to `null` if the message is missing, denied or unreachable. The result may be hidden or cleared. */
   findMessage(conversationId: string, messageId: string): Promise<ServerMessage | null>;
   /** Every visible message of the conversation that is stored on this device, oldest first. */
@@ -73,6 +76,17 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
         for (const conversationId of conversationIds) void getHistory(conversationId).loadWindow();
       });
     },
+    async showRecentChats() {
+      if (chatList.getState().hasSynced) return;
+      tables.conversationStates.startSync();
+      tables.hiddenMessages.startSync();
+      const recentChats = await fetchRecentChats(core);
+      if (!recentChats) return;
+      tables.conversations.storeDocuments(recentChats.conversations);
+      tables.memberships.storeDocuments(recentChats.memberships);
+      contacts.links.storeDocuments(recentChats.links);
+      chatList.showPartialList(recentChats.conversations.map(({ id }) => id));
+    },
     startSync() {
       outbox.startSending();
       if (tables.pendingReactions.listRecords().length > 0)
@@ -87,6 +101,8 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
     },
     countUnsyncedItems: () => tables.outbox.listRecords().filter((message) => message.state !== 'sent').length,
     async readStoredMessages(conversationId) {
+      // Only a conversation with a summary has stored messages. On phones, each `readRows` lists every key.
+      if (!tables.summaries.getRecord(conversationId)) return [];
       const rows = await core.storage.readRows(getPageKeyPrefix(conversationId));
       return [...rows.values()]
         .flatMap((json) => JSON.parse(json) as ServerMessage[])

@@ -51,9 +51,8 @@ export function createNotificationEvents(
     if (!message || message.serverAt <= (newestMessageTimes.get(chat.id) ?? startTime)) return [];
     newestMessageTimes.set(chat.id, message.serverAt);
     if (!countsAsUnread(message, userId)) return [];
-    const isGroup = chat.kind === 'group';
-    const profiles = (isGroup ? tables.rosters : links).getRecord(chat.id)?.profiles ?? {};
-    return [buildMessageNotification(message, { groupTitle: isGroup ? chat.title : null, profiles }, format)];
+    const groupTitle = chat.kind === 'group' ? chat.title : null;
+    return [buildMessageNotification(message, { groupTitle, profiles: chat.profiles }, format)];
   }
 
   function collectRequests(format: NotificationFormat): EventNotification[] {

@@ -76,7 +76,6 @@ export function createSearchIndex(client: AccountClient, scopeId?: string): Sear
       const conversationIds = [...conversations.getState().records.keys()].filter(isInScope);
       const [missingFlags] = await Promise.all([
         Promise.all(conversationIds.map((id) => hasMissingHistory(client, id))),
-        // A conversation without a summary has no stored messages.
         Promise.all(conversationIds.filter(summaries.getRecord).map(indexConversation)),
         scopeId ? undefined : favorites.loadFavorites(),
       ]);

@@ -11,6 +11,7 @@ export const ACCOUNTS_KEY_PREFIX = `${STORAGE_KEY_PREFIX}accounts/`;
 export interface AccountStorage {
   status: ReadonlyStore<{ isWriteFailing: boolean }>;
   readValue<T>(key: string): Promise<T | null>;
+  listKeys(): Promise<Set<string>>;
   /** The JSON text of every row under `keyPrefix`. */
   readRows(keyPrefix: string): Promise<Map<string, string>>;
   /**
@@ -26,6 +27,11 @@ export interface AccountStorage {
   closeStorage(): Promise<void>;
 }
 
+/** The UTF-8 size of the rows, without the account's key prefix. */
+export function measureRowBytes(rows: [key: string, json: string][]): number {
+  return new TextEncoder().encode(rows.flat().join('')).length;
+}
+
 export function createAccountStorage(keyValueStore: KeyValueStore, userId: string): AccountStorage {
   const accountPrefix = `${ACCOUNTS_KEY_PREFIX}${userId}/`;
   const status = createStore(() => ({ isWriteFailing: false }));
@@ -38,6 +44,19 @@ export function createAccountStorage(keyValueStore: KeyValueStore, userId: strin
 
   function getPendingEntries(): [string, string | null][] {
     return [...pendingRows].map(([key, json]) => [accountPrefix + key, json]);
+  }
+
+  async function mergePendingRows(
+    keyPrefix: string,
+    entries: Promise<[string, string][]>,
+  ): Promise<Map<string, string>> {
+    const rowsPendingAtStart = [...pendingRows];
+    const rows = new Map((await entries).map(([key, json]) => [key.slice(accountPrefix.length), json]));
+    for (const [key, json] of [...rowsPendingAtStart, ...pendingRows]) {
+      if (json === null) rows.delete(key);
+      else if (key.startsWith(keyPrefix)) rows.set(key, json);
+    }
+    return rows;
   }
 
   async function writePendingRows(): Promise<boolean> {
@@ -72,15 +91,12 @@ export function createAccountStorage(keyValueStore: KeyValueStore, userId: strin
       const json = pendingRows.has(key) ? pendingRows.get(key) : await keyValueStore.getItem(accountPrefix + key);
       return json ? (JSON.parse(json) as T) : null;
     },
-    async readRows(keyPrefix) {
-      const rowsPendingAtStart = [...pendingRows];
-      const entries = await keyValueStore.getEntries(accountPrefix + keyPrefix);
-      const rows = new Map(entries.map(([key, json]) => [key.slice(accountPrefix.length), json]));
-      for (const [key, json] of [...rowsPendingAtStart, ...pendingRows]) {
-        if (json === null) rows.delete(key);
-        else if (key.startsWith(keyPrefix)) rows.set(key, json);
-      }
-      return rows;
+    readRows: (keyPrefix) => mergePendingRows(keyPrefix, keyValueStore.getEntries(accountPrefix + keyPrefix)),
+    async listKeys() {
+      const entries = keyValueStore
+        .getKeys()
+        .then((keys) => keys.filter((key) => key.startsWith(accountPrefix)).map((key): [string, string] => [key, '']));
+      return new Set((await mergePendingRows('', entries)).keys());
     },
     async writeValue(key, value) {
       if (isClosed) return false;

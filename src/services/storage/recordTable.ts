@@ -9,6 +9,8 @@ export interface RecordTable<T> extends ReadonlyStore<RecordState<T>> {
   loadRecords(): Promise<void>;
   getRecord(key: string): T | undefined;
   listRecords(): T[];
+  /** The table's rows as they are stored, without reading the store. */
+  serializeRows(): [key: string, json: string][];
   /** Updates the store at once. The result is that of `AccountStorage.writeValue`. */
   putRecords(records: T[]): Promise<boolean>;
   removeRecords(keys: string[]): Promise<boolean>;
@@ -41,6 +43,8 @@ export function createRecordTable<T>(
     },
     getRecord: (key) => store.getState().records.get(key),
     listRecords: () => [...store.getState().records.values()],
+    serializeRows: () =>
+      [...store.getState().records].map(([key, record]) => [`${name}/${key}`, JSON.stringify(record)]),
     putRecords: (records) => applyChanges(records.map((record) => [getKey(record), record])),
     removeRecords: (keys) =>
       applyChanges(keys.filter((key) => store.getState().records.has(key)).map((key) => [key, null])),
