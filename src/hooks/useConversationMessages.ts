@@ -3,6 +3,7 @@ import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useAccountClient } from '../context/AccountContext';
+import { useIsScreenClosed } from '../context/ScreenCacheContext';
 import type { HistoryState } from '../services/messaging/messageHistory';
 import type { Chat } from '../types/conversation';
 import type { Message } from '../types/message';
@@ -28,16 +29,17 @@ export function useConversationMessages({ id, isMember }: Pick<Chat, 'id' | 'isM
   );
   const pendingReactions = useStore(messaging.tables.pendingReactions, (state) => state.records);
 
-  useLayoutEffect(() => messaging.retainConversation(id), [messaging, id]);
+  const isClosed = useIsScreenClosed();
+  useLayoutEffect(() => (isClosed ? undefined : messaging.retainConversation(id)), [messaging, id, isClosed]);
   useEffect(() => {
-    if (!isMember) return;
+    if (!isMember || isClosed) return;
     let unsubscribe: (() => void) | undefined;
     const timer = setTimeout(() => (unsubscribe = messaging.subscribeToPeerMarkers(id)), PEER_MARKER_DELAY_MS);
     return () => {
       clearTimeout(timer);
       unsubscribe?.();
     };
-  }, [messaging, id, isMember]);
+  }, [messaging, id, isMember, isClosed]);
 
   const joinedMessages = useMemo(() => {
     if (outboxMessages.length === 0) return history.messages;

@@ -2,6 +2,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../context/AccountContext';
+import { useIsScreenClosed } from '../context/ScreenCacheContext';
 import type { Chat } from '../types/conversation';
 
 /** Keeps the listener's set-up out of the frame that opens the conversation. */
@@ -10,7 +11,7 @@ const SUBSCRIPTION_DELAY_MS = 150;
 export function usePeerTyping({ id, peer }: Chat): boolean {
   const { messaging } = useAccountClient();
   const [typedAt, setTypedAt] = useState(0);
-  const peerId = peer?.id;
+  const peerId = useIsScreenClosed() ? undefined : peer?.id;
   useEffect(() => {
     if (!peerId) return;
     let unsubscribe: (() => void) | undefined;

@@ -6,18 +6,21 @@ import { Pane } from '../components/common/Pane';
 import { useFocusRestoration } from '../components/common/screenFocus';
 import { LAYOUT } from '../config/designTokens';
 import { usePalette } from '../context/PaletteContext';
+import { PrerenderContext } from '../context/ScreenCacheContext';
 import { useIsSplitView } from '../hooks/useIsSplitView';
+import { useConversationCache, type ScreenDescriptor } from './useConversationCache';
 
-function DetailPane(props: PropsWithChildren<{ isVisible: boolean }>): ReactNode {
-  useFocusRestoration();
+function DetailPane({ isOpen, ...props }: PropsWithChildren<{ isOpen: boolean; isVisible: boolean }>): ReactNode {
+  useFocusRestoration(isOpen);
   return <Pane {...props} />;
 }
 
-/** `screens` is the stack from the bottom; the first is the tabs. */
-export function PaneLayout({ screens }: { screens: { key: string; element: ReactNode }[] }): ReactNode {
+/** `stack` starts with the tabs. */
+export function PaneLayout({ stack }: { stack: ScreenDescriptor[] }): ReactNode {
   const isSplitView = useIsSplitView();
   const { divider } = usePalette();
-  const [tabs, ...details] = screens;
+  const [tabs, ...details] = stack;
+  const { screens, prerenderConversation } = useConversationCache(tabs!, details);
   const hasDetail = details.length > 0;
   return (
     <View role="main" style={styles.panes}>
@@ -25,12 +28,12 @@ export function PaneLayout({ screens }: { screens: { key: string; element: React
         isVisible={isSplitView || !hasDetail}
         style={isSplitView ? [styles.listPane, { borderRightColor: divider }] : undefined}
       >
-        {tabs?.element}
+        <PrerenderContext value={prerenderConversation}>{tabs!.render()}</PrerenderContext>
       </Pane>
       <Pane isVisible={isSplitView || hasDetail} style={isSplitView ? styles.detailPane : undefined}>
         {isSplitView && !hasDetail && <BrandMark />}
-        {details.map(({ key, element }, index) => (
-          <DetailPane key={key} isVisible={index === details.length - 1}>
+        {screens.map(({ key, descriptor, element }) => (
+          <DetailPane key={key} isOpen={Boolean(descriptor)} isVisible={hasDetail && descriptor === details.at(-1)}>
             {element}
           </DetailPane>
         ))}

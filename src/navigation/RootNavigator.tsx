@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { CallOverlay } from '../components/calls/CallOverlay';
+import { LocalStateGate } from '../components/common/LocalStateGate';
 import { SkyBackground } from '../components/common/SkyBackground';
 import { OverlayHost } from '../components/overlays/OverlayHost';
 import { UpdatePrompt } from '../components/settings/UpdatePrompt';
@@ -29,14 +30,13 @@ export function RootNavigator(): ReactNode {
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         layout={({ state, descriptors, children }) =>
-          hasPanes ? (
-            <PaneLayout screens={state.routes.map(({ key }) => ({ key, element: descriptors[key]!.render() }))} />
-          ) : (
-            <>{children}</>
-          )
+          hasPanes ? <PaneLayout stack={state.routes.map(({ key }) => descriptors[key]!)} /> : <>{children}</>
         }
-        // A native transition shows two screens at once, so each needs its own background.
-        screenLayout={({ children }) => (hasPanes ? children : <SkyBackground>{children}</SkyBackground>)}
+        screenLayout={({ route, children }) => {
+          const screen = route.name === 'Tabs' ? children : <LocalStateGate>{children}</LocalStateGate>;
+          // A native transition shows two screens at once, so each needs its own background.
+          return hasPanes ? screen : <SkyBackground>{screen}</SkyBackground>;
+        }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {Object.entries(DETAIL_ROUTES).map(([name, { component }]) => (

@@ -1,5 +1,5 @@
 // One chat: header, messages and composer.
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { CallButton } from '../components/calls/CallButton';
 import { MissingChat } from '../components/chats/MissingChat';
 import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
@@ -8,11 +8,13 @@ import { ConversationHistory } from '../components/conversation/ConversationHist
 import { ConversationTitle } from '../components/conversation/ConversationTitle';
 import { useChat } from '../hooks/useChat';
 import { useVoicePlaybackScope } from '../hooks/useVoicePlaybackScope';
-import type { ScreenProps } from '../types/routes';
+import type { ChatRouteParams, ScreenProps } from '../types/routes';
 import { isDeletedProfile } from '../utils/contactLinks';
 
-export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {
-  const { conversationId, messageId } = route.params;
+export const ConversationView = memo(function ConversationView({
+  conversationId,
+  messageId,
+}: ChatRouteParams['Conversation']): ReactNode {
   const chat = useChat(conversationId);
   useVoicePlaybackScope();
   if (!chat) return <MissingChat />;
@@ -32,4 +34,8 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
       <ConversationFooter chat={chat} />
     </DetailScreenLayout>
   );
+});
+
+export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {
+  return <ConversationView {...route.params} />;
 }

@@ -118,3 +118,54 @@ test('history opens at the unread divider, pages back, and keeps its position wh
   await expect(getMessageRow(page, 'newest')).toBeInViewport();
   await expect(page).toHaveTitle('Tern');
 });
+
+test('a chat that is mounted while closed reads nothing, and opens as if it were new', async ({ openDevice }) => {
+  const { alice, bob, conversationId } = await createContactPair();
+  await seedMessage(conversationId, bob, `first${'\nline'.repeat(60)}`);
+  const page = await openDevice(alice);
+  const chatRow = getChatRow(page, bob.displayName);
+  const mountedList = page.getByTestId('message-list');
+  const composer = getTextbox(page, 'Message');
+  const divider = page.getByText('Unread messages');
+
+  await expect(page).toHaveTitle('(1) Tern');
+  await chatRow.hover();
+  await expect(mountedList).toBeAttached();
+  await expect(page.getByTestId('message-row')).toHaveCount(0);
+  await seedMessage(conversationId, bob, 'second');
+  await expect(page).toHaveTitle('(2) Tern');
+  await chatRow.click();
+  await expect(divider).toBeInViewport();
+  await getButton(page, 'Jump to newest').click();
+  await expect(page).toHaveTitle('Tern');
+
+  await getButton(page, 'Back').click();
+  await expect(chatRow).toBeFocused();
+  await expect(mountedList).toBeAttached();
+  await page.keyboard.press('Enter');
+  await expect(composer).toBeFocused();
+  await expect(divider).toHaveCount(0);
+  await expect(getMessageRow(page, 'second')).toBeInViewport();
+
+  await mountedList.hover();
+  await page.mouse.wheel(0, -600);
+  await expect(getButton(page, 'Jump to newest')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await chatRow.click();
+  await expect(getMessageRow(page, 'second')).toBeInViewport();
+
+  await getButton(page, 'Back').click();
+  await seedMessage(conversationId, bob, 'third');
+  await expect(page).toHaveTitle('(1) Tern');
+  await chatRow.click();
+  await expect(divider).toBeInViewport();
+  await expect(page).toHaveTitle('Tern');
+
+  await composer.fill('draft');
+  await getButton(page, 'Back').click();
+  await chooseMenuItem(chatRow, 'Delete locally');
+  await getButton(page, 'Delete').click();
+  await openDirectChat(page, bob.displayName);
+  await expect(composer).toHaveValue('');
+  await expect(page.getByTestId('message-row')).toHaveCount(0);
+});

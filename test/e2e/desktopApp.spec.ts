@@ -100,6 +100,9 @@ test('shortcuts reach chats, tabs, the search and the help, and Tab follows a re
   await expect(page.getByRole('dialog', { name: 'Keyboard shortcuts' })).toContainText('Next chat');
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.keyboard.press('ControlOrMeta+4');
+  await expect(page.locator(':focus').getByRole('heading')).toHaveText('Me');
+  await page.keyboard.press('ControlOrMeta+k');
 
   await seedMessage(groupId, bob, 'Moved to the top');
   await getChatRow(page, 'Moved to the top').waitFor();

@@ -39,6 +39,7 @@ test('acceptance 2: an accepted request makes two users contacts who can open a 
   await expect(getButton(alicePage, 'Cancel request')).toBeVisible();
   await openTab(bobPage, 'Contacts');
   await getButton(bobPage, 'Accept').click();
+  for (const page of [alicePage, bobPage]) await expect(page.getByTestId('contact-row')).toBeFocused();
 
   for (const [page, peer] of [
     [alicePage, bob],

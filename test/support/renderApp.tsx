@@ -22,7 +22,8 @@ export const SESSION = {
 
 let releaseLock;
 // Losing the instance lock disposes the account client and its timers.
-afterEach(() => act(async () => releaseLock?.()));
+export const stopApp = () => act(async () => releaseLock?.());
+afterEach(stopApp);
 
 /** Alice's view of the server. Seed it, then pass it to `renderApp`. */
 export function createTestServer() {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useMemberProfiles } from '../../hooks/useChat';
+import { useChatPreloading } from '../../hooks/useChatPreloading';
 import { describeMessage, getMemberName } from '../../i18n/messageText';
 import { getChatTitle } from '../../i18n/profileText';
 import type { Chat } from '../../types/conversation';
@@ -34,15 +34,14 @@ export const ChatRow = memo(function ChatRow({
   getMenuItems,
 }: ChatRowProps): ReactNode {
   const { t, i18n } = useAppTranslation();
-  const { messaging, clock, userId } = useAccountClient();
+  const { clock, userId } = useAccountClient();
   const { openDetail } = useAppNavigation();
-  const profiles = useMemberProfiles(chat.id);
-  const { lastMessage } = chat;
+  const preloadingProps = useChatPreloading(chat.id);
+  const { lastMessage, profiles } = chat;
   const showsDraft = chat.draftText !== '' && chat.unreadCount === 0;
-  const preloadMessages = (): void => void messaging.getHistory(chat.id).loadWindow();
 
   function getPreviewText(): string {
-    if (showsDraft) return toPreviewMessage({ body: chat.draftText }).body;
+    if (showsDraft) return chat.draftText;
     if (!lastMessage) return '';
     const text = describeMessage(toPreviewMessage(lastMessage), profiles, t);
     const isOwn = lastMessage.senderId === userId;
@@ -59,10 +58,9 @@ export const ChatRow = memo(function ChatRow({
         {(triggerProps) => (
           <PressableCard
             {...triggerProps}
+            {...preloadingProps}
             testID="chat-row"
             isSelected={isSelected}
-            onHoverIn={preloadMessages}
-            onPressIn={preloadMessages}
             onPress={() => openDetail('Conversation', { conversationId: chat.id })}
             style={styles.row}
           >

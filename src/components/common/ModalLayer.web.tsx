@@ -6,7 +6,7 @@ import { useFocusRestoration } from './screenFocus';
 
 export function ModalLayer({ label, onClose, children }: ModalLayerProps): ReactNode {
   // Modal's own restoration records the active element after a child's `autoFocus` has replaced it.
-  useFocusRestoration();
+  useFocusRestoration(true);
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
       {children}

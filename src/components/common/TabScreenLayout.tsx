@@ -1,9 +1,11 @@
 // The frame of a tab's screen: large title, actions and status banners.
-import type { ReactNode } from 'react';
+import { useNavigationState } from '@react-navigation/native';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LAYOUT } from '../../config/designTokens';
 import { useIsPaneVisible } from './Pane';
+import { recoverFocus } from './screenFocus';
 import { StatusBanners } from './StatusBanners';
 import { ThemedText } from './ThemedText';
 
@@ -17,9 +19,14 @@ export function TabScreenLayout({
   children: ReactNode;
 }): ReactNode {
   const isVisible = useIsPaneVisible();
+  const headerRef = useRef<View>(null);
+  const hasSwitchedTabs = useNavigationState(({ history = [] }) => history.length > 1);
+  useEffect(() => {
+    if (isVisible && hasSwitchedTabs) recoverFocus(headerRef.current);
+  }, [isVisible, hasSwitchedTabs]);
   return (
     <View style={[styles.screen, { paddingTop: useSafeAreaInsets().top }]}>
-      <View style={styles.header}>
+      <View ref={headerRef} tabIndex={-1} style={styles.header}>
         <ThemedText role="heading" variant="display" style={styles.title}>
           {title}
         </ThemedText>

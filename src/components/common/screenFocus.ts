@@ -1,5 +1,5 @@
-// Moves the browser's focus into an opened screen and back to its opener. Both hooks do nothing on phones.
-import { useEffect, useRef, useState, type RefObject } from 'react';
+// Moves the browser's focus into an opened screen and back to its opener. The hooks do nothing on phones.
+import { useEffect, useMemo, useRef, type RefObject } from 'react';
 import { Platform, type View } from 'react-native';
 
 /** Returns a ref for a view with `tabIndex={-1}`, which takes the focus unless an element under its parent has it. */
@@ -13,14 +13,19 @@ export function useInitialFocus(isVisible: boolean): RefObject<View | null> {
   return targetRef;
 }
 
-/** At unmount, focuses the element that was active at the first render, unless another element has the focus. */
-export function useFocusRestoration(): void {
-  // Read during render, because a child's `autoFocus` runs before any effect.
-  const [opener] = useState(() => (Platform.OS === 'web' ? (document.activeElement as HTMLElement | null) : null));
-  useEffect(
-    () => () => {
-      if (opener && document.activeElement === document.body) opener.focus({ preventScroll: true });
-    },
-    [opener],
-  );
+function isFocusLost(): boolean {
+  const { activeElement, body } = document;
+  return activeElement === body || Boolean(activeElement?.closest('[aria-hidden=true]'));
+}
+
+/** Focuses `target` if the focused element has been removed or hidden. */
+export function recoverFocus(target: View | Element | null): void {
+  if (Platform.OS === 'web' && isFocusLost()) (target as HTMLElement | null)?.focus({ preventScroll: true });
+}
+
+/** When the screen closes, focuses the element that was active when it opened, unless another one has the focus. */
+export function useFocusRestoration(isOpen: boolean): void {
+  // Read during render, because a child takes the focus before this component's effects run.
+  const opener = useMemo(() => (Platform.OS === 'web' && isOpen ? document.activeElement : null), [isOpen]);
+  useEffect(() => () => recoverFocus(opener), [opener]);
 }

@@ -1,5 +1,5 @@
 // A person, with the actions that the contact link allows.
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
@@ -12,6 +12,7 @@ import { GlassCard } from '../common/GlassCard';
 import { IconButton } from '../common/IconButton';
 import { PressableCard } from '../common/PressableCard';
 import { ProfileSummary } from '../common/ProfileSummary';
+import { recoverFocus } from '../common/screenFocus';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ContactActionButton } from './ContactActionButton';
 
@@ -21,10 +22,19 @@ export function ContactRow({ profile }: { profile: PublicProfile }): ReactNode {
   const { openDetail } = useAppNavigation();
   const confirmBlock = useBlockConfirmation();
   const relation = useContactRelation(profile.id);
+  const rowRef = useRef<View>(null);
+  const focusedProfileIdRef = useRef<string>(undefined);
+  // A changed relation removes the button that had the focus.
+  useEffect(() => {
+    const hadFocus = focusedProfileIdRef.current === profile.id;
+    focusedProfileIdRef.current = undefined;
+    if (hadFocus) recoverFocus(rowRef.current);
+  }, [profile.id, relation]);
 
   if (relation === 'contact') {
     return (
       <PressableCard
+        ref={rowRef}
         testID="contact-row"
         onPress={() => openDetail('Conversation', { conversationId: getContactLinkId(userId, profile.id) })}
       >
@@ -39,7 +49,14 @@ export function ContactRow({ profile }: { profile: PublicProfile }): ReactNode {
   const requestDetail = relation === 'outgoing' ? t('contacts.requestSent') : undefined;
   return (
     // The key resets a button's pending state when the list recycles the row.
-    <GlassCard key={profile.id} testID="contact-row" style={styles.card}>
+    <GlassCard
+      key={profile.id}
+      ref={rowRef}
+      testID="contact-row"
+      tabIndex={-1}
+      onFocus={() => (focusedProfileIdRef.current = profile.id)}
+      style={styles.card}
+    >
       <ProfileSummary profile={profile} detail={isOwnProfile ? t('contacts.ownHandle') : requestDetail}>
         {relation === 'none' && !isOwnProfile && <ContactActionButton peerId={profile.id} action="request" />}
         {relation === 'blocked' && <ContactActionButton peerId={profile.id} action="unblock" />}

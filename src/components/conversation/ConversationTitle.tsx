@@ -12,11 +12,20 @@ import { PressableSurface } from '../common/PressableSurface';
 import { getChatAvatarSubject, ProfileAvatar } from '../common/ProfileAvatar';
 import { ThemedText } from '../common/ThemedText';
 
+function Subtitle({ chat }: { chat: Chat }): ReactNode {
+  const { t } = useAppTranslation();
+  const isPeerTyping = usePeerTyping(chat);
+  const subtitle = chat.peer ? `@${chat.peer.handle}` : t('groups.memberCount', { count: chat.memberCount });
+  return (
+    <ThemedText variant="detail" tone={isPeerTyping ? 'accent' : 'secondary'} numberOfLines={1}>
+      {isPeerTyping ? t('messages.typing') : subtitle}
+    </ThemedText>
+  );
+}
+
 export function ConversationTitle({ chat }: { chat: Chat }): ReactNode {
   const { t } = useAppTranslation();
   const { pushDetail } = useAppNavigation();
-  const isPeerTyping = usePeerTyping(chat);
-  const subtitle = chat.peer ? `@${chat.peer.handle}` : t('groups.memberCount', { count: chat.memberCount });
   const infoTitle = t(chat.kind === 'group' ? 'groups.infoTitle' : 'contacts.infoTitle');
   return (
     <PressableSurface
@@ -29,11 +38,7 @@ export function ConversationTitle({ chat }: { chat: Chat }): ReactNode {
         <ThemedText variant="strong" numberOfLines={1}>
           {getChatTitle(chat, t)}
         </ThemedText>
-        {chat.isMember && !isDeletedProfile(chat.peer) && (
-          <ThemedText variant="detail" tone={isPeerTyping ? 'accent' : 'secondary'} numberOfLines={1}>
-            {isPeerTyping ? t('messages.typing') : subtitle}
-          </ThemedText>
-        )}
+        {chat.isMember && !isDeletedProfile(chat.peer) && <Subtitle chat={chat} />}
       </View>
     </PressableSurface>
   );

@@ -1,9 +1,10 @@
 // The message field with its Attach, Record and Send buttons. The text and the reply target are kept as the chat's draft.
-import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type TextInput, type TextInputKeyPressEvent, type TextStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { CORNER_RADIUS } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
+import { useEvictionCheck, useIsScreenClosed } from '../../context/ScreenCacheContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { MESSAGE_BODY_LIMIT } from '../../types/limits';
 import { validateText } from '../../utils/text';
@@ -39,7 +40,15 @@ export const MessageComposer = memo(function MessageComposer({
     messaging.tables.drafts,
     ({ records }) => records.get(conversationId)?.replyToMessageId,
   );
+  const isClosed = useIsScreenClosed();
+  if (isClosed && isRecorderOpen) setIsRecorderOpen(false);
+  // Deleting the chat removes its draft.
+  const isDraftMissing = useStore(messaging.tables.drafts, ({ records }) => isClosed && !records.has(conversationId));
+  useEvictionCheck(() => isDraftMissing && text !== '');
 
+  useLayoutEffect(() => {
+    if (HAS_HARDWARE_KEYBOARD && !isClosed && !isRecorderOpen) inputRef.current?.focus();
+  }, [isClosed, isRecorderOpen]);
   useEffect(() => {
     if (!replyTargetId) return;
     // A closing menu first returns the focus to its trigger.
@@ -92,7 +101,6 @@ export const MessageComposer = memo(function MessageComposer({
         <InputBox
           ref={inputRef}
           multiline
-          autoFocus={HAS_HARDWARE_KEYBOARD}
           label={t('chats.messageLabel')}
           placeholder={t('chats.messageLabel')}
           value={text}

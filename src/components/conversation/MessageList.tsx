@@ -1,15 +1,16 @@
 // The virtualized messages of a conversation, newest at the bottom.
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { BOX_SHADOW, LAYOUT } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
+import { useEvictionCheck } from '../../context/ScreenCacheContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useMemberProfiles } from '../../hooks/useChat';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
 import { useMessageScroll } from '../../hooks/useMessageScroll';
 import { useRecord } from '../../hooks/useRecord';
-import { getUnreadMessages } from '../../services/messaging/conversationSummary';
+import { useUnreadDivider } from '../../hooks/useUnreadDivider';
 import type { Message } from '../../types/message';
 import { getLocalDayIndex } from '../../utils/dateFormat';
 import { getDeliveryState, getMessageTime } from '../../utils/messages';
@@ -20,8 +21,23 @@ import { MessageRow } from './MessageRow';
 import { useMessageMenuItems } from './useMessageMenuItems';
 
 const POSITION_ANCHOR = { startRenderingFromBottom: true };
-const getMessageKey = (message: Message): string => message.id;
-const getMessageKind = (message: Message): string => message.kind;
+const getMessageKey = ({ message }: ListItem): string => message.id;
+const getMessageKind = ({ message }: ListItem): string => message.kind;
+
+interface ListItem {
+  message: Message;
+  previous: Message | undefined;
+}
+
+const listItemCache = new WeakMap<Message, ListItem>();
+
+/** An unchanged item keeps its identity, so a new message renders one cell. */
+function toListItem(message: Message, index: number, messages: Message[]): ListItem {
+  const previous = messages[index - 1];
+  const cachedItem = listItemCache.get(message);
+  if (!cachedItem || cachedItem.previous !== previous) listItemCache.set(message, { message, previous });
+  return listItemCache.get(message)!;
+}
 
 interface MessageListProps {
   conversationId: string;
@@ -54,20 +70,37 @@ export function MessageList({
   const profiles = useMemberProfiles(conversationId);
   const peerMarker = useRecord(messaging.tables.peerReadMarkers, conversationId);
   const getMenuItems = useMessageMenuItems();
-  const [{ firstUnreadId, initialIndex }] = useState(() => {
-    const unreadId = opensAtUnread
-      ? getUnreadMessages(messaging.tables, conversationId, messaging.getHistory(conversationId).getState().messages)[0]
-          ?.id
-      : undefined;
-    return {
-      firstUnreadId: unreadId,
-      initialIndex: messages.findIndex(({ id }) => id === (targetMessageId ?? unreadId)),
-    };
-  });
-  const { listRef, listProps, isFarFromEnd, scrollToNewest } = useMessageScroll(
+  const firstUnreadId = useUnreadDivider(conversationId, messages.at(-1)?.id, opensAtUnread);
+  const [initialIndex] = useState(() => messages.findIndex(({ id }) => id === (targetMessageId ?? firstUnreadId)));
+  const { listRef, listProps, isFarFromEnd, isAtEnd, scrollToNewest } = useMessageScroll<ListItem>(
     conversationId,
     messages,
     initialIndex < 0,
+  );
+  useEvictionCheck(() => firstUnreadId === undefined && !isAtEnd());
+
+  const items = useMemo(() => messages.map(toListItem), [messages]);
+  const renderMessage = useCallback<ListRenderItem<ListItem>>(
+    ({ item: { message, previous } }) => {
+      const isOwn = message.senderId === userId;
+      const startsDay = previous
+        ? getLocalDayIndex(getMessageTime(previous)) < getLocalDayIndex(getMessageTime(message))
+        : !hasOlder;
+      return (
+        <MessageRow
+          message={message}
+          profiles={profiles}
+          deliveryState={isOwn ? getDeliveryState(message, peerMarker) : undefined}
+          startsDay={startsDay}
+          startsUnread={message.id === firstUnreadId}
+          isHighlighted={message.id === targetMessageId}
+          hasAvatarColumn={isGroup && !isOwn}
+          startsSenderRun={startsDay || previous?.senderId !== message.senderId || previous.kind === 'system'}
+          getMenuItems={getMenuItems}
+        />
+      );
+    },
+    [userId, hasOlder, profiles, peerMarker, firstUnreadId, targetMessageId, isGroup, getMenuItems],
   );
 
   return (
@@ -77,33 +110,14 @@ export function MessageList({
         ref={listRef}
         {...listProps}
         testID="message-list"
-        data={messages}
+        data={items}
         keyExtractor={getMessageKey}
         getItemType={getMessageKind}
         initialScrollIndex={initialIndex < 0 ? undefined : initialIndex}
         maintainVisibleContentPosition={POSITION_ANCHOR}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={hasOlder ? OlderMessagesNotice : undefined}
-        renderItem={({ item: message, index }) => {
-          const previous = messages[index - 1];
-          const isOwn = message.senderId === userId;
-          const startsDay = previous
-            ? getLocalDayIndex(getMessageTime(previous)) < getLocalDayIndex(getMessageTime(message))
-            : !hasOlder;
-          return (
-            <MessageRow
-              message={message}
-              profiles={profiles}
-              deliveryState={isOwn ? getDeliveryState(message, peerMarker) : undefined}
-              startsDay={startsDay}
-              startsUnread={message.id === firstUnreadId}
-              isHighlighted={message.id === targetMessageId}
-              hasAvatarColumn={isGroup && !isOwn}
-              startsSenderRun={startsDay || previous?.senderId !== message.senderId || previous.kind === 'system'}
-              getMenuItems={getMenuItems}
-            />
-          );
-        }}
+        renderItem={renderMessage}
       />
       {isFarFromEnd && (
         <IconButton

@@ -1,6 +1,13 @@
-// A message's row on desktop: a plain view, without the swipe gesture.
-import type { ComponentType } from 'react';
+// A message's row on desktop: a plain view, without the swipe gesture. `testID` identifies the open chat's rows only.
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsScreenClosed } from '../../context/ScreenCacheContext';
 import type { MessageRowFrameProps } from './messageRowFrameProps';
 
-export const MessageRowFrame: ComponentType<Omit<MessageRowFrameProps, 'message'>> = View;
+export function MessageRowFrame({ testID, style, children }: MessageRowFrameProps): ReactNode {
+  return (
+    <View testID={useIsScreenClosed() ? undefined : testID} style={style}>
+      {children}
+    </View>
+  );
+}

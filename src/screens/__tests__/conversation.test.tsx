@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
-import { BOB, CAROL, createTestServer, renderApp } from '../../../test/support/renderApp';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createMemoryKeyValueStore } from '../../../test/fakes/memoryKeyValueStore';
+import { BOB, CAROL, createTestServer, renderApp, stopApp } from '../../../test/support/renderApp';
 
 async function openChatWithBob() {
   const server = createTestServer();
@@ -19,6 +20,20 @@ test('queues a message offline and sends it on reconnection', async () => {
   expect(await screen.findByLabelText('Sending')).toBeOnTheScreen();
   act(() => adapters.deviceStatus.setState({ isOnline: true }));
   expect(await screen.findByLabelText('Sent')).toBeOnTheScreen();
+});
+
+test('starts offline from the stored list and opens a chat', async () => {
+  const { server, adapters } = await openChatWithBob();
+  await waitFor(() => expect(adapters.keyValueStore.dumpRows()).toMatch(/chatListSnapshot/));
+  const keyValueStore = createMemoryKeyValueStore();
+  await keyValueStore.writeEntries(JSON.parse(adapters.keyValueStore.dumpRows()));
+  await stopApp();
+  screen.unmount();
+  adapters.deviceStatus.setState({ isOnline: false });
+
+  const { user } = await renderApp(server, { adapters: { keyValueStore, deviceStatus: adapters.deviceStatus } });
+  await user.press(await screen.findByTestId('chat-row'));
+  expect(await screen.findByTestId('message-row')).toHaveTextContent(/Lunch\?/);
 });
 
 test('keeps a message that is over the limit and names the limit', async () => {
