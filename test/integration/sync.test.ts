@@ -1,7 +1,15 @@
-import { createContactPair, readDocument, seedMessage } from '../support/accounts';
+import {
+  createAccount,
+  createContactPair,
+  createGroup,
+  readDocument,
+  seedContactLink,
+  seedMessage,
+} from '../support/accounts';
 import { Timestamp } from 'firebase-admin/firestore';
 import { createDeviceSession } from '../../functions/src/auth/deviceSessions';
 import { refreshPreview } from '../../functions/src/messaging/conversationPreview';
+import { fetchRecentChats, RECENT_CHAT_COUNT } from '../../src/services/messaging/recentChats';
 import { SERVER_TIMESTAMP } from '../../src/types/backend';
 import { createOperationCounter } from '../support/operationCounter';
 import { createNodeBackend, startDevice, stopAllDevices } from '../support/testDevice';
@@ -129,4 +137,16 @@ test('a warm start reads at most 20 documents, and opening a synced chat at most
   const getMessages = device.openConversation(conversationId);
   await waitUntil(() => expect([getMessages().length, counts.readCount > 0]).toEqual([1, true]));
   expect(counts.readCount).toBeLessThanOrEqual(5);
+});
+
+test('the rules allow a device to fetch its recent chats with their profiles', async () => {
+  const { alice } = await createGroup();
+  const contacts = await Promise.all(Array.from({ length: RECENT_CHAT_COUNT - 1 }, () => createAccount()));
+  await Promise.all(contacts.map((contact) => seedContactLink(alice, contact)));
+  const { client } = await startDevice(alice);
+
+  await waitUntil(async () => {
+    const { links, rosters, memberships } = await fetchRecentChats(client);
+    expect([links.length, rosters.length, memberships.length]).toEqual([RECENT_CHAT_COUNT - 1, 1, RECENT_CHAT_COUNT]);
+  });
 });

@@ -45,7 +45,9 @@ export const ChatRow = memo(function ChatRow({
     if (!lastMessage) return '';
     const text = describeMessage(toPreviewMessage(lastMessage), profiles, t);
     const isOwn = lastMessage.senderId === userId;
-    if (!hasUserContent(lastMessage) || (!isOwn && chat.kind === 'direct')) return text;
+    // A group's roster can arrive after its preview.
+    const showsSender = isOwn || (chat.kind === 'group' && lastMessage.senderId in profiles);
+    if (!hasUserContent(lastMessage) || !showsSender) return text;
     return t('chats.senderPreview', {
       name: isOwn ? t('chats.you') : getMemberName(profiles, lastMessage.senderId, t),
       text,

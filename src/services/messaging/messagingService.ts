@@ -85,6 +85,7 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
       tables.conversations.storeDocuments(recentChats.conversations);
       tables.memberships.storeDocuments(recentChats.memberships);
       contacts.links.storeDocuments(recentChats.links);
+      void tables.rosters.putRecords(recentChats.rosters);
       chatList.showPartialList(recentChats.conversations.map(({ id }) => id));
     },
     startSync() {

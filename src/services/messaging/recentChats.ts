@@ -1,5 +1,5 @@
 // Fetches the top of the chat list on a new device. The first sync delivers the oldest chats first.
-import type { Conversation, Membership } from '../../types/conversation';
+import type { Conversation, ConversationKind, Membership, Roster } from '../../types/conversation';
 import type { ContactLink } from '../../types/user';
 import { createBatchedTask } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
@@ -11,6 +11,7 @@ const FETCH_TIMEOUT_MS = 3_000;
 interface RecentChats {
   conversations: Conversation[];
   links: ContactLink[];
+  rosters: Roster[];
   memberships: Membership[];
 }
 
@@ -26,12 +27,13 @@ async function fetchDocuments({ backend, userId }: AccountCore): Promise<RecentC
   });
   if (documents.length < RECENT_CHAT_COUNT) return null;
   const conversations = documents.map(({ value }) => value);
-  const directConversations = conversations.filter(({ kind }) => kind === 'direct');
-  const [links, memberships] = await Promise.all([
-    getExistingDocuments<ContactLink>(directConversations.map(({ id }) => `contactLinks/${id}`)),
+  const filterByKind = (kind: ConversationKind): Conversation[] => conversations.filter((item) => item.kind === kind);
+  const [links, rosters, memberships] = await Promise.all([
+    getExistingDocuments<ContactLink>(filterByKind('direct').map(({ id }) => `contactLinks/${id}`)),
+    getExistingDocuments<Roster>(filterByKind('group').map(({ id }) => `conversations/${id}/rosters/current`)),
     getExistingDocuments<Membership>(conversations.map(({ id }) => `conversations/${id}/members/${userId}`)),
   ]);
-  return { conversations, links, memberships };
+  return { conversations, links, rosters, memberships };
 }
 
 /** Resolves to `null` after a failure or `FETCH_TIMEOUT_MS`, and for an account so small that its sync is as fast. */
