@@ -29,14 +29,15 @@ interface ListItem {
   previous: Message | undefined;
 }
 
-const listItemCache = new WeakMap<Message, ListItem>();
-
 /** An unchanged item keeps its identity, so a new message renders one cell. */
-function toListItem(message: Message, index: number, messages: Message[]): ListItem {
-  const previous = messages[index - 1];
-  const cachedItem = listItemCache.get(message);
-  if (!cachedItem || cachedItem.previous !== previous) listItemCache.set(message, { message, previous });
-  return listItemCache.get(message)!;
+function createItemMapper(): (message: Message, index: number, messages: Message[]) => ListItem {
+  const items = new WeakMap<Message, ListItem>();
+  return (message, index, messages) => {
+    const previous = messages[index - 1];
+    const cachedItem = items.get(message);
+    if (!cachedItem || cachedItem.previous !== previous) items.set(message, { message, previous });
+    return items.get(message)!;
+  };
 }
 
 interface MessageListProps {
@@ -79,7 +80,8 @@ export function MessageList({
   );
   useEvictionCheck(() => firstUnreadId === undefined && !isAtEnd());
 
-  const items = useMemo(() => messages.map(toListItem), [messages]);
+  const [toListItem] = useState(createItemMapper);
+  const items = useMemo(() => messages.map(toListItem), [messages, toListItem]);
   const renderMessage = useCallback<ListRenderItem<ListItem>>(
     ({ item: { message, previous } }) => {
       const isOwn = message.senderId === userId;
