@@ -31,8 +31,9 @@ export function useAppNavigation(): AppNavigation {
             ({ name, params }) => name === detail.name && JSON.stringify(params) === JSON.stringify(detail.params),
           ) ?? detail,
       );
+      // With a new state key, the browser's history entry would be replaced, and Back would leave the app.
       root.dispatch(
-        CommonActions.reset({ index: routes.length, routes: [state.routes[0]!, ...routes] } as typeof state),
+        CommonActions.reset({ ...state, index: routes.length, routes: [state.routes[0]!, ...routes] } as typeof state),
       );
     }
     return {

@@ -169,3 +169,20 @@ test('a chat that is mounted while closed reads nothing, and opens as if it were
   await expect(composer).toHaveValue('');
   await expect(page.getByTestId('message-row')).toHaveCount(0);
 });
+
+test("the browser's Back closes a chat and Forward opens it again", async ({ openDevice }) => {
+  const { alice, bob, conversationId } = await createContactPair();
+  await seedMessage(conversationId, bob, 'first');
+  const page = await openDevice(alice);
+  await getChatRow(page, bob.displayName).click();
+  await page.getByRole('button', { name: /Contact Info/ }).click();
+  await expect(page).toHaveURL(`/chats/${conversationId}/info`);
+
+  await page.goBack();
+  await expect(getMessageRow(page, 'first')).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL('/');
+  await expect(getMessageRow(page, 'first')).toHaveCount(0);
+  await page.goForward();
+  await expect(getMessageRow(page, 'first')).toBeVisible();
+});

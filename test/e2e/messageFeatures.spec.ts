@@ -168,9 +168,11 @@ test('a voice message is cancelled, recorded offline, played and sought', async 
   await getButton(alicePage, 'Cancel').click();
   await getButton(alicePage, 'Record voice message').click();
   await expect(getButton(alicePage, 'Send')).toBeEnabled();
-  await getButton(alicePage, 'Back').click();
-  await expect(alicePage.getByText('Discard this recording?')).toBeVisible();
-  await alicePage.keyboard.press('Escape');
+  for (const goBack of [() => getButton(alicePage, 'Back').click(), () => alicePage.evaluate(() => history.back())]) {
+    await goBack();
+    await expect(alicePage.getByText('Discard this recording?')).toBeVisible();
+    await alicePage.keyboard.press('Escape');
+  }
   await expect(alicePage.getByRole('timer')).not.toHaveText(/0:0[0-2]/);
   await getButton(alicePage, 'Send').click();
   await expect(getMessageRow(alicePage, 'Waiting')).toBeVisible();

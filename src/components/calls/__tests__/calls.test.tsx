@@ -65,6 +65,13 @@ test('a denied microphone links to the system settings, for outgoing and incomin
   expect(transitionCall.mock.calls.map(([{ action }]) => action)).toEqual(['ring', 'hangUp']);
 });
 
+test('cancelling a call gives no end reason', async () => {
+  const { audio, pressButton } = await openChat();
+  for (const name of ['Call', 'Minimize', 'Hang up']) await pressButton(name);
+  expect(audio.openedMedia).toMatchObject([{ isOpen: false }]);
+  expect(screen.queryByText('No answer.')).toBeNull();
+});
+
 test('refuses a call offline', async () => {
   const { adapters, audio, pressButton } = await openChat();
   act(() => adapters.deviceStatus.setState({ isOnline: false }));
