@@ -162,3 +162,30 @@ test('reports a store that rejects writes, and persists the queue once it accept
   expect(getBodies(getOutbox(device))).toEqual(['queued']);
   expect(device.getChat(conversationId).draftText).toBe('typed');
 });
+
+test('a denied message whose read-back fails is written again only on Retry', async () => {
+  const { alice, conversationId } = await createContactPair();
+  const faults = { deniedWriteCount: 1, failedReadCount: 1 };
+  const sender = await startDevice(alice, {
+    wrapBackend: (backend) => ({
+      ...backend,
+      commitWrites: (writes) =>
+        isMessageWrite(writes) && faults.deniedWriteCount-- > 0
+          ? Promise.reject({ code: 'permission-denied' })
+          : backend.commitWrites(writes),
+      getDocument: (path) =>
+        path.includes('/messages/') && faults.failedReadCount-- > 0
+          ? Promise.reject({ code: 'unavailable' })
+          : backend.getDocument(path),
+    }),
+  });
+  const getMessages = sender.openConversation(conversationId);
+  sender.client.messaging.sendText(conversationId, 'denied');
+  await waitUntil(() => expect(faults.failedReadCount).toBeLessThan(1));
+  sender.client.messaging.sendText(conversationId, 'later');
+
+  await waitUntil(() => expect(getOutbox(sender)).toMatchObject([{ body: 'denied', failure: 'rejected' }]));
+  expect(getBodies(getMessages())).toEqual(['later']);
+  sender.client.messaging.outbox.retryMessage(getOutbox(sender)[0].id);
+  await waitUntil(() => expect(getBodies(getMessages())).toEqual(['later', 'denied']));
+});

@@ -25,27 +25,32 @@ function toDocumentWrite({ id, failure, ...message }: OutboxMessage): DocumentWr
   };
 }
 
-async function deliverMessage(backend: Backend, message: OutboxMessage): Promise<DeliveryResult> {
-  const write = toDocumentWrite(message);
-  try {
-    await backend.commitWrites([write]);
-    return 'sent';
-  } catch {
-    // The create-only rule also denies a resend after a lost acknowledgement, so only a read gives the outcome.
-    return backend.getDocument<ServerMessage>(write.path).then(
-      (storedMessage) => (storedMessage?.senderId === message.senderId ? 'sent' : 'rejected'),
-      (error: unknown) => (isPermissionDenied(error) ? 'rejected' : 'unknown'),
-    );
-  }
+/** The create-only rule also denies a resend after a lost acknowledgement, so only a read gives the outcome. */
+function readDeliveryResult(backend: Backend, path: string, senderId: string): Promise<DeliveryResult> {
+  return backend.getDocument<ServerMessage>(path).then(
+    (storedMessage) => (storedMessage?.senderId === senderId ? 'sent' : 'rejected'),
+    (error: unknown) => (isPermissionDenied(error) ? 'rejected' : 'unknown'),
+  );
 }
 
 /** A writer serves one conversation: the rules of one commit may look up only 20 documents. */
 export function createMessageWriter(backend: Backend, signal: AbortSignal): MessageWriter {
   const runSerially = createSerialQueue();
+  /** These repeat only their read-back. A second write could be accepted after a later message. */
+  const failedWriteIds = new Set<string>();
+
+  async function deliverMessage(message: OutboxMessage): Promise<DeliveryResult> {
+    const { id, senderId } = message;
+    const write = toDocumentWrite(message);
+    if (!failedWriteIds.has(id)) await backend.commitWrites([write]).catch(() => failedWriteIds.add(id));
+    const result = failedWriteIds.has(id) ? await readDeliveryResult(backend, write.path, senderId) : 'sent';
+    if (result !== 'unknown') failedWriteIds.delete(id);
+    return result;
+  }
 
   /** Resolves once no later write can overtake the batch. Single writes are therefore pipelined. */
   async function submitBatch(batch: OutboxMessage[]): Promise<Promise<DeliveryResult>[]> {
-    if (batch.length > 1 && !signal.aborted) {
+    if (batch.length > 1 && !signal.aborted && !batch.some(({ id }) => failedWriteIds.has(id))) {
       try {
         await backend.commitWrites(batch.map(toDocumentWrite));
         return batch.map(async () => 'sent');
@@ -53,7 +58,7 @@ export function createMessageWriter(backend: Backend, signal: AbortSignal): Mess
         // One duplicate or invalid message denies the whole commit.
       }
     }
-    return batch.map(async (message) => (signal.aborted ? 'unknown' : deliverMessage(backend, message)));
+    return batch.map(async (message) => (signal.aborted ? 'unknown' : deliverMessage(message)));
   }
 
   return (messages) =>
