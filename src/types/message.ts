@@ -78,6 +78,8 @@ export interface OutboxMessage extends BaseMessage {
   state: 'sending' | 'sent' | 'failed';
   serverAt: null;
   failure?: SendFailure;
+  /** Its write was denied. Only Retry repeats the write, which could otherwise follow a later message. */
+  isAwaitingReadBack?: boolean;
 }
 
 export type Message = ServerMessage | OutboxMessage;

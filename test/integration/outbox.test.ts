@@ -163,9 +163,9 @@ test('reports a store that rejects writes, and persists the queue once it accept
   expect(device.getChat(conversationId).draftText).toBe('typed');
 });
 
-test('a denied message whose read-back fails is written again only on Retry', async () => {
+test('a denied message whose read-back fails is written again only on Retry, after a restart too', async () => {
   const { alice, conversationId } = await createContactPair();
-  const faults = { deniedWriteCount: 1, failedReadCount: 1 };
+  const faults = { deniedWriteCount: 1, rejectsReads: true };
   const sender = await startDevice(alice, {
     wrapBackend: (backend) => ({
       ...backend,
@@ -174,18 +174,22 @@ test('a denied message whose read-back fails is written again only on Retry', as
           ? Promise.reject({ code: 'permission-denied' })
           : backend.commitWrites(writes),
       getDocument: (path) =>
-        path.includes('/messages/') && faults.failedReadCount-- > 0
+        path.includes('/messages/') && faults.rejectsReads
           ? Promise.reject({ code: 'unavailable' })
           : backend.getDocument(path),
     }),
   });
-  const getMessages = sender.openConversation(conversationId);
   sender.client.messaging.sendText(conversationId, 'denied');
-  await waitUntil(() => expect(faults.failedReadCount).toBeLessThan(1));
+  await waitUntil(() => expect(faults.deniedWriteCount).toBeLessThan(1));
   sender.client.messaging.sendText(conversationId, 'later');
+  await waitUntil(() => expect(getBodies(getOutbox(sender))).toEqual(['denied']));
+  await sender.stopApp();
+  faults.rejectsReads = false;
+  await sender.restartApp();
+  const getMessages = sender.openConversation(conversationId);
 
   await waitUntil(() => expect(getOutbox(sender)).toMatchObject([{ body: 'denied', failure: 'rejected' }]));
-  expect(getBodies(getMessages())).toEqual(['later']);
+  await waitUntil(() => expect(getBodies(getMessages())).toEqual(['later']));
   sender.client.messaging.outbox.retryMessage(getOutbox(sender)[0].id);
   await waitUntil(() => expect(getBodies(getMessages())).toEqual(['later', 'denied']));
 });

@@ -12,7 +12,7 @@ export type DeliveryResult = 'sent' | 'rejected' | 'unknown';
 /** Returns one result for each message. */
 export type MessageWriter = (messages: OutboxMessage[]) => Promise<DeliveryResult>[];
 
-function toDocumentWrite({ id, failure, ...message }: OutboxMessage): DocumentWrite {
+function toDocumentWrite({ id, failure, isAwaitingReadBack, ...message }: OutboxMessage): DocumentWrite {
   return {
     path: `${getMessagesPath(message.conversationId)}/${id}`,
     fields: {
@@ -34,23 +34,29 @@ function readDeliveryResult(backend: Backend, path: string, senderId: string): P
 }
 
 /** A writer serves one conversation: the rules of one commit may look up only 20 documents. */
-export function createMessageWriter(backend: Backend, signal: AbortSignal): MessageWriter {
+export function createMessageWriter(
+  backend: Backend,
+  signal: AbortSignal,
+  onWriteDenied: (messageId: string) => void,
+): MessageWriter {
   const runSerially = createSerialQueue();
-  /** These repeat only their read-back. A second write could be accepted after a later message. */
-  const failedWriteIds = new Set<string>();
 
   async function deliverMessage(message: OutboxMessage): Promise<DeliveryResult> {
-    const { id, senderId } = message;
     const write = toDocumentWrite(message);
-    if (!failedWriteIds.has(id)) await backend.commitWrites([write]).catch(() => failedWriteIds.add(id));
-    const result = failedWriteIds.has(id) ? await readDeliveryResult(backend, write.path, senderId) : 'sent';
-    if (result !== 'unknown') failedWriteIds.delete(id);
-    return result;
+    if (!message.isAwaitingReadBack) {
+      try {
+        await backend.commitWrites([write]);
+        return 'sent';
+      } catch (error) {
+        if (isPermissionDenied(error)) onWriteDenied(message.id);
+      }
+    }
+    return readDeliveryResult(backend, write.path, message.senderId);
   }
 
   /** Resolves once no later write can overtake the batch. Single writes are therefore pipelined. */
   async function submitBatch(batch: OutboxMessage[]): Promise<Promise<DeliveryResult>[]> {
-    if (batch.length > 1 && !signal.aborted && !batch.some(({ id }) => failedWriteIds.has(id))) {
+    if (batch.length > 1 && !signal.aborted && !batch.some((message) => message.isAwaitingReadBack)) {
       try {
         await backend.commitWrites(batch.map(toDocumentWrite));
         return batch.map(async () => 'sent');

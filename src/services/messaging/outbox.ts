@@ -75,7 +75,9 @@ export function createOutbox(core: AccountCore, table: RecordTable<OutboxMessage
   }
 
   function sendMessages(messages: OutboxMessage[], conversationId: string): void {
-    const writeMessages = writers.get(conversationId) ?? createMessageWriter(core.backend, core.signal);
+    const writeMessages =
+      writers.get(conversationId) ??
+      createMessageWriter(core.backend, core.signal, (id) => updateMessage(id, { isAwaitingReadBack: true }));
     writers.set(conversationId, writeMessages);
     writeMessages(messages).forEach((delivery, index) => void trackDelivery(messages[index]!, delivery));
   }
@@ -150,7 +152,7 @@ export function createOutbox(core: AccountCore, table: RecordTable<OutboxMessage
     },
     retryMessage(messageId) {
       if (table.getRecord(messageId)?.state !== 'failed') return;
-      updateMessage(messageId, { state: 'sending', failure: undefined });
+      updateMessage(messageId, { state: 'sending', failure: undefined, isAwaitingReadBack: undefined });
       if (inFlightTimers.has(messageId) && deviceStatus.getState().isOnline) {
         restartTimeout(messageId);
         resetConnection(core.backend);
