@@ -11,17 +11,18 @@ process.env.PORT_OFFSET ??= '1000';
 // In a run this short, the JVM's optimizing compiler costs the Firestore emulator more CPU time than it saves.
 process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
+/** The emulator can fail a commit while a gRPC stream closes, so test files run one at a time. */
+function runJestProjects(...projects: string[]) {
+  return runProcess('jest', ['--runInBand', '--forceExit', '--selectProjects', ...projects]);
+}
+
 runLauncher(async () => {
   findChromium();
   const addresses = await startServices({ shouldKeepData: false });
-  await exportPreview();
-  await serveExportedApp(addresses);
-  // The emulator can fail a commit while a gRPC stream closes, so its test files run one at a time.
-  const jestRuns = [['emulator'], ['unit', 'ios', 'android']].map((projects) =>
-    runProcess('jest', ['--runInBand', '--forceExit', '--selectProjects', ...projects]),
-  );
+  const jestRuns = [runJestProjects('emulator', 'unit'), exportPreview().then(() => runJestProjects('ios', 'android'))];
   await Promise.allSettled(jestRuns);
   await Promise.all(jestRuns);
+  await serveExportedApp(addresses);
   await runProcess('playwright', ['test']);
   await checkIndexCoverage(addresses);
   return 0;

@@ -18,7 +18,9 @@ import { expect, test } from './fixtures';
 
 const getResults = (page) => page.getByTestId('search-result').filter({ visible: true });
 
-test('search finds chats, messages and notes, loads older history and works offline @phone', async ({ openDevice }) => {
+test('search finds chats, messages and notes, loads older history and works offline @phone @serviceWorker', async ({
+  openDevice,
+}) => {
   const { alice, bob, conversationId } = await createContactPair();
   await seedMessage(conversationId, bob, '明日は渋谷で会議です');
   await seedHistory(conversationId, alice, Array(HISTORY_PAGE_SIZE).fill('กินข้าว'));

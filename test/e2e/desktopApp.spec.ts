@@ -14,7 +14,7 @@ import {
 import { getFavoriteRow, getNoteBody, waitUntilSaved } from '../support/noteActions';
 import { expect, test } from './fixtures';
 
-test('an offline reload shows chats and notes and queues a message', async ({ openDevice }) => {
+test('an offline reload shows chats and notes and queues a message @serviceWorker', async ({ openDevice }) => {
   const { alice, bob, conversationId } = await createContactPair();
   await seedMessage(conversationId, bob, 'See you at the pier');
   const page = await openDevice(alice);
@@ -39,7 +39,7 @@ test('an offline reload shows chats and notes and queues a message', async ({ op
   await expect(messageState).toHaveAccessibleName('Sent');
 });
 
-test('an update restarts the app and keeps a chat draft and an unsaved note', async ({ openDevice }) => {
+test('an update restarts the app and keeps a chat draft and an unsaved note @serviceWorker', async ({ openDevice }) => {
   const { alice } = await createContactPair();
   const page = await openDevice(alice);
   await waitForServiceWorker(page);

@@ -12,9 +12,11 @@ export const test = base.extend<{ openDevice: OpenDevice }>({
   openDevice: async ({ browser }, provideFixture, testInfo) => {
     const pages: Page[] = [];
     const violations: string[] = [];
+    // Precaching the app takes a quarter of a short test's CPU time, so only tagged tests do it.
+    const serviceWorkers = testInfo.tags.includes('@serviceWorker') ? 'allow' : 'block';
 
     await provideFixture(async (account, options) => {
-      const context = await createDeviceContext(browser, options);
+      const context = await createDeviceContext(browser, { serviceWorkers, ...options });
       context.on('weberror', (error) => violations.push(`Page error: ${error.error().stack}`));
       context.on('request', (request) => {
         const { protocol, hostname, pathname } = new URL(request.url());

@@ -97,7 +97,7 @@ test('acceptance 12: a file over 100 MB is rejected before any upload', async ({
   await rm(path);
 });
 
-test('a 100 MB file queued offline survives a restart and arrives with the same hash', async ({
+test('a 100 MB file queued offline survives a restart and arrives with the same hash @serviceWorker', async ({
   openDevice,
 }, testInfo) => {
   const { alicePage, bobPage } = await openChatOnBothSides(openDevice);

@@ -50,7 +50,7 @@ async function clearHistory(page) {
   await expect(page.getByTestId('message-row')).toHaveCount(0);
 }
 
-test('typing status, replies and reactions reach the other user, after an offline restart too @phone', async ({
+test('typing status, replies and reactions reach the other user, after an offline restart too @phone @serviceWorker', async ({
   openDevice,
 }) => {
   const { alicePage, bobPage, directId } = await openChatOnBothSides(openDevice);
@@ -118,7 +118,7 @@ test('a quote opens an original that is not on the device, and omits a hidden or
   await expect(getQuote(page, 'Second reply')).toHaveText('This message isn’t available.');
 });
 
-test('an image is forwarded offline without an upload, and its favorite outlives the cleared chat', async ({
+test('an image is forwarded offline without an upload, and its favorite outlives the cleared chat @serviceWorker', async ({
   openDevice,
 }) => {
   const { alicePage, bobPage } = await openChatOnBothSides(openDevice);
@@ -155,7 +155,7 @@ test('an image is forwarded offline without an upload, and its favorite outlives
   await expect(alicePage.locator('img[src^="blob:"]:visible')).not.toHaveJSProperty('naturalWidth', 0);
 });
 
-test('a voice message is cancelled, recorded offline, played and sought', async ({ openDevice }) => {
+test('a voice message is cancelled, recorded offline, played and sought @serviceWorker', async ({ openDevice }) => {
   const { alicePage, bobPage, directId } = await openChatOnBothSides(openDevice, { permissions: ['microphone'] });
   await bobPage.context().grantPermissions([]);
   await getButton(bobPage, 'Record voice message').click();

@@ -34,7 +34,9 @@ test('acceptance 3: a message shows sending, sent, then read once it is viewed',
   expect(await observedStates.evaluate((states) => [...states])).toEqual(['Sending', 'Sent', 'Read']);
 });
 
-test('acceptance 4: messages queued offline survive a restart and arrive once, in order', async ({ openDevice }) => {
+test('acceptance 4: messages queued offline survive a restart and arrive once, in order @serviceWorker', async ({
+  openDevice,
+}) => {
   const { alice, bob, conversationId } = await createContactPair();
   const [alicePage, bobPage] = await Promise.all([openDevice(alice), openDevice(bob)]);
   await Promise.all([openDirectChat(alicePage, bob.displayName), openDirectChat(bobPage, alice.displayName)]);

@@ -54,7 +54,9 @@ test('acceptance 8: a formatted note renders, and a tapped to-do is checked and 
   await expect(getFavoriteRow(page, 'Apples')).toContainText('1 of 1 done');
 });
 
-test('acceptance 9: an edit reaches a second device, and a conflict keeps both texts', async ({ openDevice }) => {
+test('acceptance 9: an edit reaches a second device, and a conflict keeps both texts @serviceWorker', async ({
+  openDevice,
+}) => {
   const account = await createAccount();
   await seedFavorite(account.id, buildNote({ title: 'Plan', bodyMarkdown: 'Draft' }));
   const [firstPage, secondPage] = [await openDevice(account), await openDevice(account)];

@@ -40,7 +40,9 @@ async function connectToWorker(page) {
     });
 }
 
-test('with the permission denied, Me says so and a toast still opens its chat', async ({ openDevice }) => {
+test('with the permission denied, Me says so and a toast still opens its chat @serviceWorker', async ({
+  openDevice,
+}) => {
   const { alice, bob, conversationId } = await createContactPair();
   // Chromium denies every permission that the list omits.
   const page = await openDevice(alice, { permissions: [] });
@@ -59,7 +61,7 @@ test('with the permission denied, Me says so and a toast still opens its chat', 
   expect(await page.evaluate('pushService.calls')).not.toContain('register');
 });
 
-test('an unfocused window and the worker show each event once, until a recall or an offline sign-out', async ({
+test('an unfocused window and the worker show each event once, until a recall or an offline sign-out @serviceWorker', async ({
   openDevice,
 }) => {
   const { alice, bob, conversationId } = await createContactPair();

@@ -50,7 +50,9 @@ test('acceptance 2: an accepted request makes two users contacts who can open a 
   }
 });
 
-test('two windows of one profile are one device and send a queued message once', async ({ openDevice }) => {
+test('two windows of one profile are one device and send a queued message once @serviceWorker', async ({
+  openDevice,
+}) => {
   const { alice, bob, conversationId } = await createContactPair();
   const firstPage = await openDevice(alice);
   const secondPage = await firstPage.context().newPage();

@@ -38,7 +38,9 @@ test('acceptance 11: starts in Thai on a Thai device and switches to Spanish at 
   await expect(page.locator('html')).toHaveAttribute('lang', 'th');
 });
 
-test('a device that is signed out remotely wipes itself on its next connection', async ({ openDevice }) => {
+test('a device that is signed out remotely wipes itself on its next connection @serviceWorker', async ({
+  openDevice,
+}) => {
   const { alice, bob, conversationId } = await createContactPair();
   await seedMessage(conversationId, bob, 'Door code 4711');
   const lostPage = await openDevice(alice);
