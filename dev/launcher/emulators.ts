@@ -7,7 +7,7 @@ import { context } from 'esbuild';
 import { getFunctionsBuildOptions } from '../../scripts/functionsBundle';
 import { PROJECT_ROOT, startProcess } from '../../scripts/processes';
 import { EMULATOR_PROJECT_ID, type ServiceAddresses } from '../ports';
-import { superviseProcess } from './lifecycle';
+import { addShutdownTask, superviseProcess } from './lifecycle';
 import { findFirebaseCli } from './prerequisites';
 import { getFunctionsParameters, getFunctionsSecrets } from './settings';
 
@@ -21,6 +21,7 @@ async function prepareFunctions(addresses: ServiceAddresses, directory: string):
   const buildContext = await context(getFunctionsBuildOptions(directory));
   await buildContext.rebuild();
   await buildContext.watch();
+  addShutdownTask(() => buildContext.dispose());
   await copyFile(path.join(PROJECT_ROOT, 'functions/package.json'), path.join(directory, 'package.json'));
   await writeFile(path.join(directory, '.env.local'), formatEnvironmentFile(getFunctionsParameters()));
   await writeFile(path.join(directory, '.secret.local'), formatEnvironmentFile(getFunctionsSecrets(addresses)));
