@@ -11,16 +11,16 @@ import { useOverlays } from './useOverlays';
 /** The returned function keeps its identity between renders. */
 export function useFavoriteMenuItems(): (message: Message) => MenuItem[] {
   const { t } = useAppTranslation();
-  const { favorites, messaging, contacts } = useAccountClient();
+  const { favorites, messaging } = useAccountClient();
   const { showToast } = useOverlays();
   return useCallback(
     (message) => {
       async function saveMessage(): Promise<void> {
         const { conversationId, senderId } = message;
-        const members = contacts.links.getRecord(conversationId) ?? messaging.tables.rosters.getRecord(conversationId);
+        const chat = messaging.chatList.getState().chats.get(conversationId);
         const isAdded = await favorites.saveMessage(message, {
-          chatTitle: messaging.chatList.getState().chats.get(conversationId)?.title ?? '',
-          senderName: getMemberName(members?.profiles ?? {}, senderId, t),
+          chatTitle: chat?.title ?? '',
+          senderName: getMemberName(chat?.profiles ?? {}, senderId, t),
         });
         showToast({ title: t(isAdded ? 'favorites.added' : 'favorites.alreadyAdded'), icon: 'bookmark' });
       }
@@ -28,6 +28,6 @@ export function useFavoriteMenuItems(): (message: Message) => MenuItem[] {
         ? [{ label: t('favorites.add'), icon: 'bookmark-outline', onSelect: saveMessage }]
         : [];
     },
-    [t, favorites, messaging, contacts, showToast],
+    [t, favorites, messaging, showToast],
   );
 }

@@ -6,6 +6,7 @@ import {
   doc,
   getDoc,
   getDocs,
+  orderBy,
   query,
   serverTimestamp,
   setDoc,
@@ -183,4 +184,15 @@ describe('messages', () => {
     }
     expect(await getAllowedRoles(listMessages('afterRemoval', JOINED_AT))).toEqual(['owner']);
   });
+});
+
+test('only a user lists their recent conversations', async () => {
+  const listRecentConversations =
+    (...filters) =>
+    (database) =>
+      getDocs(query(collection(database, 'conversations'), ...filters, orderBy('lastMessageAt', 'desc')));
+  expect(await getAllowedRoles(listRecentConversations())).toEqual([]);
+  expect(await getAllowedRoles(listRecentConversations(where('memberIds', 'array-contains', USER_IDS.owner)))).toEqual([
+    'owner',
+  ]);
 });
