@@ -7,15 +7,15 @@ import englishSettings from './src/i18n/locales/en/settings.json';
 const LOCALES_DIRECTORY = path.join(__dirname, 'src/i18n/locales');
 
 /** The keys of `settings.permissionPrompts` are Info.plist keys. Android words its own prompts. */
-function readPermissionPrompts(fileName: string): Record<string, string> {
-  const locale = JSON.parse(readFileSync(path.join(LOCALES_DIRECTORY, fileName), 'utf8'));
-  return { ...englishSettings.permissionPrompts, ...locale.settings?.permissionPrompts };
+function readPermissionPrompts(language: string): Record<string, string> {
+  const settings = JSON.parse(readFileSync(path.join(LOCALES_DIRECTORY, language, 'settings.json'), 'utf8'));
+  return { ...englishSettings.permissionPrompts, ...settings.permissionPrompts };
 }
 
 const locales = Object.fromEntries(
   readdirSync(LOCALES_DIRECTORY)
-    .filter((fileName) => fileName.endsWith('.json'))
-    .map((fileName) => [path.basename(fileName, '.json'), { ios: readPermissionPrompts(fileName) }]),
+    .filter((language) => language !== 'en')
+    .map((language) => [language, { ios: readPermissionPrompts(language) }]),
 );
 
 const config: ExpoConfig = {

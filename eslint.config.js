@@ -3,7 +3,7 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
 const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'context', 'services', 'stores'];
-const BASE_LAYERS = ['config', 'types', 'utils', 'i18n'];
+const BASE_LAYERS = ['domain', 'config', 'types', 'utils', 'i18n'];
 const getLayerPath = (layer) => `./src/${layer}`;
 
 const zones = [
@@ -12,6 +12,7 @@ const zones = [
     from: LAYERS.slice(0, index + 1).map(getLayerPath),
   })),
   { target: [...BASE_LAYERS.map(getLayerPath), './functions/src'], from: LAYERS.map(getLayerPath) },
+  { target: './src/utils', from: BASE_LAYERS.filter((layer) => layer !== 'utils').map(getLayerPath) },
   { target: ['./src', './functions/src', './index.ts', './App.tsx'], from: ['./dev', './test', './bench'] },
 ];
 

@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // Everything is denied unless a rule below allows it. A client writes only its own documents; shared state and
-// roles are written by functions. String sizes are UTF-16 units and mirror src/types/limits.ts.
+// roles are written by functions. String sizes are UTF-16 units and mirror the limits in src/domain.
 service cloud.firestore {
   match /databases/{database}/documents {
     function hasDeviceSession() {
@@ -184,7 +184,7 @@ service cloud.firestore {
 
         // Clients read reactions from the message's `reactions` field, which a function writes.
         match /reactions/{userId} {
-          // Mirrors REACTION_EMOJIS in src/utils/reactions.ts. `null` removes the reaction.
+          // Mirrors REACTION_EMOJIS in src/domain/message/reactions.ts. `null` removes the reaction.
           function isValidReaction(reaction) {
             return reaction.keys().hasOnly(['userId', 'emoji', 'serverUpdatedAt'])
               && reaction.userId == userId

@@ -1,6 +1,6 @@
 // The fake MediaStore: a client of the media server, which keeps files on disk.
+import { AppError } from '../../src/domain/common/errors';
 import type { Backend } from '../../src/types/backend';
-import { AppError } from '../../src/types/errors';
 import type { FileUploader, MediaStore } from '../../src/types/media';
 import type { ServiceAddresses } from '../ports';
 

@@ -8,8 +8,8 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { authorizeRemoval, authorizeUpload } from '../../functions/src/media/objectPolicy';
-import { AppError } from '../../src/types/errors';
-import { objectKeySchema, uploadRequestSchema } from '../../src/types/mediaCallables';
+import { AppError } from '../../src/domain/common/errors';
+import { objectKeySchema, uploadRequestSchema } from '../../src/domain/media/mediaCallables';
 import type { ServiceAddresses } from '../ports';
 
 async function receiveFile(request: IncomingMessage, filePath: string): Promise<void> {

@@ -1,5 +1,5 @@
 // The notes of the demo accounts, by handle.
-import type { NoteContent } from '../../src/types/favorite';
+import type { NoteContent } from '../../src/domain/favorite/favorite';
 
 export const DEMO_NOTES: Record<string, NoteContent[]> = {
   mina: [

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 import { database } from '../../functions/src/common/database';
-import type { Favorite, Note, NoteContent } from '../../src/types/favorite';
+import type { Favorite, Note, NoteContent } from '../../src/domain/favorite/favorite';
 
 export function buildNote(content: NoteContent, updatedAt = Date.now()): Note {
   return { id: randomUUID(), kind: 'note', ...content, isConflictedCopy: false, updatedAt, deleted: false };

@@ -4,9 +4,9 @@ import { createDeviceSession, revokeDeviceSession } from '../../functions/src/au
 import { database, SERVER_TIME } from '../../functions/src/common/database';
 import { applyContactAction } from '../../functions/src/contacts/contactLinks';
 import { writeProfile } from '../../functions/src/profiles/profiles';
-import type { User } from '../../src/types/user';
-import { getContactLinkId } from '../../src/utils/contactLinks';
-import { getMessagesPath } from '../../src/utils/messages';
+import { getContactLinkId } from '../../src/domain/account/contactLinks';
+import type { User } from '../../src/domain/account/user';
+import { getMessagesPath } from '../../src/domain/message/messageRules';
 
 export interface SeededAccount extends User {
   email: string;

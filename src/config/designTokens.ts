@@ -1,6 +1,6 @@
 // Colors, type, radii, shadows and layout measures. LOOK.md explains them.
 import { Platform, type TextStyle } from 'react-native';
-import type { BackgroundName } from '../types/settings';
+import type { BackgroundName } from '../domain/account/appearance';
 
 export type Gradient = readonly [string, string, ...string[]];
 

@@ -1,7 +1,7 @@
 // Blocks a user after confirmation.
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
-import type { PublicProfile } from '../types/user';
+import type { PublicProfile } from '../domain/account/user';
 import { useOverlays } from './useOverlays';
 
 export function useBlockConfirmation(): (profile: PublicProfile) => void {

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { Linking, Platform } from 'react-native';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
-import { hasErrorReason } from '../types/errors';
+import { hasErrorReason } from '../domain/common/errors';
 import type { ConfirmationRequest } from '../types/overlays';
 import { useOverlays } from './useOverlays';
 

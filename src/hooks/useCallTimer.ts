@@ -1,7 +1,7 @@
 // A call's elapsed time as text, or `null` for a call that has not connected.
 import { useSyncExternalStore } from 'react';
 import { useAccountClient } from '../context/AccountContext';
-import type { LocalCall } from '../types/call';
+import type { LocalCall } from '../domain/call/call';
 import { formatCallDuration } from '../utils/callDuration';
 
 const POLL_INTERVAL_MS = 250;

@@ -1,8 +1,8 @@
 // One chat and the profiles of its members.
 import { useStore } from 'zustand';
 import { useAccountClient } from '../context/AccountContext';
+import type { Chat } from '../domain/conversation/conversation';
 import { NO_PROFILES } from '../services/messaging/chatList';
-import type { Chat } from '../types/conversation';
 
 export function useChat(conversationId: string): Chat | undefined {
   return useStore(useAccountClient().messaging.chatList, (state) => state.chats.get(conversationId));

@@ -2,7 +2,7 @@
 import { useCallback } from 'react';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
-import type { Chat } from '../types/conversation';
+import type { Chat } from '../domain/conversation/conversation';
 import type { MenuItem } from '../types/overlays';
 import { useOverlays } from './useOverlays';
 

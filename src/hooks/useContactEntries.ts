@@ -3,8 +3,13 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
-import type { PublicProfile } from '../types/user';
-import { getContactLinkId, getContactRelation, getPeerProfile, type ContactRelation } from '../utils/contactLinks';
+import {
+  getContactLinkId,
+  getContactRelation,
+  getPeerProfile,
+  type ContactRelation,
+} from '../domain/account/contactLinks';
+import type { PublicProfile } from '../domain/account/user';
 import { useRecord } from './useRecord';
 
 export function useContactEntries(): Record<ContactRelation, PublicProfile[]> {

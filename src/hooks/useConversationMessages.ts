@@ -4,10 +4,10 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useAccountClient } from '../context/AccountContext';
 import { useIsScreenClosed } from '../context/ScreenCacheContext';
+import type { Chat } from '../domain/conversation/conversation';
+import type { Message } from '../domain/message/message';
+import { applyReaction } from '../domain/message/reactions';
 import type { HistoryState } from '../services/messaging/messageHistory';
-import type { Chat } from '../types/conversation';
-import type { Message } from '../types/message';
-import { applyReaction } from '../utils/reactions';
 
 /** Keeps the listener's set-up out of the frame that opens the conversation. */
 const PEER_MARKER_DELAY_MS = 150;

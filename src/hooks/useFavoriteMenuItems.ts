@@ -2,10 +2,10 @@
 import { useCallback } from 'react';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
+import { canSaveMessage } from '../domain/favorite/favoriteRules';
+import type { Message } from '../domain/message/message';
 import { getMemberName } from '../i18n/messageText';
-import type { Message } from '../types/message';
 import type { MenuItem } from '../types/overlays';
-import { canSaveMessage } from '../utils/favorites';
 import { useOverlays } from './useOverlays';
 
 /** The returned function keeps its identity between renders. */

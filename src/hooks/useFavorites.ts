@@ -3,8 +3,8 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
+import type { Favorite } from '../domain/favorite/favorite';
 import type { FavoriteService } from '../services/favorites/favoriteService';
-import type { Favorite } from '../types/favorite';
 import { useAppNavigation } from './useAppNavigation';
 import { useOverlays } from './useOverlays';
 

@@ -1,8 +1,8 @@
 // Looks up a handle once typing pauses.
 import { useEffect, useState } from 'react';
 import { useAccountClient } from '../context/AccountContext';
-import { handleSchema } from '../types/inputSchemas';
-import type { PublicProfile } from '../types/user';
+import type { PublicProfile } from '../domain/account/user';
+import { handleSchema } from '../domain/common/inputSchemas';
 import { useDeviceStatus } from './useDeviceStatus';
 
 const SEARCH_DELAY_MS = 350;

@@ -1,7 +1,7 @@
 // Loads a conversation's history back to a quoted message, so that the list can open at it.
 import { useCallback, useEffect, useState } from 'react';
 import { useAccountClient } from '../context/AccountContext';
-import { AppError } from '../types/errors';
+import { AppError } from '../domain/common/errors';
 import { useOverlays } from './useOverlays';
 
 const HIGHLIGHT_DURATION_MS = 2_500;

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import { useAccountClient } from '../context/AccountContext';
-import type { Message } from '../types/message';
+import type { Message } from '../domain/message/message';
 import { useDeviceStatus } from './useDeviceStatus';
 
 const END_TOLERANCE = 24;

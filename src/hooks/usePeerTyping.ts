@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../context/AccountContext';
 import { useIsScreenClosed } from '../context/ScreenCacheContext';
-import type { Chat } from '../types/conversation';
+import type { Chat } from '../domain/conversation/conversation';
 
 /** Keeps the listener's set-up out of the frame that opens the conversation. */
 const SUBSCRIPTION_DELAY_MS = 150;

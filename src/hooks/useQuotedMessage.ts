@@ -2,8 +2,8 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../context/AccountContext';
+import type { ServerMessage } from '../domain/message/message';
 import { isMessageVisible } from '../services/messaging/chatTables';
-import type { ServerMessage } from '../types/message';
 import { useDeviceStatus } from './useDeviceStatus';
 
 /** `undefined` while loading; `null` if the message is hidden, cleared or out of this user's reach. */

@@ -3,15 +3,15 @@ import type { i18n, TFunction } from 'i18next';
 import type { LanguageCode } from './languages';
 
 const LOCALE_IMPORTS: Record<Exclude<LanguageCode, 'en'>, () => Promise<{ default: object }>> = {
-  es: () => import('./locales/es.json'),
-  hi: () => import('./locales/hi.json'),
-  id: () => import('./locales/id.json'),
-  it: () => import('./locales/it.json'),
-  ja: () => import('./locales/ja.json'),
-  pt: () => import('./locales/pt.json'),
-  th: () => import('./locales/th.json'),
-  'zh-Hans': () => import('./locales/zh-Hans.json'),
-  'zh-Hant': () => import('./locales/zh-Hant.json'),
+  es: () => import('./locales/es/strings'),
+  hi: () => import('./locales/hi/strings'),
+  id: () => import('./locales/id/strings'),
+  it: () => import('./locales/it/strings'),
+  ja: () => import('./locales/ja/strings'),
+  pt: () => import('./locales/pt/strings'),
+  th: () => import('./locales/th/strings'),
+  'zh-Hans': () => import('./locales/zh-Hans/strings'),
+  'zh-Hant': () => import('./locales/zh-Hant/strings'),
 };
 
 /** Resolves to a function that translates into `language`. The active language of `translator` does not change. */

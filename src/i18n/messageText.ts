@@ -1,7 +1,7 @@
 // A message as one piece of text in the reader's language, for previews, quotes and notifications.
 import type { TFunction } from 'i18next';
-import type { Message } from '../types/message';
-import type { PublicProfile } from '../types/user';
+import type { PublicProfile } from '../domain/account/user';
+import type { Message } from '../domain/message/message';
 import { getProfileName } from './profileText';
 
 type Profiles = Record<string, PublicProfile>;

@@ -1,9 +1,9 @@
 // Builds notifications in the reader's language, for the app and the push function.
 import type { TFunction } from 'i18next';
-import type { ServerMessage } from '../types/message';
+import type { ContactLink, PublicProfile } from '../domain/account/user';
+import type { ServerMessage } from '../domain/message/message';
+import { toPreviewMessage } from '../domain/message/messageRules';
 import type { EventNotification } from '../types/notifications';
-import type { ContactLink, PublicProfile } from '../types/user';
-import { toPreviewMessage } from '../utils/messages';
 import { describeMessage, getMemberName } from './messageText';
 
 export interface NotificationFormat {

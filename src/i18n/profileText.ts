@@ -1,8 +1,8 @@
 // Names of people and chats, with the label of a deleted account in the reader's language.
 import type { TFunction } from 'i18next';
-import type { Chat } from '../types/conversation';
-import type { PublicProfile } from '../types/user';
-import { isDeletedProfile } from '../utils/contactLinks';
+import { isDeletedProfile } from '../domain/account/contactLinks';
+import type { PublicProfile } from '../domain/account/user';
+import type { Chat } from '../domain/conversation/conversation';
 
 export function getProfileName(profile: PublicProfile, t: TFunction): string {
   return isDeletedProfile(profile) ? t('account.deletedName') : profile.displayName;

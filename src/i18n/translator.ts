@@ -1,6 +1,6 @@
 // The i18next instance of the app and the functions.
 import { createInstance, type i18n, type TFunction } from 'i18next';
-import { AppError } from '../types/errors';
+import { AppError } from '../domain/common/errors';
 import { english } from './english';
 
 declare module 'i18next' {

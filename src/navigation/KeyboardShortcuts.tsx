@@ -1,11 +1,11 @@
 // Runs the desktop app's keyboard shortcuts.
 import { useEffect, useEffectEvent } from 'react';
 import { createLazyComponent } from '../components/common/createLazyComponent';
+import { findAppCommand, type AppCommand } from '../config/appShortcuts';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import { useAppNavigation, useOpenDetail } from '../hooks/useAppNavigation';
 import { useOverlays } from '../hooks/useOverlays';
-import { findAppCommand, type AppCommand } from '../utils/appShortcuts';
 import { loadSettingsViews } from './routes/settingsRoutes';
 
 const ShortcutList = createLazyComponent(async () => (await loadSettingsViews()).ShortcutList);

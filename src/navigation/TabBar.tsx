@@ -12,8 +12,8 @@ import { BOX_SHADOW, CORNER_RADIUS, LAYOUT, PRIMARY_GRADIENT } from '../config/d
 import { useAccountClient } from '../context/AccountContext';
 import { usePalette } from '../context/PaletteContext';
 import { useAppTranslation } from '../context/TranslationContext';
+import { getContactRelation } from '../domain/account/contactLinks';
 import type { TabName } from '../types/routes';
-import { getContactRelation } from '../utils/contactLinks';
 
 const TAB_ICONS = { Chats: 'chatbubble', Contacts: 'people', Favorites: 'bookmark', Me: 'person-circle' } as const;
 

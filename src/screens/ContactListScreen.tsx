@@ -11,11 +11,11 @@ import { ContactRow } from '../components/contacts/ContactRow';
 import { HandleSearchStatus } from '../components/contacts/HandleSearchStatus';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
+import { filterProfiles } from '../domain/account/contactLinks';
+import type { PublicProfile } from '../domain/account/user';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useContactEntries } from '../hooks/useContactEntries';
 import { useHandleSearch } from '../hooks/useHandleSearch';
-import type { PublicProfile } from '../types/user';
-import { filterProfiles } from '../utils/contactLinks';
 
 /** A string is a section label. */
 type ListItem = string | PublicProfile;

@@ -6,10 +6,10 @@ import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
 import { ConversationFooter } from '../components/conversation/ConversationFooter';
 import { ConversationHistory } from '../components/conversation/ConversationHistory';
 import { ConversationTitle } from '../components/conversation/ConversationTitle';
+import { isDeletedProfile } from '../domain/account/contactLinks';
 import { useChat } from '../hooks/useChat';
 import { useVoicePlaybackScope } from '../hooks/useVoicePlaybackScope';
 import type { ChatRouteParams, ScreenProps } from '../types/routes';
-import { isDeletedProfile } from '../utils/contactLinks';
 
 export const ConversationView = memo(function ConversationView({
   conversationId,

@@ -8,9 +8,9 @@ import { SectionLabel } from '../components/common/SectionLabel';
 import { DeviceCard } from '../components/settings/DeviceCard';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
+import type { Device } from '../domain/account/user';
 import { useDeviceStatus } from '../hooks/useDeviceStatus';
 import { subscribeToDevices } from '../services/account/deviceList';
-import type { Device } from '../types/user';
 
 function DeviceList(): ReactNode {
   const { t } = useAppTranslation();

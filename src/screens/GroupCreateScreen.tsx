@@ -9,10 +9,10 @@ import { ContactPicker } from '../components/groups/ContactPicker';
 import { GroupNameField } from '../components/groups/GroupNameField';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
+import { groupTitleSchema } from '../domain/common/inputSchemas';
+import { MIN_GROUP_MEMBER_COUNT } from '../domain/conversation/conversationLimits';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useAsyncAction } from '../hooks/useAsyncAction';
-import { groupTitleSchema } from '../types/inputSchemas';
-import { MIN_GROUP_MEMBER_COUNT } from '../types/limits';
 
 export function GroupCreateScreen(): ReactNode {
   const { t } = useAppTranslation();

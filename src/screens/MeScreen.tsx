@@ -20,7 +20,7 @@ import { useAppNavigation, useOpenDetail } from '../hooks/useAppNavigation';
 import { useSignOutConfirmation } from '../hooks/useSignOutConfirmation';
 import { LANGUAGE_NAMES } from '../i18n/languages';
 import { canShowSystemNotifications } from '../services/push/notificationState';
-import type { SettingsRouteParams } from '../types/settings';
+import type { SettingsRouteParams } from '../types/routes';
 import { DevicesScreen } from './DevicesScreen';
 import { LanguageScreen } from './LanguageScreen';
 import { NotificationOptionsScreen } from './NotificationOptionsScreen';

@@ -12,11 +12,11 @@ import { NoteSaveStatus } from '../components/favorites/NoteSaveStatus';
 import { useSendToChat } from '../components/favorites/useSendToChat';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
+import { uuidSchema } from '../domain/common/inputSchemas';
+import { getNoteLimitError } from '../domain/favorite/favoriteRules';
 import { useConflictToast, useDeleteConfirmation, useFavorites } from '../hooks/useFavorites';
 import { createNoteDraft, type NoteDraftState } from '../services/favorites/noteDraft';
-import { uuidSchema } from '../types/inputSchemas';
 import type { ScreenProps } from '../types/routes';
-import { getNoteLimitError } from '../utils/favorites';
 
 const selectLimitError = ({ content }: NoteDraftState) => getNoteLimitError(content);
 

@@ -13,12 +13,12 @@ import { SavedItemSource } from '../components/favorites/SavedItemSource';
 import { useSendToChat } from '../components/favorites/useSendToChat';
 import { SavedAttachment } from '../components/media/SavedAttachment';
 import { useAppTranslation } from '../context/TranslationContext';
+import type { SavedItem } from '../domain/favorite/favorite';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useChat } from '../hooks/useChat';
 import { useCopyText } from '../hooks/useCopyText';
 import { useDeleteConfirmation, useFavorites } from '../hooks/useFavorites';
 import { useVoicePlaybackScope } from '../hooks/useVoicePlaybackScope';
-import type { SavedItem } from '../types/favorite';
 import type { ScreenProps } from '../types/routes';
 import { formatDate } from '../utils/dateFormat';
 

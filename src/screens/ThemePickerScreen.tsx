@@ -12,8 +12,8 @@ import { buildPalette, CORNER_RADIUS } from '../config/designTokens';
 import { useAppServices } from '../context/AppContext';
 import { usePalette } from '../context/PaletteContext';
 import { useAppTranslation } from '../context/TranslationContext';
+import { BACKGROUND_NAMES, COLOR_SCHEME_SETTINGS } from '../domain/account/appearance';
 import { useOverlays } from '../hooks/useOverlays';
-import { BACKGROUND_NAMES, COLOR_SCHEME_SETTINGS } from '../types/settings';
 
 const SCHEME_ICONS = { system: 'contrast-outline', light: 'sunny-outline', dark: 'moon-outline' } as const;
 

@@ -1,11 +1,11 @@
 // Everything that an entry point passes to createApp.
 import type { StoreApi } from 'zustand/vanilla';
+import type { AppearanceSettings } from '../domain/account/appearance';
+import type { Device } from '../domain/account/user';
+import type { CallAdapters } from '../domain/call/call';
 import type { Backend } from './backend';
-import type { CallAdapters } from './call';
 import type { MediaAdapters } from './media';
 import type { NotificationAdapters } from './notifications';
-import type { AppearanceSettings } from './settings';
-import type { Device } from './user';
 
 export type ReadonlyStore<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
 

@@ -8,24 +8,11 @@ export interface TimestampValue {
   $timestamp: number | 'server';
 }
 
-export const SERVER_TIMESTAMP: TimestampValue = { $timestamp: 'server' };
-
-export function toTimestampValue(timeMs: number): TimestampValue {
-  return { $timestamp: timeMs };
-}
-
 export interface CallableContract<Request, Response> {
   name: string;
   requestSchema: ZodType<Request, ZodTypeDef, Request>;
   /** Never set: it only carries the response type. */
   responseType?: Response;
-}
-
-export function defineCallable<Response = void>() {
-  return <Request>(
-    name: string,
-    requestSchema: ZodType<Request, ZodTypeDef, Request>,
-  ): CallableContract<Request, Response> => ({ name, requestSchema });
 }
 
 export type QueryFilter = [field: string, operator: '==' | '>' | '>=' | '<=' | 'in' | 'array-contains', value: unknown];

@@ -1,7 +1,7 @@
 // Media adapters, routes and storage figures. A file's content is a Blob that stays outside the JavaScript heap: the
 // browser's on desktop, and expo-file-system's File on phones.
 import type { StoreApi } from 'zustand/vanilla';
-import type { Attachment, AttachmentKind } from './message';
+import type { Attachment, AttachmentKind } from '../domain/message/message';
 
 export type MediaKind = AttachmentKind | 'avatar';
 export type ProgressListener = (transferredBytes: number) => void;

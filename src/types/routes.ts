@@ -2,12 +2,25 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
-import type { FavoriteRouteParams } from './favorite';
 import type { MediaRouteParams } from './media';
-import type { SettingsRouteParams } from './settings';
 
 export type TabName = 'Chats' | 'Contacts' | 'Favorites' | 'Me';
 export type TabRouteParams = Record<TabName, undefined>;
+
+export type FavoriteRouteParams = {
+  /** `isNew` opens an empty editor for an id that is not stored yet. */
+  NoteEditor: { favoriteId: string; isNew?: boolean };
+  SavedItem: { favoriteId: string };
+};
+
+export type SettingsRouteParams = {
+  EditProfile: undefined;
+  Language: undefined;
+  Notifications: undefined;
+  Appearance: undefined;
+  Devices: undefined;
+  BlockedUsers: undefined;
+};
 
 export type ChatRouteParams = {
   /** `messageId` opens the conversation at that message. */

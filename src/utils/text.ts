@@ -1,6 +1,11 @@
 // Grapheme-aware measurement, truncation and normalization of user text.
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
-import type { TextLimit } from '../types/limits';
+
+export interface TextLimit {
+  maxGraphemes: number;
+  /** For validators that cannot count graphemes. */
+  maxCodeUnits: number;
+}
 
 export type TextValidity = 'valid' | 'blank' | 'tooLong';
 

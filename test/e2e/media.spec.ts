@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { readFile, rm, truncate, writeFile } from 'node:fs/promises';
-import { MEGABYTE } from '../../src/utils/mediaLimits';
+import { MEGABYTE } from '../../src/domain/media/mediaLimits';
 import { createAccount, createContactPair, database, generateEmail, generateHandle } from '../support/accounts';
 import {
   getButton,

@@ -1,5 +1,5 @@
 import { createContactPair, database } from '../support/accounts';
-import { compareMessages } from '../../src/utils/messages';
+import { compareMessages } from '../../src/domain/message/messageRules';
 import { decodeDocument } from '../../src/utils/timestamps';
 import {
   getChatRow,

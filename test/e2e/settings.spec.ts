@@ -1,7 +1,7 @@
 // Language, Devices and Appearance.
 import AxeBuilder from '@axe-core/playwright';
-import spanish from '../../src/i18n/locales/es.json';
-import thai from '../../src/i18n/locales/th.json';
+import spanish from '../../src/i18n/locales/es/strings';
+import thai from '../../src/i18n/locales/th/strings';
 import { createAccount, createContactPair, fetchSignInCode, readDocument, seedMessage } from '../support/accounts';
 import { getButton, getChatRow, getTextbox, openTab, setOnline } from '../support/browser';
 import { listStoredKeys } from '../support/browserStorage';

@@ -1,6 +1,6 @@
 // Call audio in memory. Its CallMedia connects after a delay; `reportState('failed')` makes it fail.
-import type { CallAudio, CallMediaState } from '../../src/types/call';
-import { AppError } from '../../src/types/errors';
+import type { CallAudio, CallMediaState } from '../../src/domain/call/call';
+import { AppError } from '../../src/domain/common/errors';
 
 function createFakeCallMedia(connectDelayMs: number) {
   let timer;

@@ -1,6 +1,6 @@
 // Media adapters in memory. Every device in a test file shares `memoryObjects`.
 import { createStore } from 'zustand/vanilla';
-import { AppError } from '../../src/types/errors';
+import { AppError } from '../../src/domain/common/errors';
 import type { MediaDevice, MediaStore } from '../../src/types/media';
 import { generatePng } from '../support/generatedImages';
 import { createMemoryFileStore } from './memoryFileStore';

@@ -1,6 +1,6 @@
 // The development PushService and a notification center in memory.
 import { createFakePushService } from '../../dev/push/fakePushService';
-import { getNotificationTag } from '../../src/utils/notificationTag';
+import { getNotificationTag } from '../../src/domain/notification/notificationTag';
 
 export function createFakeNotificationAdapters(permission = 'granted') {
   const pushService = createFakePushService();

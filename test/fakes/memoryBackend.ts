@@ -1,6 +1,6 @@
 // Backend in memory, for component tests. It has no rules and no triggers; a test supplies the callables.
 import type { Backend, QuerySpec } from '../../src/types/backend';
-import { AppError } from '../../src/types/errors';
+import { AppError } from '../../src/domain/common/errors';
 
 const OPERATORS = {
   '==': (left, right) => left === right,

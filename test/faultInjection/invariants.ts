@@ -1,6 +1,6 @@
 // What must hold once every fault has ended.
 import { database, readDocument } from '../support/accounts';
-import { compareMessages } from '../../src/utils/messages';
+import { compareMessages } from '../../src/domain/message/messageRules';
 import { decodeDocument } from '../../src/utils/timestamps';
 import { waitUntil } from '../support/waitUntil';
 import { repairStorage } from './operations';

@@ -3,7 +3,7 @@ import { seedMessage } from '../support/accounts';
 import { setTimeout as delay } from 'node:timers/promises';
 import fc from 'fast-check';
 import { Timestamp } from 'firebase-admin/firestore';
-import { AppError } from '../../src/types/errors';
+import { AppError } from '../../src/domain/common/errors';
 import type { Participant, Simulation } from './simulation';
 
 interface Step extends Participant {

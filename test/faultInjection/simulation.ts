@@ -1,7 +1,7 @@
 // Three users with two devices each, on the real client services, and the record of what they were promised.
 import { createAccount, createGroup, seedContactLink } from '../support/accounts';
 import { applyGroupChange } from '../../functions/src/groups/groupDocuments';
-import { getContactLinkId } from '../../src/utils/contactLinks';
+import { getContactLinkId } from '../../src/domain/account/contactLinks';
 import { startDevice } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 

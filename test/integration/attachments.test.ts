@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { MEGABYTE } from '../../src/utils/mediaLimits';
+import { MEGABYTE } from '../../src/domain/media/mediaLimits';
 import { memoryObjects } from '../fakes/fakeMediaAdapters';
 import { encodePngChunk, generatePng, LOCATION_MARKER } from '../support/generatedImages';
 import {

@@ -1,5 +1,5 @@
 import { createContactPair } from '../support/accounts';
-import { AppError } from '../../src/types/errors';
+import { AppError } from '../../src/domain/common/errors';
 import { backdateCall, countCallLeases, listCalls, listCallSignals, listCallSummaries } from '../support/calls';
 import { startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';

@@ -1,6 +1,6 @@
 import { createAccount, createGroup, database, readDocument } from '../support/accounts';
 import { Timestamp } from 'firebase-admin/firestore';
-import { getContactLinkId } from '../../src/utils/contactLinks';
+import { getContactLinkId } from '../../src/domain/account/contactLinks';
 import { startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 

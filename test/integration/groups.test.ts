@@ -1,7 +1,7 @@
 import { createAccount, createGroup, database, readDocument, seedContactLink, seedMessage } from '../support/accounts';
 import { randomUUID } from 'node:crypto';
 import { applyGroupChange } from '../../functions/src/groups/groupDocuments';
-import { getContactLinkId } from '../../src/utils/contactLinks';
+import { getContactLinkId } from '../../src/domain/account/contactLinks';
 import { startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 

@@ -6,8 +6,8 @@ import { createDeviceSession, revokeDeviceSession } from '../../functions/src/au
 import * as bucket from '../../functions/src/media/bucket';
 import { deleteUnreferencedObjects, MIN_OBJECT_AGE_MS } from '../../functions/src/media/objectCleanup';
 import { createBucketMediaStore } from '../../src/services/media/bucketMediaStore';
-import { signMediaUploadContract } from '../../src/types/mediaCallables';
-import { MEDIA_LIMITS } from '../../src/utils/mediaLimits';
+import { signMediaUploadContract } from '../../src/domain/media/mediaCallables';
+import { MEDIA_LIMITS } from '../../src/domain/media/mediaLimits';
 import { createFakeMediaAdapters } from '../fakes/fakeMediaAdapters';
 import { createContactPair, database, seedMessage } from '../support/accounts';
 import { createNodeBackend } from '../support/testDevice';

@@ -1,6 +1,6 @@
 import { createContactPair, readDocument, seedMessage } from '../support/accounts';
 import { Timestamp } from 'firebase-admin/firestore';
-import { canRecallMessage } from '../../src/utils/messages';
+import { canRecallMessage } from '../../src/domain/message/messageRules';
 import { startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 

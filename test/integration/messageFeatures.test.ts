@@ -2,7 +2,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { applyContactAction } from '../../functions/src/contacts/contactLinks';
 import { applyRecall } from '../../functions/src/messaging/messageRecall';
 import { aggregateReaction } from '../../functions/src/messaging/reactionAggregate';
-import { getReactionPath } from '../../src/utils/reactions';
+import { getReactionPath } from '../../src/domain/message/reactions';
 import { createContactPair, database, readDocument, seedMessage } from '../support/accounts';
 import { createOperationCounter } from '../support/operationCounter';
 import { startDevice, stopAllDevices } from '../support/testDevice';

@@ -11,7 +11,7 @@ import {
 } from '../support/accounts';
 import { applyContactAction } from '../../functions/src/contacts/contactLinks';
 import { applyRecall } from '../../functions/src/messaging/messageRecall';
-import thai from '../../src/i18n/locales/th.json';
+import thai from '../../src/i18n/locales/th/strings';
 import { createTranslator } from '../../src/i18n/translator';
 import { startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';

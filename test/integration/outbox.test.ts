@@ -1,6 +1,6 @@
 import { HISTORY_PAGE_SIZE } from '../../src/services/messaging/messageHistory';
-import { SEND_TIMEOUT_MS } from '../../src/types/limits';
-import { getDeliveryState } from '../../src/utils/messages';
+import { SEND_TIMEOUT_MS } from '../../src/domain/message/messageLimits';
+import { getDeliveryState } from '../../src/domain/message/messageRules';
 import { createContactPair, database } from '../support/accounts';
 import { startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';

@@ -27,7 +27,7 @@ import {
   requestCodeContract,
   revokeDeviceContract,
   verifyCodeContract,
-} from '../../src/types/accountCallables';
+} from '../../src/domain/account/accountCallables';
 import { addresses } from '../support/emulatorEnvironment';
 import { createNodeBackend, startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';

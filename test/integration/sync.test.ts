@@ -10,7 +10,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { createDeviceSession } from '../../functions/src/auth/deviceSessions';
 import { refreshPreview } from '../../functions/src/messaging/conversationPreview';
 import { fetchRecentChats, RECENT_CHAT_COUNT } from '../../src/services/messaging/recentChats';
-import { SERVER_TIMESTAMP } from '../../src/types/backend';
+import { SERVER_TIMESTAMP } from '../../src/domain/common/timestampValue';
 import { createOperationCounter } from '../support/operationCounter';
 import { createNodeBackend, startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';

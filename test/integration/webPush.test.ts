@@ -4,7 +4,7 @@ import { createDeviceSession } from '../../functions/src/auth/deviceSessions';
 import { applyRecall } from '../../functions/src/messaging/messageRecall';
 import { sendCallPush, sendMessagePush, sendRequestPush } from '../../functions/src/push/pushEvents';
 import { postPayload } from '../../functions/src/push/webPush';
-import spanish from '../../src/i18n/locales/es.json';
+import spanish from '../../src/i18n/locales/es/strings';
 import { startPushServer } from '../support/pushServer';
 
 // Node loads these ES modules itself, so the test runs them untransformed.

@@ -11,7 +11,7 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
-import { MEDIA_LIMITS } from '../../src/utils/mediaLimits';
+import { MEDIA_LIMITS } from '../../src/domain/media/mediaLimits';
 import { setUpRulesEnvironment, USER_IDS } from '../support/rules';
 
 const { seedDocuments, isAllowed, getAllowedRoles } = setUpRulesEnvironment();

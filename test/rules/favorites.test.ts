@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { collection, deleteDoc, doc, getDoc, getDocs, query, serverTimestamp, setDoc, where } from 'firebase/firestore';
-import { NOTE_BODY_LIMIT, NOTE_TITLE_LIMIT } from '../../src/types/limits';
+import { NOTE_BODY_LIMIT, NOTE_TITLE_LIMIT } from '../../src/domain/favorite/favoriteLimits';
 import { buildImageAttachment } from '../support/attachmentFixture';
 import { setUpRulesEnvironment, USER_IDS } from '../support/rules';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { collection, deleteDoc, doc, getDoc, getDocs, serverTimestamp, setDoc } from 'firebase/firestore';
-import { getContactLinkId } from '../../src/utils/contactLinks';
-import { getReactionPath, REACTION_EMOJIS } from '../../src/utils/reactions';
+import { getContactLinkId } from '../../src/domain/account/contactLinks';
+import { getReactionPath, REACTION_EMOJIS } from '../../src/domain/message/reactions';
 import { buildImageAttachment } from '../support/attachmentFixture';
 import { setUpRulesEnvironment, USER_IDS } from '../support/rules';
 

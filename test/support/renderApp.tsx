@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
 import { createApp } from '../../App';
 import { writeStoredSession } from '../../src/services/auth/sessionStorage';
-import { getContactLinkId } from '../../src/utils/contactLinks';
+import { getContactLinkId } from '../../src/domain/account/contactLinks';
 import { createFakeAdapters } from '../fakes/fakeAdapters';
 import { createMemoryBackend } from '../fakes/memoryBackend';
 

@@ -5,7 +5,7 @@ import { DEMO_NOTES } from '../../dev/seed/demoNotes';
 import { buildNote, seedFavorite } from '../../dev/seed/favoriteRecords';
 import { applyContactAction } from '../../functions/src/contacts/contactLinks';
 import { applyGroupChange } from '../../functions/src/groups/groupDocuments';
-import type { User } from '../../src/types/user';
+import type { User } from '../../src/domain/account/user';
 import {
   createAccount,
   database,

@@ -3,7 +3,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { resetConnection } from '../../src/services/sync/connectionMonitor';
 import type { Backend, QuerySpec } from '../../src/types/backend';
-import { isPermissionDenied } from '../../src/types/errors';
+import { isPermissionDenied } from '../../src/domain/common/errors';
 
 const PROBE_INTERVAL_MS = 4_000;
 

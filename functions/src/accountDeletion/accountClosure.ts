@@ -1,7 +1,7 @@
 // The atomic first step of account deletion: after it, the account cannot be used, signed in to or found.
 import type { Query } from 'firebase-admin/firestore';
-import { AppError } from '../../../src/types/errors';
-import type { User } from '../../../src/types/user';
+import type { User } from '../../../src/domain/account/user';
+import { AppError } from '../../../src/domain/common/errors';
 import { getEmailIndexPath } from '../auth/deviceSessions';
 import { consumeSignInCode } from '../auth/signInCodes';
 import { database, readDocument, SERVER_TIME } from '../common/database';

@@ -2,7 +2,7 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { warn as logWarning } from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { deleteAccountContract } from '../../../src/types/accountCallables';
+import { deleteAccountContract } from '../../../src/domain/account/accountCallables';
 import { codeHashKey } from '../auth/signInCodes';
 import { createSessionCallable } from '../common/callable';
 import { BUCKET_SECRETS, deleteObject } from '../media/bucket';

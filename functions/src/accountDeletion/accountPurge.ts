@@ -1,6 +1,6 @@
 // Deletes a closed account's data. Every step is idempotent, so a run can be interrupted and repeated.
 import { Timestamp, type Query } from 'firebase-admin/firestore';
-import type { TerminalCallState } from '../../../src/types/call';
+import type { TerminalCallState } from '../../../src/domain/call/call';
 import { endLiveCall } from '../calls/callTransitions';
 import { database, readDocument } from '../common/database';
 import { HOUR_MS } from '../common/rateLimit';

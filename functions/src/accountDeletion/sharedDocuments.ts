@@ -2,10 +2,10 @@
 import { union } from 'es-toolkit/array';
 import { limitAsync } from 'es-toolkit/promise';
 import { FieldValue } from 'firebase-admin/firestore';
+import { getPeerProfile, isDeletedProfile } from '../../../src/domain/account/contactLinks';
+import type { ContactLink, PublicProfile } from '../../../src/domain/account/user';
+import type { Roster } from '../../../src/domain/conversation/conversation';
 import { english } from '../../../src/i18n/english';
-import type { Roster } from '../../../src/types/conversation';
-import type { ContactLink, PublicProfile } from '../../../src/types/user';
-import { getPeerProfile, isDeletedProfile } from '../../../src/utils/contactLinks';
 import { database, readDocument, SERVER_TIME } from '../common/database';
 import { applyGroupChange } from '../groups/groupDocuments';
 import { writeRosterProfile } from '../profiles/profiles';

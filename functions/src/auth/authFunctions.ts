@@ -1,6 +1,10 @@
 // Sign-in and device session functions.
 import { defineInt } from 'firebase-functions/params';
-import { requestCodeContract, revokeDeviceContract, verifyCodeContract } from '../../../src/types/accountCallables';
+import {
+  requestCodeContract,
+  revokeDeviceContract,
+  verifyCodeContract,
+} from '../../../src/domain/account/accountCallables';
 import { createPublicCallable, createSessionCallable } from '../common/callable';
 import { consumeRateLimit, HOUR_MS } from '../common/rateLimit';
 import { getClientNetwork } from './clientNetwork';

@@ -1,10 +1,10 @@
 // Sends the sign-in code over SMTP.
 import { error as logError } from 'firebase-functions/logger';
 import { defineSecret, defineString } from 'firebase-functions/params';
+import { AppError } from '../../../src/domain/common/errors';
 import { matchLanguage } from '../../../src/i18n/languages';
 import { loadLocale } from '../../../src/i18n/localeLoader';
 import { createTranslator } from '../../../src/i18n/translator';
-import { AppError } from '../../../src/types/errors';
 
 export const smtpUrl = defineSecret('SMTP_URL');
 const mailFrom = defineString('MAIL_FROM');

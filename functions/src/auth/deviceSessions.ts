@@ -1,9 +1,9 @@
 // Accounts by e-mail address, and the device sessions that rules and callables require.
 import { createHash, randomUUID } from 'node:crypto';
 import { getAuth } from 'firebase-admin/auth';
-import type { SignInResult } from '../../../src/types/accountCallables';
-import { AppError } from '../../../src/types/errors';
-import type { Device, User } from '../../../src/types/user';
+import type { SignInResult } from '../../../src/domain/account/accountCallables';
+import type { Device, User } from '../../../src/domain/account/user';
+import { AppError } from '../../../src/domain/common/errors';
 import { adminApp, database, readDocument, SERVER_TIME } from '../common/database';
 
 /** Unkeyed, so that rotating CODE_HASH_KEY keeps every account reachable. */

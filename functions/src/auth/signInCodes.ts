@@ -2,8 +2,8 @@
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 import { defineSecret } from 'firebase-functions/params';
-import { AppError } from '../../../src/types/errors';
-import { RESEND_COOLDOWN_MS, SIGN_IN_CODE_LENGTH } from '../../../src/types/limits';
+import { RESEND_COOLDOWN_MS, SIGN_IN_CODE_LENGTH } from '../../../src/domain/account/accountLimits';
+import { AppError } from '../../../src/domain/common/errors';
 import { database, readDocument } from '../common/database';
 import { DAY_MS } from '../common/rateLimit';
 

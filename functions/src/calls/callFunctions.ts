@@ -1,8 +1,8 @@
 // Call functions.
 import { defineSecret, defineString } from 'firebase-functions/params';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { transitionCallContract } from '../../../src/types/callCallables';
-import { isCallLive } from '../../../src/utils/callStateMachine';
+import { transitionCallContract } from '../../../src/domain/call/callCallables';
+import { isCallLive } from '../../../src/domain/call/callStateMachine';
 import { createSessionCallable } from '../common/callable';
 import { applyCallRequest, expireOverdueCalls } from './callTransitions';
 import { buildIceServers } from './iceServers';

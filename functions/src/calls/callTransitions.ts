@@ -1,10 +1,10 @@
 // Stores the state machine's results. A call, its leases and its conversation record change in one transaction.
 import { mapValues } from 'es-toolkit/object';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
-import { LIVE_CALL_STATES, type CallRecord } from '../../../src/types/call';
-import type { CallAction, CallRequest } from '../../../src/types/callCallables';
-import { AppError } from '../../../src/types/errors';
-import type { ContactLink } from '../../../src/types/user';
+import { getContactLinkId } from '../../../src/domain/account/contactLinks';
+import type { ContactLink } from '../../../src/domain/account/user';
+import { LIVE_CALL_STATES, type CallRecord } from '../../../src/domain/call/call';
+import type { CallAction, CallRequest } from '../../../src/domain/call/callCallables';
 import {
   applyCallAction,
   expireCall,
@@ -13,8 +13,8 @@ import {
   resolveCallStart,
   type CallActor,
   type CallStartRequest,
-} from '../../../src/utils/callStateMachine';
-import { getContactLinkId } from '../../../src/utils/contactLinks';
+} from '../../../src/domain/call/callStateMachine';
+import { AppError } from '../../../src/domain/common/errors';
 import { database, readDocument } from '../common/database';
 import { createServerMessage } from '../messaging/conversationDocuments';
 

@@ -6,8 +6,8 @@ import {
   type CallableOptions,
   type CallableRequest,
 } from 'firebase-functions/https';
+import { AppError, type ErrorReason } from '../../../src/domain/common/errors';
 import type { CallableContract } from '../../../src/types/backend';
-import { AppError, type ErrorReason } from '../../../src/types/errors';
 import { readDocument } from './database';
 
 export interface Caller {

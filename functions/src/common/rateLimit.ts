@@ -1,6 +1,6 @@
 // Fixed-window rate limits, counted in a transaction.
 import { Timestamp } from 'firebase-admin/firestore';
-import { AppError } from '../../../src/types/errors';
+import { AppError } from '../../../src/domain/common/errors';
 import { database, readDocument } from './database';
 
 export const HOUR_MS = 3_600_000;

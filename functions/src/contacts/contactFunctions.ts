@@ -1,5 +1,5 @@
 // Handle search and contact link functions.
-import { findUserContract, updateContactLinkContract } from '../../../src/types/accountCallables';
+import { findUserContract, updateContactLinkContract } from '../../../src/domain/account/accountCallables';
 import { createSessionCallable } from '../common/callable';
 import { readDocument } from '../common/database';
 import { consumeRateLimit, HOUR_MS } from '../common/rateLimit';

@@ -1,7 +1,7 @@
 // Applies a contact action, and creates the direct conversation at the first acceptance.
-import type { ContactAction } from '../../../src/types/accountCallables';
-import { AppError } from '../../../src/types/errors';
-import { getContactLinkId } from '../../../src/utils/contactLinks';
+import type { ContactAction } from '../../../src/domain/account/accountCallables';
+import { getContactLinkId } from '../../../src/domain/account/contactLinks';
+import { AppError } from '../../../src/domain/common/errors';
 import { database, readDocument, SERVER_TIME } from '../common/database';
 import { buildConversationFields, buildMembershipFields } from '../messaging/conversationDocuments';
 import { readPublicProfile } from '../profiles/profiles';

@@ -1,7 +1,7 @@
 // The contact link state machine.
-import type { ContactAction } from '../../../src/types/accountCallables';
-import { AppError } from '../../../src/types/errors';
-import type { ContactLink } from '../../../src/types/user';
+import type { ContactAction } from '../../../src/domain/account/accountCallables';
+import type { ContactLink } from '../../../src/domain/account/user';
+import { AppError } from '../../../src/domain/common/errors';
 
 export type LinkStatus = Pick<ContactLink, 'state' | 'requesterId' | 'addresseeId' | 'blockerIds' | 'wasAccepted'>;
 

@@ -2,11 +2,11 @@
 import { randomUUID } from 'node:crypto';
 import { difference, keyBy } from 'es-toolkit/array';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
-import type { ConversationState } from '../../../src/types/conversation';
-import { AppError } from '../../../src/types/errors';
-import type { GroupChange } from '../../../src/types/messagingCallables';
-import type { ContactLink, PublicProfile } from '../../../src/types/user';
-import { getContactLinkId } from '../../../src/utils/contactLinks';
+import { getContactLinkId } from '../../../src/domain/account/contactLinks';
+import type { ContactLink, PublicProfile } from '../../../src/domain/account/user';
+import { AppError } from '../../../src/domain/common/errors';
+import type { ConversationState } from '../../../src/domain/conversation/conversation';
+import type { GroupChange } from '../../../src/domain/conversation/groupCallables';
 import { database, readDocument, SERVER_TIME } from '../common/database';
 import {
   buildConversationFields,

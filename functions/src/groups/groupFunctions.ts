@@ -1,6 +1,6 @@
 // Group functions.
 import { onDocumentDeleted } from 'firebase-functions/firestore';
-import { updateGroupContract } from '../../../src/types/messagingCallables';
+import { updateGroupContract } from '../../../src/domain/conversation/groupCallables';
 import { createSessionCallable } from '../common/callable';
 import { applyGroupChange } from './groupDocuments';
 

@@ -1,9 +1,9 @@
 // The rules of group membership, as a pure function.
-import { AppError } from '../../../src/types/errors';
-import type { Conversation } from '../../../src/types/conversation';
-import { MAX_GROUP_MEMBER_COUNT, MIN_GROUP_MEMBER_COUNT } from '../../../src/types/limits';
-import type { SystemEvent } from '../../../src/types/message';
-import type { GroupChange } from '../../../src/types/messagingCallables';
+import { AppError } from '../../../src/domain/common/errors';
+import type { Conversation } from '../../../src/domain/conversation/conversation';
+import { MAX_GROUP_MEMBER_COUNT, MIN_GROUP_MEMBER_COUNT } from '../../../src/domain/conversation/conversationLimits';
+import type { GroupChange } from '../../../src/domain/conversation/groupCallables';
+import type { SystemEvent } from '../../../src/domain/message/message';
 
 export type GroupStatus = Pick<Conversation, 'title' | 'ownerId' | 'memberIds'>;
 

@@ -1,7 +1,7 @@
 // The operator's S3-compatible bucket.
 import { AwsClient } from 'aws4fetch';
 import { defineSecret, defineString } from 'firebase-functions/params';
-import type { SignedUpload } from '../../../src/types/mediaCallables';
+import type { SignedUpload } from '../../../src/domain/media/mediaCallables';
 
 const URL_LIFETIME_SECONDS = 600;
 const MAX_RETRY_COUNT = 3;

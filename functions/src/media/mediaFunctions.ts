@@ -1,11 +1,11 @@
 // Media functions: presigned URLs for the bucket, removal and the scheduled cleanup.
 import { onSchedule } from 'firebase-functions/scheduler';
-import { AppError } from '../../../src/types/errors';
+import { AppError } from '../../../src/domain/common/errors';
 import {
   removeMediaContract,
   signMediaDownloadContract,
   signMediaUploadContract,
-} from '../../../src/types/mediaCallables';
+} from '../../../src/domain/media/mediaCallables';
 import { createSessionCallable } from '../common/callable';
 import { consumeRateLimit, HOUR_MS } from '../common/rateLimit';
 import { BUCKET_SECRETS, deleteObject, hasObject, listObjects, presignDownload, presignUpload } from './bucket';

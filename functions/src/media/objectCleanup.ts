@@ -1,6 +1,6 @@
 // Deletes old objects that nothing references. A stored cursor spreads a large bucket over several runs.
 import { limitAsync } from 'es-toolkit/promise';
-import { objectKeySchema } from '../../../src/types/mediaCallables';
+import { objectKeySchema } from '../../../src/domain/media/mediaCallables';
 import { database, readDocument } from '../common/database';
 import { DAY_MS } from '../common/rateLimit';
 import type { ObjectPage } from './bucket';

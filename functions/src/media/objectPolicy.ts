@@ -1,7 +1,7 @@
 // Who may write or remove a media object.
-import { AppError } from '../../../src/types/errors';
-import type { UploadRequest } from '../../../src/types/mediaCallables';
-import { assertMediaSize, isObjectOwner } from '../../../src/utils/mediaLimits';
+import { AppError } from '../../../src/domain/common/errors';
+import type { UploadRequest } from '../../../src/domain/media/mediaCallables';
+import { assertMediaSize, isObjectOwner } from '../../../src/domain/media/mediaLimits';
 import { database } from '../common/database';
 
 function assertOwner(userId: string, objectKey: string): void {

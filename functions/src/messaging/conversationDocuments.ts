@@ -1,8 +1,8 @@
 // The initial fields of conversations and memberships, and messages that the server authors.
 import { FieldValue, Timestamp, type DocumentData, type Transaction } from 'firebase-admin/firestore';
-import type { ConversationKind, Membership } from '../../../src/types/conversation';
-import type { ServerMessage } from '../../../src/types/message';
-import { getMessagesPath } from '../../../src/utils/messages';
+import type { ConversationKind, Membership } from '../../../src/domain/conversation/conversation';
+import type { ServerMessage } from '../../../src/domain/message/message';
+import { getMessagesPath } from '../../../src/domain/message/messageRules';
 import { database, SERVER_TIME } from '../common/database';
 
 export function buildConversationFields(kind: ConversationKind, memberIds: string[]): DocumentData {

@@ -1,6 +1,6 @@
 // Keeps a conversation's preview equal to its newest message, with one write whatever the member count.
 import { FieldValue, GrpcStatus, type Timestamp } from 'firebase-admin/firestore';
-import { toPreviewMessage } from '../../../src/utils/messages';
+import { toPreviewMessage } from '../../../src/domain/message/messageRules';
 import { database, SERVER_TIME } from '../common/database';
 
 /** Safe under unordered, repeated and concurrent calls. `commitTime` is when the triggering message was committed. */

@@ -1,10 +1,10 @@
 // Recall: removes a message's content from the message and from the conversation's preview.
 import { FieldValue } from 'firebase-admin/firestore';
-import type { Conversation } from '../../../src/types/conversation';
-import { AppError } from '../../../src/types/errors';
-import { RECALL_WINDOW_MS } from '../../../src/types/limits';
-import type { ServerMessage } from '../../../src/types/message';
-import { canRecallMessage, getMessagesPath } from '../../../src/utils/messages';
+import { AppError } from '../../../src/domain/common/errors';
+import type { Conversation } from '../../../src/domain/conversation/conversation';
+import type { ServerMessage } from '../../../src/domain/message/message';
+import { RECALL_WINDOW_MS } from '../../../src/domain/message/messageLimits';
+import { canRecallMessage, getMessagesPath } from '../../../src/domain/message/messageRules';
 import { database, readDocument, SERVER_TIME } from '../common/database';
 
 const CONTENT_FIELDS = ['body', 'attachment', 'replyToMessageId', 'isForwarded', 'reactions'];

@@ -1,6 +1,6 @@
 // Message functions.
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
-import { recallMessageContract } from '../../../src/types/messagingCallables';
+import { recallMessageContract } from '../../../src/domain/message/messageCallables';
 import { createSessionCallable } from '../common/callable';
 import { sendMessagePush } from '../push/pushEvents';
 import { vapidPrivateKey } from '../push/webPush';

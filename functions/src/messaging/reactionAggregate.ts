@@ -1,8 +1,8 @@
 // Copies a member's reaction onto its message, where the message sync delivers it.
 import { FieldValue } from 'firebase-admin/firestore';
-import type { Reaction, ServerMessage } from '../../../src/types/message';
-import { getMessagesPath } from '../../../src/utils/messages';
-import { applyReaction, getReactionPath } from '../../../src/utils/reactions';
+import type { Reaction, ServerMessage } from '../../../src/domain/message/message';
+import { getMessagesPath } from '../../../src/domain/message/messageRules';
+import { applyReaction, getReactionPath } from '../../../src/domain/message/reactions';
 import { database, readDocument, SERVER_TIME } from '../common/database';
 
 /** Reads the current reaction document, so it is safe under unordered, repeated and concurrent calls. */

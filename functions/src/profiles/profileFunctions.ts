@@ -1,6 +1,6 @@
 // Profile functions.
 import { onDocumentUpdated } from 'firebase-functions/firestore';
-import { saveProfileContract } from '../../../src/types/accountCallables';
+import { saveProfileContract } from '../../../src/domain/account/accountCallables';
 import { createSessionCallable } from '../common/callable';
 import { propagateProfile, writeProfile } from './profiles';
 

@@ -1,8 +1,8 @@
 // Unique handles, and the copies of a profile in contact links and group rosters.
 import { isDeepStrictEqual } from 'node:util';
 import { FieldValue, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
-import { AppError } from '../../../src/types/errors';
-import type { PublicProfile, User } from '../../../src/types/user';
+import type { PublicProfile, User } from '../../../src/domain/account/user';
+import { AppError } from '../../../src/domain/common/errors';
 import { database, readDocument, SERVER_TIME } from '../common/database';
 
 /** The prefix keeps a handle such as `__a__` from forming a reserved document id. */

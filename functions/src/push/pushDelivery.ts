@@ -2,12 +2,12 @@
 import type { Agent } from 'node:https';
 import { chunk } from 'es-toolkit/array';
 import { warn as logWarning } from 'firebase-functions/logger';
+import type { Device } from '../../../src/domain/account/user';
 import { matchLanguage } from '../../../src/i18n/languages';
 import { loadLocale } from '../../../src/i18n/localeLoader';
 import type { NotificationFormat } from '../../../src/i18n/notificationText';
 import { createTranslator } from '../../../src/i18n/translator';
 import type { PushMessage } from '../../../src/types/notifications';
-import type { Device } from '../../../src/types/user';
 import { database, readDocument } from '../common/database';
 import { parsePushTarget, type PushTarget } from './pushTarget';
 import { postPayload } from './webPush';

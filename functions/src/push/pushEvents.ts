@@ -1,17 +1,22 @@
 // Decides who gets a push message for each event. Without VAPID keys, each function returns before any read.
 import type { Agent } from 'node:https';
+import type { ContactLink } from '../../../src/domain/account/user';
+import type { CallRecord } from '../../../src/domain/call/call';
+import type {
+  Conversation,
+  ConversationState,
+  Membership,
+  Roster,
+} from '../../../src/domain/conversation/conversation';
+import type { ServerMessage } from '../../../src/domain/message/message';
+import { countsAsUnread, getMessagesPath, isAfterMarker } from '../../../src/domain/message/messageRules';
 import {
   buildCallNotification,
   buildMessageNotification,
   buildRequestNotification,
   type NotificationFormat,
 } from '../../../src/i18n/notificationText';
-import type { CallRecord } from '../../../src/types/call';
-import type { Conversation, ConversationState, Membership, Roster } from '../../../src/types/conversation';
-import type { ServerMessage } from '../../../src/types/message';
 import type { EventNotification } from '../../../src/types/notifications';
-import type { ContactLink } from '../../../src/types/user';
-import { countsAsUnread, getMessagesPath, isAfterMarker } from '../../../src/utils/messages';
 import { readDocument } from '../common/database';
 import { deliverToDevices, findSubscribedDevices, type SubscribedDevice } from './pushDelivery';
 import { isWebPushEnabled } from './webPush';

@@ -2,8 +2,8 @@
 import { createHash } from 'node:crypto';
 import type { Agent } from 'node:https';
 import { defineSecret, defineString } from 'firebase-functions/params';
+import { RING_TIMEOUT_MS } from '../../../src/domain/call/callStateMachine';
 import type { PushPayload } from '../../../src/types/notifications';
-import { RING_TIMEOUT_MS } from '../../../src/utils/callStateMachine';
 import { encodePayload } from './pushPayload';
 import type { PushTarget } from './pushTarget';
 

@@ -4,9 +4,9 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { CORNER_RADIUS } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import { AppError } from '../../types/errors';
-import { normalizeSignInCode } from '../../types/inputSchemas';
-import { SIGN_IN_CODE_LENGTH } from '../../types/limits';
+import { SIGN_IN_CODE_LENGTH } from '../../domain/account/accountLimits';
+import { AppError } from '../../domain/common/errors';
+import { normalizeSignInCode } from '../../domain/common/inputSchemas';
 import { ThemedText } from '../common/ThemedText';
 
 export function assertCodeComplete(code: string): void {

@@ -2,9 +2,9 @@
 import { useState, type ReactNode } from 'react';
 import { useAppServices } from '../../context/AppContext';
 import { useAppTranslation } from '../../context/TranslationContext';
+import { AppError, hasErrorReason } from '../../domain/common/errors';
+import { emailSchema } from '../../domain/common/inputSchemas';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { AppError, hasErrorReason } from '../../types/errors';
-import { emailSchema } from '../../types/inputSchemas';
 import { ActionButton } from '../common/ActionButton';
 import { BrandPanel } from '../common/BrandPanel';
 import { FormField } from '../common/FormField';

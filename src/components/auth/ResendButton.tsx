@@ -2,7 +2,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppTranslation } from '../../context/TranslationContext';
-import { RESEND_COOLDOWN_MS } from '../../types/limits';
+import { RESEND_COOLDOWN_MS } from '../../domain/account/accountLimits';
 import { ActionButton } from '../common/ActionButton';
 import { ThemedText } from '../common/ThemedText';
 

@@ -1,9 +1,9 @@
 // The full-screen Accept and Decline prompt.
 import type { ReactNode } from 'react';
 import { useAppTranslation } from '../../context/TranslationContext';
+import { hasErrorReason } from '../../domain/common/errors';
 import type { AsyncAction } from '../../hooks/useAsyncAction';
 import { buildMicrophonePrompt } from '../../hooks/useCallStarter';
-import { hasErrorReason } from '../../types/errors';
 import { ConfirmDialog } from '../overlays/ConfirmDialog';
 import { CallControlButton } from './CallControlButton';
 import { CallScreenLayout } from './CallScreenLayout';

@@ -1,7 +1,7 @@
 // Switches between the earpiece and the loudspeaker, on phones.
 import type { ReactNode } from 'react';
 import { useAppTranslation } from '../../context/TranslationContext';
-import { DEFAULT_OUTPUT_ID, LOUDSPEAKER_OUTPUT_ID } from '../../types/call';
+import { DEFAULT_OUTPUT_ID, LOUDSPEAKER_OUTPUT_ID } from '../../domain/call/call';
 import { CallControlButton } from './CallControlButton';
 import type { SpeakerButtonProps } from './callViewProps';
 

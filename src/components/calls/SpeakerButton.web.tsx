@@ -1,9 +1,9 @@
 // Opens a menu of the output devices, on desktop.
 import type { ReactNode } from 'react';
 import { useAppTranslation } from '../../context/TranslationContext';
+import { DEFAULT_OUTPUT_ID } from '../../domain/call/call';
 import { useOverlays } from '../../hooks/useOverlays';
 import { listBrowserOutputs } from '../../services/calls/browserOutputs';
-import { DEFAULT_OUTPUT_ID } from '../../types/call';
 import { CallControlButton } from './CallControlButton';
 import type { SpeakerButtonProps } from './callViewProps';
 

@@ -1,6 +1,6 @@
 // Props of the components that show a call.
+import type { LocalCall } from '../../domain/call/call';
 import type { CallControls } from '../../services/calls/callSession';
-import type { LocalCall } from '../../types/call';
 
 export interface CallViewProps {
   call: LocalCall;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { BADGE_FILLS, CORNER_RADIUS } from '../../config/designTokens';
 import { useAppTranslation } from '../../context/TranslationContext';
-import { MAX_BADGE_COUNT } from '../../types/limits';
+import { MAX_BADGE_COUNT } from '../../domain/conversation/conversationLimits';
 import { ThemedText } from './ThemedText';
 
 export function CountBadge({

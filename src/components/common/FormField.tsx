@@ -1,7 +1,7 @@
 // A labelled input with its help text, error and length counter.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TextLimit } from '../../types/limits';
+import type { TextLimit } from '../../utils/text';
 import { ErrorText } from './ErrorText';
 import { InputBox, type InputBoxProps } from './InputBox';
 import { LengthCounter } from './LengthCounter';

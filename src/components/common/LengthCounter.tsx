@@ -2,8 +2,7 @@
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppTranslation } from '../../context/TranslationContext';
-import type { TextLimit } from '../../types/limits';
-import { measureText } from '../../utils/text';
+import { measureText, type TextLimit } from '../../utils/text';
 import { ThemedText } from './ThemedText';
 
 const VISIBLE_FRACTION = 0.8;

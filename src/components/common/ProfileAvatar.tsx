@@ -2,8 +2,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { AVATAR_FILLS, FONT_STYLES } from '../../config/designTokens';
-import type { Chat } from '../../types/conversation';
-import type { PublicProfile } from '../../types/user';
+import type { PublicProfile } from '../../domain/account/user';
+import type { Chat } from '../../domain/conversation/conversation';
 import { getNameInitials } from '../../utils/text';
 import { AvatarImage } from '../media/AvatarImage';
 

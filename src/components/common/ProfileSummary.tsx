@@ -1,7 +1,7 @@
 // An avatar beside a name and a line of detail: the content of every row that shows a person.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PublicProfile } from '../../types/user';
+import type { PublicProfile } from '../../domain/account/user';
 import { ProfileAvatar } from './ProfileAvatar';
 import { ThemedText } from './ThemedText';
 

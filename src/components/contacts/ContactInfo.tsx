@@ -2,12 +2,12 @@
 import type { ReactNode } from 'react';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
+import { isDeletedProfile } from '../../domain/account/contactLinks';
+import type { PublicProfile } from '../../domain/account/user';
+import type { Chat } from '../../domain/conversation/conversation';
 import { useBlockConfirmation } from '../../hooks/useBlockConfirmation';
 import { useContactRelation } from '../../hooks/useContactEntries';
 import { useOverlays } from '../../hooks/useOverlays';
-import type { Chat } from '../../types/conversation';
-import type { PublicProfile } from '../../types/user';
-import { isDeletedProfile } from '../../utils/contactLinks';
 import { CallButton } from '../calls/CallButton';
 import { ChatIdentity, ChatOptionRows, ClearHistoryRow } from '../chats/ChatInfoSections';
 import { DetailScreenLayout } from '../common/DetailScreenLayout';

@@ -1,9 +1,9 @@
 // The composer, or the reason why the user cannot write in this chat.
 import type { ReactNode } from 'react';
 import { useAppTranslation } from '../../context/TranslationContext';
+import { isDeletedProfile } from '../../domain/account/contactLinks';
+import type { Chat } from '../../domain/conversation/conversation';
 import { useContactRelation } from '../../hooks/useContactEntries';
-import type { Chat } from '../../types/conversation';
-import { isDeletedProfile } from '../../utils/contactLinks';
 import { InlineBanner } from '../common/InlineBanner';
 import { ContactActionButton } from '../contacts/ContactActionButton';
 import { MessageComposer } from './MessageComposer';

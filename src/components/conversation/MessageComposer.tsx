@@ -6,7 +6,7 @@ import { CORNER_RADIUS } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { useEvictionCheck, useIsScreenClosed } from '../../context/ScreenCacheContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import { MESSAGE_BODY_LIMIT } from '../../types/limits';
+import { MESSAGE_BODY_LIMIT } from '../../domain/message/messageLimits';
 import { validateText } from '../../utils/text';
 import { createLazyComponent } from '../common/createLazyComponent';
 import { IconButton } from '../common/IconButton';

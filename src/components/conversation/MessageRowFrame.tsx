@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../../context/AccountContext';
-import { canReferenceMessage } from '../../utils/messages';
+import { canReferenceMessage } from '../../domain/message/messageRules';
 import { ThemedIcon } from '../common/ThemedIcon';
 import type { MessageRowFrameProps } from './messageRowFrameProps';
 

@@ -5,9 +5,9 @@ import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
+import type { Message } from '../../domain/message/message';
+import { countReactions } from '../../domain/message/reactions';
 import { useOverlays } from '../../hooks/useOverlays';
-import type { Message } from '../../types/message';
-import { countReactions } from '../../utils/reactions';
 import { PressableSurface } from '../common/PressableSurface';
 import { ThemedText } from '../common/ThemedText';
 

@@ -1,6 +1,6 @@
 // Props of the components that fill a message bubble.
 import type { GestureResponderEvent } from 'react-native';
-import type { Message } from '../../types/message';
+import type { Message } from '../../domain/message/message';
 
 export interface BubbleContentProps {
   message: Message;

@@ -1,7 +1,7 @@
 // Opens the sheet that sends a message or a favorite to chosen chats.
 import { useCallback } from 'react';
+import type { MessageContent } from '../../domain/message/message';
 import { useOverlays } from '../../hooks/useOverlays';
-import type { MessageContent } from '../../types/message';
 import { createLazyComponent } from '../common/createLazyComponent';
 
 const ChatPicker = createLazyComponent(async () => (await import('./ChatPicker')).ChatPicker);

@@ -2,14 +2,14 @@
 import { useCallback } from 'react';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
+import { canSaveMessage } from '../../domain/favorite/favoriteRules';
+import type { Message } from '../../domain/message/message';
+import { canRecallMessage, canReferenceMessage } from '../../domain/message/messageRules';
+import { REACTION_EMOJIS } from '../../domain/message/reactions';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useFavoriteMenuItems } from '../../hooks/useFavoriteMenuItems';
 import { useOverlays } from '../../hooks/useOverlays';
-import type { Message } from '../../types/message';
 import type { MenuItem } from '../../types/overlays';
-import { canSaveMessage } from '../../utils/favorites';
-import { canRecallMessage, canReferenceMessage } from '../../utils/messages';
-import { REACTION_EMOJIS } from '../../utils/reactions';
 import { createLazyComponent } from '../common/createLazyComponent';
 import { useChatPicker } from './useChatPicker';
 

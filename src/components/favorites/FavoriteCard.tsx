@@ -2,9 +2,9 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppTranslation } from '../../context/TranslationContext';
+import type { Favorite, SavedItem } from '../../domain/favorite/favorite';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDeleteConfirmation, useFavorites } from '../../hooks/useFavorites';
-import type { Favorite, SavedItem } from '../../types/favorite';
 import type { MenuItem } from '../../types/overlays';
 import { formatDate } from '../../utils/dateFormat';
 import { takeGraphemes } from '../../utils/text';

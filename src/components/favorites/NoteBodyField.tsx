@@ -4,10 +4,10 @@ import { Platform, StyleSheet, View, type TextInput, type TextInputChangeEvent }
 import { useStore } from 'zustand';
 import { LAYOUT, TEXT_STYLES } from '../../config/designTokens';
 import { useAppTranslation } from '../../context/TranslationContext';
+import { NOTE_BODY_LIMIT } from '../../domain/favorite/favoriteLimits';
+import { continueList } from '../../domain/favorite/noteFormatting';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { NoteDraft } from '../../services/favorites/noteDraft';
-import { NOTE_BODY_LIMIT } from '../../types/limits';
-import { continueList } from '../../utils/noteFormatting';
 import { clampRange, createCaret, type EditorText, type TextRange } from '../../utils/textEditing';
 import { LengthCounter } from '../common/LengthCounter';
 import { NoteTextInput } from './NoteTextInput';

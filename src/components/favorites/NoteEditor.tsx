@@ -1,8 +1,8 @@
 // The editing surface of a note: mode tabs, title, source or preview, and toolbar.
 import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { changeIndentation, toggleFormat } from '../../domain/favorite/noteFormatting';
 import type { NoteDraft } from '../../services/favorites/noteDraft';
-import { changeIndentation, toggleFormat } from '../../utils/noteFormatting';
 import { createCaret, findChangeEnd } from '../../utils/textEditing';
 import { Pane } from '../common/Pane';
 import { NoteBodyField, type NoteBodyHandle } from './NoteBodyField';

@@ -5,9 +5,9 @@ import { useStore } from 'zustand';
 import { FONT_STYLES, LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
+import { NOTE_TITLE_LIMIT } from '../../domain/favorite/favoriteLimits';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { NoteDraft } from '../../services/favorites/noteDraft';
-import { NOTE_TITLE_LIMIT } from '../../types/limits';
 import { LengthCounter } from '../common/LengthCounter';
 import { NoteTextInput } from './NoteTextInput';
 

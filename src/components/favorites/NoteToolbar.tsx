@@ -4,7 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import type { NoteFormat } from '../../utils/noteFormatting';
+import type { NoteFormat } from '../../domain/favorite/noteFormatting';
 import { IconButton } from '../common/IconButton';
 import { PressableSurface } from '../common/PressableSurface';
 import { ThemedIcon } from '../common/ThemedIcon';

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppTranslation } from '../../context/TranslationContext';
-import type { SavedItem } from '../../types/favorite';
+import type { SavedItem } from '../../domain/favorite/favorite';
 import { IconCircle } from '../common/IconCircle';
 import { ThemedText } from '../common/ThemedText';
 

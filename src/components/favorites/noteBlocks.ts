@@ -1,7 +1,7 @@
 // Splits a note into the rows of its preview: top-level blocks, and the items of top-level lists.
 import type { View } from 'react-native';
 import { parser, type ASTNode } from 'react-native-markdown-display';
-import { noteParser } from '../../utils/noteMarkdown';
+import { noteParser } from '../../domain/favorite/noteMarkdown';
 
 export interface NoteBlock {
   key: string;

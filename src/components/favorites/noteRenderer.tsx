@@ -2,7 +2,7 @@
 import { Platform, StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AstRenderer, renderRules, type ASTNode, type RenderFunction } from 'react-native-markdown-display';
 import { CORNER_RADIUS, FONT_FAMILY, type Palette } from '../../config/designTokens';
-import type { TodoItem } from '../../utils/noteMarkdown';
+import type { TodoItem } from '../../domain/favorite/noteMarkdown';
 import { TextLink } from '../common/TextLink';
 import { ThemedText } from '../common/ThemedText';
 import { NoteListItem, NoteTodoItem } from './NoteListItem';

@@ -1,7 +1,7 @@
 // The Note Editor's keyboard shortcuts on desktop.
 import { useEffect, useEffectEvent, type RefObject } from 'react';
 import { Platform, type View } from 'react-native';
-import type { NoteFormat } from '../../utils/noteFormatting';
+import type { NoteFormat } from '../../domain/favorite/noteFormatting';
 import { useIsPaneVisible } from '../common/Pane';
 
 export type NoteCommand = NoteFormat | 'indent' | 'outdent' | 'undo' | 'redo' | 'save' | 'togglePreview';

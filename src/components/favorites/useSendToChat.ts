@@ -1,7 +1,7 @@
 // Opens the Send to chat sheet for a favorite.
 import { useAppTranslation } from '../../context/TranslationContext';
+import { toMessageContents, type SendableFavorite } from '../../domain/favorite/favoriteMessages';
 import { useOverlays } from '../../hooks/useOverlays';
-import { toMessageContents, type SendableFavorite } from '../../utils/favoriteMessages';
 import { useChatPicker } from '../conversation/useChatPicker';
 
 export function useSendToChat(): (favorite: SendableFavorite) => void {

@@ -2,8 +2,8 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppTranslation } from '../../context/TranslationContext';
+import { filterProfiles } from '../../domain/account/contactLinks';
 import { useContactEntries } from '../../hooks/useContactEntries';
-import { filterProfiles } from '../../utils/contactLinks';
 import { CheckMark } from '../common/CheckMark';
 import { EmptyState } from '../common/EmptyState';
 import { PressableCard } from '../common/PressableCard';

@@ -2,11 +2,11 @@
 import type { ReactNode } from 'react';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
+import type { Chat } from '../../domain/conversation/conversation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMemberProfiles } from '../../hooks/useChat';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useRecord } from '../../hooks/useRecord';
-import type { Chat } from '../../types/conversation';
 import { ChatIdentity, ChatOptionRows, ClearHistoryRow } from '../chats/ChatInfoSections';
 import { DetailScreenLayout } from '../common/DetailScreenLayout';
 import { RowFrame, RowList } from '../common/RowList';

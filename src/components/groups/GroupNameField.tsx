@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 import { useAppTranslation } from '../../context/TranslationContext';
-import { GROUP_TITLE_LIMIT } from '../../types/limits';
+import { GROUP_TITLE_LIMIT } from '../../domain/conversation/conversationLimits';
 import { validateText } from '../../utils/text';
 import { FormField } from '../common/FormField';
 

@@ -2,9 +2,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
+import type { ServerMessage } from '../../domain/message/message';
 import { useMemberProfiles } from '../../hooks/useChat';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
-import type { ServerMessage } from '../../types/message';
 import { EmptyState, LoadingState } from '../common/EmptyState';
 import { GlassCard } from '../common/GlassCard';
 import { ProfileSummary } from '../common/ProfileSummary';

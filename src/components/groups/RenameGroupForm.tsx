@@ -2,9 +2,9 @@
 import { useState, type ReactNode } from 'react';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
+import { groupTitleSchema } from '../../domain/common/inputSchemas';
+import type { Chat } from '../../domain/conversation/conversation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import type { Chat } from '../../types/conversation';
-import { groupTitleSchema } from '../../types/inputSchemas';
 import { ActionButton } from '../common/ActionButton';
 import { ErrorText } from '../common/ErrorText';
 import { ScrollColumn } from '../common/ScrollColumn';

@@ -1,6 +1,6 @@
 // The content of an image or file message's bubble.
 import type { ReactNode } from 'react';
-import { hasAttachment } from '../../utils/mediaItems';
+import { hasAttachment } from '../../domain/media/mediaItems';
 import type { BubbleContentProps } from '../conversation/bubbleContentProps';
 import { AttachmentFrame } from './AttachmentFrame';
 

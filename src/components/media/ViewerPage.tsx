@@ -2,10 +2,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppTranslation } from '../../context/TranslationContext';
+import type { Attachment } from '../../domain/message/message';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAttachmentState } from '../../hooks/useAttachmentState';
 import type { ImageSize } from '../../types/media';
-import type { Attachment } from '../../types/message';
 import { IconButton } from '../common/IconButton';
 import { ThemedText } from '../common/ThemedText';
 import { AttachmentFrame } from './AttachmentFrame';

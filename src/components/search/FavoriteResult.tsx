@@ -1,9 +1,9 @@
 // A matching note or saved item.
 import type { ReactNode } from 'react';
 import { useAppTranslation } from '../../context/TranslationContext';
+import type { Favorite } from '../../domain/favorite/favorite';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { getFavoriteSearchText } from '../../services/search/searchEntries';
-import type { Favorite } from '../../types/favorite';
 import { IconCircle } from '../common/IconCircle';
 import { HighlightedText } from './HighlightedText';
 import { ResultCard } from './ResultCard';

@@ -2,13 +2,13 @@
 import type { ReactNode } from 'react';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
+import type { Message } from '../../domain/message/message';
+import { getMessageTime } from '../../domain/message/messageRules';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useChat, useMemberProfiles } from '../../hooks/useChat';
 import { getMemberName } from '../../i18n/messageText';
 import { getChatTitle } from '../../i18n/profileText';
 import { getMessageSearchText } from '../../services/search/searchEntries';
-import type { Message } from '../../types/message';
-import { getMessageTime } from '../../utils/messages';
 import { getChatAvatarSubject, ProfileAvatar } from '../common/ProfileAvatar';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { HighlightedText } from './HighlightedText';

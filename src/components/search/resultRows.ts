@@ -1,7 +1,7 @@
 // Arranges matches as the rows of one list: chats, favorites, then messages.
-import type { Chat } from '../../types/conversation';
-import type { Favorite } from '../../types/favorite';
-import type { Message } from '../../types/message';
+import type { Chat } from '../../domain/conversation/conversation';
+import type { Favorite } from '../../domain/favorite/favorite';
+import type { Message } from '../../domain/message/message';
 
 /** Short first sections keep the messages within reach. */
 const COLLAPSED_ROW_COUNTS = { chats: 5, favorites: 3, messages: Infinity };

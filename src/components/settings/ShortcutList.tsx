@@ -1,9 +1,9 @@
 // The content of the keyboard shortcuts dialog.
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isAppleUserAgent } from '../../config/appShortcuts';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import { isAppleUserAgent } from '../../utils/appShortcuts';
 import { ScrollColumn } from '../common/ScrollColumn';
 import { SectionLabel } from '../common/SectionLabel';
 import { ThemedText } from '../common/ThemedText';

@@ -8,6 +8,7 @@ import { CORNER_RADIUS } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
+import { hasErrorReason } from '../../domain/common/errors';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { buildMicrophonePrompt } from '../../hooks/useCallStarter';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -17,7 +18,6 @@ import {
   MAX_VOICE_DURATION_MS,
   VOICE_RECORDER_OPTIONS,
 } from '../../services/voice/recordingSession';
-import { hasErrorReason } from '../../types/errors';
 import { formatCallDuration } from '../../utils/callDuration';
 import { IconButton } from '../common/IconButton';
 import { InlineBanner } from '../common/InlineBanner';

@@ -4,7 +4,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { LAYOUT, type TextTone } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import type { Attachment } from '../../types/message';
+import type { Attachment } from '../../domain/message/message';
 import { decodeWaveform } from '../../utils/waveform';
 
 const LONG_PRESS_DELAY_MS = 400;

@@ -1,4 +1,4 @@
-import { BACKGROUND_NAMES } from '../../types/settings';
+import { BACKGROUND_NAMES } from '../../domain/account/appearance';
 
 jest.mock('react-native', () => ({ Platform: { select: (options) => options.default } }));
 const { buildPalette } = jest.requireActual('../designTokens');

@@ -1,7 +1,7 @@
 import appConfig from '../../../app.config';
 import { LANGUAGE_CODES, matchLanguage } from '../languages';
 import { loadLocale } from '../localeLoader';
-import spanish from '../locales/es.json';
+import spanish from '../locales/es/strings';
 import { createTranslator } from '../translator';
 
 test.each([

@@ -1,7 +1,6 @@
 // Routes of saved items and notes.
 import { createLazyComponent } from '../../components/common/createLazyComponent';
-import type { FavoriteRouteParams } from '../../types/favorite';
-import type { DetailRoutes } from '../../types/routes';
+import type { FavoriteRouteParams, DetailRoutes } from '../../types/routes';
 
 const loadScreens = async () => (await import('../../screens/FavoritesScreen')).FAVORITE_DETAIL_SCREENS;
 

@@ -1,8 +1,7 @@
 // Routes under Me.
 import { createLazyComponent } from '../../components/common/createLazyComponent';
 import type { SETTINGS_VIEWS } from '../../screens/MeScreen';
-import type { DetailRoutes } from '../../types/routes';
-import type { SettingsRouteParams } from '../../types/settings';
+import type { DetailRoutes, SettingsRouteParams } from '../../types/routes';
 
 export async function loadSettingsViews(): Promise<typeof SETTINGS_VIEWS> {
   return (await import('../../screens/MeScreen')).SETTINGS_VIEWS;

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
 import { BOB, createTestServer, renderApp, SESSION } from '../../../test/support/renderApp';
-import { AppError } from '../../types/errors';
+import { AppError } from '../../domain/common/errors';
 
 test('searches, shares an export, and deletes the account after a wrong code', async () => {
   const server = createTestServer();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { ALICE, BOB, CAROL, createTestServer, renderApp } from '../../../test/support/renderApp';
-import { AppError } from '../../types/errors';
+import { AppError } from '../../domain/common/errors';
 
 test('creates a group, opens Group Info and shows why a removal is refused', async () => {
   const server = createTestServer();

@@ -3,8 +3,8 @@ import { useLocales } from 'expo-localization';
 import { Appearance, Linking } from 'react-native';
 import { createFakeNotificationAdapters } from '../../../test/fakes/fakeNotificationAdapters';
 import { ALICE, BOB, createTestServer, renderApp, SESSION } from '../../../test/support/renderApp';
-import spanish from '../../i18n/locales/es.json';
-import thai from '../../i18n/locales/th.json';
+import spanish from '../../i18n/locales/es/strings';
+import thai from '../../i18n/locales/th/strings';
 
 afterEach(() => useLocales.mockReturnValue([{ languageTag: 'en-US' }]));
 

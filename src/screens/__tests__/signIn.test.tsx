@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ALICE, createTestServer, renderApp, SESSION } from '../../../test/support/renderApp';
-import { AppError } from '../../types/errors';
+import { AppError } from '../../domain/common/errors';
 
 test('signs in after a wrong code and completes Profile Setup', async () => {
   const server = createTestServer();

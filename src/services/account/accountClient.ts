@@ -1,6 +1,6 @@
 // Builds one account's services. Nothing is module-level, so no state outlives a sign-out.
+import type { DeviceSession } from '../../domain/account/user';
 import type { Adapters } from '../../types/adapters';
-import type { DeviceSession } from '../../types/user';
 import { createCallService, type CallService } from '../calls/callService';
 import { createContactService, type ContactService } from '../contacts/contactService';
 import { createFavoriteService, type FavoriteService } from '../favorites/favoriteService';

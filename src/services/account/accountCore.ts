@@ -1,8 +1,8 @@
 // The infrastructure that all of one account's services share.
+import type { DeviceSession } from '../../domain/account/user';
+import { AppError } from '../../domain/common/errors';
 import type { Adapters } from '../../types/adapters';
 import type { Backend } from '../../types/backend';
-import { AppError } from '../../types/errors';
-import type { DeviceSession } from '../../types/user';
 import { createAccountStorage, type AccountStorage } from '../storage/accountStorage';
 import { createServerClock, type ServerClock } from '../sync/serverClock';
 import { createWriteQueue, type WriteQueue } from '../sync/writeQueue';

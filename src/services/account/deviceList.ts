@@ -1,7 +1,7 @@
 // The account's signed-in devices. The list is stored, so it is readable offline.
-import { revokeDeviceContract } from '../../types/accountCallables';
+import { revokeDeviceContract } from '../../domain/account/accountCallables';
+import type { Device } from '../../domain/account/user';
 import type { Unsubscribe } from '../../types/backend';
-import type { Device } from '../../types/user';
 import type { AccountCore } from './accountCore';
 
 const STORAGE_KEY = 'devices';

@@ -1,8 +1,8 @@
 // The signed-in user's own profile.
 import { createStore } from 'zustand/vanilla';
-import { saveProfileContract } from '../../types/accountCallables';
+import { saveProfileContract } from '../../domain/account/accountCallables';
+import type { User } from '../../domain/account/user';
 import type { ReadonlyStore } from '../../types/adapters';
-import type { User } from '../../types/user';
 import type { AccountCore, AccountService } from './accountCore';
 
 const STORAGE_KEY = 'profile';

@@ -5,9 +5,9 @@ import {
   revokeDeviceContract,
   verifyCodeContract,
   type SignInResult,
-} from '../../types/accountCallables';
+} from '../../domain/account/accountCallables';
+import type { DeviceSession } from '../../domain/account/user';
 import type { Adapters, ReadonlyStore } from '../../types/adapters';
-import type { DeviceSession } from '../../types/user';
 import { createSerialQueue } from '../../utils/scheduling';
 import { createAccountClient, type AccountClient } from '../account/accountClient';
 import { stopNotifications } from '../push/notificationService';

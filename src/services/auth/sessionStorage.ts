@@ -1,6 +1,6 @@
 // The stored device session, and removal of accounts' local data.
+import type { DeviceSession } from '../../domain/account/user';
 import type { Adapters } from '../../types/adapters';
-import type { DeviceSession } from '../../types/user';
 import { wipeAccountFiles } from '../media/mediaService';
 import { ACCOUNTS_KEY_PREFIX, STORAGE_KEY_PREFIX } from '../storage/accountStorage';
 

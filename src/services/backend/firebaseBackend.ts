@@ -15,8 +15,8 @@ import {
 } from 'firebase/firestore';
 import { httpsCallable, type FunctionsError } from 'firebase/functions';
 import type { FirebaseConnection } from '../../config/firebase';
+import { AppError, type ErrorReason } from '../../domain/common/errors';
 import type { Backend, CallableContract, QueryUpdate, RemoteDocument, Unsubscribe } from '../../types/backend';
-import { AppError, type ErrorReason } from '../../types/errors';
 import { decodeDocument } from '../../utils/timestamps';
 import { buildQuery, encodeValue } from './firestoreEncoding';
 

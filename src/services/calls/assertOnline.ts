@@ -1,6 +1,6 @@
 // The refusal of a call request while offline.
+import { AppError } from '../../domain/common/errors';
 import type { CoreAdapters } from '../../types/adapters';
-import { AppError } from '../../types/errors';
 
 export function assertOnline({ deviceStatus }: CoreAdapters): void {
   if (!deviceStatus.getState().isOnline)

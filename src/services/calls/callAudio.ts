@@ -2,8 +2,8 @@
 import { createAudioPlayer, requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
 import { Vibration } from 'react-native';
 import { mediaDevices, RTCPeerConnection as NativePeerConnection } from 'react-native-webrtc';
-import { DEFAULT_OUTPUT_ID, LOUDSPEAKER_OUTPUT_ID, type CallAudio } from '../../types/call';
-import { AppError } from '../../types/errors';
+import { DEFAULT_OUTPUT_ID, LOUDSPEAKER_OUTPUT_ID, type CallAudio } from '../../domain/call/call';
+import { AppError } from '../../domain/common/errors';
 import { TONE_SOURCES } from './toneSources';
 import { createWebRtcMedia } from './webRtcMedia';
 

@@ -1,6 +1,6 @@
 // Call audio on desktop: the browser's WebRTC, permission prompt and audio elements.
-import { DEFAULT_OUTPUT_ID, type CallAudio } from '../../types/call';
-import { AppError } from '../../types/errors';
+import { DEFAULT_OUTPUT_ID, type CallAudio } from '../../domain/call/call';
+import { AppError } from '../../domain/common/errors';
 import { TONE_SOURCES } from './toneSources';
 import { createWebRtcMedia } from './webRtcMedia';
 

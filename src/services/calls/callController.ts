@@ -1,11 +1,11 @@
 // Decides which call this device is in: starts one, rings for one, or closes one that it has left.
 import type { StoreApi } from 'zustand/vanilla';
-import type { CallAudio, CallRecord } from '../../types/call';
-import { transitionCallContract, type CallAction } from '../../types/callCallables';
-import { AppError } from '../../types/errors';
-import type { ContactLink } from '../../types/user';
-import { createCallRecord, isCallOverdue, isCallUnanswered, isDeviceInCall } from '../../utils/callStateMachine';
-import { getContactLinkId, getPeerProfile } from '../../utils/contactLinks';
+import { getContactLinkId, getPeerProfile } from '../../domain/account/contactLinks';
+import type { ContactLink } from '../../domain/account/user';
+import type { CallAudio, CallRecord } from '../../domain/call/call';
+import { transitionCallContract, type CallAction } from '../../domain/call/callCallables';
+import { createCallRecord, isCallOverdue, isCallUnanswered, isDeviceInCall } from '../../domain/call/callStateMachine';
+import { AppError } from '../../domain/common/errors';
 import type { AccountCore } from '../account/accountCore';
 import type { ContactService } from '../contacts/contactService';
 import type { CallStoreState } from './callService';

@@ -1,7 +1,7 @@
 // Voice calls. Only the listener runs at start-up; the controller and the audio stack load with the first call.
 import { createStore } from 'zustand/vanilla';
+import { LIVE_CALL_STATES, type CallRecord, type LocalCall } from '../../domain/call/call';
 import type { ReadonlyStore } from '../../types/adapters';
-import { LIVE_CALL_STATES, type CallRecord, type LocalCall } from '../../types/call';
 import type { AccountCore, AccountService } from '../account/accountCore';
 import type { ContactService } from '../contacts/contactService';
 import { assertOnline } from './assertOnline';

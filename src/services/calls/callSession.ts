@@ -1,5 +1,6 @@
 // This device's part in one call: follows the call document, and owns the media, the tones and the timers.
 import type { StoreApi } from 'zustand/vanilla';
+import type { PublicProfile } from '../../domain/account/user';
 import {
   DEFAULT_OUTPUT_ID,
   type CallAudio,
@@ -10,11 +11,10 @@ import {
   type CallTone,
   type IceServer,
   type SignalChannel,
-} from '../../types/call';
-import { transitionCallContract, type CallAction, type CallRequest } from '../../types/callCallables';
-import type { CallSummary } from '../../types/message';
-import type { PublicProfile } from '../../types/user';
-import { applyCallAction, getCallSummary, isCallLive, isDeviceInCall } from '../../utils/callStateMachine';
+} from '../../domain/call/call';
+import { transitionCallContract, type CallAction, type CallRequest } from '../../domain/call/callCallables';
+import { applyCallAction, getCallSummary, isCallLive, isDeviceInCall } from '../../domain/call/callStateMachine';
+import type { CallSummary } from '../../domain/message/message';
 import type { AccountCore } from '../account/accountCore';
 import { assertOnline } from './assertOnline';
 import type { CallStoreState } from './callService';

@@ -1,6 +1,6 @@
 // Android silences the microphone and pauses JavaScript timers in the background unless a foreground service runs.
 import BackgroundService from 'react-native-background-actions';
-import type { StartForegroundService } from '../../types/call';
+import type { StartForegroundService } from '../../domain/call/call';
 
 /** Android ends an app that stops a service while it is starting, so a call that is refused at once starts none. */
 const START_DELAY_MS = 500;

@@ -1,5 +1,5 @@
 // WebRTC signalling through calls/{id}/signals. Each device creates its own numbered documents.
-import type { CallSignal, SignalChannel } from '../../types/call';
+import type { CallSignal, SignalChannel } from '../../domain/call/call';
 import type { AccountCore } from '../account/accountCore';
 
 /** A negotiation takes about 20 documents. */

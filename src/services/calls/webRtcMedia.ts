@@ -1,6 +1,6 @@
 // CallMedia on WebRTC, for phones and desktop. Only the caller creates offers, so offers never collide.
-import type { CallMedia, CallMediaOptions, CallSignal } from '../../types/call';
-import { AppError } from '../../types/errors';
+import type { CallMedia, CallMediaOptions, CallSignal } from '../../domain/call/call';
+import { AppError } from '../../domain/common/errors';
 import { createSerialQueue } from '../../utils/scheduling';
 
 /** What differs between react-native-webrtc and a browser. */

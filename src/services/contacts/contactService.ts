@@ -1,6 +1,6 @@
 // Contact links: the synced list, handle search and state changes.
-import { findUserContract, updateContactLinkContract, type ContactAction } from '../../types/accountCallables';
-import type { ContactLink, PublicProfile } from '../../types/user';
+import { findUserContract, updateContactLinkContract, type ContactAction } from '../../domain/account/accountCallables';
+import type { ContactLink, PublicProfile } from '../../domain/account/user';
 import type { AccountCore, AccountService } from '../account/accountCore';
 import { getRecordId } from '../storage/recordTable';
 import { createSyncedTable, type SyncedTable } from '../sync/syncedTable';

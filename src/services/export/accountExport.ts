@@ -1,9 +1,9 @@
 // Builds the ZIP archive of an account's chats and favorites, and hands it to the system.
 import type { TFunction } from 'i18next';
+import { AppError } from '../../domain/common/errors';
+import type { Chat } from '../../domain/conversation/conversation';
+import type { Favorite } from '../../domain/favorite/favorite';
 import { getChatTitle } from '../../i18n/profileText';
-import type { Chat } from '../../types/conversation';
-import { AppError } from '../../types/errors';
-import type { Favorite } from '../../types/favorite';
 import type { FileExporter } from '../../types/media';
 import type { AccountClient } from '../account/accountClient';
 import { trackFileOperation } from '../media/fileOperations';

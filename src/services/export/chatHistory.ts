@@ -1,6 +1,6 @@
 // Reads a chat's whole history for an export. Nothing is stored, so the device's quota does not limit it.
-import type { Message, ServerMessage } from '../../types/message';
-import { mergeMessages } from '../../utils/messagePages';
+import type { Message, ServerMessage } from '../../domain/message/message';
+import { mergeMessages } from '../../domain/message/messagePages';
 import type { AccountClient } from '../account/accountClient';
 import { getSyncStartTime, isMessageVisible } from '../messaging/chatTables';
 import { createMessageQuery, createPageQuery } from '../messaging/messageHistory';

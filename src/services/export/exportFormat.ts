@@ -1,10 +1,10 @@
 // The text, JSON and Markdown forms of exported data. docs/account.md describes them.
 import type { TFunction } from 'i18next';
+import type { PublicProfile } from '../../domain/account/user';
+import type { Note, SavedItem } from '../../domain/favorite/favorite';
+import type { Attachment, AttachmentKind, Message } from '../../domain/message/message';
+import { getMessageTime } from '../../domain/message/messageRules';
 import { describeMessage, getMemberName } from '../../i18n/messageText';
-import type { Note, SavedItem } from '../../types/favorite';
-import type { Attachment, AttachmentKind, Message } from '../../types/message';
-import type { PublicProfile } from '../../types/user';
-import { getMessageTime } from '../../utils/messages';
 
 export interface ExportedMessage extends Pick<
   Message,

@@ -1,6 +1,6 @@
 // Compresses text files into a ZIP archive in memory, in slices that leave the interface responsive.
 import { strToU8, Zip, ZipDeflate } from 'fflate';
-import { AppError } from '../../types/errors';
+import { AppError } from '../../domain/common/errors';
 
 const SLICE_BYTES = 131_072;
 const MAX_BLOCKING_MS = 40;

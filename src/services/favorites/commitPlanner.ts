@@ -1,6 +1,12 @@
 // Decides what an edit writes, given the newest known server version. All conflict rules are here.
-import type { CommitAttempt, FavoriteDocument, FavoriteEdit, FavoriteVersion, Note } from '../../types/favorite';
-import { hasSameContent } from '../../utils/favorites';
+import type {
+  CommitAttempt,
+  FavoriteDocument,
+  FavoriteEdit,
+  FavoriteVersion,
+  Note,
+} from '../../domain/favorite/favorite';
+import { hasSameContent } from '../../domain/favorite/favoriteRules';
 
 /** firestore.rules mirrors this. */
 const MAX_WRITE_LOG_LENGTH = 10;

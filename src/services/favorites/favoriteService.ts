@@ -1,11 +1,11 @@
 // Saved messages and notes. Every change is stored on the device first and synced afterwards.
 import { createStore } from 'zustand/vanilla';
+import { AppError } from '../../domain/common/errors';
+import type { Favorite, FavoriteVersion, Note, NoteContent } from '../../domain/favorite/favorite';
+import { canSaveMessage, getNoteLimitError, toSavedItem, type SourceNames } from '../../domain/favorite/favoriteRules';
+import type { Attachment, Message } from '../../domain/message/message';
 import type { ReadonlyStore } from '../../types/adapters';
 import type { Unsubscribe } from '../../types/backend';
-import { AppError } from '../../types/errors';
-import type { Favorite, FavoriteVersion, Note, NoteContent } from '../../types/favorite';
-import type { Attachment, Message } from '../../types/message';
-import { canSaveMessage, getNoteLimitError, toSavedItem, type SourceNames } from '../../utils/favorites';
 import { createBatchedTask } from '../../utils/scheduling';
 import type { AccountCore, AccountService } from '../account/accountCore';
 import { createFavoriteTables, getVisibleFavorite, type FavoriteTables } from './favoriteTables';

@@ -1,8 +1,9 @@
 // Sends unsynced edits to the server, with one commit in flight per favorite.
+import { SERVER_TIMESTAMP, toTimestampValue } from '../../domain/common/timestampValue';
+import type { CommitAttempt, FavoriteDocument, FavoriteEdit } from '../../domain/favorite/favorite';
+import { getNoteLimitError } from '../../domain/favorite/favoriteRules';
 import { getChangedRecords } from '../../stores/recordStore';
-import { SERVER_TIMESTAMP, toTimestampValue, type DocumentWrite } from '../../types/backend';
-import type { CommitAttempt, FavoriteDocument, FavoriteEdit } from '../../types/favorite';
-import { getNoteLimitError } from '../../utils/favorites';
+import type { DocumentWrite } from '../../types/backend';
 import { createBatchedTask } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
 import { planCommit, type WriteIdentity } from './commitPlanner';

@@ -1,5 +1,5 @@
 // The local state of Favorites: the server's documents, the unsynced edits over them, and the notes being typed.
-import type { Favorite, FavoriteDocument, FavoriteEdit } from '../../types/favorite';
+import type { Favorite, FavoriteDocument, FavoriteEdit } from '../../domain/favorite/favorite';
 import type { AccountCore } from '../account/accountCore';
 import { createRecordTable, getRecordId, type RecordTable } from '../storage/recordTable';
 import { createSyncedTable, type SyncedTable } from '../sync/syncedTable';

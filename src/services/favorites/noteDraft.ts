@@ -1,9 +1,9 @@
 // The text of an open note: autosave, undo history, and changes that arrive from elsewhere.
 import { createStore } from 'zustand/vanilla';
+import { AppError } from '../../domain/common/errors';
+import type { NoteContent } from '../../domain/favorite/favorite';
+import { hasSameContent } from '../../domain/favorite/favoriteRules';
 import type { ReadonlyStore } from '../../types/adapters';
-import { AppError } from '../../types/errors';
-import type { NoteContent } from '../../types/favorite';
-import { hasSameContent } from '../../utils/favorites';
 import type { FavoriteService } from './favoriteService';
 
 export const AUTOSAVE_DELAY_MS = 1_000;

@@ -1,10 +1,10 @@
 // The local copies of attachments: automatic and requested downloads, thumbnails, Save and Share.
 import { sortBy, uniqBy } from 'es-toolkit/array';
+import { AppError } from '../../domain/common/errors';
+import { hasAttachment } from '../../domain/media/mediaItems';
 import type { RecordState } from '../../stores/recordStore';
 import type { ReadonlyStore } from '../../types/adapters';
-import { AppError } from '../../types/errors';
 import type { FileExporter, FileState, MediaItem } from '../../types/media';
-import { hasAttachment } from '../../utils/mediaItems';
 import { getRecordId } from '../storage/recordTable';
 import type { Downloads } from './downloads';
 import { getAttachmentPath, getExportPath, getMediaClearedKey, getThumbnailPath } from './filePaths';

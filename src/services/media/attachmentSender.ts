@@ -1,10 +1,10 @@
 // Copies outgoing files into the account's directory, queues their messages, and uploads them for the outbox.
+import type { AppError, ErrorReason } from '../../domain/common/errors';
+import { assertMediaSize, isObjectOwner } from '../../domain/media/mediaLimits';
+import type { Attachment, AttachmentKind, MessageContent, OutboxMessage } from '../../domain/message/message';
 import { applyRecordChanges, createRecordStore, type RecordState } from '../../stores/recordStore';
 import type { ReadonlyStore } from '../../types/adapters';
-import type { AppError, ErrorReason } from '../../types/errors';
 import type { MediaItem, NamedFile } from '../../types/media';
-import type { Attachment, AttachmentKind, MessageContent, OutboxMessage } from '../../types/message';
-import { assertMediaSize, isObjectOwner } from '../../utils/mediaLimits';
 import type { AttachmentUploader } from '../messaging/outbox';
 import { getAttachmentPath } from './filePaths';
 import { prepareImage } from './imageProcessing';

@@ -1,6 +1,6 @@
 // Profile pictures: choosing and uploading the user's own, and caching everyone's.
-import { AppError } from '../../types/errors';
-import { assertMediaSize, MEDIA_LIMITS } from '../../utils/mediaLimits';
+import { AppError } from '../../domain/common/errors';
+import { assertMediaSize, MEDIA_LIMITS } from '../../domain/media/mediaLimits';
 import type { Downloads } from './downloads';
 import { getAvatarPath } from './filePaths';
 import { createAvatarImage } from './imageProcessing';

@@ -1,8 +1,12 @@
 // MediaStore on the operator's S3-compatible bucket, through URLs that the media functions presign.
+import { AppError } from '../../domain/common/errors';
+import {
+  removeMediaContract,
+  signMediaDownloadContract,
+  signMediaUploadContract,
+} from '../../domain/media/mediaCallables';
 import type { Backend } from '../../types/backend';
-import { AppError } from '../../types/errors';
 import type { FileUploader, MediaStore } from '../../types/media';
-import { removeMediaContract, signMediaDownloadContract, signMediaUploadContract } from '../../types/mediaCallables';
 
 /** 412 answers `if-none-match` when an earlier attempt has stored the object. */
 const STORED_STATUSES = [200, 412];

@@ -1,5 +1,5 @@
 // Turns picked images into what is stored: an image without metadata, an avatar or a thumbnail.
-import { AppError } from '../../types/errors';
+import { AppError } from '../../domain/common/errors';
 import type { ImageEncoding, ImageSize, MediaDevice, NamedFile } from '../../types/media';
 import { stripImageMetadata, type StrippedImage } from '../../utils/imageMetadata';
 import { getExtension } from './filePaths';

@@ -1,7 +1,7 @@
 // One account's files in the FileStore, and the observable state of those in use. Paths are relative to its directory.
+import { AppError } from '../../domain/common/errors';
 import { applyRecordChanges, createRecordStore, type RecordState } from '../../stores/recordStore';
 import type { ReadonlyStore } from '../../types/adapters';
-import { AppError } from '../../types/errors';
 import type { FileState } from '../../types/media';
 import type { AccountCore } from '../account/accountCore';
 import { trackFileOperation } from './fileOperations';

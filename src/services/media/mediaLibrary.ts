@@ -1,6 +1,6 @@
 // Composes sending, downloads, avatars and storage management for one account.
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { AppError } from '../../types/errors';
+import { AppError } from '../../domain/common/errors';
 import type { MediaDevice, VoicePlaybackState } from '../../types/media';
 import { createSerialQueue } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';

@@ -1,7 +1,7 @@
 // Measures local storage and removes files: on request, and when nothing references them any more.
 import { partition } from 'es-toolkit/array';
+import { isObjectOwner } from '../../domain/media/mediaLimits';
 import type { StorageUsage } from '../../types/media';
-import { isObjectOwner } from '../../utils/mediaLimits';
 import type { Downloads } from './downloads';
 import { getMediaClearedKey, getObjectName, isAttachmentPath, parseObjectName } from './filePaths';
 import type { StoredFile } from './localFiles';

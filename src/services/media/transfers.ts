@@ -1,5 +1,5 @@
 // Progress and error reporting that uploads and downloads share.
-import { AppError, type ErrorReason } from '../../types/errors';
+import { AppError, type ErrorReason } from '../../domain/common/errors';
 import type { ProgressListener } from '../../types/media';
 
 /** Calls `onPercent` with 0 at once, then whenever the whole percentage changes. */

@@ -1,9 +1,10 @@
 // What a user can do to a chat or a message.
-import type { Draft, LocalChatPrefs } from '../../types/conversation';
-import { AppError } from '../../types/errors';
-import { MESSAGE_BODY_LIMIT } from '../../types/limits';
-import type { Message, MessageContent, OutboxMessage } from '../../types/message';
-import { recallMessageContract, updateGroupContract, type GroupChange } from '../../types/messagingCallables';
+import { AppError } from '../../domain/common/errors';
+import type { Draft, LocalChatPrefs } from '../../domain/conversation/conversation';
+import { updateGroupContract, type GroupChange } from '../../domain/conversation/groupCallables';
+import type { Message, MessageContent, OutboxMessage } from '../../domain/message/message';
+import { recallMessageContract } from '../../domain/message/messageCallables';
+import { MESSAGE_BODY_LIMIT } from '../../domain/message/messageLimits';
 import { validateText } from '../../utils/text';
 import type { AccountCore } from '../account/accountCore';
 import type { ChatTables } from './chatTables';

@@ -1,11 +1,11 @@
 // Joins the chat tables into the sorted list of chats. An unchanged chat keeps its identity, so its row does not render.
 import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
+import { getPeerProfile } from '../../domain/account/contactLinks';
+import type { Chat, Conversation } from '../../domain/conversation/conversation';
+import type { OutboxMessage, ServerMessage } from '../../domain/message/message';
+import { compareMessages, getMessageTime, toPreviewMessage } from '../../domain/message/messageRules';
 import type { ReadonlyStore } from '../../types/adapters';
-import type { Chat, Conversation } from '../../types/conversation';
-import type { OutboxMessage, ServerMessage } from '../../types/message';
-import { getPeerProfile } from '../../utils/contactLinks';
-import { compareMessages, getMessageTime, toPreviewMessage } from '../../utils/messages';
 import { createBatchedTask } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
 import type { ContactService } from '../contacts/contactService';

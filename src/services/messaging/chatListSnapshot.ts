@@ -1,6 +1,6 @@
 // The top of the chat list in one row, so that the first screen does not wait for every chat's rows.
-import type { Chat } from '../../types/conversation';
-import { toPreviewMessage } from '../../utils/messages';
+import type { Chat } from '../../domain/conversation/conversation';
+import { toPreviewMessage } from '../../domain/message/messageRules';
 import type { AccountStorage } from '../storage/accountStorage';
 
 const STORAGE_KEY = 'chatListSnapshot';

@@ -8,9 +8,9 @@ import type {
   Membership,
   ReadMarker,
   Roster,
-} from '../../types/conversation';
-import type { HiddenMessage, OutboxMessage, PendingReaction, ServerMessage } from '../../types/message';
-import { isMarkerAhead } from '../../utils/messages';
+} from '../../domain/conversation/conversation';
+import type { HiddenMessage, OutboxMessage, PendingReaction, ServerMessage } from '../../domain/message/message';
+import { isMarkerAhead } from '../../domain/message/messageRules';
 import type { AccountCore } from '../account/accountCore';
 import { createRecordTable, getRecordId, type RecordTable } from '../storage/recordTable';
 import type { SyncQuery } from '../sync/checkpointedListener';

@@ -1,7 +1,7 @@
 // Derives a conversation's unread messages and preview from its stored messages.
-import { MAX_BADGE_COUNT } from '../../types/limits';
-import type { ServerMessage } from '../../types/message';
-import { countsAsUnread, isAfterMarker, toPreviewMessage } from '../../utils/messages';
+import { MAX_BADGE_COUNT } from '../../domain/conversation/conversationLimits';
+import type { ServerMessage } from '../../domain/message/message';
+import { countsAsUnread, isAfterMarker, toPreviewMessage } from '../../domain/message/messageRules';
 import type { ChatTables } from './chatTables';
 
 /** Bounds the history that is loaded to reach the read marker. */

@@ -1,7 +1,7 @@
 // Decides which conversations have a message listener: the open ones, and changed ones until they have caught up.
+import type { Conversation } from '../../domain/conversation/conversation';
+import { compareMessages, isAfterMarker } from '../../domain/message/messageRules';
 import type { Unsubscribe } from '../../types/backend';
-import type { Conversation } from '../../types/conversation';
-import { compareMessages, isAfterMarker } from '../../utils/messages';
 import { createBatchedTask } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
 import { hasTableSynced } from '../sync/syncedTable';

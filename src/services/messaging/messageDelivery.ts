@@ -1,9 +1,10 @@
 // Writes outbox messages to the server in queue order. Messages that are ready together share a commit.
-import { SERVER_TIMESTAMP, toTimestampValue, type Backend, type DocumentWrite } from '../../types/backend';
-import { isPermissionDenied } from '../../types/errors';
-import type { OutboxMessage, ServerMessage } from '../../types/message';
-import { splitIntoPages } from '../../utils/messagePages';
-import { getMessagesPath } from '../../utils/messages';
+import { isPermissionDenied } from '../../domain/common/errors';
+import { SERVER_TIMESTAMP, toTimestampValue } from '../../domain/common/timestampValue';
+import type { OutboxMessage, ServerMessage } from '../../domain/message/message';
+import { splitIntoPages } from '../../domain/message/messagePages';
+import { getMessagesPath } from '../../domain/message/messageRules';
+import type { Backend, DocumentWrite } from '../../types/backend';
 import { createSerialQueue } from '../../utils/scheduling';
 
 /** `unknown`: the server could not be asked, so the message stays queued. */

@@ -1,11 +1,12 @@
 // One conversation's visible messages: a window over its stored pages that grows from the local store or the server.
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import { toTimestampValue } from '../../domain/common/timestampValue';
+import type { ServerMessage } from '../../domain/message/message';
+import { RECALL_WINDOW_MS } from '../../domain/message/messageLimits';
+import { compareMessages, getMessagesPath, getOrderKey } from '../../domain/message/messageRules';
 import type { ReadonlyStore } from '../../types/adapters';
-import { toTimestampValue, type QuerySpec } from '../../types/backend';
-import { RECALL_WINDOW_MS } from '../../types/limits';
-import type { ServerMessage } from '../../types/message';
-import { compareMessages, getMessagesPath, getOrderKey } from '../../utils/messages';
+import type { QuerySpec } from '../../types/backend';
 import { createSerialQueue } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
 import type { SyncQuery } from '../sync/checkpointedListener';

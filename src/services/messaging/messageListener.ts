@@ -1,7 +1,7 @@
 // Keeps one conversation's history current: the newest page on first use, then every change since the checkpoint.
+import type { ServerMessage } from '../../domain/message/message';
+import { compareMessages } from '../../domain/message/messageRules';
 import type { Unsubscribe } from '../../types/backend';
-import type { ServerMessage } from '../../types/message';
-import { compareMessages } from '../../utils/messages';
 import type { AccountCore } from '../account/accountCore';
 import { subscribeFromCheckpoint, type SyncQuery } from '../sync/checkpointedListener';
 import { createPageQuery, getOlderCursor, type MessageHistory } from './messageHistory';

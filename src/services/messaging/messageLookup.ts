@@ -1,8 +1,8 @@
 // Finds one message outside the loaded window, for a quote: in the stored pages, or else on the server.
-import { isPermissionDenied } from '../../types/errors';
-import { RECALL_WINDOW_MS } from '../../types/limits';
-import type { ServerMessage } from '../../types/message';
-import { getMessagesPath } from '../../utils/messages';
+import { isPermissionDenied } from '../../domain/common/errors';
+import type { ServerMessage } from '../../domain/message/message';
+import { RECALL_WINDOW_MS } from '../../domain/message/messageLimits';
+import { getMessagesPath } from '../../domain/message/messageRules';
 import type { AccountCore } from '../account/accountCore';
 import { getPageKeyPrefix } from './messagePageStore';
 

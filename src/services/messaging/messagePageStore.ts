@@ -1,8 +1,8 @@
 // One conversation's stored messages: a contiguous range up to the checkpoint, in size-bounded pages.
 // Operations must not overlap; MessageHistory serializes them.
-import type { MessageOrderKey, ServerMessage } from '../../types/message';
-import { mergeMessages, splitIntoPages } from '../../utils/messagePages';
-import { compareMessages, getOrderKey } from '../../utils/messages';
+import type { MessageOrderKey, ServerMessage } from '../../domain/message/message';
+import { mergeMessages, splitIntoPages } from '../../domain/message/messagePages';
+import { compareMessages, getOrderKey } from '../../domain/message/messageRules';
 import type { AccountStorage } from '../storage/accountStorage';
 import { writePage } from './pageStatistics';
 

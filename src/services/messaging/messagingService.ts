@@ -1,7 +1,7 @@
 // Composes the parts of messaging for one account.
+import type { ServerMessage } from '../../domain/message/message';
+import { compareMessages } from '../../domain/message/messageRules';
 import { getChangedRecords } from '../../stores/recordStore';
-import type { ServerMessage } from '../../types/message';
-import { compareMessages } from '../../utils/messages';
 import type { AccountCore, AccountService } from '../account/accountCore';
 import type { ContactService } from '../contacts/contactService';
 import { createChatActions, type ChatActions } from './chatActions';

@@ -1,6 +1,6 @@
 // The persistent send queue: ordering, uploads, the send timeout and Retry.
-import { SEND_TIMEOUT_MS } from '../../types/limits';
-import type { Attachment, MessageContent, OutboxMessage } from '../../types/message';
+import type { Attachment, MessageContent, OutboxMessage } from '../../domain/message/message';
+import { SEND_TIMEOUT_MS } from '../../domain/message/messageLimits';
 import { createBatchedTask } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
 import type { RecordTable } from '../storage/recordTable';

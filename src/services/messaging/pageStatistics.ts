@@ -1,5 +1,5 @@
 // A small row beside each message page, so that storage totals and file cleanup need not read the messages.
-import type { ServerMessage } from '../../types/message';
+import type { ServerMessage } from '../../domain/message/message';
 import { measureRowBytes, type AccountStorage } from '../storage/accountStorage';
 
 const KEY_PREFIX = 'pageStatistics/';

@@ -1,8 +1,8 @@
 // The user's own reactions: shown at once, persisted until the server has them, and reverted if it denies them.
-import { SERVER_TIMESTAMP } from '../../types/backend';
-import { AppError, isPermissionDenied } from '../../types/errors';
-import type { Message, PendingReaction } from '../../types/message';
-import { getReactionPath } from '../../utils/reactions';
+import { AppError, isPermissionDenied } from '../../domain/common/errors';
+import { SERVER_TIMESTAMP } from '../../domain/common/timestampValue';
+import type { Message, PendingReaction } from '../../domain/message/message';
+import { getReactionPath } from '../../domain/message/reactions';
 import { createBatchedTask } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
 import type { RecordTable } from '../storage/recordTable';

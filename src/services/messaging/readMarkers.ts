@@ -1,9 +1,10 @@
 // The user's own read marker, and the other members' markers behind the "read" state.
-import { toTimestampValue, type Unsubscribe } from '../../types/backend';
-import type { Membership } from '../../types/conversation';
-import { MAX_GROUP_MEMBER_COUNT } from '../../types/limits';
-import type { ServerMessage } from '../../types/message';
-import { isAfterMarker, isMarkerAhead } from '../../utils/messages';
+import { toTimestampValue } from '../../domain/common/timestampValue';
+import type { Membership } from '../../domain/conversation/conversation';
+import { MAX_GROUP_MEMBER_COUNT } from '../../domain/conversation/conversationLimits';
+import type { ServerMessage } from '../../domain/message/message';
+import { isAfterMarker, isMarkerAhead } from '../../domain/message/messageRules';
+import type { Unsubscribe } from '../../types/backend';
 import type { AccountCore } from '../account/accountCore';
 import { getSyncStartTime, type ChatTables } from './chatTables';
 

@@ -1,6 +1,6 @@
 // Fetches the top of the chat list on a new device. The first sync delivers the oldest chats first.
-import type { Conversation, ConversationKind, Membership, Roster } from '../../types/conversation';
-import type { ContactLink } from '../../types/user';
+import type { ContactLink } from '../../domain/account/user';
+import type { Conversation, ConversationKind, Membership, Roster } from '../../domain/conversation/conversation';
 import { createBatchedTask } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
 import { createConversationQuery } from './chatTables';

@@ -1,6 +1,6 @@
 // Fetches a group's roster when its revision changes: one read, whatever the size of the group.
+import type { Roster } from '../../domain/conversation/conversation';
 import type { Unsubscribe } from '../../types/backend';
-import type { Roster } from '../../types/conversation';
 import type { AccountCore } from '../account/accountCore';
 import type { ChatTables } from './chatTables';
 

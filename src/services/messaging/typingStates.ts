@@ -1,6 +1,7 @@
 // Typing status in direct chats. A status expires by itself, so there is no write when typing stops.
-import { SERVER_TIMESTAMP, type Unsubscribe } from '../../types/backend';
-import type { TypingState } from '../../types/conversation';
+import { SERVER_TIMESTAMP } from '../../domain/common/timestampValue';
+import type { TypingState } from '../../domain/conversation/conversation';
+import type { Unsubscribe } from '../../types/backend';
 import type { AccountCore } from '../account/accountCore';
 import type { ChatTables } from './chatTables';
 

@@ -1,7 +1,7 @@
 // This phone's entry in the Devices list.
 import { modelName } from 'expo-device';
 import { Platform } from 'react-native';
-import type { Device } from '../../types/user';
+import type { Device } from '../../domain/account/user';
 
 export function describeDevice(): Pick<Device, 'name' | 'platform'> {
   return Platform.OS === 'ios'

@@ -1,7 +1,7 @@
 // This browser's entry in the Devices list.
 import Constants from 'expo-constants';
 import { osName } from 'expo-device';
-import type { Device } from '../../types/user';
+import type { Device } from '../../domain/account/user';
 
 export function describeDevice(): Pick<Device, 'name' | 'platform'> {
   // On web, `deviceName` is the name of the browser.

@@ -1,17 +1,17 @@
 // Finds the events that need a notification in the synced state, and tells when a notification is obsolete.
+import { getContactRelation } from '../../domain/account/contactLinks';
+import type { ContactLink } from '../../domain/account/user';
+import { RING_TIMEOUT_MS } from '../../domain/call/callStateMachine';
+import type { Chat } from '../../domain/conversation/conversation';
+import type { ServerMessage } from '../../domain/message/message';
+import { countsAsUnread } from '../../domain/message/messageRules';
 import {
   buildCallNotification,
   buildMessageNotification,
   buildRequestNotification,
   type NotificationFormat,
 } from '../../i18n/notificationText';
-import type { Chat } from '../../types/conversation';
-import type { ServerMessage } from '../../types/message';
 import type { EventNotification } from '../../types/notifications';
-import type { ContactLink } from '../../types/user';
-import { RING_TIMEOUT_MS } from '../../utils/callStateMachine';
-import { getContactRelation } from '../../utils/contactLinks';
-import { countsAsUnread } from '../../utils/messages';
 import type { AccountCore } from '../account/accountCore';
 import type { CallService } from '../calls/callService';
 import type { ContactService } from '../contacts/contactService';

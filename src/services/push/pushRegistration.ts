@@ -1,6 +1,6 @@
 // Keeps the device document's pushToken in step with the permission, the settings and the language.
+import { SERVER_TIMESTAMP } from '../../domain/common/timestampValue';
 import type { ReadonlyStore } from '../../types/adapters';
-import { SERVER_TIMESTAMP } from '../../types/backend';
 import type { PushRegistration, PushService } from '../../types/notifications';
 import { createSerialQueue } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';

@@ -1,5 +1,5 @@
 // Finds and downloads the history that the server has and this device lacks.
-import { AppError } from '../../types/errors';
+import { AppError } from '../../domain/common/errors';
 import type { AccountClient } from '../account/accountClient';
 import { getSyncStartTime } from '../messaging/chatTables';
 import type { MessageHistory } from '../messaging/messageHistory';

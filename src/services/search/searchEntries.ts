@@ -1,6 +1,6 @@
 // The searchable text of messages and favorites.
-import type { Favorite } from '../../types/favorite';
-import type { Message } from '../../types/message';
+import type { Favorite } from '../../domain/favorite/favorite';
+import type { Message } from '../../domain/message/message';
 import { foldSearchText } from '../../utils/text';
 
 /** What the note toolbar writes: rules, heading, list and to-do markers, and bold. */

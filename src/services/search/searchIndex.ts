@@ -1,11 +1,11 @@
 // The folded text of this device's messages and favorites. It exists only in memory, while a search is open.
 import { memoize } from 'es-toolkit/function';
 import { createStore } from 'zustand/vanilla';
+import type { Favorite } from '../../domain/favorite/favorite';
+import type { Message } from '../../domain/message/message';
+import { getMessageTime } from '../../domain/message/messageRules';
 import type { ReadonlyStore } from '../../types/adapters';
 import type { Unsubscribe } from '../../types/backend';
-import type { Favorite } from '../../types/favorite';
-import type { Message } from '../../types/message';
-import { getMessageTime } from '../../utils/messages';
 import { createBatchedTask, createSerialQueue } from '../../utils/scheduling';
 import type { AccountClient } from '../account/accountClient';
 import { hasMissingHistory } from './olderHistory';

@@ -1,7 +1,7 @@
 // The appearance settings. They belong to the device, so they outlast a sign-out.
 import { createStore } from 'zustand/vanilla';
+import type { AppearanceSettings } from '../../domain/account/appearance';
 import type { KeyValueStore, ReadonlyStore } from '../../types/adapters';
-import type { AppearanceSettings } from '../../types/settings';
 import { STORAGE_KEY_PREFIX } from '../storage/accountStorage';
 
 const STORAGE_KEY = `${STORAGE_KEY_PREFIX}appearance`;

@@ -1,5 +1,6 @@
 // The one listener implementation behind every synced collection: resumes from a checkpoint and pages through backlogs.
-import { toTimestampValue, type Backend, type QuerySpec, type Unsubscribe } from '../../types/backend';
+import { toTimestampValue } from '../../domain/common/timestampValue';
+import type { Backend, QuerySpec, Unsubscribe } from '../../types/backend';
 
 /** A server timestamp is the request time, so a write can commit after another that has a later timestamp. */
 export const SYNC_OVERLAP_MS = 5 * 60_000;

@@ -1,7 +1,7 @@
 // Server time, measured by writing the device's lastSeenAt and reading it back.
+import type { Device, DeviceSession } from '../../domain/account/user';
+import { SERVER_TIMESTAMP } from '../../domain/common/timestampValue';
 import type { CoreAdapters } from '../../types/adapters';
-import { SERVER_TIMESTAMP } from '../../types/backend';
-import type { Device, DeviceSession } from '../../types/user';
 import type { AccountStorage } from '../storage/accountStorage';
 
 const STORAGE_KEY = 'serverClock';

@@ -1,6 +1,7 @@
 // A persistent queue of small idempotent document writes, such as read markers and mute settings.
-import { SERVER_TIMESTAMP, type Backend } from '../../types/backend';
-import { isPermissionDenied } from '../../types/errors';
+import { isPermissionDenied } from '../../domain/common/errors';
+import { SERVER_TIMESTAMP } from '../../domain/common/timestampValue';
+import type { Backend } from '../../types/backend';
 import type { AccountStorage } from '../storage/accountStorage';
 import { createRecordTable } from '../storage/recordTable';
 

@@ -7,8 +7,8 @@ import {
 } from 'expo-audio';
 import { Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
+import { AppError } from '../../domain/common/errors';
 import type { ReadonlyStore } from '../../types/adapters';
-import { AppError } from '../../types/errors';
 import { createSerialQueue } from '../../utils/scheduling';
 import { encodeWaveform } from '../../utils/waveform';
 import type { AccountClient } from '../account/accountClient';

@@ -1,6 +1,6 @@
 // The audio session of voice messages. During a call, the call owns the session.
 import { setAudioModeAsync } from 'expo-audio';
-import { AppError } from '../../types/errors';
+import { AppError } from '../../domain/common/errors';
 import type { CallService } from '../calls/callService';
 
 export async function setVoiceAudioMode(calls: CallService, allowsRecording: boolean): Promise<void> {

@@ -1,6 +1,6 @@
 // Plays one voice message at a time, and reports its position in `MediaLibrary.voicePlayback`.
 import { createAudioPlayer, type AudioStatus } from 'expo-audio';
-import { AppError } from '../../types/errors';
+import { AppError } from '../../domain/common/errors';
 import type { MediaItem } from '../../types/media';
 import type { CallService } from '../calls/callService';
 import type { MediaLibrary } from '../media/mediaLibrary';

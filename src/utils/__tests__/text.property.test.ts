@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { displayNameSchema, emailSchema, handleSchema, signInCodeSchema } from '../../types/inputSchemas';
-import { MESSAGE_BODY_LIMIT } from '../../types/limits';
+import { displayNameSchema, emailSchema, handleSchema, signInCodeSchema } from '../../domain/common/inputSchemas';
+import { MESSAGE_BODY_LIMIT } from '../../domain/message/messageLimits';
 import { isOpenableUrl } from '../links';
 import { getNameInitials, takeGraphemes, validateText } from '../text';
 

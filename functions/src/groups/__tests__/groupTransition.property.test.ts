@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { AppError } from '../../../../src/types/errors';
+import { AppError } from '../../../../src/domain/common/errors';
 import { transitionGroup } from '../groupTransition';
 
 const userId = fc.constantFrom('a', 'b', 'c', 'd', 'e');

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import { ALICE, BOB, CAROL, createTestServer, renderApp, SESSION } from '../../../../test/support/renderApp';
-import { applyCallAction, createCallRecord } from '../../../utils/callStateMachine';
+import { applyCallAction, createCallRecord } from '../../../domain/call/callStateMachine';
 
 const BOB_ACTOR = { userId: BOB.id, deviceId: 'bob-device' };
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
 import { createFakeAdapters } from '../../../../test/fakes/fakeAdapters';
 import { createMemoryBackend } from '../../../../test/fakes/memoryBackend';
-import { applyCallAction, createCallRecord } from '../../../utils/callStateMachine';
+import { applyCallAction, createCallRecord } from '../../../domain/call/callStateMachine';
 import { createCallSession, MEDIA_TIMEOUT_MS } from '../callSession';
 import { openSignalChannel } from '../signalChannel';
 

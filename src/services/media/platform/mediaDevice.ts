@@ -7,7 +7,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { createStore } from 'zustand/vanilla';
-import { AppError } from '../../../types/errors';
+import { AppError } from '../../../domain/common/errors';
 import type { FileExporter, MediaDevice, NamedFile } from '../../../types/media';
 import { prepareTargetFile } from './fileStore';
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { createFakeAdapters } from '../../../../test/fakes/fakeAdapters';
 import { createMemoryBackend } from '../../../../test/fakes/memoryBackend';
 import { createMemoryKeyValueStore } from '../../../../test/fakes/memoryKeyValueStore';
-import { compareMessages } from '../../../utils/messages';
+import { compareMessages } from '../../../domain/message/messageRules';
 import { createAccountClient } from '../../account/accountClient';
 import { createAccountStorage } from '../../storage/accountStorage';
 import { openMessagePageStore } from '../messagePageStore';

@@ -1,7 +1,7 @@
 // Notification state and operations that the app's window and the notification worker share.
 import { clear, createStore, get, set, update } from 'idb-keyval';
+import { getNotificationTag } from '../../../domain/notification/notificationTag';
 import type { EventNotification } from '../../../types/notifications';
-import { getNotificationTag } from '../../../utils/notificationTag';
 
 const MAX_CLAIMED_EVENT_COUNT = 500;
 const sharedStore = createStore('tern-notifications', 'entries');

@@ -1,8 +1,8 @@
 // SystemNotifier on expo-notifications, for phones.
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { getNotificationTag } from '../../../domain/notification/notificationTag';
 import type { EventNotification, SystemNotifier } from '../../../types/notifications';
-import { getNotificationTag } from '../../../utils/notificationTag';
 
 const CHANNEL_ID = 'alerts';
 const claimedEventIds = new Set<string>();

@@ -1,6 +1,6 @@
 import { createFakeAdapters } from '../../../../test/fakes/fakeAdapters';
 import { createMemoryBackend } from '../../../../test/fakes/memoryBackend';
-import { compareMessages } from '../../../utils/messages';
+import { compareMessages } from '../../../domain/message/messageRules';
 import { createAccountClient } from '../../account/accountClient';
 import { readStoredSession } from '../../auth/sessionStorage';
 import { openMessagePageStore } from '../../messaging/messagePageStore';

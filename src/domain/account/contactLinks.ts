@@ -1,0 +1,41 @@
+// Identity and interpretation of contact links.
+import { foldSearchText } from '../../utils/text';
+import type { ContactLink, PublicProfile } from './user';
+
+export type ContactRelation = 'none' | 'contact' | 'incoming' | 'outgoing' | 'blocked';
+
+export function getContactLinkId(firstUserId: string, secondUserId: string): string {
+  return [firstUserId, secondUserId].sort().join('_');
+}
+
+export function getPeerProfile(link: ContactLink, userId: string): PublicProfile {
+  return link.profiles[link.requesterId === userId ? link.addresseeId : link.requesterId]!;
+}
+
+/** The tombstone of a deleted account is the only profile without a handle. */
+export function isDeletedProfile(profile: PublicProfile | null | undefined): boolean {
+  return profile?.handle === '';
+}
+
+/** A block by the other user alone is not shown: the link keeps the appearance that it had. */
+export function getContactRelation(link: ContactLink | undefined, userId: string): ContactRelation {
+  switch (link?.state) {
+    case 'accepted':
+      return 'contact';
+    case 'pending':
+      return link.requesterId === userId ? 'outgoing' : 'incoming';
+    case 'blocked':
+      if (link.blockerIds.includes(userId)) return 'blocked';
+      return link.wasAccepted ? 'contact' : 'none';
+    default:
+      return 'none';
+  }
+}
+
+export function filterProfiles(profiles: PublicProfile[], query: string): PublicProfile[] {
+  const foldedQuery = foldSearchText(query.trim());
+  if (foldedQuery === '') return profiles;
+  return profiles.filter(({ displayName, handle }) =>
+    foldSearchText(`${displayName} @${handle}`).includes(foldedQuery),
+  );
+}

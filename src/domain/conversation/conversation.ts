@@ -1,0 +1,107 @@
+// Conversations and the per-user and per-device state attached to them.
+import type { PublicProfile } from '../account/user';
+import type { Message, ServerMessage } from '../message/message';
+
+export type ConversationKind = 'direct' | 'group';
+
+export interface Conversation {
+  id: string;
+  kind: ConversationKind;
+  title: string | null;
+  ownerId: string | null;
+  /** In joining order. */
+  memberIds: string[];
+  /** The newest message, with a truncated body. */
+  lastMessage: ServerMessage | null;
+  lastMessageAt: number;
+  /** Incremented whenever a message is added or changed. */
+  revision: number;
+  /** Incremented whenever the group's roster changes. */
+  rosterRevision: number;
+  createdAt: number;
+  serverUpdatedAt: number;
+}
+
+/** Profiles of a group's current and former members, in one document. */
+export interface Roster {
+  conversationId: string;
+  revision: number;
+  profiles: Record<string, PublicProfile>;
+}
+
+/** The position of the newest message that a member has read. */
+export interface ReadMarker {
+  /** Its `serverAt`, or 0. */
+  lastReadAt: number;
+  /** Its `clientSequence`. Without it, the marker covers every message of that `serverAt`. */
+  lastReadSequence?: number;
+}
+
+export interface Membership extends ReadMarker {
+  conversationId: string;
+  conversationKind: ConversationKind;
+  userId: string;
+  role: 'owner' | 'member';
+  joinedAt: number;
+  lastReadMessageId: string | null;
+}
+
+/** Synced between one user's devices and invisible to other members. */
+export interface ConversationState {
+  id: string;
+  muted?: boolean;
+  removedAt?: number | null;
+}
+
+export interface LocalChatPrefs {
+  id: string;
+  pinned?: boolean;
+  /** Messages with `serverAt` at or before this time are not kept on the device. */
+  hiddenBefore?: number;
+  /** Hides the chat's row while it has no visible message. */
+  isDeleted?: boolean;
+}
+
+/** What the chat list needs from a conversation's stored messages. */
+export interface ConversationSummary {
+  id: string;
+  /** The `Conversation.revision` that the stored messages cover. */
+  revision: number;
+  lastMessage: ServerMessage | null;
+  /** `serverAt` of the newest unread messages. */
+  unreadTimes: number[];
+  /** Their `clientSequence`, at the same indexes. */
+  unreadSequences?: number[];
+}
+
+export interface Draft {
+  id: string;
+  text: string;
+  replyToMessageId?: string;
+}
+
+export interface TypingState {
+  userId: string;
+  serverUpdatedAt: number;
+}
+
+/** A conversation as this user sees it on this device. */
+export interface Chat {
+  id: string;
+  kind: ConversationKind;
+  title: string;
+  /** The other user of a direct chat. */
+  peer: PublicProfile | null;
+  /** By user id. A group's profiles include its former members. */
+  profiles: Record<string, PublicProfile>;
+  memberCount: number;
+  lastMessage: Message | null;
+  lastActivityAt: number;
+  unreadCount: number;
+  /** Truncated like a preview. */
+  draftText: string;
+  isPinned: boolean;
+  isMuted: boolean;
+  isMember: boolean;
+  isListed: boolean;
+}

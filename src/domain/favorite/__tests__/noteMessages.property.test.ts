@@ -1,0 +1,60 @@
+import fc from 'fast-check';
+import { validateText } from '../../../utils/text';
+import { MESSAGE_BODY_LIMIT } from '../../message/messageLimits';
+import { toMessageContents } from '../favoriteMessages';
+import { noteParser } from '../noteMarkdown';
+import { summarizeNote } from '../noteSummary';
+import { appendTodo } from '../noteTodos';
+
+const MARKUP_UNITS = [...'ab1 *_`~[]()<>#|\\!&-.会', '[x] ', 'a_b', '**', '__'];
+const getBodies = (title, bodyMarkdown) =>
+  toMessageContents({ kind: 'note', title, bodyMarkdown }).map(({ body }) => body);
+
+test('any message becomes exactly one unchecked to-do that shows its characters unchanged', () => {
+  const bodies = fc.constantFrom(
+    '',
+    'Text',
+    'Text\n',
+    '- [x] Done',
+    '1. First',
+    '> Quote',
+    '---',
+    '| a |\n| - |\n| b |',
+  );
+  const texts = fc.string({ unit: fc.constantFrom(...MARKUP_UNITS) }).filter((text) => text.trim() !== '');
+  fc.assert(
+    fc.property(bodies, texts, (body, text) => {
+      const markdown = appendTodo(body, text);
+      expect(markdown.startsWith(body)).toBe(true);
+      expect(summarizeNote(markdown).todos.slice(summarizeNote(body).todos.length)).toMatchObject([
+        { isChecked: false },
+      ]);
+      const { children } = noteParser.parse(markdown, {}).findLast(({ type }) => type === 'inline');
+      expect(children.map(({ content }) => content).join('')).toBe(text.trim());
+    }),
+    { numRuns: 1_000 },
+  );
+});
+
+test('a to-do joins lines and keeps a URL as typed', () => {
+  expect(appendTodo('', 'Read\n\n# this https://example.com/~a/_b_')).toBe(
+    '- [ ] Read # this https://example.com/~a/_b_',
+  );
+});
+
+test('a note is sent with its title, and a blank note is not sent', () => {
+  expect(getBodies('Trip', '- [ ] Tent')).toEqual(['Trip\n\n- [ ] Tent']);
+  expect(getBodies(' ', '\n')).toEqual([]);
+});
+
+test('a long note is split into valid messages of whole lines, words or graphemes', () => {
+  const units = fc.constantFrom('- [ ] Buy milk\n', 'word ', '会', '👩🏽‍🍳');
+  fc.assert(
+    fc.property(units, fc.integer({ min: 3_990, max: 9_000 }), (unit, unitCount) => {
+      const bodies = getBodies('', unit.repeat(unitCount));
+      expect(bodies.filter((body) => validateText(body, MESSAGE_BODY_LIMIT) !== 'valid')).toEqual([]);
+      expect(bodies.flatMap((body) => body.split(unit.trim()).slice(1))).toHaveLength(unitCount);
+    }),
+    { numRuns: 20 },
+  );
+});

@@ -1,0 +1,32 @@
+// Size rules of notes, and the conversion of a message to a saved item.
+import { exceedsLimit } from '../../utils/text';
+import type { AttachmentKind, Message } from '../message/message';
+import { getMessageTime, hasUserContent } from '../message/messageRules';
+import type { MessageSource, NoteContent, SavedItem } from './favorite';
+import { NOTE_BODY_LIMIT, NOTE_TITLE_LIMIT } from './favoriteLimits';
+
+export type SourceNames = Pick<MessageSource, 'chatTitle' | 'senderName'>;
+
+export function getNoteLimitError(content: NoteContent): `favorites.errors.${'title' | 'body'}TooLong` | null {
+  if (exceedsLimit(content.title, NOTE_TITLE_LIMIT)) return 'favorites.errors.titleTooLong';
+  return exceedsLimit(content.bodyMarkdown, NOTE_BODY_LIMIT) ? 'favorites.errors.bodyTooLong' : null;
+}
+
+export function hasSameContent(left: NoteContent, right: NoteContent): boolean {
+  return left.title === right.title && left.bodyMarkdown === right.bodyMarkdown;
+}
+
+/** The object of an unsent attachment may never be uploaded. */
+export function canSaveMessage(message: Message): boolean {
+  return hasUserContent(message) && (message.kind === 'text' || message.state === 'sent');
+}
+
+/** The id is derived from the message, so every save of it on any device addresses one document. */
+export function toSavedItem(message: Message, names: SourceNames, ownerId: string, updatedAt: number): SavedItem {
+  const { id, conversationId, attachment, body = '', kind } = message;
+  const source = { ...names, conversationId, sentAt: Math.round(getMessageTime(message)) };
+  const fields = { id: `${ownerId}_${id}`, sourceMessageId: id, source, updatedAt, deleted: false as const };
+  return attachment
+    ? { ...fields, kind: 'file', attachment, attachmentKind: kind as AttachmentKind }
+    : { ...fields, kind: 'message', bodyMarkdown: body };
+}

@@ -1,0 +1,32 @@
+// The Spanish strings.
+import account from './account.json';
+import auth from './auth.json';
+import calls from './calls.json';
+import chats from './chats.json';
+import common from './common.json';
+import contacts from './contacts.json';
+import favorites from './favorites.json';
+import groups from './groups.json';
+import media from './media.json';
+import messages from './messages.json';
+import notifications from './notifications.json';
+import profile from './profile.json';
+import search from './search.json';
+import settings from './settings.json';
+
+export default {
+  account,
+  auth,
+  calls,
+  chats,
+  common,
+  contacts,
+  favorites,
+  groups,
+  media,
+  messages,
+  notifications,
+  profile,
+  search,
+  settings,
+};
