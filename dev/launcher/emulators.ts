@@ -1,6 +1,7 @@
 // Starts the Auth, Firestore and Functions emulators from a generated project directory.
 import { copyFileSync, watchFile } from 'node:fs';
-import { copyFile, mkdir, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { context } from 'esbuild';
@@ -70,12 +71,15 @@ export async function startEmulators(
     '--non-interactive',
   ];
   if (shouldKeepData) args.push('--import', 'export', '--export-on-exit');
+  // The CLI finds its hub, for the export, through a file in the temporary directory that is named after the project.
+  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), `tern-${addresses.ports.hub}-`));
+  addShutdownTask(() => rm(temporaryDirectory, { recursive: true, force: true }));
   // Detached, so that Ctrl-C reaches the CLI once, from the launcher: a second interrupt would skip the export.
   const child = startProcess(findFirebaseCli(), args, {
     cwd: directory,
     detached: true,
     stdio: ['ignore', 'pipe', 'inherit'],
-    env: { FUNCTIONS_DISCOVERY_TIMEOUT: '60', XDG_CONFIG_HOME: directory },
+    env: { FUNCTIONS_DISCOVERY_TIMEOUT: '60', XDG_CONFIG_HOME: directory, TMPDIR: temporaryDirectory },
   });
   superviseProcess(`The Firebase CLI (logs in ${directory})`, child);
 
