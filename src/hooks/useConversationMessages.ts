@@ -3,7 +3,6 @@ import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useAccountClient } from '../context/AccountContext';
-import { useIsScreenClosed } from '../context/ScreenCacheContext';
 import type { Chat } from '../domain/conversation/conversation';
 import type { Message } from '../domain/message/message';
 import { applyReaction } from '../domain/message/reactions';
@@ -29,17 +28,16 @@ export function useConversationMessages({ id, isMember }: Pick<Chat, 'id' | 'isM
   );
   const pendingReactions = useStore(messaging.tables.pendingReactions, (state) => state.records);
 
-  const isClosed = useIsScreenClosed();
-  useLayoutEffect(() => (isClosed ? undefined : messaging.retainConversation(id)), [messaging, id, isClosed]);
+  useLayoutEffect(() => messaging.retainConversation(id), [messaging, id]);
   useEffect(() => {
-    if (!isMember || isClosed) return;
+    if (!isMember) return;
     let unsubscribe: (() => void) | undefined;
     const timer = setTimeout(() => (unsubscribe = messaging.subscribeToPeerMarkers(id)), PEER_MARKER_DELAY_MS);
     return () => {
       clearTimeout(timer);
       unsubscribe?.();
     };
-  }, [messaging, id, isMember, isClosed]);
+  }, [messaging, id, isMember]);
 
   const joinedMessages = useMemo(() => {
     if (outboxMessages.length === 0) return history.messages;

@@ -16,7 +16,6 @@ interface MessageScroll<Item> {
   listRef: RefObject<FlashListRef<Item> | null>;
   listProps: Pick<FlashListProps<Item>, 'onScroll' | 'onCommitLayoutEffect' | 'onContentSizeChange' | 'drawDistance'>;
   isFarFromEnd: boolean;
-  isAtEnd(): boolean;
   scrollToNewest(): void;
 }
 
@@ -119,5 +118,5 @@ export function useMessageScroll<Item>(
     }),
     [drawDistance, followNewest, scheduleInspection],
   );
-  return { listRef, listProps, isFarFromEnd, isAtEnd: () => positionRef.current.isAtEnd, scrollToNewest };
+  return { listRef, listProps, isFarFromEnd, scrollToNewest };
 }

@@ -2,7 +2,6 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../context/AccountContext';
-import { useIsScreenClosed } from '../context/ScreenCacheContext';
 import type { Chat } from '../domain/conversation/conversation';
 
 /** Keeps the listener's set-up out of the frame that opens the conversation. */
@@ -11,7 +10,7 @@ const SUBSCRIPTION_DELAY_MS = 150;
 export function usePeerTyping({ id, peer }: Chat): boolean {
   const { messaging } = useAccountClient();
   const [typedAt, setTypedAt] = useState(0);
-  const peerId = useIsScreenClosed() ? undefined : peer?.id;
+  const peerId = peer?.id;
   useEffect(() => {
     if (!peerId) return;
     let unsubscribe: (() => void) | undefined;

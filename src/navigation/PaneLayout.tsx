@@ -6,12 +6,15 @@ import { Pane } from '../components/common/Pane';
 import { useFocusRestoration } from '../components/common/screenFocus';
 import { LAYOUT } from '../config/designTokens';
 import { usePalette } from '../context/PaletteContext';
-import { PrerenderContext } from '../context/ScreenCacheContext';
 import { useIsSplitView } from '../hooks/useIsSplitView';
-import { useConversationCache, type ScreenDescriptor } from './useConversationCache';
 
-function DetailPane({ isOpen, ...props }: PropsWithChildren<{ isOpen: boolean; isVisible: boolean }>): ReactNode {
-  useFocusRestoration(isOpen);
+export interface ScreenDescriptor {
+  route: { key: string };
+  render(): ReactNode;
+}
+
+function DetailPane(props: PropsWithChildren<{ isVisible: boolean }>): ReactNode {
+  useFocusRestoration(true);
   return <Pane {...props} />;
 }
 
@@ -20,7 +23,6 @@ export function PaneLayout({ stack }: { stack: ScreenDescriptor[] }): ReactNode 
   const isSplitView = useIsSplitView();
   const { divider } = usePalette();
   const [tabs, ...details] = stack;
-  const { screens, prerenderConversation } = useConversationCache(tabs!, details);
   const hasDetail = details.length > 0;
   return (
     <View role="main" style={styles.panes}>
@@ -28,13 +30,13 @@ export function PaneLayout({ stack }: { stack: ScreenDescriptor[] }): ReactNode 
         isVisible={isSplitView || !hasDetail}
         style={isSplitView ? [styles.listPane, { borderRightColor: divider }] : undefined}
       >
-        <PrerenderContext value={prerenderConversation}>{tabs!.render()}</PrerenderContext>
+        {tabs!.render()}
       </Pane>
       <Pane isVisible={isSplitView || hasDetail} style={isSplitView ? styles.detailPane : undefined}>
         {isSplitView && !hasDetail && <BrandMark />}
-        {screens.map(({ key, descriptor, element }) => (
-          <DetailPane key={key} isOpen={Boolean(descriptor)} isVisible={hasDetail && descriptor === details.at(-1)}>
-            {element}
+        {details.map((descriptor) => (
+          <DetailPane key={descriptor.route.key} isVisible={descriptor === details.at(-1)}>
+            {descriptor.render()}
           </DetailPane>
         ))}
       </Pane>

@@ -1,5 +1,5 @@
 // One chat: header, messages and composer.
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { CallButton } from '../components/calls/CallButton';
 import { MissingChat } from '../components/chats/MissingChat';
 import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
@@ -9,12 +9,10 @@ import { ConversationTitle } from '../components/conversation/ConversationTitle'
 import { isDeletedProfile } from '../domain/account/contactLinks';
 import { useChat } from '../hooks/useChat';
 import { useVoicePlaybackScope } from '../hooks/useVoicePlaybackScope';
-import type { ChatRouteParams, ScreenProps } from '../types/routes';
+import type { ScreenProps } from '../types/routes';
 
-export const ConversationView = memo(function ConversationView({
-  conversationId,
-  messageId,
-}: ChatRouteParams['Conversation']): ReactNode {
+export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {
+  const { conversationId, messageId } = route.params;
   const chat = useChat(conversationId);
   useVoicePlaybackScope();
   if (!chat) return <MissingChat />;
@@ -34,8 +32,4 @@ export const ConversationView = memo(function ConversationView({
       <ConversationFooter chat={chat} />
     </DetailScreenLayout>
   );
-});
-
-export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {
-  return <ConversationView {...route.params} />;
 }

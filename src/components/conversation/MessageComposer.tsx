@@ -4,7 +4,6 @@ import { Platform, StyleSheet, View, type TextInput, type TextInputKeyPressEvent
 import { useStore } from 'zustand';
 import { CORNER_RADIUS } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
-import { useEvictionCheck, useIsScreenClosed } from '../../context/ScreenCacheContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { MESSAGE_BODY_LIMIT } from '../../domain/message/messageLimits';
 import { validateText } from '../../utils/text';
@@ -40,15 +39,10 @@ export const MessageComposer = memo(function MessageComposer({
     messaging.tables.drafts,
     ({ records }) => records.get(conversationId)?.replyToMessageId,
   );
-  const isClosed = useIsScreenClosed();
-  if (isClosed && isRecorderOpen) setIsRecorderOpen(false);
-  // Deleting the chat removes its draft.
-  const isDraftMissing = useStore(messaging.tables.drafts, ({ records }) => isClosed && !records.has(conversationId));
-  useEvictionCheck(() => isDraftMissing && text !== '');
 
   useLayoutEffect(() => {
-    if (HAS_HARDWARE_KEYBOARD && !isClosed && !isRecorderOpen) inputRef.current?.focus();
-  }, [isClosed, isRecorderOpen]);
+    if (HAS_HARDWARE_KEYBOARD && !isRecorderOpen) inputRef.current?.focus();
+  }, [isRecorderOpen]);
   useEffect(() => {
     if (!replyTargetId) return;
     // A closing menu first returns the focus to its trigger.

@@ -4,7 +4,6 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { BOX_SHADOW, LAYOUT } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
-import { useEvictionCheck } from '../../context/ScreenCacheContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { Message } from '../../domain/message/message';
 import { getDeliveryState, getMessageTime } from '../../domain/message/messageRules';
@@ -71,14 +70,13 @@ export function MessageList({
   const profiles = useMemberProfiles(conversationId);
   const peerMarker = useRecord(messaging.tables.peerReadMarkers, conversationId);
   const getMenuItems = useMessageMenuItems();
-  const firstUnreadId = useUnreadDivider(conversationId, messages.at(-1)?.id, opensAtUnread);
+  const firstUnreadId = useUnreadDivider(conversationId, opensAtUnread);
   const [initialIndex] = useState(() => messages.findIndex(({ id }) => id === (targetMessageId ?? firstUnreadId)));
-  const { listRef, listProps, isFarFromEnd, isAtEnd, scrollToNewest } = useMessageScroll<ListItem>(
+  const { listRef, listProps, isFarFromEnd, scrollToNewest } = useMessageScroll<ListItem>(
     conversationId,
     messages,
     initialIndex < 0,
   );
-  useEvictionCheck(() => firstUnreadId === undefined && !isAtEnd());
 
   const [toListItem] = useState(createItemMapper);
   const items = useMemo(() => messages.map(toListItem), [messages, toListItem]);

@@ -4,15 +4,12 @@ import { StyleSheet } from 'react-native';
 import { CORNER_RADIUS } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { usePalette } from '../../context/PaletteContext';
-import { useIsScreenClosed } from '../../context/ScreenCacheContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { formatDate, getLocalDayIndex } from '../../utils/dateFormat';
 import { ThemedText } from '../common/ThemedText';
 
 export function DateSeparator({ timeMs }: { timeMs: number }): ReactNode {
   const { t, i18n } = useAppTranslation();
-  // Renders again when the screen reopens, which may be on another day.
-  useIsScreenClosed();
   const ageInDays = getLocalDayIndex(useAccountClient().clock.getServerTime()) - getLocalDayIndex(timeMs);
   return (
     <ThemedText variant="caption" tone="secondary" style={[styles.date, { borderColor: usePalette().divider }]}>
