@@ -1,10 +1,10 @@
 // Keeps a conversation's preview equal to its newest message, with one write whatever the member count.
-import { FieldValue, GrpcStatus, type Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, type Timestamp } from 'firebase-admin/firestore';
 import { toPreviewMessage } from '../../../src/domain/message/messageRules';
 import { database, SERVER_TIME } from '../common/database';
+import { retryOnConflict } from '../common/writeConflicts';
 
-/** Safe under unordered, repeated and concurrent calls. `commitTime` is when the triggering message was committed. */
-export async function refreshPreview(conversationId: string, commitTime: Timestamp): Promise<void> {
+async function writePreview(conversationId: string, commitTime: Timestamp): Promise<void> {
   const reference = database.doc(`conversations/${conversationId}`);
   const conversation = await reference.get();
   // Compares commit times, not serverAt: a message that commits late must still increment the revision.
@@ -26,10 +26,10 @@ export async function refreshPreview(conversationId: string, commitTime: Timesta
     revision: FieldValue.increment(1),
     serverUpdatedAt: SERVER_TIME,
   };
-  try {
-    await reference.update(fields, { lastUpdateTime: conversation.updateTime });
-  } catch (error) {
-    if ((error as { code?: number }).code !== GrpcStatus.FAILED_PRECONDITION) throw error;
-    await refreshPreview(conversationId, commitTime);
-  }
+  await reference.update(fields, { lastUpdateTime: conversation.updateTime });
+}
+
+/** Safe under unordered, repeated and concurrent calls. `commitTime` is when the triggering message was committed. */
+export function refreshPreview(conversationId: string, commitTime: Timestamp): Promise<void> {
+  return retryOnConflict(() => writePreview(conversationId, commitTime));
 }
