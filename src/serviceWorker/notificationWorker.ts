@@ -2,6 +2,7 @@
 import {
   claimEvent,
   dismissNotifications,
+  isEventClaimed,
   readSessionDeviceId,
   showNotification,
 } from '../services/push/platform/browserNotifications';
@@ -34,15 +35,37 @@ declare const self: {
 
 const runSerially = createSerialQueue();
 const listWindows = (): Promise<WindowClient[]> => self.clients.matchAll({ includeUncontrolled: true });
+const getDismissalId = (eventId: string): string => `dismissed/${eventId}`;
 
-async function handlePush({ deviceId, ...message }: PushPayload): Promise<void> {
+function closeNotification(eventId: string): Promise<void> {
+  return dismissNotifications(self.registration, (notification) => notification.eventId === eventId);
+}
+
+/** Its tag keeps it from replacing the notification of a later event in the conversation. */
+function showSilentNotification(notification: EventNotification): Promise<void> {
+  return showNotification(self.registration, notification, { silent: true, tag: notification.eventId });
+}
+
+/** Shows a notification even if a window is focused, or has already presented or dismissed the event. */
+async function showRequiredNotification(notification: EventNotification): Promise<void> {
+  const { eventId } = notification;
+  if (await claimEvent(eventId)) return showNotification(self.registration, notification);
+  await closeNotification(eventId);
+  const isDismissed = await isEventClaimed(getDismissalId(eventId));
+  await showSilentNotification(isDismissed ? { ...notification, title: 'Tern', body: '' } : notification);
+  if (isDismissed || (await listWindows()).some(({ focused }) => focused)) await closeNotification(eventId);
+}
+
+async function handlePush({ deviceId, requiresNotification, ...message }: PushPayload): Promise<void> {
   // After an offline sign-out, the server still has the subscription.
   if (deviceId !== (await readSessionDeviceId())) return;
   if (message.type === 'dismiss') {
-    // The claim suppresses the notification if it arrives after its dismissal.
-    await claimEvent(message.eventId);
-    return dismissNotifications(self.registration, ({ eventId }) => eventId === message.eventId);
+    // The claims suppress the notification if it arrives after its dismissal.
+    await Promise.all([message.eventId, getDismissalId(message.eventId)].map(claimEvent));
+    await closeNotification(message.eventId);
+    return message.replacement && showSilentNotification(message.replacement);
   }
+  if (requiresNotification) return showRequiredNotification(message.notification);
   const windows = await listWindows();
   if (windows.some(({ focused }) => focused))
     windows.forEach((client) => client.postMessage({ type: 'push', message }));

@@ -13,10 +13,17 @@ export interface EventNotification {
   body: string;
 }
 
-export type PushMessage = { type: 'show'; notification: EventNotification } | { type: 'dismiss'; eventId: string };
+export type PushMessage =
+  | { type: 'show'; notification: EventNotification }
+  /** `replacement` says why, where every push must show a notification. It has no private text. */
+  | { type: 'dismiss'; eventId: string; replacement?: EventNotification };
 
 /** The decrypted body of a Web Push request. */
-export type PushPayload = PushMessage & { deviceId: string };
+export type PushPayload = PushMessage & {
+  deviceId: string;
+  /** Set for a push service that ends a subscription whose pushes show nothing. */
+  requiresNotification?: true;
+};
 
 /** From the notification worker to the app's windows. */
 export type WorkerMessage = { type: 'push'; message: PushMessage } | { type: 'open'; notification: EventNotification };

@@ -3,7 +3,7 @@ import { createContactPair, createGroup, database, readDocument, seedMessage } f
 import { createDeviceSession } from '../../functions/src/auth/deviceSessions';
 import { applyRecall } from '../../functions/src/messaging/messageRecall';
 import { sendCallPush, sendMessagePush, sendRequestPush } from '../../functions/src/push/pushEvents';
-import { postPayload } from '../../functions/src/push/webPush';
+import { loadPushAgent, MAX_SOCKET_COUNT, postPayload } from '../../functions/src/push/webPush';
 import spanish from '../../src/i18n/locales/es/strings';
 import { startPushServer } from '../support/pushServer';
 
@@ -133,4 +133,36 @@ test('the default agent does not connect to the mock on loopback', async () => {
     );
   }
   expect(server.connectionCount).toBe(0);
+});
+
+test('a fan-out shares a bounded pool of sockets, and repeats a request whose socket was closed', async () => {
+  const agent = await loadPushAgent();
+  const connection = jest.spyOn(agent, 'createConnection').mockImplementation(server.agent.createConnection);
+  const postOnce = () => postPayload(server.subscription, { type: 'dismiss', eventId: 'event', deviceId: 'device' });
+  try {
+    await Promise.all(Array.from({ length: 100 }, postOnce));
+    await postOnce();
+    expect(server.connectionCount).toBeLessThanOrEqual(MAX_SOCKET_COUNT);
+    server.resetCount = 1;
+    await postOnce();
+    expect(server.requests).toHaveLength(102);
+  } finally {
+    agent.destroy();
+    connection.mockRestore();
+  }
+});
+
+test('a push for Safari always has a notification to show', async () => {
+  const { alice, bob, conversationId } = await createContactPair();
+  // `server.agent` connects to the mock, whatever the host.
+  const token = JSON.stringify({ ...server.subscription, endpoint: 'https://mock.push.apple.com/subscription' });
+  await subscribeDevice(bob, { token });
+  const messageId = await seedMessage(conversationId, alice, 'Wrong chat');
+  await sendMessagePush(conversationId, messageId, server.agent);
+  await applyRecall(alice.id, conversationId, messageId);
+  await sendMessagePush(conversationId, messageId, server.agent);
+  expect(server.requests.map(({ payload }) => payload)).toMatchObject([
+    { requiresNotification: true, notification: { body: 'Wrong chat' } },
+    { type: 'dismiss', replacement: { conversationId, title: 'Tern', body: 'Message recalled' } },
+  ]);
 });

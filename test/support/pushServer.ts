@@ -26,8 +26,12 @@ export async function startPushServer() {
   const receiverKey = createECDH('prime256v1');
   const authSecret = randomBytes(16);
   const keys = { p256dh: receiverKey.generateKeys('base64url'), auth: authSecret.toString('base64url') };
-  const state = { requests: [], connectionCount: 0, statusCode: 201 };
+  const state = { requests: [], connectionCount: 0, statusCode: 201, resetCount: 0 };
   const server = createServer(async (request, response) => {
+    if (state.resetCount > 0) {
+      state.resetCount--;
+      return request.socket.destroy();
+    }
     state.requests.push({
       headers: request.headers,
       payload: decryptBody(await buffer(request), receiverKey, authSecret),

@@ -3,13 +3,13 @@ import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firesto
 import { recallMessageContract } from '../../../src/domain/message/messageCallables';
 import { createSessionCallable } from '../common/callable';
 import { sendMessagePush } from '../push/pushEvents';
-import { vapidPrivateKey } from '../push/webPush';
+import { FAN_OUT_OPTIONS, vapidPrivateKey } from '../push/webPush';
 import { refreshPreview } from './conversationPreview';
 import { applyRecall } from './messageRecall';
 import { aggregateReaction } from './reactionAggregate';
 
 export const onMessageCreated = onDocumentCreated(
-  { document: 'conversations/{conversationId}/messages/{messageId}', retry: true, secrets: [vapidPrivateKey] },
+  { document: 'conversations/{conversationId}/messages/{messageId}', retry: true, ...FAN_OUT_OPTIONS },
   async ({ data, params }) => {
     if (data) await refreshPreview(params.conversationId, data.createTime);
     await sendMessagePush(params.conversationId, params.messageId);

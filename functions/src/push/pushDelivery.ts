@@ -7,9 +7,9 @@ import { matchLanguage } from '../../../src/i18n/languages';
 import { loadLocale } from '../../../src/i18n/localeLoader';
 import type { NotificationFormat } from '../../../src/i18n/notificationText';
 import { createTranslator } from '../../../src/i18n/translator';
-import type { PushMessage } from '../../../src/types/notifications';
+import type { PushMessage, PushPayload } from '../../../src/types/notifications';
 import { database, readDocument } from '../common/database';
-import { parsePushTarget, type PushTarget } from './pushTarget';
+import { parsePushTarget, requiresNotification, type PushTarget } from './pushTarget';
 import { postPayload } from './webPush';
 
 const MAX_IN_FILTER_SIZE = 30;
@@ -46,6 +46,12 @@ function dropSubscription({ id, pushToken }: SubscribedDevice): Promise<void> {
   });
 }
 
+function buildPayload(device: SubscribedDevice, message: PushMessage): PushPayload {
+  const payload = { ...message, deviceId: device.id };
+  if (requiresNotification(device)) return { ...payload, requiresNotification: true };
+  return payload.type === 'dismiss' ? { ...payload, replacement: undefined } : payload;
+}
+
 /** A failed request is logged and does not affect the other devices. */
 export async function deliverToDevices(
   devices: SubscribedDevice[],
@@ -58,7 +64,7 @@ export async function deliverToDevices(
       const t = await loadLocale(translator, matchLanguage([device.language]));
       const message = buildMessage({ t, showsPreviews: device.showsPreviews });
       try {
-        await postPayload(device.subscription, { ...message, deviceId: device.id }, agent);
+        await postPayload(device.subscription, buildPayload(device, message), agent);
       } catch (error) {
         const { statusCode = 0, message: reason } = error as Error & { statusCode?: number };
         if (EXPIRED_STATUS_CODES.includes(statusCode)) await dropSubscription(device);

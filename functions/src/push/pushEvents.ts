@@ -41,6 +41,23 @@ function deliverNotification(
   return deliverToDevices(devices, (format) => ({ type: 'show', notification: buildNotification(format) }), agent);
 }
 
+function deliverDismissal(
+  devices: SubscribedDevice[],
+  event: Omit<EventNotification, 'title' | 'body'>,
+  agent?: Agent,
+): Promise<void> {
+  const bodyKey = event.kind === 'call' ? 'notifications.callStoppedRinging' : 'chats.recalled';
+  return deliverToDevices(
+    devices,
+    ({ t }) => ({
+      type: 'dismiss',
+      eventId: event.eventId,
+      replacement: { ...event, title: t('common.appName'), body: t(bodyKey) },
+    }),
+    agent,
+  );
+}
+
 /** Notifies the other members of a message or, if it is recalled, dismisses their notification. */
 export async function sendMessagePush(conversationId: string, messageId: string, agent?: Agent): Promise<void> {
   if (!isWebPushEnabled()) return;
@@ -61,7 +78,10 @@ export async function sendMessagePush(conversationId: string, messageId: string,
     return isRecalled || isAfterMarker(message, membership);
   });
   if (devices.length === 0) return;
-  if (isRecalled) return deliverToDevices(devices, () => ({ type: 'dismiss', eventId: messageId }), agent);
+  if (isRecalled) {
+    const event = { kind: 'message', eventId: messageId, conversationId, eventTime: message.serverAt } as const;
+    return deliverDismissal(devices, event, agent);
+  }
 
   const profilesPath =
     conversation.kind === 'group'
@@ -78,7 +98,10 @@ const isUnanswered = (call: CallRecord | null): boolean => call?.state === 'call
 export async function sendCallPush({ before, after: call }: DocumentChange<CallRecord>, agent?: Agent): Promise<void> {
   if (!isWebPushEnabled() || !call || isUnanswered(before) === isUnanswered(call)) return;
   const devices = await findSubscribedDevices([call.calleeId], async (id) => !(await isMuted(id, call.conversationId)));
-  if (!isUnanswered(call)) return deliverToDevices(devices, () => ({ type: 'dismiss', eventId: call.id }), agent);
+  if (!isUnanswered(call)) {
+    const { id: eventId, conversationId, startedAt: eventTime } = call;
+    return deliverDismissal(devices, { kind: 'call', eventId, conversationId, eventTime }, agent);
+  }
   const caller = (await readDocument<ContactLink>(`contactLinks/${call.conversationId}`))?.profiles[call.callerId];
   if (caller) await deliverNotification(devices, (format) => buildCallNotification(call, caller, format), agent);
 }

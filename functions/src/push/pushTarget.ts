@@ -33,3 +33,8 @@ export function parsePushTarget(pushToken: string): PushTarget | null {
     return null;
   }
 }
+
+/** Safari ends a subscription at its third push that shows no notification. */
+export function requiresNotification({ subscription }: PushTarget): boolean {
+  return new URL(subscription.endpoint).hostname.endsWith('.push.apple.com');
+}

@@ -1,6 +1,8 @@
 // Encrypts, signs and posts one Web Push request.
 import { createHash } from 'node:crypto';
 import type { Agent } from 'node:https';
+import { once, retry } from 'es-toolkit/function';
+import type { GlobalOptions } from 'firebase-functions/options';
 import { defineSecret, defineString } from 'firebase-functions/params';
 import { RING_TIMEOUT_MS } from '../../../src/domain/call/callStateMachine';
 import type { PushPayload } from '../../../src/types/notifications';
@@ -8,17 +10,42 @@ import { encodePayload } from './pushPayload';
 import type { PushTarget } from './pushTarget';
 
 const REQUEST_TIMEOUT_MS = 5_000;
+const IDLE_SOCKET_TIMEOUT_MS = 30_000;
 const DEFAULT_TTL_SECONDS = 86_400;
+/** Per host, so that a slow push service delays only its own requests. */
+export const MAX_SOCKET_COUNT = 32;
 
 const vapidPublicKey = defineString('VAPID_PUBLIC_KEY', { default: '', description: 'Empty disables Web Push' });
 const vapidSubject = defineString('VAPID_SUBJECT', { default: '', description: 'A mailto: or https: contact URL' });
 export const vapidPrivateKey = defineSecret('VAPID_PRIVATE_KEY');
 
+/** For a function that posts to every device of a group. The default is 80 concurrent events in 256 MiB. */
+export const FAN_OUT_OPTIONS = {
+  secrets: [vapidPrivateKey],
+  memory: '512MiB',
+  concurrency: 20,
+} satisfies GlobalOptions;
+
+/** The instance's connection pool. It connects only to public IP addresses. */
+export const loadPushAgent = once(async (): Promise<Agent> => {
+  const { RequestFilteringHttpsAgent } = await import('request-filtering-agent');
+  return new RequestFilteringHttpsAgent({
+    keepAlive: true,
+    maxSockets: MAX_SOCKET_COUNT,
+    timeout: IDLE_SOCKET_TIMEOUT_MS,
+  });
+});
+
+/** A push service can close a pooled socket while the instance is suspended. */
+function isStaleSocketError(error: unknown): boolean {
+  return ['ECONNRESET', 'EPIPE'].includes((error as NodeJS.ErrnoException).code ?? '');
+}
+
 export function isWebPushEnabled(): boolean {
   return vapidPublicKey.value() !== '';
 }
 
-/** The default `agent` connects only to public IP addresses. Redirects are not followed. */
+/** Redirects are not followed. */
 export async function postPayload(
   subscription: PushTarget['subscription'],
   payload: PushPayload,
@@ -27,8 +54,8 @@ export async function postPayload(
   const { sendNotification } = await import('web-push');
   const { eventId } = payload.type === 'show' ? payload.notification : payload;
   const isCall = payload.type === 'show' && payload.notification.kind === 'call';
-  await sendNotification(subscription, encodePayload(payload), {
-    agent: agent ?? (await import('request-filtering-agent')).globalHttpsAgent,
+  const options = {
+    agent: agent ?? (await loadPushAgent()),
     vapidDetails: {
       subject: vapidSubject.value(),
       publicKey: vapidPublicKey.value(),
@@ -39,5 +66,9 @@ export async function postPayload(
     TTL: isCall ? RING_TIMEOUT_MS / 1_000 : DEFAULT_TTL_SECONDS,
     urgency: 'high',
     timeout: REQUEST_TIMEOUT_MS,
+  } as const;
+  await retry(() => sendNotification(subscription, encodePayload(payload), options), {
+    retries: 1,
+    shouldRetry: isStaleSocketError,
   });
 }

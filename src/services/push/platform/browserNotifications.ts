@@ -32,9 +32,14 @@ export async function claimEvent(eventId: string): Promise<boolean> {
   return isFirstClaim;
 }
 
+export async function isEventClaimed(eventId: string): Promise<boolean> {
+  return (await get<string[]>('eventIds', sharedStore))?.includes(eventId) ?? false;
+}
+
 export function showNotification(
   registration: ServiceWorkerRegistration,
   notification: EventNotification,
+  overrides?: NotificationOptions,
 ): Promise<void> {
   const options = {
     body: notification.body,
@@ -43,6 +48,7 @@ export function showNotification(
     requireInteraction: notification.kind === 'call',
     icon: '/icons/icon-192.png',
     data: notification,
+    ...overrides,
   };
   return registration.showNotification(notification.title, options);
 }
