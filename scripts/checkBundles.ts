@@ -25,7 +25,7 @@ async function checkBundles(): Promise<void> {
   await runProcess('npm', ['run', 'build:phone', '--', '--source-maps']);
   for (const directory of BUNDLE_DIRECTORIES) {
     const sources = await listProjectSources(path.join(PROJECT_ROOT, directory));
-    if (!sources.some((source) => source.endsWith('src/types/limits.ts')))
+    if (!sources.some((source) => source.endsWith('src/domain/common/errors.ts')))
       throw new Error(`${directory} has no source map of the app`);
     const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
     if (developmentSources.length > 0) throw new Error(`${directory} contains ${developmentSources.join(', ')}`);

@@ -1,4 +1,6 @@
 // The deployed Cloud Functions.
+import './common/globalOptions';
+
 export * from './accountDeletion/accountDeletionFunctions';
 export * from './auth/authFunctions';
 export * from './calls/callFunctions';
