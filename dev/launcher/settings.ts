@@ -14,15 +14,16 @@ export function readServiceAddresses(): ServiceAddresses {
   return { host: process.env.DEV_HOST ?? '127.0.0.1', ports: getPorts(portOffset) };
 }
 
-/** Only `npm run test:s3` sets the `TEST_S3_` variables. The dev entry point never calls the bucket's functions. */
+/** Only `npm run test:s3` sets the `TEST_S3_` variables. Otherwise the functions delete from the media server. */
 export function getFunctionsParameters(): Record<string, string> {
+  const { host, ports } = readServiceAddresses();
   return {
     MAIL_FROM: 'Tern <no-reply@tern.test>',
     CODE_REQUESTS_PER_IP_PER_HOUR: '100000',
     ICE_SERVER_URLS: '',
     VAPID_PUBLIC_KEY: '',
     VAPID_SUBJECT: 'mailto:operator@tern.test',
-    S3_BUCKET_URL: process.env.TEST_S3_BUCKET_URL ?? 'unset',
+    S3_BUCKET_URL: process.env.TEST_S3_BUCKET_URL ?? `http://${host}:${ports.media}`,
     S3_REGION: process.env.TEST_S3_REGION ?? 'us-east-1',
   };
 }

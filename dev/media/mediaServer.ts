@@ -35,6 +35,10 @@ async function sendFile(response: ServerResponse, filePath: string): Promise<voi
 
 async function runAction(directory: string, request: IncomingMessage, response: ServerResponse): Promise<unknown> {
   const { pathname, searchParams } = new URL(request.url!, 'http://localhost');
+  // The one S3 request that the emulated functions send: DeleteObject, after a recall or an account deletion.
+  if (request.method === 'DELETE') {
+    return rm(path.join(directory, objectKeySchema.parse(pathname.slice(1))), { force: true });
+  }
   const { userId, kind, ...query } = Object.fromEntries(searchParams);
   if (!userId) throw new AppError('common.errors.signedOut', 'userId is required');
   const objectKey = objectKeySchema.parse(query.objectKey);

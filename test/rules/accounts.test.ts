@@ -6,7 +6,14 @@ const USER = `users/${USER_IDS.owner}`;
 const STATE = `${USER}/conversationStates/chat`;
 const HIDDEN = `${USER}/hiddenMessages/message`;
 const DEVICE = `devices/${getDeviceId('owner')}`;
-const SERVER_ONLY_PATHS = ['signInCodes/a', 'emailIndex/a', 'handleIndex/a', 'rateLimits/a', 'unknown/a'];
+const SERVER_ONLY_PATHS = [
+  'signInCodes/a',
+  'emailIndex/a',
+  'handleIndex/a',
+  'rateLimits/a',
+  'objectReleases/a',
+  'unknown/a',
+];
 const serverUpdatedAt = serverTimestamp();
 const mergeFields = (path, fields) => (database) => setDoc(doc(database, path), fields, { merge: true });
 

@@ -1,4 +1,5 @@
 // Media functions: presigned URLs for the bucket, removal and the scheduled cleanup.
+import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { AppError } from '../../../src/domain/common/errors';
 import {
@@ -11,6 +12,7 @@ import { consumeRateLimit, HOUR_MS } from '../common/rateLimit';
 import { BUCKET_SECRETS, deleteObject, hasObject, listObjects, presignDownload, presignUpload } from './bucket';
 import { deleteUnreferencedObjects } from './objectCleanup';
 import { authorizeRemoval, authorizeUpload } from './objectPolicy';
+import { completePendingReleases, completeRelease, RELEASES_PATH } from './objectReleases';
 
 const MAX_UPLOADS_PER_HOUR = 1_000;
 const BUCKET_OPTIONS = { secrets: BUCKET_SECRETS };
@@ -45,6 +47,15 @@ export const removeMedia = createSessionCallable(
   BUCKET_OPTIONS,
 );
 
-export const cleanUpMedia = onSchedule({ ...BUCKET_OPTIONS, schedule: 'every day 03:00', timeoutSeconds: 540 }, () =>
-  deleteUnreferencedObjects({ listObjects, deleteObject }, Date.now()),
+export const onObjectReleased = onDocumentCreated(
+  { ...BUCKET_OPTIONS, document: `${RELEASES_PATH}/{releaseId}`, retry: true },
+  ({ data }) => data && completeRelease(data),
+);
+
+export const cleanUpMedia = onSchedule(
+  { ...BUCKET_OPTIONS, schedule: 'every day 03:00', timeoutSeconds: 540 },
+  async () => {
+    await completePendingReleases();
+    await deleteUnreferencedObjects({ listObjects, deleteObject }, Date.now());
+  },
 );

@@ -1,4 +1,4 @@
-// Recall: removes a message's content from the message and from the conversation's preview.
+// Recall: removes a message's content from the message, the conversation's preview and the bucket.
 import { FieldValue } from 'firebase-admin/firestore';
 import { AppError } from '../../../src/domain/common/errors';
 import type { Conversation } from '../../../src/domain/conversation/conversation';
@@ -6,6 +6,7 @@ import type { ServerMessage } from '../../../src/domain/message/message';
 import { RECALL_WINDOW_MS } from '../../../src/domain/message/messageLimits';
 import { canRecallMessage, getMessagesPath } from '../../../src/domain/message/messageRules';
 import { database, readDocument, SERVER_TIME } from '../common/database';
+import { releaseObject } from '../media/objectReleases';
 
 const CONTENT_FIELDS = ['body', 'attachment', 'replyToMessageId', 'isForwarded', 'reactions'];
 
@@ -33,6 +34,7 @@ export async function applyRecall(userId: string, conversationId: string, messag
         `messageId ${messageId} has no content newer than ${RECALL_WINDOW_MS} ms`,
       );
     }
+    if (message.attachment) releaseObject(transaction, message.attachment.objectKey);
     transaction.update(messageReference, { ...buildRecallFields(''), serverUpdatedAt: SERVER_TIME });
     transaction.update(conversationReference, {
       ...(conversation.lastMessage?.id === messageId && buildRecallFields('lastMessage.')),
