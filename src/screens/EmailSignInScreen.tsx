@@ -1,13 +1,16 @@
 // Sign-in: an e-mail address, then the code that was sent to it.
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { CodeStep } from '../components/auth/CodeStep';
 import { EmailStep } from '../components/auth/EmailStep';
+import { useCodeRequest } from '../hooks/useCodeRequest';
 
 export function EmailSignInScreen(): ReactNode {
-  const [{ email, isCodeSent }, setStep] = useState({ email: '', isCodeSent: false });
-  return isCodeSent ? (
-    <CodeStep email={email} onChangeEmail={() => setStep({ email, isCodeSent: false })} />
+  const controls = useCodeRequest('signIn');
+  if (!controls) return null;
+  const { email, sentCode } = controls.request;
+  return sentCode ? (
+    <CodeStep {...controls} sentCode={sentCode} />
   ) : (
-    <EmailStep initialEmail={email} onCodeSent={(sentEmail) => setStep({ email: sentEmail, isCodeSent: true })} />
+    <EmailStep initialEmail={email} onSubmit={controls.requestCode} />
   );
 }

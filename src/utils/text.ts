@@ -9,8 +9,47 @@ export interface TextLimit {
 
 export type TextValidity = 'valid' | 'blank' | 'tooLong';
 
+/** Above the longest emoji, which has 15 UTF-16 units, and any conjunct. */
+const MAX_CLUSTER_LENGTH = 32;
+/** Tibetan stacks and flag tags, the longest real runs, have fewer than 10 marks and format characters. */
+const EXCESS_MARKS_PATTERN = /([\p{M}\p{Cf}]{10})[\p{M}\p{Cf}]+/gu;
+/** Controls, spaces, default-ignorable characters and the blank Braille pattern. firestore.rules mirrors it. */
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+/** Also drops the invisible characters that come with text copied from a page. */
 export function normalizeIdentifier(input: string): string {
-  return input.normalize('NFKC').trim().toLowerCase();
+  return input
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .toLowerCase();
+}
+
+/** The decimal digits of `input`, in any script, as ASCII. */
+export function extractDigits(input: string): string {
+  const isDigit = (codePoint: number): boolean => /\p{Nd}/u.test(String.fromCodePoint(codePoint));
+  const codePoints = Array.from(input, (character) => character.codePointAt(0)!).filter(isDigit);
+  // Unicode encodes each script's digits consecutively, from zero.
+  const getValue = (codePoint: number): number => (isDigit(codePoint - 1) ? (getValue(codePoint - 1) + 1) % 10 : 0);
+  return codePoints.map(getValue).join('');
+}
+
+/** For display. Text shaping is quadratic in the length of a cluster, so this shortens those that no language has. */
+export function limitClusters(text: string): string {
+  return text.replace(/[^\0-\x7f]{11,}/g, (run) =>
+    Array.from(splitGraphemes(run.replace(EXCESS_MARKS_PATTERN, '$1')), (cluster) =>
+      cluster.length > MAX_CLUSTER_LENGTH
+        ? cluster.slice(0, MAX_CLUSTER_LENGTH).replace(/[\ud800-\udbff]$/, '')
+        : cluster,
+    ).join(''),
+  );
+}
+
+/** Removes surrounding blank lines and spaces, but keeps the indent of the first of several lines. */
+export function trimKeepingIndent(text: string): string {
+  const trimmedText = text.trim();
+  if (!trimmedText.includes('\n')) return trimmedText;
+  return text.slice(text.lastIndexOf('\n', text.search(/\S/)) + 1).trimEnd();
 }
 
 /** Letters whose case folding or base letter does not follow from `toLowerCase` and decomposition. */
@@ -20,7 +59,7 @@ const LETTER_FOLDS: Record<string, string> = { ß: 'ss', ς: 'σ', ı: 'i', ø: 
 export function foldSearchText(text: string): string {
   if (/^[\n -~]*$/.test(text)) return text.toLowerCase();
   // NFKC applies to width variants only: on all text it would also split the Thai vowel U+0E33.
-  return text
+  return limitClusters(text)
     .replace(/[\u00a0\u3000\uff01-\uff9f\uffe0-\uffe6]+/g, (variants) => variants.normalize('NFKC'))
     .toLowerCase()
     .normalize('NFD')
@@ -41,17 +80,18 @@ export function exceedsLimit(text: string, limit: TextLimit): boolean {
 }
 
 export function validateText(text: string, limit: TextLimit): TextValidity {
-  if (text.trim() === '') return 'blank';
+  if (!VISIBLE_CHARACTER_PATTERN.test(text)) return 'blank';
   return exceedsLimit(text, limit) ? 'tooLong' : 'valid';
 }
 
+/** For previews: the result's clusters are limited, so its length is bounded. */
 export function takeGraphemes(text: string, graphemeCount: number): string {
-  if (text.length <= graphemeCount) return text;
+  if (text.length <= graphemeCount) return limitClusters(text);
   const graphemes: string[] = [];
   for (const grapheme of splitGraphemes(text)) {
     if (graphemes.push(grapheme) === graphemeCount) break;
   }
-  return graphemes.join('');
+  return limitClusters(graphemes.join(''));
 }
 
 export function getNameInitials(name: string): string {

@@ -18,7 +18,7 @@ import { applyCallRequest } from '../../functions/src/calls/callTransitions';
 import { applyContactAction } from '../../functions/src/contacts/contactLinks';
 import { applyGroupChange } from '../../functions/src/groups/groupDocuments';
 import { createSessionController } from '../../src/services/auth/sessionController';
-import { deleteAccountContract } from '../../src/domain/account/accountCallables';
+import { deleteAccountContract, requestDeletionCodeContract } from '../../src/domain/account/accountCallables';
 import { getContactLinkId } from '../../src/domain/account/contactLinks';
 import { createFakeAdapters } from '../fakes/fakeAdapters';
 import { createNodeBackend, startDevice, stopAllDevices } from '../support/testDevice';
@@ -29,9 +29,9 @@ afterEach(() => {
   return stopAllDevices();
 });
 
-async function issueCode({ email }) {
+async function issueCode({ email }, purpose = 'deletion') {
   let issuedCode;
-  await issueSignInCode(email, async (code) => void (issuedCode = code));
+  await issueSignInCode({ email, purpose }, async (code) => void (issuedCode = code));
   return issuedCode;
 }
 const closeWithCode = async (account) => closeAccount(account.id, account.email, await issueCode(account));
@@ -54,16 +54,19 @@ async function listExistingPaths(paths) {
   return snapshots.filter(({ exists }) => exists).map(({ ref }) => ref.path);
 }
 
-test('refuses a missing code, a wrong code, another account’s code and a direct write', async () => {
+test('refuses a sign-in code, a wrong code, another account’s code and a direct write', async () => {
   const { alice, bob } = await createContactPair();
   const { client } = await startDevice(alice);
   const expectRefusal = (request, reason) =>
     expect(client.callFunction(deleteAccountContract, request)).rejects.toMatchObject({ reason });
 
-  await expectRefusal({ email: alice.email, code: '123456' }, 'auth.errors.codeExpired');
+  await expectRefusal({ email: alice.email, code: await issueCode(alice, 'signIn') }, 'auth.errors.codeExpired');
   const wrongCode = (await issueCode(alice)) === '000000' ? '000001' : '000000';
   await expectRefusal({ email: alice.email, code: wrongCode }, 'auth.errors.codeWrong');
   await expectRefusal({ email: bob.email, code: await issueCode(bob) }, 'common.errors.invalidRequest');
+  await expect(
+    client.callFunction(requestDeletionCodeContract, { email: bob.email, language: 'en' }),
+  ).rejects.toMatchObject({ reason: 'common.errors.invalidRequest' });
   const path = `accountDeletions/${alice.id}`;
   const denial = { code: 'permission-denied' };
   await expect(client.backend.getDocument(path)).rejects.toMatchObject(denial);

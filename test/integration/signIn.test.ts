@@ -13,18 +13,21 @@ import { randomUUID } from 'node:crypto';
 import { getAuth } from 'firebase-admin/auth';
 import { Timestamp } from 'firebase-admin/firestore';
 import { EMULATOR_PROJECT_ID } from '../../dev/ports';
+import { verifyCode as verifyCodeFunction } from '../../functions/src/auth/authFunctions';
+import { exchangeCode } from '../../functions/src/auth/codeSignIn';
 import { createDeviceSession, revokeDeviceSession } from '../../functions/src/auth/deviceSessions';
 import {
+  checkSignInCode,
   computeKeyedHash,
-  consumeSignInCode,
   getSignInCodePath,
   issueSignInCode,
 } from '../../functions/src/auth/signInCodes';
 import { adminApp } from '../../functions/src/common/database';
+import { DAY_MS } from '../../functions/src/common/rateLimit';
 import { writeProfile } from '../../functions/src/profiles/profiles';
 import {
   findUserContract,
-  requestCodeContract,
+  requestSignInCodeContract,
   revokeDeviceContract,
   verifyCodeContract,
 } from '../../src/domain/account/accountCallables';
@@ -37,17 +40,21 @@ const DEVICE = { name: 'Test device', platform: 'desktop' };
 afterEach(stopAllDevices);
 afterEach(() => backend.signOut());
 
-const requestCode = (email) => backend.callFunction(requestCodeContract, { email, language: 'en' });
+const requestCode = (email) => backend.callFunction(requestSignInCodeContract, { email, language: 'en' });
 const verifyCode = (email, code) => backend.callFunction(verifyCodeContract, { email, code, device: DEVICE });
 
+const toScope = (email) => ({ email, purpose: 'signIn' });
+const checkCode = (email, code) => checkSignInCode(toScope(email), code);
+
+/** Resolves to `undefined` if no code was delivered. */
 async function issueCode(email) {
   let issuedCode;
-  await issueSignInCode(email, async (code) => void (issuedCode = code));
+  await issueSignInCode(toScope(email), async (code) => void (issuedCode = code));
   return issuedCode;
 }
 
 async function ageCodes(email, ageMs) {
-  const path = getSignInCodePath(email);
+  const path = getSignInCodePath(toScope(email));
   await database.doc(path).update({ issueTimes: (await readDocument(path)).issueTimes.map((time) => time - ageMs) });
 }
 
@@ -56,7 +63,7 @@ test('an e-mailed code signs the normalized address in once, and only its hash i
   const typedEmail = ` ${account.email.toUpperCase()} `;
   expect(await requestCode(typedEmail)).toEqual(await requestCode(generateEmail()));
   const code = await fetchSignInCode(account.email);
-  expect(await readDocument(getSignInCodePath(account.email))).toEqual({
+  expect(await readDocument(getSignInCodePath(toScope(account.email)))).toEqual({
     id: expect.any(String),
     codeHash: expect.stringMatching(/^[0-9a-f]{64}$/),
     attemptCount: 0,
@@ -72,32 +79,94 @@ test('a code allows five attempts', async () => {
   const email = generateEmail();
   const code = await issueCode(email);
   for (let attempt = 0; attempt < 5; attempt++) {
-    await expect(consumeSignInCode(email, 'wrong')).rejects.toMatchObject({ reason: 'auth.errors.codeWrong' });
+    await expect(checkCode(email, 'wrong')).rejects.toMatchObject({ reason: 'auth.errors.codeWrong' });
   }
-  await expect(consumeSignInCode(email, code)).rejects.toMatchObject({ reason: 'auth.errors.tooManyAttempts' });
+  await expect(checkCode(email, code)).rejects.toMatchObject({ reason: 'auth.errors.tooManyAttempts' });
 });
 
 test('a code expires after 10 minutes, and a new code cancels the old one', async () => {
   const email = generateEmail();
   const oldCode = await issueCode(email);
   await ageCodes(email, 601_000);
-  await expect(consumeSignInCode(email, oldCode)).rejects.toMatchObject({ reason: 'auth.errors.codeExpired' });
+  await expect(checkCode(email, oldCode)).rejects.toMatchObject({ reason: 'auth.errors.codeExpired' });
   const newCode = await issueCode(email);
-  await expect(consumeSignInCode(email, oldCode)).rejects.toMatchObject({ reason: 'auth.errors.codeWrong' });
-  await expect(consumeSignInCode(email, newCode)).resolves.toBeUndefined();
+  await expect(checkCode(email, oldCode)).rejects.toMatchObject({ reason: 'auth.errors.codeWrong' });
+  await expect(checkCode(email, newCode)).resolves.toBeUndefined();
 });
 
-test('resends have a cooldown and a daily limit, which a sign-in resets', async () => {
-  const email = generateEmail();
-  let code;
+async function exhaustDailyCodes(email) {
   for (let codeCount = 0; codeCount < 10; codeCount++) {
-    code = await issueCode(email);
-    await expect(issueCode(email)).rejects.toMatchObject({ reason: 'auth.errors.cooldown' });
+    expect(await issueCode(email)).toMatch(/^\d{6}$/);
+    expect(await issueCode(email)).toBeUndefined();
     await ageCodes(email, 31_000);
   }
-  await expect(issueCode(email)).rejects.toMatchObject({ reason: 'auth.errors.dailyLimit' });
-  await consumeSignInCode(email, code);
+}
+
+test('past the daily limit, the owner gets a long code that no request or guess cancels', async () => {
+  const { email, id } = await createAccount();
+  await exhaustDailyCodes(email);
+  expect(await requestCode(email)).toEqual({ codeLength: 20, ageMs: 0 });
+  for (let attempt = 0; attempt < 8; attempt++) {
+    await expect(checkCode(email, '000000')).rejects.toMatchObject({ reason: 'auth.errors.codeWrong' });
+  }
+  await ageCodes(email, DAY_MS);
+  expect(await requestCode(email)).toMatchObject({ codeLength: 20 });
+  expect(await fetchInbox(email)).toHaveLength(1);
+  expect((await verifyCode(email, await fetchSignInCode(email))).user.id).toBe(id);
+});
+
+test('a long code lasts 10 minutes, and a sign-in resets the daily limit', async () => {
+  const email = generateEmail();
+  await exhaustDailyCodes(email);
+  const expiredCode = await issueCode(email);
+  await database.doc(getSignInCodePath(toScope(email))).update({ longCodeIssueTime: Date.now() - 601_000 });
+  await expect(checkCode(email, expiredCode)).rejects.toMatchObject({ reason: 'auth.errors.codeExpired' });
+  const code = await issueCode(email);
+  expect(code).toMatch(/^\d{20}$/);
+  await exchangeCode({ email, code, device: DEVICE });
   expect(await issueCode(email)).toMatch(/^\d{6}$/);
+});
+
+describe('an exchange whose response is lost', () => {
+  async function prepareExchange() {
+    const { email, id } = await createAccount();
+    const request = { email, code: await issueCode(email), device: DEVICE, signInId: randomUUID() };
+    const countDocuments = async (path) => (await database.collection(path).where('userId', '==', id).get()).size;
+    return { request, countDevices: () => Promise.all(['devices', 'deviceSessions'].map(countDocuments)) };
+  }
+  const expectExpiry = (request) =>
+    expect(exchangeCode(request)).rejects.toMatchObject({ reason: 'auth.errors.codeExpired' });
+
+  test('can be repeated by that device alone, until it is revoked', async () => {
+    const { request, countDevices } = await prepareExchange();
+    const { userId, deviceId } = (await exchangeCode(request)).session;
+    expect((await exchangeCode(request)).session.deviceId).toBe(deviceId);
+    await expectExpiry({ ...request, signInId: randomUUID() });
+    expect(await countDevices()).toEqual([1, 1]);
+    await revokeDeviceSession(userId, deviceId);
+    await expectExpiry(request);
+  });
+
+  test('needs a new code after 10 minutes, and still leaves one device', async () => {
+    const { request, countDevices } = await prepareExchange();
+    const { deviceId } = (await exchangeCode(request)).session;
+    await database.doc(`deviceSessions/${deviceId}`).update({ redeemedAt: Date.now() - 601_000 });
+    await expectExpiry(request);
+    await exchangeCode({ ...request, code: await issueCode(request.email) });
+    expect(await countDevices()).toEqual([1, 1]);
+  });
+
+  test('keeps the code and leaves no device if the token cannot be signed', async () => {
+    const { request, countDevices } = await prepareExchange();
+    jest.spyOn(jest.requireActual('firebase-functions/logger'), 'error').mockImplementationOnce(() => undefined);
+    jest.spyOn(getAuth(adminApp), 'createCustomToken').mockRejectedValueOnce(new Error('signBlob was denied'));
+    await expect(verifyCodeFunction.run({ data: request })).rejects.toMatchObject({
+      details: { reason: 'common.errors.serverFault' },
+    });
+    expect(await countDevices()).toEqual([0, 0]);
+    await exchangeCode(request);
+    expect(await countDevices()).toEqual([1, 1]);
+  });
 });
 
 test.each([
@@ -133,14 +202,14 @@ describe('a code whose delivery fails', () => {
       await runDuringDelivery(code);
       throw new Error('SMTP timeout');
     };
-    await expect(issueSignInCode(email, deliverCode)).rejects.toThrow('SMTP timeout');
+    await expect(issueSignInCode(toScope(email), deliverCode)).rejects.toThrow('SMTP timeout');
   }
 
   test('is void and starts no cooldown', async () => {
     const email = generateEmail();
     let undeliveredCode;
     await issueUndeliveredCode(email, (code) => (undeliveredCode = code));
-    await expect(consumeSignInCode(email, undeliveredCode)).rejects.toMatchObject({
+    await expect(checkCode(email, undeliveredCode)).rejects.toMatchObject({
       reason: 'auth.errors.codeExpired',
     });
     expect(await issueCode(email)).toMatch(/^\d{6}$/);
@@ -148,8 +217,8 @@ describe('a code whose delivery fails', () => {
 
   test('counts toward the limits if it had an attempt', async () => {
     const email = generateEmail();
-    await issueUndeliveredCode(email, () => expect(consumeSignInCode(email, 'wrong')).rejects.toThrow('codeHash'));
-    await expect(issueCode(email)).rejects.toMatchObject({ reason: 'auth.errors.cooldown' });
+    await issueUndeliveredCode(email, () => expect(checkCode(email, 'wrong')).rejects.toThrow('codeHash'));
+    await expect(issueCode(email)).rejects.toMatchObject({ reason: 'auth.errors.mailUnavailable' });
   });
 
   test('does not cancel a code that was sent during its delivery', async () => {
@@ -159,7 +228,7 @@ describe('a code whose delivery fails', () => {
       await ageCodes(email, 31_000);
       resentCode = await issueCode(email);
     });
-    await expect(consumeSignInCode(email, resentCode)).resolves.toBeUndefined();
+    await expect(checkCode(email, resentCode)).resolves.toBeUndefined();
   });
 });
 

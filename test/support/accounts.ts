@@ -41,5 +41,5 @@ export async function fetchInbox(email: string) {
 
 export async function fetchSignInCode(email: string): Promise<string> {
   const [message] = await fetchInbox(email);
-  return message.text.match(/\d{6}/)[0];
+  return message.text.match(/\d{6}|\d{4}( \d{4}){4}/)[0];
 }

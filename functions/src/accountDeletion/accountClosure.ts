@@ -3,7 +3,7 @@ import type { Query } from 'firebase-admin/firestore';
 import type { User } from '../../../src/domain/account/user';
 import { AppError } from '../../../src/domain/common/errors';
 import { getEmailIndexPath } from '../auth/deviceSessions';
-import { consumeSignInCode } from '../auth/signInCodes';
+import { checkSignInCode, consumeSignInCode } from '../auth/signInCodes';
 import { database, readDocument, SERVER_TIME } from '../common/database';
 import { getHandleIndexPath } from '../profiles/profiles';
 
@@ -19,21 +19,26 @@ export function createUserQuery(collectionPath: string, userId: string): Query {
   return database.collection(collectionPath).where('userId', '==', userId);
 }
 
-export async function closeAccount(userId: string, email: string, code: string): Promise<void> {
-  const emailPath = getEmailIndexPath(email);
-  if ((await readDocument<{ userId: string }>(emailPath))?.userId !== userId) {
+export async function assertAccountEmail(userId: string, email: string): Promise<void> {
+  if ((await readDocument<{ userId: string }>(getEmailIndexPath(email)))?.userId !== userId) {
     throw new AppError('common.errors.invalidRequest', `email is not the address of userId ${userId}`);
   }
-  await consumeSignInCode(email, code);
+}
+
+export async function closeAccount(userId: string, email: string, code: string): Promise<void> {
+  const scope = { email, purpose: 'deletion' } as const;
+  await assertAccountEmail(userId, email);
+  await checkSignInCode(scope, code);
   const deletion = database.doc(`${DELETIONS_PATH}/${userId}`);
   await database.runTransaction(async (transaction) => {
     // The SDK repeats a transaction whose acknowledgement was lost.
     if ((await transaction.get(deletion)).exists) return;
     const user = await readDocument<User>(`users/${userId}`, transaction);
     const sessions = await transaction.get(createUserQuery('deviceSessions', userId));
+    await consumeSignInCode(transaction, scope, code);
     for (const { ref } of sessions.docs) transaction.delete(ref);
     if (user) transaction.delete(database.doc(getHandleIndexPath(user.handle)));
-    transaction.delete(database.doc(emailPath));
+    transaction.delete(database.doc(getEmailIndexPath(email)));
     transaction.create(deletion, { avatarKey: user?.avatarKey ?? null, closedAt: SERVER_TIME });
   });
 }

@@ -2,14 +2,25 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { warn as logWarning } from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { deleteAccountContract } from '../../../src/domain/account/accountCallables';
-import { codeHashKey } from '../auth/signInCodes';
+import { deleteAccountContract, requestDeletionCodeContract } from '../../../src/domain/account/accountCallables';
+import { sendCodeEmail, smtpUrl } from '../auth/codeEmail';
+import { codeHashKey, issueSignInCode } from '../auth/signInCodes';
 import { createSessionCallable } from '../common/callable';
 import { BUCKET_SECRETS, deleteObject } from '../media/bucket';
-import { closeAccount } from './accountClosure';
+import { assertAccountEmail, closeAccount } from './accountClosure';
 import { completeDeletions, purgeAccount } from './accountPurge';
 
 const PURGE_OPTIONS = { secrets: BUCKET_SECRETS, timeoutSeconds: 540 };
+
+export const requestDeletionCode = createSessionCallable(
+  requestDeletionCodeContract,
+  async ({ email, language }, { userId }) => {
+    const scope = { email, purpose: 'deletion' } as const;
+    await assertAccountEmail(userId, email);
+    return issueSignInCode(scope, (code) => sendCodeEmail(scope, code, language));
+  },
+  { secrets: [codeHashKey, smtpUrl] },
+);
 
 export const deleteAccount = createSessionCallable(
   deleteAccountContract,

@@ -1,6 +1,7 @@
 // Accounts by e-mail address, and the device sessions that rules and callables require.
 import { createHash, randomUUID } from 'node:crypto';
 import { getAuth } from 'firebase-admin/auth';
+import type { Transaction } from 'firebase-admin/firestore';
 import type { SignInResult } from '../../../src/domain/account/accountCallables';
 import type { Device, User } from '../../../src/domain/account/user';
 import { AppError } from '../../../src/domain/common/errors';
@@ -32,23 +33,33 @@ async function createAuthUser(userId: string): Promise<void> {
   }
 }
 
+export async function hasAccount(userId: string): Promise<boolean> {
+  return !(await database.collection('emailIndex').where('userId', '==', userId).limit(1).get()).empty;
+}
+
+/**
+ * Signs the token first, so that a failure leaves no device. `authorizeSession` runs in the transaction that stores the
+ * session, and returns further fields for it.
+ */
 export async function createDeviceSession(
   email: string,
   device: Pick<Device, 'name' | 'platform'>,
+  deviceId: string = randomUUID(),
+  authorizeSession?: (transaction: Transaction) => Promise<object>,
 ): Promise<SignInResult> {
   const userId = await getOrCreateUserId(email);
-  const deviceId = randomUUID();
-  const batch = database
-    .batch()
-    .create(database.doc(`deviceSessions/${deviceId}`), { userId })
-    .create(database.doc(`devices/${deviceId}`), { ...device, userId, pushToken: null, lastSeenAt: SERVER_TIME });
-  const [writeResults, customToken, user] = await Promise.all([
-    batch.commit(),
+  const [customToken, user] = await Promise.all([
     getAuth(adminApp).createCustomToken(userId, { deviceId }),
     readDocument<User>(`users/${userId}`),
     createAuthUser(userId),
   ]);
-  return { customToken, user, session: { userId, deviceId, email, signedInAt: writeResults[0]!.writeTime.toMillis() } };
+  await database.runTransaction(async (transaction) => {
+    const sessionFields = await authorizeSession?.(transaction);
+    transaction
+      .set(database.doc(`deviceSessions/${deviceId}`), { ...sessionFields, userId }, { merge: true })
+      .set(database.doc(`devices/${deviceId}`), { ...device, userId, pushToken: null, lastSeenAt: SERVER_TIME });
+  });
+  return { customToken, user, session: { userId, deviceId, email, signedInAt: Date.now() } };
 }
 
 export async function revokeDeviceSession(userId: string, deviceId: string): Promise<void> {

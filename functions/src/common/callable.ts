@@ -6,6 +6,7 @@ import {
   type CallableOptions,
   type CallableRequest,
 } from 'firebase-functions/https';
+import { error as logError } from 'firebase-functions/logger';
 import { AppError, type ErrorReason } from '../../../src/domain/common/errors';
 import type { CallableContract } from '../../../src/types/backend';
 import { readDocument } from './database';
@@ -34,7 +35,12 @@ export function createPublicCallable<Request, Response>(
     try {
       return await handler(result.data, context);
     } catch (error) {
-      if (!(error instanceof AppError)) throw error;
+      if (!(error instanceof AppError)) {
+        logError(`${contract.name} failed`, error);
+        throw new HttpsError('internal', 'Internal error', {
+          reason: 'common.errors.serverFault' satisfies ErrorReason,
+        });
+      }
       const code = error.reason === 'common.errors.signedOut' ? 'unauthenticated' : 'failed-precondition';
       throw new HttpsError(code, error.message, { reason: error.reason });
     }

@@ -7,7 +7,8 @@ import { useAppTranslation } from '../../context/TranslationContext';
 import { deleteAccountContract } from '../../domain/account/accountCallables';
 import { hasErrorReason } from '../../domain/common/errors';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { assertCodeComplete, CodeInput } from '../auth/CodeInput';
+import { useCodeRequest } from '../../hooks/useCodeRequest';
+import { assertCodeComplete, CodeInput, getCodeHelpKey, getExpectedLength } from '../auth/CodeInput';
 import { ResendButton } from '../auth/ResendButton';
 import { ActionButton } from '../common/ActionButton';
 import { ErrorText } from '../common/ErrorText';
@@ -16,23 +17,25 @@ import { ThemedText } from '../common/ThemedText';
 
 /** `children` are shown until a code is sent, which then leaves room for the keyboard. */
 export function DeletionForm({ children }: { children: ReactNode }): ReactNode {
-  const { t, i18n } = useAppTranslation();
+  const { t } = useAppTranslation();
   const { session } = useAppServices();
   const { email, callFunction } = useAccountClient();
   const [code, setCode] = useState('');
-  const [sendCount, setSendCount] = useState(0);
+  const controls = useCodeRequest('deletion');
   const { runAction, isPending, errorText, clearError } = useAsyncAction();
+  if (!controls) return null;
+  const { sentCode } = controls.request;
+  const codeLength = getExpectedLength(code, sentCode?.codeLength ?? 0);
 
   const requestDeletionCode = (): Promise<void> =>
     runAction(async () => {
-      await session.requestCode(email, i18n.language);
+      await controls.requestCode(email);
       setCode('');
-      setSendCount(sendCount + 1);
     });
 
   const submitDeletion = (): Promise<void> =>
     runAction(async () => {
-      assertCodeComplete(code);
+      assertCodeComplete(code, codeLength);
       await callFunction(deleteAccountContract, { email, code }).catch((error: unknown) => {
         if (hasErrorReason(error, 'auth.errors.codeWrong')) setCode('');
         throw error;
@@ -46,7 +49,7 @@ export function DeletionForm({ children }: { children: ReactNode }): ReactNode {
     clearError();
   }
 
-  if (sendCount === 0) {
+  if (!sentCode) {
     return (
       <>
         {children}
@@ -65,8 +68,8 @@ export function DeletionForm({ children }: { children: ReactNode }): ReactNode {
   }
   return (
     <GlassCard style={styles.card}>
-      <ThemedText variant="help">{t('auth.codeHelp', { email })}</ThemedText>
-      <CodeInput code={code} onChangeCode={changeCode} />
+      <ThemedText variant="help">{t(getCodeHelpKey(codeLength), { email })}</ThemedText>
+      <CodeInput code={code} codeLength={codeLength} onChangeCode={changeCode} />
       <ErrorText text={errorText} />
       <ActionButton
         variant="destructive"
@@ -74,7 +77,7 @@ export function DeletionForm({ children }: { children: ReactNode }): ReactNode {
         isPending={isPending}
         onPress={submitDeletion}
       />
-      <ResendButton key={sendCount} onPress={requestDeletionCode} />
+      <ResendButton key={sentCode.sentAt} sentCode={sentCode} onPress={requestDeletionCode} />
     </GlassCard>
   );
 }

@@ -1,8 +1,7 @@
 // The first step of sign-in: asks for a code.
 import { useState, type ReactNode } from 'react';
-import { useAppServices } from '../../context/AppContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import { AppError, hasErrorReason } from '../../domain/common/errors';
+import { AppError, isTransientFailure } from '../../domain/common/errors';
 import { emailSchema } from '../../domain/common/inputSchemas';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { ActionButton } from '../common/ActionButton';
@@ -11,13 +10,12 @@ import { FormField } from '../common/FormField';
 
 export function EmailStep({
   initialEmail,
-  onCodeSent,
+  onSubmit,
 }: {
   initialEmail: string;
-  onCodeSent(email: string): void;
+  onSubmit(email: string): Promise<void>;
 }): ReactNode {
-  const { t, i18n } = useAppTranslation();
-  const { session } = useAppServices();
+  const { t } = useAppTranslation();
   const [input, setInput] = useState(initialEmail);
   const { runAction, isPending, error, errorText, clearError } = useAsyncAction();
 
@@ -25,11 +23,7 @@ export function EmailStep({
     runAction(async () => {
       const email = emailSchema.safeParse(input).data;
       if (!email) throw new AppError('auth.errors.emailInvalid', 'input is not an e-mail address');
-      await session.requestCode(email, i18n.language).catch((requestError: unknown) => {
-        // During the cooldown the previous code is still valid, as after a reload on the code step.
-        if (!hasErrorReason(requestError, 'auth.errors.cooldown')) throw requestError;
-      });
-      onCodeSent(email);
+      await onSubmit(email);
     });
 
   return (
@@ -52,7 +46,7 @@ export function EmailStep({
         onSubmitEditing={submitEmail}
       />
       <ActionButton
-        label={t(hasErrorReason(error, 'common.errors.unreachable') ? 'common.tryAgain' : 'auth.sendCode')}
+        label={t(isTransientFailure(error) ? 'common.tryAgain' : 'auth.sendCode')}
         isPending={isPending}
         onPress={submitEmail}
       />

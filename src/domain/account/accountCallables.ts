@@ -11,18 +11,35 @@ export interface SignInResult {
   user: User | null;
 }
 
-export const requestCodeContract = defineCallable()(
-  'requestCode',
-  z.object({ email: emailSchema, language: z.string().max(16) }),
-);
+export type CodePurpose = 'signIn' | 'deletion';
 
-export const verifyCodeContract = defineCallable<SignInResult>()(
-  'verifyCode',
-  z.object({
-    email: emailSchema,
-    code: signInCodeSchema,
-    device: z.object({ name: z.string().trim().min(1).max(200), platform: z.enum(['ios', 'android', 'desktop']) }),
-  }),
+/** The newest code in the mailbox. During a resend cooldown, it is that of an earlier request. */
+export interface IssuedCode {
+  codeLength: number;
+  ageMs: number;
+}
+
+const codeRequestSchema = z.object({ email: emailSchema, language: z.string().max(16) });
+
+export const requestSignInCodeContract = defineCallable<IssuedCode>()('requestCode', codeRequestSchema);
+
+export const requestCodeContract = defineCallable()('requestCode', codeRequestSchema);
+
+const signInRequestSchema = z.object({
+  email: emailSchema,
+  code: signInCodeSchema,
+  device: z.object({ name: z.string().trim().min(1).max(200), platform: z.enum(['ios', 'android', 'desktop']) }),
+  /** A secret idempotency key. Without it, the request cannot be repeated. */
+  signInId: uuidSchema.optional(),
+});
+export type SignInRequest = z.infer<typeof signInRequestSchema>;
+
+export const verifyCodeContract = defineCallable<SignInResult>()('verifyCode', signInRequestSchema);
+
+/** For a device whose session has been deleted. */
+export const getSignOutReasonContract = defineCallable<'revoked' | 'accountDeleted'>()(
+  'getSignOutReason',
+  z.object({}),
 );
 
 export const revokeDeviceContract = defineCallable()('revokeDevice', z.object({ deviceId: uuidSchema }));
@@ -42,7 +59,10 @@ export const updateContactLinkContract = defineCallable()(
   z.object({ peerId: uuidSchema, action: contactActionSchema }),
 );
 
-/** `code` comes from `requestCode` for the account's own `email`. */
+/** `email` is the account's own address. */
+export const requestDeletionCodeContract = defineCallable<IssuedCode>()('requestDeletionCode', codeRequestSchema);
+
+/** `code` comes from `requestDeletionCode`. */
 export const deleteAccountContract = defineCallable()(
   'deleteAccount',
   z.object({ email: emailSchema, code: signInCodeSchema }),

@@ -23,6 +23,17 @@ export function isPermissionDenied(error: unknown): boolean {
   return (error as { code?: string } | null)?.code === 'permission-denied';
 }
 
+const TRANSIENT_REASONS: ErrorReason[] = [
+  'common.errors.unreachable',
+  'common.errors.serverFault',
+  'auth.errors.mailUnavailable',
+];
+
+/** Whether the same callable request may succeed later. */
+export function isTransientFailure(error: unknown): boolean {
+  return error instanceof AppError && TRANSIENT_REASONS.includes(error.reason);
+}
+
 export function hasErrorReason(error: unknown, reason: ErrorReason): boolean {
   return error instanceof AppError && error.reason === reason;
 }

@@ -6,7 +6,7 @@ import { AppError } from '../../domain/common/errors';
 test('searches, shares an export, and deletes the account after a wrong code', async () => {
   const server = createTestServer();
   server.seedMessage(server.seedContact(BOB), BOB, { body: 'Lunch at the Café?' });
-  server.callables.requestCode = () => undefined;
+  server.callables.requestDeletionCode = jest.fn(() => ({ codeLength: 6, ageMs: 0 }));
   server.callables.deleteAccount = jest.fn(({ code }) => {
     if (code !== '123456') throw new AppError('auth.errors.codeWrong', 'code does not match codeHash');
   });
@@ -23,7 +23,10 @@ test('searches, shares an export, and deletes the account after a wrong code', a
   expect(strFromU8(files['chats/Bob Tanaka.txt'])).toContain('Bob Tanaka: Lunch at the Café?');
 
   for (const name of ['Back', 'Delete account', 'Send code']) await pressButton(name);
+  await screen.findByLabelText('Code');
+  for (const name of ['Back', 'Delete account']) await pressButton(name);
   await user.paste(await screen.findByLabelText('Code'), '000000');
+  expect(server.callables.requestDeletionCode).toHaveBeenCalledTimes(1);
   expect(server.callables.deleteAccount).not.toHaveBeenCalled();
   await pressButton('Delete my account');
   expect(await screen.findByText(/That code is wrong/)).toBeOnTheScreen();

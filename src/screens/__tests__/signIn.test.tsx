@@ -4,7 +4,7 @@ import { AppError } from '../../domain/common/errors';
 
 test('signs in after a wrong code and completes Profile Setup', async () => {
   const server = createTestServer();
-  server.callables.requestCode = jest.fn();
+  server.callables.requestCode = jest.fn(() => ({ codeLength: 6, ageMs: 0 }));
   server.callables.verifyCode = ({ code }) => {
     if (code !== '123456') throw new AppError('auth.errors.codeWrong', 'code does not match');
     return { customToken: 'token', session: SESSION, user: null };
@@ -16,7 +16,7 @@ test('signs in after a wrong code and completes Profile Setup', async () => {
   await user.press(screen.getByRole('button', { name: 'Send code' }));
   await user.paste(await screen.findByLabelText('Code'), '000000');
   expect(await screen.findByText(/That code is wrong/)).toBeOnTheScreen();
-  fireEvent.changeText(screen.getByLabelText('Code'), '123 456');
+  fireEvent.changeText(screen.getByLabelText('Code'), '๑๒๓ 456');
   await user.paste(await screen.findByLabelText('Display name'), '😀'.repeat(41));
   expect(screen.getByText('Names can have up to 40 characters.')).toBeOnTheScreen();
   await user.paste(screen.getByLabelText('Display name'), '😀'.repeat(40));
