@@ -35,6 +35,10 @@
       #root {
         display: flex;
       }
+      /* Each line takes its own direction, as it does on phones. */
+      [dir='auto'] {
+        unicode-bidi: plaintext;
+      }
       div:has(> [data-list-cell]) {
         reading-flow: source-order;
       }

@@ -2,7 +2,11 @@
 import type { TFunction } from 'i18next';
 import type { PublicProfile } from '../domain/account/user';
 import type { Message } from '../domain/message/message';
+import { formatFileName } from '../utils/fileNames';
 import { getProfileName } from './profileText';
+
+/** Fits the one line of a chat row or a quote. */
+const FILE_NAME_WIDTH = 26;
 
 type Profiles = Record<string, PublicProfile>;
 
@@ -24,5 +28,5 @@ export function describeMessage(message: Message, profiles: Profiles, t: TFuncti
     });
   }
   if (kind === 'image' || kind === 'voice') return t(`chats.kinds.${kind}`);
-  return message.body ?? message.attachment?.fileName ?? '';
+  return message.body ?? formatFileName(message.attachment?.fileName ?? '', FILE_NAME_WIDTH);
 }

@@ -14,16 +14,16 @@ const EXIF_HEADER = 'Exif\0\0';
 const JPEG_MARKERS = { startOfScan: 0xda, endOfImage: 0xd9, firstApplication: 0xe0, exif: 0xe1 };
 const JPEG_RENDERING_SEGMENTS = /^(JFIF\0|ICC_PROFILE\0|Adobe)/;
 const PNG_RENDERING_CHUNKS = /IHDR|PLTE|IDAT|IEND|tRNS|gAMA|cHRM|sRGB|iCCP|cICP|sBIT|pHYs|acTL|fcTL|fdAT/;
-const GIF_BLOCKS = { image: 0x2c, trailer: 0x3b, graphicControl: 0xf9 };
+export const GIF_BLOCKS = { extension: 0x21, image: 0x2c, trailer: 0x3b, graphicControl: 0xf9 };
 const GIF_RENDERING_EXTENSIONS = /NETSCAPE2\.0|ANIMEXTS1\.0|ICCRGBG1012/;
 const WEBP_RENDERING_CHUNKS = /VP8[ LX]|ALPH|ANIM|ANMF|ICCP/;
 const WEBP_METADATA_FLAGS = 0b1100;
 
-function readAscii(bytes: Uint8Array, offset: number, length: number): string {
+export function readAscii(bytes: Uint8Array, offset: number, length: number): string {
   return String.fromCharCode(...bytes.subarray(offset, offset + length));
 }
 
-function concatenateBytes(parts: Uint8Array[]): Uint8Array<ArrayBuffer> {
+export function concatenateBytes(parts: Uint8Array[]): Uint8Array<ArrayBuffer> {
   const result = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
   let offset = 0;
   for (const part of parts) {
@@ -56,7 +56,7 @@ function createOrientationSegment(orientation: number): Uint8Array {
 }
 
 /** The next marker that is not a stuffed byte, a fill byte or a restart marker; `bytes.length` if there is none. */
-function findJpegMarker(bytes: Uint8Array, start: number): number {
+export function findJpegMarker(bytes: Uint8Array, start: number): number {
   for (let offset = bytes.indexOf(0xff, start); offset >= 0; offset = bytes.indexOf(0xff, offset + 1)) {
     const code = bytes[offset + 1] ?? 0;
     if (code !== 0 && code !== 0xff && (code & 0xf8) !== 0xd0) return offset;
@@ -94,7 +94,7 @@ const filterPngChunks: BlockFilter = (bytes, view) => {
   return parts;
 };
 
-function getColorTableLength(flags: number): number {
+export function getColorTableLength(flags: number): number {
   return flags & 0x80 ? 3 * 2 ** ((flags & 0b111) + 1) : 0;
 }
 
@@ -137,9 +137,17 @@ const IMAGE_FORMATS = [
   { mime: 'image/webp', signature: /^RIFF[^]{4}WEBP/, filterBlocks: filterWebpChunks },
 ];
 
+function detectFormat(bytes: Uint8Array): (typeof IMAGE_FORMATS)[number] | undefined {
+  return IMAGE_FORMATS.find(({ signature }) => signature.test(readAscii(bytes, 0, 12)));
+}
+
+export function detectImageMime(bytes: Uint8Array): string | undefined {
+  return detectFormat(bytes)?.mime;
+}
+
 /** Returns `null` for any other format, and for a file whose block structure is invalid. */
 export function stripImageMetadata(bytes: Uint8Array): StrippedImage | null {
-  const format = IMAGE_FORMATS.find(({ signature }) => signature.test(readAscii(bytes, 0, 12)));
+  const format = detectFormat(bytes);
   if (!format) return null;
   try {
     const parts = format.filterBlocks(bytes, new DataView(bytes.buffer, bytes.byteOffset, bytes.length));

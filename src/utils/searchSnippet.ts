@@ -1,6 +1,6 @@
 // Locates a folded query in the original text, for highlighting.
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import { foldSearchText } from './text';
+import { foldSearchText, limitClusters } from './text';
 
 const LEADING_GRAPHEME_COUNT = 20;
 const TRAILING_GRAPHEME_COUNT = 60;
@@ -23,7 +23,8 @@ function joinSegments(segments: SnippetSegment[]): SnippetSegment[] {
 }
 
 /** One line around the first match, or from the start if there is none. A match covers whole graphemes. */
-export function buildSnippet(text: string, foldedQuery: string): SnippetSegment[] {
+export function buildSnippet(sourceText: string, foldedQuery: string): SnippetSegment[] {
+  const text = limitClusters(sourceText);
   const foldedText = foldSearchText(text);
   const graphemes: SnippetSegment[] = [];
   let matchStart = foldedQuery === '' ? -1 : foldedText.indexOf(foldedQuery);

@@ -1,18 +1,18 @@
 // User text with tappable links. Render it inside a Text.
-import { lazy, Suspense, type ReactNode } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import type { ReactNode } from 'react';
+import { findLinks } from '../../utils/links';
+import { limitClusters } from '../../utils/text';
+import { TextLink } from './TextLink';
 
-/** Every link has a dot or a colon inside a word. Other text does not load the tokenizer. */
-const LINK_CANDIDATE_PATTERN = /\S[.:][^\s.\d]|\/\/\S/;
-const TokenizedText = lazy(() => import('./TokenizedText'));
-
-export function LinkedText({ text }: { text: string }): ReactNode {
-  if (!LINK_CANDIDATE_PATTERN.test(text)) return text;
-  return (
-    <ErrorBoundary fallback={text}>
-      <Suspense fallback={text}>
-        <TokenizedText text={text} />
-      </Suspense>
-    </ErrorBoundary>
-  );
+export function LinkedText({ text: sourceText }: { text: string }): ReactNode {
+  const text = limitClusters(sourceText);
+  const links = findLinks(text);
+  if (links.length === 0) return text;
+  const parts = links.flatMap(({ start, end, url }, index) => [
+    text.slice(links[index - 1]?.end ?? 0, start),
+    <TextLink key={start} url={url}>
+      {text.slice(start, end)}
+    </TextLink>,
+  ]);
+  return [...parts, text.slice(links.at(-1)!.end)];
 }

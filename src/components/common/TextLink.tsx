@@ -6,7 +6,7 @@ import { isOpenableUrl } from '../../utils/links';
 export function TextLink({ url, children }: { url: string; children: ReactNode }): ReactNode {
   if (!isOpenableUrl(url)) return children;
   const linkProps = Platform.select<object>({
-    web: { href: url, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } },
+    web: { href: url, dir: 'auto', hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } },
     default: { onPress: () => Linking.openURL(url).catch((error: unknown) => console.warn('openURL failed', error)) },
   });
   return (

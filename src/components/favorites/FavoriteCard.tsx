@@ -7,6 +7,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDeleteConfirmation, useFavorites } from '../../hooks/useFavorites';
 import type { MenuItem } from '../../types/overlays';
 import { formatDate } from '../../utils/dateFormat';
+import { formatFileName } from '../../utils/fileNames';
 import { takeGraphemes } from '../../utils/text';
 import { MenuTarget } from '../common/MenuTarget';
 import { PressableCard } from '../common/PressableCard';
@@ -23,7 +24,7 @@ function SavedItemCardContent({ item }: { item: SavedItem }): ReactNode {
   const { t } = useAppTranslation();
   function getExcerpt(): string {
     if (item.kind === 'message') return takeGraphemes(item.bodyMarkdown, EXCERPT_GRAPHEME_COUNT);
-    return item.attachmentKind === 'voice' ? t('chats.kinds.voice') : item.attachment.fileName;
+    return item.attachmentKind === 'voice' ? t('chats.kinds.voice') : formatFileName(item.attachment.fileName);
   }
   return (
     <>

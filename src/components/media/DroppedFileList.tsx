@@ -6,7 +6,10 @@ import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { formatByteSize } from '../../i18n/byteSizeText';
 import type { OutgoingFile } from '../../services/media/attachmentSender';
+import { exceedsPixelLimit } from '../../domain/media/mediaLimits';
+import { readImageHeader } from '../../utils/imageHeader';
 import type { NamedFile } from '../../types/media';
+import { formatFileName } from '../../utils/fileNames';
 import { ActionButton } from '../common/ActionButton';
 import { GlassCard } from '../common/GlassCard';
 import { IconButton } from '../common/IconButton';
@@ -31,7 +34,10 @@ function getFileKind({ mime }: NamedFile): 'image' | 'file' {
 function ImagePreview({ content }: { content: Blob }): ReactNode {
   const { fileStore } = useAccountClient().adapters;
   const [uri] = useState(() => fileStore.createUri(content));
-  const [isDecodable, setIsDecodable] = useState(true);
+  const [isDecodable, setIsDecodable] = useState(false);
+  useEffect(() => {
+    readImageHeader(content).then((header) => setIsDecodable(!header || !exceedsPixelLimit(header)), console.warn);
+  }, [content]);
   useEffect(() => () => fileStore.revokeUri(uri), [fileStore, uri]);
   return (
     isDecodable && (
@@ -64,9 +70,7 @@ export function DroppedFileList({ droppedFiles, onSend, onEmpty }: DroppedFileLi
                 tone="accent"
               />
               <View style={styles.text}>
-                <ThemedText variant="label" numberOfLines={2}>
-                  {file.fileName}
-                </ThemedText>
+                <ThemedText variant="label">{formatFileName(file.fileName)}</ThemedText>
                 <ThemedText variant="caption" tone="secondary">
                   {formatByteSize(file.content.size, t)}
                 </ThemedText>
@@ -74,7 +78,7 @@ export function DroppedFileList({ droppedFiles, onSend, onEmpty }: DroppedFileLi
               <IconButton
                 icon="trash-outline"
                 tone="destructive"
-                label={t('media.removeFile', { name: file.fileName })}
+                label={t('media.removeFile', { name: formatFileName(file.fileName) })}
                 onPress={() => (files.length > 1 ? setRemovedFiles([...removedFiles, file]) : onEmpty())}
               />
             </View>

@@ -3,31 +3,27 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import { useOverlays } from '../../hooks/useOverlays';
+import { formatFileName } from '../../utils/fileNames';
 import { IconButton } from '../common/IconButton';
-import { useMenuHandler } from '../common/MenuTarget';
 import { PressableSurface } from '../common/PressableSurface';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
-import { getExportActions } from './exportActions';
 import type { LoadedAttachmentProps } from './mediaProps';
 import { TransferProgress } from './TransferProgress';
 import { useAttachmentStatus } from './useAttachmentStatus';
+import { useExportHandler } from './useExportHandler';
 
 export function FileAttachment(props: LoadedAttachmentProps): ReactNode {
   const { library, item, tone = 'primary', onLongPress } = props;
   const { t } = useAppTranslation();
   const { bevel } = usePalette();
-  const { runWithErrorToast } = useOverlays();
   const { isStored, transfer, detailText, downloadHint } = useAttachmentStatus(props);
-  const exportActions = getExportActions(library, item, t);
-  const openExportMenu = useMenuHandler(() => exportActions);
+  const handleExport = useExportHandler(props);
   const accentTone = tone === 'inverse' ? tone : 'accent';
 
   function handlePress(event: GestureResponderEvent): void {
     if (downloadHint) void library.downloadAttachment(item);
-    else if (isStored && exportActions.length > 1) openExportMenu(event);
-    else if (isStored) void runWithErrorToast(exportActions[0]!.onSelect);
+    else if (isStored) handleExport(event);
   }
 
   return (
@@ -42,8 +38,8 @@ export function FileAttachment(props: LoadedAttachmentProps): ReactNode {
             />
           </View>
           <View style={styles.text}>
-            <ThemedText variant="label" tone={tone} numberOfLines={3}>
-              {item.attachment.fileName}
+            <ThemedText variant="label" tone={tone}>
+              {formatFileName(item.attachment.fileName)}
             </ThemedText>
             <View style={styles.details}>
               <ThemedText variant="caption" tone={tone}>

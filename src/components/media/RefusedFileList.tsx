@@ -6,6 +6,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { getErrorText } from '../../i18n/translator';
 import type { RefusedFile } from '../../services/media/attachmentSender';
 import type { MediaLibrary } from '../../services/media/mediaLibrary';
+import { formatFileName } from '../../utils/fileNames';
 import { ActionButton } from '../common/ActionButton';
 import { ErrorText } from '../common/ErrorText';
 import { GlassCard } from '../common/GlassCard';
@@ -41,9 +42,7 @@ export function RefusedFileList({
     <ScrollColumn>
       {refusals.map((refusal, index) => (
         <GlassCard key={index} style={styles.card}>
-          <ThemedText variant="label" numberOfLines={2}>
-            {refusal.file.fileName}
-          </ThemedText>
+          <ThemedText variant="label">{formatFileName(refusal.file.fileName)}</ThemedText>
           <ErrorText text={getErrorText(refusal.error, t)} />
           {refusal.canSendAsFile && (
             <>

@@ -6,6 +6,7 @@ import type { Attachment } from '../../domain/message/message';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAttachmentState } from '../../hooks/useAttachmentState';
 import type { ImageSize } from '../../types/media';
+import { formatFileName } from '../../utils/fileNames';
 import { IconButton } from '../common/IconButton';
 import { ThemedText } from '../common/ThemedText';
 import { AttachmentFrame } from './AttachmentFrame';
@@ -22,7 +23,7 @@ function FittedImage({ uri, attachment, frame }: { uri: string; attachment: Atta
   return (
     <ZoomFrame key={`${frame.width}x${frame.height}`} maxScale={Math.max(MIN_ZOOM_RANGE, 2 / scale)}>
       <View style={{ width: width * scale, height: height * scale }}>
-        <StoredImage uri={uri} fit="contain" label={fileName} />
+        <StoredImage uri={uri} fit="contain" label={formatFileName(fileName)} />
       </View>
     </ZoomFrame>
   );
@@ -37,8 +38,8 @@ export function ViewerPage({ library, item, onClose }: LoadedAttachmentProps & {
     <>
       <View style={styles.header}>
         <IconButton icon="close" tone="inverse" label={t('common.close')} onPress={onClose} />
-        <ThemedText role="heading" variant="label" tone="inverse" numberOfLines={1} style={styles.fill}>
-          {item.attachment.fileName}
+        <ThemedText role="heading" variant="label" tone="inverse" style={styles.fill}>
+          {formatFileName(item.attachment.fileName)}
         </ThemedText>
         {getExportActions(library, item, t).map(({ label, icon, onSelect }) => (
           <IconButton

@@ -4,6 +4,7 @@ import { useAppTranslation } from '../../context/TranslationContext';
 import type { Favorite } from '../../domain/favorite/favorite';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { getFavoriteSearchText } from '../../services/search/searchEntries';
+import { formatFileName } from '../../utils/fileNames';
 import { IconCircle } from '../common/IconCircle';
 import { HighlightedText } from './HighlightedText';
 import { ResultCard } from './ResultCard';
@@ -19,6 +20,7 @@ interface FavoriteResultProps {
 export function FavoriteResult({ favorite, foldedQuery, isSelected }: FavoriteResultProps): ReactNode {
   const { t } = useAppTranslation();
   const { openDetail } = useAppNavigation();
+  const searchText = getFavoriteSearchText(favorite);
 
   function renderTitle(): ReactNode {
     if (favorite.kind !== 'note') return favorite.source.senderName;
@@ -37,7 +39,10 @@ export function FavoriteResult({ favorite, foldedQuery, isSelected }: FavoriteRe
       isSelected={isSelected}
       onPress={() => openDetail(favorite.kind === 'note' ? 'NoteEditor' : 'SavedItem', { favoriteId: favorite.id })}
     >
-      <HighlightedText text={getFavoriteSearchText(favorite)} foldedQuery={foldedQuery} />
+      <HighlightedText
+        text={favorite.kind === 'file' ? formatFileName(searchText) : searchText}
+        foldedQuery={foldedQuery}
+      />
     </ResultCard>
   );
 }

@@ -9,6 +9,7 @@ import { useChat, useMemberProfiles } from '../../hooks/useChat';
 import { getMemberName } from '../../i18n/messageText';
 import { getChatTitle } from '../../i18n/profileText';
 import { getMessageSearchText } from '../../services/search/searchEntries';
+import { formatFileName } from '../../utils/fileNames';
 import { getChatAvatarSubject, ProfileAvatar } from '../common/ProfileAvatar';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { HighlightedText } from './HighlightedText';
@@ -32,6 +33,7 @@ export function MessageResult({ message, foldedQuery, isSelected, isChatScoped }
   if (!chat) return null;
   const senderName = isOwn ? t('chats.you') : getMemberName(profiles, senderId, t);
   const sender = profiles[senderId] ?? { id: senderId, displayName: senderName, avatarKey: null };
+  const searchText = getMessageSearchText(message);
   const hasSenderPrefix = !isChatScoped && (isOwn || chat.kind === 'group');
 
   function openMessage(): void {
@@ -51,7 +53,10 @@ export function MessageResult({ message, foldedQuery, isSelected, isChatScoped }
     >
       {hasSenderPrefix && t('chats.senderPreview', { name: senderName, text: '' })}
       {message.attachment && <ThemedIcon name="attach" size={14} />}
-      <HighlightedText text={getMessageSearchText(message)} foldedQuery={foldedQuery} />
+      <HighlightedText
+        text={searchText === message.attachment?.fileName ? formatFileName(searchText) : searchText}
+        foldedQuery={foldedQuery}
+      />
     </ResultCard>
   );
 }

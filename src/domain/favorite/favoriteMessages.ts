@@ -1,5 +1,6 @@
 // Converts a favorite to the messages that Send to chat queues.
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { trimKeepingIndent } from '../../utils/text';
 import type { MessageContent } from '../message/message';
 import { MESSAGE_BODY_LIMIT } from '../message/messageLimits';
 import type { NoteContent, SavedItem } from './favorite';
@@ -27,11 +28,11 @@ export function toMessageContents(favorite: SendableFavorite): MessageContent[] 
     return [{ kind: favorite.attachmentKind, attachment: favorite.attachment, isForwarded: true }];
   if (favorite.kind === 'message') return [{ kind: 'text', body: favorite.bodyMarkdown, isForwarded: true }];
   const contents: MessageContent[] = [];
-  let remainder = `${favorite.title.trim()}\n\n${favorite.bodyMarkdown}`.trim();
+  let remainder = trimKeepingIndent(`${favorite.title.trim()}\n\n${favorite.bodyMarkdown}`);
   while (remainder !== '') {
     const splitIndex = findSplitIndex(remainder);
     contents.push({ kind: 'text', body: remainder.slice(0, splitIndex).trimEnd() });
-    remainder = remainder.slice(splitIndex).trimStart();
+    remainder = trimKeepingIndent(remainder.slice(splitIndex).replace(/^ +/, ''));
   }
   return contents;
 }

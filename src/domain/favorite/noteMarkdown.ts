@@ -1,6 +1,8 @@
 // The Markdown dialect of notes: its parser and its to-do items.
 import MarkdownIt, { type StateBlock, type StateCore } from 'markdown-it';
 import cjkFriendlyPlugin from 'markdown-it-cjk-friendly';
+import { applyLinkRule } from './noteLinks';
+import { applyRenderLimits } from './noteRenderLimits';
 
 /** The `meta` of a to-do's `list_item_open` token. */
 export interface TodoItem {
@@ -34,9 +36,11 @@ function isListTerminator(state: StateBlock, lineIndex: number, _endIndex: numbe
 }
 
 // The disabled rules would load remote images, or hide or reinterpret ordinary typed text.
-export const noteParser = new MarkdownIt({ linkify: true })
+export const noteParser = new MarkdownIt()
   .disable(['lheading', 'code', 'reference', 'entity', 'image'])
-  .use(cjkFriendlyPlugin);
+  .use(cjkFriendlyPlugin)
+  .use(applyLinkRule)
+  .use(applyRenderLimits);
 noteParser.block.ruler.before('paragraph', 'list_terminator', isListTerminator, { alt: ['paragraph'] });
 noteParser.core.ruler.after('block', 'todo_items', markTodoItems);
 noteParser.core.ruler.push('line_breaks', normalizeLineBreaks);

@@ -1,5 +1,6 @@
 // Size limits and ownership of media objects, shared by the app and the functions. firestore.rules mirrors them.
 import type { MediaKind } from '../../types/media';
+import type { ImageHeader } from '../../utils/imageHeader';
 import { AppError, type ErrorReason } from '../common/errors';
 
 export const MEGABYTE = 1_048_576;
@@ -13,6 +14,19 @@ export const MEDIA_LIMITS: Record<MediaKind, { maxBytes: number; reason: ErrorRe
   // Applies to the encoded square, which is far smaller than its source.
   avatar: { maxBytes: 2 * MEGABYTE, reason: 'common.errors.invalidRequest' },
 };
+
+/** Above a 108-megapixel camera. Lists show such a photo through a thumbnail. */
+const MAX_PHOTO_PIXEL_COUNT = 120_000_000;
+/** Other formats compress to almost nothing, and lists decode them whole. */
+const MAX_GRAPHIC_PIXEL_COUNT = 50_000_000;
+
+export function isPhotoFormat(mime: string): boolean {
+  return /hei[cf]|jpe?g/.test(mime);
+}
+
+export function exceedsPixelLimit({ mime, width, height }: ImageHeader): boolean {
+  return width * height > (isPhotoFormat(mime) ? MAX_PHOTO_PIXEL_COUNT : MAX_GRAPHIC_PIXEL_COUNT);
+}
 
 export function assertMediaSize(kind: MediaKind, bytes: number): void {
   const { maxBytes, reason } = MEDIA_LIMITS[kind];

@@ -1,6 +1,8 @@
 // Turns picked images into what is stored: an image without metadata, an avatar or a thumbnail.
 import { AppError } from '../../domain/common/errors';
+import { exceedsPixelLimit, isPhotoFormat } from '../../domain/media/mediaLimits';
 import type { ImageEncoding, ImageSize, MediaDevice, NamedFile } from '../../types/media';
+import { readImageHeader, type ImageHeader } from '../../utils/imageHeader';
 import { stripImageMetadata, type StrippedImage } from '../../utils/imageMetadata';
 import { getExtension } from './filePaths';
 
@@ -18,12 +20,26 @@ function rejectAsUndecodable(cause: unknown): never {
   throw new AppError('media.errors.undecodable', `Image decoding failed: ${cause}`);
 }
 
+function assertPixelCount(header: ImageHeader | null): void {
+  if (!header || !exceedsPixelLimit(header)) return;
+  throw new AppError(
+    'media.errors.tooManyPixels',
+    `${header.width}×${header.height} exceeds the limit of ${header.mime}`,
+  );
+}
+
+/** Measuring decodes the image, so its header is checked first. */
+async function measureWithinLimit(device: MediaDevice, content: Blob): Promise<ImageSize> {
+  assertPixelCount(await readImageHeader(content));
+  return device.measureImage(content).catch(rejectAsUndecodable);
+}
+
 async function transcodeImage(
   device: MediaDevice,
   content: Blob,
   { format, maxSide, isSquare }: Pick<ImageEncoding, 'format'> & { maxSide: number; isSquare?: boolean },
 ): Promise<StrippedImage> {
-  const size = await device.measureImage(content).catch(rejectAsUndecodable);
+  const size = await measureWithinLimit(device, content);
   const shortSide = Math.min(size.width, size.height);
   const { width, height } = isSquare ? { width: shortSide, height: shortSide } : size;
   const scaleSide = (side: number): number =>
@@ -49,12 +65,13 @@ export async function prepareImage(
   device: MediaDevice,
   { content, fileName, mime }: NamedFile,
 ): Promise<PreparedImage> {
-  const size = await device.measureImage(content).catch(rejectAsUndecodable);
+  const size = await measureWithinLimit(device, content);
   if (Math.max(size.width, size.height) > MAX_IMAGE_SIDE)
     rejectAsUndecodable(`a side exceeds ${MAX_IMAGE_SIDE} pixels`);
   const original = stripImageMetadata(new Uint8Array(await content.arrayBuffer()));
   if (original) return { ...original, ...size, fileName };
-  const format = /hei[cf]|jpe?g/.test(mime) ? 'jpeg' : 'webp';
+  assertPixelCount({ ...size, mime });
+  const format = isPhotoFormat(mime) ? 'jpeg' : 'webp';
   const converted = await transcodeImage(device, content, { format, maxSide: MAX_IMAGE_SIDE });
   return { ...converted, ...size, fileName: fileName.replace(/\.\w+$/, '') + getExtension(converted.mime) };
 }

@@ -36,3 +36,28 @@ test('summarizes the first three lines without their markup', () => {
     todos: [{ isChecked: true }, { isChecked: false }],
   });
 });
+
+const buildTable = (columnCount, rowCount) =>
+  `${'|a'.repeat(columnCount)}\n${'|-'.repeat(columnCount)}\n${'b\n'.repeat(rowCount - 1)}`;
+
+test.each([
+  [buildTable(20, 100), 2_000],
+  [buildTable(20, 101), 0],
+  [buildTable(21, 2), 0],
+  [buildTable(256, 258), 0],
+  [buildTable(256, 258).replace(/^(?=.)/gm, '> '), 0],
+  [`${buildTable(20, 50)}\n`.repeat(30), 2_000],
+])('a note has at most 2,000 table cells and keeps the rest as text (case %#)', (tables, expectedCellCount) => {
+  const markdown = `${tables}- [ ] milk`;
+  const html = noteParser.render(markdown);
+  expect(html.match(/<t[hd]>/g) ?? []).toHaveLength(expectedCellCount);
+  expect(html.match(/\bb\b/g)).toHaveLength(tables.match(/b/g).length);
+  expect(summarizeNote(markdown).todos).toHaveLength(1);
+});
+
+test('bounds the depth of emphasis and the length of a cluster', () => {
+  const markdown = `${'*'.repeat(5_000)}ก${'\u0e47'.repeat(9_000)}${'*'.repeat(5_000)}`;
+  expect(noteParser.render(markdown)).toBe(
+    `<p>${'<strong>'.repeat(8)}ก${'\u0e47'.repeat(10)}${'</strong>'.repeat(8)}</p>\n`,
+  );
+});
