@@ -49,10 +49,17 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['en', ...Object.keys(locales)] }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#0D7BC5' }],
     '@config-plugins/react-native-webrtc',
-    ['expo-audio', { microphonePermission: englishSettings.permissionPrompts.NSMicrophoneUsageDescription }],
+    [
+      'expo-audio',
+      {
+        microphonePermission: englishSettings.permissionPrompts.NSMicrophoneUsageDescription,
+        enableBackgroundPlayback: false,
+      },
+    ],
     ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 220, backgroundColor: '#0D7BC5' }],
     './plugins/withAsyncStorageSize',
-    './plugins/withCallForegroundService',
+    './plugins/withForegroundService',
+    './plugins/withMediaBackupExclusion',
   ],
 };
 

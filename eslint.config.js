@@ -16,6 +16,30 @@ const zones = [
   { target: ['./src', './functions/src', './index.ts', './App.tsx'], from: ['./dev', './test', './bench'] },
 ];
 
+const message = 'Phones lack this API.';
+const ITERATOR_HELPERS = 'drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray';
+/** What TypeScript's libraries declare and Hermes or React Native lacks. Jest runs on Node, so no test would fail. */
+const phoneRuntimeRules = {
+  'no-restricted-globals': ['error', ...['Iterator', 'WebAssembly'].map((name) => ({ name, message }))],
+  'no-restricted-properties': [
+    'error',
+    ...['toSorted', 'throwIfAborted'].map((property) => ({ property, message })),
+    { object: 'Array', property: 'fromAsync', message },
+    ...['DisplayNames', 'DurationFormat', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(
+      (property) => ({ object: 'Intl', property, message }),
+    ),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    ...['[callee.property.name=/^(entries|keys|values)$/][arguments.length=0]', '[callee.property.name=matchAll]'].map(
+      (iteratorCall) => ({
+        selector: `MemberExpression[property.name=/^(${ITERATOR_HELPERS})$/] > CallExpression.object${iteratorCall}`,
+        message: 'Phones lack iterator helpers. Spread the iterator into an array.',
+      }),
+    ),
+  ],
+};
+
 module.exports = defineConfig([
   { ignores: ['**/dist', 'dist-phone', '**/.expo', 'functions/lib', 'dev/data', 'dev/public', 'test-results'] },
   expoConfig,
@@ -46,5 +70,10 @@ module.exports = defineConfig([
     files: ['App.tsx', 'src/**/*.{ts,tsx}'],
     ignores: ['src/services/**', 'src/config/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: [{ regex: '^firebase/' }] }] },
+  },
+  {
+    files: ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}'],
+    ignores: ['**/__tests__/**', '**/*.web.{ts,tsx}', 'src/serviceWorker/**'],
+    rules: phoneRuntimeRules,
   },
 ]);

@@ -21,7 +21,7 @@ export function NotificationOptionsScreen(): ReactNode {
   const isEnabled = canShowSystemNotifications(state);
   const isDenied = state.permission === 'denied';
   const isDesktop = Platform.OS === 'web';
-  const { showsPreviews } = state.settings;
+  const { showsPreviews, staysConnected = false } = state.settings;
   return (
     <DetailScreenLayout title={t('notifications.title')}>
       <ScrollColumn>
@@ -55,6 +55,16 @@ export function NotificationOptionsScreen(): ReactNode {
           isChecked={showsPreviews}
           onPress={() => runWithErrorToast(() => updateSettings({ showsPreviews: !showsPreviews }))}
         />
+        {Platform.OS === 'android' && (
+          <SettingsRow
+            icon="sync-outline"
+            label={t('notifications.stayConnected')}
+            description={t('notifications.stayConnectedHelp')}
+            isChecked={isEnabled && staysConnected}
+            disabled={!isEnabled}
+            onPress={() => runWithErrorToast(() => updateSettings({ staysConnected: !staysConnected }))}
+          />
+        )}
         <ThemedText variant="help" tone="secondary" style={{ padding: 4 }}>
           {t('notifications.scopeHelp')}
         </ThemedText>

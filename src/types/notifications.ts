@@ -1,5 +1,6 @@
 // Notifications, push messages and their adapters.
 import type { Unsubscribe } from './backend';
+import type { RetainForegroundService } from './foregroundService';
 
 export interface EventNotification {
   kind: 'message' | 'call' | 'contactRequest';
@@ -62,6 +63,8 @@ export interface SystemNotifier {
   dismissNotifications(shouldDismiss: (notification: EventNotification) => boolean): Promise<void>;
   setBadgeCount(count: number): Promise<void>;
   onOpen(listener: (notification: EventNotification) => void): Unsubscribe;
+  /** Absent on desktop. */
+  retainForegroundService?: RetainForegroundService;
 }
 
 export interface NotificationAdapters {

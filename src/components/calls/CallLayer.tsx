@@ -5,7 +5,7 @@ import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOverlays } from '../../hooks/useOverlays';
-import { startForegroundService } from '../../services/calls/foregroundService';
+import { retainForegroundService } from '../../services/platform/foregroundService';
 import type { CallViewProps } from './callViewProps';
 import { IncomingCallPrompt } from './IncomingCallPrompt';
 import { MinimizedCallCard } from './MinimizedCallCard';
@@ -29,10 +29,12 @@ export function CallLayer(props: CallViewProps): ReactNode {
     else if (endReason) showToast({ title: endReason, icon: 'call' });
   }, [hasEnded, isMinimized, endReason, conversationId, openDetail, showToast]);
 
-  const isMicrophoneOpen = phase !== 'incoming' && !hasEnded;
+  // A ringing phone needs the service too, or it would not learn in the background that the caller has hung up.
+  const usesMicrophone = phase !== 'incoming';
   useEffect(() => {
-    if (isMicrophoneOpen) return startForegroundService(t('calls.title'), t('calls.restore'));
-  }, [isMicrophoneOpen, t]);
+    if (hasEnded) return;
+    return retainForegroundService({ title: t('calls.title'), description: t('calls.restore'), usesMicrophone });
+  }, [hasEnded, usesMicrophone, t]);
 
   if (isMinimized) return <MinimizedCallCard {...props} />;
   return (

@@ -97,9 +97,6 @@ export interface CallAudio {
   playTone(tone: CallTone): () => void;
 }
 
-/** Takes the text of the service's notification. Returns a function that stops the service. */
-export type StartForegroundService = (title: string, description: string) => () => void;
-
 export interface CallAdapters {
   loadCallAudio(): Promise<CallAudio>;
 }

@@ -1,13 +1,20 @@
 // Call audio on phones: react-native-webrtc carries it; expo-audio has the permission, the routing and the tones.
+import { range, sum } from 'es-toolkit/math';
 import { createAudioPlayer, requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
 import { Vibration } from 'react-native';
 import { mediaDevices, RTCPeerConnection as NativePeerConnection } from 'react-native-webrtc';
 import { DEFAULT_OUTPUT_ID, LOUDSPEAKER_OUTPUT_ID, type CallAudio } from '../../domain/call/call';
+import { RING_TIMEOUT_MS } from '../../domain/call/callStateMachine';
 import { AppError } from '../../domain/common/errors';
 import { TONE_SOURCES } from './toneSources';
 import { createWebRtcMedia } from './webRtcMedia';
 
-const VIBRATION_PATTERN_MS = [0, 800, 2_200];
+const VIBRATION_CYCLE_MS = [800, 2_200];
+/** Finite, because Android would continue a repeating pattern while the app is suspended. */
+const VIBRATION_PATTERN_MS = [
+  0,
+  ...range(0, RING_TIMEOUT_MS, sum(VIBRATION_CYCLE_MS)).flatMap(() => VIBRATION_CYCLE_MS),
+];
 
 /** A `null` output restores the mode outside calls. */
 function setAudioRoute(outputId: string | null): Promise<void> {
@@ -63,12 +70,17 @@ export const callAudio: CallAudio = {
     if (tone === 'ringtone') {
       // The mode outside calls follows the silent switch.
       requestAudioRoute(null);
-      Vibration.vibrate(VIBRATION_PATTERN_MS, true);
+      Vibration.vibrate(VIBRATION_PATTERN_MS);
     }
     // Otherwise pausing the player deactivates the iOS audio session that WebRTC is using.
     const player = createAudioPlayer(TONE_SOURCES[tone], { keepAudioSessionActive: true });
     player.loop = true;
-    player.play();
+    try {
+      player.play();
+    } catch (error) {
+      // iOS cannot activate the audio session during a cellular call, for example. The call proceeds without its tone.
+      console.warn(`playTone(${tone}) failed`, error);
+    }
     return () => {
       Vibration.cancel();
       player.pause();

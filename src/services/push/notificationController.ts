@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { EventNotification, PushMessage } from '../../types/notifications';
 import { createBatchedTask, createSerialQueue } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
+import { startBackgroundConnection } from './backgroundConnection';
 import { createNotificationEvents, type EventSources } from './notificationEvents';
 import {
   canShowSystemNotifications,
@@ -124,5 +125,6 @@ export async function startNotificationController(
   core.addCleanup(notifier.onOpen((openedNotification) => store.setState({ openedNotification })));
   startPushRegistration(core, store, pushService).catch(logNotificationError);
   scheduleReconcile();
+  startBackgroundConnection(core, store, notifier);
   return { enableNotifications, updateSettings };
 }

@@ -6,6 +6,8 @@ export interface NotificationSettings {
   isEnabled: boolean;
   showsPreviews: boolean;
   hasRequestedPermission: boolean;
+  /** Android only. */
+  staysConnected?: boolean;
 }
 
 /** What the interface shows. */

@@ -44,13 +44,15 @@ test('accepts a call, applies its controls and explains a media failure', async 
   const [media] = audio.openedMedia;
   expect(media).toMatchObject({ isOpen: true, isMuted: true, outputId: 'loudspeaker' });
   expect(screen.getByRole('button', { name: 'Mute' })).toBeSelected();
-  const expectedServiceCount = Platform.OS === 'android' ? 1 : 0;
-  await waitFor(() => expect(BackgroundService.start).toHaveBeenCalledTimes(expectedServiceCount));
+  const expectedServiceTypes = Platform.OS === 'android' ? ['remoteMessaging', 'microphone'] : [];
+  const listServiceTypes = () =>
+    BackgroundService.start.mock.calls.flatMap(([, options]) => options.foregroundServiceType);
+  await waitFor(() => expect(listServiceTypes()).toEqual(expectedServiceTypes));
 
   await act(async () => media.reportState('failed'));
   expect(screen.getByText(/The audio connection failed/)).toBeOnTheScreen();
   expect(media.isOpen).toBe(false);
-  expect(BackgroundService.stop).toHaveBeenCalledTimes(expectedServiceCount);
+  await waitFor(() => expect(BackgroundService.stop).toHaveBeenCalledTimes(expectedServiceTypes.length));
 });
 
 test('a denied microphone links to the system settings, for outgoing and incoming calls', async () => {

@@ -1,6 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 import { createAudioPlayer, requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
+import { Vibration } from 'react-native';
 import { mediaDevices, RTCPeerConnection } from 'react-native-webrtc';
+import { RING_TIMEOUT_MS } from '../../../domain/call/callStateMachine';
 import { callAudio } from '../callAudio';
 
 jest.mock('expo-audio', () => ({
@@ -96,5 +98,19 @@ test('loops a tone until it is stopped', () => {
   const player = createAudioPlayer.mock.results[0].value;
   expect([player.loop, player.play.mock.calls.length, player.release.mock.calls.length]).toEqual([true, 1, 0]);
   stopTone();
+  expect(player.release).toHaveBeenCalledTimes(1);
+});
+
+test('a ring survives an audio session that cannot activate, and vibrates no longer than a call rings', () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation(() => undefined);
+  const player = createAudioPlayer();
+  player.play.mockImplementation(() => {
+    throw new Error('Session activation failed');
+  });
+  createAudioPlayer.mockReturnValueOnce(player);
+  callAudio.playTone('ringtone')();
+  const [pattern, repeats] = vibrate.mock.lastCall;
+  expect([pattern.reduce((total, durationMs) => total + durationMs), repeats]).toEqual([RING_TIMEOUT_MS, undefined]);
   expect(player.release).toHaveBeenCalledTimes(1);
 });

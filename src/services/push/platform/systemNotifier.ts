@@ -3,17 +3,19 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { getNotificationTag } from '../../../domain/notification/notificationTag';
 import type { EventNotification, SystemNotifier } from '../../../types/notifications';
+import { retainForegroundService } from '../../platform/foregroundService';
 
 const CHANNEL_ID = 'alerts';
 const claimedEventIds = new Set<string>();
 
 function toEventNotification({ request }: Notifications.Notification): EventNotification | undefined {
-  // Android also lists the notification of a call's foreground service, which has no data.
+  // Android also lists the notification of the foreground service, which has no data.
   return request.content.data?.notification as EventNotification | undefined;
 }
 
 export const systemNotifier: SystemNotifier = {
   requiresUserGesture: false,
+  retainForegroundService,
   async getPermission() {
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
     if (granted) return 'granted';
