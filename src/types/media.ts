@@ -47,6 +47,8 @@ export interface FileStore {
   /** A URI that an image or a player can load until `revokeUri`. */
   createUri(content: Blob): string;
   revokeUri(uri: string): void;
+  /** Removes what a phone's pickers and recorder have left outside the store. */
+  removeTemporaryFiles?(): void;
 }
 
 export interface NamedFile {

@@ -24,3 +24,8 @@ jest.mock('expo-audio', () => {
     })),
   };
 });
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));

@@ -5,6 +5,7 @@ import {
   setAudioModeAsync,
   useAudioRecorder as getMockRecorder,
 } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { BOB, createTestServer, renderApp } from '../../../test/support/renderApp';
@@ -47,6 +48,7 @@ test('a full swipe starts a reply, and the long-press menu adds a reaction', asy
 test('a voice message needs the permission, stops at the limit, and plays from the chosen position', async () => {
   const { adapters, pressButton, listDocuments } = await openChatWithBob();
   const recorder = getMockRecorder();
+  const countWakeLocks = () => activateKeepAwakeAsync.mock.calls.length - deactivateKeepAwake.mock.calls.length;
   const releaseRecording = jest.spyOn(adapters.mediaDevice, 'releaseRecording');
   requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await pressButton('Record voice message');
@@ -56,6 +58,7 @@ test('a voice message needs the permission, stops at the limit, and plays from t
 
   await pressButton('Record voice message');
   await screen.findByText('0:12');
+  expect(countWakeLocks()).toBe(1);
   await pressButton('Cancel');
   await waitFor(() => expect(releaseRecording).toHaveBeenCalledWith(recorder.uri));
   expect(setAudioModeAsync).toHaveBeenLastCalledWith(expect.objectContaining({ allowsRecording: false }));
@@ -74,12 +77,24 @@ test('a voice message needs the permission, stops at the limit, and plays from t
   fireEvent(await screen.findByLabelText('Playback position'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
-  await pressButton('Play');
-  await waitFor(() => expect(createAudioPlayer).toHaveBeenCalled());
-  const player = createAudioPlayer.mock.results[0].value;
-  await act(async () => player.addListener.mock.calls[0][1]({ isLoaded: true }));
+  async function startPlayer(play = () => undefined) {
+    createAudioPlayer.mockClear();
+    await pressButton('Play');
+    await waitFor(() => expect(createAudioPlayer).toHaveBeenCalled());
+    const player = createAudioPlayer.mock.results[0].value;
+    player.play.mockImplementation(play);
+    await act(async () => player.addListener.mock.calls[0][1]({ isLoaded: true }));
+    return player;
+  }
+  const failedPlayer = await startPlayer(() => {
+    throw new Error('Session activation failed');
+  });
+  await waitFor(() => expect(failedPlayer.release).toHaveBeenCalledTimes(1));
+  const player = await startPlayer();
   expect(player.seekTo).toHaveBeenCalledWith(5, 0, 0);
   expect(player.play).toHaveBeenCalled();
+  expect(countWakeLocks()).toBe(1);
   await pressButton('Back');
   await waitFor(() => expect(player.release).toHaveBeenCalledTimes(1));
+  await waitFor(() => expect(countWakeLocks()).toBe(0));
 });

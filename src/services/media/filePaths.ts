@@ -22,7 +22,8 @@ const EXTENSIONS = new Map([
   ['audio/wav', '.wav'],
   ['audio/webm', '.webm'],
 ]);
-const MAX_NAME_BYTES = 255;
+/** File systems allow 255 bytes. The rest is for `addCopyNumber`. */
+const MAX_NAME_BYTES = 245;
 
 export function getExtension(mime: string): string {
   return EXTENSIONS.get(mime.split(';')[0]!) ?? '.bin';
@@ -61,6 +62,11 @@ export function getExportPath(fileName: string): string {
     !/\.\.|^\.$|^\s|\s$/.test(fileName) &&
     new TextEncoder().encode(fileName).length <= MAX_NAME_BYTES;
   return `exports/${isPlainSegment ? fileName : `attachment${/\.\w{1,10}$/.exec(fileName)?.[0] ?? ''}`}`;
+}
+
+/** `scan.pdf` for `copyNumber` 1, then `scan (2).pdf`. */
+export function addCopyNumber(path: string, copyNumber: number): string {
+  return copyNumber === 1 ? path : path.replace(/(\.[^./]+)?$/, ` (${copyNumber})$1`);
 }
 
 /** The key of the row with the newest `serverAt` that Clear media has covered. */

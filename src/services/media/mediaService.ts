@@ -101,4 +101,5 @@ export async function wipeAccountFiles(adapters: Adapters, retainedUserId: strin
   await waitForFileOperations(adapters.fileStore);
   const userIds = (await listEntryNames(adapters, '')).filter((userId) => userId !== retainedUserId);
   await Promise.all(userIds.map(adapters.fileStore.removeEntry));
+  adapters.fileStore.removeTemporaryFiles?.();
 }

@@ -12,6 +12,7 @@ import type { ReadonlyStore } from '../../types/adapters';
 import { createSerialQueue } from '../../utils/scheduling';
 import { encodeWaveform } from '../../utils/waveform';
 import type { AccountClient } from '../account/accountClient';
+import { acquireScreenWakeLock } from './screenWakeLock';
 import { setVoiceAudioMode } from './voiceAudioMode';
 
 export const MAX_VOICE_DURATION_MS = 5 * 60_000;
@@ -49,6 +50,7 @@ export function createRecordingSession(
   const runSerially = createSerialQueue();
   const decibels: number[] = [];
   let meteringTimer: ReturnType<typeof setInterval> | undefined;
+  let releaseWakeLock: (() => void) | undefined;
   let uri: string | null = null;
 
   function readMeter(): void {
@@ -76,12 +78,14 @@ export function createRecordingSession(
     // Phones name the file now, and a browser after stop().
     uri = recorder.uri;
     meteringTimer = setInterval(readMeter, METERING_INTERVAL_MS);
+    releaseWakeLock = acquireScreenWakeLock();
     store.setState({ phase: 'recording' });
   }
 
   async function stopCapture(): Promise<void> {
     if (store.getState().phase !== 'recording') return;
     clearInterval(meteringTimer);
+    releaseWakeLock?.();
     store.setState({ phase: 'stopped' });
     try {
       // If a browser's microphone was unplugged, its recorder has ended and stop() would never resolve.

@@ -4,6 +4,7 @@ import { AppError } from '../../domain/common/errors';
 import type { MediaItem } from '../../types/media';
 import type { CallService } from '../calls/callService';
 import type { MediaLibrary } from '../media/mediaLibrary';
+import { acquireScreenWakeLock } from './screenWakeLock';
 import { setVoiceAudioMode } from './voiceAudioMode';
 
 const STATUS_INTERVAL_MS = 100;
@@ -21,16 +22,22 @@ function runPlayer({ voicePlayback }: MediaLibrary, uri: string, signal: AbortSi
   return new Promise((resolve, reject) => {
     const player = createAudioPlayer({ uri }, { updateInterval: STATUS_INTERVAL_MS });
     const seekPlayer = (positionMs: number): Promise<void> => player.seekTo(positionMs / 1_000, 0, 0).catch(reject);
+    const releaseWakeLock = acquireScreenWakeLock();
+    const failPlayback = (cause: unknown): void =>
+      reject(new AppError('messages.errors.unplayable', `Playback of ${uri} failed: ${cause}`));
     let phase: 'loading' | 'starting' | 'playing' = 'loading';
 
     function handleStatus({ error, isLoaded, didJustFinish, playing, currentTime }: AudioStatus): void {
-      if (error) return reject(new AppError('messages.errors.unplayable', `Playback of ${uri} failed: ${error}`));
+      if (error) return failPlayback(error);
       if (didJustFinish) {
         voicePlayback.setState({ positionMs: 0 });
         resolve();
       } else if (phase === 'loading' && isLoaded) {
         phase = 'starting';
-        void seekPlayer(voicePlayback.getState().positionMs).then(() => signal.aborted || player.play());
+        // On iOS, play() throws if the audio session cannot activate.
+        seekPlayer(voicePlayback.getState().positionMs)
+          .then(() => signal.aborted || player.play())
+          .catch(failPlayback);
       } else if (playing) {
         phase = 'playing';
         voicePlayback.setState({ positionMs: currentTime * 1_000 });
@@ -42,6 +49,7 @@ function runPlayer({ voicePlayback }: MediaLibrary, uri: string, signal: AbortSi
     const subscription = player.addListener('playbackStatusUpdate', handleStatus);
     voicePlayback.setState(({ controls }) => ({ controls: { ...controls!, seekPlayer } }));
     signal.addEventListener('abort', () => {
+      releaseWakeLock();
       subscription.remove();
       player.pause();
       player.remove();

@@ -1,8 +1,9 @@
 // The phone adapters on expo-file-system's own in-memory mock.
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
+import { wipeAccountFiles } from '../mediaService';
 import { createFileStore } from '../platform/fileStore';
 import { createMediaDevice } from '../platform/mediaDevice';
 
@@ -29,10 +30,47 @@ test('stores, moves, lists and removes files', async () => {
   expect([await fileStore.listNames(''), await fileStore.openFile('user/files/a')]).toEqual([[], null]);
 });
 
-test('shares a copy that has the original name', async () => {
+test.each(['見積 #3 50%.pdf', 'Report [final].pdf', 'a|b^{c}`"<>.txt'])('shares %s under its name', async (name) => {
   const file = { content: createFile(Paths.cache, 'stored'), mime: 'application/pdf' };
-  await createMediaDevice().exporters.share(file, 'user/exports/見積 #3 50%.pdf');
-  expect(decodeURIComponent(new URL(shareAsync.mock.lastCall[0]).pathname)).toMatch(/\/見積 #3 50%\.pdf$/);
+  await createMediaDevice().exporters.share(file, `user/exports/${name}`);
+  const [uri] = shareAsync.mock.lastCall;
+  // The characters that java.net.URI accepts in a path.
+  expect(uri).toMatch(/^([\w\-!.~'()*,;:$&+=/@]|%[\dA-F]{2})+$/);
+  expect(decodeURIComponent(uri.split('/').at(-1))).toBe(name);
+});
+
+test('numbers a name that is saved again, also where the directory lists no names', async () => {
+  const directory = new Directory(Paths.document, 'Downloads');
+  directory.create();
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(directory);
+  const saveFile = () =>
+    createMediaDevice().exporters.save({ content: createFile(Paths.cache, 'stored') }, 'user/exports/scan.pdf');
+  await saveFile();
+  await saveFile();
+  jest.spyOn(directory, 'list').mockReturnValueOnce([]);
+  await saveFile();
+  expect(
+    directory
+      .list()
+      .map(({ name }) => name)
+      .sort(),
+  ).toEqual(['scan (2).pdf', 'scan (3).pdf', 'scan.pdf']);
+});
+
+test('removes the image picker’s second copy at once, and every other copy at sign-out', async () => {
+  const createCopy = (name) => createFile(Paths.cache, `rn_image_picker_lib_temp_${name}.jpg`);
+  const copies = [createCopy('earlier-process')];
+  const { pickFiles } = createMediaDevice();
+  for (const name of ['first', 'second']) {
+    launchImageLibrary.mockImplementationOnce(async () => {
+      copies.push(createCopy(name), createCopy(`${name}-duplicate`));
+      return { assets: [{ uri: copies.at(-2).uri }] };
+    });
+    await pickFiles('image', true);
+  }
+  expect(copies.map(({ exists }) => exists)).toEqual([false, true, false, true, false]);
+  await wipeAccountFiles({ fileStore: createFileStore() }, null);
+  expect(copies.filter(({ exists }) => exists)).toEqual([]);
 });
 
 test("releases a picker's copy but never an Android gallery's original", () => {

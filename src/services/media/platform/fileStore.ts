@@ -1,11 +1,15 @@
 // FileStore on expo-file-system, for phones.
 import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStore } from '../../../types/media';
+import { removeTemporaryFiles } from './temporaryFiles';
 
 const ROOT_NAME = 'media';
 
-const getDirectory = (path: string): Directory => new Directory(Paths.document, ROOT_NAME, path);
-const getFile = (path: string): File => new File(Paths.document, ROOT_NAME, path);
+/** `Paths.join` leaves these characters unescaped, and Android's `URI.create` rejects them. */
+const getUri = (path: string): string =>
+  Paths.join(Paths.document, ROOT_NAME, path).replace(/[[\]^|]/g, encodeURIComponent);
+const getDirectory = (path: string): Directory => new Directory(getUri(path));
+const getFile = (path: string): File => new File(getUri(path));
 
 /** Creates the file's directory but not the file. */
 export function prepareTargetFile(path: string): File {
@@ -43,5 +47,6 @@ export function createFileStore(): FileStore {
     removeEntry: async (path) => [getFile(path), getDirectory(path)].find((entry) => entry.exists)?.delete(),
     createUri: (content) => (content as File).uri,
     revokeUri: () => undefined,
+    removeTemporaryFiles,
   };
 }

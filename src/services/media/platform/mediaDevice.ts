@@ -9,11 +9,14 @@ import { launchImageLibrary } from 'react-native-image-picker';
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../../domain/common/errors';
 import type { FileExporter, MediaDevice, NamedFile } from '../../../types/media';
+import { addCopyNumber } from '../filePaths';
 import { prepareTargetFile } from './fileStore';
+import { listImageCopyNames, removeImageCopies, removePickerCopies } from './temporaryFiles';
 
 const SAVE_FORMATS = { jpeg: SaveFormat.JPEG, webp: SaveFormat.WEBP };
 
 async function pickImages(allowsMultiple: boolean): Promise<NamedFile[]> {
+  const earlierCopyNames = listImageCopyNames();
   const {
     assets = [],
     errorCode,
@@ -23,6 +26,8 @@ async function pickImages(allowsMultiple: boolean): Promise<NamedFile[]> {
     selectionLimit: allowsMultiple ? 0 : 1,
     assetRepresentationMode: 'compatible',
   });
+  // On Android, the picker copies each image twice and returns one copy.
+  removeImageCopies([...earlierCopyNames, ...assets.map(({ uri }) => Paths.basename(uri!))]);
   if (errorCode) {
     const reason = errorCode === 'permission' ? 'media.errors.photosDenied' : 'common.errors.unexpected';
     throw new AppError(reason, `launchImageLibrary failed with ${errorCode}: ${errorMessage}`);
@@ -57,6 +62,8 @@ async function renderImage<T>(
   }
 }
 
+const foldFileName = (name: string): string => name.normalize().toLowerCase();
+
 async function stageCopy(content: Blob, stagingPath: string): Promise<File> {
   const copy = prepareTargetFile(stagingPath);
   await (content as File).copy(copy, { overwrite: true });
@@ -66,16 +73,35 @@ async function stageCopy(content: Blob, stagingPath: string): Promise<File> {
 const shareFile: FileExporter = async ({ content, mime }, stagingPath) =>
   shareAsync((await stageCopy(content, stagingPath)).uri, { mimeType: mime });
 
+/** Never replaces a file in `directory`. */
+async function saveCopy(content: Blob, stagingPath: string, directory: Directory): Promise<void> {
+  const existingNames = new Set(directory.list().map(({ name }) => foldFileName(name)));
+  const copy = await stageCopy(content, stagingPath);
+  for (let copyNumber = 1; ; copyNumber++) {
+    const numberedCopy = prepareTargetFile(addCopyNumber(stagingPath, copyNumber));
+    if (existingNames.has(foldFileName(numberedCopy.name))) continue;
+    if (copyNumber > 1) await copy.move(numberedCopy, { overwrite: true });
+    try {
+      return await copy.move(directory);
+    } catch (error) {
+      // Some of Android's document providers list ids instead of names.
+      if (!String(error).includes('Destination already exists')) throw error;
+    }
+  }
+}
+
 const saveFile: FileExporter = async ({ content }, stagingPath) => {
   // The picker reports cancellation as a rejection.
   const directory = await Directory.pickDirectoryAsync().catch(() => null);
   if (!directory) return;
-  await (await stageCopy(content, stagingPath)).move(directory).catch((error: Error) => {
+  await saveCopy(content, stagingPath, directory).catch((error: Error) => {
     throw new AppError('media.errors.saveFailed', `Moving to the picked directory failed: ${error.message}`);
   });
 };
 
 export function createMediaDevice(): MediaDevice {
+  // An earlier process may have ended before it released them.
+  removePickerCopies();
   const networkStatus = createStore(() => ({ isOnWifi: false }));
   NetInfo.addEventListener(({ type }) => networkStatus.setState({ isOnWifi: ['wifi', 'ethernet'].includes(type) }));
   const openImage = (content: Blob): ImageManipulatorContext => ImageManipulator.manipulate((content as File).uri);
