@@ -1,13 +1,19 @@
-// Exports an entry point as the desktop app: the Expo web build and its service workers.
+// Exports an entry point as the desktop app: the Expo web build and its workers.
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
 import { getManifest } from 'workbox-build';
 import { PROJECT_ROOT, runProcess } from './processes';
 
-export async function buildNotificationWorker(outputDirectory: string): Promise<void> {
+/** The workers that development also needs. */
+export async function buildWorkers(outputDirectory: string): Promise<void> {
   await build({
-    entryPoints: [path.join(PROJECT_ROOT, 'src/serviceWorker/notificationWorker.ts')],
-    outfile: path.join(outputDirectory, 'notification-worker.js'),
+    entryPoints: {
+      'notification-worker': path.join(PROJECT_ROOT, 'src/serviceWorker/notificationWorker.ts'),
+      'file-write-worker': path.join(PROJECT_ROOT, 'src/serviceWorker/fileWriteWorker.ts'),
+    },
+    outdir: outputDirectory,
     bundle: true,
     minify: true,
   });
@@ -25,18 +31,23 @@ export async function exportWebApp(projectDirectory: string, extraArguments: str
     'dist',
     projectDirectory,
   ]);
+  await buildWorkers(outputDirectory);
   const { manifestEntries } = await getManifest({
     globDirectory: outputDirectory,
     globPatterns: ['**/*'],
-    globIgnores: ['**/*.map', 'metadata.json'],
+    globIgnores: ['**/*.map', 'metadata.json', 'notification-worker.js'],
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+  });
+  // A host answers a missing file with index.html and status 200. The hash keeps that answer out of the cache.
+  const precacheManifest = manifestEntries.map((entry) => {
+    const content = readFileSync(path.join(outputDirectory, entry.url));
+    return { ...entry, integrity: `sha256-${createHash('sha256').update(content).digest('base64')}` };
   });
   await build({
     entryPoints: [path.join(PROJECT_ROOT, 'src/serviceWorker/serviceWorker.ts')],
     outfile: path.join(outputDirectory, 'service-worker.js'),
     bundle: true,
     minify: true,
-    define: { PRECACHE_MANIFEST: JSON.stringify(manifestEntries) },
+    define: { PRECACHE_MANIFEST: JSON.stringify(precacheManifest) },
   });
-  await buildNotificationWorker(outputDirectory);
 }

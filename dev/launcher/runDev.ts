@@ -1,7 +1,7 @@
 // `npm run dev`: Metro on the emulators, with data kept between runs.
 import path from 'node:path';
 import { startProcess } from '../../scripts/processes';
-import { buildNotificationWorker } from '../../scripts/webExport';
+import { buildWorkers } from '../../scripts/webExport';
 import { runLauncher, superviseProcess } from './lifecycle';
 import { copyPublicFiles } from './previewExport';
 import { seedAndPrintLogins, startServices } from './services';
@@ -10,7 +10,7 @@ import { DEV_DIRECTORY } from './settings';
 runLauncher(async () => {
   const addresses = await startServices({ shouldKeepData: true });
   await copyPublicFiles();
-  await buildNotificationWorker(path.join(DEV_DIRECTORY, 'public'));
+  await buildWorkers(path.join(DEV_DIRECTORY, 'public'));
   await seedAndPrintLogins(addresses);
   const args = ['start', DEV_DIRECTORY, '--dev-client', '--port', String(addresses.ports.app)];
   const metro = process.env.DEV_HOST

@@ -43,6 +43,8 @@ export interface AppShellState {
   promptInstall: (() => Promise<void>) | null;
   /** Set once a new version has been downloaded. Restarts the app. */
   activateUpdate: (() => void) | null;
+  /** Restarts the app to load its code again. Rejects, and does not restart, if the host is unreachable. */
+  reloadCode(): Promise<void>;
 }
 
 export type CreateAppShell = (restartApp: () => Promise<void>) => ReadonlyStore<AppShellState>;

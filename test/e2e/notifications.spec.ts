@@ -5,12 +5,14 @@ import { APP_URL, getButton, getMessageRow, getTextbox, openTab, setOnline } fro
 import { listStoredKeys } from '../support/browserStorage';
 import { expect, test } from './fixtures';
 
-async function listNotifications(page) {
-  const worker = page
+const findWorker = (page) =>
+  page
     .context()
     .serviceWorkers()
     .find((candidate) => candidate.url().endsWith('/notification-worker.js'));
-  return worker?.evaluate(async () =>
+
+async function listNotifications(page) {
+  return findWorker(page)?.evaluate(async () =>
     (await self.registration.getNotifications()).map(({ title, body }) => `${title} | ${body}`),
   );
 }
@@ -77,7 +79,7 @@ test('an unfocused window and the worker show each event once, until a recall or
 
   const deliverPush = await connectToWorker(page);
   const [{ id: deviceId }] = (await database.collection('devices').where('userId', '==', alice.id).get()).docs;
-  const pushNotification = (eventId, recipientId = deviceId) => {
+  const pushNotification = (eventId, fields = {}) => {
     const notification = {
       kind: 'message',
       eventId,
@@ -86,11 +88,11 @@ test('an unfocused window and the worker show each event once, until a recall or
       title: 'Push',
       body: eventId,
     };
-    return deliverPush({ type: 'show', deviceId: recipientId, notification });
+    return deliverPush({ type: 'show', deviceId, notification, ...fields });
   };
   await page.goto('about:blank');
   await pushNotification(recalledId);
-  await pushNotification('for another session', 'other-device');
+  await pushNotification('for another session', { deviceId: 'other-device' });
   await deliverPush({ type: 'dismiss', deviceId, eventId: 'dismissed early' });
   await pushNotification('dismissed early');
   await pushNotification('new');
@@ -98,6 +100,20 @@ test('an unfocused window and the worker show each event once, until a recall or
 
   await page.goto('/me');
   await expect(getButton(page, 'Notifications')).toContainText('Notifications on.');
+
+  // Safari ends a subscription whose pushes show nothing, also while a window is focused.
+  const worker = findWorker(page);
+  await worker.evaluate(() => {
+    self.shownBodies = [];
+    self.registration.showNotification = async (title, { body }) => void self.shownBodies.push(body);
+  });
+  for (const eventId of ['first report', 'new', 'dismissed early'])
+    await pushNotification(eventId, { requiresNotification: true });
+  await deliverPush({ type: 'dismiss', deviceId, eventId: 'new', replacement: { body: 'Message recalled' } });
+  await expect
+    .poll(() => worker.evaluate('shownBodies.sort()'))
+    .toEqual(['', 'Message recalled', 'first report', 'new']);
+
   await setOnline(page, false);
   await getButton(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();

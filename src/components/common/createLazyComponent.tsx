@@ -1,14 +1,27 @@
 // Loads a component's code at its first render. React.lazy would add Suspense's 300 ms reveal delay.
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { useAppServices } from '../../context/AppContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { ActionButton } from './ActionButton';
 import { EmptyState } from './EmptyState';
 
-function LoadFailure({ onRetry }: { onRetry(): void }): ReactNode {
+function LoadFailure({ onRetry }: { onRetry(): Promise<void> }): ReactNode {
   const { t } = useAppTranslation();
+  const { appShell, session } = useAppServices();
+
+  /** Expo never requests a chunk again if the host answered it with HTML, and a newer release may have replaced it. */
+  async function reloadCode(): Promise<void> {
+    const isInCall = Boolean(session.store.getState().client?.calls.store.getState().call);
+    if (!isInCall) await appShell.getState().reloadCode();
+  }
+  const retryLoad = (): Promise<void> =>
+    onRetry()
+      .catch(reloadCode)
+      .catch((error: unknown) => console.warn('reloadCode failed', error));
+
   return (
     <EmptyState icon="cloud-offline-outline" text={t('common.errors.unreachable')}>
-      <ActionButton isCompact label={t('common.tryAgain')} onPress={onRetry} />
+      <ActionButton isCompact label={t('common.tryAgain')} onPress={retryLoad} />
     </EmptyState>
   );
 }
@@ -32,6 +45,6 @@ export function createLazyComponent<Props extends object>(
       );
     }, [status]);
     if (cache.Component) return <cache.Component {...props} />;
-    return status === 'failed' && <LoadFailure onRetry={() => setStatus('loading')} />;
+    return status === 'failed' && <LoadFailure onRetry={() => fillCache().then(() => setStatus('loaded'))} />;
   };
 }

@@ -2,5 +2,5 @@
 import { createStore } from 'zustand/vanilla';
 import type { CreateAppShell } from '../../types/adapters';
 
-export const createAppShell: CreateAppShell = () =>
-  createStore(() => ({ isInstalled: true, promptInstall: null, activateUpdate: null }));
+export const createAppShell: CreateAppShell = (restartApp) =>
+  createStore(() => ({ isInstalled: true, promptInstall: null, activateUpdate: null, reloadCode: restartApp }));

@@ -22,10 +22,15 @@ async function registerServiceWorker(store: StoreApi<AppShellState>, restartApp:
 }
 
 export const createAppShell: CreateAppShell = (restartApp) => {
-  const store = createStore<AppShellState>(() => ({
+  const store: StoreApi<AppShellState> = createStore<AppShellState>(() => ({
     isInstalled: matchMedia('(display-mode: standalone)').matches,
     promptInstall: null,
     activateUpdate: null,
+    async reloadCode() {
+      // No cache answers this request.
+      await fetch('/service-worker.js', { method: 'HEAD', cache: 'no-store' });
+      await (store.getState().activateUpdate ?? restartApp)();
+    },
   }));
   window.addEventListener('appinstalled', () => store.setState({ isInstalled: true }));
   window.addEventListener('beforeinstallprompt', (event) => {

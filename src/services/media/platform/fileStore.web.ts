@@ -1,18 +1,24 @@
 // FileStore on the origin private file system, for desktop.
+import { AppError } from '../../../domain/common/errors';
 import type { FileStore } from '../../../types/media';
+import { createWorkerWritable } from './workerWritable';
 
 const ROOT_NAME = 'media';
 
 /** Every browser with this file system has `move`; TypeScript's DOM types lack it. */
 type MovableHandle = FileSystemFileHandle & { move(directory: FileSystemDirectoryHandle, name: string): Promise<void> };
 
-function ignoreMissingEntry(error: DOMException): null {
-  if (error.name === 'NotFoundError') return null;
+/** A window without the file system has no entries either. */
+function ignoreMissingEntry(error: Error): null {
+  if (error.name === 'NotFoundError' || error instanceof AppError) return null;
   throw error;
 }
 
 async function openDirectory(names: string[], create: boolean): Promise<FileSystemDirectoryHandle> {
-  let directory = await navigator.storage.getDirectory();
+  let directory = await navigator.storage.getDirectory().catch((error: unknown) => {
+    // Private windows of Safari and Firefox deny it.
+    throw new AppError('media.errors.storeUnavailable', `navigator.storage.getDirectory failed: ${error}`);
+  });
   for (const name of [ROOT_NAME, ...names].filter(Boolean))
     directory = await directory.getDirectoryHandle(name, { create });
   return directory;
@@ -26,6 +32,11 @@ async function resolvePath(path: string, create: boolean): Promise<[parent: File
 async function openHandle(path: string, create: boolean): Promise<FileSystemFileHandle> {
   const [parent, name] = await resolvePath(path, create);
   return parent.getFileHandle(name, { create });
+}
+
+async function openWritable(path: string): Promise<WritableStream> {
+  const handle = await openHandle(path, true);
+  return handle.createWritable?.() ?? createWorkerWritable([ROOT_NAME, ...path.split('/')]);
 }
 
 async function listHandles(path: string): Promise<FileSystemHandle[]> {
@@ -46,9 +57,9 @@ export function createFileStore(): FileStore {
         .then((handle) => handle.getFile())
         .catch(ignoreMissingEntry),
     async writeFile(path, content) {
-      const stream = await (await openHandle(path, true)).createWritable();
-      await stream.write(content);
-      await stream.close();
+      const writer = (await openWritable(path)).getWriter();
+      await writer.write(content);
+      await writer.close();
     },
     async downloadFile(path, url, { onProgress, signal }) {
       const response = await fetch(url, { signal });
@@ -60,8 +71,7 @@ export function createFileStore(): FileStore {
           controller.enqueue(chunk);
         },
       });
-      const stream = await (await openHandle(path, true)).createWritable();
-      await response.body!.pipeThrough(counter).pipeTo(stream, { signal });
+      await response.body!.pipeThrough(counter).pipeTo(await openWritable(path), { signal });
     },
     async moveFile(sourcePath, targetPath) {
       const handle = (await openHandle(sourcePath, false)) as MovableHandle;
