@@ -1,17 +1,22 @@
-// What exists while an account is signed in: its client and its overlays.
+// What exists while an account is signed in: its client, its navigation state and its overlays.
 import { createContext, use, useState, type ReactNode } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 import type { AccountClient } from '../services/account/accountClient';
-import { createOverlayStore, type OverlayState } from '../stores/overlayStore';
+import { createNavigationStore, type NavigationState } from '../stores/navigationStore';
+import { createOverlayStore, type OverlayStore } from '../stores/overlayStore';
 
 const ClientContext = createContext<AccountClient | null>(null);
-const OverlayContext = createContext<StoreApi<OverlayState> | null>(null);
+const NavigationStoreContext = createContext<StoreApi<NavigationState> | null>(null);
+const OverlayContext = createContext<OverlayStore | null>(null);
 
 export function AccountProvider({ client, children }: { client: AccountClient; children: ReactNode }): ReactNode {
-  const [overlayStore] = useState(createOverlayStore);
+  const [navigationStore] = useState(createNavigationStore);
+  const [overlayStore] = useState(() => createOverlayStore(navigationStore));
   return (
     <ClientContext value={client}>
-      <OverlayContext value={overlayStore}>{children}</OverlayContext>
+      <NavigationStoreContext value={navigationStore}>
+        <OverlayContext value={overlayStore}>{children}</OverlayContext>
+      </NavigationStoreContext>
     </ClientContext>
   );
 }
@@ -20,6 +25,10 @@ export function useAccountClient(): AccountClient {
   return use(ClientContext)!;
 }
 
-export function useOverlayStore(): StoreApi<OverlayState> {
+export function useNavigationStore(): StoreApi<NavigationState> {
+  return use(NavigationStoreContext)!;
+}
+
+export function useOverlayStore(): OverlayStore {
   return use(OverlayContext)!;
 }

@@ -1,7 +1,23 @@
-// Navigation that works the same from either pane and from overlays.
-import { CommonActions, NavigationContainerRefContext, StackActions } from '@react-navigation/native';
-import { use, useCallback, useMemo, useSyncExternalStore } from 'react';
-import type { DetailRouteParams, TabName } from '../types/routes';
+// Every change of location. Each one asks first if it would lose unsaved work.
+import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useNavigationStore, useOverlayStore } from '../context/AccountContext';
+import { useScreenId } from '../context/ScreenContext';
+import {
+  getCurrentStack,
+  getScreenId,
+  mapStacks,
+  pushRoute,
+  removeScreen,
+  ROOT_LOCATION,
+  selectStack,
+} from '../domain/navigation/appLocation';
+import { applyLocation, readLocation } from '../domain/navigation/navigatorState';
+import { getVisibleConversationId, listLostWork } from '../stores/navigationStore';
+import type { AppLocation, DetailRoute, DetailRouteParams, TabName } from '../types/routes';
+import { HAS_PANES } from './useIsSplitView';
 
 type DetailArguments = {
   [Name in keyof DetailRouteParams]: undefined extends DetailRouteParams[Name]
@@ -10,48 +26,90 @@ type DetailArguments = {
 }[keyof DetailRouteParams];
 
 export interface AppNavigation {
-  /** Replaces every screen above the tabs. */
+  /** Replaces the selected tab's screens. */
   openDetail(...args: DetailArguments): void;
-  /** Adds a screen above the current one. */
+  /** Adds a screen above the caller's. */
   pushDetail(...args: DetailArguments): void;
-  closeDetails(): void;
-  openTab(name: TabName): void;
+  /** Shows a message in its chat, and keeps the caller's screen beside or underneath it. */
+  openMessage(conversationId: string, messageId: string): void;
+  /** Without `stack`, the tab shows the screens that it had. */
+  openTab(name: TabName, stack?: DetailRoute[]): void;
+  /** Closes the caller's screen or, beside the navigator, the top one. */
   goBack(): void;
+  /** Closes the caller's screen, whose work is saved, and puts the given screen in its position. */
+  finishScreen(...args: DetailArguments | []): void;
+  /** Closes the chat's screens in every tab. */
+  closeConversation(conversationId: string): void;
 }
 
 export function useAppNavigation(): AppNavigation {
   const root = use(NavigationContainerRefContext)!;
+  const store = useNavigationStore();
+  const { confirmDiscard } = useOverlayStore();
+  const screenId = useScreenId();
   return useMemo(() => {
-    function replaceDetails(details: { name: string; params?: object }[]): void {
-      const state = root.getRootState()!;
-      // A route that is already open keeps its key, and so its scroll position and typed text.
-      const routes = details.map(
-        (detail) =>
-          state.routes.find(
-            ({ name, params }) => name === detail.name && JSON.stringify(params) === JSON.stringify(detail.params),
-          ) ?? detail,
-      );
-      // With a new state key, the browser's history entry would be replaced, and Back would leave the app.
-      root.dispatch(
-        CommonActions.reset({ ...state, index: routes.length, routes: [state.routes[0]!, ...routes] } as typeof state),
-      );
+    const isCaller = (route: DetailRoute): boolean => getScreenId(route) === screenId;
+
+    function changeLocation(getTarget: (location: AppLocation) => AppLocation, replacesEntry = false): void {
+      let target = getTarget(store.getState().location);
+      // The native stack shows its last screen, so it cannot hold the screens of other tabs.
+      if (!HAS_PANES) target = selectStack(ROOT_LOCATION, target.tab, getCurrentStack(target));
+      confirmDiscard(listLostWork(store.getState(), target), () => {
+        const state = root.getRootState()!;
+        root.dispatch({ ...CommonActions.reset(applyLocation(state, target)), target: state.key });
+        // The navigator reports its state only after rendering it, which would cost a second render.
+        store.setState({ location: readLocation(root.getRootState()!), replacesEntry });
+      });
     }
+
     return {
-      openDetail: (...[name, params]) => replaceDetails([{ name, params }]),
-      pushDetail: (...[name, params]) => root.dispatch(CommonActions.navigate(name, params)),
-      closeDetails: () => replaceDetails([]),
-      openTab: (name) => root.dispatch(StackActions.popTo('Tabs', { screen: name })),
-      goBack: () => root.canGoBack() && root.goBack(),
+      openDetail: (...[name, params]) =>
+        changeLocation((location) => selectStack(location, location.tab, [{ name, params }])),
+      pushDetail: (...[name, params]) => changeLocation((location) => pushRoute(location, { name, params }, screenId)),
+      openMessage: (conversationId, messageId) =>
+        changeLocation((location) => {
+          const target: DetailRoute = { name: 'Conversation', params: { conversationId, messageId } };
+          const stack =
+            getVisibleConversationId(store.getState()) === conversationId
+              ? getCurrentStack(location).map((route) => (getScreenId(route) === getScreenId(target) ? target : route))
+              : [...getCurrentStack(location).filter(isCaller), target];
+          return selectStack(location, location.tab, stack);
+        }),
+      openTab: (tab, stack) => changeLocation((location) => selectStack(location, tab, stack ?? location.stacks[tab])),
+      goBack: () =>
+        changeLocation((location) =>
+          screenId
+            ? removeScreen(location, screenId)
+            : selectStack(location, location.tab, getCurrentStack(location).slice(0, -1)),
+        ),
+      finishScreen(...[name, params]) {
+        store.setState(({ unsavedWork }) => ({
+          unsavedWork: unsavedWork.filter((work) => work.screenId !== screenId),
+        }));
+        const successors: DetailRoute[] = name ? [{ name, params }] : [];
+        changeLocation(
+          (location) =>
+            mapStacks(location, (stack) => stack.flatMap((route) => (isCaller(route) ? successors : route))),
+          true,
+        );
+      },
+      closeConversation: (conversationId) =>
+        changeLocation((location) =>
+          mapStacks(location, (stack) => stack.filter(({ params }) => params?.conversationId !== conversationId)),
+        ),
     };
-  }, [root]);
+  }, [root, store, confirmDiscard, screenId]);
 }
 
-/** The screen directly above the tabs, for marking the selected row of a list. */
-export function useOpenDetail(): { name: string; params?: Record<string, unknown> } | undefined {
-  const root = use(NavigationContainerRefContext)!;
-  const subscribeToState = useCallback((onChange: () => void) => root.addListener('state', onChange), [root]);
-  const json = useSyncExternalStore(subscribeToState, () =>
-    root.isReady() ? JSON.stringify(root.getRootState()?.routes[1]) : undefined,
+/** The route whose row a list marks as selected. */
+export function getOpenDetail(stack: DetailRoute[]): DetailRoute | undefined {
+  return stack.findLast(({ name }) => name === 'Conversation') ?? stack[0];
+}
+
+export function useOpenDetail(): DetailRoute | undefined {
+  const screenId = useScreenId();
+  return useStore(
+    useNavigationStore(),
+    useShallow(({ location }) => getOpenDetail(location.stacks[screenId as TabName] ?? getCurrentStack(location))),
   );
-  return useMemo(() => json && JSON.parse(json), [json]);
 }

@@ -1,16 +1,11 @@
-// Reports the left and right arrow keys, on desktop.
-import { useEffect } from 'react';
-import { Platform } from 'react-native';
+// Reports the left and right arrow keys while the caller's screen is visible, on desktop.
+import { useIsScreenVisible } from './useIsScreenVisible';
+import { useWindowEvent } from './useWindowEvent';
 
 const KEY_OFFSETS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 
 export function useArrowKeys(onMove: (offset: number) => void): void {
-  useEffect(() => {
-    if (Platform.OS !== 'web') return;
-    // Alt with an arrow key is the browser's Back or Forward.
-    const handleKey = ({ key, altKey }: KeyboardEvent): unknown =>
-      !altKey && KEY_OFFSETS[key] && onMove(KEY_OFFSETS[key]);
-    window.addEventListener('keydown', handleKey);
-    return () => window.removeEventListener('keydown', handleKey);
-  }, [onMove]);
+  const isVisible = useIsScreenVisible();
+  // Alt with an arrow key is the browser's Back or Forward.
+  useWindowEvent('keydown', ({ key, altKey }) => isVisible && !altKey && KEY_OFFSETS[key] && onMove(KEY_OFFSETS[key]));
 }

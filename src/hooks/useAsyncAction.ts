@@ -1,7 +1,9 @@
 // The pending state and the translated error of a form's submission.
 import { useRef, useState } from 'react';
 import { useAppTranslation } from '../context/TranslationContext';
+import { hasErrorReason } from '../domain/common/errors';
 import { getErrorText } from '../i18n/translator';
+import { useDeviceStatus } from './useDeviceStatus';
 
 export interface AsyncAction {
   isPending: boolean;
@@ -17,6 +19,12 @@ export function useAsyncAction(): AsyncAction {
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState<unknown>();
   const isRunningRef = useRef(false);
+  const isOnline = useDeviceStatus('isOnline');
+  const [wasOnline, setWasOnline] = useState(isOnline);
+  if (isOnline !== wasOnline) {
+    setWasOnline(isOnline);
+    if (isOnline && hasErrorReason(error, 'common.errors.offline')) setError(undefined);
+  }
 
   async function runAction(action: () => unknown): Promise<void> {
     if (isRunningRef.current) return;

@@ -4,12 +4,14 @@ import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import type { Chat } from '../domain/conversation/conversation';
 import type { MenuItem } from '../types/overlays';
+import { useAppNavigation } from './useAppNavigation';
 import { useOverlays } from './useOverlays';
 
 export function useChatMenuItems(): (chat: Chat) => MenuItem[] {
   const { t } = useAppTranslation();
   const { messaging, loadLocalState } = useAccountClient();
   const { requestConfirmation } = useOverlays();
+  const { closeConversation } = useAppNavigation();
   return useCallback(
     ({ id, isPinned, isMuted }) => [
       {
@@ -32,10 +34,13 @@ export function useChatMenuItems(): (chat: Chat) => MenuItem[] {
             body: t('chats.clearHistoryBody'),
             confirmLabel: t('common.delete'),
             icon: 'trash-outline',
-            onConfirm: () => loadLocalState().then(() => messaging.deleteChatLocally(id)),
+            onConfirm() {
+              closeConversation(id);
+              return loadLocalState().then(() => messaging.deleteChatLocally(id));
+            },
           }),
       },
     ],
-    [t, messaging, loadLocalState, requestConfirmation],
+    [t, messaging, loadLocalState, requestConfirmation, closeConversation],
   );
 }

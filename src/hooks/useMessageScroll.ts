@@ -1,10 +1,10 @@
 // Scrolling of a message list: staying at the newest message, loading older pages and marking visible messages read.
-import { useIsFocused } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import { useAccountClient } from '../context/AccountContext';
 import type { Message } from '../domain/message/message';
 import { useDeviceStatus } from './useDeviceStatus';
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 const END_TOLERANCE = 24;
 const SCROLLING_DRAW_DISTANCE = 400;
@@ -36,7 +36,7 @@ export function useMessageScroll<Item>(
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   // Opening at the end renders only the visible rows.
   const [drawDistance, setDrawDistance] = useState(startsAtEnd ? 0 : SCROLLING_DRAW_DISTANCE);
-  const isScreenFocused = useIsFocused();
+  const isScreenFocused = useIsScreenVisible();
   const isWindowFocused = useDeviceStatus('isFocused');
   const isOnline = useDeviceStatus('isOnline');
 

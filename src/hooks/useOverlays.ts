@@ -1,6 +1,7 @@
-// Opens menus, sheets, confirmation dialogs and toasts.
+// Opens menus, sheets, confirmation dialogs and toasts for the caller's screen.
 import { useMemo } from 'react';
 import { useOverlayStore } from '../context/AccountContext';
+import { useScreenId } from '../context/ScreenContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import { getErrorText } from '../i18n/translator';
 import type { ConfirmationRequest, MenuRequest, SheetRequest, ToastRequest } from '../types/overlays';
@@ -16,12 +17,13 @@ export interface Overlays {
 
 export function useOverlays(): Overlays {
   const store = useOverlayStore();
+  const screenId = useScreenId();
   const { t } = useAppTranslation();
   return useMemo(
     () => ({
-      openMenu: (menu) => store.setState({ menu }),
-      openSheet: (sheet) => store.setState({ sheet }),
-      requestConfirmation: (confirmation) => store.setState({ confirmation }),
+      openMenu: (menu) => store.openModal('menu', menu, screenId),
+      openSheet: (sheet) => store.openModal('sheet', sheet, screenId),
+      requestConfirmation: (confirmation) => store.openModal('confirmation', confirmation, screenId),
       showToast: (toast) => store.setState({ toast }),
       async runWithErrorToast(action) {
         try {
@@ -31,6 +33,6 @@ export function useOverlays(): Overlays {
         }
       },
     }),
-    [store, t],
+    [store, screenId, t],
   );
 }

@@ -9,6 +9,7 @@ import favorites from './locales/en/favorites.json';
 import groups from './locales/en/groups.json';
 import media from './locales/en/media.json';
 import messages from './locales/en/messages.json';
+import navigation from './locales/en/navigation.json';
 import notifications from './locales/en/notifications.json';
 import profile from './locales/en/profile.json';
 import search from './locales/en/search.json';
@@ -25,6 +26,7 @@ export const english = {
   groups,
   media,
   messages,
+  navigation,
   notifications,
   profile,
   search,

@@ -1,66 +1,68 @@
-// Runs the desktop app's keyboard shortcuts.
-import { useEffect, useEffectEvent } from 'react';
+// The desktop app's shortcuts that work on every screen.
 import { createLazyComponent } from '../components/common/createLazyComponent';
-import { findAppCommand, type AppCommand } from '../config/appShortcuts';
-import { useAccountClient } from '../context/AccountContext';
+import { handleListKey, SEARCH_FIELD_SELECTOR } from '../components/common/listKeyboard';
+import { findVisibleElements } from '../components/common/screenFocus';
+import { useAccountClient, useNavigationStore } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
-import { useAppNavigation, useOpenDetail } from '../hooks/useAppNavigation';
+import type { Chat } from '../domain/conversation/conversation';
+import { getCurrentStack, TAB_NAMES } from '../domain/navigation/appLocation';
+import { findTopModal, useAppCommands } from '../hooks/useAppCommands';
+import { getOpenDetail, useAppNavigation } from '../hooks/useAppNavigation';
 import { useOverlays } from '../hooks/useOverlays';
+import { useWindowEvent } from '../hooks/useWindowEvent';
 import { loadSettingsViews } from './routes/settingsRoutes';
 
 const ShortcutList = createLazyComponent(async () => (await loadSettingsViews()).ShortcutList);
 
-function focusSearchField(): void {
-  const fields = document.querySelectorAll<HTMLElement>('input[enterkeyhint=search]');
-  [...fields].find((field) => field.checkVisibility({ visibilityProperty: true }))?.focus();
+function selectSearchField(): void {
+  const [field] = findVisibleElements<HTMLInputElement>(SEARCH_FIELD_SELECTOR);
+  field?.focus();
+  field?.select();
 }
 
 export function KeyboardShortcuts(): null {
   const { t } = useAppTranslation();
   const { chatList } = useAccountClient().messaging;
-  const { openTab, openDetail } = useAppNavigation();
+  const store = useNavigationStore();
+  const { openTab, goBack } = useAppNavigation();
   const { openSheet } = useOverlays();
-  const openConversationId = useOpenDetail()?.params?.conversationId;
 
-  function openAdjacentChat(offset: number): void {
+  /** `openIndex` is -1 if no listed chat is open. */
+  function openListedChat(selectChat: (chats: Chat[], openIndex: number) => Chat | undefined): void {
     const { listedChats } = chatList.getState();
-    const index = listedChats.findIndex(({ id }) => id === openConversationId);
-    const chat = listedChats[index === -1 ? 0 : index + offset];
-    if (chat) openDetail('Conversation', { conversationId: chat.id });
+    const openId = getOpenDetail(getCurrentStack(store.getState().location))?.params?.conversationId;
+    const openIndex = listedChats.findIndex(({ id }) => id === openId);
+    const chat = selectChat(listedChats, openIndex);
+    if (chat) openTab('Chats', [{ name: 'Conversation', params: { conversationId: chat.id } }]);
   }
 
-  function runCommand(command: AppCommand): void {
-    switch (command) {
-      case 'help':
-        return openSheet({ title: t('settings.shortcuts.title'), renderContent: () => <ShortcutList /> });
-      case 'previousChat':
-        return openAdjacentChat(-1);
-      case 'nextChat':
-        return openAdjacentChat(1);
-      case 'search':
-        openTab('Chats');
-        return void requestAnimationFrame(focusSearchField);
-      default:
-        return openTab(command);
-    }
+  function openSearch(): void {
+    const { location, paneCount } = store.getState();
+    const stack = getCurrentStack(location);
+    if (location.tab === 'Chats' && (paneCount > 1 || stack.length === 0)) return selectSearchField();
+    if (paneCount === 1) openTab('Chats', []);
+    else openTab('Chats', stack[0]?.name === 'Conversation' ? stack : undefined);
+    requestAnimationFrame(selectSearchField);
   }
 
-  const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
-    const command = findAppCommand(event, navigator.userAgent);
-    if (!command || document.querySelector('[aria-modal]')) return;
-    event.preventDefault();
-    runCommand(command);
+  useAppCommands({
+    ...Object.fromEntries(TAB_NAMES.map((tab) => [tab, () => openTab(tab)])),
+    search: openSearch,
+    help: () => openSheet({ title: t('settings.shortcuts.title'), renderContent: () => <ShortcutList /> }),
+    previousChat: () => openListedChat((chats, index) => chats[Math.max(0, index - 1)]),
+    nextChat: () => openListedChat((chats, index) => chats[index + 1]),
+    nextUnreadChat: () =>
+      openListedChat((chats, index) =>
+        [...chats.slice(index + 1), ...chats].find(({ unreadCount }) => unreadCount > 0),
+      ),
   });
 
-  useEffect(() => {
-    const abortController = new AbortController();
-    // Captures, because react-native-web stops the key events of a text input from bubbling.
-    window.addEventListener('keydown', (event) => handleKeyDown(event), {
-      capture: true,
-      signal: abortController.signal,
-    });
-    return () => abortController.abort();
-  }, []);
+  useWindowEvent('keydown', handleListKey);
+  useWindowEvent('keydown', (event) => {
+    if (event.key !== 'Escape' || event.repeat || event.isComposing || findTopModal()) return;
+    // The focused control has the first claim on Escape.
+    setTimeout(() => event.defaultPrevented || (getCurrentStack(store.getState().location).length > 1 && goBack()));
+  });
 
   return null;
 }

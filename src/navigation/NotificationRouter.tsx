@@ -1,37 +1,38 @@
 // Tells the notification service what is on screen, shows its toasts, and opens the target of a notification.
-import { NavigationContainerRefContext } from '@react-navigation/native';
-import { use, useEffect } from 'react';
-import { useAccountClient, useOverlayStore } from '../context/AccountContext';
+import { useEffect } from 'react';
+import { useAccountClient, useNavigationStore, useOverlayStore } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { getVisibleConversationId, listVisibleScreenIds } from '../stores/navigationStore';
 import type { EventNotification } from '../types/notifications';
 import type { ToastRequest } from '../types/overlays';
-import type { ChatRouteParams } from '../types/routes';
 
 export function NotificationRouter(): null {
   const { t, i18n } = useAppTranslation();
   const { language } = i18n;
-  const { notifications } = useAccountClient();
+  const { notifications, calls } = useAccountClient();
   const overlayStore = useOverlayStore();
   const navigation = useAppNavigation();
-  const root = use(NavigationContainerRefContext)!;
+  const navigationStore = useNavigationStore();
 
   useEffect(() => {
     function reportView(): void {
-      const route = root.isReady() ? root.getCurrentRoute() : undefined;
-      const params = route?.name === 'Conversation' ? (route.params as ChatRouteParams['Conversation']) : undefined;
-      const isContactListOpen = route?.name === 'Contacts';
-      notifications.setView({ t, language, openConversationId: params?.conversationId, isContactListOpen });
+      const state = navigationStore.getState();
+      const isContactListOpen = listVisibleScreenIds(state).includes('Contacts');
+      notifications.setView({ t, language, openConversationId: getVisibleConversationId(state), isContactListOpen });
     }
     reportView();
-    return root.addListener('state', reportView);
-  }, [root, notifications, t, language]);
+    return navigationStore.subscribe(reportView);
+  }, [navigationStore, notifications, t, language]);
 
   useEffect(() => {
     let toastRequest: ToastRequest | undefined;
     function openTarget({ kind, conversationId }: EventNotification): void {
-      if (kind === 'contactRequest') navigation.openTab('Contacts');
-      else navigation.openDetail('Conversation', { conversationId });
+      const { call, controls } = calls.store.getState();
+      if (kind !== 'call' && call?.phase !== 'incoming') controls?.setMinimized(true);
+      if (kind === 'contactRequest')
+        navigation.openTab('Contacts', navigationStore.getState().paneCount > 1 ? undefined : []);
+      else navigation.openTab('Chats', [{ name: 'Conversation', params: { conversationId } }]);
     }
     return notifications.store.subscribe(({ toast, openedNotification }, previousState) => {
       if (openedNotification && openedNotification !== previousState.openedNotification) openTarget(openedNotification);
@@ -44,7 +45,7 @@ export function NotificationRouter(): null {
         overlayStore.setState({ toast: null });
       }
     });
-  }, [notifications, navigation, overlayStore]);
+  }, [notifications, calls, navigation, navigationStore, overlayStore]);
 
   return null;
 }

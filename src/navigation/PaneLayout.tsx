@@ -1,51 +1,82 @@
-// Lays the stack out as a list pane and a detail pane: side by side in the split view, otherwise one at a time.
-import type { PropsWithChildren, ReactNode } from 'react';
+// Lays the screens out as a list, a main pane and a side panel. They are siblings at every width, so a resize remounts none.
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { BrandMark } from '../components/common/BrandPanel';
 import { Pane } from '../components/common/Pane';
 import { useFocusRestoration } from '../components/common/screenFocus';
 import { LAYOUT } from '../config/designTokens';
+import { useNavigationStore } from '../context/AccountContext';
 import { usePalette } from '../context/PaletteContext';
-import { useIsSplitView } from '../hooks/useIsSplitView';
+import { getCurrentStack, getPlacement, getScreenId, listShownScreenIds } from '../domain/navigation/appLocation';
+import type { DetailRoute } from '../types/routes';
 
-export interface ScreenDescriptor {
-  route: { key: string };
+const LIST_WIDTH = LAYOUT.tabRailWidth + LAYOUT.listPaneWidth;
+
+interface ScreenDescriptor {
+  route: { name: string };
   render(): ReactNode;
 }
 
-function DetailPane(props: PropsWithChildren<{ isVisible: boolean }>): ReactNode {
-  useFocusRestoration(true);
+function DetailPane(props: ComponentProps<typeof Pane>): ReactNode {
+  useFocusRestoration();
   return <Pane {...props} />;
 }
 
-/** `stack` starts with the tabs. */
-export function PaneLayout({ stack }: { stack: ScreenDescriptor[] }): ReactNode {
-  const isSplitView = useIsSplitView();
-  const { divider } = usePalette();
-  const [tabs, ...details] = stack;
-  const hasDetail = details.length > 0;
+/** `descriptors` starts with the tabs. */
+export function PaneLayout({ descriptors: [tabs, ...details] }: { descriptors: ScreenDescriptor[] }): ReactNode {
+  const [location, paneCount] = useStore(
+    useNavigationStore(),
+    useShallow((state) => [state.location, state.paneCount] as const),
+  );
+  const { left, right } = useSafeAreaInsets();
+  const borderStyle = { borderColor: usePalette().divider };
+  const shownIds = listShownScreenIds(location, paneCount);
+
+  function renderDetail(route: DetailRoute, index: number, stack: DetailRoute[]): ReactNode {
+    // A conversation restores itself from stored state, so it does not stay mounted in another tab.
+    if (route.name === 'Conversation' && stack !== getCurrentStack(location)) return null;
+    const screenId = getScreenId(route);
+    const placement = getPlacement(stack, index, paneCount)!;
+    const hasPanel = placement === 'main' && getPlacement(stack, index + 1, paneCount) === 'panel';
+    return (
+      <DetailPane
+        key={screenId}
+        isVisible={shownIds.includes(screenId)}
+        style={[styles.pane, styles[placement], hasPanel && styles.besidePanel, borderStyle]}
+      >
+        {details.find((descriptor) => getScreenId(descriptor.route as DetailRoute) === screenId)?.render()}
+      </DetailPane>
+    );
+  }
+
   return (
-    <View role="main" style={styles.panes}>
+    <View role="main" style={[styles.panes, { marginLeft: left, marginRight: right }]}>
       <Pane
-        isVisible={isSplitView || !hasDetail}
-        style={isSplitView ? [styles.listPane, { borderRightColor: divider }] : undefined}
+        isVisible={shownIds.includes(location.tab)}
+        style={[styles.pane, paneCount > 1 ? styles.list : styles.window, borderStyle]}
       >
         {tabs!.render()}
       </Pane>
-      <Pane isVisible={isSplitView || hasDetail} style={isSplitView ? styles.detailPane : undefined}>
-        {isSplitView && !hasDetail && <BrandMark />}
-        {details.map((descriptor) => (
-          <DetailPane key={descriptor.route.key} isVisible={descriptor === details.at(-1)}>
-            {descriptor.render()}
-          </DetailPane>
-        ))}
-      </Pane>
+      {paneCount > 1 && shownIds.at(-1) === location.tab && (
+        <View style={[styles.pane, styles.main, styles.emptyMain]}>
+          <BrandMark />
+        </View>
+      )}
+      {Object.values(location.stacks).flatMap((stack) => stack.map(renderDetail))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row' },
-  listPane: { width: LAYOUT.tabRailWidth + LAYOUT.listPaneWidth, borderRightWidth: 1 },
-  detailPane: { flex: 1, justifyContent: 'center' },
+  panes: { flex: 1 },
+  pane: { position: 'absolute', top: 0, bottom: 0 },
+  window: { left: 0, right: 0 },
+  list: { left: 0, width: LIST_WIDTH, borderRightWidth: 1 },
+  main: { left: LIST_WIDTH, right: 0 },
+  emptyMain: { justifyContent: 'center' },
+  besidePanel: { right: LAYOUT.sidePanelWidth },
+  panel: { right: 0, width: LAYOUT.sidePanelWidth, borderLeftWidth: 1 },
 });

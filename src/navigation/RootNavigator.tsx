@@ -1,53 +1,81 @@
-// The signed-in app: the tabs, the screens above them, and the overlays beside the navigator.
+// The signed-in app: the tabs, the screens above them, and the call and overlays beside the navigator.
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { memo, useLayoutEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { CallOverlay } from '../components/calls/CallOverlay';
-import { LocalStateGate } from '../components/common/LocalStateGate';
-import { SkyBackground } from '../components/common/SkyBackground';
+import { FileDropTarget } from '../components/media/FileDropTarget';
 import { OverlayHost } from '../components/overlays/OverlayHost';
 import { UpdatePrompt } from '../components/settings/UpdatePrompt';
+import { useAccountClient, useNavigationStore } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
-import { useIsSplitView } from '../hooks/useIsSplitView';
+import { buildInitialState, readLocation } from '../domain/navigation/navigatorState';
+import { getPaneCount, HAS_PANES, subscribeToWindowSize } from '../hooks/useIsSplitView';
 import type { AppRouteParams, DetailRouteParams } from '../types/routes';
 import { KeyboardShortcuts } from './KeyboardShortcuts';
-import { DETAIL_ROUTES, LINKING_OPTIONS } from './linking';
+import { DETAIL_ROUTES } from './linking';
 import { NotificationRouter } from './NotificationRouter';
 import { PaneLayout } from './PaneLayout';
+import { ScreenFrame } from './ScreenFrame';
+import { readInitialLocation, SystemNavigation } from './SystemNavigation';
 import { TabNavigator } from './TabNavigator';
 import { WindowTitle } from './WindowTitle';
 
 const Stack = createNativeStackNavigator<AppRouteParams>();
 const NAVIGATION_THEME: Theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: 'transparent' } };
+/** From iOS 26, the default back swipe starts anywhere, and would take drags on a waveform or a zoomed image. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
+const ScreenStack = memo(function ScreenStack(): ReactNode {
+  return (
+    <Stack.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      layout={HAS_PANES ? ({ descriptors }) => <PaneLayout descriptors={Object.values(descriptors)} /> : undefined}
+      screenLayout={({ route, children }) => <ScreenFrame route={route}>{children}</ScreenFrame>}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {Object.entries(DETAIL_ROUTES).map(([name, { component }]) => (
+        <Stack.Screen key={name} name={name as keyof DetailRouteParams} component={component as ComponentType} />
+      ))}
+    </Stack.Navigator>
+  );
+});
 
 export function RootNavigator(): ReactNode {
   const { t } = useAppTranslation();
-  const hasPanes = useIsSplitView() || Platform.OS === 'web';
+  const { calls, deviceId } = useAccountClient();
+  const store = useNavigationStore();
+  const [isReady, setIsReady] = useState(false);
+  const [initialState] = useState(() => {
+    const location = readInitialLocation(deviceId);
+    // Before the first render of the screens, which read the store.
+    store.setState({ location, paneCount: getPaneCount() });
+    return buildInitialState(location);
+  });
+
+  useLayoutEffect(() => subscribeToWindowSize(() => store.setState({ paneCount: getPaneCount() })), [store]);
+  useLayoutEffect(
+    () => calls.store.subscribe(({ call }) => store.setState({ isCallFullScreen: call?.isMinimized === false })),
+    [calls, store],
+  );
+
   return (
-    <NavigationContainer theme={NAVIGATION_THEME} linking={LINKING_OPTIONS} documentTitle={{ enabled: false }}>
-      <UpdatePrompt />
-      <Stack.Navigator
-        screenOptions={{ headerShown: false }}
-        layout={({ state, descriptors, children }) =>
-          hasPanes ? <PaneLayout stack={state.routes.map(({ key }) => descriptors[key]!)} /> : <>{children}</>
-        }
-        screenLayout={({ route, children }) => {
-          const screen = route.name === 'Tabs' ? children : <LocalStateGate>{children}</LocalStateGate>;
-          // A native transition shows two screens at once, so each needs its own background.
-          return hasPanes ? screen : <SkyBackground>{screen}</SkyBackground>;
-        }}
-      >
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        {Object.entries(DETAIL_ROUTES).map(([name, { component }]) => (
-          <Stack.Screen key={name} name={name as keyof DetailRouteParams} component={component as ComponentType} />
-        ))}
-      </Stack.Navigator>
+    <NavigationContainer
+      theme={NAVIGATION_THEME}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+      onStateChange={(state) => state && store.setState({ location: readLocation(state) })}
+    >
+      <OverlayHost call={<CallOverlay />}>
+        <UpdatePrompt />
+        <ScreenStack />
+      </OverlayHost>
       <WindowTitle appName={t('common.appName')} />
       <NotificationRouter />
-      {Platform.OS === 'web' && <KeyboardShortcuts />}
-      <CallOverlay />
-      <OverlayHost />
+      <KeyboardShortcuts />
+      <FileDropTarget />
+      {/* Mounted last, so that its back handler runs before the container's. */}
+      {isReady && <SystemNavigation />}
     </NavigationContainer>
   );
 }

@@ -13,12 +13,14 @@ import { useAccountClient } from '../context/AccountContext';
 import { usePalette } from '../context/PaletteContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import { getContactRelation } from '../domain/account/contactLinks';
+import { useAppNavigation } from '../hooks/useAppNavigation';
 import type { TabName } from '../types/routes';
 
 const TAB_ICONS = { Chats: 'chatbubble', Contacts: 'people', Favorites: 'bookmark', Me: 'person-circle' } as const;
 
-export function TabBar({ state, navigation, insets, isRail }: BottomTabBarProps & { isRail: boolean }): ReactNode {
+export function TabBar({ state, insets, isRail }: BottomTabBarProps & { isRail: boolean }): ReactNode {
   const { t } = useAppTranslation();
+  const { openTab } = useAppNavigation();
   const { messaging, contacts, userId } = useAccountClient();
   const badgeCounts: Partial<Record<TabName, number>> = {
     Chats: useStore(messaging.chatList, (list) => list.unreadCount),
@@ -28,7 +30,7 @@ export function TabBar({ state, navigation, insets, isRail }: BottomTabBarProps 
     ),
   };
   const placement = isRail
-    ? [styles.rail, { marginTop: insets.top + LAYOUT.listGutter, marginLeft: insets.left + 10 }]
+    ? [styles.rail, { marginTop: insets.top + LAYOUT.listGutter, marginLeft: 10 }]
     : [styles.pill, { marginBottom: Math.max(insets.bottom, 10) + 4 }];
 
   return (
@@ -43,7 +45,7 @@ export function TabBar({ state, navigation, insets, isRail }: BottomTabBarProps 
             role="tab"
             aria-label={t(`common.tabs.${name}`)}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => openTab(name)}
             style={[styles.tab, !isRail && styles.pillTab]}
           >
             <View style={styles.tile}>

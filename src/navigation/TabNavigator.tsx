@@ -5,6 +5,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { createLazyComponent } from '../components/common/createLazyComponent';
 import { LocalStateGate } from '../components/common/LocalStateGate';
 import { Pane } from '../components/common/Pane';
+import { ScreenIdContext } from '../context/ScreenContext';
 import { useIsSplitView } from '../hooks/useIsSplitView';
 import { ChatListScreen } from '../screens/ChatListScreen';
 import type { TabRouteParams } from '../types/routes';
@@ -26,13 +27,15 @@ export function TabNavigator(): ReactNode {
   const isRail = useIsSplitView();
   return (
     <Tab.Navigator
-      backBehavior="history"
+      backBehavior="none"
       detachInactiveScreens={false}
       tabBar={(props) => <TabBar {...props} isRail={isRail} />}
       screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
       screenLayout={({ route, children }) => (
         <TabPane routeKey={route.key}>
-          {route.name === 'Chats' ? children : <LocalStateGate>{children}</LocalStateGate>}
+          <ScreenIdContext value={route.name}>
+            {route.name === 'Chats' ? children : <LocalStateGate>{children}</LocalStateGate>}
+          </ScreenIdContext>
         </TabPane>
       )}
     >

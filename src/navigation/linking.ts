@@ -1,6 +1,8 @@
-// The screens above the tabs, and the URL of every screen.
-import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import type { AppRouteParams, DetailRouteParams, DetailRoutes } from '../types/routes';
+// The screens above the tabs, and the URL of every location.
+import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { mapValues } from 'es-toolkit/object';
+import { getCurrentStack, PREFERRED_PLACEMENTS, ROOT_LOCATION, selectStack } from '../domain/navigation/appLocation';
+import type { AppLocation, DetailRoute, DetailRouteParams, DetailRoutes, TabName } from '../types/routes';
 import { CHAT_ROUTES } from './routes/chatRoutes';
 import { FAVORITE_ROUTES } from './routes/favoriteRoutes';
 import { MEDIA_ROUTES } from './routes/mediaRoutes';
@@ -13,20 +15,22 @@ export const DETAIL_ROUTES: DetailRoutes<keyof DetailRouteParams> = {
   ...SETTINGS_ROUTES,
 };
 
-export const LINKING_OPTIONS: LinkingOptions<AppRouteParams> = {
-  prefixes: ['tern://'],
-  config: {
-    screens: {
-      Tabs: { screens: { Chats: '', Contacts: 'contacts', Favorites: 'favorites', Me: 'me' } },
-      ...Object.fromEntries(Object.entries(DETAIL_ROUTES).map(([name, { path }]) => [name, path])),
-    },
-  },
-  // Puts the tab that a screen belongs to underneath it.
-  getStateFromPath(path, options) {
-    const state = getStateFromPath(path, options);
-    const route = state?.routes[0];
-    if (!route || route.name === 'Tabs') return state;
-    const { tab } = DETAIL_ROUTES[route.name as keyof DetailRouteParams];
-    return { index: 1, routes: [{ name: 'Tabs', state: { routes: [{ name: tab }] } }, route] };
-  },
-};
+const TAB_PATHS: Record<TabName, string> = { Chats: '', Contacts: 'contacts', Favorites: 'favorites', Me: 'me' };
+const PATH_CONFIG = { screens: { ...TAB_PATHS, ...mapValues(DETAIL_ROUTES, ({ path }) => path) } };
+
+/** The path of the top screen. */
+export function formatPath(location: AppLocation): string {
+  return getPathFromState({ routes: [getCurrentStack(location).at(-1) ?? { name: location.tab }] }, PATH_CONFIG);
+}
+
+/** Opens a screen in the tab that it belongs to, and a part of a chat above that chat. */
+export function parsePath(path: string): AppLocation | undefined {
+  const match = getStateFromPath(path, PATH_CONFIG)?.routes[0];
+  if (!match) return undefined;
+  if (match.name in TAB_PATHS) return selectStack(ROOT_LOCATION, match.name as TabName, []);
+  const { name, params } = match as DetailRoute;
+  const stack: DetailRoute[] = [{ name, params }];
+  const conversationId = PREFERRED_PLACEMENTS[name] && params?.conversationId;
+  if (conversationId) stack.unshift({ name: 'Conversation', params: { conversationId } });
+  return selectStack(ROOT_LOCATION, DETAIL_ROUTES[name].tab, stack);
+}

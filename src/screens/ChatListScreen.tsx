@@ -1,5 +1,6 @@
 // The Chats tab.
-import { createContext, use, useState, type ComponentProps, type PropsWithChildren, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { ChatRow } from '../components/chats/ChatRow';
 import { ActionButton } from '../components/common/ActionButton';
@@ -7,13 +8,17 @@ import { createLazyComponent } from '../components/common/createLazyComponent';
 import { EmptyState, LoadingState } from '../components/common/EmptyState';
 import { LocalStateGate } from '../components/common/LocalStateGate';
 import { RowList } from '../components/common/RowList';
+import { focusTopScreen } from '../components/common/screenFocus';
 import { SearchField } from '../components/common/SearchField';
 import { TabScreenLayout } from '../components/common/TabScreenLayout';
-import { useAccountClient } from '../context/AccountContext';
+import { FileDropZone } from '../components/media/FileDropZone';
+import { useAccountClient, useNavigationStore } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
-import { useAppNavigation, useOpenDetail } from '../hooks/useAppNavigation';
+import type { Chat } from '../domain/conversation/conversation';
+import { getOpenDetail, useAppNavigation } from '../hooks/useAppNavigation';
 import { useChatMenuItems } from '../hooks/useChatMenuItems';
 import { useDeviceStatus } from '../hooks/useDeviceStatus';
+import type { NavigationState } from '../stores/navigationStore';
 
 const GlobalSearchResults = createLazyComponent(async () => (await import('./ChatSearchScreen')).GlobalSearchResults);
 
@@ -33,15 +38,27 @@ function EmptyChatList(): ReactNode {
   );
 }
 
-/** Opening a chat renders two rows through this context, and not the list with its layout passes. */
-const SelectedIdContext = createContext<unknown>(undefined);
+const selectOpenChatId = ({ location }: NavigationState): string | undefined =>
+  getOpenDetail(location.stacks.Chats)?.params?.conversationId;
 
-function SelectedIdProvider({ children }: PropsWithChildren): ReactNode {
-  return <SelectedIdContext value={useOpenDetail()?.params?.conversationId}>{children}</SelectedIdContext>;
+/** Opening a chat renders two rows, and not the list with its layout passes. */
+function SelectableChatRow(props: Omit<ComponentProps<typeof ChatRow>, 'isSelected'>): ReactNode {
+  const isSelected = useStore(useNavigationStore(), (state) => selectOpenChatId(state) === props.chat.id);
+  return (
+    <FileDropZone conversationId={props.chat.id}>
+      <ChatRow {...props} isSelected={isSelected} />
+    </FileDropZone>
+  );
 }
 
-function SelectableChatRow(props: Omit<ComponentProps<typeof ChatRow>, 'isSelected'>): ReactNode {
-  return <ChatRow {...props} isSelected={use(SelectedIdContext) === props.chat.id} />;
+/** Scrolls by the shortest distance that shows the whole row. */
+function revealChatRow(list: FlashListRef<Chat>, conversationId: string | undefined): void {
+  const index = list.props.data!.findIndex(({ id }) => id === conversationId);
+  const row = index < 0 ? undefined : list.getLayout(index);
+  if (!row) return;
+  const offset = list.getAbsoluteLastScrollOffset();
+  const isBelow = row.y + row.height > offset + list.getWindowSize().height;
+  if (isBelow || row.y < offset) void list.scrollToIndex({ index, viewPosition: isBelow ? 1 : 0 });
 }
 
 function ChatRows(): ReactNode {
@@ -49,17 +66,27 @@ function ChatRows(): ReactNode {
   const chats = useStore(chatList, (state) => state.listedChats);
   const hasSynced = useStore(chatList, (state) => state.hasSynced);
   const getMenuItems = useChatMenuItems();
+  const navigationStore = useNavigationStore();
+  const listRef = useRef<FlashListRef<Chat>>(null);
+  useEffect(
+    () =>
+      navigationStore.subscribe((state, previousState) => {
+        const openId = selectOpenChatId(state);
+        if (listRef.current && state.paneCount > 1 && openId !== selectOpenChatId(previousState))
+          revealChatRow(listRef.current, openId);
+      }),
+    [navigationStore],
+  );
 
   if (chats.length === 0) return hasSynced ? <EmptyChatList /> : <FirstSyncStatus />;
   return (
-    <SelectedIdProvider>
-      <RowList
-        data={chats}
-        keyExtractor={(chat) => chat.id}
-        ListFooterComponent={hasSynced ? undefined : FirstSyncStatus}
-        renderItem={({ item }) => <SelectableChatRow chat={item} getMenuItems={getMenuItems} />}
-      />
-    </SelectedIdProvider>
+    <RowList
+      ref={listRef}
+      data={chats}
+      keyExtractor={(chat) => chat.id}
+      ListFooterComponent={hasSynced ? undefined : FirstSyncStatus}
+      renderItem={({ item }) => <SelectableChatRow chat={item} getMenuItems={getMenuItems} />}
+    />
   );
 }
 
@@ -74,6 +101,7 @@ export function ChatListScreen(): ReactNode {
         label={t('common.search')}
         value={query}
         onChangeText={setQuery}
+        onEscape={focusTopScreen}
         onFocus={() => setIsFieldFocused(true)}
         onBlur={() => setIsFieldFocused(false)}
       />

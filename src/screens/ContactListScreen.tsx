@@ -1,6 +1,7 @@
-// The Contacts tab: handle search, requests and accepted contacts.
+// The Contacts tab: handle search, requests, accepted contacts and groups.
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { ActionButton } from '../components/common/ActionButton';
 import { EmptyState, LoadingState } from '../components/common/EmptyState';
 import { RowFrame, RowList } from '../components/common/RowList';
@@ -8,26 +9,41 @@ import { SearchField } from '../components/common/SearchField';
 import { SectionLabel } from '../components/common/SectionLabel';
 import { TabScreenLayout } from '../components/common/TabScreenLayout';
 import { ContactRow } from '../components/contacts/ContactRow';
+import { GroupRow } from '../components/contacts/GroupRow';
 import { HandleSearchStatus } from '../components/contacts/HandleSearchStatus';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import { filterProfiles } from '../domain/account/contactLinks';
 import type { PublicProfile } from '../domain/account/user';
+import type { Chat } from '../domain/conversation/conversation';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useContactEntries } from '../hooks/useContactEntries';
 import { useHandleSearch } from '../hooks/useHandleSearch';
+import { foldSearchText } from '../utils/text';
 
 /** A string is a section label. */
-type ListItem = string | PublicProfile;
+type ListItem = string | PublicProfile | Chat;
+
+function ListRow({ item }: { item: ListItem }): ReactNode {
+  if (typeof item === 'string') return <SectionLabel text={item} />;
+  return 'handle' in item ? <ContactRow profile={item} /> : <GroupRow chat={item} />;
+}
 
 export function ContactListScreen(): ReactNode {
-  const { t } = useAppTranslation();
-  const { profile, contacts } = useAccountClient();
+  const { t, i18n } = useAppTranslation();
+  const { profile, contacts, messaging } = useAccountClient();
   const ownHandle = useStore(profile.store, (state) => state.user!.handle);
   const hasSynced = useStore(contacts.links.syncStatus, (status) => status.hasSynced);
   const { openDetail } = useAppNavigation();
   const [query, setQuery] = useState('');
   const entries = useContactEntries();
+  const groups = useStore(
+    messaging.chatList,
+    useShallow(({ chats }) => [...chats.values()].filter(({ kind, isMember }) => kind === 'group' && isMember)),
+  );
+  const matchingGroups = groups
+    .filter(({ title }) => foldSearchText(title).includes(foldSearchText(query.trim())))
+    .sort((left, right) => left.title.localeCompare(right.title, i18n.language));
   const search = useHandleSearch(query);
   const foundProfile = search.status === 'done' ? search.profile : null;
 
@@ -44,6 +60,7 @@ export function ContactListScreen(): ReactNode {
       query ? t('common.tabs.Contacts') : t('contacts.contactCount', { count: entries.contact.length }),
       entries.contact,
     ),
+    ...(matchingGroups.length > 0 ? [t('navigation.groupsSection'), ...matchingGroups] : []),
   ];
 
   function renderEmptyList(): ReactNode {
@@ -72,7 +89,7 @@ export function ContactListScreen(): ReactNode {
           getItemType={(item) => typeof item}
           renderItem={({ item }) => (
             <RowFrame>
-              {typeof item === 'string' ? <SectionLabel text={item} /> : <ContactRow profile={item} />}
+              <ListRow item={item} />
             </RowFrame>
           )}
         />

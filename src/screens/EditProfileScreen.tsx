@@ -5,14 +5,15 @@ import { ScrollColumn } from '../components/common/ScrollColumn';
 import { ProfileForm } from '../components/profile/ProfileForm';
 import { LAYOUT } from '../config/designTokens';
 import { useAppTranslation } from '../context/TranslationContext';
-import type { ScreenProps } from '../types/routes';
+import { useAppNavigation } from '../hooks/useAppNavigation';
 
-export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactNode {
+export function EditProfileScreen(): ReactNode {
   const { t } = useAppTranslation();
+  const { finishScreen } = useAppNavigation();
   return (
     <DetailScreenLayout title={t('profile.editTitle')}>
       <ScrollColumn contentContainerStyle={{ padding: LAYOUT.formGutter }}>
-        <ProfileForm onSaved={() => navigation.isFocused() && navigation.goBack()} />
+        <ProfileForm onSaved={finishScreen} />
       </ScrollColumn>
     </DetailScreenLayout>
   );

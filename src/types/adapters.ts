@@ -33,8 +33,12 @@ export interface DeviceStatus {
 
 /** Grants one window at a time the use of the local store. */
 export interface InstanceLock {
-  requestLock(onChange: (isHeld: boolean) => void): void;
-  stealLock(): void;
+  /** A handover waits for `onChange(false)`, which must store everything. */
+  requestLock(onChange: (isHeld: boolean) => Promise<void>): void;
+  takeOverLock(): Promise<void>;
+  /** Until `signal` aborts, `hasUnsavedWorkElsewhere` is true in the other windows. */
+  reportUnsavedWork(signal: AbortSignal): void;
+  hasUnsavedWorkElsewhere(): Promise<boolean>;
 }
 
 export interface AppShellState {

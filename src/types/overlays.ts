@@ -25,6 +25,8 @@ export interface MenuRequest {
 
 export interface SheetRequest {
   title: string;
+  /** Files that are dropped or pasted while it is open go to its chat. */
+  acceptsFiles?: boolean;
   renderContent(closeSheet: () => void): ReactNode;
 }
 
@@ -37,6 +39,14 @@ export interface ConfirmationRequest {
   isDestructive?: boolean;
   /** An error or a rejection is shown in a toast. */
   onConfirm(): unknown;
+}
+
+export interface UnsavedWork {
+  screenId: string;
+  prompt: Pick<ConfirmationRequest, 'title' | 'body' | 'confirmLabel'>;
+  /** Other work survives a change of tab, because its screen stays mounted. */
+  isLostOnTabChange: boolean;
+  onDiscard(): void;
 }
 
 export interface ToastRequest {

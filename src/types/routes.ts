@@ -40,6 +40,21 @@ export type DetailRouteParams = ChatRouteParams &
   FavoriteRouteParams;
 export type AppRouteParams = DetailRouteParams & { Tabs: NavigatorScreenParams<TabRouteParams> | undefined };
 
+export interface DetailRoute {
+  name: keyof DetailRouteParams;
+  params?: { conversationId?: string; favoriteId?: string; [name: string]: unknown };
+}
+
+export interface AppLocation {
+  tab: TabName;
+  /** The screens above each tab's list, from the bottom. */
+  stacks: Record<TabName, DetailRoute[]>;
+}
+
+export type PaneCount = 1 | 2 | 3;
+/** `main` is beside the list, `panel` is beside a conversation, and `window` covers everything. */
+export type Placement = 'main' | 'panel' | 'window';
+
 export type ScreenProps<Name extends keyof AppRouteParams> = NativeStackScreenProps<AppRouteParams, Name>;
 
 /** Screens above the tabs. `tab` is the list beside the screen when its URL is opened directly. */

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { buildNote, seedFavorite } from '../../dev/seed/favoriteRecords';
 import { HISTORY_PAGE_SIZE } from '../../src/services/messaging/messageHistory';
 import {
+  closeScreen,
   getButton,
   getChatRow,
   getMessageRow,
@@ -64,7 +65,7 @@ test('search finds chats, messages and notes, loads older history and works offl
   await searchField.fill('渋');
   await getResults(page).click();
   await expect(getMessageRow(page, '渋谷')).toBeInViewport();
-  await getButton(page, 'Back').click();
+  await closeScreen(page);
   await searchField.fill('');
 
   await getChatRow(page, 'Bob Tanaka').click();
@@ -75,7 +76,7 @@ test('search finds chats, messages and notes, loads older history and works offl
   await getTextbox(page, 'Search this chat').fill('会議');
   await getResults(page).click();
   await expect(getMessageRow(page, '渋谷')).toBeInViewport();
-  await getButton(page, 'Back').click();
+  if (test.info().project.name === 'phone') await closeScreen(page);
   await expect(getTextbox(page, 'Search this chat')).toHaveValue('会議');
 });
 

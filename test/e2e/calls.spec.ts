@@ -36,12 +36,12 @@ const expectSilence = (page) => expect.poll(() => measureAudioEnergy(page), POLL
 test('carries audio both ways through mute, minimize and an ICE restart', async ({ openDevice }) => {
   const { alice, pages, alicePage, bobPage, conversationId } = await openCallPair(openDevice);
 
-  await test.step('rings without taking keys typed in the composer', async () => {
+  await test.step('rings while typed keys stay in the draft', async () => {
     await openDirectChat(bobPage, alice.displayName);
     await getTextbox(bobPage, 'Message').fill('Draft');
     await getButton(alicePage, 'Call').click();
     await Promise.all([expectPhase(alicePage, 'Ringing'), expectPhase(bobPage, 'Incoming voice call')]);
-    for (const key of ['Space', 'Enter', 'Escape']) await bobPage.keyboard.press(key);
+    for (const key of ['Space', 'Enter', 'Escape', 'x']) await bobPage.keyboard.press(key);
     await Promise.all(pages.map(expectAccessible));
   });
 
@@ -94,7 +94,8 @@ test('carries audio both ways through mute, minimize and an ICE restart', async 
     await expect(page.getByTestId('call-record')).toHaveText(/Voice call0:(?!00)\d\d/);
     expect(await listMicrophoneStates(page)).toEqual(['ended']);
   }
-  await expect(getTextbox(bobPage, 'Message')).toHaveValue('Draft');
+  await expect(getTextbox(bobPage, 'Message')).toHaveValue('Draft x');
+  await expect(getTextbox(bobPage, 'Message')).toBeFocused();
   const [call] = await listCalls(conversationId);
   await expect.poll(() => listCallSignals(call.id)).toEqual([]);
 });

@@ -1,6 +1,14 @@
 import { createContactPair, database, readDocument, seedMessage } from '../support/accounts';
 import { Timestamp } from 'firebase-admin/firestore';
-import { chooseMenuItem, getButton, getChatRow, getMessageRow, getTextbox, openDirectChat } from '../support/browser';
+import {
+  chooseMenuItem,
+  closeScreen,
+  getButton,
+  getChatRow,
+  getMessageRow,
+  getTextbox,
+  openDirectChat,
+} from '../support/browser';
 import { expect, test } from './fixtures';
 
 async function backdateMemberships(conversationId) {
@@ -135,10 +143,11 @@ test('a closed chat reads nothing, and opens at its unread divider', async ({ op
   await expect(page).toHaveTitle('(2) Tern');
   await chatRow.click();
   await expect(divider).toBeInViewport();
+  await expect(page).toHaveTitle('(1) Tern');
   await getButton(page, 'Jump to newest').click();
   await expect(page).toHaveTitle('Tern');
 
-  await getButton(page, 'Back').click();
+  await closeScreen(page);
   await expect(chatRow).toBeFocused();
   await page.keyboard.press('Enter');
   await expect(composer).toBeFocused();
@@ -148,11 +157,11 @@ test('a closed chat reads nothing, and opens at its unread divider', async ({ op
   await messageList.hover();
   await page.mouse.wheel(0, -600);
   await expect(getButton(page, 'Jump to newest')).toBeVisible();
-  await getButton(page, 'Back').click();
+  await closeScreen(page);
   await chatRow.click();
   await expect(getMessageRow(page, 'second')).toBeInViewport();
 
-  await getButton(page, 'Back').click();
+  await closeScreen(page);
   await seedMessage(conversationId, bob, 'third');
   await expect(page).toHaveTitle('(1) Tern');
   await chatRow.click();
@@ -160,7 +169,7 @@ test('a closed chat reads nothing, and opens at its unread divider', async ({ op
   await expect(page).toHaveTitle('Tern');
 
   await composer.fill('draft');
-  await getButton(page, 'Back').click();
+  await closeScreen(page);
   await chooseMenuItem(chatRow, 'Delete locally');
   await getButton(page, 'Delete').click();
   await openDirectChat(page, bob.displayName);

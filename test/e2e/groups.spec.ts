@@ -1,6 +1,7 @@
 import { createAccount, createContactPair, seedContactLink, seedMessage } from '../support/accounts';
 import {
   chooseMenuItem,
+  closeScreen,
   getButton,
   getChatRow,
   getMessageRow,
@@ -61,7 +62,7 @@ test('an owner creates, renames, extends and leaves a group @phone', async ({ op
   ]) {
     await expect(bobPage.getByTestId('system-message').filter({ hasText: text })).toBeVisible();
   }
-  await getButton(page, 'Back').click();
+  await closeScreen(page);
   await expect(getMessageRow(page, 'Saturday?')).toBeVisible();
   await expect(getTextbox(page, 'Message')).toHaveCount(0);
 });
@@ -73,7 +74,7 @@ test('a blocked sender sees "Cannot deliver." and can retry after the unblock', 
   await page.getByRole('button', { name: 'Contact Info' }).click();
   await getButton(page, 'Block').click();
   await confirmDialog(page, 'Block');
-  await getButton(page, 'Unblock').waitFor();
+  await getButton(page, 'Unblock').last().waitFor();
   await sendText(bobPage, 'hello?');
   await expect(getMessageRow(bobPage, 'hello?')).toContainText('Cannot deliver.');
 

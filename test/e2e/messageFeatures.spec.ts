@@ -2,6 +2,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { createGroup, database, seedMessage } from '../support/accounts';
 import {
   chooseMenuItem,
+  closeScreen,
   getButton,
   getChatRow,
   getMessageRow,
@@ -46,7 +47,7 @@ async function clearHistory(page) {
   await page.getByRole('button', { name: /(Contact|Group) Info$/ }).click();
   await getButton(page, 'Clear chat history').click();
   await getButton(page, 'Clear').click();
-  await getButton(page, 'Back').click();
+  await closeScreen(page);
   await expect(page.getByTestId('message-row')).toHaveCount(0);
 }
 
@@ -168,7 +169,7 @@ test('a voice message is cancelled, recorded offline, played and sought @service
   await getButton(alicePage, 'Cancel').click();
   await getButton(alicePage, 'Record voice message').click();
   await expect(getButton(alicePage, 'Send')).toBeEnabled();
-  for (const goBack of [() => getButton(alicePage, 'Back').click(), () => alicePage.evaluate(() => history.back())]) {
+  for (const goBack of [() => closeScreen(alicePage), () => alicePage.evaluate(() => history.back())]) {
     await goBack();
     await expect(alicePage.getByText('Discard this recording?')).toBeVisible();
     await alicePage.keyboard.press('Escape');

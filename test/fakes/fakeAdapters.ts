@@ -1,6 +1,7 @@
 // Every adapter except the backend, in memory.
 import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
+import { createInstanceLock } from '../../src/services/platform/instanceLock';
 import { createFakeCallAdapters } from './fakeCallAdapters';
 import { createFakeMediaAdapters } from './fakeMediaAdapters';
 import { createFakeNotificationAdapters } from './fakeNotificationAdapters';
@@ -13,7 +14,7 @@ export function createFakeAdapters() {
     ...createFakeNotificationAdapters(),
     keyValueStore: createMemoryKeyValueStore(),
     deviceStatus: createStore(() => ({ isOnline: true, isForeground: true, isFocused: true })),
-    instanceLock: { requestLock: (onChange) => onChange(true), stealLock: () => undefined },
+    instanceLock: createInstanceLock(),
     describeDevice: async () => ({ name: 'Test device', platform: 'desktop' as const }),
     generateId: () => randomUUID(),
     getDeviceTime: () => Date.now(),

@@ -1,8 +1,12 @@
 // Native module mocks for the iOS and Android presets.
+import { Dimensions } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import './callModuleMocks';
 import './commonSetup';
 import './mediaModuleMocks';
+
+const PHONE_SIZE = { width: 430, height: 932, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));

@@ -100,7 +100,6 @@ export async function renderApp(
   { isSignedIn = true, adapters: adapterOverrides = {} } = {},
 ) {
   const instanceLock = {
-    stealLock: () => undefined,
     requestLock(onChange) {
       releaseLock = () => onChange(false);
       onChange(true);

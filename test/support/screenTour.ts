@@ -15,7 +15,16 @@ import {
   seedContactLink,
   seedMessage,
 } from './accounts';
-import { chooseMenuItem, getButton, getChatRow, getMessageRow, getTextbox, openTab, requestCode } from './browser';
+import {
+  chooseMenuItem,
+  getButton,
+  getChatRow,
+  getMessageRow,
+  getScreens,
+  getTextbox,
+  openTab,
+  requestCode,
+} from './browser';
 import { getFavoriteRow } from './noteActions';
 
 async function seedAccountContent(handle) {
@@ -47,8 +56,7 @@ export async function walkScreens(page, inspectScreen) {
   async function openScreen(name, locator = getHeading(name)) {
     await page.getByRole('button', { name: new RegExp(`${name}$`) }).press('Enter');
     await inspectWhenVisible(name, locator);
-    const screen = getButton(page, 'Back').locator('xpath=ancestor::*[@tabindex="-1"]/..');
-    await expect(screen.or(dialog).locator(':focus'), `Focus inside ${name}`).toBeVisible();
+    await expect(getScreens(page).last().or(dialog).locator(':focus'), `Focus inside ${name}`).toBeVisible();
   }
   async function closeDialog() {
     await page.keyboard.press('Escape');

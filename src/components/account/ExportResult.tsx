@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { deliverArchive, type ExportArchive, type ExportGap } from '../../services/export/accountExport';
 import type { FileExporter, MediaDevice } from '../../types/media';
 import { ActionButton } from '../common/ActionButton';
 import { ErrorText } from '../common/ErrorText';
 import { GlassCard } from '../common/GlassCard';
 import { InlineBanner } from '../common/InlineBanner';
-import { useIsPaneVisible } from '../common/Pane';
 import { useInitialFocus } from '../common/screenFocus';
 import { ThemedText } from '../common/ThemedText';
 
@@ -25,7 +25,7 @@ export function ExportResult({ archive, exporters: { save, share } }: ExportResu
   const { t } = useAppTranslation();
   const client = useAccountClient();
   const { runAction, errorText } = useAsyncAction();
-  const saveButtonRef = useInitialFocus(useIsPaneVisible());
+  const saveButtonRef = useInitialFocus(useIsScreenVisible());
   const runExporter = (exportFile: FileExporter): Promise<void> =>
     runAction(() => deliverArchive(client, archive, exportFile));
 

@@ -1,6 +1,7 @@
 // Starts a call from a conversation's header (`icon`) or from Contact Info (`row`).
 import type { ReactNode } from 'react';
 import { useAppTranslation } from '../../context/TranslationContext';
+import { useAppCommands } from '../../hooks/useAppCommands';
 import { useCallStarter } from '../../hooks/useCallStarter';
 import { useChat } from '../../hooks/useChat';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
@@ -40,6 +41,8 @@ export function CallButton({ conversationId, variant = 'icon' }: CallButtonProps
       ),
     });
   }
+
+  useAppCommands(variant === 'icon' ? { call: handlePress } : {});
 
   const props = { icon: 'call-outline', label: t('calls.call'), onPress: handlePress } as const;
   if (variant === 'row') return <SettingsRow {...props} description={offlineNotice} />;

@@ -31,6 +31,7 @@ export function CallControlButton({
   const toggleProps = { [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: isOn };
   return (
     <PressableSurface
+      absorbsDoubleTap={variant !== 'control'}
       aria-label={label}
       {...toggleProps}
       {...props}

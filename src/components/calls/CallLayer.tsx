@@ -1,11 +1,15 @@
 // Chooses the call's view, and opens the conversation when a call ends on the full screen.
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useNavigationStore } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOverlays } from '../../hooks/useOverlays';
+import { useUnsavedWork } from '../../hooks/useUnsavedWork';
 import { retainForegroundService } from '../../services/platform/foregroundService';
+import { getVisibleConversationId } from '../../stores/navigationStore';
+import { useFocusRestoration } from '../common/screenFocus';
 import type { CallViewProps } from './callViewProps';
 import { IncomingCallPrompt } from './IncomingCallPrompt';
 import { MinimizedCallCard } from './MinimizedCallCard';
@@ -14,7 +18,8 @@ import { OngoingCallView } from './OngoingCallView';
 export function CallLayer(props: CallViewProps): ReactNode {
   const { phase, isMinimized, conversationId, peer, summary, isEndedByUser } = props.call;
   const { t } = useAppTranslation();
-  const { openDetail } = useAppNavigation();
+  const { pushDetail } = useAppNavigation();
+  const navigationStore = useNavigationStore();
   const { showToast } = useOverlays();
   // Held here because the prompt is unmounted while its request is in flight.
   const acceptance = useAsyncAction();
@@ -24,10 +29,14 @@ export function CallLayer(props: CallViewProps): ReactNode {
       ? t(`calls.endReasons.${summary.outcome}`, { name: peer.displayName })
       : undefined;
 
+  const handleCallEnd = useEffectEvent(() => {
+    if (isMinimized) return endReason && showToast({ title: endReason, icon: 'call' });
+    const coveredId = getVisibleConversationId({ ...navigationStore.getState(), isCallFullScreen: false });
+    if (coveredId !== conversationId) pushDetail('Conversation', { conversationId });
+  });
   useEffect(() => {
-    if (hasEnded && !isMinimized) openDetail('Conversation', { conversationId });
-    else if (endReason) showToast({ title: endReason, icon: 'call' });
-  }, [hasEnded, isMinimized, endReason, conversationId, openDetail, showToast]);
+    if (hasEnded) handleCallEnd();
+  }, [hasEnded]);
 
   // A ringing phone needs the service too, or it would not learn in the background that the caller has hung up.
   const usesMicrophone = phase !== 'incoming';
@@ -35,10 +44,12 @@ export function CallLayer(props: CallViewProps): ReactNode {
     if (hasEnded) return;
     return retainForegroundService({ title: t('calls.title'), description: t('calls.restore'), usesMicrophone });
   }, [hasEnded, usesMicrophone, t]);
+  useUnsavedWork(usesMicrophone && !hasEnded);
+  useFocusRestoration();
 
   if (isMinimized) return <MinimizedCallCard {...props} />;
   return (
-    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.layer]}>
+    <View style={StyleSheet.absoluteFill}>
       {phase === 'incoming' ? (
         <IncomingCallPrompt {...props} acceptance={acceptance} />
       ) : (
@@ -47,6 +58,3 @@ export function CallLayer(props: CallViewProps): ReactNode {
     </View>
   );
 }
-
-// On phones, covers a menu or a sheet that was open when the call arrived.
-const styles = StyleSheet.create({ layer: { zIndex: 1 } });

@@ -2,11 +2,19 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../../context/AccountContext';
+import { ScreenIdContext } from '../../context/ScreenContext';
+import { CALL_SCREEN_ID } from '../../domain/navigation/appLocation';
 import { createLazyComponent } from '../common/createLazyComponent';
 
 const CallLayer = createLazyComponent(async () => (await import('./CallLayer')).CallLayer);
 
 export function CallOverlay(): ReactNode {
   const state = useStore(useAccountClient().calls.store);
-  return state.call && <CallLayer key={state.call.id} {...state} />;
+  return (
+    state.call && (
+      <ScreenIdContext value={CALL_SCREEN_ID}>
+        <CallLayer key={state.call.id} {...state} />
+      </ScreenIdContext>
+    )
+  );
 }

@@ -42,37 +42,42 @@ export function CallScreenLayout({
   const { phase, peer } = call;
   const isIncoming = phase === 'incoming';
   return (
-    <ModalLayer label={t('calls.callWith', { name: peer.displayName })} onClose={onClose}>
+    <ModalLayer isUnsolicited label={t('calls.callWith', { name: peer.displayName })} onClose={onClose}>
       <StatusBar style="light" />
       <GradientView colors={isIncoming ? CALL_COLORS.incomingBackground : background} style={styles.fill}>
-        {/* Takes the initial focus, so that a key typed as the call arrives does not press a control. */}
-        <View tabIndex={-1} style={[styles.fill, styles.focusTarget, !isIncoming && styles.scrim]}>
+        <View style={[styles.fill, !isIncoming && styles.scrim]}>
           <View style={[styles.header, !isIncoming && styles.bar, { paddingTop: top + 8, paddingLeft: left + 8 }]}>
             {header}
           </View>
           <ScrollView contentContainerStyle={[styles.content, isShortWindow && styles.compactContent]}>
             <CallAvatar profile={peer} isPulsing={isIncoming || phase === 'ringing'} />
-            <ThemedText role="heading" variant="display" tone="inverse" style={styles.text}>
-              {peer.displayName}
-            </ThemedText>
-            <ThemedText testID="call-phase" aria-live="polite" tone="inverse" style={styles.text}>
-              {t(`calls.phases.${phase}`)}
-            </ThemedText>
-            <View style={[styles.details, isShortWindow && styles.compactDetails]}>
-              {timerText && (
-                <ThemedText role="timer" variant="header" tone="inverse" style={styles.timer}>
-                  {timerText}
-                </ThemedText>
-              )}
-              {notice && (
-                <ThemedText role="alert" tone="inverse" style={styles.text}>
-                  {notice}
-                </ThemedText>
-              )}
+            <View style={styles.status}>
+              <ThemedText role="heading" variant="display" tone="inverse" style={styles.text}>
+                {peer.displayName}
+              </ThemedText>
+              <ThemedText testID="call-phase" aria-live="polite" tone="inverse" style={styles.text}>
+                {t(`calls.phases.${phase}`)}
+              </ThemedText>
+              <View style={[styles.details, isShortWindow && styles.compactDetails]}>
+                {timerText && (
+                  <ThemedText role="timer" variant="header" tone="inverse" style={styles.timer}>
+                    {timerText}
+                  </ThemedText>
+                )}
+                {notice && (
+                  <ThemedText role="alert" tone="inverse" style={styles.text}>
+                    {notice}
+                  </ThemedText>
+                )}
+              </View>
             </View>
           </ScrollView>
           <View
-            style={[styles.controls, !isIncoming && styles.bar, { paddingBottom: bottom + (isIncoming ? 44 : 20) }]}
+            style={[
+              styles.controls,
+              !isIncoming && styles.bar,
+              { paddingBottom: bottom + (isIncoming && !isShortWindow ? 44 : 20) },
+            ]}
           >
             {children}
           </View>
@@ -85,12 +90,12 @@ export function CallScreenLayout({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  focusTarget: { outlineStyle: 'solid', outlineWidth: 0 },
   scrim: { backgroundColor: CALL_COLORS.scrim },
   bar: { backgroundColor: CALL_COLORS.bar },
   header: { flexDirection: 'row', alignItems: 'center', gap: 6, padding: 8 },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 4, padding: LAYOUT.formGutter },
-  compactContent: { paddingVertical: 6 },
+  compactContent: { flexDirection: 'row', gap: 20, paddingVertical: 6 },
+  status: { maxWidth: '100%', flexShrink: 1, alignItems: 'center', gap: 4 },
   text: { maxWidth: '100%', textAlign: 'center' },
   details: { minHeight: 80, maxWidth: 340, alignItems: 'center', gap: 4 },
   compactDetails: { minHeight: 26 },

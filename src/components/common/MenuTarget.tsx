@@ -9,6 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useOverlayStore } from '../../context/AccountContext';
+import { useScreenId } from '../../context/ScreenContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { MenuItem } from '../../types/overlays';
 import { IconButton } from './IconButton';
@@ -29,12 +30,13 @@ interface MenuTargetProps {
 
 /** Returns a handler that opens the menu at the pointer or, for a key press, at the control. */
 export function useMenuHandler(getItems: () => MenuItem[]): MenuHandler {
-  const overlayStore = useOverlayStore();
+  const { openModal } = useOverlayStore();
+  const screenId = useScreenId();
   return (event) => {
     event.preventDefault();
     const { pageX, pageY } = event.nativeEvent;
     const openMenuAt = (x: number, y: number): void =>
-      overlayStore.setState({ menu: { items: getItems(), anchor: { x, y } } });
+      openModal('menu', { items: getItems(), anchor: { x, y } }, screenId);
     if (Platform.OS === 'web' ? pageX || pageY : pageX !== undefined) openMenuAt(pageX, pageY);
     else
       (event.target as unknown as View).measureInWindow((x, y, width, height) =>
@@ -51,6 +53,8 @@ function HoverButton(props: { style: StyleProp<ViewStyle>; onPress: MenuHandler 
       icon="ellipsis-horizontal"
       iconSize={16}
       label={t('common.moreActions')}
+      // The right arrow key reaches it, so that its list stays one Tab stop.
+      tabIndex={-1}
       onPress={props.onPress}
       style={[{ position: 'absolute', width: 32, height: 32 }, props.style]}
     />

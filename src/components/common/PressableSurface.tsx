@@ -1,11 +1,22 @@
 // A button with hover, pressed and disabled feedback.
 import type { KeyboardEvent, ReactNode, Ref } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
+import { isStraySecondTap, recordFirstTap } from './doubleTap';
 
 export interface PressableSurfaceProps extends Omit<PressableProps, 'style'> {
   ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
+  /** For a button whose press puts another control in its position, which then ignores the second tap. */
+  absorbsDoubleTap?: boolean;
 }
 
 /** react-native-web activates only the `button` role with the space bar. */
@@ -17,13 +28,21 @@ const SPACE_KEY_PROPS = {
   },
 };
 
-export function PressableSurface({ style, ...props }: PressableSurfaceProps): ReactNode {
+export function PressableSurface({ style, absorbsDoubleTap, onPress, ...props }: PressableSurfaceProps): ReactNode {
   const { hoverFill } = usePalette();
+
+  function handlePress(event: GestureResponderEvent): void {
+    if (isStraySecondTap(event, props['aria-label'])) return;
+    if (absorbsDoubleTap) recordFirstTap(event, props['aria-label']);
+    onPress?.(event);
+  }
+
   return (
     <Pressable
       role="button"
       {...(props.role && props.role !== 'button' && SPACE_KEY_PROPS)}
       {...props}
+      onPress={handlePress}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         hovered && { backgroundColor: hoverFill },
         style,

@@ -1,12 +1,11 @@
 // An avatar beside a name and a line of detail: the content of every row that shows a person.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PublicProfile } from '../../domain/account/user';
-import { ProfileAvatar } from './ProfileAvatar';
+import { ProfileAvatar, type AvatarSubject } from './ProfileAvatar';
 import { ThemedText } from './ThemedText';
 
 interface ProfileSummaryProps {
-  profile: PublicProfile;
+  profile: AvatarSubject & { handle?: string };
   /** Follows the handle. */
   detail?: string;
   avatarSize?: number;
@@ -22,8 +21,7 @@ export function ProfileSummary({ profile, detail, avatarSize = 44, children }: P
           {profile.displayName}
         </ThemedText>
         <ThemedText variant="detail" tone="secondary" numberOfLines={2}>
-          @{profile.handle}
-          {detail && ` · ${detail}`}
+          {[profile.handle && `@${profile.handle}`, detail].filter(Boolean).join(' · ')}
         </ThemedText>
       </View>
       {children}

@@ -1,9 +1,10 @@
 // A virtualized list of cards with the list gutter, centered in wide panes.
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LAYOUT } from '../../config/designTokens';
 import { ListCell } from './ListCell';
+import { ROW_LIST_PROPS } from './listKeyboard';
 
 /** Without this, a row that moves to the top would be inserted above the viewport. */
 const NO_POSITION_ANCHOR = { disabled: true };
@@ -16,7 +17,7 @@ export function RowFrame({ children }: PropsWithChildren): ReactNode {
   return <View style={styles.frame}>{children}</View>;
 }
 
-export function RowList<T>(props: FlashListProps<T>): ReactNode {
+export function RowList<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> }): ReactNode {
   // The first frame has only the visible rows.
   const [drawDistance, setDrawDistance] = useState(0);
   return (
@@ -27,6 +28,7 @@ export function RowList<T>(props: FlashListProps<T>): ReactNode {
       overrideProps={FIRST_DRAW_OPTIONS}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_POSITION_ANCHOR}
+      {...ROW_LIST_PROPS}
       {...props}
     />
   );

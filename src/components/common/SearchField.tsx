@@ -1,6 +1,6 @@
 // The search pill.
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInputKeyPressEvent } from 'react-native';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { IconButton } from './IconButton';
@@ -9,9 +9,11 @@ import { InputBox, type InputBoxProps } from './InputBox';
 interface SearchFieldProps extends InputBoxProps {
   value: string;
   onChangeText(text: string): void;
+  /** Called after Escape has cleared the field. */
+  onEscape?(): void;
 }
 
-export function SearchField({ boxStyle, ...props }: SearchFieldProps): ReactNode {
+export function SearchField({ boxStyle, onEscape, ...props }: SearchFieldProps): ReactNode {
   const { t } = useAppTranslation();
   const clearButton = (
     <IconButton
@@ -22,6 +24,15 @@ export function SearchField({ boxStyle, ...props }: SearchFieldProps): ReactNode
       onPress={() => props.onChangeText('')}
     />
   );
+
+  function handleKeyPress(event: TextInputKeyPressEvent): void {
+    const { key, isComposing } = event.nativeEvent as unknown as KeyboardEvent;
+    if (key !== 'Escape' || isComposing || !(props.value || onEscape)) return;
+    event.preventDefault();
+    props.onChangeText('');
+    onEscape?.();
+  }
+
   return (
     <InputBox
       icon="search-outline"
@@ -30,6 +41,7 @@ export function SearchField({ boxStyle, ...props }: SearchFieldProps): ReactNode
       autoCorrect={false}
       autoComplete="off"
       enterKeyHint="search"
+      onKeyPress={handleKeyPress}
       trailing={props.value !== '' && clearButton}
       {...props}
       boxStyle={[styles.box, boxStyle]}

@@ -1,11 +1,11 @@
 // The frame of a tab's screen: large title, actions and status banners.
-import { useNavigationState } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LAYOUT } from '../../config/designTokens';
-import { useIsPaneVisible } from './Pane';
-import { recoverFocus } from './screenFocus';
+import { useScreenId } from '../../context/ScreenContext';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { focusTopScreen, isFocusLost, SCREEN_PROPS } from './screenFocus';
 import { StatusBanners } from './StatusBanners';
 import { ThemedText } from './ThemedText';
 
@@ -18,15 +18,16 @@ export function TabScreenLayout({
   actions?: ReactNode;
   children: ReactNode;
 }): ReactNode {
-  const isVisible = useIsPaneVisible();
-  const headerRef = useRef<View>(null);
-  const hasSwitchedTabs = useNavigationState(({ history = [] }) => history.length > 1);
+  const isVisible = useIsScreenVisible();
+  // At start-up the focus stays on the document, so that the first Tab key reaches the tabs.
+  const isStartupRef = useRef(useScreenId() === 'Chats');
   useEffect(() => {
-    if (isVisible && hasSwitchedTabs) recoverFocus(headerRef.current);
-  }, [isVisible, hasSwitchedTabs]);
+    if (isVisible && !isStartupRef.current && isFocusLost()) focusTopScreen();
+    isStartupRef.current = false;
+  }, [isVisible]);
   return (
-    <View style={[styles.screen, { paddingTop: useSafeAreaInsets().top }]}>
-      <View ref={headerRef} tabIndex={-1} style={styles.header}>
+    <View {...SCREEN_PROPS} style={[styles.screen, { paddingTop: useSafeAreaInsets().top }]}>
+      <View tabIndex={-1} style={styles.header}>
         <ThemedText role="heading" variant="display" style={styles.title}>
           {title}
         </ThemedText>

@@ -3,6 +3,12 @@ import type { ReactNode, Ref } from 'react';
 import type { View, ViewProps } from 'react-native';
 import type { Gradient } from '../../config/designTokens';
 
+export interface CoverableLayerProps extends Pick<ViewProps, 'style' | 'children'> {
+  isCovered: boolean;
+  /** On desktop, a focused text field in the layer stays usable until it loses the focus. */
+  keepsTyping?: boolean;
+}
+
 export interface GradientViewProps extends ViewProps {
   colors: Gradient;
 }
@@ -14,6 +20,8 @@ export interface ListCellProps extends ViewProps {
 
 export interface ModalLayerProps {
   label: string;
+  /** The user did not open it and may be typing, so it focuses no control and leaves a text field focused. */
+  isUnsolicited?: boolean;
   /** Called for Escape and for the system's back action. */
   onClose(): void;
   children: ReactNode;

@@ -1,6 +1,19 @@
 // Moves the browser's focus into an opened screen and back to its opener. The hooks do nothing on phones.
-import { useEffect, useMemo, useRef, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import { Platform, type View } from 'react-native';
+
+/** For the outermost view of a screen, whose first child is its focusable header. */
+export const SCREEN_PROPS = { dataSet: { screen: true } };
+/** For the field that takes the focus instead of its screen's header. */
+export const MAIN_FIELD_PROPS = { dataSet: { mainField: true } };
+
+export function findVisibleElements<Match extends HTMLElement>(selector: string): Match[] {
+  return [...document.querySelectorAll<Match>(`${selector}:not([aria-hidden=true] *)`)];
+}
+
+function focusMainField(fallback: HTMLElement): void {
+  (fallback.parentElement!.querySelector<HTMLElement>('[data-main-field]') ?? fallback).focus({ preventScroll: true });
+}
 
 /** Returns a ref for a view with `tabIndex={-1}`, which takes the focus unless an element under its parent has it. */
 export function useInitialFocus(isVisible: boolean): RefObject<View | null> {
@@ -8,24 +21,37 @@ export function useInitialFocus(isVisible: boolean): RefObject<View | null> {
   useEffect(() => {
     if (Platform.OS !== 'web' || !isVisible) return;
     const target = targetRef.current as unknown as HTMLElement;
-    if (!target.parentElement!.contains(document.activeElement)) target.focus({ preventScroll: true });
+    if (!target.parentElement!.contains(document.activeElement)) focusMainField(target);
   }, [isVisible]);
   return targetRef;
 }
 
-function isFocusLost(): boolean {
+export function isFocusLost(): boolean {
+  if (Platform.OS !== 'web') return false;
   const { activeElement, body } = document;
-  return activeElement === body || Boolean(activeElement?.closest('[aria-hidden=true]'));
+  return activeElement === body || Boolean(activeElement?.closest('[aria-hidden=true], :disabled'));
 }
 
-/** Focuses `target` if the focused element has been removed or hidden. */
+export function focusTopScreen(): void {
+  if (Platform.OS !== 'web') return;
+  const header = findVisibleElements('[data-screen] > :first-child').at(-1);
+  if (header) focusMainField(header);
+}
+
+/** Focuses `target` if the focused element has been removed, hidden or disabled. */
 export function recoverFocus(target: View | Element | null): void {
-  if (Platform.OS === 'web' && isFocusLost()) (target as HTMLElement | null)?.focus({ preventScroll: true });
+  if (isFocusLost()) (target as HTMLElement | null)?.focus({ preventScroll: true });
 }
 
-/** When the screen closes, focuses the element that was active when it opened, unless another one has the focus. */
-export function useFocusRestoration(isOpen: boolean): void {
+/** On unmount, gives a lost focus to the element that was active at the mount or, failing that, to the top screen. */
+export function useFocusRestoration(): void {
   // Read during render, because a child takes the focus before this component's effects run.
-  const opener = useMemo(() => (Platform.OS === 'web' && isOpen ? document.activeElement : null), [isOpen]);
-  useEffect(() => () => recoverFocus(opener), [opener]);
+  const [opener] = useState(() => (Platform.OS === 'web' ? document.activeElement : null));
+  useEffect(
+    () => () => {
+      recoverFocus(opener);
+      if (isFocusLost()) focusTopScreen();
+    },
+    [opener],
+  );
 }

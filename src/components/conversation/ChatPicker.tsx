@@ -102,6 +102,7 @@ export function ChatPicker({ contents, onClose }: { contents: MessageContent[]; 
       <RowFrame>
         <SectionLabel text={t('groups.selectedCount', { count: selectedIds.length })} />
         <ActionButton
+          absorbsDoubleTap
           icon="send"
           label={t('chats.send')}
           disabled={selectedIds.length === 0}

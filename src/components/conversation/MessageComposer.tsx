@@ -1,17 +1,21 @@
 // The message field with its Attach, Record and Send buttons. The text and the reply target are kept as the chat's draft.
-import { memo, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type TextInput, type TextInputKeyPressEvent, type TextStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { CORNER_RADIUS } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { MESSAGE_BODY_LIMIT } from '../../domain/message/messageLimits';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useRememberedCaret } from '../../hooks/useRememberedCaret';
 import { validateText } from '../../utils/text';
 import { createLazyComponent } from '../common/createLazyComponent';
 import { IconButton } from '../common/IconButton';
 import { InlineBanner } from '../common/InlineBanner';
 import { InputBox } from '../common/InputBox';
 import { LengthCounter } from '../common/LengthCounter';
+import { scrollNearestList } from '../common/listKeyboard';
+import { MAIN_FIELD_PROPS } from '../common/screenFocus';
 import { AttachmentButton } from '../media/AttachmentButton';
 
 const DraftQuote = createLazyComponent(async () => (await import('./MessageQuote')).DraftQuote);
@@ -21,6 +25,8 @@ const LINE_HEIGHT = 22;
 const MAX_LINE_COUNT = 6;
 const VERTICAL_PADDING = 11;
 const IME_KEY_CODE = 229;
+/** In heights of the message list. */
+const PAGE_STEPS: Record<string, number> = { PageUp: -0.85, PageDown: 0.85 };
 /** An on-screen keyboard has no Shift+Enter, so there Enter adds a line. */
 const HAS_HARDWARE_KEYBOARD = Platform.OS === 'web' && !window.matchMedia('(pointer: coarse)').matches;
 
@@ -40,8 +46,12 @@ export const MessageComposer = memo(function MessageComposer({
     ({ records }) => records.get(conversationId)?.replyToMessageId,
   );
 
+  const isVisible = useIsScreenVisible();
+  const handleSelectionChange = useRememberedCaret(conversationId, inputRef, text.length);
+
+  const focusField = useEffectEvent(() => HAS_HARDWARE_KEYBOARD && isVisible && inputRef.current?.focus());
   useLayoutEffect(() => {
-    if (HAS_HARDWARE_KEYBOARD && !isRecorderOpen) inputRef.current?.focus();
+    if (!isRecorderOpen) focusField();
   }, [isRecorderOpen]);
   useEffect(() => {
     if (!replyTargetId) return;
@@ -64,12 +74,14 @@ export const MessageComposer = memo(function MessageComposer({
   }
 
   function handleKeyPress(event: TextInputKeyPressEvent): void {
-    const { key, shiftKey, isComposing, keyCode } = event.nativeEvent as unknown as KeyboardEvent;
+    const { key, shiftKey, isComposing, keyCode, target } = event.nativeEvent as unknown as KeyboardEvent;
     if (isComposing || keyCode === IME_KEY_CODE) return;
-    if (key === 'Escape') messaging.setReplyTarget(conversationId, undefined);
-    if (key !== 'Enter' || shiftKey) return;
+    if (key === 'Escape' && replyTargetId) messaging.setReplyTarget(conversationId, undefined);
+    else if (PAGE_STEPS[key]) scrollNearestList(target as Element, PAGE_STEPS[key]);
+    else if (key !== 'Enter' || shiftKey) return;
+    // The field keeps the focus under an incoming call, where the user cannot see what would be sent.
+    else if (isVisible) submitText();
     event.preventDefault();
-    submitText();
   }
 
   const quote = replyTargetId !== undefined && <DraftQuote conversationId={conversationId} messageId={replyTargetId} />;
@@ -94,16 +106,19 @@ export const MessageComposer = memo(function MessageComposer({
         <AttachmentButton conversationId={conversationId} />
         <InputBox
           ref={inputRef}
+          {...(HAS_HARDWARE_KEYBOARD && MAIN_FIELD_PROPS)}
           multiline
           label={t('chats.messageLabel')}
           placeholder={t('chats.messageLabel')}
           value={text}
           onChangeText={changeText}
+          onSelectionChange={handleSelectionChange}
           onKeyPress={HAS_HARDWARE_KEYBOARD ? handleKeyPress : undefined}
           boxStyle={styles.box}
           style={styles.input}
         />
         <IconButton
+          absorbsDoubleTap={text !== ''}
           variant="primary"
           icon={text ? 'send' : 'mic'}
           label={t(text ? 'chats.send' : 'messages.voice.record')}

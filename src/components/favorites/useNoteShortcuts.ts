@@ -1,8 +1,9 @@
 // The Note Editor's keyboard shortcuts on desktop.
-import { useEffect, useEffectEvent, type RefObject } from 'react';
-import { Platform, type View } from 'react-native';
+import { type RefObject } from 'react';
+import { type View } from 'react-native';
 import type { NoteFormat } from '../../domain/favorite/noteFormatting';
-import { useIsPaneVisible } from '../common/Pane';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useWindowEvent } from '../../hooks/useWindowEvent';
 
 export type NoteCommand = NoteFormat | 'indent' | 'outdent' | 'undo' | 'redo' | 'save' | 'togglePreview';
 
@@ -42,22 +43,14 @@ function findCommand({
 }
 
 export function useNoteShortcuts(editorRef: RefObject<View | null>, runCommand: (command: NoteCommand) => void): void {
-  const isVisible = useIsPaneVisible();
-  const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
+  const isVisible = useIsScreenVisible();
+  useWindowEvent('keydown', (event) => {
     const command = findCommand(event);
-    if (!command) return;
+    if (!command || !isVisible) return;
     const focusOwner = (event.target as Element).closest('input, textarea, [aria-modal]');
     if (focusOwner && !(editorRef.current as unknown as Element).contains(focusOwner)) return;
     event.preventDefault();
     event.stopPropagation();
     runCommand(command);
   });
-
-  useEffect(() => {
-    if (Platform.OS !== 'web' || !isVisible) return;
-    const forwardKeyDown = (event: KeyboardEvent): void => handleKeyDown(event);
-    // react-native-web stops the key events of a text input from bubbling.
-    window.addEventListener('keydown', forwardKeyDown, { capture: true });
-    return () => window.removeEventListener('keydown', forwardKeyDown, { capture: true });
-  }, [isVisible]);
 }

@@ -88,6 +88,7 @@ export function DroppedFileList({ droppedFiles, onSend, onEmpty }: DroppedFileLi
       <View style={styles.footer}>
         <ActionButton
           ref={sendButtonRef}
+          absorbsDoubleTap
           icon="send"
           label={t('chats.send')}
           onPress={() => onSend(files.map((file) => ({ ...file, kind: getFileKind(file) })))}

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import type { MediaLibrary } from '../../services/media/mediaLibrary';
-import type { MediaItem, NamedFile } from '../../types/media';
+import type { MediaItem } from '../../types/media';
 
 export interface StoredImageProps {
   uri: string;
@@ -30,8 +30,4 @@ export interface AttachmentViewProps {
 
 export interface LoadedAttachmentProps extends AttachmentViewProps {
   library: MediaLibrary;
-}
-
-export interface FileDropTargetProps {
-  onFiles(files: NamedFile[]): void;
 }

@@ -45,7 +45,7 @@ export function ContextMenu({ items, anchor, onClose }: MenuRequest & { onClose(
 
   return (
     <ModalLayer label={t('common.moreActions')} onClose={onClose}>
-      <Backdrop isDimmed={!useIsSplitView()} onPress={onClose} />
+      <Backdrop forwardsRightClick isDimmed={!useIsSplitView()} onPress={onClose} />
       <View
         {...keyboardProps}
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}

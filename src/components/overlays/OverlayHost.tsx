@@ -1,24 +1,54 @@
-// Renders the open sheet, menu, confirmation dialog and toast above the screens.
-import { useCallback, type ReactNode } from 'react';
+// Stacks the window's layers, from the bottom: screens, sheet, call, menu, confirmation dialog, toast.
+import { useCallback, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { useOverlayStore } from '../../context/AccountContext';
+import { useAccountClient, useNavigationStore, useOverlayStore } from '../../context/AccountContext';
+import { ScreenIdContext } from '../../context/ScreenContext';
+import { hasOpenModal } from '../../stores/overlayStore';
+import { Pane } from '../common/Pane';
 import { ConfirmDialog } from './ConfirmDialog';
 import { ContextMenu } from './ContextMenu';
+import { CoverableLayer } from './CoverableLayer';
 import { ModalSheet } from './ModalSheet';
 import { ToastCard } from './ToastCard';
 
-export function OverlayHost(): ReactNode {
+export function OverlayHost({ call, children }: PropsWithChildren<{ call?: ReactNode }>): ReactNode {
   const store = useOverlayStore();
-  const { sheet, menu, confirmation, toast } = useStore(store);
+  const state = useStore(store);
+  const { sheet, menu, confirmation, toast } = state;
+  const isCallFullScreen = useStore(useNavigationStore(), (navigation) => navigation.isCallFullScreen);
+  const isRinging = useStore(useAccountClient().calls.store, (calls) => calls.call?.phase === 'incoming');
   const closeToast = useCallback(() => store.setState({ toast: null }), [store]);
   return (
     <>
-      {sheet && (
-        <ModalSheet {...sheet} onClose={() => store.getState().sheet === sheet && store.setState({ sheet: null })} />
-      )}
+      <CoverableLayer
+        isCovered={isCallFullScreen || hasOpenModal(state)}
+        keepsTyping={isRinging}
+        style={styles.screens}
+      >
+        {children}
+      </CoverableLayer>
+      <CoverableLayer isCovered={Boolean(menu ?? confirmation)} style={styles.layer}>
+        {sheet && (
+          <Pane isVisible={!isCallFullScreen}>
+            <ScreenIdContext value={sheet.screenId}>
+              <ModalSheet
+                {...sheet}
+                onClose={() => store.getState().sheet === sheet && store.setState({ sheet: null })}
+              />
+            </ScreenIdContext>
+          </Pane>
+        )}
+        {call}
+      </CoverableLayer>
       {menu && <ContextMenu {...menu} onClose={() => store.setState({ menu: null })} />}
       {confirmation && <ConfirmDialog {...confirmation} onClose={() => store.setState({ confirmation: null })} />}
       {toast && <ToastCard toast={toast} onClose={closeToast} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});

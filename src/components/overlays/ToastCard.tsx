@@ -2,10 +2,11 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { BOX_SHADOW, CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
+import { useNavigationStore } from '../../context/AccountContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import { useIsSplitView } from '../../hooks/useIsSplitView';
 import type { ToastRequest } from '../../types/overlays';
 import { IconButton } from '../common/IconButton';
 import { IconCircle } from '../common/IconCircle';
@@ -20,6 +21,8 @@ export function ToastCard({ toast, onClose }: { toast: ToastRequest; onClose(): 
   const { t } = useAppTranslation();
   const palette = usePalette();
   const { title, body, isError, icon = isError ? 'alert' : 'checkmark', onPress } = toast;
+  const { top, left, right } = useSafeAreaInsets();
+  const isBesideList = useStore(useNavigationStore(), (state) => state.paneCount > 1 && !state.isCallFullScreen);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.title);
@@ -46,7 +49,13 @@ export function ToastCard({ toast, onClose }: { toast: ToastRequest; onClose(): 
     </>
   );
   return (
-    <View style={[styles.layer, useIsSplitView() && styles.splitViewLayer, { top: useSafeAreaInsets().top + 68 }]}>
+    <View
+      style={[
+        styles.layer,
+        isBesideList && styles.splitViewLayer,
+        { top: top + 68, marginLeft: left, marginRight: right },
+      ]}
+    >
       <SlideIn
         fromEdge="top"
         role="alert"

@@ -8,6 +8,7 @@ import { DISPLAY_NAME_LIMIT } from '../../domain/account/accountLimits';
 import { hasErrorReason } from '../../domain/common/errors';
 import { handleSchema } from '../../domain/common/inputSchemas';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useUnsavedWork } from '../../hooks/useUnsavedWork';
 import { validateText } from '../../utils/text';
 import { ActionButton } from '../common/ActionButton';
 import { ErrorText } from '../common/ErrorText';
@@ -38,6 +39,7 @@ export function ProfileForm({ onSaved }: { onSaved?(): void }): ReactNode {
   const handle = handleSchema.safeParse(handleInput).data;
   const isHandleTaken = hasErrorReason(error, 'profile.errors.handleTaken');
   const handleFormatError = hasSubmitted && !handle ? t('profile.errors.handleInvalid') : undefined;
+  useUnsavedWork(displayName !== user?.displayName || handle !== user.handle || newAvatarKey !== undefined);
 
   function submitProfile(): void {
     setHasSubmitted(true);

@@ -26,7 +26,7 @@ interface MessageResultProps {
 export function MessageResult({ message, foldedQuery, isSelected, isChatScoped }: MessageResultProps): ReactNode {
   const { id: messageId, conversationId, senderId } = message;
   const { t } = useAppTranslation();
-  const { openDetail, pushDetail } = useAppNavigation();
+  const { openMessage } = useAppNavigation();
   const isOwn = useAccountClient().userId === senderId;
   const chat = useChat(conversationId);
   const profiles = useMemberProfiles(conversationId);
@@ -36,20 +36,13 @@ export function MessageResult({ message, foldedQuery, isSelected, isChatScoped }
   const searchText = getMessageSearchText(message);
   const hasSenderPrefix = !isChatScoped && (isOwn || chat.kind === 'group');
 
-  function openMessage(): void {
-    if (!isChatScoped) return openDetail('Conversation', { conversationId, messageId });
-    // Back returns to the results, and the conversation underneath them closes, so it is never mounted twice.
-    openDetail('ChatSearch', { conversationId });
-    pushDetail('Conversation', { conversationId, messageId });
-  }
-
   return (
     <ResultCard
       leading={<ProfileAvatar profile={isChatScoped ? sender : getChatAvatarSubject(chat)} size={40} />}
       title={isChatScoped ? senderName : getChatTitle(chat, t)}
       timeMs={getMessageTime(message)}
       isSelected={isSelected}
-      onPress={openMessage}
+      onPress={() => openMessage(conversationId, messageId)}
     >
       {hasSenderPrefix && t('chats.senderPreview', { name: senderName, text: '' })}
       {message.attachment && <ThemedIcon name="attach" size={14} />}

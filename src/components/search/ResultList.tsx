@@ -1,7 +1,6 @@
 // The sections of one query's results.
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useOpenDetail } from '../../hooks/useAppNavigation';
 import { useChatMenuItems } from '../../hooks/useChatMenuItems';
@@ -9,8 +8,10 @@ import { getChatTitle } from '../../i18n/profileText';
 import { ChatRow } from '../chats/ChatRow';
 import { ListCell } from '../common/ListCell';
 import { ActionButton } from '../common/ActionButton';
+import { RESULT_LIST_PROPS } from '../common/listKeyboard';
 import { RowFrame } from '../common/RowList';
 import { SectionLabel } from '../common/SectionLabel';
+import { FileDropZone } from '../media/FileDropZone';
 import { FavoriteResult } from './FavoriteResult';
 import { HighlightedText } from './HighlightedText';
 import { MessageResult } from './MessageResult';
@@ -61,14 +62,14 @@ export function ResultList({ matches, foldedQuery, isChatScoped }: ResultListPro
         );
       case 'chat':
         return (
-          <View testID="search-result">
+          <FileDropZone conversationId={row.item.id} testID="search-result">
             <ChatRow
               chat={row.item}
               titleContent={<HighlightedText text={getChatTitle(row.item, t)} foldedQuery={foldedQuery} />}
               isSelected={row.item.id === openParams?.conversationId && !openParams.messageId}
               getMenuItems={getMenuItems}
             />
-          </View>
+          </FileDropZone>
         );
       case 'favorite':
         return (
@@ -93,6 +94,7 @@ export function ResultList({ matches, foldedQuery, isChatScoped }: ResultListPro
   return (
     <FlashList
       CellRendererComponent={ListCell}
+      {...RESULT_LIST_PROPS}
       ref={listRef}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

@@ -28,6 +28,10 @@ const SECTIONS = [
     shortcuts: [
       ['settings.shortcuts.previousChat', 'Alt ↑'],
       ['settings.shortcuts.nextChat', 'Alt ↓'],
+      ['navigation.nextUnreadChat', 'Alt Shift ↓'],
+      ['search.chatLabel', 'Ctrl F'],
+      ['calls.call', 'Ctrl Shift H'],
+      ['navigation.scrollMessages', 'PgUp PgDn'],
       ['chats.send', 'Enter'],
       ['settings.shortcuts.newLine', 'Shift Enter'],
     ],

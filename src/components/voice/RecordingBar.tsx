@@ -1,5 +1,4 @@
 // Replaces the composer while a voice message is recorded. Mounting it starts the recording.
-import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +10,9 @@ import { useAppTranslation } from '../../context/TranslationContext';
 import { hasErrorReason } from '../../domain/common/errors';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { buildMicrophonePrompt } from '../../hooks/useCallStarter';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useOverlays } from '../../hooks/useOverlays';
+import { useUnsavedWork } from '../../hooks/useUnsavedWork';
 import { getErrorText } from '../../i18n/translator';
 import {
   createRecordingSession,
@@ -41,8 +42,7 @@ interface RecordingBarProps {
 export function RecordingBar({ conversationId, onOpenChange }: RecordingBarProps): ReactNode {
   const { t } = useAppTranslation();
   const client = useAccountClient();
-  const navigation = useNavigation();
-  const isFocused = useIsFocused();
+  const isFocused = useIsScreenVisible();
   const { inputFill, inputBorder } = usePalette();
   const { requestConfirmation, showToast } = useOverlays();
   const { runAction, isPending, errorText } = useAsyncAction();
@@ -69,15 +69,12 @@ export function RecordingBar({ conversationId, onOpenChange }: RecordingBarProps
   useEffect(() => {
     if (!isFocused) session.stopCapture().catch(console.warn);
   }, [session, isFocused]);
-  usePreventRemove(canSend, ({ data }) =>
-    requestConfirmation({
-      title: t('messages.voice.discardTitle'),
-      body: t('messages.voice.discardBody'),
-      confirmLabel: t('messages.voice.discard'),
-      icon: 'trash-outline',
-      onConfirm: () => navigation.dispatch(data.action),
-    }),
-  );
+  useUnsavedWork(canSend, {
+    title: t('messages.voice.discardTitle'),
+    body: t('messages.voice.discardBody'),
+    isLostOnTabChange: true,
+    onDiscard: () => onOpenChange(false),
+  });
 
   return (
     <>
@@ -103,6 +100,7 @@ export function RecordingBar({ conversationId, onOpenChange }: RecordingBarProps
           </ThemedText>
         </View>
         <IconButton
+          absorbsDoubleTap
           variant="primary"
           icon="send"
           label={t('chats.send')}

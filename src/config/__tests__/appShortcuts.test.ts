@@ -10,6 +10,8 @@ test.each([
   ['AltGr+2', 'Windows', { key: '@', code: 'Digit2', ctrlKey: true, altKey: true }, undefined],
   ['the heading shortcut of notes', 'Linux', { key: '!', code: 'Digit1', ctrlKey: true, shiftKey: true }, undefined],
   ['Alt+Down', 'Linux', { key: 'ArrowDown', altKey: true }, 'nextChat'],
+  ['Alt+Shift+Down', 'Linux', { key: 'ArrowDown', altKey: true, shiftKey: true }, 'nextUnreadChat'],
+  ['Control+Shift+H', 'Linux', { key: 'H', code: 'KeyH', ctrlKey: true, shiftKey: true }, 'call'],
   ['Alt+Down during composition', 'Linux', { key: 'ArrowDown', altKey: true, isComposing: true }, undefined],
 ])('resolves %s on %s', (description, userAgent, keyPress, expectedCommand) => {
   expect(findAppCommand(keyPress, userAgent)).toBe(expectedCommand);

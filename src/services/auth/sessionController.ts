@@ -74,9 +74,9 @@ export function createSessionController(adapters: Adapters): SessionController {
     });
   }
 
-  adapters.instanceLock.requestLock((isHeld) => {
-    runTransition(() => (isHeld ? restoreSession() : replaceState({ status: 'openElsewhere' }))).catch(reportFailure);
-  });
+  adapters.instanceLock.requestLock((isHeld) =>
+    runTransition(() => (isHeld ? restoreSession() : replaceState({ status: 'openElsewhere' }))).catch(reportFailure),
+  );
 
   return {
     store,

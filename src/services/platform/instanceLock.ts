@@ -2,5 +2,10 @@
 import type { InstanceLock } from '../../types/adapters';
 
 export function createInstanceLock(): InstanceLock {
-  return { requestLock: (onChange) => onChange(true), stealLock: () => undefined };
+  return {
+    requestLock: (onChange) => void onChange(true),
+    takeOverLock: async () => undefined,
+    reportUnsavedWork: () => undefined,
+    hasUnsavedWorkElsewhere: async () => false,
+  };
 }

@@ -61,7 +61,7 @@ export async function startNotificationController(
     const isFirstReport = await notifier.claimEvent(notification.eventId);
     if (!isFirstReport || core.signal.aborted || events.isObsolete(notification)) return;
     if (deviceStatus.getState().isFocused) {
-      if (!isOnScreen(notification)) store.setState({ toast: notification });
+      if (store.getState().settings.isEnabled && !isOnScreen(notification)) store.setState({ toast: notification });
     } else if (canShowSystemNotifications(store.getState())) {
       await notifier.showNotification(notification);
     }

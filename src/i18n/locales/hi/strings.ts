@@ -9,6 +9,7 @@ import favorites from './favorites.json';
 import groups from './groups.json';
 import media from './media.json';
 import messages from './messages.json';
+import navigation from './navigation.json';
 import notifications from './notifications.json';
 import profile from './profile.json';
 import search from './search.json';
@@ -25,6 +26,7 @@ export default {
   groups,
   media,
   messages,
+  navigation,
   notifications,
   profile,
   search,
