@@ -34,8 +34,14 @@ export function NotificationRouter(): null {
         navigation.openTab('Contacts', navigationStore.getState().paneCount > 1 ? undefined : []);
       else navigation.openTab('Chats', [{ name: 'Conversation', params: { conversationId } }]);
     }
-    return notifications.store.subscribe(({ toast, openedNotification }, previousState) => {
-      if (openedNotification && openedNotification !== previousState.openedNotification) openTarget(openedNotification);
+    function openPendingTarget(): void {
+      const notification = notifications.takeOpenedNotification();
+      if (notification) openTarget(notification);
+    }
+    // On Android, the notification can be what mounted the interface of a running account.
+    openPendingTarget();
+    return notifications.store.subscribe(({ toast }, previousState) => {
+      openPendingTarget();
       if (toast === previousState.toast) return;
       if (toast) {
         const icon = toast.kind === 'message' ? 'chatbubble' : 'person-add';

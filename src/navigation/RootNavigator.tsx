@@ -71,7 +71,7 @@ export function RootNavigator(): ReactNode {
         <ScreenStack />
       </OverlayHost>
       <WindowTitle appName={t('common.appName')} />
-      <NotificationRouter />
+      {isReady && <NotificationRouter />}
       <KeyboardShortcuts />
       <FileDropTarget />
       {/* Mounted last, so that its back handler runs before the container's. */}

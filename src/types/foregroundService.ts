@@ -7,5 +7,5 @@ export interface ForegroundServiceRequest {
   usesMicrophone: boolean;
 }
 
-/** Keeps the app running in the background until the returned function is called. */
-export type RetainForegroundService = (request: ForegroundServiceRequest) => () => void;
+/** Keeps the app running in the background until it is called with `null`. */
+export type SetForegroundService = (request: ForegroundServiceRequest | null) => void;

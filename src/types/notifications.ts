@@ -1,6 +1,6 @@
 // Notifications, push messages and their adapters.
 import type { Unsubscribe } from './backend';
-import type { RetainForegroundService } from './foregroundService';
+import type { SetForegroundService } from './foregroundService';
 
 export interface EventNotification {
   kind: 'message' | 'call' | 'contactRequest';
@@ -64,7 +64,7 @@ export interface SystemNotifier {
   setBadgeCount(count: number): Promise<void>;
   onOpen(listener: (notification: EventNotification) => void): Unsubscribe;
   /** Absent on desktop. */
-  retainForegroundService?: RetainForegroundService;
+  setForegroundService?: SetForegroundService;
 }
 
 export interface NotificationAdapters {

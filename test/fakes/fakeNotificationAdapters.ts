@@ -10,6 +10,8 @@ export function createFakeNotificationAdapters(permission = 'granted') {
     badgeCount: 0,
     displayed: [],
     history: [],
+    serviceRequests: [],
+    setForegroundService: (request) => void notifier.serviceRequests.push(request),
     requiresUserGesture: true,
     getPermission: async () => notifier.permission,
     requestPermission: async () => void (notifier.permission = 'granted'),

@@ -7,7 +7,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useUnsavedWork } from '../../hooks/useUnsavedWork';
-import { retainForegroundService } from '../../services/platform/foregroundService';
 import { getVisibleConversationId } from '../../stores/navigationStore';
 import { useFocusRestoration } from '../common/screenFocus';
 import type { CallViewProps } from './callViewProps';
@@ -38,13 +37,7 @@ export function CallLayer(props: CallViewProps): ReactNode {
     if (hasEnded) handleCallEnd();
   }, [hasEnded]);
 
-  // A ringing phone needs the service too, or it would not learn in the background that the caller has hung up.
-  const usesMicrophone = phase !== 'incoming';
-  useEffect(() => {
-    if (hasEnded) return;
-    return retainForegroundService({ title: t('calls.title'), description: t('calls.restore'), usesMicrophone });
-  }, [hasEnded, usesMicrophone, t]);
-  useUnsavedWork(usesMicrophone && !hasEnded);
+  useUnsavedWork(phase !== 'incoming' && !hasEnded);
   useFocusRestoration();
 
   if (isMinimized) return <MinimizedCallCard {...props} />;

@@ -1,16 +1,15 @@
 // Android silences the microphone and pauses JavaScript timers in the background unless a foreground service runs.
-import { pull } from 'es-toolkit/array';
 import { AppState } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
-import type { ForegroundServiceRequest, RetainForegroundService } from '../../types/foregroundService';
+import type { ForegroundServiceRequest, SetForegroundService } from '../../types/foregroundService';
 import { createSerialQueue } from '../../utils/scheduling';
 
 /** A service that Android does not allow to start reports nothing. */
 const START_TIMEOUT_MS = 10_000;
 
 // A process has one service, so this state belongs to the module.
-const requests: ForegroundServiceRequest[] = [];
 const runSerially = createSerialQueue();
+let latestRequest: ForegroundServiceRequest | null = null;
 let startedRequest: ForegroundServiceRequest | undefined;
 
 /** Resolves once the task runs, which follows `startForeground`. Android ends an app that stops its service earlier. */
@@ -32,7 +31,7 @@ function startService({ title, description, usesMicrophone }: ForegroundServiceR
 }
 
 async function reconcileService(): Promise<void> {
-  const request = requests.find(({ usesMicrophone }) => usesMicrophone) ?? requests.at(-1);
+  const request = latestRequest;
   // Changing the type takes a restart, and Android refuses a start from the background.
   const shouldStart =
     request && AppState.currentState !== 'background' && request.usesMicrophone !== startedRequest?.usesMicrophone;
@@ -54,11 +53,7 @@ function scheduleReconcile(): void {
 
 AppState.addEventListener('change', (appState) => appState === 'active' && scheduleReconcile());
 
-export const retainForegroundService: RetainForegroundService = (request) => {
-  requests.push(request);
+export const setForegroundService: SetForegroundService = (request) => {
+  latestRequest = request;
   scheduleReconcile();
-  return () => {
-    pull(requests, [request]);
-    scheduleReconcile();
-  };
 };

@@ -1,14 +1,21 @@
-// "Stay connected": keeps the account's listeners running in the background, on Android.
+// Keeps the account running in Android's background: during a call, and with "Stay connected" on.
 import { shallow } from 'zustand/vanilla/shallow';
+import type { CallPhase } from '../../domain/call/call';
 import type { ReadonlyStore } from '../../types/adapters';
 import type { ForegroundServiceRequest } from '../../types/foregroundService';
 import type { SystemNotifier } from '../../types/notifications';
 import type { AccountCore } from '../account/accountCore';
+import type { CallService } from '../calls/callService';
 import { canShowSystemNotifications, type NotificationState } from './notificationState';
 
-function selectRequest(state: NotificationState): ForegroundServiceRequest | undefined {
-  if (!state.view || !state.settings.staysConnected || !canShowSystemNotifications(state)) return undefined;
+function selectRequest(state: NotificationState, callPhase: CallPhase = 'ended'): ForegroundServiceRequest | null {
+  if (!state.view) return null;
   const { t } = state.view;
+  // A ringing phone needs the service too, or it would not learn in the background that the caller has hung up.
+  if (callPhase !== 'ended') {
+    return { title: t('calls.title'), description: t('calls.restore'), usesMicrophone: callPhase !== 'incoming' };
+  }
+  if (!state.settings.staysConnected || !canShowSystemNotifications(state)) return null;
   return {
     title: t('notifications.stayConnected'),
     description: t('notifications.stayConnectedStatus'),
@@ -20,20 +27,18 @@ function selectRequest(state: NotificationState): ForegroundServiceRequest | und
 export function startBackgroundConnection(
   { addCleanup, signal }: AccountCore,
   store: ReadonlyStore<NotificationState>,
-  { retainForegroundService }: SystemNotifier,
+  calls: CallService,
+  { setForegroundService }: SystemNotifier,
 ): void {
-  if (!retainForegroundService || signal.aborted) return;
-  let activeRequest: ForegroundServiceRequest | undefined;
-  let releaseService: (() => void) | undefined;
+  if (!setForegroundService || signal.aborted) return;
+  let activeRequest: ForegroundServiceRequest | null = null;
 
-  const applyRequest = (request: ForegroundServiceRequest | undefined): void => {
-    if (shallow(request, activeRequest)) return;
-    releaseService?.();
-    activeRequest = request;
-    releaseService = request && retainForegroundService(request);
+  const updateService = (): void => {
+    const request = signal.aborted ? null : selectRequest(store.getState(), calls.store.getState().call?.phase);
+    if (!shallow(request, activeRequest)) setForegroundService((activeRequest = request));
   };
 
-  applyRequest(selectRequest(store.getState()));
-  addCleanup(store.subscribe((state) => applyRequest(selectRequest(state))));
-  addCleanup(() => applyRequest(undefined));
+  updateService();
+  for (const source of [store, calls.store]) addCleanup(source.subscribe(updateService));
+  addCleanup(updateService);
 }

@@ -125,6 +125,6 @@ export async function startNotificationController(
   core.addCleanup(notifier.onOpen((openedNotification) => store.setState({ openedNotification })));
   startPushRegistration(core, store, pushService).catch(logNotificationError);
   scheduleReconcile();
-  startBackgroundConnection(core, store, notifier);
+  startBackgroundConnection(core, store, sources.calls, notifier);
   return { enableNotifications, updateSettings };
 }

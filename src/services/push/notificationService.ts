@@ -9,6 +9,8 @@ import { logNotificationError, type NotificationState, type NotificationView } f
 export interface NotificationService extends AccountService, NotificationController {
   store: ReadonlyStore<NotificationState>;
   setView(view: NotificationView): void;
+  /** Removes `openedNotification` from the store and returns it. */
+  takeOpenedNotification(): NotificationState['openedNotification'];
 }
 
 /** Needs no connection and never rejects, so it cannot prevent a sign-out. */
@@ -45,6 +47,11 @@ export function createNotificationService(core: AccountCore, sources: EventSourc
   return {
     store,
     setView: (view) => store.setState({ view }),
+    takeOpenedNotification() {
+      const { openedNotification } = store.getState();
+      if (openedNotification) store.setState({ openedNotification: null });
+      return openedNotification;
+    },
     startSync() {
       const startController = (): void => void loadController().catch(logNotificationError);
       // Repeats a failed chunk download when the connection returns.

@@ -25,7 +25,7 @@ export interface NotificationState {
   view: NotificationView | null;
   /** The newest in-app notification, until it is obsolete. */
   toast: EventNotification | null;
-  /** The system notification that the user opened last. */
+  /** The system notification that the user opened, until the interface shows its target. */
   openedNotification: EventNotification | null;
 }
 

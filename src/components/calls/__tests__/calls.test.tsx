@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
-import BackgroundService from 'react-native-background-actions';
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { ALICE, BOB, CAROL, createTestServer, renderApp, SESSION } from '../../../../test/support/renderApp';
 import { applyCallAction, createCallRecord } from '../../../domain/call/callStateMachine';
 
@@ -36,7 +35,7 @@ async function openChat(seedChat = (server, chatId) => server.seedMessage(chatId
 }
 
 test('accepts a call, applies its controls and explains a media failure', async () => {
-  const { audio, receiveCall, pressButton } = await openChat();
+  const { adapters, audio, receiveCall, pressButton } = await openChat();
   await receiveCall();
   await pressButton('Accept');
   await screen.findByText('Connected');
@@ -44,15 +43,11 @@ test('accepts a call, applies its controls and explains a media failure', async 
   const [media] = audio.openedMedia;
   expect(media).toMatchObject({ isOpen: true, isMuted: true, outputId: 'loudspeaker' });
   expect(screen.getByRole('button', { name: 'Mute' })).toBeSelected();
-  const expectedServiceTypes = Platform.OS === 'android' ? ['remoteMessaging', 'microphone'] : [];
-  const listServiceTypes = () =>
-    BackgroundService.start.mock.calls.flatMap(([, options]) => options.foregroundServiceType);
-  await waitFor(() => expect(listServiceTypes()).toEqual(expectedServiceTypes));
 
   await act(async () => media.reportState('failed'));
   expect(screen.getByText(/The audio connection failed/)).toBeOnTheScreen();
   expect(media.isOpen).toBe(false);
-  await waitFor(() => expect(BackgroundService.stop).toHaveBeenCalledTimes(expectedServiceTypes.length));
+  expect(adapters.notifier.serviceRequests).toMatchObject([{ usesMicrophone: false }, { usesMicrophone: true }, null]);
 });
 
 test('a denied microphone links to the system settings, for outgoing and incoming calls', async () => {

@@ -1,9 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import { createFakeNotificationAdapters } from '../../../../test/fakes/fakeNotificationAdapters';
-import { renderApp, stopApp } from '../../../../test/support/renderApp';
-import { retainForegroundService } from '../foregroundService.android';
+import { BOB, createTestServer, renderApp, stopApp } from '../../../../test/support/renderApp';
+import { setForegroundService } from '../foregroundService.android';
 
 const CONNECTION = { title: 'Connection', description: '', usesMicrophone: false };
 const CALL = { title: 'Call', description: '', usesMicrophone: true };
@@ -29,10 +29,10 @@ BackgroundService.updateNotification.mockImplementation(async ({ taskTitle }) =>
 
 test('starts with no timer, and stops only once the service is in the foreground', async () => {
   BackgroundService.start.mockResolvedValueOnce();
-  const releaseService = retainForegroundService(CALL);
+  setForegroundService(CALL);
   await takeOperations();
   const [runTask] = BackgroundService.start.mock.lastCall;
-  releaseService();
+  setForegroundService(null);
   expect(await takeOperations()).toEqual([]);
   void runTask();
   expect(await takeOperations()).toEqual(['stop']);
@@ -40,24 +40,24 @@ test('starts with no timer, and stops only once the service is in the foreground
 
 test('a call and the connection share the service, which never starts from the background', async () => {
   setAppState('background');
-  const releaseConnection = retainForegroundService(CONNECTION);
+  setForegroundService(CONNECTION);
   expect(await takeOperations()).toEqual([]);
   setAppState('active');
   expect(await takeOperations()).toEqual(['start remoteMessaging']);
-  const releaseCall = retainForegroundService(CALL);
+  setForegroundService(CALL);
   expect(await takeOperations()).toEqual(['stop', 'start microphone']);
   setAppState('background');
-  releaseCall();
+  setForegroundService(CONNECTION);
   expect(await takeOperations()).toEqual(['show Connection']);
   setAppState('active');
   expect(await takeOperations()).toEqual(['stop', 'start remoteMessaging']);
-  releaseConnection();
+  setForegroundService(null);
   expect(await takeOperations()).toEqual(['stop']);
 });
 
 test('only Android offers Stay connected, which lasts while notifications are on and the account is open', async () => {
   const adapters = createFakeNotificationAdapters();
-  adapters.notifier.retainForegroundService = retainForegroundService;
+  adapters.notifier.setForegroundService = setForegroundService;
   const { user } = await renderApp(undefined, { adapters });
   await user.press(screen.getByRole('tab', { name: 'Me' }));
   await user.press(await screen.findByText('Notifications on.'));
@@ -71,4 +71,18 @@ test('only Android offers Stay connected, which lasts while notifications are on
   }
   await stopApp();
   await waitFor(() => expect(operations).toEqual(['start remoteMessaging', 'stop', 'start remoteMessaging', 'stop']));
+});
+
+test('a notification that is opened while the interface is unmounted opens its chat at the next mount', async () => {
+  const server = createTestServer();
+  const conversationId = server.seedContact(BOB);
+  const adapters = createFakeNotificationAdapters();
+  const onOpen = jest.spyOn(adapters.notifier, 'onOpen');
+  await renderApp(server, { adapters });
+  await waitFor(() => expect(onOpen).toHaveBeenCalled());
+  const App = screen.UNSAFE_root.type;
+  screen.unmount();
+  onOpen.mock.lastCall[0]({ kind: 'message', conversationId });
+  render(<App />);
+  expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
 });

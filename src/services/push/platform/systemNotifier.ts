@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { getNotificationTag } from '../../../domain/notification/notificationTag';
 import type { EventNotification, SystemNotifier } from '../../../types/notifications';
-import { retainForegroundService } from '../../platform/foregroundService';
+import { setForegroundService } from '../../platform/foregroundService';
 
 const CHANNEL_ID = 'alerts';
 const claimedEventIds = new Set<string>();
@@ -15,7 +15,7 @@ function toEventNotification({ request }: Notifications.Notification): EventNoti
 
 export const systemNotifier: SystemNotifier = {
   requiresUserGesture: false,
-  retainForegroundService,
+  setForegroundService,
   async getPermission() {
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
     if (granted) return 'granted';
