@@ -14,7 +14,7 @@ import { applyRecall } from '../../functions/src/messaging/messageRecall';
 import { sendCodeRequest } from '../../src/services/auth/codeRequests';
 import thai from '../../src/i18n/locales/th/strings';
 import { createTranslator } from '../../src/i18n/translator';
-import { startDevice, stopAllDevices } from '../support/testDevice';
+import { createNodeBackend, startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 
 afterEach(stopAllDevices);
@@ -101,7 +101,7 @@ test('removes the push token at sign-out, and sends the next code in the request
   expect(await readDocument(devicePath)).toBeNull();
 
   const email = generateEmail();
-  await sendCodeRequest(device.adapters, { purpose: 'signIn', email }, 'th');
+  await sendCodeRequest({ ...device.adapters, backend: createNodeBackend() }, { purpose: 'signIn', email }, 'th');
   const expectedSubject = thai.auth.emailSubject.replace('{{code}}', await fetchSignInCode(email));
   expect(await fetchInbox(email)).toMatchObject([{ subject: expectedSubject }]);
 });
