@@ -116,7 +116,7 @@ test('a user exports their data and deletes the account; a contact keeps the cha
   await getChatRow(bobPage, 'Deleted account').click();
   await expect(getMessageRow(bobPage, 'See you at the quay')).toBeVisible();
   await getButton(bobPage, 'Deleted account, Contact Info').click();
-  await expect(bobPage.getByText('This account was deleted.').filter({ visible: true })).toBeVisible();
+  await expect(bobPage.getByText('This account was deleted.').last()).toBeVisible();
 
   await setOnline(secondPage, true);
   await expect(getTextbox(secondPage, 'E-mail address')).toBeVisible();

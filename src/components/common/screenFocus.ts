@@ -50,7 +50,8 @@ export function useFocusRestoration(): void {
   useEffect(
     () => () => {
       recoverFocus(opener);
-      if (isFocusLost()) focusTopScreen();
+      // Deferred, because a screen that closes in the same commit may still have its opener.
+      queueMicrotask(() => isFocusLost() && focusTopScreen());
     },
     [opener],
   );
