@@ -12,6 +12,13 @@ const zones = [
     from: LAYERS.slice(0, index + 1).map(getLayerPath),
   })),
   { target: [...BASE_LAYERS.map(getLayerPath), './functions/src'], from: LAYERS.map(getLayerPath) },
+  {
+    target: LAYERS.slice(0, LAYERS.indexOf('services')).map(getLayerPath),
+    from: ['storage', 'sync', 'jobs', 'messaging/history', 'messaging/chatTables.ts'].map(
+      (path) => `./src/services/${path}`,
+    ),
+    message: 'Tables, storage keys and pages are private to the services.',
+  },
   { target: './src/utils', from: BASE_LAYERS.filter((layer) => layer !== 'utils').map(getLayerPath) },
   { target: ['./src', './functions/src', './index.ts', './App.tsx'], from: ['./dev', './test', './bench'] },
 ];

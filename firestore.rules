@@ -49,6 +49,11 @@ service cloud.firestore {
       return value is int && value >= min && value <= max;
     }
 
+    // A larger integer has no exact JavaScript value, so no client could page past it.
+    function isSequence(value) {
+      return isIntegerInRange(value, 0, 9007199254740991);
+    }
+
     function isUuid(value) {
       return value.matches('[0-9a-f-]{36}');
     }
@@ -134,7 +139,7 @@ service cloud.firestore {
         allow update: if isUser(userId) && hasServerUpdatedAt()
           && changesOnly(['lastReadMessageId', 'lastReadAt', 'lastReadSequence', 'serverUpdatedAt'])
           && isDocumentId(request.resource.data.lastReadMessageId)
-          && request.resource.data.get('lastReadSequence', 0) is int
+          && isSequence(request.resource.data.get('lastReadSequence', 0))
           && (request.resource.data.lastReadAt > resource.data.lastReadAt
             || request.resource.data.lastReadAt == resource.data.lastReadAt
               && request.resource.data.get('lastReadSequence', 0) >= resource.data.get('lastReadSequence', 0))
@@ -166,7 +171,7 @@ service cloud.firestore {
             && message.state == 'sent'
             && message.serverAt == request.time
             && message.createdAt is timestamp
-            && message.clientSequence is int
+            && isSequence(message.clientSequence)
             && message.get('isForwarded', false) is bool
             && isDocumentId(message.get('replyToMessageId', messageId))
             && message.kind in ['text', 'image', 'file', 'voice']
@@ -281,7 +286,7 @@ service cloud.firestore {
             && signal.senderDeviceId in [call.callerDeviceId, call.calleeDeviceId]
             && call.state in ['calling', 'ringing', 'connected']
             && signal.kind in ['offer', 'answer', 'candidate', 'restart']
-            && signal.sequence is int
+            && isSequence(signal.sequence)
             && isString(signal.payload, 32000);
         }
 

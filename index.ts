@@ -7,8 +7,10 @@ import { createMediaAdapters } from './src/services/media/platform/mediaAdapters
 import { createPlatformAdapters } from './src/services/platform/platformAdapters';
 
 const firebaseOptions = readFirebaseOptions();
-const backend = createLazyBackend(async () =>
-  (await import('./src/services/backend/productionBackend')).createProductionBackend(firebaseOptions),
+const platformAdapters = createPlatformAdapters();
+const backend = createLazyBackend(
+  async () => (await import('./src/services/backend/productionBackend')).createProductionBackend(firebaseOptions),
+  platformAdapters.reportError,
 );
 const mediaAdapters = createMediaAdapters(async (putContent) =>
   (await import('./src/services/media/bucketMediaStore')).createBucketMediaStore(backend, putContent),
@@ -16,4 +18,4 @@ const mediaAdapters = createMediaAdapters(async (putContent) =>
 const loadNotificationAdapters = async () =>
   (await import('./src/services/push/platform/notificationAdapters')).notificationAdapters;
 
-registerRootComponent(createApp({ ...createPlatformAdapters(), ...mediaAdapters, backend, loadNotificationAdapters }));
+registerRootComponent(createApp({ ...platformAdapters, ...mediaAdapters, backend, loadNotificationAdapters }));

@@ -14,5 +14,5 @@ export function connectToEmulators(
   connectAuthEmulator(connection.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(connection.firestore, host, ports.firestore);
   connectFunctionsEmulator(connection.functions, host, ports.functions);
-  return connection;
+  return { ...connection, probeUrl: `http://${host}:${ports.firestore}/` };
 }

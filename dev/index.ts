@@ -13,7 +13,11 @@ const addresses: ServiceAddresses = {
   host: appServerUrl.hostname,
   ports: getPorts(Number(appServerUrl.port) - BASE_PORTS.app),
 };
-const backend = createLazyBackend(async () => (await import('./emulatorBackend')).createEmulatorBackend(addresses));
+const platformAdapters = createPlatformAdapters();
+const backend = createLazyBackend(
+  async () => (await import('./emulatorBackend')).createEmulatorBackend(addresses),
+  platformAdapters.reportError,
+);
 const mediaAdapters = createMediaAdapters(async (putContent) =>
   (await import('./media/diskMediaStore')).createDiskMediaStore(addresses, backend, putContent),
 );
@@ -25,4 +29,4 @@ const loadNotificationAdapters = async () => ({
   notifier: (await import('../src/services/push/platform/systemNotifier')).systemNotifier,
 });
 
-registerRootComponent(createApp({ ...createPlatformAdapters(), ...mediaAdapters, backend, loadNotificationAdapters }));
+registerRootComponent(createApp({ ...platformAdapters, ...mediaAdapters, backend, loadNotificationAdapters }));

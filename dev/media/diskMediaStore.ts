@@ -2,6 +2,7 @@
 import { AppError } from '../../src/domain/common/errors';
 import type { Backend } from '../../src/types/backend';
 import type { FileUploader, MediaStore } from '../../src/types/media';
+import { rejectOnAbort } from '../../src/utils/scheduling';
 import type { ServiceAddresses } from '../ports';
 
 export function createDiskMediaStore(
@@ -23,7 +24,8 @@ export function createDiskMediaStore(
 
   return {
     async upload({ objectKey, kind, content }, onProgress, signal) {
-      if (await callServer<boolean>('needsUpload', { objectKey, kind, bytes: String(content.size) })) {
+      const needsUpload = callServer<boolean>('needsUpload', { objectKey, kind, bytes: String(content.size) });
+      if (await rejectOnAbort(needsUpload, signal)) {
         const url = await buildUrl('upload', { objectKey, kind });
         const status = await putContent(url, content, { headers: {}, onProgress, signal });
         if (status !== 200) throw new AppError('media.errors.uploadFailed', `The media server returned ${status}`);

@@ -9,6 +9,8 @@ export interface FirebaseConnection {
   auth: Auth;
   firestore: Firestore;
   functions: Functions;
+  /** Any response from this address shows that Firestore's host is reachable. */
+  probeUrl: string;
 }
 
 export function initializeFirebase(
@@ -22,5 +24,6 @@ export function initializeFirebase(
     auth: initializeAuth(app, { persistence }),
     firestore: initializeFirestore(app, { ignoreUndefinedProperties: true }),
     functions: getFunctions(app),
+    probeUrl: 'https://firestore.googleapis.com/generate_204',
   };
 }

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useAppTranslation } from '../context/TranslationContext';
 import { hasErrorReason } from '../domain/common/errors';
 import { getErrorText } from '../i18n/translator';
-import { useDeviceStatus } from './useDeviceStatus';
+import { useIsOnline } from './useIsOnline';
 
 export interface AsyncAction {
   isPending: boolean;
@@ -19,7 +19,7 @@ export function useAsyncAction(): AsyncAction {
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState<unknown>();
   const isRunningRef = useRef(false);
-  const isOnline = useDeviceStatus('isOnline');
+  const isOnline = useIsOnline();
   const [wasOnline, setWasOnline] = useState(isOnline);
   if (isOnline !== wasOnline) {
     setWasOnline(isOnline);

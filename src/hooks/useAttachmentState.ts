@@ -3,11 +3,11 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { MediaLibrary } from '../services/media/mediaLibrary';
 import type { FileState, MediaItem } from '../types/media';
-import { useDeviceStatus } from './useDeviceStatus';
+import { useIsOnline } from './useIsOnline';
 
 /** `item` must keep its identity between renders. */
 export function useAttachmentState(library: MediaLibrary, item: MediaItem): FileState | undefined {
-  const isOnline = useDeviceStatus('isOnline');
+  const isOnline = useIsOnline();
   const { isOnWifi } = useStore(library.device.networkStatus);
   useEffect(() => void library.loadAttachment(item), [library, item, isOnline, isOnWifi]);
   return useStore(library.fileStates, () => library.getAttachmentState(item));

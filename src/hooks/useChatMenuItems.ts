@@ -9,7 +9,7 @@ import { useOverlays } from './useOverlays';
 
 export function useChatMenuItems(): (chat: Chat) => MenuItem[] {
   const { t } = useAppTranslation();
-  const { messaging, loadLocalState } = useAccountClient();
+  const { messaging } = useAccountClient();
   const { requestConfirmation } = useOverlays();
   const { closeConversation } = useAppNavigation();
   return useCallback(
@@ -17,12 +17,12 @@ export function useChatMenuItems(): (chat: Chat) => MenuItem[] {
       {
         label: t(isPinned ? 'chats.unpin' : 'chats.pin'),
         icon: 'pin-outline',
-        onSelect: () => loadLocalState().then(() => messaging.setPinned(id, !isPinned)),
+        onSelect: () => messaging.setPinned(id, !isPinned),
       },
       {
         label: t(isMuted ? 'chats.unmute' : 'chats.mute'),
         icon: isMuted ? 'notifications-outline' : 'notifications-off-outline',
-        onSelect: () => loadLocalState().then(() => messaging.setMuted(id, !isMuted)),
+        onSelect: () => messaging.setMuted(id, !isMuted),
       },
       {
         label: t('chats.deleteLocally'),
@@ -36,11 +36,11 @@ export function useChatMenuItems(): (chat: Chat) => MenuItem[] {
             icon: 'trash-outline',
             onConfirm() {
               closeConversation(id);
-              return loadLocalState().then(() => messaging.deleteChatLocally(id));
+              return messaging.deleteChatLocally(id);
             },
           }),
       },
     ],
-    [t, messaging, loadLocalState, requestConfirmation, closeConversation],
+    [t, messaging, requestConfirmation, closeConversation],
   );
 }

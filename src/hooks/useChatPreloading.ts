@@ -3,11 +3,8 @@ import type { PressableProps } from 'react-native';
 import { useAccountClient } from '../context/AccountContext';
 
 export function useChatPreloading(conversationId: string): Pick<PressableProps, 'onHoverIn' | 'onPressIn'> {
-  const { chatList, getHistory } = useAccountClient().messaging;
-
-  function preloadMessages(): void {
-    if (chatList.getState().isLoaded) void getHistory(conversationId).loadWindow();
-  }
-
-  return { onHoverIn: preloadMessages, onPressIn: preloadMessages };
+  const { messaging, runInBackground } = useAccountClient();
+  const preloadChat = (): void =>
+    runInBackground('Preloading a chat', messaging.repository.preloadChat(conversationId));
+  return { onHoverIn: preloadChat, onPressIn: preloadChat };
 }

@@ -14,7 +14,7 @@ export function useFavorites<T>(selectValue: (favorites: FavoriteService) => T):
 }
 
 export function useFavoriteSyncStatus(field: 'hasSynced' | 'isCurrent'): boolean {
-  return useStore(useAccountClient().favorites.tables.documents.syncStatus, (status) => status[field]);
+  return useStore(useAccountClient().favorites.documents.syncStatus, (status) => status[field]);
 }
 
 /** Reports each new conflicted copy, since it may hold the text that just left the editor. */
@@ -25,7 +25,7 @@ export function useConflictToast(): void {
   const { openDetail } = useAppNavigation();
   useEffect(
     () =>
-      favorites.tables.documents.subscribe(({ records }, previousState) => {
+      favorites.documents.subscribe(({ records }, previousState) => {
         const favoriteId = [...records.keys()].find(
           (id) => !previousState.records.has(id) && favorites.getNote(id)?.isConflictedCopy,
         );

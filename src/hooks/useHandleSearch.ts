@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useAccountClient } from '../context/AccountContext';
 import type { PublicProfile } from '../domain/account/user';
 import { handleSchema } from '../domain/common/inputSchemas';
-import { useDeviceStatus } from './useDeviceStatus';
+import { useIsOnline } from './useIsOnline';
 
 const SEARCH_DELAY_MS = 350;
 
@@ -14,7 +14,7 @@ export type HandleSearch = { status: 'idle' | 'invalid' | 'pending' } | SearchRe
 
 export function useHandleSearch(query: string): HandleSearch {
   const { contacts } = useAccountClient();
-  const isOnline = useDeviceStatus('isOnline');
+  const isOnline = useIsOnline();
   const [result, setResult] = useState<SearchResult>();
   const handle = handleSchema.safeParse(query).data;
 

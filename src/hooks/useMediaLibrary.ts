@@ -3,11 +3,11 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../context/AccountContext';
 import type { MediaLibrary } from '../services/media/mediaLibrary';
-import { useDeviceStatus } from './useDeviceStatus';
+import { useIsOnline } from './useIsOnline';
 
 export function useMediaLibrary(): MediaLibrary | undefined {
   const { media } = useAccountClient();
-  const isOnline = useDeviceStatus('isOnline');
+  const isOnline = useIsOnline();
   // Depends on `isOnline` to repeat a load that failed before the service worker had cached the code.
   useEffect(() => void media.loadLibrary().catch(console.warn), [media, isOnline]);
   return useStore(media.store, (state) => state.library);

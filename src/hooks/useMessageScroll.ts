@@ -2,9 +2,10 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import { useAccountClient } from '../context/AccountContext';
-import type { Message } from '../domain/message/message';
 import { useDeviceStatus } from './useDeviceStatus';
+import { useIsOnline } from './useIsOnline';
 import { useIsScreenVisible } from './useIsScreenVisible';
+import type { ConversationWindow } from './useMessageWindow';
 
 const END_TOLERANCE = 24;
 const SCROLLING_DRAW_DISTANCE = 400;
@@ -25,11 +26,11 @@ function getScrollRange<Item>(list: FlashListRef<Item>): number {
 }
 
 export function useMessageScroll<Item>(
-  conversationId: string,
-  messages: Message[],
+  { messageWindow, state, jumpToAnchor, jumpToDivider }: ConversationWindow,
   startsAtEnd: boolean,
 ): MessageScroll<Item> {
   const { messaging } = useAccountClient();
+  const { messages, status, hasOlder, hasNewer, firstUnreadId, lastQueuedId } = state;
   const listRef = useRef<FlashListRef<Item>>(null);
   const positionRef = useRef({ isAtEnd: startsAtEnd, offset: 0 });
   const inspectionTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -38,10 +39,10 @@ export function useMessageScroll<Item>(
   const [drawDistance, setDrawDistance] = useState(startsAtEnd ? 0 : SCROLLING_DRAW_DISTANCE);
   const isScreenFocused = useIsScreenVisible();
   const isWindowFocused = useDeviceStatus('isFocused');
-  const isOnline = useDeviceStatus('isOnline');
+  const isOnline = useIsOnline();
 
   function inspectVisibleRows(): void {
-    if (!isScreenFocused || !listRef.current?.getLayout(0)) return;
+    if (!isScreenFocused || status !== 'ready' || !listRef.current?.getLayout(0)) return;
     // A list that cannot scroll gets no event that corrects the estimated offset of `initialScrollIndex`.
     const { startIndex, endIndex } =
       getScrollRange(listRef.current) <= 0
@@ -50,17 +51,22 @@ export function useMessageScroll<Item>(
     if (endIndex < 0) return;
     const { isAtEnd, offset } = positionRef.current;
     setIsFarFromEnd(!isAtEnd && getScrollRange(listRef.current) - offset > JUMP_BUTTON_DISTANCE);
-    const history = messaging.getHistory(conversationId);
     // A failed request is repeated at the next scroll or reconnection.
-    if (startIndex < PRELOAD_ROW_COUNT && history.getState().hasOlder)
-      history.loadOlderMessages().catch(() => undefined);
+    if (hasOlder && startIndex < PRELOAD_ROW_COUNT) messageWindow.extendWindow('older').catch(() => undefined);
+    if (hasNewer && endIndex >= messages.length - PRELOAD_ROW_COUNT)
+      messageWindow.extendWindow('newer').catch(() => undefined);
     const newestVisible = messages.findLast((message, index) => index <= endIndex && message.serverAt !== null);
     if (isWindowFocused && newestVisible?.serverAt) messaging.markMessageRead(newestVisible);
   }
 
   // The list's callbacks keep their identity, because each render of the list measures all of its rows.
   const inspectorRef = useRef(inspectVisibleRows);
-  useLayoutEffect(() => void (inspectorRef.current = inspectVisibleRows));
+  // The end of a window that has newer messages is not followed, or each loaded page would scroll past unseen.
+  const hasNewerRef = useRef(hasNewer);
+  useLayoutEffect(() => {
+    inspectorRef.current = inspectVisibleRows;
+    hasNewerRef.current = hasNewer;
+  });
 
   const scheduleInspection = useCallback(() => {
     clearTimeout(inspectionTimerRef.current);
@@ -72,21 +78,23 @@ export function useMessageScroll<Item>(
   }, []);
 
   const scrollToNewest = useCallback(() => {
+    if (hasNewerRef.current) return jumpToAnchor({ kind: 'newest' });
     positionRef.current.isAtEnd = true;
     followNewest();
-  }, [followNewest]);
+  }, [followNewest, jumpToAnchor]);
 
   useEffect(() => {
     scheduleInspection();
     return () => clearTimeout(inspectionTimerRef.current);
-  }, [scheduleInspection, isScreenFocused, isWindowFocused, isOnline, messages]);
+  }, [scheduleInspection, isScreenFocused, isWindowFocused, isOnline, messages, status]);
 
-  const lastMessage = messages.at(-1);
-  const lastQueuedId = lastMessage?.state === 'sending' ? lastMessage.id : undefined;
-  const initialLastIdRef = useRef(lastMessage?.id);
+  const handledIdsRef = useRef({ lastQueuedId, firstUnreadId });
   useLayoutEffect(() => {
-    if (lastQueuedId && lastQueuedId !== initialLastIdRef.current) scrollToNewest();
-  }, [scrollToNewest, lastQueuedId]);
+    const handledIds = handledIdsRef.current;
+    handledIdsRef.current = { lastQueuedId, firstUnreadId };
+    if (lastQueuedId !== handledIds.lastQueuedId) scrollToNewest();
+    else if (firstUnreadId !== handledIds.firstUnreadId && positionRef.current.isAtEnd) jumpToDivider();
+  }, [scrollToNewest, jumpToDivider, lastQueuedId, firstUnreadId]);
 
   const listProps = useMemo<MessageScroll<Item>['listProps']>(
     () => ({
@@ -98,7 +106,7 @@ export function useMessageScroll<Item>(
         // A list that fits in its viewport is at its end without a scroll event.
         const list = listRef.current;
         if (list?.getLayout(0) && getScrollRange(list) <= 0) {
-          positionRef.current.isAtEnd = true;
+          positionRef.current.isAtEnd = !hasNewerRef.current;
         }
         followNewest();
         scheduleInspection();
@@ -108,7 +116,7 @@ export function useMessageScroll<Item>(
         const { isAtEnd, offset } = positionRef.current;
         // Growing content also increases the distance; only an upward scroll leaves the end.
         positionRef.current = {
-          isAtEnd: distanceFromEnd < END_TOLERANCE || (isAtEnd && contentOffset.y >= offset),
+          isAtEnd: !hasNewerRef.current && (distanceFromEnd < END_TOLERANCE || (isAtEnd && contentOffset.y >= offset)),
           offset: contentOffset.y,
         };
         if (positionRef.current.isAtEnd) setIsFarFromEnd(false);

@@ -1,15 +1,15 @@
 // Whether the other user of a direct chat is typing.
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 import { useAccountClient } from '../context/AccountContext';
 import type { Chat } from '../domain/conversation/conversation';
 
 /** Keeps the listener's set-up out of the frame that opens the conversation. */
 const SUBSCRIPTION_DELAY_MS = 150;
 
-export function usePeerTyping({ id, peer }: Chat): boolean {
+export function usePeerTyping({ id, peer, lastMessage }: Chat): boolean {
   const { messaging } = useAccountClient();
   const [typedAt, setTypedAt] = useState(0);
+  const [receivedAt, setReceivedAt] = useState(0);
   const peerId = peer?.id;
   useEffect(() => {
     if (!peerId) return;
@@ -25,9 +25,7 @@ export function usePeerTyping({ id, peer }: Chat): boolean {
     };
   }, [messaging, id, peerId]);
   // The arrival of the typed message ends the status.
-  return useStore(
-    messaging.getHistory(id),
-    ({ messages }) =>
-      typedAt > 0 && typedAt > (messages.findLast(({ senderId }) => senderId === peerId)?.serverAt ?? 0),
-  );
+  const lastReceivedAt = (lastMessage?.senderId === peerId && lastMessage?.serverAt) || 0;
+  if (lastReceivedAt > receivedAt) setReceivedAt(lastReceivedAt);
+  return typedAt > receivedAt;
 }

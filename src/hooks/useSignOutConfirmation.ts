@@ -7,15 +7,18 @@ import { useOverlays } from './useOverlays';
 export function useSignOutConfirmation(): () => void {
   const { t } = useAppTranslation();
   const { session } = useAppServices();
-  const { messaging, favorites } = useAccountClient();
+  const { messaging, jobs } = useAccountClient();
   const { requestConfirmation } = useOverlays();
   return () => {
-    const messageCount = messaging.countUnsyncedItems?.();
-    const noteCount = favorites.countUnsyncedItems?.();
+    const counts = jobs.countUnsyncedJobs();
+    const onlyCopies = messaging.chatList.getState().listedChats.filter((chat) => chat.isRemovedGroup);
+    const titles = onlyCopies.map(({ title }) => title).join(t('groups.nameSeparator'));
     const lines = [
       t('profile.signOutBody'),
-      messageCount && t('profile.unsentWarning', { count: messageCount }),
-      noteCount && t('profile.unsyncedWarning', { count: noteCount }),
+      counts.message && t('profile.unsentWarning', { count: counts.message }),
+      counts.note && t('profile.unsyncedWarning', { count: counts.note }),
+      counts.change && t('profile.changeWarning', { count: counts.change }),
+      titles && t('profile.onlyCopyWarning', { titles }),
     ];
     requestConfirmation({
       title: t('profile.signOutTitle'),

@@ -16,17 +16,23 @@ export function getMemberName(profiles: Profiles, userId: string, t: TFunction):
 }
 
 export function describeMessage(message: Message, profiles: Profiles, t: TFunction): string {
-  const { kind, systemEvent, call } = message;
-  if (message.state === 'recalled') return t('chats.recalled');
-  if (call) return t(`chats.callOutcomes.${call.outcome}`);
-  if (systemEvent) {
-    const targetNames = (systemEvent.targetIds ?? []).map((userId) => getMemberName(profiles, userId, t));
-    return t(`groups.events.${systemEvent.type}`, {
-      name: getMemberName(profiles, message.senderId, t),
-      targets: targetNames.join(t('groups.nameSeparator')),
-      title: systemEvent.title,
-    });
+  switch (message.kind) {
+    case 'text':
+      return message.body;
+    case 'file':
+      return formatFileName(message.attachment.fileName, FILE_NAME_WIDTH);
+    case 'image':
+    case 'voice':
+      return t(`chats.kinds.${message.kind}`);
+    case 'call':
+      return t(`chats.callOutcomes.${message.call.outcome}`);
+    case 'system': {
+      const { type, targetIds = [], title } = message.systemEvent;
+      const targets = targetIds.map((userId) => getMemberName(profiles, userId, t)).join(t('groups.nameSeparator'));
+      return t(`groups.events.${type}`, { name: getMemberName(profiles, message.senderId, t), targets, title });
+    }
+    case 'recalled':
+    case 'unsupported':
+      return t(`chats.${message.kind}`);
   }
-  if (kind === 'image' || kind === 'voice') return t(`chats.kinds.${kind}`);
-  return message.body ?? formatFileName(message.attachment?.fileName ?? '', FILE_NAME_WIDTH);
 }

@@ -20,7 +20,7 @@ export function buildMessageNotification(
   const { id: eventId, conversationId, serverAt: eventTime, senderId } = message;
   const event = { kind: 'message', eventId, conversationId, eventTime } as const;
   if (!showsPreviews) {
-    const body = t(message.call ? 'chats.callOutcomes.missed' : 'notifications.newMessage');
+    const body = t(message.kind === 'call' ? 'chats.callOutcomes.missed' : 'notifications.newMessage');
     return { ...event, title: t('common.appName'), body };
   }
   const name = getMemberName(profiles, senderId, t);

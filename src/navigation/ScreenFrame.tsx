@@ -4,7 +4,6 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { LocalStateGate } from '../components/common/LocalStateGate';
 import { SkyBackground } from '../components/common/SkyBackground';
 import { useNavigationStore, useOverlayStore } from '../context/AccountContext';
 import { ScreenIdContext, useScreenId } from '../context/ScreenContext';
@@ -38,11 +37,10 @@ export function ScreenFrame({
   children,
 }: PropsWithChildren<{ route: DetailRoute | { name: 'Tabs' } }>): ReactNode {
   const isTabs = route.name === 'Tabs';
-  const screen = isTabs ? children : <LocalStateGate>{children}</LocalStateGate>;
   const isFullBleed = !isTabs && PREFERRED_PLACEMENTS[route.name] === 'window';
   return (
     <ScreenIdContext value={isTabs ? undefined : getScreenId(route)}>
-      {HAS_PANES ? screen : <NativeScreenFrame isFullBleed={isFullBleed}>{screen}</NativeScreenFrame>}
+      {HAS_PANES ? children : <NativeScreenFrame isFullBleed={isFullBleed}>{children}</NativeScreenFrame>}
     </ScreenIdContext>
   );
 }

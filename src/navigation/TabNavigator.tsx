@@ -3,7 +3,6 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { createLazyComponent } from '../components/common/createLazyComponent';
-import { LocalStateGate } from '../components/common/LocalStateGate';
 import { Pane } from '../components/common/Pane';
 import { ScreenIdContext } from '../context/ScreenContext';
 import { useIsSplitView } from '../hooks/useIsSplitView';
@@ -33,9 +32,7 @@ export function TabNavigator(): ReactNode {
       screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
       screenLayout={({ route, children }) => (
         <TabPane routeKey={route.key}>
-          <ScreenIdContext value={route.name}>
-            {route.name === 'Chats' ? children : <LocalStateGate>{children}</LocalStateGate>}
-          </ScreenIdContext>
+          <ScreenIdContext value={route.name}>{children}</ScreenIdContext>
         </TabPane>
       )}
     >

@@ -8,14 +8,14 @@ import { ContactPicker } from '../components/groups/ContactPicker';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import { useAsyncAction } from '../hooks/useAsyncAction';
-import { useRecord } from '../hooks/useRecord';
+import { useChat } from '../hooks/useChat';
 import type { ScreenProps } from '../types/routes';
 
 export function AddMembersScreen({ route, navigation }: ScreenProps<'AddMembers'>): ReactNode {
   const { t } = useAppTranslation();
   const { conversationId } = route.params;
   const { messaging } = useAccountClient();
-  const memberIds = useRecord(messaging.tables.conversations, conversationId)?.memberIds;
+  const memberIds = useChat(conversationId)?.memberIds;
   const [userIds, setUserIds] = useState<string[]>([]);
   const { runAction, isPending, errorText } = useAsyncAction();
 

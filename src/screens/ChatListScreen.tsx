@@ -6,7 +6,6 @@ import { ChatRow } from '../components/chats/ChatRow';
 import { ActionButton } from '../components/common/ActionButton';
 import { createLazyComponent } from '../components/common/createLazyComponent';
 import { EmptyState, LoadingState } from '../components/common/EmptyState';
-import { LocalStateGate } from '../components/common/LocalStateGate';
 import { RowList } from '../components/common/RowList';
 import { focusTopScreen } from '../components/common/screenFocus';
 import { SearchField } from '../components/common/SearchField';
@@ -17,14 +16,14 @@ import { useAppTranslation } from '../context/TranslationContext';
 import type { Chat } from '../domain/conversation/conversation';
 import { getOpenDetail, useAppNavigation } from '../hooks/useAppNavigation';
 import { useChatMenuItems } from '../hooks/useChatMenuItems';
-import { useDeviceStatus } from '../hooks/useDeviceStatus';
+import { useIsOnline } from '../hooks/useIsOnline';
 import type { NavigationState } from '../stores/navigationStore';
 
 const GlobalSearchResults = createLazyComponent(async () => (await import('./ChatSearchScreen')).GlobalSearchResults);
 
 function FirstSyncStatus(): ReactNode {
   const { t } = useAppTranslation();
-  const isOnline = useDeviceStatus('isOnline');
+  const isOnline = useIsOnline();
   return isOnline ? <LoadingState /> : <EmptyState icon="cloud-offline-outline" text={t('chats.firstSyncOffline')} />;
 }
 
@@ -106,11 +105,7 @@ export function ChatListScreen(): ReactNode {
         onBlur={() => setIsFieldFocused(false)}
       />
       {/* Mounted on focus, so the index is built before the first character. */}
-      {(hasQuery || isFieldFocused) && (
-        <LocalStateGate>
-          <GlobalSearchResults query={query} />
-        </LocalStateGate>
-      )}
+      {(hasQuery || isFieldFocused) && <GlobalSearchResults query={query} />}
       {!hasQuery && <ChatRows />}
     </TabScreenLayout>
   );

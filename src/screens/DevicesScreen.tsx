@@ -9,13 +9,13 @@ import { DeviceCard } from '../components/settings/DeviceCard';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import type { Device } from '../domain/account/user';
-import { useDeviceStatus } from '../hooks/useDeviceStatus';
+import { useIsOnline } from '../hooks/useIsOnline';
 import { subscribeToDevices } from '../services/account/deviceList';
 
 function DeviceList(): ReactNode {
   const { t } = useAppTranslation();
   const client = useAccountClient();
-  const isOnline = useDeviceStatus('isOnline');
+  const isOnline = useIsOnline();
   const [devices, setDevices] = useState<Device[]>();
   useEffect(() => subscribeToDevices(client, setDevices), [client]);
 

@@ -12,8 +12,8 @@ import { FilterPills, type FavoriteFilter } from '../components/favorites/Filter
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import { useAppNavigation, useOpenDetail } from '../hooks/useAppNavigation';
-import { useDeviceStatus } from '../hooks/useDeviceStatus';
 import { useFavorites, useFavoriteSyncStatus } from '../hooks/useFavorites';
+import { useIsOnline } from '../hooks/useIsOnline';
 import { NoteEditorScreen } from './NoteEditorScreen';
 import { SavedItemScreen } from './SavedItemScreen';
 
@@ -23,7 +23,7 @@ export const FAVORITE_DETAIL_SCREENS = { NoteEditorScreen, SavedItemScreen };
 function EmptyFavorites({ filter }: { filter: FavoriteFilter }): ReactNode {
   const { t } = useAppTranslation();
   const hasSynced = useFavoriteSyncStatus('hasSynced');
-  const isOnline = useDeviceStatus('isOnline');
+  const isOnline = useIsOnline();
   if (!hasSynced) {
     return isOnline ? (
       <LoadingState />

@@ -9,22 +9,28 @@ import type { NotificationAdapters } from './notifications';
 
 export type ReadonlyStore<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
 
+/** A `null` value removes its key. */
+export type StoreEntry = [key: string, value: string | null];
+
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   getEntries(keyPrefix: string): Promise<[key: string, value: string][]>;
   getKeys(): Promise<readonly string[]>;
-  /** A `null` value removes its key. The other values are stored all together or not at all. */
-  writeEntries(entries: [key: string, value: string | null][]): Promise<void>;
-  /** On desktop, where closing a window aborts its unfinished writes. */
+  /** The values are stored all together or not at all, and the removals no earlier. */
+  writeEntries(entries: StoreEntry[]): Promise<void>;
+  /** On desktop, where closing a window aborts its unfinished writes. Synchronous. */
   exitJournal?: {
-    /** Synchronous. The next `writeEntries` of a running app discards the journal. */
-    recordEntries(entries: [key: string, value: string | null][]): void;
-    /** Requires the instance lock. */
-    replayEntries(): Promise<void>;
+    readEntries(): StoreEntry[];
+    /** Replaces the journal. */
+    recordEntries(entries: StoreEntry[]): void;
   };
 }
 
+/** Receives every error that no screen shows. `operation` names what failed. */
+export type ErrorReporter = (operation: string, cause: unknown) => void;
+
 export interface DeviceStatus {
+  /** Whether there is a network. Only an account's `ConnectionState` knows whether the server answers. */
   isOnline: boolean;
   isForeground: boolean;
   /** In the foreground and, on desktop, the focused window. */
@@ -61,6 +67,7 @@ export interface CoreAdapters {
   deviceStatus: ReadonlyStore<DeviceStatus>;
   instanceLock: InstanceLock;
   describeDevice(): Promise<Pick<Device, 'name' | 'platform'>>;
+  reportError: ErrorReporter;
   generateId(): string;
   /** The device clock, which may be skewed. */
   getDeviceTime(): number;

@@ -2,6 +2,7 @@
 import type { ZodType, ZodTypeDef } from 'zod/v3';
 
 export type Unsubscribe = () => void;
+export type ErrorListener = (error: unknown) => void;
 
 /** A Firestore timestamp in a write or a filter, in a form that survives JSON. Reads return milliseconds. */
 export interface TimestampValue {
@@ -15,7 +16,14 @@ export interface CallableContract<Request, Response> {
   responseType?: Response;
 }
 
-export type QueryFilter = [field: string, operator: '==' | '>' | '>=' | '<=' | 'in' | 'array-contains', value: unknown];
+export type QueryFilter = [field: string, operator: '==' | '>' | '>=' | '<' | 'in' | 'array-contains', value: unknown];
+
+/** The position at which a result starts. */
+export interface QueryCursor {
+  values: unknown[];
+  documentId: string;
+  isInclusive: boolean;
+}
 
 export interface QuerySpec {
   /** A collection path, or a collection id with `isCollectionGroup`. */
@@ -23,9 +31,11 @@ export interface QuerySpec {
   isCollectionGroup?: boolean;
   filters?: QueryFilter[];
   /** Ties are ordered by document id. A document that lacks one of `fields` does not match. */
-  order?: { fields: string[]; direction: 'asc' | 'desc'; startAfter?: { values: unknown[]; documentId: string } };
+  order?: { fields: string[]; direction: 'asc' | 'desc'; cursor?: QueryCursor };
   limit: number;
 }
+
+export type SyncQuery = Omit<QuerySpec, 'order' | 'limit'>;
 
 export interface RemoteDocument<T> {
   path: string;
@@ -61,7 +71,13 @@ export interface Backend {
   getDocument<T>(path: string): Promise<T | null>;
   getDocuments<T>(query: QuerySpec): Promise<RemoteDocument<T>[]>;
   /** Reports server-confirmed values only. Like `subscribeToQuery`, it resubscribes after an error. */
-  subscribeToDocument<T>(path: string, onValue: (value: T | null) => void): Unsubscribe;
-  subscribeToQuery<T>(query: QuerySpec, onUpdate: (update: QueryUpdate<T>) => void): Unsubscribe;
+  subscribeToDocument<T>(path: string, onValue: (value: T | null) => void, onError?: ErrorListener): Unsubscribe;
+  subscribeToQuery<T>(
+    query: QuerySpec,
+    onUpdate: (update: QueryUpdate<T>) => void,
+    onError?: ErrorListener,
+  ): Unsubscribe;
   setNetworkEnabled(isEnabled: boolean): Promise<void>;
+  /** Resolves to whether Firestore's host answers an HTTP request. It uses no stream and is not billed. */
+  probeHost(signal: AbortSignal): Promise<boolean>;
 }

@@ -22,3 +22,15 @@ export function createSerialQueue(): <T>(task: () => Promise<T> | T) => Promise<
     return result;
   };
 }
+
+/** Settles like `operation`, or rejects as soon as `signal` aborts, for operations that cannot be aborted themselves. */
+export function rejectOnAbort<T>(operation: Promise<T> | T, signal: AbortSignal): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const rejectAsAborted = (): void => reject(new Error('signal was aborted'));
+    if (signal.aborted) rejectAsAborted();
+    signal.addEventListener('abort', rejectAsAborted);
+    void Promise.resolve(operation)
+      .then(resolve, reject)
+      .finally(() => signal.removeEventListener('abort', rejectAsAborted));
+  });
+}

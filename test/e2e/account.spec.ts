@@ -1,7 +1,7 @@
 import { createContactPair, createGroup, fetchInbox, fetchSignInCode, seedMessage } from '../support/accounts';
 import { readFile } from 'node:fs/promises';
 import { buildNote, seedFavorite } from '../../dev/seed/favoriteRecords';
-import { HISTORY_PAGE_SIZE } from '../../src/services/messaging/messageHistory';
+import { HISTORY_PAGE_SIZE } from '../../src/services/messaging/history/chatHistory';
 import {
   closeScreen,
   getButton,

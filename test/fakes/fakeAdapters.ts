@@ -8,7 +8,10 @@ import { createFakeNotificationAdapters } from './fakeNotificationAdapters';
 import { createMemoryKeyValueStore } from './memoryKeyValueStore';
 
 export function createFakeAdapters() {
+  const reportedErrors = [];
   return {
+    reportedErrors,
+    reportError: (operation: string, cause: unknown) => void reportedErrors.push({ operation, cause }),
     ...createFakeMediaAdapters(),
     ...createFakeCallAdapters(),
     ...createFakeNotificationAdapters(),

@@ -69,7 +69,9 @@ export function createFavoriteNetwork() {
           return core.storage.closeStorage();
         };
         device.favorites = createFavoriteService(core);
-        await device.favorites.loadLocalState();
+        device.jobs = core.jobs;
+        await Promise.all(core.tables.map(({ table, isLoadedOnDemand }) => isLoadedOnDemand || table.loadRecords()));
+        core.jobs.startRunning();
         device.favorites.startSync();
         await flushPromises();
       },

@@ -6,7 +6,7 @@ const OPERATORS = {
   '==': (left, right) => left === right,
   '>': (left, right) => left > right,
   '>=': (left, right) => left >= right,
-  '<=': (left, right) => left <= right,
+  '<': (left, right) => left < right,
   in: (left, right) => right.includes(left),
   'array-contains': (left, right) => left.includes(right),
 };
@@ -14,6 +14,11 @@ const OPERATORS = {
 function decodeValue(value) {
   if (value?.$timestamp === undefined) return value;
   return value.$timestamp === 'server' ? Date.now() : value.$timestamp;
+}
+
+function comparePositions(left, right) {
+  const index = left.findIndex((value, valueIndex) => value !== right[valueIndex]);
+  return Number(left[index] > right[index]) - Number(left[index] < right[index]);
 }
 
 export function createMemoryBackend(userId: string) {
@@ -36,9 +41,15 @@ export function createMemoryBackend(userId: string) {
         filters.every(([field, operator, operand]) => OPERATORS[operator](value[field], decodeValue(operand))),
       )
       .map(([documentPath, value]) => ({ path: documentPath, value }));
-    for (const field of order?.fields.toReversed() ?? [])
-      matches.sort((left, right) => (left.value[field] - right.value[field]) * (order.direction === 'asc' ? 1 : -1));
-    return matches.slice(0, limit);
+    if (!order) return matches.slice(0, limit);
+    const sign = order.direction === 'asc' ? 1 : -1;
+    const getPosition = ({ value }) => [...order.fields.map((field) => value[field]), value.id];
+    matches.sort((left, right) => sign * comparePositions(getPosition(left), getPosition(right)));
+    const cursor = order.cursor && [...order.cursor.values.map(decodeValue), order.cursor.documentId];
+    const minComparison = order.cursor?.isInclusive ? 0 : 1;
+    return matches
+      .filter((match) => !cursor || sign * comparePositions(getPosition(match), cursor) >= minComparison)
+      .slice(0, limit);
   }
 
   function addListener(listener: () => void) {
@@ -52,6 +63,7 @@ export function createMemoryBackend(userId: string) {
     signIn: async () => undefined,
     signOut: async () => undefined,
     setNetworkEnabled: async () => undefined,
+    probeHost: async () => true,
     getAuthenticatedUserId: async () => userId,
     async callFunction({ name, requestSchema }, request) {
       if (!callables[name]) throw new AppError('common.errors.unreachable', `callables.${name} is not defined`);

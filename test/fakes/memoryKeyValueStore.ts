@@ -3,7 +3,12 @@ import type { KeyValueStore } from '../../src/types/adapters';
 
 export function createMemoryKeyValueStore() {
   let rows = new Map<string, string>();
-  const limits = { rejectsWrites: false, maxRowBytes: Infinity, maxTotalBytes: Infinity };
+  const limits = {
+    rejectsWrites: false,
+    errorMessage: 'QuotaExceededError',
+    maxRowBytes: Infinity,
+    maxTotalBytes: Infinity,
+  };
 
   function exceedsQuota(values: string[]) {
     if (limits.maxRowBytes === Infinity && limits.maxTotalBytes === Infinity) return false;
@@ -25,9 +30,21 @@ export function createMemoryKeyValueStore() {
         if (value === null) nextRows.delete(key);
         else nextRows.set(key, value);
       }
-      if (limits.rejectsWrites || exceedsQuota([...nextRows.values()])) throw new Error('QuotaExceededError');
+      if (limits.rejectsWrites || exceedsQuota([...nextRows.values()])) throw new Error(limits.errorMessage);
       rows = nextRows;
     },
   };
-  return { ...store, limits, dumpRows: () => JSON.stringify([...rows]) };
+  return {
+    ...store,
+    limits,
+    dumpRows: () => JSON.stringify([...rows]),
+    measureBytes: () => Buffer.byteLength([...rows.values()].join('')),
+    /** Cuts one of the matching rows in half, and returns its key. */
+    truncateRow(keyPattern: RegExp, selector = 0) {
+      const keys = [...rows.keys()].filter((key) => keyPattern.test(key));
+      const key = keys[selector % keys.length];
+      if (key) rows.set(key, rows.get(key).slice(0, Math.ceil(rows.get(key).length / 2)));
+      return key;
+    },
+  };
 }

@@ -3,12 +3,12 @@ import { database, readDocument } from '../support/accounts';
 import { compareMessages } from '../../src/domain/message/messageRules';
 import { decodeDocument } from '../../src/utils/timestamps';
 import { waitUntil } from '../support/waitUntil';
-import { repairStorage } from './operations';
+import { repairStorage, restoreNetwork } from './operations';
 import type { Participant, Simulation } from './simulation';
+import { derivePastPeriods } from '../../src/domain/conversation/membershipPeriods';
 
 const CONVERGENCE_TIMEOUT_MS = 90_000;
 const waitForConvergence = (assertCondition) => waitUntil(assertCondition, CONVERGENCE_TIMEOUT_MS);
-const getOutbox = ({ device }: Participant) => device.client.messaging.tables.outbox;
 const describeMessages = (messages) => messages.map(({ id, state, body }) => `${id} ${state} ${body}`);
 
 async function readServerMessages(conversationId: string) {
@@ -22,8 +22,11 @@ function checkDelivery(simulation: Simulation, participant: Participant, convers
   const sentMessages = simulation.sentMessages.filter(
     (sent) => sent.participant === participant && sent.conversationId === conversationId,
   );
+  const acceptedFailures = conversationId === simulation.groupId ? ['upload', 'rejected'] : ['upload'];
   const isShownAsRejected = (id) =>
-    conversationId === simulation.groupId && getOutbox(participant).getRecord(id)?.failure === 'rejected';
+    participant.device
+      .listUnsentMessages()
+      .some((message) => message.id === id && acceptedFailures.includes(message.failure));
   const lostTokens = sentMessages
     .filter(
       ({ id, token }) => !serverIds.includes(id) && !isShownAsRejected(id) && !simulation.optionalTokens.has(token),
@@ -44,28 +47,44 @@ async function checkReplica(
   conversationId: string,
   serverMessages,
 ) {
-  const membership = await readDocument(`conversations/${conversationId}/members/${account.id}`);
+  const readMembership = () => readDocument(`conversations/${conversationId}/members/${account.id}`);
+  const membership = await readMembership();
   await waitForConvergence(() => expect(device.getChat(conversationId).isMember).toBe(membership !== null));
-  if (!membership) return;
-  const isSinceJoining = ({ serverAt }) => serverAt >= membership.joinedAt;
-  const expectedMessages = serverMessages.filter(isSinceJoining);
-  const unreadMessages = expectedMessages
-    .slice(expectedMessages.findIndex(({ id }) => id === membership.lastReadMessageId) + 1)
-    .filter(({ senderId, body }) => senderId !== account.id && body);
+  // Derived from the system messages, so it does not depend on the periods that the server has recorded.
+  const { pastPeriods } = derivePastPeriods(
+    account.id,
+    serverMessages.filter(({ kind }) => kind === 'system'),
+  );
+  const periods = [...Object.entries(pastPeriods), ...(membership ? [[membership.joinedAt, Infinity]] : [])];
+  const expectedMessages = serverMessages.filter(({ serverAt }) =>
+    periods.some(([joinedAt, leftAt]) => serverAt >= joinedAt && serverAt <= leftAt),
+  );
+  const listUnread = (lastReadMessageId) =>
+    expectedMessages
+      .slice(expectedMessages.findIndex(({ id }) => id === lastReadMessageId) + 1)
+      .filter(
+        ({ senderId, serverAt, body, attachment }) =>
+          senderId !== account.id && serverAt >= membership?.joinedAt && (body || attachment),
+      );
   const recalledIds = serverMessages.filter(({ state }) => state === 'recalled').map(({ id }) => id);
   const recalledTokens = simulation.sentMessages.filter(({ id }) => recalledIds.includes(id)).map(({ token }) => token);
 
   // These two hold without opening the chat.
-  await waitForConvergence(() => expect(device.getChat(conversationId).unreadCount).toBe(unreadMessages.length));
+  await waitForConvergence(async () =>
+    expect(device.getChat(conversationId).unreadCount).toBe(
+      listUnread((await readMembership())?.lastReadMessageId).length,
+    ),
+  );
   await waitForConvergence(() => {
     const rows = device.adapters.keyValueStore.dumpRows();
     expect({ recalledTokens: recalledTokens.filter((token) => rows.includes(token)) }).toEqual({ recalledTokens: [] });
   });
-  const getMessages = device.openConversation(conversationId);
-  await waitForConvergence(async () => {
-    await device.client.messaging.getHistory(conversationId).loadOlderMessages();
-    expect(describeMessages(getMessages().filter(isSinceJoining))).toEqual(describeMessages(expectedMessages));
-  });
+  device.openWindow(conversationId);
+  await waitForConvergence(async () =>
+    expect(describeMessages(await device.scrollThroughHistory(conversationId))).toEqual(
+      describeMessages(expectedMessages),
+    ),
+  );
 }
 
 async function checkNotes(simulation: Simulation, { account, device }: Participant) {
@@ -90,18 +109,13 @@ export async function checkInvariants(simulation: Simulation) {
   const { participants } = simulation;
   for (const participant of participants) {
     await repairStorage(participant);
-    participant.device.setOnline(true);
+    restoreNetwork(participant);
   }
   for (const participant of participants) {
-    const { favorites, storage } = participant.device.client;
+    const { device } = participant;
     await waitForConvergence(async () => {
-      expect(
-        getOutbox(participant)
-          .listRecords()
-          .filter(({ state, failure }) => state === 'sending' || failure === 'timeout'),
-      ).toEqual([]);
-      expect(favorites.tables.edits.listRecords()).toEqual([]);
-      expect(await storage.readRows('queuedWrites/')).toEqual(new Map());
+      expect(device.listUnsentMessages().filter(({ failure }) => !failure || failure === 'timeout')).toEqual([]);
+      expect(device.client.jobs.countUnsyncedJobs()).toMatchObject({ note: 0, change: 0 });
     });
   }
   for (const participant of participants) {

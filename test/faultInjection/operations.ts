@@ -10,6 +10,7 @@ interface Step extends Participant {
   simulation: Simulation;
   participant: Participant;
   token: string;
+  selector: number;
   selectItem<T>(items: T[]): T;
 }
 
@@ -37,6 +38,14 @@ export async function repairStorage({ device, unpersistedTokens }: Participant) 
   unpersistedTokens.clear();
 }
 
+export function restoreNetwork({ device, proxy, faults }: Participant) {
+  faults.stallsUploads = false;
+  proxy.setReachable(true);
+  device.setOnline(true);
+}
+
+const RESTORABLE_KEY_PATTERN = /accounts\/[^/]+\/(?!jobs\/|drafts\/|chatPrefs\/|unreadable\/)/;
+
 const OPERATIONS: Record<string, [weight: number, applyStep: (step: Step) => unknown]> = {
   sendText: [
     36,
@@ -44,6 +53,23 @@ const OPERATIONS: Record<string, [weight: number, applyStep: (step: Step) => unk
       const { device, conversationIds, selectItem, simulation, participant, token } = step;
       const { id, conversationId } = device.client.messaging.sendText(selectItem(conversationIds), token);
       simulation.sentMessages.push({ id, conversationId, token, participant });
+      trackPersistence(step);
+    },
+  ],
+  sendFile: [
+    3,
+    async (step) => {
+      const { device, conversationIds, selectItem, simulation, participant, token } = step;
+      const conversationId = selectItem(conversationIds);
+      const { repository } = device.client.messaging;
+      const unsubscribe = repository.subscribeToMessages(() => {
+        const message = repository.listUnsentMessages().find(({ attachment }) => attachment?.fileName === token);
+        if (!message) return;
+        simulation.sentMessages.push({ id: message.id, conversationId, token, participant });
+        unsubscribe();
+      });
+      const file = { kind: 'file', fileName: token, mime: 'text/plain', content: new Blob([token]) };
+      expect(await (await device.client.media.loadLibrary()).sendFiles(conversationId, [file])).toEqual([]);
       trackPersistence(step);
     },
   ],
@@ -61,11 +87,12 @@ const OPERATIONS: Record<string, [weight: number, applyStep: (step: Step) => unk
     async ({ device, conversationIds, selectItem }) => {
       const { messaging } = device.client;
       const conversationId = selectItem(conversationIds);
-      const releaseConversation = messaging.retainConversation(conversationId);
-      await messaging.getHistory(conversationId).loadWindow();
-      const message = selectItem(messaging.getHistory(conversationId).getState().messages.slice(-3));
-      if (message) messaging.markMessageRead(message);
-      releaseConversation();
+      await messaging.repository.preloadChat(conversationId);
+      const messageWindow = messaging.repository.openWindow(conversationId, { kind: 'newest' });
+      const unsubscribe = messageWindow.subscribe(() => undefined);
+      const message = selectItem(messageWindow.getState().messages.slice(-3));
+      if (message?.serverAt) messaging.markMessageRead(message);
+      unsubscribe();
     },
   ],
   editNote: [
@@ -100,7 +127,15 @@ const OPERATIONS: Record<string, [weight: number, applyStep: (step: Step) => unk
     },
   ],
   disconnectDevice: [5, ({ device }) => device.setOnline(false)],
-  reconnectDevice: [10, ({ device }) => device.setOnline(true)],
+  blockServer: [2, ({ proxy }) => proxy.setReachable(false)],
+  stallUploads: [2, ({ faults }) => (faults.stallsUploads = true)],
+  reconnectDevice: [12, restoreNetwork],
+  /** Only rows that the server can restore: storageFaults.test.ts covers the others. */
+  truncateRow: [
+    3,
+    (step) =>
+      crashApp(step, async () => step.device.adapters.keyValueStore.truncateRow(RESTORABLE_KEY_PATTERN, step.selector)),
+  ],
   loseAcknowledgements: [4, ({ faults }) => (faults.lostAcknowledgementCount = 3)],
   crashApp: [4, (step) => crashApp(step)],
   failStorage: [2, ({ device }) => (device.adapters.keyValueStore.limits.rejectsWrites = true)],
@@ -140,6 +175,7 @@ export async function runSchedule(simulation: Simulation, seed: number, operatio
       participant,
       simulation,
       token: `<${index}>`,
+      selector,
       selectItem: (items) => items[selector % items.length],
     });
     await delay(delayMs);

@@ -4,10 +4,14 @@ import { applyGroupChange } from '../../functions/src/groups/groupDocuments';
 import { getContactLinkId } from '../../src/domain/account/contactLinks';
 import { startDevice } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
+import { addresses } from '../support/emulatorEnvironment';
+import { startNetworkProxy } from '../support/networkProxy';
 
 async function startFaultyDevice(account, conversationIds: string[]) {
-  const faults = { clockSkewMs: 0, lostAcknowledgementCount: 0 };
+  const faults = { clockSkewMs: 0, lostAcknowledgementCount: 0, stallsUploads: false };
+  const proxy = await startNetworkProxy(addresses.ports.firestore);
   const device = await startDevice(account, {
+    firestorePort: proxy.port,
     adapters: { getDeviceTime: () => Date.now() + faults.clockSkewMs },
     wrapBackend: (backend) => ({
       ...backend,
@@ -20,9 +24,12 @@ async function startFaultyDevice(account, conversationIds: string[]) {
       },
     }),
   });
+  const { mediaStore } = device.adapters;
+  const { upload } = mediaStore;
+  mediaStore.upload = (...request) => (faults.stallsUploads ? new Promise(() => {}) : upload(...request));
   await waitUntil(() => expect(conversationIds.filter((id) => !device.getChat(id))).toEqual([]));
   /** `unpersistedTokens` were typed while the device showed its storage notice. A crash may lose them. */
-  return { account, device, faults, conversationIds, unpersistedTokens: new Set<string>() };
+  return { account, device, proxy, faults, conversationIds, unpersistedTokens: new Set<string>() };
 }
 
 export type Participant = Awaited<ReturnType<typeof startFaultyDevice>>;
@@ -46,7 +53,7 @@ export async function startSimulation() {
     owner: alice,
     members: [bob, carol],
     participants,
-    /** Each message body and each word of a note is a unique token. */
+    /** Each message body, file name and each word of a note is a unique token. */
     sentMessages: [] as { id: string; conversationId: string; token: string; participant: Participant }[],
     noteEdits: [] as { userId: string; token: string }[],
     optionalTokens: new Set<string>(),

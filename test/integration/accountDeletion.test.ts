@@ -139,9 +139,9 @@ test('deletes the account’s data, signs out its devices, hands over its group 
     expect(bobDevice.getChat(directId)).toMatchObject({ title: 'Deleted account', isListed: true }),
   );
   await waitUntil(() => expect(getMessages()).toMatchObject([{ body: 'Goodbye' }]));
-  const { sendText, tables } = bobDevice.client.messaging;
+  const { sendText } = bobDevice.client.messaging;
   const { id } = sendText(directId, 'Hello?');
-  await waitUntil(() => expect(tables.outbox.getRecord(id).failure).toBe('rejected'));
+  await waitUntil(() => expect(bobDevice.listUnsentMessages()).toMatchObject([{ id, failure: 'rejected' }]));
 
   const newAccount = await seedAccount({ email: alice.email, handle: alice.handle, displayName: 'New Alice' });
   await purgeAccount(alice.id, jest.fn());

@@ -2,11 +2,14 @@ import { createGroup, seedMessage } from '../support/accounts';
 import { applyRecall } from '../../functions/src/messaging/messageRecall';
 import { createTranslator } from '../../src/i18n/translator';
 import { buildExportArchive } from '../../src/services/export/accountExport';
-import { EXPORT_PAGE_SIZE } from '../../src/services/export/chatHistory';
 import { createFile, startMediaPair } from '../support/mediaDevices';
 import { readArchive } from '../support/messageHistory';
 import { startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
+import { BOB, createTestServer } from '../support/memoryServer';
+import { startMemoryDevice } from '../support/memoryDevice';
+import { SYNC_PAGE_SIZE } from '../../src/services/sync/checkpointedListener';
+import { applyGroupChange } from '../../functions/src/groups/groupDocuments';
 
 afterEach(stopAllDevices);
 
@@ -55,45 +58,26 @@ test('exports chats, notes and saved copies, without recalled, hidden and cleare
 });
 
 test('pages through history that only the server has, and stops when it is aborted', async () => {
-  const { bob, directId } = await createGroup();
-  const { client } = await startDevice(bob);
   // In the emulator, each of these messages would run a trigger.
-  const history = Array.from({ length: 2 * EXPORT_PAGE_SIZE }, (_, index) => ({
-    id: `id${index}`,
-    conversationId: directId,
-    senderId: bob.id,
-    kind: 'text',
-    state: 'sent',
-    body: String(index),
-    clientSequence: index,
-    serverAt: index + 1,
-    serverUpdatedAt: index + 1,
-  }));
-  async function getDocuments({ path, order, limit }) {
-    const endTime = order.startAfter?.values[0].$timestamp ?? Infinity;
-    const messages = history.filter(({ serverAt }) => path.includes(directId) && serverAt < endTime);
-    return messages
-      .slice(-limit)
-      .reverse()
-      .map((value) => ({ value }));
-  }
-  const pagedClient = { ...client, backend: { getDocuments } };
-  const { files } = await exportAccount(pagedClient);
-  expect(listTexts(files['chats/Alice Moreau.json'])).toEqual(history.map(({ body }) => body));
+  const server = createTestServer();
+  const history = server.seedHistory(server.seedContact(BOB), 3 * SYNC_PAGE_SIZE);
+  const { client } = await startMemoryDevice(server);
+  const { files } = await exportAccount(client);
+  expect(listTexts(files['chats/Bob Tanaka.json'])).toEqual(history.map(({ body }) => body));
 
   const abortController = new AbortController();
   const options = { signal: abortController.signal, onProgress: () => abortController.abort() };
-  expect(await exportAccount(pagedClient, options)).toBeNull();
+  expect(await exportAccount(client, options)).toBeNull();
 });
 
-test('names the chats that an offline export or a former membership leaves incomplete', async () => {
-  const { alice, bob, groupId, directId } = await createGroup();
+test('names the chats that an offline export or a removed group leaves incomplete', async () => {
+  const { alice, bob, carol, groupId, directId } = await createGroup();
   await seedMessage(groupId, alice, 'in the group');
   const device = await startDevice(bob);
   const getMessages = device.openConversation(groupId);
   await waitUntil(() => expect(getMessages()).toHaveLength(2));
-  await device.client.messaging.updateGroup(groupId, { action: 'leave' });
-  await waitUntil(() => expect(device.getChat(groupId).isMember).toBe(false));
+  for (const { id } of [alice, carol, bob]) await applyGroupChange(id, groupId, { action: 'leave' });
+  await waitUntil(() => expect(device.getChat(groupId).isRemovedGroup).toBe(true));
   device.setOnline(false);
   device.client.messaging.sendText(directId, 'queued');
 
@@ -101,10 +85,20 @@ test('names the chats that an offline export or a former membership leaves incom
   expect(gaps).toEqual([
     { reason: 'notSynced', chatTitles: [] },
     { reason: 'unreachable', chatTitles: ['Alice Moreau'] },
-    { reason: 'formerMember', chatTitles: ['Hiking'] },
+    { reason: 'removedGroup', chatTitles: ['Hiking'] },
   ]);
   expect(files['README.txt']).toContain('only the messages on this device:\n- Alice Moreau');
   expect(files['chats/Alice Moreau.txt']).toContain('Bob Tanaka: queued <Sending>');
   expect(files['chats/Hiking.txt']).toContain('in the group');
   expect(JSON.parse(files['chats/Hiking.json']).isComplete).toBe(false);
+});
+
+test('names a chat that was deleted locally', async () => {
+  const server = createTestServer();
+  const { conversationId } = server.seedMessage(server.seedContact(BOB), BOB, { body: 'deleted' });
+  const { client } = await startMemoryDevice(server);
+  await client.messaging.deleteChatLocally(conversationId);
+  const { files } = await exportAccount(client);
+  expect(Object.keys(files)).toEqual(['README.txt']);
+  expect(files['README.txt']).toContain('earlier messages are left out:\n- Bob Tanaka');
 });

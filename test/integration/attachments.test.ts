@@ -84,7 +84,7 @@ test('Cancel aborts an upload and removes its file; a failed upload is sent by R
   await library.cancelUpload(cancelled.id);
   await waitUntil(() => expect(listOutbox(sender)).toMatchObject([{ state: 'failed', failure: 'upload' }]));
   expect(listFilePaths(sender)).toHaveLength(1);
-  sender.client.messaging.outbox.retryMessage(retried.id);
+  sender.client.messaging.retryMessage(retried.id);
   expect(await waitForMessages(1)).toMatchObject([{ id: retried.id }]);
 });
 
@@ -93,7 +93,7 @@ test('sends a voice message, which its receiver forwards with no local file and 
   await sendFiles({ ...createFile('voice.m4a'), kind: 'voice', mime: 'audio/mp4', durationMs: 1_500.4 });
   const [{ kind, attachment }] = await waitForMessages(1);
   const uploadSpy = jest.spyOn(receiver.adapters.mediaStore, 'upload');
-  receiver.client.messaging.outbox.enqueueMessage(conversationId, { kind, attachment, isForwarded: true });
+  receiver.client.messaging.enqueueMessage(conversationId, { kind, attachment, isForwarded: true });
   expect((await waitForMessages(2))[1]).toMatchObject({
     kind: 'voice',
     attachment: { ...attachment, durationMs: 1_500 },

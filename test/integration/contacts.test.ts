@@ -43,7 +43,7 @@ test('a block stops delivery both ways but not in groups, and an unblock resends
   for (const { client } of devices) {
     const { id } = client.messaging.sendText(directId, 'blocked');
     await waitUntil(() =>
-      expect(client.messaging.tables.outbox.getRecord(id)).toMatchObject({ state: 'failed', failure: 'rejected' }),
+      expect(client.messaging.repository.listUnsentMessages()).toMatchObject([{ id, failure: 'rejected' }]),
     );
   }
   devices[1].client.messaging.sendText(groupId, 'in the group');
@@ -60,7 +60,5 @@ test('a new name reaches contacts and group members without a restart', async ()
   const [aliceDevice, bobDevice] = await Promise.all([startDevice(alice), startDevice(bob)]);
   aliceDevice.client.profile.updateProfile({ displayName: 'Alicia' });
   await waitUntil(() => expect(bobDevice.getChat(directId).title).toBe('Alicia'));
-  await waitUntil(() =>
-    expect(bobDevice.client.messaging.tables.rosters.getRecord(groupId).profiles[alice.id].displayName).toBe('Alicia'),
-  );
+  await waitUntil(() => expect(bobDevice.getChat(groupId).profiles[alice.id].displayName).toBe('Alicia'));
 });

@@ -18,7 +18,7 @@ async function waitUntilListed(devices, expectedFavorites) {
 
 async function syncDevice(device) {
   device.setOnline(true);
-  await waitUntil(() => expect(device.client.favorites.tables.edits.listRecords()).toEqual([]));
+  await waitUntil(() => expect(device.client.jobs.countUnsyncedJobs()).toMatchObject({ note: 0, change: 0 }));
 }
 
 /** Two offline devices that have one note. The clock of the second is a day slow. */
@@ -39,7 +39,7 @@ test('creates, edits and deletes offline, across a restart', async () => {
   await editNote(device, newId, 'second');
   await device.client.favorites.deleteFavorite(noteId);
   await device.restartApp();
-  expect(device.client.favorites.countUnsyncedItems()).toBe(1);
+  expect(device.client.jobs.countUnsyncedJobs().note).toBe(1);
 
   await Promise.all(devices.map(syncDevice));
   await waitUntilListed(devices, [{ id: newId, bodyMarkdown: 'second' }]);

@@ -129,7 +129,7 @@ test('a new member gets messages from joinedAt, and a removed member keeps a rea
 
   await waitUntil(() => expect(getContents(getDaveMessages())).toEqual(['added', 'removed', 'after']));
   await bobDevice.restartApp();
-  const storedMessages = await bobDevice.client.messaging.readStoredMessages(groupId);
+  const storedMessages = await bobDevice.client.messaging.repository.readStoredMessages(groupId);
   expect(storedMessages.flatMap(({ body }) => body ?? [])).toEqual(['before']);
 });
 

@@ -92,5 +92,5 @@ test('Delete locally frees the rows, survives sync, and hides the chat until its
 
   await seedMessage(conversationId, bob, 'new');
   await waitUntil(() => expect(device.getChat(conversationId)).toMatchObject({ isListed: true, unreadCount: 1 }));
-  expect(getBodies(await device.client.messaging.readStoredMessages(conversationId))).toEqual(['new']);
+  expect(getBodies(await device.client.messaging.repository.readStoredMessages(conversationId))).toEqual(['new']);
 });

@@ -31,12 +31,13 @@ test('a reaction across a blocked link is reverted and reported', async () => {
   const { alice, bob, conversationId } = await createContactPair();
   const id = await seedMessage(conversationId, bob, 'Lunch?');
   await applyContactAction(bob.id, alice.id, 'block');
-  const { messaging } = (await startDevice(alice)).client;
-  const pendingCounts = [];
-  messaging.tables.pendingReactions.subscribe(({ records }) => pendingCounts.push(records.size));
-  const result = messaging.setReaction({ id, conversationId }, '👍');
+  const device = await startDevice(alice);
+  const getMessages = device.openConversation(conversationId);
+  await waitUntil(() => expect(getMessages()).toHaveLength(1));
+  const result = device.client.messaging.setReaction({ id, conversationId }, '👍');
+  expect(getMessages()[0].reactions).toEqual({ [alice.id]: '👍' });
   await expect(result).rejects.toMatchObject({ reason: 'messages.errors.reactionRejected' });
-  expect(pendingCounts).toEqual([1, 0]);
+  expect(getMessages()[0].reactions).toBeUndefined();
 });
 
 test('a quote lookup reads stored pages, reads an old message from the server once, and respects joinedAt', async () => {
@@ -52,9 +53,8 @@ test('a quote lookup reads stored pages, reads an old message from the server on
       getDocument: (path) => (path.includes('/messages/') ? wrapBackend(backend) : backend).getDocument(path),
     }),
   });
-  const findMessage = (id) => device.client.messaging.findMessage(conversationId, id);
-  const getMessages = device.openConversation(conversationId);
-  await waitUntil(() => expect(getMessages()).toHaveLength(1));
+  const findMessage = (id) => device.client.messaging.repository.getMessage(conversationId, id);
+  await device.openWindow(conversationId).loadAnchor();
   expect(await findMessage(storedId)).toMatchObject({ body: 'stored' });
   await applyRecall(bob.id, conversationId, storedId);
   await waitUntil(async () => expect(await findMessage(storedId)).toMatchObject({ state: 'recalled' }));

@@ -13,7 +13,11 @@ async function uploadPhoto() {
   const { objectKey } = attachment;
   const backend = { getAuthenticatedUserId: async () => alice.id };
   const store = createDiskMediaStore(addresses, backend, createFakeMediaAdapters().mediaDevice.putContent);
-  await store.upload({ objectKey, kind: 'image', content: new Blob(['pixels']) }, () => undefined);
+  await store.upload(
+    { objectKey, kind: 'image', content: new Blob(['pixels']) },
+    () => undefined,
+    new AbortController().signal,
+  );
   const releases = database.collection(RELEASES_PATH).where('objectKey', '==', objectKey);
   return {
     alice,

@@ -1,5 +1,5 @@
 import { createContactPair, seedMessage } from '../support/accounts';
-import { HISTORY_PAGE_SIZE } from '../../src/services/messaging/messageHistory';
+import { HISTORY_PAGE_SIZE } from '../../src/services/messaging/history/chatHistory';
 import { loadMissingHistory } from '../../src/services/search/olderHistory';
 import {
   findMatchingItems,

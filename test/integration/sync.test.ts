@@ -1,7 +1,7 @@
 import {
   createAccount,
   createContactPair,
-  createGroup,
+  database,
   readDocument,
   seedContactLink,
   seedMessage,
@@ -9,11 +9,14 @@ import {
 import { Timestamp } from 'firebase-admin/firestore';
 import { createDeviceSession } from '../../functions/src/auth/deviceSessions';
 import { refreshPreview } from '../../functions/src/messaging/conversationPreview';
-import { fetchRecentChats, RECENT_CHAT_COUNT } from '../../src/services/messaging/recentChats';
+import { RECENT_CHAT_COUNT } from '../../src/services/messaging/recentChats';
 import { SERVER_TIMESTAMP } from '../../src/domain/common/timestampValue';
 import { createOperationCounter } from '../support/operationCounter';
 import { createNodeBackend, startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
+import { getDeliveryState } from '../../src/domain/message/keyRanges';
+import { seedHistory } from '../support/messageHistory';
+import { SYNC_OVERLAP_MS } from '../../src/services/sync/checkpointedListener';
 
 afterEach(stopAllDevices);
 
@@ -22,7 +25,7 @@ const getBodies = (messages) => messages.map(({ body }) => body);
 test('reading on one device clears the count on the other and marks the message read for the sender', async () => {
   const { alice, bob, conversationId } = await createContactPair();
   const [sender, first, second] = await Promise.all([alice, bob, bob].map((account) => startDevice(account)));
-  sender.client.addCleanup(sender.client.messaging.subscribeToPeerMarkers(conversationId));
+  const sentWindow = sender.openWindow(conversationId);
   sender.client.messaging.sendText(conversationId, 'hi');
   const getMessages = first.openConversation(conversationId);
   await waitUntil(() =>
@@ -30,11 +33,7 @@ test('reading on one device clears the count on the other and marks the message 
   );
   first.client.messaging.markMessageRead(getMessages()[0]);
   await waitUntil(() => expect(second.getChat(conversationId).unreadCount).toBe(0));
-  await waitUntil(() =>
-    expect(sender.client.messaging.tables.peerReadMarkers.getRecord(conversationId).lastReadAt).toBe(
-      getMessages()[0].serverAt,
-    ),
-  );
+  await waitUntil(() => expect(getDeliveryState(getMessages()[0], sentWindow.getState().readRanges)).toBe('read'));
 });
 
 test('a message that commits after a newer one is still synced after a restart', async () => {
@@ -51,7 +50,7 @@ test('a message that commits after a newer one is still synced after a restart',
   });
   await device.restartApp();
   await waitUntil(async () =>
-    expect(getBodies(await device.client.messaging.readStoredMessages(conversationId))).toEqual([
+    expect(getBodies(await device.client.messaging.repository.readStoredMessages(conversationId))).toEqual([
       'committed late',
       'committed first',
     ]),
@@ -83,22 +82,36 @@ test('a write that precedes the start of sync does not break the connection', as
   await backend.signOut();
 }, 15_000);
 
-test('a listener that does not deliver the previewed message is replaced', async () => {
+test('a stream that does not deliver the previewed message is replaced', async () => {
   const { alice, bob, conversationId } = await createContactPair();
-  let listenerCount = 0;
+  let heldUpdates;
   const device = await startDevice(alice, {
     wrapBackend: (backend) => ({
       ...backend,
       subscribeToQuery: (query, onUpdate) =>
-        query.path.endsWith('/messages') && ++listenerCount === 1
-          ? () => {}
-          : backend.subscribeToQuery(query, onUpdate),
+        backend.subscribeToQuery(query, (update) =>
+          heldUpdates && query.path.endsWith('/messages') ? heldUpdates.push(() => onUpdate(update)) : onUpdate(update),
+        ),
+      setNetworkEnabled(isEnabled) {
+        heldUpdates?.splice(0).forEach((deliverUpdate) => deliverUpdate());
+        return backend.setNetworkEnabled(isEnabled);
+      },
     }),
   });
-  const getMessages = device.openConversation(conversationId);
-  await waitUntil(() => expect(listenerCount).toBe(1));
+  const messageWindow = device.openWindow(conversationId);
+  await messageWindow.loadAnchor();
+  heldUpdates = [];
   await seedMessage(conversationId, bob, 'undelivered');
-  await waitUntil(() => expect(getBodies(getMessages())).toEqual(['undelivered']));
+  await waitUntil(() => expect(getBodies(messageWindow.getState().messages)).toEqual(['undelivered']));
+});
+
+test('60 stored messages whose clientSequence is not a safe integer are paged through', async () => {
+  const { alice, bob, conversationId } = await createContactPair();
+  await seedMessage(conversationId, bob, 'oldest');
+  await seedHistory(conversationId, bob, Array(60).fill('unsafe'), { clientSequence: 9007199254740995n });
+  const device = await startDevice(alice);
+  await waitUntil(() => expect(device.getChat(conversationId).unreadCount).toBe(61));
+  expect(getBodies(await device.scrollThroughHistory(conversationId))).toEqual(['oldest', ...Array(60).fill('unsafe')]);
 });
 
 test('concurrent and repeated preview triggers leave the newest message', async () => {
@@ -117,36 +130,37 @@ test('concurrent and repeated preview triggers leave the newest message', async 
   );
 });
 
-test('a warm start reads at most 20 documents, and opening a synced chat at most 5', async () => {
+test('with 12 chats and 60 older messages, a warm start reads at most 20 documents, and opening a chat at most 5', async () => {
   const { alice, bob, conversationId } = await createContactPair();
-  await seedMessage(conversationId, bob, 'hi');
+  const contacts = await Promise.all(Array.from({ length: RECENT_CHAT_COUNT - 1 }, () => createAccount()));
+  const chatIds = [conversationId, ...(await Promise.all(contacts.map((contact) => seedContactLink(alice, contact))))];
+  // Documents within the sync overlap are read again by design.
+  const serverUpdatedAt = Timestamp.fromMillis(Date.now() - 2 * SYNC_OVERLAP_MS);
+  await seedHistory(conversationId, bob, Array(60).fill('old'), { serverAt: serverUpdatedAt, serverUpdatedAt });
+  const batch = database.batch();
+  for (const id of chatIds) {
+    for (const path of [`contactLinks/${id}`, `conversations/${id}`])
+      batch.update(database.doc(path), { serverUpdatedAt });
+    batch.update(database.doc(`conversations/${id}/members/${alice.id}`), {
+      serverUpdatedAt,
+      joinedAt: serverUpdatedAt,
+    });
+  }
+  await batch.commit();
   const { counts, wrapBackend } = createOperationCounter();
   const device = await startDevice(alice, { wrapBackend });
-  await waitUntil(() => expect(device.client.messaging.tables.summaries.getRecord(conversationId).revision).toBe(1));
+  await waitUntil(() => expect(device.getChat(conversationId).unreadCount).toBe(60));
+  await waitUntil(() => expect(device.adapters.keyValueStore.dumpRows()).not.toContain('revision\\":-1'));
+  expect(device.adapters.reportedErrors).toEqual([]);
 
   counts.readCount = 0;
   await device.restartApp();
-  const { tables } = device.client.messaging;
-  await waitUntil(() =>
-    expect(Object.values(tables).every((table) => table.syncStatus?.getState().isCurrent ?? true)).toBe(true),
-  );
+  await waitUntil(() => expect(device.client.isCurrent()).toBe(true));
   await device.client.backend.getDocument(`users/${alice.id}`);
   expect(counts.readCount).toBeLessThanOrEqual(20);
 
   counts.readCount = 0;
   const getMessages = device.openConversation(conversationId);
-  await waitUntil(() => expect([getMessages().length, counts.readCount > 0]).toEqual([1, true]));
+  await waitUntil(() => expect([getMessages().length, counts.readCount >= 2]).toEqual([60, true]));
   expect(counts.readCount).toBeLessThanOrEqual(5);
-});
-
-test('the rules allow a device to fetch its recent chats with their profiles', async () => {
-  const { alice } = await createGroup();
-  const contacts = await Promise.all(Array.from({ length: RECENT_CHAT_COUNT - 1 }, () => createAccount()));
-  await Promise.all(contacts.map((contact) => seedContactLink(alice, contact)));
-  const { client } = await startDevice(alice);
-
-  await waitUntil(async () => {
-    const { links, rosters, memberships } = await fetchRecentChats(client);
-    expect([links.length, rosters.length, memberships.length]).toEqual([RECENT_CHAT_COUNT - 1, 1, RECENT_CHAT_COUNT]);
-  });
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { mapValues } from 'es-toolkit/object';
 import {
   collection,
   collectionGroup,
@@ -15,7 +16,7 @@ import {
 } from 'firebase/firestore';
 import { setUpRulesEnvironment, USER_IDS } from '../support/rules';
 
-const { seedDocuments, isAllowed, getAllowedRoles } = setUpRulesEnvironment();
+const { seedDocuments, isAllowed, getAllowedRoles, commitRawFields } = setUpRulesEnvironment();
 const JOINED_AT = new Date(10_000);
 const MEMBERS = ['owner', 'member'];
 const OWN_MEMBERSHIP = `conversations/group/members/${USER_IDS.owner}`;
@@ -195,4 +196,20 @@ test('only a user lists their recent conversations', async () => {
   expect(await getAllowedRoles(listRecentConversations(where('memberIds', 'array-contains', USER_IDS.owner)))).toEqual([
     'owner',
   ]);
+});
+
+test.each([
+  ['9007199254740991', 200],
+  ['9007199254740995', 403],
+  ['-1', 403],
+])('a message with the integer clientSequence %s gets status %i', async (integerValue, expectedStatus) => {
+  const { createdAt, serverAt, serverUpdatedAt, clientSequence, ...textFields } = buildMessage('group');
+  const fields = {
+    ...mapValues(textFields, (stringValue) => ({ stringValue })),
+    createdAt: { timestampValue: createdAt },
+    clientSequence: { integerValue },
+  };
+  expect(
+    await commitRawFields(`conversations/group/messages/${randomUUID()}`, fields, ['serverAt', 'serverUpdatedAt']),
+  ).toBe(expectedStatus);
 });

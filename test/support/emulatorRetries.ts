@@ -1,2 +1,3 @@
-// One retry, for the emulator faults that docs/testing.md lists. The long fault injection run has none.
-jest.retryTimes(process.env.FAULT_OPERATION_COUNT ? 0 : 1, { logErrorsBeforeRetry: true });
+// One retry, for the emulator faults that docs/testing.md lists. Rules tests and fault injection have none.
+const isRetried = !/test[\\/]rules|faultInjection/i.test(expect.getState().testPath);
+jest.retryTimes(isRetried ? 1 : 0, { logErrorsBeforeRetry: true });

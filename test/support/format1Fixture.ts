@@ -20,6 +20,7 @@ import { createFakeAdapters } from '../fakes/fakeAdapters';
 import { memoryObjects } from '../fakes/fakeMediaAdapters';
 import { createNodeBackend } from './testDevice';
 import { waitUntil } from './waitUntil';
+import { createClientViews } from './clientViews';
 
 /** `{padding}` abbreviates this text, which makes one chat span several stored pages. */
 const PADDING = ' padding'.repeat(300);
@@ -89,12 +90,7 @@ export async function loadFormat1Fixture() {
         await device.client?.disposeClient();
         await backend.signOut();
       },
-      openConversation(conversationId: string) {
-        const { messaging } = device.client;
-        messaging.retainConversation(conversationId);
-        return () => messaging.getHistory(conversationId).getState().messages;
-      },
-      getChat: (conversationId: string) => device.client.messaging.chatList.getState().chats.get(conversationId),
+      ...createClientViews(() => device.client),
     };
     return device;
   }

@@ -20,7 +20,7 @@ export const createImage = (bytes = generatePng()) => ({
 
 export const loadLibrary = (device) => device.client.media.loadLibrary();
 export const listFilePaths = (device) => [...device.adapters.fileStore.files.keys()];
-export const listOutbox = (device) => device.client.messaging.tables.outbox.listRecords();
+export const listOutbox = (device) => device.listUnsentMessages();
 export const waitForAbort = (signal) => new Promise((resolve) => signal.addEventListener('abort', resolve));
 
 export async function startMediaPair() {

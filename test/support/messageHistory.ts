@@ -7,7 +7,7 @@ import { SERVER_TIME } from '../../functions/src/common/database';
 import { refreshPreview } from '../../functions/src/messaging/conversationPreview';
 
 /** `sender` has read the messages, so a new device of theirs fetches only the newest page. */
-export async function seedHistory(conversationId: string, sender: { id: string }, bodies: string[]) {
+export async function seedHistory(conversationId: string, sender: { id: string }, bodies: string[], overrides = {}) {
   const batch = database.batch();
   const times = { createdAt: SERVER_TIME, serverAt: SERVER_TIME, serverUpdatedAt: SERVER_TIME };
   const fields = { conversationId, senderId: sender.id, kind: 'text', state: 'sent', ...times };
@@ -16,6 +16,7 @@ export async function seedHistory(conversationId: string, sender: { id: string }
       ...fields,
       body,
       clientSequence,
+      ...overrides,
     }),
   );
   batch.update(database.doc(`conversations/${conversationId}/members/${sender.id}`), { lastReadAt: SERVER_TIME });

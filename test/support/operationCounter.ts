@@ -10,7 +10,8 @@ export function createOperationCounter() {
       return backend.commitWrites(writes);
     },
     getDocument(path) {
-      counts.readCount++;
+      // The stream probe is denied without a rule lookup.
+      if (!path.startsWith('probes/')) counts.readCount++;
       return backend.getDocument(path);
     },
     async getDocuments(query) {
@@ -23,13 +24,17 @@ export function createOperationCounter() {
         counts.readCount++;
         onValue(value);
       }),
-    subscribeToQuery(query, onUpdate) {
+    subscribeToQuery(query, onUpdate, onError) {
       let minReadCount = 1;
-      return backend.subscribeToQuery(query, (update) => {
-        counts.readCount += Math.max(minReadCount, update.changedDocuments.length);
-        minReadCount = 0;
-        onUpdate(update);
-      });
+      return backend.subscribeToQuery(
+        query,
+        (update) => {
+          counts.readCount += Math.max(minReadCount, update.changedDocuments.length);
+          minReadCount = 0;
+          onUpdate(update);
+        },
+        onError,
+      );
     },
   });
   return { counts, wrapBackend };

@@ -59,6 +59,23 @@ export function setUpRulesEnvironment() {
     return allowedRoles;
   }
 
+  /** Writes as `owner` through the REST API, for values that the SDK cannot encode. Resolves to the HTTP status. */
+  async function commitRawFields(path: string, fields: object, serverTimeFields: string[]) {
+    const root = `projects/${environment.projectId}/databases/(default)/documents`;
+    const tokenParts = [
+      { alg: 'none' },
+      { sub: USER_IDS.owner, user_id: USER_IDS.owner, deviceId: getDeviceId('owner') },
+    ];
+    const token = `${tokenParts.map((part) => Buffer.from(JSON.stringify(part)).toString('base64url')).join('.')}.`;
+    const updateTransforms = serverTimeFields.map((fieldPath) => ({ fieldPath, setToServerValue: 'REQUEST_TIME' }));
+    const response = await fetch(`http://${addresses.host}:${addresses.ports.firestore}/v1/${root}:commit`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+      body: JSON.stringify({ writes: [{ update: { name: `${root}/${path}`, fields }, updateTransforms }] }),
+    });
+    return response.status;
+  }
+
   beforeAll(async () => {
     environment = await initializeTestEnvironment({
       projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
@@ -76,5 +93,5 @@ export function setUpRulesEnvironment() {
   });
   afterAll(() => environment.cleanup());
 
-  return { seedDocuments, isAllowed, getAllowedRoles };
+  return { seedDocuments, isAllowed, getAllowedRoles, commitRawFields };
 }

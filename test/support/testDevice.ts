@@ -14,12 +14,16 @@ import type { Backend } from '../../src/types/backend';
 import { createFakeAdapters } from '../fakes/fakeAdapters';
 import { addStreamWatchdog } from './streamWatchdog';
 import { waitUntil } from './waitUntil';
+import { createClientViews } from './clientViews';
 
 setLogLevel('silent');
 
-export function createNodeBackend(): Backend {
-  return createLazyBackend(async () =>
-    addStreamWatchdog(createFirebaseBackend(connectToEmulators(addresses, inMemoryPersistence, randomUUID()))),
+export function createNodeBackend(firestorePort = addresses.ports.firestore): Backend {
+  const deviceAddresses = { ...addresses, ports: { ...addresses.ports, firestore: firestorePort } };
+  return createLazyBackend(
+    async () =>
+      addStreamWatchdog(createFirebaseBackend(connectToEmulators(deviceAddresses, inMemoryPersistence, randomUUID()))),
+    console.error,
   );
 }
 
@@ -27,6 +31,7 @@ interface TestDeviceOptions {
   /** Injects faults or counts operations. Applied again after each restart. */
   wrapBackend?(backend: Backend): Backend;
   adapters?: Partial<Adapters>;
+  firestorePort?: number;
 }
 
 const runningDevices = new Set<{ stopApp(): Promise<void> }>();
@@ -35,7 +40,7 @@ const runningDevices = new Set<{ stopApp(): Promise<void> }>();
 export async function startDevice(account: { email: string }, options: TestDeviceOptions = {}) {
   const signInResult = await createDeviceSession(account.email, { name: 'Test device', platform: 'desktop' });
   const adapters = { ...createFakeAdapters(), ...options.adapters } as ReturnType<typeof createFakeAdapters>;
-  const createBackend = () => (options.wrapBackend ?? ((backend) => backend))(createNodeBackend());
+  const createBackend = () => (options.wrapBackend ?? ((backend) => backend))(createNodeBackend(options.firestorePort));
   let backend = createBackend();
 
   const device = {
@@ -60,13 +65,7 @@ export async function startDevice(account: { email: string }, options: TestDevic
       await waitUntil(() => device.client.userId);
       await device.session.connectClient();
     },
-    /** Opens the conversation and returns a function that lists its synced messages. */
-    openConversation(conversationId: string) {
-      const { messaging } = device.client;
-      messaging.retainConversation(conversationId);
-      return () => messaging.getHistory(conversationId).getState().messages;
-    },
-    getChat: (conversationId: string) => device.client.messaging.chatList.getState().chats.get(conversationId),
+    ...createClientViews(() => device.client),
   };
 
   runningDevices.add(device);

@@ -1,8 +1,10 @@
 // Deletes a closed account's data. Every step is idempotent, so a run can be interrupted and repeated.
 import { Timestamp, type Query } from 'firebase-admin/firestore';
 import type { TerminalCallState } from '../../../src/domain/call/call';
+import { SYNCED_COLLECTIONS } from '../../../src/domain/sync/syncedCollections';
 import { endLiveCall } from '../calls/callTransitions';
 import { database, readDocument } from '../common/database';
+import { toAdminQuery } from '../common/queries';
 import { HOUR_MS } from '../common/rateLimit';
 import { createUserQuery, DELETIONS_PATH, type AccountDeletion } from './accountClosure';
 import { closeContactLinks, removeFromGroups } from './sharedDocuments';
@@ -41,7 +43,9 @@ export async function purgeAccount(userId: string, deleteObject: ObjectRemover):
   const calls = database.collection('calls').where('participantIds', 'array-contains', userId);
   await Promise.all([
     database.recursiveDelete(database.doc(`users/${userId}`)),
-    deleteQueryResults(database.collection('favorites').where('ownerId', '==', userId)),
+    ...Object.values(SYNCED_COLLECTIONS).map(
+      ({ isOwned, getQuery }) => isOwned && deleteQueryResults(toAdminQuery(getQuery(userId))),
+    ),
     deleteQueryResults(database.collectionGroup('reactions').where('userId', '==', userId)),
     // A call that started before its link was closed expires, and the last purge deletes it.
     deleteQueryResults(calls.where('state', 'in', TERMINAL_CALL_STATES)),

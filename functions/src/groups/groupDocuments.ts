@@ -5,7 +5,7 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { getContactLinkId } from '../../../src/domain/account/contactLinks';
 import type { ContactLink, PublicProfile } from '../../../src/domain/account/user';
 import { AppError } from '../../../src/domain/common/errors';
-import type { ConversationState } from '../../../src/domain/conversation/conversation';
+import type { Conversation, ConversationState, Membership } from '../../../src/domain/conversation/conversation';
 import type { GroupChange } from '../../../src/domain/conversation/groupCallables';
 import { database, readDocument, SERVER_TIME } from '../common/database';
 import {
@@ -13,11 +13,8 @@ import {
   buildMembershipFields,
   createServerMessage,
 } from '../messaging/conversationDocuments';
-import { transitionGroup, type GroupStatus } from './groupTransition';
-
-function getStatePath(userId: string, conversationId: string): string {
-  return `users/${userId}/conversationStates/${conversationId}`;
-}
+import { transitionGroup } from './groupTransition';
+import { getStateReference, recordDeparture, updateState } from './membershipHistory';
 
 /** Resolves to the profiles of the owner and of `contactIds`. */
 async function readContactProfiles(
@@ -43,7 +40,7 @@ async function readContactProfiles(
 
 /** onConversationDeleted may still run for a removed group, and would delete a new group with the same id. */
 async function assertNotFormerMember(transaction: Transaction, userId: string, conversationId: string): Promise<void> {
-  const state = await readDocument<ConversationState>(getStatePath(userId, conversationId), transaction);
+  const state = await readDocument<ConversationState>(getStateReference(userId, conversationId).path, transaction);
   if (state?.removedAt) {
     throw new AppError('groups.errors.notMember', `userId ${userId} has left conversationId ${conversationId}`);
   }
@@ -54,29 +51,22 @@ export async function applyGroupChange(userId: string, conversationId: string, c
   const members = reference.collection('members');
 
   await database.runTransaction(async (transaction) => {
-    const group = await readDocument<GroupStatus>(reference.path, transaction);
+    const group = await readDocument<Conversation>(reference.path, transaction);
     const { title, ownerId, memberIds, events } = transitionGroup(group, userId, change);
     if (events.length === 0) return;
     if (!group) await assertNotFormerMember(transaction, userId, conversationId);
     const addedIds = difference(memberIds, group?.memberIds ?? []);
     const addedProfiles = await readContactProfiles(transaction, userId, difference(addedIds, [userId]));
+    // A change removes at most one member.
+    const [departingId] = difference(group?.memberIds ?? [], memberIds);
+    const membership = departingId && (await readDocument<Membership>(members.doc(departingId).path, transaction));
 
-    function setRemovedAt(memberId: string, removedAt: FieldValue | null): void {
-      transaction.set(
-        database.doc(getStatePath(memberId, conversationId)),
-        { removedAt, serverUpdatedAt: SERVER_TIME },
-        { merge: true },
-      );
-    }
-
-    for (const memberId of difference(group?.memberIds ?? [], memberIds)) {
-      transaction.delete(members.doc(memberId));
-      setRemovedAt(memberId, SERVER_TIME);
-    }
+    const departureFields = group && membership && recordDeparture(transaction, group, membership);
+    if (departingId) transaction.delete(members.doc(departingId));
     // onConversationDeleted removes the messages.
     if (memberIds.length === 0) return void transaction.delete(reference);
 
-    if (!group) transaction.create(reference, buildConversationFields('group', memberIds));
+    if (!group) transaction.create(reference, { ...buildConversationFields('group', memberIds), tracksPeriods: true });
     else if (ownerId !== group.ownerId)
       transaction.update(members.doc(ownerId!), { role: 'owner', serverUpdatedAt: SERVER_TIME });
     for (const memberId of addedIds) {
@@ -84,7 +74,10 @@ export async function applyGroupChange(userId: string, conversationId: string, c
         members.doc(memberId),
         buildMembershipFields(conversationId, 'group', memberId, memberId === ownerId ? 'owner' : 'member'),
       );
-      setRemovedAt(memberId, null);
+      updateState(transaction, memberId, conversationId, {
+        removedAt: null,
+        hasAllPeriods: !group || group.tracksPeriods,
+      });
     }
     const revision = FieldValue.increment(addedIds.length > 0 ? 1 : 0);
     if (addedIds.length > 0) {
@@ -95,7 +88,7 @@ export async function applyGroupChange(userId: string, conversationId: string, c
         { merge: true },
       );
     }
-    transaction.update(reference, { title, ownerId, memberIds, rosterRevision: revision });
+    transaction.update(reference, { ...departureFields, title, ownerId, memberIds, rosterRevision: revision });
     events.forEach((systemEvent, index) =>
       createServerMessage(
         transaction,

@@ -1,14 +1,33 @@
 // Group functions.
 import { onDocumentDeleted } from 'firebase-functions/firestore';
 import { updateGroupContract } from '../../../src/domain/conversation/groupCallables';
+import {
+  readFormerMessagesContract,
+  restoreMembershipPeriodsContract,
+} from '../../../src/domain/conversation/historyCallables';
 import { createSessionCallable } from '../common/callable';
+import { readPastPeriodMessages } from './formerMessages';
 import { applyGroupChange } from './groupDocuments';
+import { announceGroupRemoval, restorePeriods } from './membershipHistory';
 
 export const updateGroup = createSessionCallable(updateGroupContract, ({ conversationId, change }, { userId }) =>
   applyGroupChange(userId, conversationId, change),
 );
 
+export const readFormerMessages = createSessionCallable(
+  readFormerMessagesContract,
+  ({ conversationId, selection }, { userId }) => readPastPeriodMessages(userId, conversationId, selection),
+);
+
+export const restoreMembershipPeriods = createSessionCallable(
+  restoreMembershipPeriodsContract,
+  ({ conversationId }, { userId }) => restorePeriods(userId, conversationId),
+);
+
 export const onConversationDeleted = onDocumentDeleted(
   { document: 'conversations/{conversationId}', retry: true, timeoutSeconds: 540 },
-  ({ data }) => data?.ref.firestore.recursiveDelete(data.ref),
+  async ({ data, params }) => {
+    await announceGroupRemoval(params.conversationId);
+    await data?.ref.firestore.recursiveDelete(data.ref);
+  },
 );

@@ -1,4 +1,5 @@
 // The rules of group membership, as a pure function.
+import { xor } from 'es-toolkit/array';
 import { AppError } from '../../../src/domain/common/errors';
 import type { Conversation } from '../../../src/domain/conversation/conversation';
 import { MAX_GROUP_MEMBER_COUNT, MIN_GROUP_MEMBER_COUNT } from '../../../src/domain/conversation/conversationLimits';
@@ -47,7 +48,9 @@ export function transitionGroup(group: GroupStatus | null, userId: string, chang
 
   switch (change.action) {
     case 'create':
-      return { ...group, events: [] };
+      if (change.title === group.title && xor(group.memberIds, [userId, ...change.userIds]).length === 0)
+        return { ...group, events: [] };
+      throw new AppError('groups.errors.alreadyCreated', 'title or userIds differ from those of the existing group');
     case 'rename':
       return {
         ...group,

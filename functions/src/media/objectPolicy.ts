@@ -2,7 +2,9 @@
 import { AppError } from '../../../src/domain/common/errors';
 import type { UploadRequest } from '../../../src/domain/media/mediaCallables';
 import { assertMediaSize, isObjectOwner } from '../../../src/domain/media/mediaLimits';
+import { SYNCED_COLLECTIONS } from '../../../src/domain/sync/syncedCollections';
 import { database } from '../common/database';
+import { toAdminQuery } from '../common/queries';
 
 function assertOwner(userId: string, objectKey: string): void {
   if (!isObjectOwner(userId, objectKey)) {
@@ -13,7 +15,9 @@ function assertOwner(userId: string, objectKey: string): void {
 export async function isObjectReferenced(objectKey: string): Promise<boolean> {
   const queries = [
     database.collectionGroup('messages').where('attachment.objectKey', '==', objectKey),
-    database.collection('favorites').where('attachment.objectKey', '==', objectKey),
+    ...Object.values(SYNCED_COLLECTIONS).flatMap(({ getReferenceQueries }) =>
+      (getReferenceQueries?.(objectKey) ?? []).map(toAdminQuery),
+    ),
     database.collection('users').where('avatarKey', '==', objectKey),
   ];
   for (const query of queries) {

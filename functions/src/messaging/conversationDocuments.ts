@@ -1,7 +1,7 @@
 // The initial fields of conversations and memberships, and messages that the server authors.
 import { FieldValue, Timestamp, type DocumentData, type Transaction } from 'firebase-admin/firestore';
 import type { ConversationKind, Membership } from '../../../src/domain/conversation/conversation';
-import type { ServerMessage } from '../../../src/domain/message/message';
+import type { ServerContent, ServerMessage } from '../../../src/domain/message/message';
 import { getMessagesPath } from '../../../src/domain/message/messageRules';
 import { database, SERVER_TIME } from '../common/database';
 
@@ -38,10 +38,7 @@ export function buildMembershipFields(
   };
 }
 
-type ServerAuthoredMessage = Pick<
-  ServerMessage,
-  'id' | 'conversationId' | 'senderId' | 'kind' | 'systemEvent' | 'call'
->;
+type ServerAuthoredMessage = Pick<ServerMessage, 'id' | 'conversationId' | 'senderId'> & ServerContent;
 
 /** Creates a system or call message and makes it the preview. `clientSequence` orders those of one transaction. */
 export function createServerMessage(

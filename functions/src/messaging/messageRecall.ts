@@ -2,10 +2,12 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { AppError } from '../../../src/domain/common/errors';
 import type { Conversation } from '../../../src/domain/conversation/conversation';
+import { hasAttachment } from '../../../src/domain/media/mediaItems';
 import type { ServerMessage } from '../../../src/domain/message/message';
 import { RECALL_WINDOW_MS } from '../../../src/domain/message/messageLimits';
 import { canRecallMessage, getMessagesPath } from '../../../src/domain/message/messageRules';
 import { database, readDocument, SERVER_TIME } from '../common/database';
+import { announceRecall } from '../groups/membershipHistory';
 import { releaseObject } from '../media/objectReleases';
 
 const CONTENT_FIELDS = ['body', 'attachment', 'replyToMessageId', 'isForwarded', 'reactions'];
@@ -34,7 +36,8 @@ export async function applyRecall(userId: string, conversationId: string, messag
         `messageId ${messageId} has no content newer than ${RECALL_WINDOW_MS} ms`,
       );
     }
-    if (message.attachment) releaseObject(transaction, message.attachment.objectKey);
+    await announceRecall(transaction, conversation, message.serverAt);
+    if (hasAttachment(message)) releaseObject(transaction, message.attachment.objectKey);
     transaction.update(messageReference, { ...buildRecallFields(''), serverUpdatedAt: SERVER_TIME });
     transaction.update(conversationReference, {
       ...(conversation.lastMessage?.id === messageId && buildRecallFields('lastMessage.')),

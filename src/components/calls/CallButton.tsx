@@ -4,7 +4,7 @@ import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppCommands } from '../../hooks/useAppCommands';
 import { useCallStarter } from '../../hooks/useCallStarter';
 import { useChat } from '../../hooks/useChat';
-import { useDeviceStatus } from '../../hooks/useDeviceStatus';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOverlays } from '../../hooks/useOverlays';
 import { createLazyComponent } from '../common/createLazyComponent';
 import { IconButton } from '../common/IconButton';
@@ -21,7 +21,7 @@ export function CallButton({ conversationId, variant = 'icon' }: CallButtonProps
   const { t } = useAppTranslation();
   const { openSheet, showToast } = useOverlays();
   const startCall = useCallStarter();
-  const isOnline = useDeviceStatus('isOnline');
+  const isOnline = useIsOnline();
   const peer = useChat(conversationId)?.peer;
   const offlineNotice = isOnline ? undefined : t('calls.errors.offline');
 

@@ -2,11 +2,10 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { LAYOUT } from '../../config/designTokens';
-import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { filterProfiles } from '../../domain/account/contactLinks';
+import { useChat } from '../../hooks/useChat';
 import { useContactEntries } from '../../hooks/useContactEntries';
-import { useRecord } from '../../hooks/useRecord';
 import { EmptyState } from '../common/EmptyState';
 import { IconCircle } from '../common/IconCircle';
 import { PressableCard } from '../common/PressableCard';
@@ -23,7 +22,7 @@ interface CallMemberPickerProps {
 export function CallMemberPicker({ conversationId, onSelect }: CallMemberPickerProps): ReactNode {
   const { t } = useAppTranslation();
   const [query, setQuery] = useState('');
-  const conversation = useRecord(useAccountClient().messaging.tables.conversations, conversationId);
+  const conversation = useChat(conversationId);
   const memberIds = new Set(conversation?.memberIds);
   const members = useContactEntries().contact.filter(({ id }) => memberIds.has(id));
   const matches = filterProfiles(members, query);

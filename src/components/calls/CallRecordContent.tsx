@@ -11,11 +11,11 @@ import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
 import type { BubbleContentProps } from '../conversation/bubbleContentProps';
 
-export function CallRecordContent({ message, tone, onLongPress }: BubbleContentProps): ReactNode {
+export function CallRecordContent({ message, tone, onLongPress }: BubbleContentProps<{ kind: 'call' }>): ReactNode {
   const { t } = useAppTranslation();
   const startCall = useCallStarter();
   const peer = useChat(message.conversationId)?.peer;
-  const { outcome, durationSec } = message.call!;
+  const { outcome, durationSec } = message.call;
   const isCompleted = outcome === 'ended';
   const outgoingIconTone = isCompleted ? 'accent' : 'destructive';
   return (

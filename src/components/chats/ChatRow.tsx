@@ -77,7 +77,7 @@ export const ChatRow = memo(function ChatRow({
                 </ThemedText>
               </View>
               <View style={styles.line}>
-                {lastMessage?.state === 'failed' && (
+                {chat.hasFailedMessage && (
                   <ThemedIcon name="alert-circle" size={15} tone="destructive" label={t('chats.states.failed')} />
                 )}
                 <ThemedText variant="help" tone="secondary" numberOfLines={1} style={styles.fill}>

@@ -3,17 +3,28 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import { useDeviceStatus } from '../../hooks/useDeviceStatus';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { IconButton } from './IconButton';
 import { InlineBanner } from './InlineBanner';
 
 export function StatusBanners(): ReactNode {
   const { t } = useAppTranslation();
-  const isOnline = useDeviceStatus('isOnline');
-  const { isWriteFailing } = useStore(useAccountClient().storage.status);
+  const isOnline = useIsOnline();
+  const { status } = useAccountClient().storage;
+  const { isWriteFailing, hasUnreadableWork } = useStore(status);
   return (
     <>
       {!isOnline && <InlineBanner icon="cloud-offline-outline" text={t('common.offlineBanner')} />}
       {isWriteFailing && <InlineBanner isError icon="warning-outline" text={t('common.storageFullBanner')} />}
+      {hasUnreadableWork && (
+        <InlineBanner isError icon="warning-outline" text={t('common.unreadableWorkBanner')}>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={() => status.setState({ hasUnreadableWork: false })}
+          />
+        </InlineBanner>
+      )}
     </>
   );
 }

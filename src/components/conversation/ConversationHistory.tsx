@@ -1,11 +1,9 @@
 // A conversation's messages, or its loading, offline or empty state.
-import { memo, useEffect, useState, type ReactNode } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import { useConversationMessages } from '../../hooks/useConversationMessages';
-import { useDeviceStatus } from '../../hooks/useDeviceStatus';
-import { useMessageJump } from '../../hooks/useMessageJump';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useMessageWindow } from '../../hooks/useMessageWindow';
 import { EmptyState, LoadingState } from '../common/EmptyState';
 import { MessageList } from './MessageList';
 import { OpenMessageContext } from './openMessageContext';
@@ -25,40 +23,26 @@ export const ConversationHistory = memo(function ConversationHistory({
   targetMessageId,
 }: ConversationHistoryProps): ReactNode {
   const { t } = useAppTranslation();
-  const { messaging } = useAccountClient();
-  const isOnline = useDeviceStatus('isOnline');
-  const { messages, isLoaded, hasSynced, hasOlder } = useConversationMessages({ id: conversationId, isMember });
-  const { jumpCount, highlightedId, jumpToMessage } = useMessageJump(conversationId);
-  const [isTargetLoaded, setIsTargetLoaded] = useState(!targetMessageId);
-  // Messages that arrive in a chat that is open and empty are seen as they come.
-  const [wasEmpty, setWasEmpty] = useState(false);
-  if (isLoaded && hasSynced && messages.length === 0 && !wasEmpty) setWasEmpty(true);
-
-  useEffect(() => {
-    if (targetMessageId)
-      void messaging
-        .getHistory(conversationId)
-        .loadThroughMessage(targetMessageId)
-        .then(() => setIsTargetLoaded(true));
-  }, [messaging, conversationId, targetMessageId]);
+  const isOnline = useIsOnline();
+  const view = useMessageWindow(
+    conversationId,
+    targetMessageId ? { kind: 'message', messageId: targetMessageId } : { kind: 'unread' },
+  );
+  const { state, jumpToAnchor } = view;
+  const jumpToMessage = useCallback(
+    (messageId: string) => jumpToAnchor({ kind: 'message', messageId }),
+    [jumpToAnchor],
+  );
 
   function renderContent(): ReactNode {
-    if (!isLoaded || !isTargetLoaded) return null;
-    if (messages.length > 0)
-      return (
-        <MessageList
-          key={jumpCount}
-          conversationId={conversationId}
-          messages={messages}
-          isGroup={isGroup}
-          hasOlder={hasOlder}
-          opensAtUnread={!wasEmpty && jumpCount === 0}
-          targetMessageId={jumpCount === 0 ? targetMessageId : highlightedId}
-        />
-      );
-    if (!isMember) return null;
-    if (hasSynced) return <EmptyState icon="chatbubble-ellipses-outline" text={t('chats.conversationEmpty')} />;
-    return isOnline ? <LoadingState /> : <EmptyState icon="cloud-offline-outline" text={t('chats.historyOffline')} />;
+    if (state.messages.length > 0)
+      return <MessageList key={view.jumpCount} conversationId={conversationId} view={view} isGroup={isGroup} />;
+    if (state.status === 'downloading')
+      return isOnline ? <LoadingState /> : <EmptyState icon="cloud-offline-outline" text={t('chats.historyOffline')} />;
+    return (
+      state.status === 'ready' &&
+      isMember && <EmptyState icon="chatbubble-ellipses-outline" text={t('chats.conversationEmpty')} />
+    );
   }
 
   return (

@@ -1,11 +1,13 @@
 // A message's content, time and delivery state. Incoming bubbles are blue, outgoing ones pale.
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { BOX_SHADOW, CORNER_RADIUS, PRIMARY_GRADIENT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
+import { hasAttachment } from '../../domain/media/mediaItems';
 import type { DeliveryState, Message } from '../../domain/message/message';
 import { getMessageTime, hasUserContent } from '../../domain/message/messageRules';
+import { describeMessage } from '../../i18n/messageText';
 import { formatDate } from '../../utils/dateFormat';
 import { CallRecordContent } from '../calls/CallRecordContent';
 import { createLazyComponent } from '../common/createLazyComponent';
@@ -36,23 +38,32 @@ export function MessageBubble({ message, deliveryState, onLongPress }: MessageBu
   const { outgoingFill, divider } = usePalette();
   const isOwn = deliveryState !== undefined;
   const tone = isOwn ? 'primary' : 'inverse';
-  const isStacked = Boolean(message.attachment || message.replyToMessageId || message.isForwarded);
+  const userMessage = hasUserContent(message) ? message : undefined;
+  const isStacked = Boolean(hasAttachment(message) || userMessage?.replyToMessageId || userMessage?.isForwarded);
 
-  function renderContent(): ReactNode {
-    if (message.state === 'recalled') {
-      return (
-        <ThemedText tone={tone} style={[styles.text, styles.recalled]}>
-          {t('chats.recalled')}
-        </ThemedText>
-      );
+  function renderContent(): ReactElement {
+    switch (message.kind) {
+      case 'text':
+        return (
+          <ThemedText tone={tone} style={isStacked ? styles.stackedText : styles.text}>
+            <LinkedText text={message.body} />
+          </ThemedText>
+        );
+      case 'image':
+      case 'file':
+      case 'voice':
+        return <AttachmentContent message={message} tone={tone} onLongPress={onLongPress} />;
+      case 'call':
+        return <CallRecordContent message={message} tone={tone} onLongPress={onLongPress} />;
+      case 'system':
+      case 'recalled':
+      case 'unsupported':
+        return (
+          <ThemedText tone={tone} style={[styles.text, styles.notice]}>
+            {describeMessage(message, {}, t)}
+          </ThemedText>
+        );
     }
-    if (message.call) return <CallRecordContent message={message} tone={tone} onLongPress={onLongPress} />;
-    if (message.attachment) return <AttachmentContent message={message} tone={tone} onLongPress={onLongPress} />;
-    return (
-      <ThemedText tone={tone} style={isStacked ? styles.stackedText : styles.text}>
-        <LinkedText text={message.body ?? ''} />
-      </ThemedText>
-    );
   }
 
   return (
@@ -64,14 +75,14 @@ export function MessageBubble({ message, deliveryState, onLongPress }: MessageBu
         isOwn ? [styles.outgoing, { borderColor: divider }] : styles.incoming,
       ]}
     >
-      {message.isForwarded && (
+      {userMessage?.isForwarded && (
         <ThemedText variant="caption" tone={isOwn ? 'secondary' : 'inverse'} style={styles.stackedText}>
           <ThemedIcon name="arrow-redo" size={11} tone={isOwn ? 'secondary' : 'inverse'} /> {t('messages.forwarded')}
         </ThemedText>
       )}
-      {message.replyToMessageId !== undefined && (
+      {userMessage?.replyToMessageId !== undefined && (
         <View style={styles.quoteFrame}>
-          <MessageQuote message={message} tone={tone} onLongPress={onLongPress} />
+          <MessageQuote message={userMessage} tone={tone} onLongPress={onLongPress} />
         </View>
       )}
       {renderContent()}
@@ -116,7 +127,7 @@ const styles = StyleSheet.create({
   incoming: { borderBottomLeftRadius: 4 },
   outgoing: { borderBottomRightRadius: 4, borderWidth: 1 },
   text: { flexShrink: 1, maxWidth: '100%' },
-  recalled: { fontStyle: 'italic' },
+  notice: { fontStyle: 'italic' },
   footer: { flexDirection: 'row', alignItems: 'center', gap: 3, marginLeft: 'auto' },
   time: { userSelect: 'none' },
 });

@@ -38,13 +38,10 @@ export const MessageComposer = memo(function MessageComposer({
   const { t } = useAppTranslation();
   const { messaging } = useAccountClient();
   const inputRef = useRef<TextInput>(null);
-  const [text, setText] = useState(() => messaging.tables.drafts.getRecord(conversationId)?.text ?? '');
+  const [text, setText] = useState(() => messaging.drafts.getRecord(conversationId)?.text ?? '');
   const validity = validateText(text.trim(), MESSAGE_BODY_LIMIT);
   const [isRecorderOpen, setIsRecorderOpen] = useState(false);
-  const replyTargetId = useStore(
-    messaging.tables.drafts,
-    ({ records }) => records.get(conversationId)?.replyToMessageId,
-  );
+  const replyTargetId = useStore(messaging.drafts, ({ records }) => records.get(conversationId)?.replyToMessageId);
 
   const isVisible = useIsScreenVisible();
   const handleSelectionChange = useRememberedCaret(conversationId, inputRef, text.length);

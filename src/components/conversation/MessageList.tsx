@@ -5,13 +5,13 @@ import { StyleSheet } from 'react-native';
 import { BOX_SHADOW, LAYOUT } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
+import { getDeliveryState } from '../../domain/message/keyRanges';
 import type { Message } from '../../domain/message/message';
-import { getDeliveryState, getMessageTime } from '../../domain/message/messageRules';
+import { getMessageTime } from '../../domain/message/messageRules';
 import { useMemberProfiles } from '../../hooks/useChat';
-import { useDeviceStatus } from '../../hooks/useDeviceStatus';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMessageScroll } from '../../hooks/useMessageScroll';
-import { useRecord } from '../../hooks/useRecord';
-import { useUnreadDivider } from '../../hooks/useUnreadDivider';
+import type { ConversationWindow } from '../../hooks/useMessageWindow';
 import { getLocalDayIndex } from '../../utils/dateFormat';
 import { IconButton } from '../common/IconButton';
 import { ListCell } from '../common/ListCell';
@@ -41,42 +41,32 @@ function createItemMapper(): (message: Message, index: number, messages: Message
 
 interface MessageListProps {
   conversationId: string;
-  messages: Message[];
+  view: ConversationWindow;
   isGroup: boolean;
-  hasOlder: boolean;
-  opensAtUnread: boolean;
-  targetMessageId?: string;
 }
 
-function OlderMessagesNotice(): ReactNode {
+function LoadingNotice({ offlineKey }: { offlineKey: 'chats.olderOffline' | 'chats.historyOffline' }): ReactNode {
   const { t } = useAppTranslation();
   return (
     <ThemedText variant="detail" tone="secondary" style={styles.notice}>
-      {t(useDeviceStatus('isOnline') ? 'common.loading' : 'chats.olderOffline')}
+      {t(useIsOnline() ? 'common.loading' : offlineKey)}
     </ThemedText>
   );
 }
 
-export function MessageList({
-  conversationId,
-  messages,
-  isGroup,
-  hasOlder,
-  opensAtUnread,
-  targetMessageId,
-}: MessageListProps): ReactNode {
+const OlderMessagesNotice = (): ReactNode => <LoadingNotice offlineKey="chats.olderOffline" />;
+const NewerMessagesNotice = (): ReactNode => <LoadingNotice offlineKey="chats.historyOffline" />;
+
+export function MessageList({ conversationId, view, isGroup }: MessageListProps): ReactNode {
   const { t } = useAppTranslation();
-  const { messaging, userId } = useAccountClient();
+  const { userId } = useAccountClient();
+  const { anchor, highlightedId } = view;
+  const { messages, hasOlder, hasNewer, firstUnreadId, readRanges } = view.state;
   const profiles = useMemberProfiles(conversationId);
-  const peerMarker = useRecord(messaging.tables.peerReadMarkers, conversationId);
   const getMenuItems = useMessageMenuItems();
-  const firstUnreadId = useUnreadDivider(conversationId, opensAtUnread);
-  const [initialIndex] = useState(() => messages.findIndex(({ id }) => id === (targetMessageId ?? firstUnreadId)));
-  const { listRef, listProps, isFarFromEnd, scrollToNewest } = useMessageScroll<ListItem>(
-    conversationId,
-    messages,
-    initialIndex < 0,
-  );
+  const initialId = anchor.kind === 'message' ? anchor.messageId : firstUnreadId;
+  const [initialIndex] = useState(() => messages.findIndex(({ id }) => id === initialId));
+  const { listRef, listProps, isFarFromEnd, scrollToNewest } = useMessageScroll<ListItem>(view, initialIndex < 0);
 
   const [toListItem] = useState(createItemMapper);
   const items = useMemo(() => messages.map(toListItem), [messages, toListItem]);
@@ -90,17 +80,17 @@ export function MessageList({
         <MessageRow
           message={message}
           profiles={profiles}
-          deliveryState={isOwn ? getDeliveryState(message, peerMarker) : undefined}
+          deliveryState={isOwn ? getDeliveryState(message, readRanges) : undefined}
           startsDay={startsDay}
           startsUnread={message.id === firstUnreadId}
-          isHighlighted={message.id === targetMessageId}
+          isHighlighted={message.id === highlightedId}
           hasAvatarColumn={isGroup && !isOwn}
           startsSenderRun={startsDay || previous?.senderId !== message.senderId || previous.kind === 'system'}
           getMenuItems={getMenuItems}
         />
       );
     },
-    [userId, hasOlder, profiles, peerMarker, firstUnreadId, targetMessageId, isGroup, getMenuItems],
+    [userId, hasOlder, profiles, readRanges, firstUnreadId, highlightedId, isGroup, getMenuItems],
   );
 
   return (
@@ -117,9 +107,10 @@ export function MessageList({
         maintainVisibleContentPosition={POSITION_ANCHOR}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={hasOlder ? OlderMessagesNotice : undefined}
+        ListFooterComponent={hasNewer ? NewerMessagesNotice : undefined}
         renderItem={renderMessage}
       />
-      {isFarFromEnd && (
+      {(isFarFromEnd || hasNewer) && (
         <IconButton
           variant="opaque"
           icon="chevron-down"

@@ -5,7 +5,7 @@ import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import type { ServerMessage } from '../../domain/message/message';
+import type { ServerMessage, UserContent } from '../../domain/message/message';
 import { toPreviewMessage } from '../../domain/message/messageRules';
 import { useMemberProfiles } from '../../hooks/useChat';
 import { useQuotedMessage } from '../../hooks/useQuotedMessage';
@@ -45,7 +45,7 @@ function QuoteText({ original, tone, isDraft }: QuoteTextProps): ReactNode {
   );
 }
 
-export function MessageQuote({ message, tone, onLongPress }: BubbleContentProps): ReactNode {
+export function MessageQuote({ message, tone, onLongPress }: BubbleContentProps<UserContent>): ReactNode {
   const { selectedFill } = usePalette();
   const openMessage = use(OpenMessageContext)!;
   const original = useQuotedMessage(message.conversationId, message.replyToMessageId!);

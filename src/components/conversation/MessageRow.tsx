@@ -6,7 +6,7 @@ import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { PublicProfile } from '../../domain/account/user';
 import type { DeliveryState, Message } from '../../domain/message/message';
-import { getMessageTime } from '../../domain/message/messageRules';
+import { getMessageTime, hasUserContent } from '../../domain/message/messageRules';
 import { describeMessage, getMemberName } from '../../i18n/messageText';
 import type { MenuItem } from '../../types/overlays';
 import { createLazyComponent } from '../common/createLazyComponent';
@@ -91,7 +91,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
               </Pressable>
             )}
           </MenuTarget>
-          {message.reactions && (
+          {hasUserContent(message) && message.reactions && (
             <View style={styles.reactions}>
               <ReactionChips message={message} />
             </View>

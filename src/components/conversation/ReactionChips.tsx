@@ -5,7 +5,7 @@ import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import type { Message } from '../../domain/message/message';
+import type { UserMessage } from '../../domain/message/message';
 import { countReactions } from '../../domain/message/reactions';
 import { useOverlays } from '../../hooks/useOverlays';
 import { PressableSurface } from '../common/PressableSurface';
@@ -13,7 +13,7 @@ import { ThemedText } from '../common/ThemedText';
 
 const CHIP_HIT_SLOP = { top: 7, bottom: 7 };
 
-export function ReactionChips({ message }: { message: Message }): ReactNode {
+export function ReactionChips({ message }: { message: UserMessage }): ReactNode {
   const { t } = useAppTranslation();
   const { messaging, userId } = useAccountClient();
   const { runWithErrorToast } = useOverlays();

@@ -5,7 +5,7 @@ import { CORNER_RADIUS } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import type { Message } from '../../domain/message/message';
+import type { UserMessage } from '../../domain/message/message';
 import { REACTION_EMOJIS } from '../../domain/message/reactions';
 import { useChat, useMemberProfiles } from '../../hooks/useChat';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -15,7 +15,7 @@ import { ProfileSummary } from '../common/ProfileSummary';
 import { ScrollColumn } from '../common/ScrollColumn';
 import { ThemedText } from '../common/ThemedText';
 
-export function ReactionSheet({ message, onClose }: { message: Message; onClose(): void }): ReactNode {
+export function ReactionSheet({ message, onClose }: { message: UserMessage; onClose(): void }): ReactNode {
   const { t } = useAppTranslation();
   const { messaging, userId } = useAccountClient();
   const { runWithErrorToast } = useOverlays();

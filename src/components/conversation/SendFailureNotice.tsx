@@ -3,22 +3,22 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import type { OutboxMessage } from '../../domain/message/message';
+import type { UnsentMessage } from '../../domain/message/message';
 import { ActionButton } from '../common/ActionButton';
 import { ErrorText } from '../common/ErrorText';
 
-export function SendFailureNotice({ message }: { message: OutboxMessage }): ReactNode {
+export function SendFailureNotice({ message }: { message: UnsentMessage & { state: 'failed' } }): ReactNode {
   const { t } = useAppTranslation();
-  const { outbox } = useAccountClient().messaging;
+  const { messaging } = useAccountClient();
   return (
     <View style={styles.notice}>
-      <ErrorText text={t(`chats.failures.${message.failure ?? 'timeout'}`)} />
+      <ErrorText text={t(`chats.failures.${message.failure}`)} />
       <ActionButton
         isCompact
         variant="text"
         icon="refresh"
         label={t('common.retry')}
-        onPress={() => outbox.retryMessage(message.id)}
+        onPress={() => messaging.retryMessage(message.id)}
       />
     </View>
   );

@@ -4,7 +4,13 @@ import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { canSaveMessage } from '../../domain/favorite/favoriteRules';
 import type { Message } from '../../domain/message/message';
-import { canRecallMessage, canReferenceMessage } from '../../domain/message/messageRules';
+import {
+  canRecallMessage,
+  canReferenceMessage,
+  getMessageBody,
+  hasUserContent,
+  toForwardedContent,
+} from '../../domain/message/messageRules';
 import { REACTION_EMOJIS } from '../../domain/message/reactions';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useFavoriteMenuItems } from '../../hooks/useFavoriteMenuItems';
@@ -29,14 +35,17 @@ export function useMessageMenuItems(): (message: Message) => MenuItem[] {
 
   return useCallback(
     (message) => {
-      const { id, conversationId, kind, body, attachment, reactions } = message;
+      const { id, conversationId } = message;
+      const body = getMessageBody(message);
+      const reactions = hasUserContent(message) ? message.reactions : undefined;
       const chat = messaging.chatList.getState().chats.get(conversationId);
-      const todoText = kind === 'file' ? attachment?.fileName : body;
+      const todoText = message.kind === 'file' ? message.attachment.fileName : body;
       const items: MenuItem[] = [];
       const openReactions = (): void =>
         openSheet({
           title: t('messages.reactions'),
-          renderContent: (closeSheet) => <ReactionSheet message={message} onClose={closeSheet} />,
+          renderContent: (closeSheet) =>
+            hasUserContent(message) && <ReactionSheet message={message} onClose={closeSheet} />,
         });
 
       if (chat?.isMember && canReferenceMessage(message)) {
@@ -64,7 +73,7 @@ export function useMessageMenuItems(): (message: Message) => MenuItem[] {
         items.push({
           label: t('messages.forward'),
           icon: 'arrow-redo-outline',
-          onSelect: () => openChatPicker(t('messages.forward'), [{ kind, body, attachment, isForwarded: true }]),
+          onSelect: () => openChatPicker(t('messages.forward'), [toForwardedContent(message)]),
         });
       }
       if (body) items.push({ label: t('chats.copy'), icon: 'copy-outline', onSelect: () => copyText(body) });

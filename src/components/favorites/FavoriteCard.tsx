@@ -45,7 +45,7 @@ export const FavoriteCard = memo(function FavoriteCard({ favorite, isSelected }:
   const { t, i18n } = useAppTranslation();
   const { openDetail } = useAppNavigation();
   const requestDeletion = useDeleteConfirmation(favorite, isSelected);
-  const isUnsynced = useFavorites(({ tables }) => tables.edits.getRecord(favorite.id) !== undefined);
+  const isUnsynced = useFavorites(({ getSyncState }) => getSyncState(favorite.id) !== 'synced');
   const sendToChat = useSendToChat();
   const getMenuItems = (): MenuItem[] => [
     { label: t('messages.sendToChat'), icon: 'paper-plane-outline', onSelect: () => sendToChat(favorite) },

@@ -3,8 +3,8 @@ import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import { useDeviceStatus } from '../../hooks/useDeviceStatus';
 import { useFavoriteSyncStatus } from '../../hooks/useFavorites';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOverlays } from '../../hooks/useOverlays';
 import { ActionButton } from '../common/ActionButton';
 import { DetailScreenLayout } from '../common/DetailScreenLayout';
@@ -28,7 +28,7 @@ export function FavoritesLoader({ children }: PropsWithChildren): ReactNode {
 /** The screen of a favorite that is not in memory: still loading or syncing, or deleted. */
 export function MissingFavorite(): ReactNode {
   const { t } = useAppTranslation();
-  const isOnline = useDeviceStatus('isOnline');
+  const isOnline = useIsOnline();
   const isSyncing = !useFavoriteSyncStatus('isCurrent') && isOnline;
   return (
     <DetailScreenLayout title={t('common.tabs.Favorites')}>

@@ -3,19 +3,19 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import { useDeviceStatus } from '../../hooks/useDeviceStatus';
 import { useFavorites } from '../../hooks/useFavorites';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { ThemedText } from '../common/ThemedText';
 
 export function NoteSaveStatus({ noteId, isOverLimit }: { noteId: string; isOverLimit: boolean }): ReactNode {
   const { t } = useAppTranslation();
-  const isOnline = useDeviceStatus('isOnline');
+  const isOnline = useIsOnline();
   const { isWriteFailing } = useStore(useAccountClient().storage.status);
-  const saveState = useFavorites(({ tables }) => {
-    const edit = tables.edits.getRecord(noteId);
-    if (!edit) return 'saved';
-    const canSync = !isOverLimit && !edit.isRejected;
-    if (tables.pendingAutosaves.has(noteId) || (isOnline && canSync)) return 'saving';
+  const saveState = useFavorites(({ getSyncState }) => {
+    const syncState = getSyncState(noteId);
+    if (syncState === 'synced') return 'saved';
+    const canSync = !isOverLimit && syncState !== 'blocked';
+    if (syncState === 'typing' || (isOnline && canSync && syncState === 'queued')) return 'saving';
     if (isWriteFailing) return 'failed';
     return canSync ? 'offline' : 'unsynced';
   });

@@ -6,7 +6,6 @@ import type { Chat } from '../../domain/conversation/conversation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMemberProfiles } from '../../hooks/useChat';
 import { useOverlays } from '../../hooks/useOverlays';
-import { useRecord } from '../../hooks/useRecord';
 import { ChatIdentity, ChatOptionRows, ClearHistoryRow } from '../chats/ChatInfoSections';
 import { DetailScreenLayout } from '../common/DetailScreenLayout';
 import { RowFrame, RowList } from '../common/RowList';
@@ -21,7 +20,7 @@ export function GroupInfo({ chat }: { chat: Chat }): ReactNode {
   const { messaging, userId } = useAccountClient();
   const { pushDetail } = useAppNavigation();
   const { openSheet, requestConfirmation } = useOverlays();
-  const { ownerId, memberIds } = useRecord(messaging.tables.conversations, chat.id)!;
+  const { ownerId, memberIds } = chat;
   const profiles = useMemberProfiles(chat.id);
   const canManage = chat.isMember && ownerId === userId;
   const memberCountText = t('groups.memberCount', { count: chat.memberCount });

@@ -4,7 +4,7 @@ import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { ServerMessage } from '../../domain/message/message';
 import { useMemberProfiles } from '../../hooks/useChat';
-import { useDeviceStatus } from '../../hooks/useDeviceStatus';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { EmptyState, LoadingState } from '../common/EmptyState';
 import { GlassCard } from '../common/GlassCard';
 import { ProfileSummary } from '../common/ProfileSummary';
@@ -14,7 +14,7 @@ export function MessageReaders({ message }: { message: ServerMessage }): ReactNo
   const { t } = useAppTranslation();
   const { messaging } = useAccountClient();
   const profiles = useMemberProfiles(message.conversationId);
-  const isOnline = useDeviceStatus('isOnline');
+  const isOnline = useIsOnline();
   const [readerIds, setReaderIds] = useState<string[] | 'loading' | 'failed'>('loading');
   useEffect(() => {
     messaging.fetchReaderIds(message).then(setReaderIds, () => setReaderIds('failed'));

@@ -1,6 +1,5 @@
 // What an attachment shows about its file and its running upload or download.
 import { useStore } from 'zustand';
-import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useAttachmentState } from '../../hooks/useAttachmentState';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -25,7 +24,6 @@ export interface AttachmentStatus {
 
 export function useAttachmentStatus({ library, item, isSending }: LoadedAttachmentProps): AttachmentStatus {
   const { t } = useAppTranslation();
-  const { outbox } = useAccountClient().messaging;
   const { runWithErrorToast } = useOverlays();
   const state = useAttachmentState(library, item);
   const uploadPercent = useStore(library.uploadPercents, ({ records }) => records.get(item.id));
@@ -33,9 +31,8 @@ export function useAttachmentStatus({ library, item, isSending }: LoadedAttachme
   const size = formatByteSize(item.attachment.bytes, t);
 
   if (isSending) {
-    const canCancel = outbox.canDiscardMessage(item.id);
-    const percent = canCancel ? uploadPercent : 100;
-    const onCancel = canCancel ? () => runWithErrorToast(() => library.cancelUpload(item.id)) : undefined;
+    const percent = uploadPercent;
+    const onCancel = (): Promise<void> => runWithErrorToast(() => library.cancelUpload(item.id));
     return {
       isStored,
       transfer: { label: t('media.uploading'), percent: percent ?? 0, onCancel },

@@ -19,15 +19,17 @@ export function ProfileForm({ onSaved }: { onSaved?(): void }): ReactNode {
   const { t } = useAppTranslation();
   const { profile, media, userId } = useAccountClient();
   const { user } = useStore(profile.store);
-  const [nameInput, setNameInput] = useState(user?.displayName ?? '');
-  const [handleInput, setHandleInput] = useState(user?.handle ?? '');
-  /** `undefined` while the picture is unchanged. */
+  // A field is `undefined` until it is edited, and follows changes from other devices until then.
+  const [editedName, setEditedName] = useState<string>();
+  const [editedHandle, setEditedHandle] = useState<string>();
   const [newAvatarKey, setNewAvatarKey] = useState<string | null>();
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { runAction, isPending, error, errorText, clearError } = useAsyncAction();
   const nameRef = useRef<TextInput>(null);
   const handleRef = useRef<TextInput>(null);
 
+  const nameInput = editedName ?? user?.displayName ?? '';
+  const handleInput = editedHandle ?? user?.handle ?? '';
   const displayName = nameInput.trim();
   const avatarKey = newAvatarKey === undefined ? (user?.avatarKey ?? null) : newAvatarKey;
   const nameValidity = validateText(displayName, DISPLAY_NAME_LIMIT);
@@ -47,8 +49,8 @@ export function ProfileForm({ onSaved }: { onSaved?(): void }): ReactNode {
     if (!handle) return handleRef.current?.focus();
     void runAction(async () => {
       if (newAvatarKey) await (await media.loadLibrary()).uploadAvatarObject(newAvatarKey);
-      if (handle === user?.handle) profile.updateProfile({ displayName });
-      else await profile.saveProfile({ displayName, handle });
+      if (handle !== user?.handle) await profile.saveProfile({ displayName, handle });
+      if (user && displayName !== user.displayName) profile.updateProfile({ displayName });
       if (newAvatarKey !== undefined) profile.updateProfile({ avatarKey });
       onSaved?.();
     });
@@ -67,7 +69,7 @@ export function ProfileForm({ onSaved }: { onSaved?(): void }): ReactNode {
         limit={DISPLAY_NAME_LIMIT}
         value={nameInput}
         errorText={nameErrors[nameValidity]}
-        onChangeText={setNameInput}
+        onChangeText={setEditedName}
         onSubmitEditing={handleInput ? submitProfile : () => handleRef.current?.focus()}
       />
       <FormField
@@ -82,7 +84,7 @@ export function ProfileForm({ onSaved }: { onSaved?(): void }): ReactNode {
         helpText={t('profile.handleHelp')}
         errorText={isHandleTaken ? errorText : handleFormatError}
         onChangeText={(text) => {
-          setHandleInput(text);
+          setEditedHandle(text);
           clearError();
         }}
         onSubmitEditing={submitProfile}

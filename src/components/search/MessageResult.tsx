@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
+import { hasAttachment } from '../../domain/media/mediaItems';
 import type { Message } from '../../domain/message/message';
 import { getMessageTime } from '../../domain/message/messageRules';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -45,9 +46,9 @@ export function MessageResult({ message, foldedQuery, isSelected, isChatScoped }
       onPress={() => openMessage(conversationId, messageId)}
     >
       {hasSenderPrefix && t('chats.senderPreview', { name: senderName, text: '' })}
-      {message.attachment && <ThemedIcon name="attach" size={14} />}
+      {hasAttachment(message) && <ThemedIcon name="attach" size={14} />}
       <HighlightedText
-        text={searchText === message.attachment?.fileName ? formatFileName(searchText) : searchText}
+        text={hasAttachment(message) ? formatFileName(searchText) : searchText}
         foldedQuery={foldedQuery}
       />
     </ResultCard>

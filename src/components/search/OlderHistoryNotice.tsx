@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useDeviceStatus } from '../../hooks/useDeviceStatus';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { loadMissingHistory } from '../../services/search/olderHistory';
 import { ActionButton } from '../common/ActionButton';
 import { ErrorText } from '../common/ErrorText';
@@ -14,7 +14,7 @@ import { RowFrame } from '../common/RowList';
 export function OlderHistoryNotice({ conversationIds }: { conversationIds: string[] }): ReactNode {
   const { t } = useAppTranslation();
   const client = useAccountClient();
-  const isOnline = useDeviceStatus('isOnline');
+  const isOnline = useIsOnline();
   const { runAction, isPending, errorText } = useAsyncAction();
   const abortControllerRef = useRef<AbortController>(undefined);
   useEffect(() => () => abortControllerRef.current?.abort(), []);

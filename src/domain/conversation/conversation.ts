@@ -18,6 +18,11 @@ export interface Conversation {
   revision: number;
   /** Incremented whenever the group's roster changes. */
   rosterRevision: number;
+  /** Unset for a group of format 1, whose earlier departures recorded no period. */
+  tracksPeriods?: boolean;
+  lastDepartureAt?: number;
+  /** By user id, the departures that a recall can still follow. */
+  recentDepartures?: Record<string, number>;
   createdAt: number;
   serverUpdatedAt: number;
 }
@@ -50,7 +55,18 @@ export interface Membership extends ReadMarker {
 export interface ConversationState {
   id: string;
   muted?: boolean;
+  // Functions write the remaining fields, for groups only.
   removedAt?: number | null;
+  /** The group's title at `removedAt`. */
+  title?: string;
+  /** When each ended membership period ended, by its `joinedAt`. */
+  pastPeriods?: Record<string, number>;
+  /** Unset in a group of format 1, until `restoreMembershipPeriods` has run. */
+  hasAllPeriods?: boolean;
+  /** Incremented when a period ends, and when a message of an ended period is recalled. */
+  historyRevision?: number;
+  /** The last member has left, so the server no longer has the messages. */
+  isGroupRemoved?: boolean;
 }
 
 export interface LocalChatPrefs {
@@ -67,6 +83,8 @@ export interface ConversationSummary {
   id: string;
   /** The `Conversation.revision` that the stored messages cover. */
   revision: number;
+  /** The `ConversationState.historyRevision` that they cover. */
+  historyRevision?: number;
   lastMessage: ServerMessage | null;
   /** `serverAt` of the newest unread messages. */
   unreadTimes: number[];
@@ -94,8 +112,12 @@ export interface Chat {
   peer: PublicProfile | null;
   /** By user id. A group's profiles include its former members. */
   profiles: Record<string, PublicProfile>;
+  ownerId: string | null;
+  /** In joining order. */
+  memberIds: string[];
   memberCount: number;
   lastMessage: Message | null;
+  hasFailedMessage: boolean;
   lastActivityAt: number;
   unreadCount: number;
   /** Truncated like a preview. */
@@ -104,4 +126,7 @@ export interface Chat {
   isMuted: boolean;
   isMember: boolean;
   isListed: boolean;
+  hasClearedHistory: boolean;
+  /** The server no longer has the messages, so this device's copy is the only one. */
+  isRemovedGroup: boolean;
 }

@@ -1,6 +1,6 @@
 // Size rules of notes, and the conversion of a message to a saved item.
 import { exceedsLimit } from '../../utils/text';
-import type { AttachmentKind, Message } from '../message/message';
+import type { Message, UserMessage } from '../message/message';
 import { getMessageTime, hasUserContent } from '../message/messageRules';
 import type { MessageSource, NoteContent, SavedItem } from './favorite';
 import { NOTE_BODY_LIMIT, NOTE_TITLE_LIMIT } from './favoriteLimits';
@@ -17,16 +17,16 @@ export function hasSameContent(left: NoteContent, right: NoteContent): boolean {
 }
 
 /** The object of an unsent attachment may never be uploaded. */
-export function canSaveMessage(message: Message): boolean {
+export function canSaveMessage(message: Message): message is UserMessage {
   return hasUserContent(message) && (message.kind === 'text' || message.state === 'sent');
 }
 
 /** The id is derived from the message, so every save of it on any device addresses one document. */
-export function toSavedItem(message: Message, names: SourceNames, ownerId: string, updatedAt: number): SavedItem {
-  const { id, conversationId, attachment, body = '', kind } = message;
+export function toSavedItem(message: UserMessage, names: SourceNames, ownerId: string, updatedAt: number): SavedItem {
+  const { id, conversationId } = message;
   const source = { ...names, conversationId, sentAt: Math.round(getMessageTime(message)) };
   const fields = { id: `${ownerId}_${id}`, sourceMessageId: id, source, updatedAt, deleted: false as const };
-  return attachment
-    ? { ...fields, kind: 'file', attachment, attachmentKind: kind as AttachmentKind }
-    : { ...fields, kind: 'message', bodyMarkdown: body };
+  return message.kind === 'text'
+    ? { ...fields, kind: 'message', bodyMarkdown: message.body }
+    : { ...fields, kind: 'file', attachment: message.attachment, attachmentKind: message.kind };
 }

@@ -1,7 +1,6 @@
 // Narrows a message with an attachment to a media item.
-import type { MediaItem } from '../../types/media';
-import type { Message } from '../message/message';
+import type { AttachedContent, Message } from '../message/message';
 
-export function hasAttachment<T extends Message>(message: T): message is T & MediaItem {
-  return message.attachment !== undefined;
+export function hasAttachment<T extends Message>(message: T): message is T & AttachedContent {
+  return 'attachment' in message;
 }

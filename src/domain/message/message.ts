@@ -1,7 +1,7 @@
 // Messages and their attachments. Times are milliseconds since the epoch.
 
-export type AttachmentKind = 'image' | 'file' | 'voice';
-export type MessageKind = 'text' | AttachmentKind | 'call' | 'system';
+export const ATTACHMENT_KINDS = ['image', 'file', 'voice'] as const;
+export type AttachmentKind = (typeof ATTACHMENT_KINDS)[number];
 export type DeliveryState = 'sending' | 'sent' | 'failed' | 'read';
 export type SendFailure = 'timeout' | 'rejected' | 'upload';
 
@@ -30,15 +30,6 @@ export interface CallSummary {
   durationSec: number;
 }
 
-/** The part of a message that its author chooses. */
-export interface MessageContent {
-  kind: MessageKind;
-  body?: string;
-  attachment?: Attachment;
-  replyToMessageId?: string;
-  isForwarded?: boolean;
-}
-
 /** One emoji per user id. */
 export type ReactionsByUser = Record<string, string>;
 
@@ -48,45 +39,55 @@ export interface Reaction {
   emoji: string | null;
 }
 
-/** The user's reaction to the message `id`, until the message's `reactions` field has it. */
-export interface PendingReaction extends Pick<Reaction, 'emoji'> {
-  id: string;
-  conversationId: string;
-  isAcknowledged?: boolean;
+export interface ContentOptions {
+  replyToMessageId?: string;
+  isForwarded?: boolean;
 }
 
-interface BaseMessage extends MessageContent {
+export interface TextContent extends ContentOptions {
+  kind: 'text';
+  body: string;
+}
+
+export interface AttachedContent extends ContentOptions {
+  kind: AttachmentKind;
+  attachment: Attachment;
+}
+
+/** The part of a message that its author chooses. */
+export type MessageContent = TextContent | AttachedContent;
+
+/** A function writes `reactions`, which is absent when there are none. */
+export type UserContent = MessageContent & { reactions?: ReactionsByUser };
+
+export type ServerContent = { kind: 'call'; call: CallSummary } | { kind: 'system'; systemEvent: SystemEvent };
+
+/** `rawFields` is the whole document, which a later release may be able to decode. */
+type UnavailableContent = { kind: 'recalled' } | { kind: 'unsupported'; rawFields: object };
+
+interface MessageEnvelope {
   id: string;
   conversationId: string;
   senderId: string;
   createdAt: number;
   clientSequence: number;
-  systemEvent?: SystemEvent;
-  call?: CallSummary;
-  /** Written by a function. Absent when there are none. */
-  reactions?: ReactionsByUser;
 }
 
-export interface ServerMessage extends BaseMessage {
+export interface ServerEnvelope extends MessageEnvelope {
   state: 'sent' | 'recalled';
   serverAt: number;
   serverUpdatedAt: number;
 }
 
-/** A message in the outbox. It is `sent` between the acknowledgement and the arrival of the server's copy. */
-export interface OutboxMessage extends BaseMessage {
-  state: 'sending' | 'sent' | 'failed';
-  serverAt: null;
-  failure?: SendFailure;
-  /** Its write was denied. Only Retry repeats the write, which could otherwise follow a later message. */
-  isAwaitingReadBack?: boolean;
-}
+export type ServerMessage = ServerEnvelope & (UserContent | ServerContent | UnavailableContent);
 
-export type Message = ServerMessage | OutboxMessage;
+export type OutgoingMessage = MessageEnvelope & MessageContent;
 
-export type MessageOrderKey = Pick<ServerMessage, 'serverAt' | 'clientSequence' | 'id'>;
+/** It is `sent` between the acknowledgement and the arrival of the server's copy. */
+export type UnsentMessage = MessageEnvelope &
+  UserContent & { serverAt: null } & ({ state: 'sending' | 'sent' } | { state: 'failed'; failure: SendFailure });
 
-export interface HiddenMessage {
-  id: string;
-  conversationId: string;
-}
+export type Message = ServerMessage | UnsentMessage;
+export type UserMessage = Message & UserContent;
+export type MessageOrderKey = Pick<ServerEnvelope, 'serverAt' | 'clientSequence' | 'id'>;
+export type MessageReference = Pick<MessageEnvelope, 'id' | 'conversationId'>;

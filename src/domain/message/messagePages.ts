@@ -1,38 +1,36 @@
-// Pure operations on sorted pages of messages.
-import type { Message, ServerMessage } from './message';
-import { compareMessages } from './messageRules';
+// Pure operations on sorted lists of messages.
+import { partition } from 'es-toolkit/array';
+import type { Message, ServerMessage, UnsentMessage } from './message';
+import { compareMessages, getMessageTime } from './messageRules';
 
 /** In UTF-16 units of JSON. A page stays far below the 2 MB row limit of Android's SQLite cursor. */
-export const MAX_PAGE_SIZE = 48_000;
-const MESSAGE_OVERHEAD_SIZE = 400;
-const REACTION_SIZE = 48;
+export const MAX_PAGE_SIZE = 40_000;
 
-function estimateMessageSize(message: Message): number {
-  const reactionsSize = REACTION_SIZE * Object.keys(message.reactions ?? {}).length;
+/** An older copy never replaces a newer one, and a recall is final. */
+function isNewerCopy(message: ServerMessage, stored: ServerMessage): boolean {
   return (
-    MESSAGE_OVERHEAD_SIZE + reactionsSize + (message.body?.length ?? 0) + (message.attachment?.fileName.length ?? 0)
+    stored.kind !== 'recalled' && (message.kind === 'recalled' || message.serverUpdatedAt > stored.serverUpdatedAt)
   );
 }
 
-/** A recall is final, even when an older copy of the message arrives after it. */
+/** Returns `storedMessages` itself if nothing changes. */
 export function mergeMessages(storedMessages: ServerMessage[], incomingMessages: ServerMessage[]): ServerMessage[] {
   const messagesById = new Map(storedMessages.map((message) => [message.id, message]));
   let hasChanged = false;
   for (const message of incomingMessages) {
     const stored = messagesById.get(message.id);
-    const isUnchanged = stored?.serverUpdatedAt === message.serverUpdatedAt && stored.state === message.state;
-    if (stored?.state === 'recalled' || isUnchanged) continue;
+    if (stored && !isNewerCopy(message, stored)) continue;
     messagesById.set(message.id, message);
     hasChanged = true;
   }
   return hasChanged ? [...messagesById.values()].sort(compareMessages) : storedMessages;
 }
 
-export function splitIntoPages<T extends Message>(messages: T[]): T[][] {
+export function splitIntoPages<T>(messages: T[]): T[][] {
   const pages: T[][] = [];
   let pageSize = Infinity;
   for (const message of messages) {
-    const messageSize = estimateMessageSize(message);
+    const messageSize = JSON.stringify(message).length;
     if (pageSize + messageSize > MAX_PAGE_SIZE) {
       pages.push([]);
       pageSize = 0;
@@ -41,4 +39,20 @@ export function splitIntoPages<T extends Message>(messages: T[]): T[][] {
     pageSize += messageSize;
   }
   return pages;
+}
+
+/** A failed message keeps the position at which it was written. The other unsent ones follow in queue order. */
+export function joinUnsentMessages(serverMessages: ServerMessage[], unsentMessages: UnsentMessage[]): Message[] {
+  if (unsentMessages.length === 0) return serverMessages;
+  const serverIds = new Set(serverMessages.map(({ id }) => id));
+  const [failedMessages, queuedMessages] = partition(
+    unsentMessages.filter(({ id }) => !serverIds.has(id)),
+    (message) => message.state === 'failed' && message.failure !== 'timeout',
+  );
+  const messages: Message[] = [...serverMessages, ...queuedMessages];
+  for (const failedMessage of failedMessages) {
+    const previousIndex = messages.findLastIndex((message) => getMessageTime(message) <= failedMessage.createdAt);
+    messages.splice(previousIndex + 1, 0, failedMessage);
+  }
+  return messages;
 }

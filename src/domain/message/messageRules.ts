@@ -1,7 +1,7 @@
 // Rules about messages that the app and the functions share.
 import { takeGraphemes } from '../../utils/text';
 import type { ReadMarker } from '../conversation/conversation';
-import type { DeliveryState, Message, MessageOrderKey, ServerMessage } from './message';
+import type { Message, MessageContent, MessageOrderKey, ServerMessage, UserContent } from './message';
 import { RECALL_WINDOW_MS } from './messageLimits';
 
 const PREVIEW_GRAPHEME_COUNT = 120;
@@ -26,14 +26,46 @@ export function getMessagesPath(conversationId: string): string {
   return `conversations/${conversationId}/messages`;
 }
 
-export function toPreviewMessage<T extends Pick<Message, 'body' | 'reactions'>>(message: T): T {
-  const { reactions, ...preview } = message;
-  return (message.body ? { ...preview, body: takeGraphemes(message.body, PREVIEW_GRAPHEME_COUNT) } : preview) as T;
+/** Also accepts an undecoded document. */
+export function toPreviewMessage<T extends object>(message: T): T {
+  const { reactions, ...preview } = message as { body?: string; reactions?: unknown };
+  return (preview.body ? { ...preview, body: toPreviewText(preview.body) } : preview) as T;
 }
 
+export function toPreviewText(text: string): string {
+  return takeGraphemes(text, PREVIEW_GRAPHEME_COUNT);
+}
+
+/** Whether `toPreviewMessage` cannot have truncated the message. */
+export function isPreviewComplete(preview: Message): boolean {
+  return (getMessageBody(preview) ?? '').length < PREVIEW_GRAPHEME_COUNT;
+}
+
+/** The text that the sender typed. */
+export function getMessageBody(message: Message): string | undefined {
+  return 'body' in message ? message.body : undefined;
+}
+
+const IS_USER_CONTENT: Record<Message['kind'], boolean> = {
+  text: true,
+  image: true,
+  file: true,
+  voice: true,
+  call: false,
+  system: false,
+  recalled: false,
+  unsupported: false,
+};
+
 /** Whether the message has text or an attachment that a person sent. */
-export function hasUserContent(message: Message): boolean {
-  return message.state !== 'recalled' && message.kind !== 'system' && message.kind !== 'call';
+export function hasUserContent<T extends Message>(message: T): message is T & UserContent {
+  return IS_USER_CONTENT[message.kind];
+}
+
+export function toForwardedContent(content: MessageContent): MessageContent {
+  return content.kind === 'text'
+    ? { kind: 'text', body: content.body, isForwarded: true }
+    : { kind: content.kind, attachment: content.attachment, isForwarded: true };
 }
 
 /** Whether a reply or a reaction can refer to the message. */
@@ -43,7 +75,8 @@ export function canReferenceMessage(message: Message): boolean {
 
 export function countsAsUnread(message: ServerMessage, userId: string): boolean {
   if (message.senderId === userId) return false;
-  return hasUserContent(message) || message.call?.outcome === 'missed';
+  if (message.kind === 'call') return message.call.outcome === 'missed';
+  return message.kind === 'unsupported' || hasUserContent(message);
 }
 
 /** `serverTime` is not the device clock, which may be skewed. */
@@ -60,10 +93,4 @@ export function isMarkerAhead(marker: ReadMarker, otherMarker: ReadMarker): bool
 
 export function isAfterMarker({ serverAt, clientSequence }: Omit<MessageOrderKey, 'id'>, marker: ReadMarker): boolean {
   return isMarkerAhead({ lastReadAt: serverAt, lastReadSequence: clientSequence }, marker);
-}
-
-/** `peerMarker` is the newest read marker among the other members. */
-export function getDeliveryState(message: Message, peerMarker: ReadMarker | undefined): DeliveryState {
-  if (message.serverAt === null) return message.state;
-  return !peerMarker || isAfterMarker(message, peerMarker) ? 'sent' : 'read';
 }

@@ -24,7 +24,7 @@ test('queues a message offline and sends it on reconnection', async () => {
 
 test('starts offline from the stored list and opens a chat', async () => {
   const { server, adapters } = await openChatWithBob();
-  await waitFor(() => expect(adapters.keyValueStore.dumpRows()).toMatch(/chatListSnapshot/));
+  await waitFor(() => expect(adapters.keyValueStore.dumpRows()).toMatch(/pages/));
   const keyValueStore = createMemoryKeyValueStore();
   await keyValueStore.writeEntries(JSON.parse(adapters.keyValueStore.dumpRows()));
   await stopApp();

@@ -7,9 +7,14 @@ import { createFavoriteService, type FavoriteService } from '../favorites/favori
 import { createMediaService, type MediaService } from '../media/mediaService';
 import { createMessagingService, type MessagingService } from '../messaging/messagingService';
 import { createNotificationService, type NotificationService } from '../push/notificationService';
-import { startConnectionMonitor } from '../sync/connectionMonitor';
+import type { AccountStorage } from '../storage/accountStorage';
+import { migrateFromFormat1 } from '../storage/format1Migration';
+import { startHeartbeat } from '../sync/heartbeat';
 import { createAccountCore, type AccountCore, type AccountService } from './accountCore';
 import { createProfileService, type ProfileService } from './profileService';
+
+const FORMAT_VERSION_KEY = 'formatVersion';
+const FORMAT_VERSION = 2;
 
 export interface AccountClient extends AccountCore {
   profile: ProfileService;
@@ -19,13 +24,19 @@ export interface AccountClient extends AccountCore {
   media: MediaService;
   calls: CallService;
   notifications: NotificationService;
-  /** Must resolve before any use of the client other than showing the profile and the chat list. */
-  loadLocalState(): Promise<void>;
-  startSync(): Promise<void>;
+  /** Whether every synced collection has caught up with the server. */
+  isCurrent(): boolean;
+  startSync(): void;
   disposeClient(): Promise<void>;
 }
 
-/** Resolves once the chat list can be shown, without using the network. */
+async function upgradeFormat(storage: AccountStorage): Promise<void> {
+  if ((await storage.readValue(FORMAT_VERSION_KEY)) === FORMAT_VERSION) return;
+  if ((await storage.listKeys()).size > 0) await migrateFromFormat1(storage);
+  void storage.writeValue(FORMAT_VERSION_KEY, FORMAT_VERSION);
+}
+
+/** Resolves to a client that is ready for any use, without the network. */
 export async function createAccountClient(adapters: Adapters, session: DeviceSession): Promise<AccountClient> {
   const abortController = new AbortController();
   const core = createAccountCore(adapters, session, abortController.signal);
@@ -36,40 +47,41 @@ export async function createAccountClient(adapters: Adapters, session: DeviceSes
   const media = createMediaService(core, { profile, contacts, messaging, favorites });
   const calls = createCallService(core, { contacts });
   const notifications = createNotificationService(core, { messaging, contacts, calls });
-  const services = { profile, contacts, messaging, favorites, media, calls, notifications };
+  const services = { calls, messaging, profile, contacts, favorites, media, notifications };
   const serviceList: AccountService[] = Object.values(services);
-  // Subscribed after the services, which store unsaved text when the app leaves the foreground.
-  core.addCleanup(
-    adapters.deviceStatus.subscribe(({ isForeground }) => isForeground || core.storage.journalPendingRows()),
-  );
+  const tables = core.tables.flatMap(({ table, isLoadedOnDemand }) => (isLoadedOnDemand ? [] : table));
 
-  async function loadTables(): Promise<void> {
-    await Promise.all([core.writeQueue.loadWrites(), ...serviceList.map((service) => service.loadLocalState?.())]);
-    messaging.chatList.observeTables();
+  async function disposeClient(): Promise<void> {
+    abortController.abort();
+    await core.storage.closeStorage();
   }
 
-  let loadResult: Promise<void> | undefined;
-  const loadLocalState = (): Promise<void> => (loadResult ??= loadTables());
-  const [hasSnapshot] = await Promise.all([
-    messaging.chatList.restoreSnapshot(),
-    core.clock.loadMeasurement(),
-    profile.loadProfile(),
-  ]);
-  if (!hasSnapshot) await loadLocalState();
+  try {
+    await upgradeFormat(core.storage);
+    await Promise.all([
+      core.clock.loadMeasurement(),
+      profile.loadProfile(),
+      ...tables.map((table) => table.loadRecords()),
+    ]);
+  } catch (error) {
+    await disposeClient();
+    throw error;
+  }
+  serviceList.forEach((service) => service.observeTables?.());
+  // Subscribed after the services, which store unsaved text when the app leaves the foreground.
+  core.addCleanup(adapters.deviceStatus.subscribe(({ isForeground }) => isForeground || core.storage.prepareForExit()));
 
   return {
     ...core,
     ...services,
-    loadLocalState,
-    async startSync() {
-      startConnectionMonitor(core);
-      core.writeQueue.startSending();
-      await messaging.showRecentChats();
-      if (!core.signal.aborted) serviceList.forEach((service) => service.startSync?.());
-    },
-    async disposeClient() {
-      abortController.abort();
-      await core.storage.closeStorage();
+    disposeClient,
+    isCurrent: () =>
+      core.connection.isOnline() && core.tables.every(({ table }) => table.syncStatus?.getState().isCurrent ?? true),
+    startSync() {
+      core.connection.startMonitoring();
+      core.jobs.startRunning();
+      [...serviceList, ...tables].forEach((source) => source.startSync?.());
+      startHeartbeat(core);
     },
   };
 }

@@ -22,7 +22,8 @@ export function createProfileService(core: AccountCore): ProfileService {
   const store = createStore<{ user: User | null }>(() => ({ user: null }));
   const path = `users/${core.userId}`;
 
-  function storeUser(user: User): void {
+  function storeUser(serverUser: User): void {
+    const user = { ...serverUser, ...core.documentWrites.getPendingFields(path) };
     store.setState({ user });
     void core.storage.writeValue(STORAGE_KEY, user);
   }
@@ -42,8 +43,8 @@ export function createProfileService(core: AccountCore): ProfileService {
     updateProfile(fields) {
       const { user } = store.getState();
       if (!user) return;
-      storeUser({ ...user, ...fields });
-      core.writeQueue.enqueueWrite(path, fields);
+      core.documentWrites.enqueueWrite(path, fields);
+      storeUser(user);
     },
   };
 }

@@ -1,4 +1,5 @@
 // Sign-in, session restoration and sign-out. Owns the lifetime of the AccountClient.
+import { withTimeout } from 'es-toolkit/promise';
 import { createStore } from 'zustand/vanilla';
 import {
   requestCodeContract,
@@ -11,7 +12,10 @@ import type { Adapters, ReadonlyStore } from '../../types/adapters';
 import { createSerialQueue } from '../../utils/scheduling';
 import { createAccountClient, type AccountClient } from '../account/accountClient';
 import { stopNotifications } from '../push/notificationService';
-import { readStoredSession, wipeAccountData, writeStoredSession } from './sessionStorage';
+import { readStoredSession, removeStoredSession, wipeAccountData, writeStoredSession } from './sessionStorage';
+
+/** The request continues on the server, so this only bounds how long the credentials stay. */
+const REVOCATION_TIMEOUT_MS = 3_000;
 
 export type SessionState =
   | { status: 'loading' | 'signedOut' | 'openElsewhere'; client?: undefined }
@@ -23,7 +27,7 @@ export interface SessionController {
   requestCode(email: string, language: string): Promise<void>;
   verifyCode(email: string, code: string): Promise<void>;
   completeSignIn(result: SignInResult): Promise<void>;
-  /** Loads the local state and Firebase, and starts the client's sync. The interface calls it after its first paint. */
+  /** Loads Firebase and starts the client's sync. The interface calls it after its first paint. */
   connectClient(): Promise<void>;
   signOut(): Promise<void>;
 }
@@ -43,25 +47,36 @@ export function createSessionController(adapters: Adapters): SessionController {
   const reportFailure = (error: unknown): Promise<void> => replaceState({ status: 'failed', error });
 
   async function restoreSession(): Promise<void> {
-    await adapters.keyValueStore.exitJournal?.replayEntries();
     const session = await readStoredSession(adapters);
-    if (session) return replaceState({ status: 'signedIn', client: await createAccountClient(adapters, session) });
+    // The rows stay for the same user's next sign-in.
+    if (session === 'unreadable') return replaceState({ status: 'signedOut' });
+    if (session && session !== 'ending')
+      return replaceState({ status: 'signedIn', client: await createAccountClient(adapters, session) });
     await replaceState({ status: 'signedOut' });
     // Completes a sign-out that was interrupted.
     await wipeAccountData(adapters, null);
+    if (session === 'ending') await removeCredentials();
+  }
+
+  async function removeCredentials(): Promise<void> {
+    await backend.signOut();
+    await removeStoredSession(adapters);
   }
 
   async function endSession({ deviceId }: DeviceSession, shouldRevoke: boolean): Promise<void> {
     if (store.getState().client?.deviceId !== deviceId) return;
     await replaceState({ status: 'loading' });
-    await Promise.all([
-      stopNotifications(adapters),
-      writeStoredSession(adapters, null).then(() => wipeAccountData(adapters, null)),
-    ]);
-    // An unreachable server must not prevent the sign-out; the device can still be revoked from another one.
-    if (shouldRevoke) await backend.callFunction(revokeDeviceContract, { deviceId }).catch(() => undefined);
-    await backend.signOut();
+    const notificationsStopped = stopNotifications(adapters);
+    await writeStoredSession(adapters, 'ending');
+    await wipeAccountData(adapters, null);
     await replaceState({ status: 'signedOut' });
+    // If the server does not answer, the device can still be revoked from another one.
+    const revokeDevice = (): Promise<void> => backend.callFunction(revokeDeviceContract, { deviceId });
+    if (shouldRevoke)
+      await withTimeout(revokeDevice, REVOCATION_TIMEOUT_MS).catch((error: unknown) =>
+        adapters.reportError('revokeDevice', error),
+      );
+    await Promise.all([removeCredentials(), notificationsStopped]);
   }
 
   function completeSignIn({ customToken, session, user }: SignInResult): Promise<void> {
@@ -90,9 +105,6 @@ export function createSessionController(adapters: Adapters): SessionController {
       const { client } = store.getState();
       if (!client || connectedClients.has(client)) return;
       connectedClients.add(client);
-      await client
-        .loadLocalState()
-        .catch((error: unknown) => (client.signal.aborted ? undefined : reportFailure(error)));
       const authenticatedUserId = await backend.getAuthenticatedUserId();
       if (client.signal.aborted) return;
       // Lost credentials are not a revocation: the outbox stays for the same user's next sign-in.
@@ -104,7 +116,7 @@ export function createSessionController(adapters: Adapters): SessionController {
         if (!deviceSession) void runTransition(() => endSession(client, false));
       });
       client.addCleanup(unsubscribe);
-      await client.startSync();
+      client.startSync();
     },
     async signOut() {
       const { client } = store.getState();

@@ -16,7 +16,14 @@ import {
 import { httpsCallable, type FunctionsError } from 'firebase/functions';
 import type { FirebaseConnection } from '../../config/firebase';
 import { AppError, type ErrorReason } from '../../domain/common/errors';
-import type { Backend, CallableContract, QueryUpdate, RemoteDocument, Unsubscribe } from '../../types/backend';
+import type {
+  Backend,
+  CallableContract,
+  ErrorListener,
+  QueryUpdate,
+  RemoteDocument,
+  Unsubscribe,
+} from '../../types/backend';
 import { decodeDocument } from '../../utils/timestamps';
 import { buildQuery, encodeValue } from './firestoreEncoding';
 
@@ -42,11 +49,15 @@ function toQueryUpdate<T>(snapshot: QuerySnapshot): QueryUpdate<T> {
 }
 
 /** The SDK ends a listener at its first error. */
-function subscribeWithRetry(attachListener: (onError: () => void) => Unsubscribe): Unsubscribe {
+function subscribeWithRetry(
+  onError: ErrorListener | undefined,
+  attachListener: (error: ErrorListener) => Unsubscribe,
+): Unsubscribe {
   let delayMs = MIN_RESUBSCRIBE_DELAY_MS;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let detachListener = attachListener(scheduleRetry);
-  function scheduleRetry(): void {
+  function scheduleRetry(error: unknown): void {
+    onError?.(error);
     timer = setTimeout(() => (detachListener = attachListener(scheduleRetry)), delayMs);
     delayMs = Math.min(delayMs * 2, MAX_RESUBSCRIBE_DELAY_MS);
   }
@@ -56,7 +67,7 @@ function subscribeWithRetry(attachListener: (onError: () => void) => Unsubscribe
   };
 }
 
-export function createFirebaseBackend({ app, auth, firestore, functions }: FirebaseConnection): Backend {
+export function createFirebaseBackend({ app, auth, firestore, functions, probeUrl }: FirebaseConnection): Backend {
   let isNetworkEnabled = true;
   return {
     async signIn(customToken) {
@@ -96,8 +107,8 @@ export function createFirebaseBackend({ app, auth, firestore, functions }: Fireb
       const snapshot = await getDocsFromServer(buildQuery(firestore, query));
       return snapshot.docs.filter(({ metadata }) => !metadata.hasPendingWrites).map((item) => toRemoteDocument(item));
     },
-    subscribeToDocument: <T>(path: string, onValue: (value: T | null) => void) =>
-      subscribeWithRetry((error) =>
+    subscribeToDocument: <T>(path: string, onValue: (value: T | null) => void, onError?: ErrorListener) =>
+      subscribeWithRetry(onError, (error) =>
         onSnapshot(doc(firestore, path), LISTEN_OPTIONS, {
           error,
           next: (snapshot) => {
@@ -106,12 +117,17 @@ export function createFirebaseBackend({ app, auth, firestore, functions }: Fireb
           },
         }),
       ),
-    subscribeToQuery: (query, onUpdate) =>
-      subscribeWithRetry((error) =>
+    subscribeToQuery: (query, onUpdate, onError) =>
+      subscribeWithRetry(onError, (error) =>
         onSnapshot(buildQuery(firestore, query), LISTEN_OPTIONS, {
           error,
           next: (snapshot) => onUpdate(toQueryUpdate(snapshot)),
         }),
+      ),
+    probeHost: (signal) =>
+      fetch(probeUrl, { signal, mode: 'no-cors', cache: 'no-store', credentials: 'omit' }).then(
+        () => true,
+        () => false,
       ),
     async setNetworkEnabled(isEnabled) {
       // On an enabled client, enableNetwork starts each open stream a second time, which fails the SDK permanently.

@@ -8,6 +8,7 @@ import {
   query,
   serverTimestamp,
   startAfter,
+  startAt,
   Timestamp,
   where,
   type Firestore,
@@ -28,8 +29,9 @@ export function buildQuery(firestore: Firestore, spec: QuerySpec): Query {
     where(field, operator, encodeValue(value)),
   );
   if (order) constraints.push(...order.fields.map((field) => orderBy(field, order.direction)));
-  if (order?.startAfter) {
-    const cursor = startAfter(...order.startAfter.values.map(encodeValue), order.startAfter.documentId);
+  if (order?.cursor) {
+    const { values, documentId: cursorId, isInclusive } = order.cursor;
+    const cursor = (isInclusive ? startAt : startAfter)(...values.map(encodeValue), cursorId);
     constraints.push(orderBy(documentId(), order.direction), cursor);
   }
   const source = spec.isCollectionGroup ? collectionGroup(firestore, spec.path) : collection(firestore, spec.path);

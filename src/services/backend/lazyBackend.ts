@@ -1,9 +1,10 @@
 // Defers loading a Backend until its first use, keeping the order of calls.
+import type { ErrorReporter } from '../../types/adapters';
 import type { Backend, Unsubscribe } from '../../types/backend';
 
 const LOAD_RETRY_DELAY_MS = 2_000;
 
-export function createLazyBackend(loadBackend: () => Promise<Backend>): Backend {
+export function createLazyBackend(loadBackend: () => Promise<Backend>, reportError: ErrorReporter): Backend {
   let backendPromise: Promise<Backend> | undefined;
 
   // On desktop the load is a network request until the service worker has cached the bundle.
@@ -11,7 +12,7 @@ export function createLazyBackend(loadBackend: () => Promise<Backend>): Backend 
     try {
       return await loadBackend();
     } catch (error) {
-      console.warn(`loadBackend failed; retrying in ${LOAD_RETRY_DELAY_MS} ms`, error);
+      reportError('loadBackend', error);
       await new Promise((resolve) => setTimeout(resolve, LOAD_RETRY_DELAY_MS));
       return loadWithRetry();
     }
@@ -45,9 +46,11 @@ export function createLazyBackend(loadBackend: () => Promise<Backend>): Backend 
     commitWrites: (writes) => withBackend((backend) => backend.commitWrites(writes)),
     getDocument: <T>(path: string) => withBackend((backend) => backend.getDocument<T>(path)),
     getDocuments: (query) => withBackend((backend) => backend.getDocuments(query)),
-    subscribeToDocument: (path, onValue) =>
-      subscribeWhenLoaded((backend) => backend.subscribeToDocument(path, onValue)),
-    subscribeToQuery: (query, onUpdate) => subscribeWhenLoaded((backend) => backend.subscribeToQuery(query, onUpdate)),
+    subscribeToDocument: (path, onValue, onError) =>
+      subscribeWhenLoaded((backend) => backend.subscribeToDocument(path, onValue, onError)),
+    subscribeToQuery: (query, onUpdate, onError) =>
+      subscribeWhenLoaded((backend) => backend.subscribeToQuery(query, onUpdate, onError)),
+    probeHost: (signal) => withBackend((backend) => backend.probeHost(signal)),
     setNetworkEnabled: (isEnabled) => withBackend((backend) => backend.setNetworkEnabled(isEnabled)),
   };
 }

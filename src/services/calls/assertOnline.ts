@@ -1,8 +1,7 @@
 // The refusal of a call request while offline.
 import { AppError } from '../../domain/common/errors';
-import type { CoreAdapters } from '../../types/adapters';
+import type { AccountCore } from '../account/accountCore';
 
-export function assertOnline({ deviceStatus }: CoreAdapters): void {
-  if (!deviceStatus.getState().isOnline)
-    throw new AppError('calls.errors.offline', 'Calls require isOnline to be true');
+export function assertOnline({ connection }: AccountCore): void {
+  if (!connection.isOnline()) throw new AppError('calls.errors.offline', 'The connection status is offline');
 }

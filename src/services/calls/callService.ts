@@ -56,7 +56,7 @@ export function createCallService(core: AccountCore, { contacts }: { contacts: C
       core.addCleanup(unsubscribe);
     },
     async startCall(peerId) {
-      assertOnline(core.adapters);
+      assertOnline(core);
       await (await loadController()).startCall(peerId);
     },
   };

@@ -129,7 +129,7 @@ export function createCallSession({ core, store, audio, initialCall, peer, onExi
   }
 
   async function sendRequest(request: CallRequest): Promise<void> {
-    assertOnline(core.adapters);
+    assertOnline(core);
     const response = await core.callFunction(transitionCallContract, request);
     iceServers = response.iceServers;
     handleCallUpdate(response.call);
@@ -171,8 +171,7 @@ export function createCallSession({ core, store, audio, initialCall, peer, onExi
       isCaller: call.callerId === core.userId,
       getIceServers: () => iceServers ?? [],
       onStateChange: handleMediaState,
-      subscribeToNetworkChange: (listener) =>
-        core.adapters.deviceStatus.subscribe((status, previous) => status.isOnline && !previous.isOnline && listener()),
+      subscribeToNetworkChange: (listener) => core.connection.subscribeToOnline((isOnline) => isOnline && listener()),
     });
   }
 

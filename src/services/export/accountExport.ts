@@ -8,7 +8,8 @@ import type { FileExporter } from '../../types/media';
 import type { AccountClient } from '../account/accountClient';
 import { trackFileOperation } from '../media/fileOperations';
 import type { DirectoryName } from '../media/filePaths';
-import { createHistoryReader, type HistoryGap } from './chatHistory';
+import { UNREADABLE_KEY_PREFIX } from '../storage/accountStorage';
+import { readWholeHistory, type HistoryGap } from './chatHistory';
 import { createNameAllocator } from './entryNames';
 import {
   formatJson,
@@ -43,21 +44,14 @@ export interface ExportOptions {
   onProgress(percent: number): void;
 }
 
-function isDeviceCurrent({ adapters, contacts, messaging, favorites }: AccountClient): boolean {
-  const { conversations, memberships, hiddenMessages } = messaging.tables;
-  const tables = [contacts.links, conversations, memberships, hiddenMessages, favorites.tables.documents];
-  return adapters.deviceStatus.getState().isOnline && tables.every((table) => table.syncStatus.getState().isCurrent);
-}
-
 async function writeChats(
   client: AccountClient,
   zip: ZipWriter,
   chats: Chat[],
   { t, signal, onProgress }: ExportOptions,
 ) {
-  const readHistory = createHistoryReader(client, signal);
   const allocateName = createNameAllocator();
-  const gapTitles: Record<HistoryGap, string[]> = { unreachable: [], formerMember: [] };
+  const gapTitles: Record<HistoryGap, string[]> = { unreachable: [], removedGroup: [], cleared: [] };
   const totals = { chatCount: 0, messageCount: 0 };
   let completedCount = 0;
 
@@ -65,11 +59,11 @@ async function writeChats(
     const { id, kind } = chat;
     const title = getChatTitle(chat, t);
     const path = `chats/${allocateName(title)}`;
-    const history = await readHistory(id);
-    if (history.gap) gapTitles[history.gap].push(title);
+    const history = await readWholeHistory(client, chat, signal);
+    history.gaps.forEach((gap) => gapTitles[gap].push(title));
     if (history.messages.length === 0 || signal.aborted) return;
-    const messages = history.messages.map((message) => toExportedMessage(message, chat.profiles, t));
-    const isComplete = history.gap === null;
+    const messages = history.messages.map((message) => toExportedMessage(message, client.messaging.getProfiles(id), t));
+    const isComplete = history.gaps.length === 0;
     await zip.addFile(`${path}.txt`, formatTranscript(messages, t));
     await zip.addFile(
       `${path}.json`,
@@ -101,16 +95,24 @@ async function writeFavorites(zip: ZipWriter, favorites: Favorite[], t: TFunctio
   await zip.addFile('saved-messages.json', formatJson({ formatVersion: FORMAT_VERSION, messages }));
 }
 
+/** What remains of local rows that could not be read, so that their text can be recovered by hand. */
+async function writeUnreadableRows({ storage }: AccountClient, zip: ZipWriter): Promise<void> {
+  const allocateName = createNameAllocator();
+  for (const [key, json] of await storage.readRows(UNREADABLE_KEY_PREFIX))
+    await zip.addFile(`unreadable/${allocateName(key)}.txt`, storage.parseRow<string>(key, json) ?? json);
+}
+
 /** Resolves to `null` if `options.signal` is aborted. */
 export async function buildExportArchive(client: AccountClient, options: ExportOptions): Promise<ExportArchive | null> {
   const { t, signal, onProgress } = options;
   const zip = createZipWriter();
   await client.favorites.loadFavorites();
   client.messaging.chatList.rebuildList();
-  const syncGaps: ExportGap[] = isDeviceCurrent(client) ? [] : [{ reason: 'notSynced', chatTitles: [] }];
+  const syncGaps: ExportGap[] = client.isCurrent() ? [] : [{ reason: 'notSynced', chatTitles: [] }];
   const favorites = client.favorites.listFavorites();
   const chatResult = await writeChats(client, zip, [...client.messaging.chatList.getState().chats.values()], options);
   if (!signal.aborted) await writeFavorites(zip, favorites, t);
+  await writeUnreadableRows(client, zip);
   if (signal.aborted) return null;
 
   const totals = { ...chatResult.totals, favoriteCount: favorites.length };

@@ -2,14 +2,13 @@
 import type { TFunction } from 'i18next';
 import type { PublicProfile } from '../../domain/account/user';
 import type { Note, SavedItem } from '../../domain/favorite/favorite';
-import type { Attachment, AttachmentKind, Message } from '../../domain/message/message';
-import { getMessageTime } from '../../domain/message/messageRules';
+import { hasAttachment } from '../../domain/media/mediaItems';
+import type { Attachment, AttachmentKind, CallSummary, ContentOptions, Message } from '../../domain/message/message';
+import { getMessageTime, hasUserContent } from '../../domain/message/messageRules';
 import { describeMessage, getMemberName } from '../../i18n/messageText';
 
-export interface ExportedMessage extends Pick<
-  Message,
-  'id' | 'kind' | 'state' | 'replyToMessageId' | 'isForwarded' | 'call'
-> {
+export interface ExportedMessage extends Pick<Message, 'id' | 'kind' | 'state'>, ContentOptions {
+  call?: CallSummary;
   /** ISO 8601, in UTC. */
   sentAt: string;
   senderId?: string;
@@ -29,11 +28,13 @@ export function toExportedMessage(
   profiles: Record<string, PublicProfile>,
   t: TFunction,
 ): ExportedMessage {
-  const { id, kind, state, senderId, attachment, replyToMessageId, isForwarded, call } = message;
+  const { id, kind, state, senderId } = message;
+  const { replyToMessageId, isForwarded }: ContentOptions = hasUserContent(message) ? message : {};
+  const call = message.kind === 'call' ? message.call : undefined;
   const sentAt = new Date(getMessageTime(message)).toISOString();
   const senderName = getMemberName(profiles, senderId, t);
-  const content = attachment
-    ? { attachment: toExportedAttachment(attachment) }
+  const content = hasAttachment(message)
+    ? { attachment: toExportedAttachment(message.attachment) }
     : { text: describeMessage(message, profiles, t) };
   return { id, kind, state, sentAt, senderId, senderName, ...content, replyToMessageId, isForwarded, call };
 }

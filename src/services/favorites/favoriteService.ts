@@ -1,20 +1,24 @@
 // Saved messages and notes. Every change is stored on the device first and synced afterwards.
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../domain/common/errors';
-import type { Favorite, FavoriteVersion, Note, NoteContent } from '../../domain/favorite/favorite';
+import type { Favorite, FavoriteDocument, FavoriteVersion, Note, NoteContent } from '../../domain/favorite/favorite';
 import { canSaveMessage, getNoteLimitError, toSavedItem, type SourceNames } from '../../domain/favorite/favoriteRules';
 import type { Attachment, Message } from '../../domain/message/message';
+import type { SyncedRecordView } from '../../stores/recordStore';
 import type { ReadonlyStore } from '../../types/adapters';
 import type { Unsubscribe } from '../../types/backend';
 import { createBatchedTask } from '../../utils/scheduling';
 import type { AccountCore, AccountService } from '../account/accountCore';
-import { createFavoriteTables, getVisibleFavorite, type FavoriteTables } from './favoriteTables';
+import { createFavoriteTables, exceedsNoteLimit, getVisibleFavorite, type FavoriteTables } from './favoriteTables';
 
 const START_RETRY_DELAY_MS = 5_000;
 
 /** The synchronous methods require that `loadFavorites` has resolved; the asynchronous ones call it. */
-export interface FavoriteService extends Required<AccountService> {
-  tables: FavoriteTables;
+export interface FavoriteService extends AccountService, Pick<FavoriteTables, 'pendingAutosaves'> {
+  /** The server's versions. */
+  documents: SyncedRecordView<FavoriteDocument>;
+  /** `delayed`: the server has not answered in time. `blocked`: it refused the edit, or the note is over a limit. */
+  getSyncState(id: string): 'synced' | 'typing' | 'queued' | 'delayed' | 'blocked';
   loadStatus: ReadonlyStore<'loading' | 'loaded' | 'failed'>;
   loadFavorites(): Promise<void>;
   subscribeToChanges(onChange: () => void): Unsubscribe;
@@ -36,7 +40,7 @@ export interface FavoriteService extends Required<AccountService> {
 }
 
 export function createFavoriteService(core: AccountCore): FavoriteService {
-  const tables = createFavoriteTables(core);
+  const tables = createFavoriteTables(core, loadFavorites);
   const { documents, edits, pendingAutosaves } = tables;
   const loadStatus = createStore<'loading' | 'loaded' | 'failed'>(() => 'loading');
   const scheduleStartRetry = createBatchedTask(startSync, START_RETRY_DELAY_MS, core.signal);
@@ -57,9 +61,10 @@ export function createFavoriteService(core: AccountCore): FavoriteService {
   }
 
   function startSync(): void {
-    Promise.all([import('./favoriteSync'), loadFavorites()]).then(([{ startFavoriteSync }]) => {
-      if (!core.signal.aborted) startFavoriteSync(core, tables);
-    }, scheduleStartRetry);
+    loadFavorites().then(documents.startSync, (error: unknown) => {
+      core.reportError('Loading favorites', error);
+      scheduleStartRetry();
+    });
   }
 
   function subscribeToChanges(onChange: () => void): Unsubscribe {
@@ -80,8 +85,9 @@ export function createFavoriteService(core: AccountCore): FavoriteService {
 
   function storeVersion(version: FavoriteVersion): void {
     const { id } = version;
-    const previousEdit = edits.getRecord(id) ?? { baseWriteId: documents.getRecord(id)?.writeId ?? null };
-    void edits.putRecords([{ ...previousEdit, id, version, editId: core.adapters.generateId() }]);
+    const previousEdit = edits.getRecord(id)?.payload ?? { baseWriteId: documents.getRecord(id)?.writeId ?? null };
+    const payload = { ...previousEdit, id, version, editId: core.adapters.generateId() };
+    edits.enqueueJob({ id, orderingKey: `favorites/${id}`, payload });
   }
 
   function storeNote(id: string, { title, bodyMarkdown }: NoteContent): void {
@@ -102,7 +108,8 @@ export function createFavoriteService(core: AccountCore): FavoriteService {
   core.addCleanup(flushAutosaves);
 
   return {
-    tables,
+    documents,
+    pendingAutosaves,
     loadStatus,
     loadFavorites,
     startSync,
@@ -111,8 +118,13 @@ export function createFavoriteService(core: AccountCore): FavoriteService {
     getNote,
     listFavorites,
     storeNote,
-    loadLocalState: edits.loadRecords,
-    countUnsyncedItems: () => edits.listRecords().filter(({ version }) => !version.deleted).length,
+    getSyncState(id) {
+      const job = edits.getRecord(id);
+      if (!job) return 'synced';
+      if (pendingAutosaves.has(id)) return 'typing';
+      if (job.payload.isRejected || exceedsNoteLimit(job.payload)) return 'blocked';
+      return job.state === 'timedOut' ? 'delayed' : 'queued';
+    },
     async listAttachments() {
       await loadFavorites();
       return listFavorites().flatMap((favorite) => (favorite.kind === 'file' ? favorite.attachment : []));

@@ -1,15 +1,18 @@
-// Sends unsynced edits to the server, with one commit in flight per favorite.
+// Sends a favorite's unsynced edit to the server: the handler of its job.
 import { SERVER_TIMESTAMP, toTimestampValue } from '../../domain/common/timestampValue';
 import type { CommitAttempt, FavoriteDocument, FavoriteEdit } from '../../domain/favorite/favorite';
-import { getNoteLimitError } from '../../domain/favorite/favoriteRules';
-import { getChangedRecords } from '../../stores/recordStore';
+import { favoriteSchema } from '../../domain/favorite/favoriteSchema';
 import type { DocumentWrite } from '../../types/backend';
-import { createBatchedTask } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
+import type { JobStore } from '../jobs/job';
+import type { SyncedTable } from '../sync/syncedTable';
 import { planCommit, type WriteIdentity } from './commitPlanner';
-import { selectNewerDocument, type FavoriteTables } from './favoriteTables';
 
-const RETRY_DELAY_MS = 10_000;
+interface EditSource {
+  documents: SyncedTable<FavoriteDocument>;
+  edits: JobStore<FavoriteEdit>;
+  isSendable(edit: FavoriteEdit): boolean;
+}
 
 function toDocumentWrite({ id, updatedAt, ...fields }: FavoriteDocument): DocumentWrite {
   return {
@@ -18,82 +21,47 @@ function toDocumentWrite({ id, updatedAt, ...fields }: FavoriteDocument): Docume
   };
 }
 
-export function startFavoriteSync(core: AccountCore, { documents, edits, pendingAutosaves }: FavoriteTables): void {
-  const { adapters, backend, signal, userId, deviceId } = core;
-  const inFlightIds = new Set<string>();
-  const sendAllEdits = (): void => edits.listRecords().forEach(sendEdits);
-  const scheduleRetry = createBatchedTask(sendAllEdits, RETRY_DELAY_MS, signal);
+/** An edit that is stored meanwhile replaces the job's payload, and the queue then runs the job again. */
+export async function sendFavoriteEdit(
+  { adapters, backend, userId, deviceId }: AccountCore,
+  { documents, edits, isSendable }: EditSource,
+  id: string,
+  signal: AbortSignal,
+): Promise<void> {
   const createIdentity = (): WriteIdentity => ({ ownerId: userId, deviceId, writeId: adapters.generateId() });
-
-  function storeDocuments(received: FavoriteDocument[]): void {
-    void documents.putRecords(received.map((item) => selectNewerDocument(item, documents.getRecord(item.id))));
-  }
-
-  function updateEdit(id: string, changes: Partial<FavoriteEdit>): Promise<boolean> {
-    return edits.putRecords([{ ...edits.getRecord(id)!, ...changes }]);
-  }
-
-  function getSendableEdit(id: string): FavoriteEdit | undefined {
-    const edit = edits.getRecord(id);
-    if (!edit || signal.aborted || !adapters.deviceStatus.getState().isOnline || pendingAutosaves.has(id)) return;
-    const { version } = edit;
-    return !version.deleted && version.kind === 'note' && getNoteLimitError(version) ? undefined : edit;
-  }
-
-  function completeAttempt(id: string, attempt: CommitAttempt): void {
-    const [written] = attempt.documents;
-    const edit = edits.getRecord(id)!;
-    // A later edit descends from the written version, unless that version became a conflicted copy.
-    const baseWriteId = written.id === id ? written.writeId : edit.baseWriteId;
-    storeDocuments(attempt.documents);
-    if (edit.editId === attempt.editId) void edits.removeRecords([id]);
-    else void updateEdit(id, { baseWriteId, attempt: undefined, isRejected: false });
-  }
+  const getEdit = (): FavoriteEdit => edits.getRecord(id)!.payload;
+  const updateEdit = (changes: Partial<FavoriteEdit>): Promise<boolean> =>
+    edits.updatePayload(id, { ...getEdit(), ...changes });
 
   /** The rules deny both a stale base and a resend after a lost acknowledgement, so only a read gives the outcome. */
-  async function readBackAttempt(id: string, attempt: CommitAttempt): Promise<void> {
-    const [written] = attempt.documents;
-    const remote = await backend.getDocument<FavoriteDocument>(`favorites/${written.id}`);
-    if (remote) storeDocuments([remote]);
+  async function readOutcome({ documents: [written] }: CommitAttempt): Promise<'committed' | 'stale' | 'refused'> {
+    const document = await backend.getDocument<object>(`favorites/${written.id}`);
+    const remote = document && favoriteSchema.parse(document);
+    if (remote) documents.storeDocuments([remote]);
     else void documents.removeRecords([written.id]);
     // Only this device can have created the conflicted copy of its own edit.
-    if (remote && (written.id !== id || remote.writeLog.includes(written.writeLog.at(-1)!))) {
-      return completeAttempt(id, attempt);
-    }
-    const isRejected = (remote?.writeId ?? null) === written.baseWriteId;
-    void updateEdit(id, { attempt: undefined, isRejected });
-    if (isRejected) throw new Error(`favorite ${id} was rejected with current baseWriteId ${written.baseWriteId}`);
+    if (remote && (written.id !== id || remote.writeLog.includes(written.writeLog.at(-1)!))) return 'committed';
+    return (remote?.writeId ?? null) === written.baseWriteId ? 'refused' : 'stale';
   }
 
-  async function sendEdit(edit: FavoriteEdit): Promise<void> {
-    const { id, editId } = edit;
+  for (let edit = getEdit(); isSendable(edit); edit = getEdit()) {
     const plannedDocuments = edit.attempt?.documents ?? planCommit(edit, documents.getRecord(id), createIdentity);
-    if (!plannedDocuments) return void edits.removeRecords([id]);
-    const attempt = edit.attempt ?? { editId, documents: plannedDocuments };
+    if (!plannedDocuments) return;
+    const attempt = edit.attempt ?? { editId: edit.editId, documents: plannedDocuments };
     // If the local store is full, the commit still proceeds: the server is then the only durable copy.
-    await updateEdit(id, { attempt });
+    await updateEdit({ attempt });
     if (signal.aborted) return;
-    await backend.commitWrites(attempt.documents.map(toDocumentWrite)).then(
-      () => completeAttempt(id, attempt),
-      () => (signal.aborted ? undefined : readBackAttempt(id, attempt)),
+    const outcome = await backend.commitWrites(attempt.documents.map(toDocumentWrite)).then(
+      () => 'committed',
+      () => readOutcome(attempt),
     );
+    if (signal.aborted) return;
+    const [written] = attempt.documents;
+    // A later edit descends from the written version, unless that version became a conflicted copy.
+    const { baseWriteId } = outcome === 'committed' && written.id === id ? { baseWriteId: written.writeId } : getEdit();
+    if (outcome === 'committed') documents.storeDocuments(attempt.documents);
+    if (outcome === 'committed' && getEdit().editId === attempt.editId) return edits.removeJobs([id]);
+    void updateEdit({ attempt: undefined, baseWriteId, isRejected: outcome === 'refused' });
+    if (outcome === 'refused') throw new Error(`favorite ${id} was refused with current baseWriteId ${baseWriteId}`);
   }
-
-  async function sendEdits({ id }: FavoriteEdit): Promise<void> {
-    if (inFlightIds.has(id)) return;
-    inFlightIds.add(id);
-    try {
-      for (let edit = getSendableEdit(id); edit; edit = getSendableEdit(id)) await sendEdit(edit);
-    } catch {
-      scheduleRetry();
-    }
-    inFlightIds.delete(id);
-  }
-
-  core.addCleanup(
-    edits.subscribe((state, previousState) => getChangedRecords(state, previousState).forEach(sendEdits)),
-  );
-  core.addCleanup(adapters.deviceStatus.subscribe(sendAllEdits));
-  documents.startSync();
-  sendAllEdits();
 }

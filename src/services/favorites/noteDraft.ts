@@ -31,7 +31,7 @@ export interface NoteDraft extends ReadonlyStore<NoteDraftState> {
 }
 
 export function createNoteDraft(favorites: FavoriteService, noteId: string): NoteDraft {
-  const { pendingAutosaves } = favorites.tables;
+  const { pendingAutosaves } = favorites;
   const createState = (content: NoteContent): NoteDraftState => ({ content, undoStack: [], redoStack: [] });
   const store = createStore(() => createState(favorites.getNote(noteId) ?? EMPTY_CONTENT));
   let autosaveTimer: ReturnType<typeof setTimeout> | undefined;

@@ -1,11 +1,10 @@
 // The local copies of attachments: automatic and requested downloads, thumbnails, Save and Share.
-import { sortBy, uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array';
 import { AppError } from '../../domain/common/errors';
 import { hasAttachment } from '../../domain/media/mediaItems';
 import type { RecordState } from '../../stores/recordStore';
 import type { ReadonlyStore } from '../../types/adapters';
 import type { FileExporter, FileState, MediaItem } from '../../types/media';
-import { getRecordId } from '../storage/recordTable';
 import type { Downloads } from './downloads';
 import { getAttachmentPath, getExportPath, getMediaClearedKey, getThumbnailPath } from './filePaths';
 import { createThumbnailImage, THUMBNAIL_SIDE } from './imageProcessing';
@@ -44,7 +43,7 @@ export function createAttachmentFiles(context: MediaContext, downloads: Download
 
   async function shouldDownloadAutomatically(item: MediaItem): Promise<boolean> {
     const { kind, conversationId, serverAt } = item;
-    const isOnWifi = core.adapters.deviceStatus.getState().isOnline && device.networkStatus.getState().isOnWifi;
+    const isOnWifi = core.connection.isOnline() && device.networkStatus.getState().isOnWifi;
     if (kind !== 'image' || !isOnWifi || getAttachmentState(item)?.status === 'cleared') return false;
     if (!conversationId || !serverAt) return true;
     return serverAt > ((await core.storage.readValue<number>(getMediaClearedKey(conversationId))) ?? 0);
@@ -60,20 +59,13 @@ export function createAttachmentFiles(context: MediaContext, downloads: Download
     if (!conversationId) {
       // Only an attachment that was sent as an image has dimensions.
       const attachments = await context.favorites.listAttachments();
-      return uniqBy(attachments, getRecordId).map((attachment) => ({
+      return uniqBy(attachments, ({ id }) => id).map((attachment) => ({
         id: attachment.id,
         kind: attachment.width ? 'image' : 'file',
         attachment,
       }));
     }
-    const unsentMessages = messaging.tables.outbox
-      .listRecords()
-      .filter((message) => message.conversationId === conversationId);
-    const messages = [
-      ...(await messaging.readStoredMessages(conversationId)),
-      ...sortBy(unsentMessages, ['clientSequence']),
-    ];
-    return uniqBy(messages.filter(hasAttachment), getRecordId);
+    return (await messaging.repository.readStoredMessages(conversationId)).filter(hasAttachment);
   }
 
   return {

@@ -1,15 +1,15 @@
 // Copies outgoing files into the account's directory, queues their messages, and uploads them for the outbox.
 import type { AppError, ErrorReason } from '../../domain/common/errors';
 import { assertMediaSize, isObjectOwner } from '../../domain/media/mediaLimits';
-import type { Attachment, AttachmentKind, MessageContent, OutboxMessage } from '../../domain/message/message';
+import type { Attachment, AttachmentKind, MessageContent } from '../../domain/message/message';
 import { applyRecordChanges, createRecordStore, type RecordState } from '../../stores/recordStore';
 import type { ReadonlyStore } from '../../types/adapters';
-import type { MediaItem, NamedFile } from '../../types/media';
+import type { NamedFile } from '../../types/media';
 import type { AttachmentUploader } from '../messaging/outbox';
 import { getAttachmentPath } from './filePaths';
 import { prepareImage } from './imageProcessing';
 import type { MediaContext } from './mediaContext';
-import { createPercentListener, toAppError } from './transfers';
+import { createPercentListener, superviseTransfer, toAppError } from './transfers';
 
 const IMAGE_ONLY_REASONS: ErrorReason[] = ['media.errors.imageTooLarge', 'media.errors.undecodable'];
 
@@ -26,7 +26,7 @@ export interface RefusedFile {
 }
 
 export interface AttachmentSender {
-  /** By message id, while the upload runs. */
+  /** By message id, from the start of the upload. */
   uploadPercents: ReadonlyStore<RecordState<number>>;
   /** Queues one message per file, in order, and releases the accepted files. The caller releases the refused ones. */
   sendFiles(conversationId: string, outgoingFiles: OutgoingFile[]): Promise<RefusedFile[]>;
@@ -58,7 +58,7 @@ export function createAttachmentSender(context: MediaContext): AttachmentSender 
     // A converted image can be larger than its source.
     assertMediaSize(kind, attachment.bytes);
     await files.writeFile(getAttachmentPath({ kind, attachment }), image?.bytes ?? content);
-    messaging.outbox.enqueueMessage(conversationId, { kind, attachment, replyToMessageId });
+    messaging.enqueueMessage(conversationId, { kind, attachment, replyToMessageId });
   }
 
   function describeRefusal(file: OutgoingFile, cause: unknown): RefusedFile {
@@ -68,7 +68,7 @@ export function createAttachmentSender(context: MediaContext): AttachmentSender 
 
   function releaseFiles(pickedFiles: NamedFile[]): Promise<void> {
     return runExclusively(() => pickedFiles.forEach(({ content }) => device.releasePickedFile(content))).catch(
-      console.warn,
+      (error: unknown) => core.reportError('Releasing picked files', error),
     );
   }
 
@@ -84,23 +84,23 @@ export function createAttachmentSender(context: MediaContext): AttachmentSender 
       );
       return (await Promise.all(results)).flat();
     },
-    async uploadAttachment(message, signal) {
-      const { id, kind, attachment } = message as OutboxMessage & MediaItem;
+    async uploadAttachment({ id, kind, attachment }, signal) {
       const { objectKey } = attachment;
-      const store = await context.connectToStore();
       const content =
         isObjectOwner(core.userId, objectKey) && (await files.openFile(getAttachmentPath({ kind, attachment })));
-      if (!content) {
-        // A forwarded attachment has nothing to upload, but its object must still exist.
-        await store.downloadUrl(objectKey);
-        return attachment;
-      }
       const setPercent = (percent: number | null): void =>
         uploadPercents.setState((state) => applyRecordChanges(state, [[id, percent]]));
-      await store
-        .upload({ objectKey, kind, content }, createPercentListener(content.size, setPercent), signal)
-        .finally(() => setPercent(null));
-      return attachment;
+      const options = { signal, onProgress: createPercentListener(attachment.bytes, setPercent) };
+      // A forwarded attachment has nothing to upload, but its object must still exist.
+      const assertObjectExists = async (): Promise<unknown> => (await context.connectToStore()).downloadUrl(objectKey);
+      try {
+        if (content) await context.uploadObject({ objectKey, kind, content }, options);
+        else await superviseTransfer(core.connection, options, assertObjectExists);
+        setPercent(100);
+      } catch (error) {
+        setPercent(null);
+        throw error;
+      }
     },
   };
 }

@@ -1,16 +1,21 @@
 // Profile pictures: choosing and uploading the user's own, and caching everyone's.
 import { AppError } from '../../domain/common/errors';
 import { assertMediaSize, MEDIA_LIMITS } from '../../domain/media/mediaLimits';
+import type { Unsubscribe } from '../../types/backend';
+import { createBatchedTask } from '../../utils/scheduling';
 import type { Downloads } from './downloads';
 import { getAvatarPath } from './filePaths';
 import { createAvatarImage } from './imageProcessing';
 import type { MediaContext } from './mediaContext';
 import { toAppError } from './transfers';
 
+const MIN_RETRY_DELAY_MS = 2_000;
+const MAX_RETRY_DELAY_MS = 10 * 60_000;
+
 export interface Avatars {
   getAvatarUri(avatarKey: string): string | undefined;
-  /** Resolves to `undefined` if the picture is neither cached nor reachable. */
-  loadAvatar(avatarKey: string): Promise<string | undefined>;
+  /** Calls `onUri` once the picture is cached. A failed download is repeated until the returned function is called. */
+  subscribeToAvatar(avatarKey: string, onUri: (uri: string) => void): Unsubscribe;
   /** Opens the picker and caches the choice under a new key. Resolves to that key, or `undefined` on cancellation. */
   pickAvatar(): Promise<string | undefined>;
   /** Needs a connection. The profile may reference `avatarKey` once this resolves. */
@@ -25,14 +30,30 @@ export function createAvatars(context: MediaContext, downloads: Downloads): Avat
     return state?.status === 'stored' ? state.uri : undefined;
   }
 
+  async function loadAvatar(objectKey: string): Promise<void> {
+    const path = getAvatarPath(objectKey);
+    if (getAvatarUri(objectKey) || (await files.openFile(path)) || !core.connection.isOnline()) return;
+    await downloads.downloadObject({ objectKey, path, minBytes: 1, maxBytes: MEDIA_LIMITS.avatar.maxBytes });
+  }
+
   return {
     getAvatarUri,
-    async loadAvatar(objectKey) {
-      const path = getAvatarPath(objectKey);
-      if (!getAvatarUri(objectKey) && !(await files.openFile(path))) {
-        await downloads.downloadObject({ objectKey, path, minBytes: 1, maxBytes: MEDIA_LIMITS.avatar.maxBytes });
+    subscribeToAvatar(avatarKey, onUri) {
+      const controller = new AbortController();
+      async function attemptLoad(retryDelayMs: number): Promise<void> {
+        await loadAvatar(avatarKey).catch((error: unknown) => core.reportError('Loading an avatar', error));
+        const uri = getAvatarUri(avatarKey);
+        if (controller.signal.aborted || core.signal.aborted) return;
+        if (uri) return onUri(uri);
+        const retryLoad = (): void => void attemptLoad(Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS));
+        if (core.connection.isOnline()) createBatchedTask(retryLoad, retryDelayMs, controller.signal)();
       }
-      return getAvatarUri(objectKey);
+      const unsubscribe = core.connection.subscribeToOnline(() => void attemptLoad(MIN_RETRY_DELAY_MS));
+      void attemptLoad(MIN_RETRY_DELAY_MS);
+      return () => {
+        unsubscribe();
+        controller.abort();
+      };
     },
     async pickAvatar() {
       const [file] = await device.pickFiles('image', false);
@@ -50,9 +71,10 @@ export function createAvatars(context: MediaContext, downloads: Downloads): Avat
       const content = await files.openFile(getAvatarPath(objectKey));
       if (!content) throw new AppError('media.errors.notFound', `avatarKey ${objectKey} has no local file`);
       try {
-        await (
-          await context.connectToStore()
-        ).upload({ objectKey, kind: 'avatar', content }, () => undefined, core.signal);
+        await context.uploadObject(
+          { objectKey, kind: 'avatar', content },
+          { onProgress: () => undefined, signal: core.signal },
+        );
       } catch (error) {
         throw toAppError(error, 'media.errors.uploadFailed');
       }

@@ -7,6 +7,7 @@ import {
 } from '../../domain/media/mediaCallables';
 import type { Backend } from '../../types/backend';
 import type { FileUploader, MediaStore } from '../../types/media';
+import { rejectOnAbort } from '../../utils/scheduling';
 
 /** 412 answers `if-none-match` when an earlier attempt has stored the object. */
 const STORED_STATUSES = [200, 412];
@@ -14,7 +15,10 @@ const STORED_STATUSES = [200, 412];
 export function createBucketMediaStore(backend: Backend, putContent: FileUploader): MediaStore {
   return {
     async upload({ objectKey, kind, content }, onProgress, signal) {
-      const target = await backend.callFunction(signMediaUploadContract, { objectKey, kind, bytes: content.size });
+      const target = await rejectOnAbort(
+        backend.callFunction(signMediaUploadContract, { objectKey, kind, bytes: content.size }),
+        signal,
+      );
       if (target) {
         const status = await putContent(target.url, content, { headers: target.headers, onProgress, signal });
         if (!STORED_STATUSES.includes(status)) {

@@ -1,6 +1,7 @@
 // Downloads objects into local files: one transfer per path, cancellable, and checked against the expected size.
+import { rejectOnAbort } from '../../utils/scheduling';
 import type { MediaContext } from './mediaContext';
-import { createPercentListener, toAppError } from './transfers';
+import { createPercentListener, superviseTransfer, toAppError } from './transfers';
 
 export interface DownloadRequest {
   objectKey: string;
@@ -33,9 +34,13 @@ export function createDownloads({ core, files, connectToStore }: MediaContext): 
       if (!signal.aborted) reportProgress(receivedBytes);
     }
 
-    const url = await (await connectToStore()).downloadUrl(objectKey);
     await files.createFile(path, async (storePath) => {
-      await fileStore.downloadFile(storePath, url, { onProgress: handleProgress, signal });
+      let download: Promise<void> | undefined;
+      await superviseTransfer(core.connection, { onProgress: handleProgress, signal }, async (options) => {
+        const url = await rejectOnAbort((await connectToStore()).downloadUrl(objectKey), options.signal);
+        await (download = fileStore.downloadFile(storePath, url, options));
+        // An aborted download must stop writing before its partial file is removed.
+      }).finally(() => download);
       const { size } = (await fileStore.openFile(storePath))!;
       if (signal.aborted) throw new Error(`The download of ${objectKey} was aborted`);
       if (size < minBytes || size > maxBytes)

@@ -3,12 +3,10 @@ import { AppError } from '../../domain/common/errors';
 import { applyRecordChanges, createRecordStore, type RecordState } from '../../stores/recordStore';
 import type { ReadonlyStore } from '../../types/adapters';
 import type { FileState } from '../../types/media';
+import { isQuotaError } from '../../utils/storageErrors';
 import type { AccountCore } from '../account/accountCore';
 import { trackFileOperation } from './fileOperations';
 import type { DirectoryName } from './filePaths';
-
-/** How browsers, Android and iOS report a full disk. */
-const DISK_FULL_PATTERN = /QuotaExceededError|ENOSPC|No space left|enough space/;
 
 export interface StoredFile {
   directory: DirectoryName;
@@ -72,8 +70,10 @@ export function createLocalFiles(core: AccountCore): LocalFiles {
       await fileStore.moveFile(toStorePath(partialPath), toStorePath(path));
     } catch (error) {
       // A partial file that cannot be removed now goes in the next cleanup.
-      await fileStore.removeEntry(toStorePath(partialPath)).catch(console.warn);
-      if (!DISK_FULL_PATTERN.test(String(error))) throw error;
+      await fileStore
+        .removeEntry(toStorePath(partialPath))
+        .catch((cause: unknown) => core.reportError('Removing a partial file', cause));
+      if (!isQuotaError(error)) throw error;
       throw new AppError('media.errors.storageFull', `Writing ${path} failed: ${error}`);
     } finally {
       partialPaths.delete(partialPath);

@@ -1,5 +1,5 @@
 // What the parts of the MediaLibrary share.
-import type { MediaDevice, MediaStore } from '../../types/media';
+import type { MediaDevice, MediaStore, MediaUpload, TransferOptions } from '../../types/media';
 import type { AccountCore } from '../account/accountCore';
 import type { ProfileService } from '../account/profileService';
 import type { ContactService } from '../contacts/contactService';
@@ -20,6 +20,8 @@ export interface MediaContext extends MediaDependencies {
   files: LocalFiles;
   /** Rejects at once while offline. */
   connectToStore(): Promise<MediaStore>;
+  /** Rejects if the upload stalls, and as soon as `options.signal` aborts. */
+  uploadObject(upload: MediaUpload, options: TransferOptions): Promise<void>;
   generateObjectKey(): string;
   /** Keeps a cleanup from running between the write of an outgoing file and the enqueueing of its message. */
   runExclusively<T>(task: () => Promise<T> | T): Promise<T>;

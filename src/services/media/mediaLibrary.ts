@@ -2,7 +2,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { AppError } from '../../domain/common/errors';
 import type { MediaDevice, VoicePlaybackState } from '../../types/media';
-import { createSerialQueue } from '../../utils/scheduling';
+import { createSerialQueue, rejectOnAbort } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
 import { createAttachmentFiles, type AttachmentFiles } from './attachmentFiles';
 import { createAttachmentSender, type AttachmentSender } from './attachmentSender';
@@ -11,6 +11,7 @@ import { createDownloads } from './downloads';
 import { createLocalFiles } from './localFiles';
 import type { MediaContext, MediaDependencies } from './mediaContext';
 import { createStorageManager, type StorageManager } from './storageManager';
+import { superviseTransfer } from './transfers';
 
 export interface MediaLibrary extends AttachmentSender, AttachmentFiles, Avatars, StorageManager {
   device: MediaDevice;
@@ -30,9 +31,13 @@ export function createMediaLibrary(
     files: createLocalFiles(core),
     runExclusively: createSerialQueue(),
     generateObjectKey: () => `${core.userId}/${adapters.generateId()}`,
+    uploadObject: (upload, options) =>
+      superviseTransfer(core.connection, options, async ({ onProgress, signal }) =>
+        (await rejectOnAbort(context.connectToStore(), signal)).upload(upload, onProgress, signal),
+      ),
     async connectToStore() {
-      if (adapters.deviceStatus.getState().isOnline) return adapters.loadMediaStore(device.putContent);
-      throw new AppError('common.errors.offline', 'A media transfer requires isOnline to be true');
+      if (core.connection.isOnline()) return adapters.loadMediaStore(device.putContent);
+      throw new AppError('common.errors.offline', 'A media transfer needs a connection');
     },
   };
   const downloads = createDownloads(context);

@@ -1,10 +1,10 @@
 // Connects media to the outbox and to message removal, and loads the MediaLibrary at its first use.
 import { createStore } from 'zustand/vanilla';
+import type { ServerMessage } from '../../domain/message/message';
 import { getChangedRecords } from '../../stores/recordStore';
 import type { Adapters, ReadonlyStore } from '../../types/adapters';
 import { createBatchedTask } from '../../utils/scheduling';
 import type { AccountCore, AccountService } from '../account/accountCore';
-import type { HistoryState } from '../messaging/messageHistory';
 import { waitForFileOperations } from './fileOperations';
 import type { MediaDependencies } from './mediaContext';
 import type { MediaLibrary } from './mediaLibrary';
@@ -23,10 +23,9 @@ export interface MediaService extends AccountService {
 export function createMediaService(core: AccountCore, dependencies: MediaDependencies): MediaService {
   const { messaging } = dependencies;
   const store = createStore<{ library?: MediaLibrary }>(() => ({}));
-  const observedConversationIds = new Set<string>();
   const recalledMessageIds = new Set<string>();
   const scheduleFileCleanup = createBatchedTask(
-    () => cleanUpFiles().catch(console.warn),
+    () => core.runInBackground('Removing unreferenced files', cleanUpFiles()),
     CLEANUP_DELAY_MS,
     core.signal,
   );
@@ -54,23 +53,13 @@ export function createMediaService(core: AccountCore, dependencies: MediaDepende
     await (await loadLibrary()).removeUnreferencedFiles();
   }
 
-  function detectRecalls({ messages }: HistoryState): void {
+  function detectRecalls(_conversationId: string, messages: ServerMessage[]): void {
     const previousCount = recalledMessageIds.size;
-    for (const { id, state } of messages) if (state === 'recalled') recalledMessageIds.add(id);
+    for (const { id, kind } of messages) if (kind === 'recalled') recalledMessageIds.add(id);
     if (recalledMessageIds.size > previousCount) scheduleFileCleanup();
   }
 
-  function observeHistory({ id }: { id: string }): void {
-    if (observedConversationIds.has(id)) return;
-    observedConversationIds.add(id);
-    const history = messaging.getHistory(id);
-    history.subscribe(detectRecalls);
-    detectRecalls(history.getState());
-  }
-
-  messaging.outbox.setAttachmentUploader(async (message, signal) =>
-    (await loadLibrary()).uploadAttachment(message, signal),
-  );
+  messaging.setAttachmentUploader(async (message, signal) => (await loadLibrary()).uploadAttachment(message, signal));
   messaging.addClearHistoryHandler(cleanUpFiles);
 
   return {
@@ -78,15 +67,13 @@ export function createMediaService(core: AccountCore, dependencies: MediaDepende
     loadLibrary,
     scheduleFileCleanup,
     startSync() {
-      const { hiddenMessages, summaries } = messaging.tables;
-      hiddenMessages.subscribe(scheduleFileCleanup);
-      dependencies.favorites.tables.documents.subscribe((state, previousState) => {
+      messaging.subscribeToDeletions(scheduleFileCleanup);
+      messaging.repository.subscribeToMessages(detectRecalls);
+      dependencies.favorites.documents.subscribe((state, previousState) => {
         if (previousState.records.size === 0) return;
         if (getChangedRecords(state, previousState).some(({ kind, deleted }) => deleted && kind === 'file'))
           scheduleFileCleanup();
       });
-      // A recall changes its conversation's revision, and so its summary.
-      summaries.subscribe((state, previousState) => getChangedRecords(state, previousState).forEach(observeHistory));
       createBatchedTask(scheduleFileCleanup, STARTUP_CLEANUP_DELAY_MS, core.signal)();
     },
   };

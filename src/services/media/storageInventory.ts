@@ -1,7 +1,7 @@
 // Measures what an account stores on the device, and finds which chats and favorites use each file.
 import { partition } from 'es-toolkit/array';
-import { isMessageVisible } from '../messaging/chatTables';
-import { isPageRow, readPageStatistics } from '../messaging/pageStatistics';
+import { hasAttachment } from '../../domain/media/mediaItems';
+import { isPageRow } from '../messaging/history/pageRows';
 import { measureRowBytes } from '../storage/accountStorage';
 import { DIRECTORY_CATEGORIES, getObjectName, type DirectoryName } from './filePaths';
 import type { StoredFile } from './localFiles';
@@ -23,10 +23,11 @@ export interface StorageInventory {
 }
 
 /** Must run under `runExclusively`. */
-export async function readInventory(
-  { core, files, messaging, favorites }: MediaContext,
-  rowKeys: Promise<Set<string>>,
-): Promise<StorageInventory> {
+export async function readInventory({
+  files,
+  messaging: { repository },
+  favorites,
+}: MediaContext): Promise<StorageInventory> {
   const references = new Map<string, ObjectReferences>();
   const pageBytes = new Map<string, number>();
 
@@ -39,30 +40,27 @@ export async function readInventory(
   }
 
   // A reference moves from the outbox to a page to a favorite. Reading in that order cannot miss one that is moving.
-  for (const { attachment, conversationId, state } of messaging.tables.outbox.listRecords()) {
-    if (attachment) addReference(attachment.objectKey, conversationId).isUnsent ||= state !== 'sent';
-  }
+  for (const { attachment, conversationId, state } of repository.listUnsentMessages().filter(hasAttachment))
+    addReference(attachment.objectKey, conversationId).isUnsent ||= state !== 'sent';
   const [storedFiles, pages] = await Promise.all([
     files.listFiles(Object.keys(DIRECTORY_CATEGORIES) as DirectoryName[]),
-    rowKeys.then((keys) => readPageStatistics(core.storage, keys)),
+    repository.readStatistics(),
   ]);
   for (const { conversationId, bytes, attachments } of pages) {
     pageBytes.set(conversationId, (pageBytes.get(conversationId) ?? 0) + bytes);
-    for (const { objectKey, ...message } of attachments) {
-      if (isMessageVisible(messaging.tables, { ...message, conversationId })) addReference(objectKey, conversationId);
-    }
+    for (const { objectKey } of attachments) addReference(objectKey, conversationId);
   }
   for (const { objectKey } of await favorites.listAttachments()) addReference(objectKey).isFavorite = true;
   return { files: storedFiles, references, pageBytes };
 }
 
-/** The size of the rows among `keys` that `StorageInventory.pageBytes` does not count. */
-export async function measureOtherRows(
-  { core: { storage }, contacts, messaging, favorites }: MediaContext,
-  keys: Set<string>,
-): Promise<number> {
-  await favorites.loadFavorites();
-  const loadedTables = [contacts.links, favorites.tables.documents, ...Object.values(messaging.tables)];
+/** The size of the rows that `StorageInventory.pageBytes` does not count. */
+export async function measureOtherRows({
+  core: { storage, tables: registeredTables },
+  favorites,
+}: MediaContext): Promise<number> {
+  const [keys] = await Promise.all([storage.listKeys(), favorites.loadFavorites()]);
+  const loadedTables = registeredTables.map(({ table }) => table);
   const getRows = async (keyPrefix: string): Promise<Iterable<[string, string]>> =>
     loadedTables.find(({ name }) => name === keyPrefix)?.serializeRows() ?? storage.readRows(keyPrefix);
   // A chat's index shares its key prefix with its pages, so it is read singly.
@@ -72,7 +70,7 @@ export async function measureOtherRows(
   );
   const keyPrefixes = new Set(tableKeys.map((key) => key.split('/', 1)[0]!));
   const [indexRows, tables] = await Promise.all([
-    Promise.all(indexKeys.map(async (key) => [key, JSON.stringify(await storage.readValue(key))] as const)),
+    Promise.all(indexKeys.map(async (key) => [key, await storage.readRow(key)] as const)),
     Promise.all([...keyPrefixes].map(getRows)),
   ]);
   return measureRowBytes([...new Map([...indexRows, ...tables.flatMap((rows) => [...rows])])]);

@@ -1,5 +1,6 @@
 // Measures local storage and removes files: on request, and when nothing references them any more.
 import { partition } from 'es-toolkit/array';
+import { hasAttachment } from '../../domain/media/mediaItems';
 import { isObjectOwner } from '../../domain/media/mediaLimits';
 import type { StorageUsage } from '../../types/media';
 import type { Downloads } from './downloads';
@@ -15,13 +16,12 @@ export interface StorageManager {
   clearMedia(conversationId: string): Promise<void>;
   clearCacheFiles(): Promise<void>;
   removeUnreferencedFiles(): Promise<unknown>;
-  /** Discards an unsent message with its file and its object. Does nothing once the message is being written. */
+  /** Withdraws an unsent message, and removes its file and its object. */
   cancelUpload(messageId: string): Promise<void>;
 }
 
 export function createStorageManager(context: MediaContext, downloads: Downloads): StorageManager {
-  const { core, files, runExclusively } = context;
-  const { outbox, tables } = context.messaging;
+  const { core, files, messaging, runExclusively } = context;
 
   /** Resolves to the inventory of what remains. */
   async function removeMatchingFiles(
@@ -39,13 +39,10 @@ export function createStorageManager(context: MediaContext, downloads: Downloads
   }
 
   /** Runs `task` on a current inventory, after removing the unreferenced files from it. */
-  function withInventory<T>(
-    task: (inventory: StorageInventory) => T | Promise<T>,
-    rowKeys = core.storage.listKeys(),
-  ): Promise<T> {
+  function withInventory<T>(task: (inventory: StorageInventory) => T | Promise<T>): Promise<T> {
     return runExclusively(async () => {
       const initialStates = files.states.getState().records;
-      const inventory = await readInventory(context, rowKeys);
+      const inventory = await readInventory(context);
       function isUnreferenced(path: string): boolean {
         if (path.startsWith('partial/')) return !files.isBeingWritten(path);
         // A path that came into use during the read may belong to a message that the read missed.
@@ -59,10 +56,9 @@ export function createStorageManager(context: MediaContext, downloads: Downloads
 
   return {
     async measureUsage() {
-      const rowKeys = core.storage.listKeys();
       const [inventory, otherRowBytes] = await Promise.all([
-        withInventory((currentInventory) => currentInventory, rowKeys),
-        rowKeys.then((keys) => measureOtherRows(context, keys)),
+        withInventory((currentInventory) => currentInventory),
+        measureOtherRows(context),
       ]);
       return summarizeUsage(inventory, otherRowBytes);
     },
@@ -72,7 +68,7 @@ export function createStorageManager(context: MediaContext, downloads: Downloads
     },
     clearMedia: (conversationId) =>
       withInventory(async (inventory) => {
-        const newestServerAt = tables.summaries.getRecord(conversationId)?.lastMessage?.serverAt ?? 0;
+        const newestServerAt = messaging.getNewestMessage(conversationId)?.serverAt ?? 0;
         void core.storage.writeValue(getMediaClearedKey(conversationId), newestServerAt);
         downloads.cancelDownloads((path) =>
           isClearableMedia(inventory.references.get(parseObjectName(path)), conversationId),
@@ -82,9 +78,10 @@ export function createStorageManager(context: MediaContext, downloads: Downloads
         );
       }),
     async cancelUpload(messageId) {
-      const objectKey = tables.outbox.getRecord(messageId)?.attachment?.objectKey;
-      if (!objectKey || !outbox.canDiscardMessage(messageId)) return;
-      outbox.discardMessage(messageId);
+      const message = messaging.repository.listUnsentMessages().find(({ id }) => id === messageId);
+      if (!message || message.state === 'sent' || !hasAttachment(message)) return;
+      const { objectKey } = message.attachment;
+      messaging.hideMessage(message);
       const isReferenced = await withInventory(({ references }) => references.has(getObjectName(objectKey)));
       if (isReferenced || !isObjectOwner(core.userId, objectKey)) return;
       // If this fails, the server's scheduled cleanup deletes the object.

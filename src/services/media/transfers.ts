@@ -1,6 +1,11 @@
-// Progress and error reporting that uploads and downloads share.
+// The progress, stall detection and errors that uploads and downloads share.
+import { debounce } from 'es-toolkit/function';
 import { AppError, type ErrorReason } from '../../domain/common/errors';
-import type { ProgressListener } from '../../types/media';
+import type { ProgressListener, TransferOptions } from '../../types/media';
+import { rejectOnAbort } from '../../utils/scheduling';
+import type { ConnectionState } from '../sync/connectionState';
+
+export const TRANSFER_STALL_TIMEOUT_MS = 30_000;
 
 /** Calls `onPercent` with 0 at once, then whenever the whole percentage changes. */
 export function createPercentListener(totalBytes: number, onPercent: (percent: number) => void): ProgressListener {
@@ -14,4 +19,34 @@ export function createPercentListener(totalBytes: number, onPercent: (percent: n
 
 export function toAppError(error: unknown, defaultReason: ErrorReason): AppError {
   return error instanceof AppError ? error : new AppError(defaultReason, String(error));
+}
+
+/**
+ * Aborts every step of `transfer` when `signal` aborts, when the connection goes offline, and after
+ * `TRANSFER_STALL_TIMEOUT_MS` without progress.
+ */
+export async function superviseTransfer<T>(
+  connection: ConnectionState,
+  { signal, onProgress }: TransferOptions,
+  transfer: (options: TransferOptions) => Promise<T>,
+): Promise<T> {
+  const controller = new AbortController();
+  const abortTransfer = (): void => controller.abort();
+  const restartTimeout = debounce(abortTransfer, TRANSFER_STALL_TIMEOUT_MS, { signal: controller.signal });
+  const unsubscribe = connection.subscribeToOnline(abortTransfer);
+  function handleProgress(transferredBytes: number): void {
+    restartTimeout();
+    if (!controller.signal.aborted) onProgress(transferredBytes);
+  }
+
+  signal.addEventListener('abort', abortTransfer);
+  if (signal.aborted) abortTransfer();
+  restartTimeout();
+  try {
+    return await rejectOnAbort(transfer({ signal: controller.signal, onProgress: handleProgress }), controller.signal);
+  } finally {
+    restartTimeout.cancel();
+    unsubscribe();
+    signal.removeEventListener('abort', abortTransfer);
+  }
 }

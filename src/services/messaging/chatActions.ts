@@ -2,14 +2,14 @@
 import { AppError } from '../../domain/common/errors';
 import type { Draft, LocalChatPrefs } from '../../domain/conversation/conversation';
 import { updateGroupContract, type GroupChange } from '../../domain/conversation/groupCallables';
-import type { Message, MessageContent, OutboxMessage } from '../../domain/message/message';
-import { recallMessageContract } from '../../domain/message/messageCallables';
+import type { MessageContent, UnsentMessage } from '../../domain/message/message';
 import { MESSAGE_BODY_LIMIT } from '../../domain/message/messageLimits';
 import { validateText } from '../../utils/text';
-import type { AccountCore } from '../account/accountCore';
-import type { ChatTables } from './chatTables';
-import type { MessageHistory } from './messageHistory';
-import type { Outbox } from './outbox';
+import type { MessageDeletion } from './messageDeletion';
+import type { MessagingContext } from './messagingContext';
+
+/** On iOS, each write of a short row rewrites AsyncStorage's manifest. */
+const DRAFT_WRITE_DELAY_MS = 1_000;
 
 type ClearHistoryHandler = (conversationId: string) => Promise<void>;
 
@@ -18,7 +18,7 @@ export interface ChatActions {
     conversationId: string,
     text: string,
     options?: Pick<MessageContent, 'replyToMessageId' | 'isForwarded'>,
-  ): OutboxMessage;
+  ): UnsentMessage;
   /** Queues `contents`, in order, in each conversation. An attachment keeps its object, so nothing is uploaded. */
   sendToChats(conversationIds: string[], contents: MessageContent[]): void;
   saveDraft(conversationId: string, text: string): void;
@@ -26,25 +26,21 @@ export interface ChatActions {
   setReplyTarget(conversationId: string, messageId: string | undefined): void;
   /** Removes the draft's reply target and returns it. */
   takeReplyTarget(conversationId: string): string | undefined;
-  /** Delete for me, on all of the user's devices. */
-  hideMessage(message: Message): void;
-  recallMessage(message: Message): Promise<void>;
   updateGroup(conversationId: string, change: GroupChange): Promise<void>;
   setPinned(conversationId: string, pinned: boolean): void;
   setMuted(conversationId: string, muted: boolean): void;
   /** Removes the chat's messages from this device. Unsent messages stay. */
   clearHistory(conversationId: string): Promise<void>;
-  /** Clears the history and hides the chat until its next message. */
+  /** Clears the history, discards the failed messages, and hides the chat until its next message. */
   deleteChatLocally(conversationId: string): Promise<void>;
   /** `handler` runs after a chat's messages are removed, and `clearHistory` waits for it. */
   addClearHistoryHandler(handler: ClearHistoryHandler): void;
 }
 
 export function createChatActions(
-  core: AccountCore,
-  tables: ChatTables,
-  outbox: Outbox,
-  getHistory: (conversationId: string) => MessageHistory,
+  { core, tables, outbox }: MessagingContext,
+  { hideMessage }: MessageDeletion,
+  removeClearedMessages: (conversationId: string) => Promise<void>,
 ): ChatActions {
   const clearHistoryHandlers: ClearHistoryHandler[] = [];
 
@@ -54,14 +50,9 @@ export function createChatActions(
 
   function updateDraft(id: string, fields: Partial<Draft>): void {
     const draft = { id, text: '', ...tables.drafts.getRecord(id), ...fields };
-    void (draft.text || draft.replyToMessageId ? tables.drafts.putRecords([draft]) : tables.drafts.removeRecords([id]));
-  }
-
-  function hideMessage({ id, conversationId }: Message): void {
-    // An unsent message gets the record too: its write may already be in flight, or committed before a restart.
-    void tables.hiddenMessages.putRecords([{ id, conversationId }]);
-    core.writeQueue.enqueueWrite(`users/${core.userId}/hiddenMessages/${id}`, { conversationId });
-    outbox.discardMessage(id);
+    void (draft.text || draft.replyToMessageId
+      ? tables.drafts.putRecords([draft], DRAFT_WRITE_DELAY_MS)
+      : tables.drafts.removeRecords([id]));
   }
 
   async function clearHistory(conversationId: string): Promise<void> {
@@ -71,15 +62,14 @@ export function createChatActions(
       tables.prefs.getRecord(conversationId)?.hiddenBefore ?? 0,
     );
     updatePrefs(conversationId, { hiddenBefore });
-    for (const message of tables.outbox.listRecords()) {
-      if (message.conversationId === conversationId && message.state === 'sent') outbox.discardMessage(message.id);
-    }
-    await getHistory(conversationId).removeAllMessages();
+    outbox.jobs.removeJobs(
+      outbox.listMessages(conversationId).flatMap(({ id, state }) => (state === 'sent' ? id : [])),
+    );
+    await removeClearedMessages(conversationId);
     await Promise.all(clearHistoryHandlers.map((handler) => handler(conversationId)));
   }
 
   return {
-    hideMessage,
     clearHistory,
     sendText(conversationId, text, options) {
       const body = text.trim();
@@ -104,17 +94,13 @@ export function createChatActions(
       if (messageId) updateDraft(conversationId, { replyToMessageId: undefined });
       return messageId;
     },
-    recallMessage: ({ conversationId, id }) =>
-      core.callFunction(recallMessageContract, { conversationId, messageId: id }),
     updateGroup: (conversationId, change) => core.callFunction(updateGroupContract, { conversationId, change }),
     setPinned: (conversationId, pinned) => updatePrefs(conversationId, { pinned }),
-    setMuted(id, muted) {
-      void tables.conversationStates.putRecords([{ ...tables.conversationStates.getRecord(id), id, muted }]);
-      core.writeQueue.enqueueWrite(`users/${core.userId}/conversationStates/${id}`, { muted });
-    },
+    setMuted: (id, muted) => tables.conversationStates.writeFields(id, { muted }),
     async deleteChatLocally(conversationId) {
       updatePrefs(conversationId, { isDeleted: true, pinned: false });
       void tables.drafts.removeRecords([conversationId]);
+      for (const message of outbox.listMessages(conversationId)) if (message.state === 'failed') hideMessage(message);
       await clearHistory(conversationId);
     },
     addClearHistoryHandler(handler) {

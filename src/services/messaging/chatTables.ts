@@ -6,68 +6,55 @@ import type {
   Draft,
   LocalChatPrefs,
   Membership,
-  ReadMarker,
   Roster,
 } from '../../domain/conversation/conversation';
-import type { HiddenMessage, OutboxMessage, PendingReaction, ServerMessage } from '../../domain/message/message';
-import { isMarkerAhead } from '../../domain/message/messageRules';
+import {
+  getPeriodRange,
+  listMembershipPeriods,
+  type MembershipPeriod,
+} from '../../domain/conversation/membershipPeriods';
+import { getRangeBeyond, intersectRanges, toTimeKey, type KeyRange } from '../../domain/message/keyRanges';
+import type { MessageReference, ServerMessage } from '../../domain/message/message';
+import { getRecordId, SYNCED_COLLECTIONS } from '../../domain/sync/syncedCollections';
 import type { AccountCore } from '../account/accountCore';
-import { createRecordTable, getRecordId, type RecordTable } from '../storage/recordTable';
-import type { SyncQuery } from '../sync/checkpointedListener';
+import type { RecordTable } from '../storage/recordTable';
 import { createSyncedTable, type SyncedTable } from '../sync/syncedTable';
 
-/** Keyed by conversation id, except `hiddenMessages`, `outbox` and `pendingReactions`, which are keyed by message id. */
-export type ChatTables = {
+/** Keyed by conversation id, except `hiddenMessages`, which is keyed by message id. */
+export interface ChatTables {
   conversations: SyncedTable<Conversation>;
   memberships: SyncedTable<Membership>;
   conversationStates: SyncedTable<ConversationState>;
-  hiddenMessages: SyncedTable<HiddenMessage>;
+  hiddenMessages: SyncedTable<MessageReference>;
   rosters: RecordTable<Roster>;
   summaries: RecordTable<ConversationSummary>;
-  /** The newest read marker among the other members. */
-  peerReadMarkers: RecordTable<ReadMarker & { id: string }>;
+  /** The parts of a chat that another member has read. */
+  readRanges: RecordTable<{ id: string; ranges: KeyRange[] }>;
   prefs: RecordTable<LocalChatPrefs>;
   drafts: RecordTable<Draft>;
-  outbox: RecordTable<OutboxMessage>;
-  pendingReactions: RecordTable<PendingReaction>;
-};
+}
 
-export function createConversationQuery(userId: string): SyncQuery {
-  return { path: 'conversations', filters: [['memberIds', 'array-contains', userId]] };
+export interface ReadablePeriod extends MembershipPeriod {
+  /** The part of the period that was not cleared from this device. */
+  range: KeyRange;
 }
 
 export function createChatTables(core: AccountCore): ChatTables {
-  const { storage, userId } = core;
-  const createUserTable = <T extends { id: string }>(name: string): SyncedTable<T> =>
-    createSyncedTable<T>(core, { name, query: { path: `users/${userId}/${name}` }, getKey: getRecordId });
-  const createLocalTable = <T extends { id: string }>(name: string): RecordTable<T> =>
-    createRecordTable<T>(storage, name, getRecordId);
-
+  const derived = { getKey: getRecordId, isRestorable: true, isBucketed: true };
   return {
-    conversations: createSyncedTable<Conversation>(core, {
-      name: 'conversations',
-      query: createConversationQuery(userId),
-      getKey: getRecordId,
+    conversations: createSyncedTable(core, SYNCED_COLLECTIONS.conversations),
+    memberships: createSyncedTable(core, SYNCED_COLLECTIONS.memberships),
+    conversationStates: createSyncedTable(core, SYNCED_COLLECTIONS.conversationStates),
+    hiddenMessages: createSyncedTable(core, SYNCED_COLLECTIONS.hiddenMessages),
+    rosters: core.createTable<Roster>({
+      name: 'rosters',
+      getKey: (roster) => roster.conversationId,
+      isRestorable: true,
     }),
-    memberships: createSyncedTable<Membership>(core, {
-      name: 'memberships',
-      query: { path: 'members', isCollectionGroup: true, filters: [['userId', '==', userId]] },
-      getKey: (membership) => membership.conversationId,
-      // The local read marker is ahead of the server's while its write is queued.
-      mergeRecord: (remote, { lastReadAt, lastReadSequence, lastReadMessageId }) => {
-        const localMarker = { lastReadAt, lastReadSequence, lastReadMessageId };
-        return isMarkerAhead(localMarker, remote) ? { ...remote, ...localMarker } : remote;
-      },
-    }),
-    conversationStates: createUserTable('conversationStates'),
-    hiddenMessages: createUserTable('hiddenMessages'),
-    rosters: createRecordTable<Roster>(storage, 'rosters', (roster) => roster.conversationId),
-    summaries: createLocalTable('summaries'),
-    peerReadMarkers: createLocalTable('peerReadMarkers'),
-    prefs: createLocalTable('chatPrefs'),
-    drafts: createLocalTable('drafts'),
-    outbox: createLocalTable('outbox'),
-    pendingReactions: createLocalTable('pendingReactions'),
+    summaries: core.createTable<ConversationSummary>({ name: 'summaries', ...derived }),
+    readRanges: core.createTable<{ id: string; ranges: KeyRange[] }>({ name: 'readRanges', ...derived }),
+    prefs: core.createTable<LocalChatPrefs>({ name: 'chatPrefs', getKey: getRecordId }),
+    drafts: core.createTable<Draft>({ name: 'drafts', getKey: getRecordId }),
   };
 }
 
@@ -83,9 +70,19 @@ export function isMessageVisible(
   );
 }
 
-/** The earliest `serverAt` that this device syncs, or `null` if the user is not a current member. */
-export function getSyncStartTime(tables: ChatTables, conversationId: string): number | null {
+export function getCurrentMembership(tables: ChatTables, conversationId: string): Membership | undefined {
   const membership = tables.memberships.getRecord(conversationId);
-  if (!membership || tables.conversationStates.getRecord(conversationId)?.removedAt) return null;
-  return Math.max(membership.joinedAt, (tables.prefs.getRecord(conversationId)?.hiddenBefore ?? 0) + 1);
+  const periods = listMembershipPeriods(tables.conversationStates.getRecord(conversationId), membership);
+  return periods.at(-1)?.leftAt === null ? membership : undefined;
+}
+
+/** What this device can fetch from the server, oldest first. */
+export function getReadablePeriods(tables: ChatTables, conversationId: string): ReadablePeriod[] {
+  const hiddenBefore = tables.prefs.getRecord(conversationId)?.hiddenBefore ?? 0;
+  const retainedRange = getRangeBeyond(toTimeKey(hiddenBefore + 1), 'newer');
+  const state = tables.conversationStates.getRecord(conversationId);
+  return listMembershipPeriods(state, tables.memberships.getRecord(conversationId)).flatMap((period) => {
+    const range = intersectRanges(getPeriodRange(period), retainedRange);
+    return range ? { ...period, range } : [];
+  });
 }

@@ -1,19 +1,13 @@
-// Writes outbox messages to the server in queue order. Messages that are ready together share a commit.
+// Writes outgoing messages to the server. Their client-made ids make a resend idempotent.
 import { isPermissionDenied } from '../../domain/common/errors';
 import { SERVER_TIMESTAMP, toTimestampValue } from '../../domain/common/timestampValue';
-import type { OutboxMessage, ServerMessage } from '../../domain/message/message';
-import { splitIntoPages } from '../../domain/message/messagePages';
+import type { MessageReference, OutgoingMessage } from '../../domain/message/message';
 import { getMessagesPath } from '../../domain/message/messageRules';
-import type { Backend, DocumentWrite } from '../../types/backend';
-import { createSerialQueue } from '../../utils/scheduling';
+import type { DocumentWrite } from '../../types/backend';
+import type { AccountCore } from '../account/accountCore';
+import { commitOrReject } from '../jobs/documentWrites';
 
-/** `unknown`: the server could not be asked, so the message stays queued. */
-export type DeliveryResult = 'sent' | 'rejected' | 'unknown';
-
-/** Returns one result for each message. */
-export type MessageWriter = (messages: OutboxMessage[]) => Promise<DeliveryResult>[];
-
-function toDocumentWrite({ id, failure, isAwaitingReadBack, ...message }: OutboxMessage): DocumentWrite {
+function toDocumentWrite({ id, ...message }: OutgoingMessage): DocumentWrite {
   return {
     path: `${getMessagesPath(message.conversationId)}/${id}`,
     fields: {
@@ -26,51 +20,26 @@ function toDocumentWrite({ id, failure, isAwaitingReadBack, ...message }: Outbox
   };
 }
 
-/** The create-only rule also denies a resend after a lost acknowledgement, so only a read gives the outcome. */
-function readDeliveryResult(backend: Backend, path: string, senderId: string): Promise<DeliveryResult> {
-  return backend.getDocument<ServerMessage>(path).then(
-    (storedMessage) => (storedMessage?.senderId === senderId ? 'sent' : 'rejected'),
-    (error: unknown) => (isPermissionDenied(error) ? 'rejected' : 'unknown'),
-  );
+/** Rejects while the SDK still holds a write of the message. */
+export async function isMessageDelivered(
+  core: AccountCore,
+  { id, conversationId }: MessageReference,
+): Promise<boolean> {
+  try {
+    const document = await core.backend.getDocument<{ senderId: string }>(`${getMessagesPath(conversationId)}/${id}`);
+    return document?.senderId === core.userId;
+  } catch (error) {
+    if (isPermissionDenied(error)) return false;
+    throw error;
+  }
 }
 
-/** A writer serves one conversation: the rules of one commit may look up only 20 documents. */
-export function createMessageWriter(
-  backend: Backend,
-  signal: AbortSignal,
-  onWriteDenied: (messageId: string) => void,
-): MessageWriter {
-  const runSerially = createSerialQueue();
-
-  async function deliverMessage(message: OutboxMessage): Promise<DeliveryResult> {
-    const write = toDocumentWrite(message);
-    if (!message.isAwaitingReadBack) {
-      try {
-        await backend.commitWrites([write]);
-        return 'sent';
-      } catch (error) {
-        if (isPermissionDenied(error)) onWriteDenied(message.id);
-      }
-    }
-    return readDeliveryResult(backend, write.path, message.senderId);
+/** `messages` belong to one conversation: the rules of one commit may look up only 20 documents. */
+export async function deliverMessages(core: AccountCore, messages: OutgoingMessage[]): Promise<void> {
+  try {
+    await commitOrReject(core.backend, messages.map(toDocumentWrite));
+  } catch (error) {
+    // The create-only rule also denies a resend after a lost acknowledgement, so only a read gives the outcome.
+    if (messages.length > 1 || !(await isMessageDelivered(core, messages[0]!))) throw error;
   }
-
-  /** Resolves once no later write can overtake the batch. Single writes are therefore pipelined. */
-  async function submitBatch(batch: OutboxMessage[]): Promise<Promise<DeliveryResult>[]> {
-    if (batch.length > 1 && !signal.aborted && !batch.some((message) => message.isAwaitingReadBack)) {
-      try {
-        await backend.commitWrites(batch.map(toDocumentWrite));
-        return batch.map(async () => 'sent');
-      } catch {
-        // One duplicate or invalid message denies the whole commit.
-      }
-    }
-    return batch.map(async (message) => (signal.aborted ? 'unknown' : deliverMessage(message)));
-  }
-
-  return (messages) =>
-    splitIntoPages(messages).flatMap((batch) => {
-      const submission = runSerially(() => submitBatch(batch));
-      return batch.map(async (_, index) => (await submission)[index]!);
-    });
 }

@@ -1,71 +1,121 @@
 // The user's own read marker, and the other members' markers behind the "read" state.
+import { isEqual } from 'es-toolkit/predicate';
 import { toTimestampValue } from '../../domain/common/timestampValue';
 import type { Membership } from '../../domain/conversation/conversation';
 import { MAX_GROUP_MEMBER_COUNT } from '../../domain/conversation/conversationLimits';
+import { addRange, getMarkerKey, isKeyBefore, MIN_KEY, toTimeKey } from '../../domain/message/keyRanges';
 import type { ServerMessage } from '../../domain/message/message';
-import { isAfterMarker, isMarkerAhead } from '../../domain/message/messageRules';
-import type { Unsubscribe } from '../../types/backend';
-import type { AccountCore } from '../account/accountCore';
-import { getSyncStartTime, type ChatTables } from './chatTables';
+import { isAfterMarker } from '../../domain/message/messageRules';
+import { membershipSchema } from '../../domain/sync/documentSchemas';
+import type { RemoteDocument, Unsubscribe } from '../../types/backend';
+import { createDocumentWrites } from '../jobs/documentWrites';
+import { getCurrentMembership, getReadablePeriods } from './chatTables';
+import { countUnreadMessages } from './history/chatSummary';
+import type { MessagingContext } from './messagingContext';
 
-const MARKER_WRITE_DELAY_MS = 300;
+/** Every device with the chat open reads each marker write, so those of a group wait longer for more messages. */
+const MARKER_DELAY_MS = { direct: 300, group: 1_500 };
+/** A marker that passes only the user's own messages changes nothing that anyone sees. */
+const OWN_MESSAGE_MARKER_DELAY_MS = 10 * 60_000;
+/** Keeps the listener's set-up out of the frame that opens the chat. */
+const SUBSCRIPTION_DELAY_MS = 150;
 
 export interface ReadMarkers {
   /** Moves the read marker forward to `message`. */
   markMessageRead(message: ServerMessage): void;
-  /** Keeps `tables.peerReadMarkers` current for one conversation. */
+  /** Keeps the chat's read ranges current. */
   subscribeToPeerMarkers(conversationId: string): Unsubscribe;
   /** The ids of the other members who have read `message`. Needs a connection. */
   fetchReaderIds(message: ServerMessage): Promise<string[]>;
 }
 
-export function createReadMarkers(core: AccountCore, tables: ChatTables): ReadMarkers {
-  const getMembersPath = (conversationId: string): string => `conversations/${conversationId}/members`;
+const getMembersPath = (conversationId: string): string => `conversations/${conversationId}/members`;
+const decodeMemberships = (documents: RemoteDocument<object>[]): Membership[] =>
+  documents.flatMap(({ value }) => membershipSchema.safeParse(value).data ?? []);
+
+export function createReadMarkers({ core, tables }: MessagingContext): ReadMarkers {
+  const markerWrites = createDocumentWrites(core.jobs, core.backend, { kind: 'moveReadMarker' });
+
+  /** A member's marker says nothing about the messages from before they joined. */
+  function storeReadRange(member: Membership): void {
+    const { conversationId: id, conversationKind, joinedAt } = member;
+    const range = { start: conversationKind === 'group' ? toTimeKey(joinedAt) : MIN_KEY, end: getMarkerKey(member) };
+    if (member.userId === core.userId || !isKeyBefore(range.start, range.end)) return;
+    const storedRanges = tables.readRanges.getRecord(id)?.ranges ?? [];
+    const ranges = addRange(storedRanges, range);
+    if (!isEqual(ranges, storedRanges)) void tables.readRanges.putRecords([{ id, ranges }]);
+  }
+
+  /** One of the two newest markers is another member's, whatever the size of the group. */
+  function subscribeToNewestMarkers(conversationId: string, joinedBefore: number): Unsubscribe {
+    const isBounded = joinedBefore < Infinity;
+    return core.backend.subscribeToQuery<object>(
+      {
+        path: getMembersPath(conversationId),
+        filters: isBounded ? [['joinedAt', '<', toTimestampValue(joinedBefore)]] : [],
+        order: { fields: ['lastReadAt', 'lastReadSequence', ...(isBounded ? ['joinedAt'] : [])], direction: 'desc' },
+        limit: 2,
+      },
+      ({ changedDocuments }) => decodeMemberships(changedDocuments).forEach(storeReadRange),
+    );
+  }
+
+  /** Before each read range, only members who joined earlier can have read the user's messages. */
+  function listJoinBounds(conversationId: string): number[] {
+    const [firstPeriod] = getReadablePeriods(tables, conversationId);
+    if (!firstPeriod || !getCurrentMembership(tables, conversationId)) return [];
+    const rangeStarts = tables.readRanges.getRecord(conversationId)?.ranges.map(({ start }) => start.serverAt) ?? [];
+    return [Infinity, ...rangeStarts.filter((time) => time > firstPeriod.range.start.serverAt)];
+  }
 
   return {
     markMessageRead(message) {
       const { id, conversationId, serverAt, clientSequence } = message;
-      const membership = tables.memberships.getRecord(conversationId);
-      if (!membership || !isAfterMarker(message, membership) || getSyncStartTime(tables, conversationId) === null)
-        return;
+      const membership = getCurrentMembership(tables, conversationId);
+      if (!membership || serverAt < membership.joinedAt || !isAfterMarker(message, membership)) return;
+      const isOwnOnly = message.senderId === core.userId && countUnreadMessages(tables, conversationId) === 0;
       const marker = { lastReadMessageId: id, lastReadAt: serverAt, lastReadSequence: clientSequence };
       void tables.memberships.putRecords([{ ...membership, ...marker }]);
-      core.writeQueue.enqueueWrite(
+      markerWrites.enqueueWrite(
         `${getMembersPath(conversationId)}/${core.userId}`,
         { ...marker, lastReadAt: toTimestampValue(serverAt) },
-        MARKER_WRITE_DELAY_MS,
+        isOwnOnly ? OWN_MESSAGE_MARKER_DELAY_MS : MARKER_DELAY_MS[membership.conversationKind],
       );
     },
-    // One of the two newest markers is another member's, whatever the size of the group.
-    subscribeToPeerMarkers: (conversationId) =>
-      core.backend.subscribeToQuery<Membership>(
-        {
-          path: getMembersPath(conversationId),
-          order: { fields: ['lastReadAt', 'lastReadSequence'], direction: 'desc' },
-          limit: 2,
-        },
-        ({ changedDocuments }) => {
-          for (const { userId, lastReadAt, lastReadSequence } of changedDocuments.map(({ value }) => value)) {
-            const marker = { id: conversationId, lastReadAt, lastReadSequence };
-            const storedMarker = tables.peerReadMarkers.getRecord(conversationId) ?? { lastReadAt: 0 };
-            if (userId !== core.userId && isMarkerAhead(marker, storedMarker))
-              void tables.peerReadMarkers.putRecords([marker]);
-          }
-        },
-      ),
+    subscribeToPeerMarkers(conversationId) {
+      const listeners = new Map<number, Unsubscribe>();
+      let subscriptions: Unsubscribe[] = [];
+      function setListeners(joinBounds: number[]): void {
+        for (const [bound, unsubscribe] of listeners)
+          if (!joinBounds.includes(bound) && listeners.delete(bound)) unsubscribe();
+        for (const bound of joinBounds)
+          if (!listeners.has(bound)) listeners.set(bound, subscribeToNewestMarkers(conversationId, bound));
+      }
+      const reconcileListeners = (): void => setListeners(core.signal.aborted ? [] : listJoinBounds(conversationId));
+      const timer = setTimeout(() => {
+        const sources = [tables.readRanges, tables.memberships, tables.conversationStates];
+        subscriptions = sources.map((source) => source.subscribe(reconcileListeners));
+        reconcileListeners();
+      }, SUBSCRIPTION_DELAY_MS);
+      return () => {
+        clearTimeout(timer);
+        subscriptions.forEach((unsubscribe) => unsubscribe());
+        setListeners([]);
+      };
+    },
     async fetchReaderIds(message) {
       const { conversationId, senderId, serverAt } = message;
-      const documents = await core.backend.getDocuments<Membership>({
+      const documents = await core.backend.getDocuments<object>({
         path: getMembersPath(conversationId),
         filters: [['lastReadAt', '>=', toTimestampValue(serverAt)]],
         order: { fields: ['lastReadAt'], direction: 'desc' },
         limit: MAX_GROUP_MEMBER_COUNT,
       });
-      return documents
+      return decodeMemberships(documents)
         .filter(
-          ({ value }) => value.userId !== senderId && value.joinedAt <= serverAt && !isAfterMarker(message, value),
+          (member) => member.userId !== senderId && member.joinedAt <= serverAt && !isAfterMarker(message, member),
         )
-        .map(({ value }) => value.userId);
+        .map(({ userId }) => userId);
     },
   };
 }

@@ -1,5 +1,5 @@
 // Fetches a group's roster when its revision changes: one read, whatever the size of the group.
-import type { Roster } from '../../domain/conversation/conversation';
+import { rosterSchema } from '../../domain/sync/documentSchemas';
 import type { Unsubscribe } from '../../types/backend';
 import type { AccountCore } from '../account/accountCore';
 import type { ChatTables } from './chatTables';
@@ -7,8 +7,10 @@ import type { ChatTables } from './chatTables';
 export function startRosterSync(core: AccountCore, tables: ChatTables): void {
   const listeners = new Map<string, Unsubscribe>();
 
-  function storeRoster(roster: Roster | null): void {
+  function storeRoster(document: object | null): void {
+    const { data: roster, error } = rosterSchema.safeParse(document);
     if (roster) void tables.rosters.putRecords([roster]);
+    else if (document) core.reportError('Decoding a roster', error);
   }
 
   function reconcileListeners(): void {

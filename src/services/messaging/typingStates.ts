@@ -26,7 +26,7 @@ export function createTypingStates(core: AccountCore, tables: Pick<ChatTables, '
       const time = adapters.getDeviceTime();
       if (Math.abs(time - (writeTimes.get(conversationId) ?? -Infinity)) < TYPING_WRITE_INTERVAL_MS) return;
       if (tables.conversations.getRecord(conversationId)?.kind !== 'direct') return;
-      if (!adapters.deviceStatus.getState().isOnline) return;
+      if (!core.connection.isOnline()) return;
       writeTimes.set(conversationId, time);
       const fields = { userId, serverUpdatedAt: SERVER_TIMESTAMP };
       // The rules deny the write across a blocked link, which needs no notice.

@@ -5,6 +5,7 @@ import type { CallAdapters } from '../../domain/call/call';
 import type { CoreAdapters } from '../../types/adapters';
 import { createKeyValueStore } from '../storage/keyValueStore';
 import { createDeviceStatus } from './deviceStatus';
+import { reportError } from './errorReporter';
 import { createInstanceLock } from './instanceLock';
 
 export function createPlatformAdapters(): Omit<CoreAdapters, 'backend'> & CallAdapters {
@@ -13,6 +14,7 @@ export function createPlatformAdapters(): Omit<CoreAdapters, 'backend'> & CallAd
     deviceStatus: createDeviceStatus(),
     instanceLock: createInstanceLock(),
     describeDevice: async () => (await import('./deviceDescription')).describeDevice(),
+    reportError,
     generateId: () => generateUuid({ random: getRandomBytes(16) }),
     getDeviceTime: () => Date.now(),
     loadCallAudio: async () => (await import('../calls/callAudio')).callAudio,

@@ -3,7 +3,6 @@ import { getContactRelation } from '../../domain/account/contactLinks';
 import type { ContactLink } from '../../domain/account/user';
 import { RING_TIMEOUT_MS } from '../../domain/call/callStateMachine';
 import type { Chat } from '../../domain/conversation/conversation';
-import type { ServerMessage } from '../../domain/message/message';
 import { countsAsUnread } from '../../domain/message/messageRules';
 import {
   buildCallNotification,
@@ -33,7 +32,7 @@ export interface NotificationEvents {
 /** Messages and requests from before `startTime` produce no notification. */
 export function createNotificationEvents(
   { userId, clock }: AccountCore,
-  { messaging: { tables, chatList }, contacts: { links }, calls }: EventSources,
+  { messaging, contacts: { links }, calls }: EventSources,
   startTime: number,
 ): NotificationEvents {
   const newestMessageTimes = new Map<string, number>();
@@ -42,12 +41,8 @@ export function createNotificationEvents(
 
   const isIncomingRequest = (link: ContactLink): boolean => getContactRelation(link, userId) === 'incoming';
 
-  function getNewestMessage({ id, lastMessage }: Chat): ServerMessage | null | undefined {
-    return lastMessage?.serverAt === null ? tables.conversations.getRecord(id)?.lastMessage : lastMessage;
-  }
-
   function collectMessage(chat: Chat, format: NotificationFormat): EventNotification[] {
-    const message = getNewestMessage(chat);
+    const message = messaging.getNewestMessage(chat.id);
     if (!message || message.serverAt <= (newestMessageTimes.get(chat.id) ?? startTime)) return [];
     newestMessageTimes.set(chat.id, message.serverAt);
     if (!countsAsUnread(message, userId)) return [];
@@ -69,20 +64,9 @@ export function createNotificationEvents(
     return [buildCallNotification({ ...call, startedAt: clock.getServerTime() }, call.peer, format)];
   }
 
-  function isMessageObsolete({ conversationId, eventId, eventTime }: EventNotification): boolean {
-    const preview = tables.conversations.getRecord(conversationId)?.lastMessage;
-    if ((preview?.id === eventId && preview.state === 'recalled') || tables.hiddenMessages.getRecord(eventId))
-      return true;
-    const lastReadAt = tables.memberships.getRecord(conversationId)?.lastReadAt ?? 0;
-    if (eventTime <= Math.max(lastReadAt, tables.prefs.getRecord(conversationId)?.hiddenBefore ?? 0)) return true;
-    // Covers the recall of a message that is no longer the preview.
-    const summary = tables.summaries.getRecord(conversationId);
-    return (summary?.lastMessage?.serverAt ?? 0) >= eventTime && !summary?.unreadTimes.includes(eventTime);
-  }
-
   return {
     collectNotifications: (format) => [
-      ...chatList
+      ...messaging.chatList
         .getState()
         .listedChats.flatMap((chat) => collectMessage(chat, format))
         .reverse(),
@@ -95,9 +79,8 @@ export function createNotificationEvents(
         const link = links.getRecord(conversationId);
         return link !== undefined && link.serverUpdatedAt >= eventTime && !isIncomingRequest(link);
       }
-      const state = tables.conversationStates.getRecord(conversationId);
-      if (state?.muted || (state?.removedAt ?? 0) >= eventTime) return true;
-      if (kind === 'message') return isMessageObsolete(notification);
+      if (messaging.isChatSilenced(conversationId, eventTime)) return true;
+      if (kind === 'message') return messaging.isMessageDismissed({ id: eventId, conversationId, serverAt: eventTime });
       const { call } = calls.store.getState();
       if (call?.id === eventId) return call.phase !== 'incoming';
       return collectedCallIds.has(eventId) || clock.getServerTime() > eventTime + RING_TIMEOUT_MS;

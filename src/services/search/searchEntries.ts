@@ -1,6 +1,8 @@
 // The searchable text of messages and favorites.
 import type { Favorite } from '../../domain/favorite/favorite';
+import { hasAttachment } from '../../domain/media/mediaItems';
 import type { Message } from '../../domain/message/message';
+import { getMessageBody } from '../../domain/message/messageRules';
 import { foldSearchText } from '../../utils/text';
 
 /** What the note toolbar writes: rules, heading, list and to-do markers, and bold. */
@@ -12,8 +14,9 @@ export interface SearchEntry<Item> {
 }
 
 /** Empty for recalled, system and call messages, and for voice messages, whose file name is generated. */
-export function getMessageSearchText({ kind, body, attachment }: Message): string {
-  return kind === 'voice' ? '' : (body ?? attachment?.fileName ?? '');
+export function getMessageSearchText(message: Message): string {
+  if (hasAttachment(message)) return message.kind === 'voice' ? '' : message.attachment.fileName;
+  return getMessageBody(message) ?? '';
 }
 
 /** Excludes a note's title. */

@@ -8,8 +8,7 @@ import type { ReadonlyStore } from '../../types/adapters';
 import type { Unsubscribe } from '../../types/backend';
 import { createBatchedTask, createSerialQueue } from '../../utils/scheduling';
 import type { AccountClient } from '../account/accountClient';
-import { hasMissingHistory } from './olderHistory';
-import { createFavoriteEntry, createMessageEntry, type SearchEntry } from './searchEntries';
+import { createFavoriteEntry, createMessageEntry, getMessageSearchText, type SearchEntry } from './searchEntries';
 
 const REFRESH_DELAY_MS = 200;
 
@@ -30,7 +29,7 @@ export interface SearchIndex extends ReadonlyStore<SearchIndexState> {
 /** With `scopeId`, the index has only that conversation's messages. */
 export function createSearchIndex(client: AccountClient, scopeId?: string): SearchIndex {
   const { messaging, favorites } = client;
-  const { conversations, summaries, outbox } = messaging.tables;
+  const { repository, chatList } = messaging;
   const store = createStore<SearchIndexState>(() => ({
     status: 'loading',
     messages: [],
@@ -43,51 +42,38 @@ export function createSearchIndex(client: AccountClient, scopeId?: string): Sear
     const abortController = new AbortController();
     const runSerially = createSerialQueue();
     const scheduleRefresh = createBatchedTask(refreshIndex, REFRESH_DELAY_MS, abortController.signal);
-    const subscriptions = [conversations, summaries, outbox].map((table) => table.subscribe(scheduleRefresh));
     const getFavoriteEntry = memoize(createFavoriteEntry);
     /** By conversation id, then by message id. */
     const storedEntries = new Map<string, Map<string, SearchEntry<Message>>>();
-    const staleIds = new Set<string>();
-
-    function observeHistory(conversationId: string): void {
-      storedEntries.set(conversationId, new Map());
-      staleIds.add(conversationId);
-      const unsubscribe = messaging.getHistory(conversationId).subscribe(() => {
-        staleIds.add(conversationId);
-        scheduleRefresh();
-      });
-      subscriptions.push(unsubscribe);
-    }
+    const currentIds = new Set<string>();
+    const subscriptions = [
+      chatList.subscribe(scheduleRefresh),
+      repository.subscribeToMessages((conversationId) => currentIds.delete(conversationId) && scheduleRefresh()),
+    ];
 
     async function indexConversation(conversationId: string): Promise<void> {
-      if (!storedEntries.has(conversationId)) observeHistory(conversationId);
-      if (!staleIds.delete(conversationId)) return;
-      const previousEntries = storedEntries.get(conversationId)!;
+      if (currentIds.has(conversationId)) return;
+      currentIds.add(conversationId);
+      const previousEntries = storedEntries.get(conversationId);
       const entries = new Map<string, SearchEntry<Message>>();
-      for (const message of await messaging.readStoredMessages(conversationId)) {
-        // A recall is the only change to a message's text.
-        if (message.state === 'recalled') continue;
-        entries.set(message.id, previousEntries.get(message.id) ?? createMessageEntry(message));
+      for (const message of await repository.readStoredMessages(conversationId)) {
+        const previousEntry = previousEntries?.get(message.id);
+        const isUnchanged = previousEntry && getMessageSearchText(previousEntry.item) === getMessageSearchText(message);
+        entries.set(message.id, isUnchanged ? { ...previousEntry, item: message } : createMessageEntry(message));
       }
       storedEntries.set(conversationId, entries);
     }
 
     async function buildState(): Promise<SearchIndexState> {
-      const conversationIds = [...conversations.getState().records.keys()].filter(isInScope);
+      const conversationIds = [...chatList.getState().chats.keys()].filter(isInScope);
       const [missingFlags] = await Promise.all([
-        Promise.all(conversationIds.map((id) => hasMissingHistory(client, id))),
-        Promise.all(conversationIds.filter(summaries.getRecord).map(indexConversation)),
+        Promise.all(conversationIds.map((id) => indexConversation(id).then(() => repository.hasMissingHistory(id)))),
         scopeId ? undefined : favorites.loadFavorites(),
       ]);
-      const unsentEntries = outbox
-        .listRecords()
-        .filter(({ id, conversationId }) => isInScope(conversationId) && !storedEntries.get(conversationId)?.has(id))
-        .map(createMessageEntry);
       return {
         status: 'ready',
         messages: [...storedEntries.values()]
           .flatMap((entries) => [...entries.values()])
-          .concat(unsentEntries)
           .sort((left, right) => getMessageTime(left.item) - getMessageTime(right.item))
           .reverse(),
         favorites: scopeId ? [] : favorites.listFavorites().map((favorite) => getFavoriteEntry(favorite)),
@@ -103,7 +89,7 @@ export function createSearchIndex(client: AccountClient, scopeId?: string): Sear
     function refreshIndex(): void {
       runSerially(async () => abortController.signal.aborted || store.setState(await buildState())).catch(
         (error: unknown) => {
-          console.warn('Building the search index failed', error);
+          client.reportError('Building the search index', error);
           stopIndexing();
           store.setState({ ...store.getInitialState(), status: 'failed' });
         },

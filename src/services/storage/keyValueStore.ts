@@ -7,18 +7,24 @@ function hasValue(entry: readonly [string, string | null]): entry is [string, st
 }
 
 export function createKeyValueStore(): KeyValueStore {
+  // The tables load together, and share one listing until it resolves or a write follows it.
+  let keyListing: Promise<readonly string[]> | undefined;
+  const getKeys = (): Promise<readonly string[]> =>
+    (keyListing ??= AsyncStorage.getAllKeys().finally(() => (keyListing = undefined)));
+
   return {
+    getKeys,
     getItem: (key) => AsyncStorage.getItem(key),
-    getKeys: () => AsyncStorage.getAllKeys(),
     async getEntries(keyPrefix) {
-      const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+      const keys = (await getKeys()).filter((key) => key.startsWith(keyPrefix));
       return keys.length === 0 ? [] : (await AsyncStorage.multiGet(keys)).filter(hasValue);
     },
     async writeEntries(entries) {
-      // Removals go first, so that they free space even when the database is full.
+      keyListing = undefined;
+      // Removals go last, so a crash between the two calls cannot lose a value that moves to another key.
       const removedKeys = entries.filter((entry) => !hasValue(entry)).map(([key]) => key);
-      if (removedKeys.length > 0) await AsyncStorage.multiRemove(removedKeys);
       if (removedKeys.length < entries.length) await AsyncStorage.multiSet(entries.filter(hasValue));
+      if (removedKeys.length > 0) await AsyncStorage.multiRemove(removedKeys);
     },
   };
 }

@@ -1,31 +1,29 @@
 // The one listener implementation behind every synced collection: resumes from a checkpoint and pages through backlogs.
 import { toTimestampValue } from '../../domain/common/timestampValue';
-import type { Backend, QuerySpec, Unsubscribe } from '../../types/backend';
+import type { Backend, QuerySpec, SyncQuery, Unsubscribe } from '../../types/backend';
 
 /** A server timestamp is the request time, so a write can commit after another that has a later timestamp. */
 export const SYNC_OVERLAP_MS = 5 * 60_000;
 export const SYNC_PAGE_SIZE = 300;
 
-export type SyncQuery = Omit<QuerySpec, 'order' | 'limit'>;
-
-export interface SyncBatch<T> {
-  documents: T[];
+export interface SyncBatch {
+  documents: object[];
   /** Must be persisted with or after `documents`. */
   checkpoint: number;
   /** Whether the listener has caught up with the server. */
   isCurrent: boolean;
 }
 
-export interface CheckpointedListenerOptions<T> {
+export interface CheckpointedListenerOptions {
   backend: Backend;
   query: SyncQuery;
   checkpoint: number;
   /** A timestamp that the server has already produced. */
   confirmedServerTime: number;
-  onBatch(batch: SyncBatch<T>): void;
+  onBatch(batch: SyncBatch): void;
 }
 
-export function subscribeFromCheckpoint<T>(options: CheckpointedListenerOptions<T>): Unsubscribe {
+export function subscribeFromCheckpoint(options: CheckpointedListenerOptions): Unsubscribe {
   const { backend, query, confirmedServerTime, onBatch } = options;
   /** `serverUpdatedAt` by document path, for the documents that the next listener will read again. */
   const updateTimes = new Map<string, number>();
@@ -46,7 +44,7 @@ export function subscribeFromCheckpoint<T>(options: CheckpointedListenerOptions<
       limit,
     };
 
-    detachListener = backend.subscribeToQuery<T & { serverUpdatedAt: number }>(pageQuery, (update) => {
+    detachListener = backend.subscribeToQuery<{ serverUpdatedAt: number }>(pageQuery, (update) => {
       // A cached document that the server's page displaces lies beyond that page and must not advance the checkpoint.
       for (const path of update.removedPaths) updateTimes.delete(path);
       for (const { path, value } of update.changedDocuments) updateTimes.set(path, value.serverUpdatedAt);

@@ -5,8 +5,9 @@ import type { CoreAdapters } from '../../types/adapters';
 import type { AccountStorage } from '../storage/accountStorage';
 
 const STORAGE_KEY = 'serverClock';
-/** A slower round trip, such as a write that waited for a connection, gives no usable offset. */
 const MAX_ROUND_TRIP_MS = 5_000;
+/** A measurement costs a write and a read, so starts and resumptions within this time share one. */
+const MAX_MEASUREMENT_AGE_MS = 30 * 60_000;
 
 interface ClockMeasurement {
   offsetMs: number;
@@ -15,7 +16,8 @@ interface ClockMeasurement {
 
 export interface ServerClock {
   loadMeasurement(): Promise<void>;
-  measureOffset(): Promise<void>;
+  /** Measures again if the measurement is old, which is also how a changed device clock appears. */
+  refreshMeasurement(): void;
   /** An estimate of the current server time. */
   getServerTime(): number;
   /** The newest timestamp that the server is known to have produced. */
@@ -23,35 +25,47 @@ export interface ServerClock {
 }
 
 export function createServerClock(
-  adapters: CoreAdapters,
+  { backend, getDeviceTime, reportError }: Pick<CoreAdapters, 'backend' | 'getDeviceTime' | 'reportError'>,
   storage: AccountStorage,
   session: DeviceSession,
 ): ServerClock {
-  const { backend, getDeviceTime } = adapters;
   const path = `devices/${session.deviceId}`;
   // Replaced by the stored measurement, except directly after sign-in.
   let measurement: ClockMeasurement = {
     offsetMs: session.signedInAt - getDeviceTime(),
     confirmedTime: session.signedInAt,
   };
+  let isMeasuring = false;
+  const getServerTime = (): number => getDeviceTime() + measurement.offsetMs;
+
+  async function measureOffset(): Promise<void> {
+    const startTime = getDeviceTime();
+    await backend.commitWrites([{ path, fields: { lastSeenAt: SERVER_TIMESTAMP }, merge: true }]);
+    const endTime = getDeviceTime();
+    const device = await backend.getDocument<Device>(path);
+    if (!device || Math.abs(endTime - startTime) > MAX_ROUND_TRIP_MS) return;
+    // Connection set-up precedes the request, so the acknowledgement is nearer to the timestamp than the midpoint.
+    measurement = { offsetMs: device.lastSeenAt - endTime, confirmedTime: device.lastSeenAt };
+    await storage.writeValue(STORAGE_KEY, measurement);
+  }
 
   return {
+    getServerTime,
+    getConfirmedTime: () => measurement.confirmedTime,
     async loadMeasurement() {
       const storedMeasurement = await storage.readValue<ClockMeasurement>(STORAGE_KEY);
       if (storedMeasurement) measurement = storedMeasurement;
-      else void storage.writeValue(STORAGE_KEY, measurement);
+      // The row of an older session may have been unreadable, so an offset this large is measured again.
+      else if (Math.abs(measurement.offsetMs) > MAX_ROUND_TRIP_MS) measurement.confirmedTime -= MAX_MEASUREMENT_AGE_MS;
+      if (!storedMeasurement) void storage.writeValue(STORAGE_KEY, measurement);
     },
-    async measureOffset() {
-      const startTime = getDeviceTime();
-      await backend.commitWrites([{ path, fields: { lastSeenAt: SERVER_TIMESTAMP }, merge: true }]);
-      const endTime = getDeviceTime();
-      const device = await backend.getDocument<Device>(path);
-      if (!device || endTime - startTime > MAX_ROUND_TRIP_MS) return;
-      // Connection set-up precedes the request, so the acknowledgement is nearer to the timestamp than the midpoint.
-      measurement = { offsetMs: device.lastSeenAt - endTime, confirmedTime: device.lastSeenAt };
-      await storage.writeValue(STORAGE_KEY, measurement);
+    refreshMeasurement() {
+      const ageMs = getServerTime() - measurement.confirmedTime;
+      if (isMeasuring || (ageMs >= 0 && ageMs < MAX_MEASUREMENT_AGE_MS)) return;
+      isMeasuring = true;
+      void measureOffset()
+        .catch((error: unknown) => reportError('Measuring the server clock', error))
+        .finally(() => (isMeasuring = false));
     },
-    getServerTime: () => getDeviceTime() + measurement.offsetMs,
-    getConfirmedTime: () => measurement.confirmedTime,
   };
 }

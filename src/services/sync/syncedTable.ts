@@ -1,71 +1,101 @@
-// A RecordTable that mirrors a server query.
+// A RecordTable that mirrors a declared collection.
+import { isEqual } from 'es-toolkit/predicate';
 import { createStore } from 'zustand/vanilla';
-import type { ReadonlyStore } from '../../types/adapters';
+import type { SyncedCollection } from '../../domain/sync/syncedCollections';
+import type { SyncedRecordView } from '../../stores/recordStore';
 import type { AccountCore } from '../account/accountCore';
-import { createRecordTable, type RecordTable } from '../storage/recordTable';
-import { subscribeFromCheckpoint, type SyncQuery } from './checkpointedListener';
+import { createRecordTable, getCheckpointKey, type RecordTable } from '../storage/recordTable';
+import { subscribeFromCheckpoint } from './checkpointedListener';
 
-export interface SyncedTable<T> extends RecordTable<T> {
-  /** `hasSynced`: caught up once in this run, or stored from an earlier one. `isCurrent`: caught up now. */
-  syncStatus: ReadonlyStore<{ hasSynced: boolean; isCurrent: boolean }>;
-  /** Stores the server's documents, merged with the local records. */
-  storeDocuments(documents: T[]): void;
-  /** Later calls do nothing. */
+export interface SyncedTable<T> extends RecordTable<T>, SyncedRecordView<T> {
+  /** Decodes the server's documents, and stores them merged with the local records. */
+  storeDocuments(documents: object[]): void;
+  /** Changes a document that the user owns: at once on this device, and on the server through the job queue. */
+  writeFields(id: string, fields: Partial<T>, delayMs?: number): void;
+  /** Fetches one document ahead of the first sync. */
+  fetchMissingRecord(key: string, path: string): Promise<void>;
   startSync(): void;
 }
 
-export interface SyncedTableOptions<T> {
-  name: string;
-  query: SyncQuery;
-  getKey(record: T): string;
-  /** Chooses what to store when the key exists locally. The default is the remote record. */
-  mergeRecord?(remoteRecord: T, localRecord: T): T;
-}
-
-export function hasTableSynced({ syncStatus }: Pick<SyncedTable<unknown>, 'syncStatus'>): boolean {
-  return syncStatus.getState().hasSynced;
-}
-
-export function createSyncedTable<T>(core: AccountCore, options: SyncedTableOptions<T>): SyncedTable<T> {
-  const { name, query, getKey, mergeRecord } = options;
-  const table = createRecordTable(core.storage, name, getKey);
+/** The account client loads the table, unless it has large records, and starts its sync. */
+export function createSyncedTable<T>(core: AccountCore, collection: SyncedCollection<T>): SyncedTable<T> {
+  const { storage, documentWrites } = core;
+  const { name, getKey, mergeRecord, hasLargeRecords } = collection;
+  const query = collection.getQuery(core.userId);
+  const table = createRecordTable(storage, { name, getKey, isRestorable: true, isBucketed: !hasLargeRecords });
   const syncStatus = createStore(() => ({ hasSynced: false, isCurrent: false }));
-  const checkpointKey = `checkpoints/${name}`;
+  const undecodedKeyPrefix = `undecoded/${name}/`;
   let storedCheckpoint = 0;
-  let isStarted = false;
 
-  function mergeWithLocal(remoteRecord: T): T {
-    const localRecord = table.getRecord(getKey(remoteRecord));
-    return localRecord && mergeRecord ? mergeRecord(remoteRecord, localRecord) : remoteRecord;
+  function decodeRecord(document: object): T[] {
+    const { data: record, error } = collection.getSchema().safeParse(document);
+    if (record === undefined) {
+      // The checkpoint moves past the document, so it is kept for a release that can decode it.
+      const documentKey = getKey(document as T);
+      core.reportError(`Decoding ${name}/${documentKey}`, error);
+      void storage.writeValue(undecodedKeyPrefix + documentKey, document);
+      return [];
+    }
+    const key = getKey(record);
+    const localRecord = table.getRecord(key);
+    const mergedRecord = {
+      ...(localRecord && mergeRecord ? mergeRecord(record, localRecord) : record),
+      ...documentWrites.getPendingFields(`${query.path}/${key}`),
+    };
+    return isEqual(mergedRecord, localRecord) ? [] : [mergedRecord];
   }
 
-  const storeDocuments = (documents: T[]): void => void table.putRecords(documents.map(mergeWithLocal));
+  const storeDocuments = (documents: object[]): void => void table.putRecords(documents.flatMap(decodeRecord));
 
-  return {
+  function attachListener(): () => void {
+    return subscribeFromCheckpoint({
+      backend: core.backend,
+      query,
+      checkpoint: storedCheckpoint,
+      confirmedServerTime: core.clock.getConfirmedTime(),
+      onBatch({ documents, checkpoint, isCurrent }) {
+        storeDocuments(documents);
+        if (checkpoint !== storedCheckpoint) void storage.writeValue(getCheckpointKey(name), checkpoint);
+        storedCheckpoint = checkpoint;
+        if (isCurrent !== syncStatus.getState().isCurrent)
+          syncStatus.setState(({ hasSynced }) => ({ hasSynced: hasSynced || isCurrent, isCurrent }));
+      },
+    });
+  }
+
+  async function retryUndecodedDocuments(): Promise<void> {
+    for (const [rowKey, json] of await storage.readRows(undecodedKeyPrefix)) {
+      const document = storage.parseRow<{ serverUpdatedAt: number }>(rowKey, json);
+      const record = table.getRecord(rowKey.slice(undecodedKeyPrefix.length)) as typeof document | undefined;
+      const isSuperseded = !document || (record?.serverUpdatedAt ?? 0) > document.serverUpdatedAt;
+      if (!isSuperseded && !collection.getSchema().safeParse(document).success) continue;
+      if (!isSuperseded) storeDocuments([document]);
+      void storage.writeValue(rowKey, null);
+    }
+  }
+
+  const syncedTable: SyncedTable<T> = {
     ...table,
     syncStatus,
     storeDocuments,
     async loadRecords() {
-      const [checkpoint] = await Promise.all([core.storage.readValue<number>(checkpointKey), table.loadRecords()]);
-      storedCheckpoint = checkpoint ?? 0;
-      syncStatus.setState({ hasSynced: storedCheckpoint > 0 });
+      const [checkpoint] = await Promise.all([storage.readValue(getCheckpointKey(name)), table.loadRecords()]);
+      storedCheckpoint = table.isComplete() && typeof checkpoint === 'number' ? checkpoint : 0;
+      syncStatus.setState({ hasSynced: Boolean(checkpoint) || !table.isComplete() });
+    },
+    writeFields(id, fields, delayMs) {
+      void table.putRecords([{ ...table.getRecord(id), ...fields, id } as T]);
+      documentWrites.enqueueWrite(`${query.path}/${id}`, fields, delayMs);
+    },
+    async fetchMissingRecord(key, path) {
+      const document = !table.getRecord(key) && (await core.backend.getDocument<object>(path));
+      if (document && !table.getRecord(key)) storeDocuments([document]);
     },
     startSync() {
-      if (isStarted) return;
-      isStarted = true;
-      const unsubscribe = subscribeFromCheckpoint<T>({
-        backend: core.backend,
-        query,
-        checkpoint: storedCheckpoint,
-        confirmedServerTime: core.clock.getConfirmedTime(),
-        onBatch({ documents, checkpoint, isCurrent }) {
-          storeDocuments(documents);
-          if (checkpoint !== storedCheckpoint) void core.storage.writeValue(checkpointKey, checkpoint);
-          storedCheckpoint = checkpoint;
-          syncStatus.setState(({ hasSynced }) => ({ hasSynced: hasSynced || isCurrent, isCurrent }));
-        },
-      });
-      core.addCleanup(unsubscribe);
+      core.addCleanup(attachListener());
+      core.runInBackground(`Decoding the stored documents of ${name}`, retryUndecodedDocuments());
     },
   };
+  core.tables.push({ table: syncedTable, isLoadedOnDemand: hasLargeRecords });
+  return syncedTable;
 }

@@ -106,7 +106,7 @@ export function createRecordingSession(
         kind: 'voice',
         durationMs: store.getState().durationMs,
         waveform: encodeWaveform(decibels),
-        replyToMessageId: messaging.tables.drafts.getRecord(conversationId)?.replyToMessageId,
+        replyToMessageId: messaging.drafts.getRecord(conversationId)?.replyToMessageId,
       },
     ]);
     if (refusal) throw refusal.error;

@@ -72,8 +72,8 @@ test('three devices converge and lose no text after any interleaving of edits an
   fc.assert(
     fc.asyncProperty(stepsArbitrary, async (steps) => {
       const { devices, serverNotes, expectedWords } = await runSteps(steps);
-      for (const { favorites } of devices) {
-        expect(favorites.tables.edits.listRecords()).toEqual([]);
+      for (const { favorites, jobs } of devices) {
+        expect(jobs.countUnsyncedJobs()).toEqual({ message: 0, note: 0, change: 0 });
         expect(describeNotes(favorites.listFavorites())).toEqual(describeNotes(serverNotes));
       }
       const bodies = serverNotes.map(({ bodyMarkdown }) => bodyMarkdown);

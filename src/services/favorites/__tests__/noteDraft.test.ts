@@ -98,7 +98,7 @@ test('recognizes an unacknowledged write after another device has edited on top 
   device.setOnline(true);
   await syncAfter(0);
   expect(getServerBodies()).toEqual(['first second third']);
-  expect(device.favorites.countUnsyncedItems()).toBe(0);
+  expect(device.jobs.countUnsyncedJobs().note).toBe(0);
 });
 
 test('shows a remote edit while idle, but never during typing', async () => {
@@ -117,7 +117,7 @@ test('keeps text over the limit on the device, across a restart, until it is sho
   await device.restartApp();
   await syncAfter(AUTOSAVE_DELAY_MS);
   expect(getServerBodies()).toEqual(['base']);
-  expect(device.favorites.countUnsyncedItems()).toBe(1);
+  expect(device.jobs.countUnsyncedJobs().note).toBe(1);
   await device.favorites.updateNote(noteId, (note) => ({ ...note, bodyMarkdown: note.bodyMarkdown.slice(1) }));
   await syncAfter(0);
   expect(getServerBodies()).toEqual(['a'.repeat(20_000)]);
@@ -138,7 +138,7 @@ test('retries an edit that the server rejected', async () => {
   network.faults.rejectsCommits = true;
   typeBody('typed');
   await syncAfter(AUTOSAVE_DELAY_MS);
-  expect(device.favorites.tables.edits.getRecord(noteId).isRejected).toBe(true);
+  expect(device.favorites.getSyncState(noteId)).toBe('blocked');
   network.faults.rejectsCommits = false;
   await syncAfter(10_000);
   expect(getServerBodies()).toEqual(['typed']);

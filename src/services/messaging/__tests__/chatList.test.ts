@@ -1,103 +1,80 @@
 import { range } from 'es-toolkit/math';
 import { createFakeAdapters } from '../../../../test/fakes/fakeAdapters';
-import { createMemoryBackend } from '../../../../test/fakes/memoryBackend';
+import { startMemoryDevice } from '../../../../test/support/memoryDevice';
+import { ALICE, BOB, createTestServer, SESSION } from '../../../../test/support/memoryServer';
 import { waitUntil } from '../../../../test/support/waitUntil';
 import { createAccountClient } from '../../account/accountClient';
-import { SYNC_OVERLAP_MS, SYNC_PAGE_SIZE } from '../../sync/checkpointedListener';
-import { SNAPSHOT_CHAT_COUNT } from '../chatListSnapshot';
 import { RECENT_CHAT_COUNT } from '../recentChats';
 
-const SESSION = { userId: 'user', deviceId: 'device', email: 'user@example.test', signedInAt: 1e12 };
-const CHAT_COUNT = SYNC_PAGE_SIZE + 10;
-const clients = [];
+const CHAT_COUNT = 40;
 
-afterEach(() => Promise.all(clients.splice(0).map((client) => client.disposeClient())));
-
-/** Chat `0` is the newest. */
-function createAdapters() {
-  const backend = createMemoryBackend('user');
-  for (const index of range(CHAT_COUNT)) {
-    const serverUpdatedAt = (CHAT_COUNT - index) * SYNC_OVERLAP_MS;
-    const userIds = ['user', 'peer'];
-    const profiles = { peer: { id: 'peer', displayName: `Peer ${index}` } };
-    backend.setDocument(`contactLinks/${index}`, {
-      userIds,
-      requesterId: 'user',
-      addresseeId: 'peer',
-      profiles,
-      serverUpdatedAt,
-    });
-    backend.setDocument(`conversations/${index}`, {
-      kind: 'direct',
-      memberIds: userIds,
-      lastMessage: {
-        id: `m${index}`,
-        conversationId: `${index}`,
-        senderId: 'peer',
-        body: `<${index}>`,
-        serverAt: serverUpdatedAt,
-      },
-      lastMessageAt: serverUpdatedAt,
-      serverUpdatedAt,
-    });
-  }
-  return { ...createFakeAdapters(), backend };
+/** `Peer 0` has the newest chat. */
+function seedChats() {
+  const server = createTestServer();
+  const messages = range(CHAT_COUNT).map((index) => {
+    const peer = { ...BOB, id: `peer${index}`, displayName: `Peer ${index}` };
+    return server.seedMessage(server.seedContact(peer), peer, { body: `<${index}>`, serverAt: 1_000 - index });
+  });
+  return { server, messages };
 }
 
-async function startClient(adapters) {
-  const client = await createAccountClient(adapters, SESSION);
-  clients.push(client);
-  return { ...client, getList: client.messaging.chatList.getState };
-}
+test('a new device lists the most recent chats before its first sync ends, without a deleted preview', async () => {
+  const { server, messages } = seedChats();
+  server.setDocument(`users/${ALICE.id}/hiddenMessages/${messages[0].id}`, {
+    conversationId: messages[0].conversationId,
+  });
+  const subscribeToQuery = (query, onUpdate) =>
+    query.path.startsWith('users/') ? server.subscribeToQuery(query, onUpdate) : () => {};
+  const client = await createAccountClient(
+    { ...createFakeAdapters(), backend: { ...server, subscribeToQuery } },
+    SESSION,
+  );
+  const getList = client.messaging.chatList.getState;
+  client.startSync();
+  await waitUntil(() => expect(getList().listedChats).toHaveLength(RECENT_CHAT_COUNT));
+  await client.disposeClient();
 
-async function startSyncedClient(adapters) {
-  const client = await startClient(adapters);
-  await client.startSync();
-  await waitUntil(() => expect(client.getList().listedChats).toHaveLength(CHAT_COUNT));
-  return client;
-}
-
-test('a new device lists the most recent chats first, without a deleted preview, and then all at once', async () => {
-  const adapters = createAdapters();
-  adapters.backend.setDocument('users/user/hiddenMessages/m0', { conversationId: '0' });
-  const { messaging, startSync, getList } = await startClient(adapters);
-  const lists = [];
-  messaging.chatList.subscribe(({ listedChats }) => listedChats.length > 0 && lists.push(listedChats));
-  messaging.tables.conversations.subscribe(messaging.chatList.rebuildList);
-  await startSync();
-  await waitUntil(() => expect(getList().hasSynced).toBe(true));
-
-  expect([...new Set(lists.map(({ length }) => length))]).toEqual([RECENT_CHAT_COUNT, CHAT_COUNT]);
-  expect(lists[0].map(({ title }) => title)).toEqual(range(RECENT_CHAT_COUNT).map((index) => `Peer ${index}`));
-  expect(lists[0].slice(0, 2)).toMatchObject([{ lastMessage: null }, { lastMessage: { body: '<1>' } }]);
+  expect(getList().hasSynced).toBe(false);
+  expect(getList().listedChats.map(({ title }) => title)).toEqual(
+    range(RECENT_CHAT_COUNT).map((index) => `Peer ${index}`),
+  );
+  expect(getList().listedChats.slice(0, 2)).toMatchObject([{ lastMessage: null }, { lastMessage: { body: '<1>' } }]);
 });
 
-test('the first sync completes when the request for the recent chats fails', async () => {
-  const adapters = createAdapters();
-  adapters.backend.getDocuments = () => Promise.reject(new Error('unavailable'));
-
-  expect((await startSyncedClient(adapters)).getList().hasSynced).toBe(true);
+test('a request for the recent chats that hangs delays neither the call listener nor the sync', async () => {
+  const { server } = seedChats();
+  const subscribeToQuery = jest.fn(server.subscribeToQuery);
+  const device = await startMemoryDevice({ ...server, subscribeToQuery, getDocuments: () => new Promise(() => {}) });
+  expect(subscribeToQuery.mock.calls[0][0].path).toBe('calls');
+  expect(device.client.messaging.chatList.getState().listedChats).toHaveLength(CHAT_COUNT);
 });
 
-test('a restart lists the top chats before it reads any table', async () => {
-  const adapters = createAdapters();
-  const previousClient = await startSyncedClient(adapters);
-  const expectedChats = previousClient.getList().listedChats;
-  await previousClient.disposeClient();
-  const getEntries = jest.spyOn(adapters.keyValueStore, 'getEntries');
-
-  const { getList, loadLocalState } = await startClient(adapters);
-  expect(getEntries).not.toHaveBeenCalled();
-  expect(getList().listedChats).toEqual(expectedChats.slice(0, SNAPSHOT_CHAT_COUNT));
-  await loadLocalState();
-  expect(getList().listedChats).toEqual(expectedChats);
+test('chats whose requests hang do not stop the others from syncing', async () => {
+  const { server, messages } = seedChats();
+  const isHanging = ({ path }) =>
+    messages.slice(0, 4).some(({ conversationId }) => path.includes(`${conversationId}/`));
+  const getDocuments = (query) => (isHanging(query) ? new Promise(() => {}) : server.getDocuments(query));
+  const device = await startMemoryDevice({ ...server, getDocuments });
+  await waitUntil(() => expect(device.getChat(messages.at(-1).conversationId).unreadCount).toBe(1));
 });
 
-test('a restart directly after a deletion does not show the deleted preview', async () => {
-  const adapters = createAdapters();
-  const { messaging, getList, disposeClient } = await startSyncedClient(adapters);
-  messaging.hideMessage(getList().listedChats[0].lastMessage);
-  await disposeClient();
+test('a restart directly after a deletion has the whole list, without the deleted preview', async () => {
+  const { server, messages } = seedChats();
+  const device = await startMemoryDevice(server);
+  device.setOnline(false);
+  device.client.messaging.hideMessage(messages[0]);
+  await device.restartApp();
+  const { listedChats } = device.client.messaging.chatList.getState();
+  expect([listedChats.length, listedChats[0].lastMessage]).toEqual([CHAT_COUNT, null]);
+});
 
-  expect((await startClient(adapters)).getList().listedChats[0]).toMatchObject({ id: '0', lastMessage: null });
+test('a listener error is reported with its cause', async () => {
+  const { server } = seedChats();
+  const cause = new Error('failed-precondition');
+  const subscribeToQuery = (query, onUpdate, onError) => {
+    if (query.path === 'calls') onError(cause);
+    return server.subscribeToQuery(query, onUpdate);
+  };
+  const { adapters } = await startMemoryDevice({ ...server, subscribeToQuery });
+  expect(adapters.reportedErrors).toContainEqual({ operation: 'Listening to calls', cause });
 });

@@ -8,7 +8,8 @@ function createSubject({ kind = 'direct', isOnline = true } = {}) {
     backend,
     userId: 'alice',
     clock: { getServerTime: () => Date.now() },
-    adapters: { getDeviceTime: () => Date.now(), deviceStatus: { getState: () => ({ isOnline }) } },
+    adapters: { getDeviceTime: () => Date.now() },
+    connection: { isOnline: () => isOnline },
   };
   return { backend, ...createTypingStates(core, { conversations: { getRecord: () => ({ kind }) } }) };
 }

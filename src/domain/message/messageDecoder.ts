@@ -1,0 +1,61 @@
+// Turns a message document into a ServerMessage, once, where it enters.
+import { z } from 'zod/v3';
+import { ATTACHMENT_KINDS, type Attachment, type ServerContent, type ServerMessage, type UserContent } from './message';
+
+const MAX_DATE_MS = 8.64e15;
+const timeSchema = z.number().min(-MAX_DATE_MS).max(MAX_DATE_MS).catch(0);
+
+/** Never fails, so that an invalid document still has a position in its chat. */
+const envelopeSchema = z.object({
+  id: z.string().catch(''),
+  conversationId: z.string().catch(''),
+  senderId: z.string().catch(''),
+  state: z.enum(['sent', 'recalled']).catch('sent'),
+  clientSequence: z.number().finite().catch(0),
+  createdAt: timeSchema,
+  serverAt: timeSchema,
+  serverUpdatedAt: timeSchema,
+});
+
+export const attachmentSchema: z.ZodType<Attachment> = z
+  .object({
+    id: z.string(),
+    objectKey: z.string(),
+    mime: z.string(),
+    bytes: z.number().nonnegative(),
+    fileName: z.string(),
+    width: z.number().positive().optional(),
+    height: z.number().positive().optional(),
+    durationMs: z.number().nonnegative().optional(),
+    waveform: z.string().optional(),
+  })
+  .passthrough();
+
+const userContentSchema = z.object({
+  replyToMessageId: z.string().optional(),
+  isForwarded: z.boolean().optional(),
+  reactions: z.record(z.string()).optional(),
+});
+
+const contentSchema: z.ZodType<UserContent | ServerContent> = z.discriminatedUnion('kind', [
+  userContentSchema.extend({ kind: z.literal('text'), body: z.string() }),
+  userContentSchema.extend({ kind: z.enum(ATTACHMENT_KINDS), attachment: attachmentSchema }),
+  z.object({
+    kind: z.literal('call'),
+    call: z.object({ outcome: z.enum(['ended', 'missed', 'declined', 'busy', 'failed']), durationSec: z.number() }),
+  }),
+  z.object({
+    kind: z.literal('system'),
+    systemEvent: z.object({
+      type: z.enum(['created', 'renamed', 'added', 'removed', 'left', 'ownerChanged']),
+      targetIds: z.array(z.string()).optional(),
+      title: z.string().optional(),
+    }),
+  }),
+]);
+
+export function decodeMessage(fields: object): ServerMessage {
+  const envelope = envelopeSchema.parse(fields);
+  if (envelope.state === 'recalled') return { ...envelope, kind: 'recalled' };
+  return { ...envelope, ...(contentSchema.safeParse(fields).data ?? { kind: 'unsupported', rawFields: fields }) };
+}

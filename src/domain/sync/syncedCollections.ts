@@ -1,0 +1,83 @@
+// The one declaration of each collection that devices mirror. Sync, export, account deletion and media cleanup read it.
+import type { SyncQuery } from '../../types/backend';
+import type { ContactLink } from '../account/user';
+import type { Conversation, ConversationState, Membership } from '../conversation/conversation';
+import type { FavoriteDocument } from '../favorite/favorite';
+import { favoriteSchema } from '../favorite/favoriteSchema';
+import type { MessageReference } from '../message/message';
+import { isMarkerAhead } from '../message/messageRules';
+import {
+  contactLinkSchema,
+  conversationSchema,
+  conversationStateSchema,
+  hiddenMessageSchema,
+  membershipSchema,
+  type DocumentSchema,
+} from './documentSchemas';
+
+export interface SyncedCollection<T> {
+  /** The key prefix of its local rows. */
+  name: string;
+  getQuery(userId: string): SyncQuery;
+  /** A function, so that the start-up does not evaluate the schemas. */
+  getSchema(): DocumentSchema<T>;
+  getKey(record: T): string;
+  /** Chooses what to store when the key exists locally. The default is the remote record. */
+  mergeRecord?(remoteRecord: T, localRecord: T): T;
+  /** Its records can be large: each has its own local row, and they load on demand. */
+  hasLargeRecords?: boolean;
+  /** The documents are the user's alone, and are deleted with the account. */
+  isOwned?: boolean;
+  /** Find any user's documents that reference a media object, which is then kept. */
+  getReferenceQueries?(objectKey: string): SyncQuery[];
+}
+
+export const getRecordId = ({ id }: { id: string }): string => id;
+
+const declareCollection = <T>(collection: SyncedCollection<T>): SyncedCollection<T> => collection;
+
+function declareUserCollection<T extends { id: string }>(
+  name: string,
+  getSchema: () => DocumentSchema<T>,
+): SyncedCollection<T> {
+  const getQuery = (userId: string): SyncQuery => ({ path: `users/${userId}/${name}` });
+  return { name, getQuery, getSchema, getKey: getRecordId, isOwned: true };
+}
+
+export const SYNCED_COLLECTIONS = {
+  contactLinks: declareCollection<ContactLink>({
+    name: 'contactLinks',
+    getQuery: (userId) => ({ path: 'contactLinks', filters: [['userIds', 'array-contains', userId]] }),
+    getSchema: () => contactLinkSchema,
+    getKey: getRecordId,
+  }),
+  conversations: declareCollection<Conversation>({
+    name: 'conversations',
+    getQuery: (userId) => ({ path: 'conversations', filters: [['memberIds', 'array-contains', userId]] }),
+    getSchema: () => conversationSchema,
+    getKey: getRecordId,
+  }),
+  memberships: declareCollection<Membership>({
+    name: 'memberships',
+    getQuery: (userId) => ({ path: 'members', isCollectionGroup: true, filters: [['userId', '==', userId]] }),
+    getSchema: () => membershipSchema,
+    getKey: ({ conversationId }) => conversationId,
+    // The local read marker is ahead of the server's while its write is queued.
+    mergeRecord(remote, { lastReadAt, lastReadSequence, lastReadMessageId }) {
+      const localMarker = { lastReadAt, lastReadSequence, lastReadMessageId };
+      return isMarkerAhead(localMarker, remote) ? { ...remote, ...localMarker } : remote;
+    },
+  }),
+  conversationStates: declareUserCollection<ConversationState>('conversationStates', () => conversationStateSchema),
+  hiddenMessages: declareUserCollection<MessageReference>('hiddenMessages', () => hiddenMessageSchema),
+  favorites: declareCollection<FavoriteDocument>({
+    name: 'favorites',
+    getQuery: (userId) => ({ path: 'favorites', filters: [['ownerId', '==', userId]] }),
+    getSchema: () => favoriteSchema,
+    getKey: getRecordId,
+    mergeRecord: (remote, local) => (local.revision > remote.revision ? local : remote),
+    hasLargeRecords: true,
+    isOwned: true,
+    getReferenceQueries: (objectKey) => [{ path: 'favorites', filters: [['attachment.objectKey', '==', objectKey]] }],
+  }),
+};

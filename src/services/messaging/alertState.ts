@@ -1,0 +1,32 @@
+// What notifications need to know about chats.
+import type { MessageReference, ServerMessage } from '../../domain/message/message';
+import { isMessageVisible, type ChatTables } from './chatTables';
+import { getLastServerMessage } from './history/chatSummary';
+
+export interface AlertState {
+  /** The newest visible message that the server has, with a truncated body. */
+  getNewestMessage(conversationId: string): ServerMessage | null;
+  /** Whether the chat is muted, or the user left it after `eventTime`. */
+  isChatSilenced(conversationId: string, eventTime: number): boolean;
+  /** Whether the message is known to be read, recalled or deleted. False if sync has not delivered it yet. */
+  isMessageDismissed(message: MessageReference & { serverAt: number }): boolean;
+}
+
+export function createAlertState(tables: ChatTables): AlertState {
+  return {
+    getNewestMessage: (conversationId) => getLastServerMessage(tables, conversationId),
+    isChatSilenced(conversationId, eventTime) {
+      const state = tables.conversationStates.getRecord(conversationId);
+      return Boolean(state?.muted) || (state?.removedAt ?? 0) >= eventTime;
+    },
+    isMessageDismissed(message) {
+      const { id, conversationId, serverAt } = message;
+      const preview = getLastServerMessage(tables, conversationId);
+      if ((preview?.id === id && preview.kind === 'recalled') || !isMessageVisible(tables, message)) return true;
+      if (serverAt <= (tables.memberships.getRecord(conversationId)?.lastReadAt ?? 0)) return true;
+      // Covers the recall of a message that is no longer the preview.
+      const summary = tables.summaries.getRecord(conversationId);
+      return (summary?.lastMessage?.serverAt ?? 0) >= serverAt && !summary?.unreadTimes.includes(serverAt);
+    },
+  };
+}

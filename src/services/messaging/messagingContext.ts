@@ -1,0 +1,16 @@
+// What the parts of messaging share. Nothing outside this directory sees it.
+import type { ServerMessage } from '../../domain/message/message';
+import type { AccountCore } from '../account/accountCore';
+import type { ChatTables } from './chatTables';
+import type { Outbox } from './outbox';
+import type { PendingReactions } from './pendingReactions';
+
+export interface MessagingContext {
+  core: AccountCore;
+  tables: ChatTables;
+  outbox: Outbox;
+  reactions: PendingReactions;
+}
+
+/** `storedMessages` is empty if the change is to an unsent, hidden or cleared message, or to the read state. */
+export type MessageChangeListener = (conversationId: string, storedMessages: ServerMessage[]) => void;
