@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { createFakeAdapters } from '../../../../test/fakes/fakeAdapters';
 import { createMemoryBackend } from '../../../../test/fakes/memoryBackend';
 import { applyCallAction, createCallRecord } from '../../../domain/call/callStateMachine';
+import { createConnectionState } from '../../sync/connectionState';
 import { createCallSession, MEDIA_TIMEOUT_MS } from '../callSession';
 import { openSignalChannel } from '../signalChannel';
 
@@ -24,7 +25,15 @@ function startRingingSession() {
     return { call, iceServers: [] };
   }
   backend.callables.transitionCall = ({ action }) => applyAction(action, CALLEE);
-  const core = { ...CALLEE, adapters, backend, callFunction: backend.callFunction, clock: { getServerTime: Date.now } };
+  const connection = createConnectionState(adapters, new AbortController().signal);
+  const core = {
+    ...CALLEE,
+    adapters,
+    backend,
+    connection,
+    callFunction: backend.callFunction,
+    clock: { getServerTime: Date.now },
+  };
   const onExit = jest.fn();
   const audio = adapters.callAudio;
   const session = createCallSession({ core, store, audio, initialCall: call, peer: {}, onExit });
