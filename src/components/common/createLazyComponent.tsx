@@ -7,7 +7,7 @@ import { EmptyState } from './EmptyState';
 
 function LoadFailure({ onRetry }: { onRetry(): Promise<void> }): ReactNode {
   const { t } = useAppTranslation();
-  const { appShell, session } = useAppServices();
+  const { adapters, appShell, session } = useAppServices();
 
   /** Expo never requests a chunk again if the host answered it with HTML, and a newer release may have replaced it. */
   async function reloadCode(): Promise<void> {
@@ -17,7 +17,7 @@ function LoadFailure({ onRetry }: { onRetry(): Promise<void> }): ReactNode {
   const retryLoad = (): Promise<void> =>
     onRetry()
       .catch(reloadCode)
-      .catch((error: unknown) => console.warn('reloadCode failed', error));
+      .catch((error: unknown) => adapters.reportError('reloadCode', error));
 
   return (
     <EmptyState icon="cloud-offline-outline" text={t('common.errors.unreachable')}>
@@ -33,17 +33,18 @@ export function createLazyComponent<Props extends object>(
   const fillCache = async (): Promise<void> => void (cache.Component = await loadComponent());
 
   return function LazyComponent(props) {
+    const { reportError } = useAppServices().adapters;
     const [status, setStatus] = useState(cache.Component ? 'loaded' : 'loading');
     useEffect(() => {
       if (status !== 'loading') return;
       fillCache().then(
         () => setStatus('loaded'),
         (error: unknown) => {
-          console.warn('loadComponent failed', error);
+          reportError('loadComponent', error);
           setStatus('failed');
         },
       );
-    }, [status]);
+    }, [status, reportError]);
     if (cache.Component) return <cache.Component {...props} />;
     return status === 'failed' && <LoadFailure onRetry={() => fillCache().then(() => setStatus('loaded'))} />;
   };

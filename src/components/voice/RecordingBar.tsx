@@ -42,6 +42,7 @@ interface RecordingBarProps {
 export function RecordingBar({ conversationId, onOpenChange }: RecordingBarProps): ReactNode {
   const { t } = useAppTranslation();
   const client = useAccountClient();
+  const { reportError } = client.adapters;
   const isFocused = useIsScreenVisible();
   const { inputFill, inputBorder } = usePalette();
   const { requestConfirmation, showToast } = useOverlays();
@@ -63,12 +64,12 @@ export function RecordingBar({ conversationId, onOpenChange }: RecordingBarProps
     session.startCapture().catch((error: unknown) => isMounted && handleStartError(error));
     return () => {
       isMounted = false;
-      session.closeSession().catch(console.warn);
+      session.closeSession().catch((error: unknown) => reportError('closeSession', error));
     };
-  }, [session]);
+  }, [session, reportError]);
   useEffect(() => {
-    if (!isFocused) session.stopCapture().catch(console.warn);
-  }, [session, isFocused]);
+    if (!isFocused) session.stopCapture().catch((error: unknown) => reportError('stopCapture', error));
+  }, [session, isFocused, reportError]);
   useUnsavedWork(canSend, {
     title: t('messages.voice.discardTitle'),
     body: t('messages.voice.discardBody'),

@@ -6,6 +6,7 @@ import { mediaDevices, RTCPeerConnection as NativePeerConnection } from 'react-n
 import { DEFAULT_OUTPUT_ID, LOUDSPEAKER_OUTPUT_ID, type CallAudio } from '../../domain/call/call';
 import { RING_TIMEOUT_MS } from '../../domain/call/callStateMachine';
 import { AppError } from '../../domain/common/errors';
+import { reportError } from '../platform/errorReporter';
 import { TONE_SOURCES } from './toneSources';
 import { createWebRtcMedia } from './webRtcMedia';
 
@@ -29,7 +30,7 @@ function setAudioRoute(outputId: string | null): Promise<void> {
 }
 
 function requestAudioRoute(outputId: string | null): void {
-  setAudioRoute(outputId).catch((error: unknown) => console.warn(`setAudioRoute(${outputId}) failed`, error));
+  setAudioRoute(outputId).catch((error: unknown) => reportError(`setAudioRoute(${outputId})`, error));
 }
 
 export const callAudio: CallAudio = {
@@ -79,7 +80,7 @@ export const callAudio: CallAudio = {
       player.play();
     } catch (error) {
       // iOS cannot activate the audio session during a cellular call, for example. The call proceeds without its tone.
-      console.warn(`playTone(${tone}) failed`, error);
+      reportError(`playTone(${tone})`, error);
     }
     return () => {
       Vibration.cancel();

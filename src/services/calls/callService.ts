@@ -49,7 +49,7 @@ export function createCallService(core: AccountCore, { contacts }: { contacts: C
           if (!liveCall) return;
           loadController().then(
             ({ handleLiveCall }) => handleLiveCall(),
-            (error: unknown) => console.warn('loadController failed', error),
+            (error: unknown) => core.adapters.reportError('loadCallController', error),
           );
         },
       );

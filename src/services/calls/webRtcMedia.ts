@@ -2,6 +2,7 @@
 import type { CallMedia, CallMediaOptions, CallSignal } from '../../domain/call/call';
 import { AppError } from '../../domain/common/errors';
 import { createSerialQueue } from '../../utils/scheduling';
+import { reportError } from '../platform/errorReporter';
 
 /** What differs between react-native-webrtc and a browser. */
 export interface WebRtcPlatform {
@@ -24,7 +25,7 @@ function openConnection(platform: WebRtcPlatform, options: CallMediaOptions): ()
   function enqueueStep(runStep: () => Promise<void>): void {
     runSerially(() => (isClosed ? undefined : runStep())).catch((error: unknown) => {
       if (isClosed) return;
-      console.warn(`WebRTC negotiation failed in signalingState ${connection.signalingState}`, error);
+      reportError(`WebRTC negotiation in signalingState ${connection.signalingState}`, error);
       onStateChange('failed');
     });
   }
@@ -97,7 +98,7 @@ export function createWebRtcMedia(platform: WebRtcPlatform): CallMedia {
       try {
         closeConnection = openConnection(platform, options);
       } catch (error) {
-        console.warn('createConnection failed; check ICE_SERVER_URLS', error);
+        reportError('createConnection with ICE_SERVER_URLS', error);
         options.onStateChange('failed');
       }
     },

@@ -144,6 +144,7 @@ export async function deliverArchive(
     return (await fileStore.openFile(path))!;
   }
   const content = await trackFileOperation(fileStore, storeArchive()).catch((error: unknown) => {
+    if (error instanceof AppError) throw error;
     throw new AppError('account.errors.exportNotStored', `Writing ${path} failed: ${error}`);
   });
   await exportFile({ content, fileName, mime: 'application/zip' }, `${directory}/${fileName}`);

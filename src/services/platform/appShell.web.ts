@@ -1,6 +1,7 @@
 // Installation, offline caching and updates of the desktop app.
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppShellState, CreateAppShell } from '../../types/adapters';
+import { reportError } from './errorReporter';
 
 /** Keeps the check after the first paint. */
 const FIRST_UPDATE_CHECK_DELAY_MS = 500;
@@ -45,9 +46,7 @@ export const createAppShell: CreateAppShell = (restartApp) => {
   });
   // Only an exported build has the caching worker.
   if (process.env.NODE_ENV === 'production') {
-    registerServiceWorker(store, restartApp).catch((error: unknown) =>
-      console.warn('registerServiceWorker failed', error),
-    );
+    registerServiceWorker(store, restartApp).catch((error: unknown) => reportError('registerServiceWorker', error));
   }
   return store;
 };

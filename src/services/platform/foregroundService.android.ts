@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import type { ForegroundServiceRequest, SetForegroundService } from '../../types/foregroundService';
 import { createSerialQueue } from '../../utils/scheduling';
+import { reportError } from './errorReporter';
 
 /** A service that Android does not allow to start reports nothing. */
 const START_TIMEOUT_MS = 10_000;
@@ -48,7 +49,7 @@ async function reconcileService(): Promise<void> {
 }
 
 function scheduleReconcile(): void {
-  runSerially(reconcileService).catch((error: unknown) => console.warn('reconcileService failed', error));
+  runSerially(reconcileService).catch((error: unknown) => reportError('reconcileService', error));
 }
 
 AppState.addEventListener('change', (appState) => appState === 'active' && scheduleReconcile());

@@ -43,7 +43,7 @@ export interface RecordingSession extends ReadonlyStore<RecordingProgress> {
 }
 
 export function createRecordingSession(
-  { calls, media, messaging }: AccountClient,
+  { adapters, calls, media, messaging }: AccountClient,
   recorder: AudioRecorder,
 ): RecordingSession {
   const store = createStore<RecordingProgress>(() => ({ phase: 'starting', durationMs: 0 }));
@@ -58,7 +58,7 @@ export function createRecordingSession(
     decibels.push(metering);
     store.setState(({ durationMs }) => ({ durationMs: Math.max(durationMs, durationMillis) }));
     if (!isRecording || durationMillis >= MAX_VOICE_DURATION_MS || calls.store.getState().call) {
-      runSerially(stopCapture).catch(console.warn);
+      runSerially(stopCapture).catch((error: unknown) => adapters.reportError('stopCapture', error));
     }
   }
 
