@@ -4,7 +4,7 @@ import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import { canSaveMessage } from '../domain/favorite/favoriteRules';
 import type { Message } from '../domain/message/message';
-import { getMemberName } from '../i18n/messageText';
+import { encodeSourceNames } from '../i18n/savedItemText';
 import type { MenuItem } from '../types/overlays';
 import { useOverlays } from './useOverlays';
 
@@ -18,10 +18,7 @@ export function useFavoriteMenuItems(): (message: Message) => MenuItem[] {
       async function saveMessage(): Promise<void> {
         const { conversationId, senderId } = message;
         const chat = messaging.chatList.getState().chats.get(conversationId);
-        const isAdded = await favorites.saveMessage(message, {
-          chatTitle: chat?.title ?? '',
-          senderName: getMemberName(chat?.profiles ?? {}, senderId, t),
-        });
+        const isAdded = await favorites.saveMessage(message, encodeSourceNames(chat, senderId));
         showToast({ title: t(isAdded ? 'favorites.added' : 'favorites.alreadyAdded'), icon: 'bookmark' });
       }
       return canSaveMessage(message)

@@ -6,16 +6,22 @@ import { useDeviceStatus } from './useDeviceStatus';
 import { useIsOnline } from './useIsOnline';
 import { useIsScreenVisible } from './useIsScreenVisible';
 import type { ConversationWindow } from './useMessageWindow';
+import type { ScrollMemory } from './useScrollMemory';
 
 const END_TOLERANCE = 24;
 const SCROLLING_DRAW_DISTANCE = 400;
+/** FlashList repeats its initial scroll, to the top of a row, for 100 ms after its first layout. */
+const INITIAL_SCROLL_PERIOD_MS = 150;
 const JUMP_BUTTON_DISTANCE = 300;
 /** Prepending near the top of the viewport shifts the rows, so older pages load well before it. */
 const PRELOAD_ROW_COUNT = 20;
 
 interface MessageScroll<Item> {
   listRef: RefObject<FlashListRef<Item> | null>;
-  listProps: Pick<FlashListProps<Item>, 'onScroll' | 'onCommitLayoutEffect' | 'onContentSizeChange' | 'drawDistance'>;
+  listProps: Pick<
+    FlashListProps<Item>,
+    'onLoad' | 'onScroll' | 'onCommitLayoutEffect' | 'onContentSizeChange' | 'drawDistance'
+  >;
   isFarFromEnd: boolean;
   scrollToNewest(): void;
 }
@@ -25,14 +31,19 @@ function getScrollRange<Item>(list: FlashListRef<Item>): number {
   return list.getChildContainerDimensions().height - list.getWindowSize().height;
 }
 
+/** An `initialIndex` of -1 starts at the end. */
 export function useMessageScroll<Item>(
-  { messageWindow, state, jumpToAnchor, jumpToDivider }: ConversationWindow,
-  startsAtEnd: boolean,
+  { messageWindow, state, jumpCount, jumpToAnchor, jumpToDivider }: ConversationWindow,
+  initialIndex: number,
+  { restoredAnchor, saveAnchor }: ScrollMemory,
 ): MessageScroll<Item> {
+  const startsAtEnd = initialIndex < 0;
   const { messaging } = useAccountClient();
   const { messages, status, hasOlder, hasNewer, firstUnreadId, lastQueuedId } = state;
   const listRef = useRef<FlashListRef<Item>>(null);
   const positionRef = useRef({ isAtEnd: startsAtEnd, offset: 0 });
+  /** The distance into the row at `initialIndex` that is held during the initial scroll. */
+  const restoredOffsetRef = useRef(jumpCount === 0 && !startsAtEnd ? restoredAnchor?.offset : undefined);
   const inspectionTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   // Opening at the end renders only the visible rows.
@@ -51,6 +62,12 @@ export function useMessageScroll<Item>(
     if (endIndex < 0) return;
     const { isAtEnd, offset } = positionRef.current;
     setIsFarFromEnd(!isAtEnd && getScrollRange(listRef.current) - offset > JUMP_BUTTON_DISTANCE);
+    const topRow = listRef.current.getLayout(startIndex);
+    const rowsOffset = offset - listRef.current.getFirstItemOffset();
+    if (!restoredOffsetRef.current)
+      saveAnchor(
+        topRow && !isAtEnd ? { messageId: messages[startIndex]!.id, offset: rowsOffset - topRow.y } : undefined,
+      );
     // A failed request is repeated at the next scroll or reconnection.
     if (hasOlder && startIndex < PRELOAD_ROW_COUNT) messageWindow.extendWindow('older').catch(() => undefined);
     if (hasNewer && endIndex >= messages.length - PRELOAD_ROW_COUNT)
@@ -77,6 +94,12 @@ export function useMessageScroll<Item>(
     if (positionRef.current.isAtEnd) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }, []);
 
+  const holdRestoredOffset = useCallback(() => {
+    const [list, offset] = [listRef.current, restoredOffsetRef.current];
+    const row = offset && list?.getLayout(initialIndex);
+    if (row) list?.scrollToOffset({ offset: list.getFirstItemOffset() + row.y + offset, animated: false });
+  }, [initialIndex]);
+
   const scrollToNewest = useCallback(() => {
     if (hasNewerRef.current) return jumpToAnchor({ kind: 'newest' });
     positionRef.current.isAtEnd = true;
@@ -100,6 +123,7 @@ export function useMessageScroll<Item>(
     () => ({
       drawDistance,
       onContentSizeChange: followNewest,
+      onLoad: () => setTimeout(() => (restoredOffsetRef.current = undefined), INITIAL_SCROLL_PERIOD_MS),
       onCommitLayoutEffect() {
         // The first commit has the last row alone. A changed prop adds the rows above it within the same frame.
         if (drawDistance === 0) setDrawDistance(END_TOLERANCE);
@@ -109,9 +133,11 @@ export function useMessageScroll<Item>(
           positionRef.current.isAtEnd = !hasNewerRef.current;
         }
         followNewest();
+        holdRestoredOffset();
         scheduleInspection();
       },
       onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+        holdRestoredOffset();
         const distanceFromEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
         const { isAtEnd, offset } = positionRef.current;
         // Growing content also increases the distance; only an upward scroll leaves the end.
@@ -124,7 +150,7 @@ export function useMessageScroll<Item>(
         scheduleInspection();
       },
     }),
-    [drawDistance, followNewest, scheduleInspection],
+    [drawDistance, followNewest, holdRestoredOffset, scheduleInspection],
   );
   return { listRef, listProps, isFarFromEnd, scrollToNewest };
 }

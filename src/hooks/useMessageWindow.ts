@@ -26,7 +26,11 @@ export interface ConversationWindow extends OpenWindow {
 const getAnchorId = (anchor: WindowAnchor): string | undefined =>
   anchor.kind === 'message' ? anchor.messageId : undefined;
 
-export function useMessageWindow(conversationId: string, initialAnchor: WindowAnchor): ConversationWindow {
+export function useMessageWindow(
+  conversationId: string,
+  initialAnchor: WindowAnchor,
+  initialHighlightedId?: string,
+): ConversationWindow {
   const { repository } = useAccountClient().messaging;
   const { runWithErrorToast } = useOverlays();
   const latestAnchorRef = useRef(initialAnchor);
@@ -34,7 +38,7 @@ export function useMessageWindow(conversationId: string, initialAnchor: WindowAn
     messageWindow: repository.openWindow(conversationId, initialAnchor),
     anchor: initialAnchor,
     jumpCount: 0,
-    highlightedId: getAnchorId(initialAnchor),
+    highlightedId: initialHighlightedId,
   }));
   const { messageWindow, highlightedId } = openWindow;
   const state = useSyncExternalStore(messageWindow.subscribe, messageWindow.getState);

@@ -11,6 +11,8 @@ export interface Overlays {
   openSheet(sheet: SheetRequest): void;
   requestConfirmation(confirmation: ConfirmationRequest): void;
   showToast(toast: ToastRequest): void;
+  /** Shows `title` until `action` settles. */
+  runWithProgressToast(title: string, action: () => Promise<unknown>): Promise<void>;
   /** Runs `action` and shows its error, if any, in a toast. */
   runWithErrorToast(action: () => unknown): Promise<void>;
 }
@@ -25,6 +27,11 @@ export function useOverlays(): Overlays {
       openSheet: (sheet) => store.openModal('sheet', sheet, screenId),
       requestConfirmation: (confirmation) => store.openModal('confirmation', confirmation, screenId),
       showToast: (toast) => store.setState({ toast }),
+      async runWithProgressToast(title, action) {
+        const toast = { title, isPending: true };
+        store.setState({ toast });
+        await action().finally(() => store.getState().toast === toast && store.setState({ toast: null }));
+      },
       async runWithErrorToast(action) {
         try {
           await action();

@@ -8,6 +8,6 @@ export function getProfileName(profile: PublicProfile, t: TFunction): string {
   return isDeletedProfile(profile) ? t('account.deletedName') : profile.displayName;
 }
 
-export function getChatTitle({ title, peer }: Chat, t: TFunction): string {
+export function getChatTitle({ title, peer }: Pick<Chat, 'title' | 'peer'>, t: TFunction): string {
   return peer ? getProfileName(peer, t) : title;
 }

@@ -6,6 +6,7 @@ import { createLazyComponent } from '../components/common/createLazyComponent';
 import { OverlayHost } from '../components/overlays/OverlayHost';
 import { AccountProvider, useAccountClient } from '../context/AccountContext';
 import { useAppServices } from '../context/AppContext';
+import { DateFormatProvider } from '../context/DateFormatContext';
 import { OpenElsewhereScreen } from '../screens/OpenElsewhereScreen';
 import { RootNavigator } from './RootNavigator';
 
@@ -32,7 +33,12 @@ function AccountGate(): ReactNode {
     };
   }, [session]);
 
-  if (hasProfile) return <RootNavigator />;
+  if (hasProfile)
+    return (
+      <DateFormatProvider>
+        <RootNavigator />
+      </DateFormatProvider>
+    );
   return (
     <>
       <ProfileSetupScreen />

@@ -7,22 +7,28 @@ import { RowFrame } from '../components/common/RowList';
 import { ContactPicker } from '../components/groups/ContactPicker';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
+import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useChat } from '../hooks/useChat';
+import { useRefusedMembers } from '../hooks/useRefusedMembers';
+import { useUnsavedWork } from '../hooks/useUnsavedWork';
 import type { ScreenProps } from '../types/routes';
 
-export function AddMembersScreen({ route, navigation }: ScreenProps<'AddMembers'>): ReactNode {
+export function AddMembersScreen({ route }: ScreenProps<'AddMembers'>): ReactNode {
   const { t } = useAppTranslation();
   const { conversationId } = route.params;
   const { messaging } = useAccountClient();
   const memberIds = useChat(conversationId)?.memberIds;
   const [userIds, setUserIds] = useState<string[]>([]);
   const { runAction, isPending, errorText } = useAsyncAction();
+  const { finishScreen } = useAppNavigation();
+  const { refusalText } = useRefusedMembers(userIds);
+  useUnsavedWork(userIds.length > 0);
 
   const submitMembers = (): Promise<void> =>
     runAction(async () => {
       await messaging.updateGroup(conversationId, { action: 'add', userIds });
-      if (navigation.isFocused()) navigation.goBack();
+      finishScreen();
     });
 
   return (
@@ -40,7 +46,7 @@ export function AddMembersScreen({ route, navigation }: ScreenProps<'AddMembers'
       }
     >
       <RowFrame>
-        <ErrorText text={errorText} />
+        <ErrorText text={refusalText ?? errorText} />
       </RowFrame>
       <ContactPicker selectedIds={userIds} excludedIds={memberIds} onChangeSelection={setUserIds} />
     </DetailScreenLayout>

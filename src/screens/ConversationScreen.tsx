@@ -1,5 +1,5 @@
 // One chat: header, messages and composer.
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MissingChat } from '../components/chats/MissingChat';
 import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
@@ -9,14 +9,27 @@ import { ConversationHistory } from '../components/conversation/ConversationHist
 import { ConversationTitle } from '../components/conversation/ConversationTitle';
 import { FileDropZone } from '../components/media/FileDropZone';
 import { useChat } from '../hooks/useChat';
+import { useConversationViewState } from '../hooks/useConversationViewState';
 import { useVoicePlaybackScope } from '../hooks/useVoicePlaybackScope';
-import type { ScreenProps } from '../types/routes';
+import type { ChatRouteParams, ScreenProps } from '../types/routes';
+
+/** New params repeat the jump to `messageId` even if they are equal. A remount with the same params does not. */
+function useMessageRequest(params: ChatRouteParams['Conversation']): { messageId?: string; count: number } {
+  const { readViewState, updateViewState } = useConversationViewState(params.conversationId);
+  const [request, setRequest] = useState(() => ({
+    params,
+    messageId: readViewState().handledParams === params ? undefined : params.messageId,
+    count: 0,
+  }));
+  if (params.messageId && request.params !== params)
+    setRequest({ params, messageId: params.messageId, count: request.count + 1 });
+  useEffect(() => updateViewState({ handledParams: params }));
+  return request;
+}
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {
-  const { conversationId, messageId } = route.params;
-  // New params repeat the jump to `messageId`, even if they are equal.
-  const [request, setRequest] = useState({ params: route.params, count: 0 });
-  if (request.params !== route.params) setRequest({ params: route.params, count: request.count + 1 });
+  const { conversationId } = route.params;
+  const request = useMessageRequest(route.params);
   const chat = useChat(conversationId);
   useVoicePlaybackScope();
   if (!chat) return <MissingChat />;
@@ -24,11 +37,11 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
     <FileDropZone conversationId={chat.id} style={styles.screen}>
       <DetailScreenLayout title={<ConversationTitle chat={chat} />} actions={<ConversationActions chat={chat} />}>
         <ConversationHistory
-          key={messageId && request.count}
+          key={request.count}
           conversationId={chat.id}
           isGroup={chat.kind === 'group'}
           isMember={chat.isMember}
-          targetMessageId={messageId}
+          targetMessageId={request.messageId}
         />
         <ConversationFooter chat={chat} />
       </DetailScreenLayout>

@@ -13,11 +13,13 @@ import { groupTitleSchema } from '../domain/common/inputSchemas';
 import { MIN_GROUP_MEMBER_COUNT } from '../domain/conversation/conversationLimits';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useRefusedMembers } from '../hooks/useRefusedMembers';
+import { useUnsavedWork } from '../hooks/useUnsavedWork';
 
 export function GroupCreateScreen(): ReactNode {
   const { t } = useAppTranslation();
   const { messaging, adapters } = useAccountClient();
-  const { openDetail } = useAppNavigation();
+  const { finishScreen } = useAppNavigation();
   // One id for every attempt, so that a retry after a lost response does not create a second group.
   const [conversationId] = useState(adapters.generateId);
   const [titleInput, setTitleInput] = useState('');
@@ -25,6 +27,8 @@ export function GroupCreateScreen(): ReactNode {
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { runAction, isPending, errorText } = useAsyncAction();
   const hasEnoughMembers = userIds.length + 1 >= MIN_GROUP_MEMBER_COUNT;
+  const { refusalText } = useRefusedMembers(userIds);
+  useUnsavedWork(titleInput.trim() !== '' || userIds.length > 0);
 
   function submitGroup(): void {
     setHasSubmitted(true);
@@ -32,7 +36,7 @@ export function GroupCreateScreen(): ReactNode {
     if (!title || !hasEnoughMembers) return;
     void runAction(async () => {
       await messaging.updateGroup(conversationId, { action: 'create', title, userIds });
-      openDetail('Conversation', { conversationId });
+      finishScreen('Conversation', { conversationId });
     });
   }
 
@@ -53,7 +57,9 @@ export function GroupCreateScreen(): ReactNode {
         <View style={styles.nameField}>
           <GroupNameField autoFocus hasSubmitted={hasSubmitted} value={titleInput} onChangeText={setTitleInput} />
         </View>
-        <ErrorText text={hasSubmitted && !hasEnoughMembers ? t('groups.errors.selectTwo') : errorText} />
+        <ErrorText
+          text={hasSubmitted && !hasEnoughMembers ? t('groups.errors.selectTwo') : (refusalText ?? errorText)}
+        />
       </RowFrame>
       <ContactPicker selectedIds={userIds} onChangeSelection={setUserIds} />
     </DetailScreenLayout>

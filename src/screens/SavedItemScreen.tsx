@@ -12,6 +12,7 @@ import { MissingFavorite } from '../components/favorites/FavoritesLoader';
 import { SavedItemSource } from '../components/favorites/SavedItemSource';
 import { useSendToChat } from '../components/favorites/useSendToChat';
 import { SavedAttachment } from '../components/media/SavedAttachment';
+import { useDateFormat } from '../context/DateFormatContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import type { SavedItem } from '../domain/favorite/favorite';
 import { useAppNavigation } from '../hooks/useAppNavigation';
@@ -20,10 +21,10 @@ import { useCopyText } from '../hooks/useCopyText';
 import { useDeleteConfirmation, useFavorites } from '../hooks/useFavorites';
 import { useVoicePlaybackScope } from '../hooks/useVoicePlaybackScope';
 import type { ScreenProps } from '../types/routes';
-import { formatDate } from '../utils/dateFormat';
 
 function SavedItemDetails({ item }: { item: SavedItem }): ReactNode {
-  const { t, i18n } = useAppTranslation();
+  const { t } = useAppTranslation();
+  const { formatDate } = useDateFormat();
   const { openDetail } = useAppNavigation();
   const { conversationId, sentAt } = item.source;
   const chat = useChat(conversationId);
@@ -49,7 +50,7 @@ function SavedItemDetails({ item }: { item: SavedItem }): ReactNode {
             </ThemedText>
           )}
           <ThemedText variant="caption" tone="secondary">
-            {t('favorites.sentAt', { time: formatDate(sentAt, 'dateTime', i18n.language) })}
+            {t('favorites.sentAt', { time: formatDate(sentAt, 'dateTime') })}
           </ThemedText>
         </GlassCard>
         <ActionButton icon="paper-plane-outline" label={t('messages.sendToChat')} onPress={() => sendToChat(item)} />

@@ -11,11 +11,22 @@ import {
 import type { UnsavedWork } from '../types/overlays';
 import type { AppLocation, PaneCount } from '../types/routes';
 
+export interface ScrollAnchor {
+  /** The top visible message. */
+  messageId: string;
+  /** How far that message is scrolled out of view. */
+  offset: number;
+  /** The chat's last message then. After a newer one, the unread divider matters more than the anchor. */
+  lastMessageId: string | undefined;
+}
+
 /** What a conversation restores when it is opened again. */
 export interface ConversationViewState {
   selection?: { start: number; end: number };
-  /** The top visible message and how far it is scrolled out of view. Absent at the end of the list. */
-  scrollAnchor?: { messageId: string; offset: number };
+  /** Absent at the end of the list. */
+  scrollAnchor?: ScrollAnchor;
+  /** The route params whose `messageId` has been shown. */
+  handledParams?: object;
 }
 
 export interface NavigationState {

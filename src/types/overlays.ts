@@ -1,6 +1,7 @@
 // Requests for menus, sheets, confirmation dialogs and toasts.
 import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
+import type { Message } from '../domain/message/message';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -17,13 +18,18 @@ export interface MenuItem {
   onSelect(): unknown;
 }
 
-export interface MenuRequest {
+interface MessageScoped {
+  /** The overlay closes when this message is recalled or deleted. */
+  subjectMessage?: Message;
+}
+
+export interface MenuRequest extends MessageScoped {
   items: MenuItem[];
   /** In window coordinates. */
   anchor: { x: number; y: number };
 }
 
-export interface SheetRequest {
+export interface SheetRequest extends MessageScoped {
   title: string;
   /** Files that are dropped or pasted while it is open go to its chat. */
   acceptsFiles?: boolean;
@@ -54,5 +60,7 @@ export interface ToastRequest {
   body?: string;
   icon?: IconName;
   isError?: boolean;
+  /** Shows a spinner and does not close by itself. */
+  isPending?: boolean;
   onPress?(): void;
 }

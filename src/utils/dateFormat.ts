@@ -1,4 +1,5 @@
-// Dates and times in the interface language, through cached Intl formatters.
+// Dates and times with the interface language's words, and the device's date order and clock.
+import { memoize } from 'es-toolkit/function';
 
 const FORMAT_OPTIONS = {
   time: { hour: 'numeric', minute: '2-digit' },
@@ -9,13 +10,26 @@ const FORMAT_OPTIONS = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 const DAY_MS = 86_400_000;
-const formatters = new Map<string, Intl.DateTimeFormat>();
 
-export function formatDate(timeMs: number, format: keyof typeof FORMAT_OPTIONS, language: string): string {
-  const cacheKey = `${language}/${format}`;
-  const formatter = formatters.get(cacheKey) ?? new Intl.DateTimeFormat(language, FORMAT_OPTIONS[format]);
-  formatters.set(cacheKey, formatter);
-  return formatter.format(timeMs);
+type FormatName = keyof typeof FORMAT_OPTIONS;
+
+export interface DateSettings {
+  language: string;
+  /** The device's first locale, as a BCP 47 tag. */
+  deviceTag: string;
+  regionCode: string | null;
+  /** `null` follows `deviceTag`. */
+  uses24HourClock: boolean | null;
+  /** Today's `getLocalDayIndex`. */
+  todayIndex: number;
+  yesterdayLabel: string;
+}
+
+export interface DateFormat {
+  formatDate(timeMs: number, format: FormatName): string;
+  /** The time for today, then `yesterdayLabel`, the weekday within a week, otherwise the date. */
+  formatListTime(timeMs: number): string;
+  getAgeInDays(timeMs: number): number;
 }
 
 /** Days since the epoch in the device's time zone. */
@@ -23,9 +37,37 @@ export function getLocalDayIndex(timeMs: number): number {
   return Math.floor((timeMs - new Date(timeMs).getTimezoneOffset() * 60_000) / DAY_MS);
 }
 
-/** The time for today, the weekday within a week, otherwise the date. */
-export function formatListTime(timeMs: number, currentTimeMs: number, language: string): string {
-  const ageInDays = getLocalDayIndex(currentTimeMs) - getLocalDayIndex(timeMs);
-  if (ageInDays <= 0) return formatDate(timeMs, 'time', language);
-  return formatDate(timeMs, ageInDays < 7 ? 'weekday' : 'shortDate', language);
+export function createDateFormat({
+  language,
+  deviceTag,
+  regionCode,
+  uses24HourClock,
+  todayIndex,
+  yesterdayLabel,
+}: DateSettings): DateFormat {
+  const addRegion = (tag: string): string => (regionCode ? `${tag}-${regionCode}` : tag);
+  const getFormatter = memoize((format: FormatName) => {
+    const options: Intl.DateTimeFormatOptions = FORMAT_OPTIONS[format];
+    // Intl ignores a region in which the language is not spoken. A date without words can use the device's language.
+    if (format === 'shortDate')
+      return new Intl.DateTimeFormat(`${addRegion(deviceTag.split('-')[0]!)}-u-nu-latn`, options);
+    if (!options.hour) return new Intl.DateTimeFormat(addRegion(language), options);
+    const is24Hour = uses24HourClock ?? !new Intl.DateTimeFormat(deviceTag, options).resolvedOptions().hour12;
+    return new Intl.DateTimeFormat(addRegion(language), {
+      ...options,
+      ...(is24Hour ? { hour: '2-digit', hourCycle: 'h23' } : { hour12: true }),
+    });
+  });
+  const formatDate: DateFormat['formatDate'] = (timeMs, format) => getFormatter(format).format(timeMs);
+  const getAgeInDays = (timeMs: number): number => todayIndex - getLocalDayIndex(timeMs);
+  return {
+    formatDate,
+    getAgeInDays,
+    formatListTime(timeMs) {
+      const ageInDays = getAgeInDays(timeMs);
+      if (ageInDays <= 0) return formatDate(timeMs, 'time');
+      if (ageInDays === 1) return yesterdayLabel;
+      return formatDate(timeMs, ageInDays < 7 ? 'weekday' : 'shortDate');
+    },
+  };
 }

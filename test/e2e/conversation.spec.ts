@@ -127,7 +127,7 @@ test('history opens at the unread divider, pages back, and keeps its position wh
   await expect(page).toHaveTitle('Tern');
 });
 
-test('a closed chat reads nothing, and opens at its unread divider', async ({ openDevice }) => {
+test('a closed chat reads nothing, and opens at its unread divider or where it was left', async ({ openDevice }) => {
   const { alice, bob, conversationId } = await createContactPair();
   await seedMessage(conversationId, bob, `first${'\nline'.repeat(60)}`);
   const page = await openDevice(alice);
@@ -157,9 +157,14 @@ test('a closed chat reads nothing, and opens at its unread divider', async ({ op
   await messageList.hover();
   await page.mouse.wheel(0, -600);
   await expect(getButton(page, 'Jump to newest')).toBeVisible();
+  const readRowTop = async () => (await getMessageRow(page, 'first').boundingBox()).y;
+  await getMessageRow(page, 'first')
+    .elementHandle()
+    .then((row) => row.waitForElementState('stable'));
+  const expectedRowTop = await readRowTop();
   await closeScreen(page);
   await chatRow.click();
-  await expect(getMessageRow(page, 'second')).toBeInViewport();
+  await expect.poll(readRowTop).toBeCloseTo(expectedRowTop, -1);
 
   await closeScreen(page);
   await seedMessage(conversationId, bob, 'third');

@@ -128,6 +128,10 @@ test('the keyboard searches, scrolls and moves through the list beside an open c
   const getResult = (text) => page.getByTestId('search-result').filter({ hasText: text });
   await getChatRow(page, 'Newest').click();
   await expect(getMessageRow(page, 'Newest')).toBeInViewport();
+  await expect(async () => {
+    await composer.press('PageUp');
+    await expect(getMessageRow(page, 'Newest')).not.toBeInViewport({ timeout: 1_000 });
+  }).toPass();
 
   await searchField.fill('old query');
   await composer.press('ControlOrMeta+k');

@@ -27,4 +27,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
 }));
-jest.mock('expo-localization', () => ({ useLocales: jest.fn(() => [{ languageTag: 'en-US' }]) }));
+jest.mock('expo-localization', () => ({
+  useCalendars: () => [{ uses24hourClock: false }],
+  useLocales: jest.fn(() => [{ languageTag: 'en-US' }]),
+}));

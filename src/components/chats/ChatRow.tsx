@@ -2,6 +2,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
+import { useDateFormat } from '../../context/DateFormatContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { Chat } from '../../domain/conversation/conversation';
 import { hasUserContent, toPreviewMessage } from '../../domain/message/messageRules';
@@ -10,7 +11,6 @@ import { useChatPreloading } from '../../hooks/useChatPreloading';
 import { describeMessage, getMemberName } from '../../i18n/messageText';
 import { getChatTitle } from '../../i18n/profileText';
 import type { MenuItem } from '../../types/overlays';
-import { formatListTime } from '../../utils/dateFormat';
 import { CountBadge } from '../common/CountBadge';
 import { MenuTarget } from '../common/MenuTarget';
 import { PressableCard } from '../common/PressableCard';
@@ -33,8 +33,9 @@ export const ChatRow = memo(function ChatRow({
   titleContent,
   getMenuItems,
 }: ChatRowProps): ReactNode {
-  const { t, i18n } = useAppTranslation();
-  const { clock, userId } = useAccountClient();
+  const { t } = useAppTranslation();
+  const { formatListTime } = useDateFormat();
+  const { userId } = useAccountClient();
   const { openDetail } = useAppNavigation();
   const preloadingProps = useChatPreloading(chat.id);
   const { lastMessage, profiles } = chat;
@@ -57,7 +58,7 @@ export const ChatRow = memo(function ChatRow({
   return (
     <RowFrame>
       <MenuTarget getItems={() => getMenuItems(chat)} buttonStyle={styles.menuButton}>
-        {(triggerProps) => (
+        {(triggerProps, isButtonShown) => (
           <PressableCard
             {...triggerProps}
             {...preloadingProps}
@@ -68,12 +69,12 @@ export const ChatRow = memo(function ChatRow({
           >
             <ProfileAvatar profile={getChatAvatarSubject(chat)} size={50} />
             <View style={styles.fill}>
-              <View style={styles.line}>
+              <View style={[styles.line, isButtonShown && styles.lineBesideButton]}>
                 <ThemedText variant="strong" numberOfLines={1} style={styles.fill}>
                   {titleContent ?? getChatTitle(chat, t)}
                 </ThemedText>
                 <ThemedText variant="caption" tone="secondary">
-                  {formatListTime(chat.lastActivityAt, clock.getServerTime(), i18n.language)}
+                  {formatListTime(chat.lastActivityAt)}
                 </ThemedText>
               </View>
               <View style={styles.line}>
@@ -102,5 +103,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   fill: { flex: 1 },
   line: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  lineBesideButton: { paddingRight: 32 },
   menuButton: { top: 5, right: 10 },
 });

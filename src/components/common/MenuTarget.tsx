@@ -11,7 +11,7 @@ import {
 import { useOverlayStore } from '../../context/AccountContext';
 import { useScreenId } from '../../context/ScreenContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import type { MenuItem } from '../../types/overlays';
+import { type MenuItem, type MenuRequest } from '../../types/overlays';
 import { IconButton } from './IconButton';
 
 const LONG_PRESS_DELAY_MS = 300;
@@ -19,24 +19,27 @@ const LONG_PRESS_DELAY_MS = 300;
 type MenuHandler = (event: GestureResponderEvent) => void;
 export type MenuTriggerProps = Pick<PressableProps, 'onLongPress' | 'delayLongPress'> & { onContextMenu: MenuHandler };
 
-interface MenuTargetProps {
+interface MenuTargetProps extends Pick<MenuRequest, 'subjectMessage'> {
   getItems(): MenuItem[];
   style?: StyleProp<ViewStyle>;
   /** Positions the hover button. */
   buttonStyle: StyleProp<ViewStyle>;
   /** Spread `triggerProps` on a Pressable. */
-  children(triggerProps: MenuTriggerProps): ReactNode;
+  children(triggerProps: MenuTriggerProps, isButtonShown: boolean): ReactNode;
 }
 
 /** Returns a handler that opens the menu at the pointer or, for a key press, at the control. */
-export function useMenuHandler(getItems: () => MenuItem[]): MenuHandler {
+export function useMenuHandler(
+  getItems: () => MenuItem[],
+  subjectMessage?: MenuRequest['subjectMessage'],
+): MenuHandler {
   const { openModal } = useOverlayStore();
   const screenId = useScreenId();
   return (event) => {
     event.preventDefault();
     const { pageX, pageY } = event.nativeEvent;
     const openMenuAt = (x: number, y: number): void =>
-      openModal('menu', { items: getItems(), anchor: { x, y } }, screenId);
+      openModal('menu', { items: getItems(), anchor: { x, y }, subjectMessage }, screenId);
     if (Platform.OS === 'web' ? pageX || pageY : pageX !== undefined) openMenuAt(pageX, pageY);
     else
       (event.target as unknown as View).measureInWindow((x, y, width, height) =>
@@ -61,10 +64,10 @@ function HoverButton(props: { style: StyleProp<ViewStyle>; onPress: MenuHandler 
   );
 }
 
-export function MenuTarget({ getItems, style, buttonStyle, children }: MenuTargetProps): ReactNode {
+export function MenuTarget({ getItems, subjectMessage, style, buttonStyle, children }: MenuTargetProps): ReactNode {
   const [isHovered, setIsHovered] = useState(false);
   const [hasFocus, setHasFocus] = useState(false);
-  const openMenu = useMenuHandler(getItems);
+  const openMenu = useMenuHandler(getItems, subjectMessage);
   return (
     <View
       style={style}
@@ -80,7 +83,10 @@ export function MenuTarget({ getItems, style, buttonStyle, children }: MenuTarge
         )
       }
     >
-      {children({ onLongPress: openMenu, onContextMenu: openMenu, delayLongPress: LONG_PRESS_DELAY_MS })}
+      {children(
+        { onLongPress: openMenu, onContextMenu: openMenu, delayLongPress: LONG_PRESS_DELAY_MS },
+        isHovered || hasFocus,
+      )}
       {(isHovered || hasFocus) && <HoverButton style={buttonStyle} onPress={openMenu} />}
     </View>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMessageWindow } from '../../hooks/useMessageWindow';
+import { useScrollMemory } from '../../hooks/useScrollMemory';
 import { EmptyState, LoadingState } from '../common/EmptyState';
 import { MessageList } from './MessageList';
 import { OpenMessageContext } from './openMessageContext';
@@ -24,9 +25,12 @@ export const ConversationHistory = memo(function ConversationHistory({
 }: ConversationHistoryProps): ReactNode {
   const { t } = useAppTranslation();
   const isOnline = useIsOnline();
+  const scrollMemory = useScrollMemory(conversationId, !targetMessageId);
+  const messageId = targetMessageId ?? scrollMemory.restoredAnchor?.messageId;
   const view = useMessageWindow(
     conversationId,
-    targetMessageId ? { kind: 'message', messageId: targetMessageId } : { kind: 'unread' },
+    messageId ? { kind: 'message', messageId } : { kind: 'unread' },
+    targetMessageId,
   );
   const { state, jumpToAnchor } = view;
   const jumpToMessage = useCallback(
@@ -36,7 +40,15 @@ export const ConversationHistory = memo(function ConversationHistory({
 
   function renderContent(): ReactNode {
     if (state.messages.length > 0)
-      return <MessageList key={view.jumpCount} conversationId={conversationId} view={view} isGroup={isGroup} />;
+      return (
+        <MessageList
+          key={view.jumpCount}
+          conversationId={conversationId}
+          view={view}
+          scrollMemory={scrollMemory}
+          isGroup={isGroup}
+        />
+      );
     if (state.status === 'downloading')
       return isOnline ? <LoadingState /> : <EmptyState icon="cloud-offline-outline" text={t('chats.historyOffline')} />;
     return (

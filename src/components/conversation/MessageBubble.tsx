@@ -2,13 +2,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { BOX_SHADOW, CORNER_RADIUS, PRIMARY_GRADIENT } from '../../config/designTokens';
+import { useDateFormat } from '../../context/DateFormatContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { hasAttachment } from '../../domain/media/mediaItems';
 import type { DeliveryState, Message } from '../../domain/message/message';
 import { getMessageTime, hasUserContent } from '../../domain/message/messageRules';
 import { describeMessage } from '../../i18n/messageText';
-import { formatDate } from '../../utils/dateFormat';
 import { CallRecordContent } from '../calls/CallRecordContent';
 import { createLazyComponent } from '../common/createLazyComponent';
 import { GradientView } from '../common/GradientView';
@@ -34,7 +34,8 @@ interface MessageBubbleProps {
 }
 
 export function MessageBubble({ message, deliveryState, onLongPress }: MessageBubbleProps): ReactNode {
-  const { t, i18n } = useAppTranslation();
+  const { t } = useAppTranslation();
+  const { formatDate } = useDateFormat();
   const { outgoingFill, divider } = usePalette();
   const isOwn = deliveryState !== undefined;
   const tone = isOwn ? 'primary' : 'inverse';
@@ -88,7 +89,7 @@ export function MessageBubble({ message, deliveryState, onLongPress }: MessageBu
       {renderContent()}
       <View style={[styles.footer, isStacked && styles.stackedFooter]}>
         <ThemedText variant="caption" tone={isOwn ? 'secondary' : 'inverse'} style={styles.time}>
-          {formatDate(getMessageTime(message), 'time', i18n.language)}
+          {formatDate(getMessageTime(message), 'time')}
         </ThemedText>
         {isOwn && hasUserContent(message) && (
           <ThemedIcon

@@ -12,9 +12,11 @@ import { useMemberProfiles } from '../../hooks/useChat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMessageScroll } from '../../hooks/useMessageScroll';
 import type { ConversationWindow } from '../../hooks/useMessageWindow';
+import type { ScrollMemory } from '../../hooks/useScrollMemory';
 import { getLocalDayIndex } from '../../utils/dateFormat';
 import { IconButton } from '../common/IconButton';
 import { ListCell } from '../common/ListCell';
+import { ROW_LIST_PROPS } from '../common/listKeyboard';
 import { ThemedText } from '../common/ThemedText';
 import { MessageRow } from './MessageRow';
 import { useMessageMenuItems } from './useMessageMenuItems';
@@ -42,6 +44,7 @@ function createItemMapper(): (message: Message, index: number, messages: Message
 interface MessageListProps {
   conversationId: string;
   view: ConversationWindow;
+  scrollMemory: ScrollMemory;
   isGroup: boolean;
 }
 
@@ -57,7 +60,7 @@ function LoadingNotice({ offlineKey }: { offlineKey: 'chats.olderOffline' | 'cha
 const OlderMessagesNotice = (): ReactNode => <LoadingNotice offlineKey="chats.olderOffline" />;
 const NewerMessagesNotice = (): ReactNode => <LoadingNotice offlineKey="chats.historyOffline" />;
 
-export function MessageList({ conversationId, view, isGroup }: MessageListProps): ReactNode {
+export function MessageList({ conversationId, view, scrollMemory, isGroup }: MessageListProps): ReactNode {
   const { t } = useAppTranslation();
   const { userId } = useAccountClient();
   const { anchor, highlightedId } = view;
@@ -66,7 +69,11 @@ export function MessageList({ conversationId, view, isGroup }: MessageListProps)
   const getMenuItems = useMessageMenuItems();
   const initialId = anchor.kind === 'message' ? anchor.messageId : firstUnreadId;
   const [initialIndex] = useState(() => messages.findIndex(({ id }) => id === initialId));
-  const { listRef, listProps, isFarFromEnd, scrollToNewest } = useMessageScroll<ListItem>(view, initialIndex < 0);
+  const { listRef, listProps, isFarFromEnd, scrollToNewest } = useMessageScroll<ListItem>(
+    view,
+    initialIndex,
+    scrollMemory,
+  );
 
   const [toListItem] = useState(createItemMapper);
   const items = useMemo(() => messages.map(toListItem), [messages, toListItem]);
@@ -98,6 +105,7 @@ export function MessageList({ conversationId, view, isGroup }: MessageListProps)
       <FlashList
         CellRendererComponent={ListCell}
         ref={listRef}
+        {...ROW_LIST_PROPS}
         {...listProps}
         testID="message-list"
         data={items}

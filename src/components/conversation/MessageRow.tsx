@@ -39,7 +39,7 @@ interface MessageRowProps {
 export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactNode {
   const { message, profiles, deliveryState, hasAvatarColumn, getMenuItems } = props;
   const { t } = useAppTranslation();
-  const { selectedFill } = usePalette();
+  const { selectedFill, overlay, text } = usePalette();
   const isOwn = deliveryState !== undefined;
   const showsSender = hasAvatarColumn && props.startsSenderRun;
   const sender = profiles[message.senderId];
@@ -72,6 +72,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
             </View>
           )}
           <MenuTarget
+            subjectMessage={message}
             getItems={() => getMenuItems(message)}
             style={isOwn ? styles.ownTarget : styles.target}
             buttonStyle={isOwn ? styles.ownMenuButton : styles.menuButton}
@@ -81,7 +82,10 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
                 {...triggerProps}
                 testID="message-bubble"
                 accessible={message.kind === 'text' && !message.replyToMessageId}
-                style={styles.bubbleFrame}
+                style={[
+                  styles.bubbleFrame,
+                  props.isHighlighted && { boxShadow: `0px 0px 0px 1px ${overlay}, 0px 0px 0px 4px ${text.accent}` },
+                ]}
               >
                 <MessageBubble
                   message={message}

@@ -2,18 +2,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CORNER_RADIUS } from '../../config/designTokens';
-import { useAccountClient } from '../../context/AccountContext';
+import { useDateFormat } from '../../context/DateFormatContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import { formatDate, getLocalDayIndex } from '../../utils/dateFormat';
 import { ThemedText } from '../common/ThemedText';
 
 export function DateSeparator({ timeMs }: { timeMs: number }): ReactNode {
-  const { t, i18n } = useAppTranslation();
-  const ageInDays = getLocalDayIndex(useAccountClient().clock.getServerTime()) - getLocalDayIndex(timeMs);
+  const { t } = useAppTranslation();
+  const { formatDate, getAgeInDays } = useDateFormat();
+  const ageInDays = Math.max(0, getAgeInDays(timeMs));
   return (
     <ThemedText variant="caption" tone="secondary" style={[styles.date, { borderColor: usePalette().divider }]}>
-      {[t('chats.today'), t('chats.yesterday')][ageInDays] ?? formatDate(timeMs, 'longDate', i18n.language)}
+      {[t('chats.today'), t('chats.yesterday')][ageInDays] ?? formatDate(timeMs, 'longDate')}
     </ThemedText>
   );
 }

@@ -28,7 +28,7 @@ const ReactionSheet = createLazyComponent(async () => (await import('./ReactionS
 export function useMessageMenuItems(): (message: Message) => MenuItem[] {
   const { t } = useAppTranslation();
   const { messaging, clock, userId } = useAccountClient();
-  const { openSheet, requestConfirmation } = useOverlays();
+  const { openSheet, requestConfirmation, runWithProgressToast } = useOverlays();
   const copyText = useCopyText();
   const openChatPicker = useChatPicker();
   const getFavoriteItems = useFavoriteMenuItems();
@@ -43,6 +43,7 @@ export function useMessageMenuItems(): (message: Message) => MenuItem[] {
       const items: MenuItem[] = [];
       const openReactions = (): void =>
         openSheet({
+          subjectMessage: message,
           title: t('messages.reactions'),
           renderContent: (closeSheet) =>
             hasUserContent(message) && <ReactionSheet message={message} onClose={closeSheet} />,
@@ -73,7 +74,7 @@ export function useMessageMenuItems(): (message: Message) => MenuItem[] {
         items.push({
           label: t('messages.forward'),
           icon: 'arrow-redo-outline',
-          onSelect: () => openChatPicker(t('messages.forward'), [toForwardedContent(message)]),
+          onSelect: () => openChatPicker(t('messages.forward'), [toForwardedContent(message)], message),
         });
       }
       if (body) items.push({ label: t('chats.copy'), icon: 'copy-outline', onSelect: () => copyText(body) });
@@ -84,6 +85,7 @@ export function useMessageMenuItems(): (message: Message) => MenuItem[] {
           icon: 'checkbox-outline',
           onSelect: () =>
             openSheet({
+              subjectMessage: message,
               title: t('messages.addToNote'),
               renderContent: (closeSheet) => <NotePicker todoText={todoText} onClose={closeSheet} />,
             }),
@@ -97,14 +99,18 @@ export function useMessageMenuItems(): (message: Message) => MenuItem[] {
           label: t('groups.details'),
           icon: 'information-circle-outline',
           onSelect: () =>
-            openSheet({ title: t('groups.readBy'), renderContent: () => <MessageReaders message={message} /> }),
+            openSheet({
+              subjectMessage: message,
+              title: t('groups.readBy'),
+              renderContent: () => <MessageReaders message={message} />,
+            }),
         });
       }
       if (canRecallMessage(message, userId, clock.getServerTime())) {
         items.push({
           label: t('chats.recall'),
           icon: 'refresh-outline',
-          onSelect: () => messaging.recallMessage(message),
+          onSelect: () => runWithProgressToast(t('navigation.recalling'), () => messaging.recallMessage(message)),
         });
       }
       items.push({
@@ -122,6 +128,17 @@ export function useMessageMenuItems(): (message: Message) => MenuItem[] {
       });
       return items;
     },
-    [t, messaging, clock, userId, copyText, openChatPicker, openSheet, requestConfirmation, getFavoriteItems],
+    [
+      t,
+      messaging,
+      clock,
+      userId,
+      copyText,
+      openChatPicker,
+      openSheet,
+      requestConfirmation,
+      runWithProgressToast,
+      getFavoriteItems,
+    ],
   );
 }

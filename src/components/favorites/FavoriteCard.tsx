@@ -1,12 +1,12 @@
 // One favorite in the list.
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDateFormat } from '../../context/DateFormatContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { Favorite, SavedItem } from '../../domain/favorite/favorite';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDeleteConfirmation, useFavorites } from '../../hooks/useFavorites';
 import type { MenuItem } from '../../types/overlays';
-import { formatDate } from '../../utils/dateFormat';
 import { formatFileName } from '../../utils/fileNames';
 import { takeGraphemes } from '../../utils/text';
 import { MenuTarget } from '../common/MenuTarget';
@@ -42,7 +42,8 @@ interface FavoriteCardProps {
 }
 
 export const FavoriteCard = memo(function FavoriteCard({ favorite, isSelected }: FavoriteCardProps): ReactNode {
-  const { t, i18n } = useAppTranslation();
+  const { t } = useAppTranslation();
+  const { formatDate } = useDateFormat();
   const { openDetail } = useAppNavigation();
   const requestDeletion = useDeleteConfirmation(favorite, isSelected);
   const isUnsynced = useFavorites(({ getSyncState }) => getSyncState(favorite.id) !== 'synced');
@@ -67,7 +68,7 @@ export const FavoriteCard = memo(function FavoriteCard({ favorite, isSelected }:
             {favorite.kind === 'note' ? <NoteCardContent note={favorite} /> : <SavedItemCardContent item={favorite} />}
             <View style={styles.footer}>
               <ThemedText variant="caption" tone="secondary">
-                {formatDate(favorite.updatedAt, 'dateTime', i18n.language)}
+                {formatDate(favorite.updatedAt, 'dateTime')}
               </ThemedText>
               {isUnsynced && <ThemedIcon name="cloud-upload-outline" size={13} label={t('favorites.notSynced')} />}
             </View>

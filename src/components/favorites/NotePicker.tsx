@@ -2,6 +2,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
+import { useDateFormat } from '../../context/DateFormatContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { Note } from '../../domain/favorite/favorite';
 import { appendTodo } from '../../domain/favorite/noteTodos';
@@ -9,7 +10,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { IconName } from '../../types/overlays';
-import { formatDate } from '../../utils/dateFormat';
 import { foldSearchText } from '../../utils/text';
 import { EmptyState, LoadingState } from '../common/EmptyState';
 import { IconCircle } from '../common/IconCircle';
@@ -50,7 +50,8 @@ function NoteOption({ icon, title, detail, onPress }: NoteOptionProps): ReactNod
 }
 
 export function NotePicker({ todoText, onClose }: { todoText: string; onClose(): void }): ReactNode {
-  const { t, i18n } = useAppTranslation();
+  const { t } = useAppTranslation();
+  const { formatDate } = useDateFormat();
   const { favorites } = useAccountClient();
   const { showToast, runWithErrorToast } = useOverlays();
   const { pushDetail } = useAppNavigation();
@@ -100,7 +101,7 @@ export function NotePicker({ todoText, onClose }: { todoText: string; onClose():
             <NoteOption
               icon="document-text"
               title={getNoteTitle(note)}
-              detail={formatDate(note.updatedAt, 'dateTime', i18n.language)}
+              detail={formatDate(note.updatedAt, 'dateTime')}
               onPress={() => submitTodo(note.id)}
             />
           )}

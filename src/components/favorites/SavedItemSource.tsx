@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { SavedItem } from '../../domain/favorite/favorite';
+import { translateSourceNames } from '../../i18n/savedItemText';
 import { IconCircle } from '../common/IconCircle';
 import { ThemedText } from '../common/ThemedText';
 
@@ -10,7 +11,7 @@ const ATTACHMENT_ICONS = { image: 'image', file: 'document', voice: 'mic' } as c
 
 export function SavedItemSource({ item }: { item: SavedItem }): ReactNode {
   const { t } = useAppTranslation();
-  const { senderName, chatTitle } = item.source;
+  const { senderName, chatTitle } = translateSourceNames(item.source, t);
   return (
     <View style={styles.row}>
       <IconCircle icon={item.kind === 'file' ? ATTACHMENT_ICONS[item.attachmentKind] : 'chatbubble'} size={36} />

@@ -1,9 +1,11 @@
 // A searchable list of contacts with checkboxes.
+import { unionBy } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { filterProfiles } from '../../domain/account/contactLinks';
 import { useContactEntries } from '../../hooks/useContactEntries';
+import { useRefusedMembers } from '../../hooks/useRefusedMembers';
 import { CheckMark } from '../common/CheckMark';
 import { EmptyState } from '../common/EmptyState';
 import { PressableCard } from '../common/PressableCard';
@@ -22,7 +24,9 @@ interface ContactPickerProps {
 export function ContactPicker({ selectedIds, excludedIds = [], onChangeSelection }: ContactPickerProps): ReactNode {
   const { t } = useAppTranslation();
   const [query, setQuery] = useState('');
-  const candidates = useContactEntries().contact.filter(({ id }) => !excludedIds.includes(id));
+  // A refused member stays listed, so that the user can unpick them.
+  const profiles = unionBy(useRefusedMembers(selectedIds).profiles, useContactEntries().contact, ({ id }) => id);
+  const candidates = profiles.filter(({ id }) => !excludedIds.includes(id));
   if (candidates.length === 0) return <EmptyState icon="people-outline" text={t('groups.noCandidates')} />;
   return (
     <>

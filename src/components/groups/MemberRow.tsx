@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { PublicProfile } from '../../domain/account/user';
+import { MIN_GROUP_MEMBER_COUNT } from '../../domain/conversation/conversationLimits';
+import { useChat } from '../../hooks/useChat';
 import { useOverlays } from '../../hooks/useOverlays';
 import { GlassCard } from '../common/GlassCard';
 import { IconButton } from '../common/IconButton';
@@ -19,7 +21,8 @@ interface MemberRowProps {
 export function MemberRow({ conversationId, profile, isOwner, isRemovable }: MemberRowProps): ReactNode {
   const { t } = useAppTranslation();
   const { messaging, userId } = useAccountClient();
-  const { requestConfirmation } = useOverlays();
+  const { requestConfirmation, showToast } = useOverlays();
+  const isAtMinimum = (useChat(conversationId)?.memberCount ?? 0) <= MIN_GROUP_MEMBER_COUNT;
   const name = profile.displayName;
   const detail = [profile.id === userId && t('chats.you'), isOwner && t('groups.owner')].filter(Boolean).join(' · ');
   const confirmRemoval = (): void =>
@@ -39,7 +42,9 @@ export function MemberRow({ conversationId, profile, isOwner, isRemovable }: Mem
             iconSize={20}
             tone="destructive"
             label={t('groups.removeMember', { name })}
-            onPress={confirmRemoval}
+            onPress={
+              isAtMinimum ? () => showToast({ title: t('groups.errors.tooFew'), isError: true }) : confirmRemoval
+            }
           />
         )}
       </ProfileSummary>

@@ -2,13 +2,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
-import { useAccountClient } from '../../context/AccountContext';
+import { useNavigationStore } from '../../context/AccountContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFileSender } from '../../hooks/useFileSender';
 import { useMediaLibrary } from '../../hooks/useMediaLibrary';
 import { useOverlays } from '../../hooks/useOverlays';
+import { getErrorText } from '../../i18n/translator';
 import type { OutgoingFile } from '../../services/media/attachmentSender';
+import { getVisibleConversationId } from '../../stores/navigationStore';
 import type { NamedFile } from '../../types/media';
 import { LoadingState } from '../common/EmptyState';
 import { PressableCard } from '../common/PressableCard';
@@ -30,21 +33,22 @@ interface AttachmentChooserProps {
 
 export function AttachmentChooser({ conversationId, droppedFiles, onClose }: AttachmentChooserProps): ReactNode {
   const { t } = useAppTranslation();
-  const { messaging } = useAccountClient();
+  const sendFiles = useFileSender(conversationId);
+  const navigationStore = useNavigationStore();
   const { selectedFill } = usePalette();
-  const { openSheet, runWithErrorToast } = useOverlays();
+  const { openSheet, showToast, runWithErrorToast } = useOverlays();
   const { runAction, isPending } = useAsyncAction();
   const library = useMediaLibrary();
   if (!library || isPending) return <LoadingState />;
 
   const submitFiles = (files: OutgoingFile[]): Promise<void> =>
     runAction(async () => {
-      const replyToMessageId = messaging.takeReplyTarget(conversationId);
-      const refusals = await library.sendFiles(
-        conversationId,
-        files.map((file, index) => (index === 0 ? { ...file, replyToMessageId } : file)),
-      );
-      if (refusals.length === 0) return onClose();
+      const refusals = await sendFiles(library, files);
+      onClose();
+      if (refusals.length === 0) return;
+      // The sheet cannot open if the user has left the chat meanwhile.
+      if (getVisibleConversationId(navigationStore.getState()) !== conversationId)
+        return showToast({ title: t('media.refusalsTitle'), body: getErrorText(refusals[0]!.error, t), isError: true });
       openSheet({
         title: t('media.refusalsTitle'),
         renderContent: (closeSheet) => (

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useChat } from '../../hooks/useChat';
 import { formatByteSize } from '../../i18n/byteSizeText';
+import { getChatTitle } from '../../i18n/profileText';
 import type { ChatUsage } from '../../types/media';
 import { GlassCard } from '../common/GlassCard';
 import { IconCircle } from '../common/IconCircle';
@@ -31,10 +32,11 @@ function SizeLabel({ title, bytes }: { title: string; bytes: number }): ReactNod
 export function ChatStorageRow({ usage, onPress }: { usage: ChatUsage; onPress(title: string): void }): ReactNode {
   const { t } = useAppTranslation();
   const chat = useChat(usage.conversationId) ?? { id: usage.conversationId, title: t('chats.unknownUser'), peer: null };
+  const title = getChatTitle(chat, t);
   return (
-    <PressableCard testID="storage-chat-row" onPress={() => onPress(chat.title)} style={styles.row}>
+    <PressableCard testID="storage-chat-row" onPress={() => onPress(title)} style={styles.row}>
       <ProfileAvatar profile={getChatAvatarSubject(chat)} size={AVATAR_SIZE} />
-      <SizeLabel title={chat.title} bytes={usage.bytes} />
+      <SizeLabel title={title} bytes={usage.bytes} />
       <ThemedIcon name="chevron-forward" size={16} />
     </PressableCard>
   );

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFileSender } from '../../hooks/useFileSender';
 import { getErrorText } from '../../i18n/translator';
 import type { RefusedFile } from '../../services/media/attachmentSender';
 import type { MediaLibrary } from '../../services/media/mediaLibrary';
@@ -28,11 +29,12 @@ export function RefusedFileList({
 }: RefusedFileListProps): ReactNode {
   const { t } = useAppTranslation();
   const { runAction, isPending } = useAsyncAction();
+  const sendFiles = useFileSender(conversationId);
   const [refusals, setRefusals] = useState(initialRefusals);
   useEffect(() => () => void library.releaseFiles(initialRefusals.map(({ file }) => file)), [library, initialRefusals]);
 
   async function sendAsFile(refusal: RefusedFile): Promise<void> {
-    const newRefusals = await library.sendFiles(conversationId, [{ ...refusal.file, kind: 'file' }]);
+    const newRefusals = await sendFiles(library, [{ ...refusal.file, kind: 'file' }]);
     const remainingRefusals = refusals.flatMap((entry) => (entry === refusal ? newRefusals : entry));
     if (remainingRefusals.length === 0) onClose();
     else setRefusals(remainingRefusals);

@@ -1,5 +1,5 @@
 // Stacks the window's layers, from the bottom: screens, sheet, call, menu, confirmation dialog, toast.
-import { useCallback, type PropsWithChildren, type ReactNode } from 'react';
+import { useCallback, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccountClient, useNavigationStore, useOverlayStore } from '../../context/AccountContext';
@@ -12,12 +12,27 @@ import { CoverableLayer } from './CoverableLayer';
 import { ModalSheet } from './ModalSheet';
 import { ToastCard } from './ToastCard';
 
+function useSubjectMessageWatch(kind: 'menu' | 'sheet'): void {
+  const store = useOverlayStore();
+  const { repository } = useAccountClient().messaging;
+  const message = useStore(store, (state) => state[kind]?.subjectMessage);
+  useEffect(() => {
+    // Only the user can remove a message that the server does not have yet.
+    if (!message?.serverAt) return;
+    return repository.subscribeToMessage(message.conversationId, message.id, (currentMessage) => {
+      if (currentMessage?.kind !== message.kind) store.setState({ [kind]: null });
+    });
+  }, [store, repository, kind, message]);
+}
+
 export function OverlayHost({ call, children }: PropsWithChildren<{ call?: ReactNode }>): ReactNode {
   const store = useOverlayStore();
   const state = useStore(store);
   const { sheet, menu, confirmation, toast } = state;
   const isCallFullScreen = useStore(useNavigationStore(), (navigation) => navigation.isCallFullScreen);
   const isRinging = useStore(useAccountClient().calls.store, (calls) => calls.call?.phase === 'incoming');
+  useSubjectMessageWatch('menu');
+  useSubjectMessageWatch('sheet');
   const closeToast = useCallback(() => store.setState({ toast: null }), [store]);
   return (
     <>

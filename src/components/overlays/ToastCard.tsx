@@ -1,6 +1,6 @@
 // A notice at the top of the window that closes by itself.
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { BOX_SHADOW, CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
@@ -26,6 +26,7 @@ export function ToastCard({ toast, onClose }: { toast: ToastRequest; onClose(): 
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.title);
+    if (toast.isPending) return;
     const timer = setTimeout(onClose, toast.isError ? ERROR_TOAST_DURATION_MS : TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast, onClose]);
@@ -37,7 +38,11 @@ export function ToastCard({ toast, onClose }: { toast: ToastRequest; onClose(): 
 
   const content = (
     <>
-      <IconCircle icon={icon} size={40} isDestructive={isError} />
+      {toast.isPending ? (
+        <ActivityIndicator aria-hidden color={palette.text.accent} style={styles.spinner} />
+      ) : (
+        <IconCircle icon={icon} size={40} isDestructive={isError} />
+      )}
       <View style={styles.text}>
         <ThemedText variant="label">{title}</ThemedText>
         {body !== undefined && (
@@ -101,5 +106,6 @@ const styles = StyleSheet.create({
     padding: 8,
     borderRadius: CORNER_RADIUS.dialog,
   },
+  spinner: { width: 40, height: 40 },
   text: { flex: 1 },
 });

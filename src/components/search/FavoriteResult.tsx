@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { Favorite } from '../../domain/favorite/favorite';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { translateSourceNames } from '../../i18n/savedItemText';
 import { getFavoriteSearchText } from '../../services/search/searchEntries';
 import { formatFileName } from '../../utils/fileNames';
 import { IconCircle } from '../common/IconCircle';
@@ -23,7 +24,7 @@ export function FavoriteResult({ favorite, foldedQuery, isSelected }: FavoriteRe
   const searchText = getFavoriteSearchText(favorite);
 
   function renderTitle(): ReactNode {
-    if (favorite.kind !== 'note') return favorite.source.senderName;
+    if (favorite.kind !== 'note') return translateSourceNames(favorite.source, t).senderName;
     return favorite.title.trim() ? (
       <HighlightedText text={favorite.title} foldedQuery={foldedQuery} />
     ) : (

@@ -1,9 +1,8 @@
 // The card of a message or a favorite among search results.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAccountClient } from '../../context/AccountContext';
-import { useAppTranslation } from '../../context/TranslationContext';
-import { formatListTime } from '../../utils/dateFormat';
+import { useDateFormat } from '../../context/DateFormatContext';
+import { usePalette } from '../../context/PaletteContext';
 import { PressableCard } from '../common/PressableCard';
 import { RowFrame } from '../common/RowList';
 import { ThemedText } from '../common/ThemedText';
@@ -18,11 +17,15 @@ interface ResultCardProps {
 }
 
 export function ResultCard({ leading, title, timeMs, children, ...props }: ResultCardProps): ReactNode {
-  const { language } = useAppTranslation().i18n;
-  const { clock } = useAccountClient();
+  const { formatListTime } = useDateFormat();
+  const { accent } = usePalette().text;
   return (
     <RowFrame>
-      <PressableCard {...props} testID="search-result" style={styles.card}>
+      <PressableCard
+        {...props}
+        testID="search-result"
+        style={[styles.card, props.isSelected && { boxShadow: `0px 0px 0px 2px ${accent}` }]}
+      >
         {leading}
         <View style={styles.fill}>
           <View style={styles.heading}>
@@ -30,7 +33,7 @@ export function ResultCard({ leading, title, timeMs, children, ...props }: Resul
               {title}
             </ThemedText>
             <ThemedText variant="caption" tone="secondary">
-              {formatListTime(timeMs, clock.getServerTime(), language)}
+              {formatListTime(timeMs)}
             </ThemedText>
           </View>
           <ThemedText variant="help" tone="secondary" numberOfLines={3}>

@@ -3,12 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, PRIMARY_GRADIENT } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
+import { useDateFormat } from '../../context/DateFormatContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { Device } from '../../domain/account/user';
 import { useOverlays } from '../../hooks/useOverlays';
 import { revokeDevice } from '../../services/account/deviceList';
-import { formatDate } from '../../utils/dateFormat';
 import { GlassCard } from '../common/GlassCard';
 import { GradientView } from '../common/GradientView';
 import { IconButton } from '../common/IconButton';
@@ -16,7 +16,8 @@ import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
 
 export function DeviceCard({ device }: { device: Device }): ReactNode {
-  const { t, i18n } = useAppTranslation();
+  const { t } = useAppTranslation();
+  const { formatDate } = useDateFormat();
   const client = useAccountClient();
   const { selectedFill } = usePalette();
   const { requestConfirmation } = useOverlays();
@@ -60,7 +61,7 @@ export function DeviceCard({ device }: { device: Device }): ReactNode {
         </View>
         <ThemedText variant="detail">{t(`settings.devices.platforms.${device.platform}`)}</ThemedText>
         <ThemedText variant="detail" tone="secondary">
-          {t('settings.devices.lastSeen', { time: formatDate(device.lastSeenAt, 'dateTime', i18n.language) })}
+          {t('settings.devices.lastSeen', { time: formatDate(device.lastSeenAt, 'dateTime') })}
         </ThemedText>
       </View>
       {!isCurrent && (

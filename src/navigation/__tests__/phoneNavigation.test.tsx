@@ -37,3 +37,17 @@ test('a link opens Contact Info above its chat, and the back action returns to t
   act(() => void addBackListener.mock.lastCall[1]());
   expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
 });
+
+test('an open chat shows Yesterday after midnight', async () => {
+  const server = createTestServer();
+  server.seedMessage(server.seedContact(BOB), BOB, { body: 'Good night' });
+  const { user } = await renderApp(server);
+  await user.press(await screen.findByTestId('chat-row'));
+  await screen.findByText('Today');
+  const clockSpies = [Date, performance].map((clock) => {
+    const readTime = clock.now.bind(clock);
+    return jest.spyOn(clock, 'now').mockImplementation(() => readTime() + 86_400_000);
+  });
+  expect(await screen.findByText('Yesterday')).toBeOnTheScreen();
+  clockSpies.forEach((spy) => spy.mockRestore());
+});

@@ -89,7 +89,7 @@ async function writeFavorites(zip: ZipWriter, favorites: Favorite[], t: TFunctio
     const name = allocateName(note.isConflictedCopy ? t('favorites.conflictedTitle', { title }) : title);
     await zip.addFile(`notes/${name}.md`, formatNote(note));
   }
-  const messages = favorites.filter((favorite) => favorite.kind !== 'note').map(toExportedSavedItem);
+  const messages = favorites.filter((favorite) => favorite.kind !== 'note').map((item) => toExportedSavedItem(item, t));
   if (messages.length === 0) return;
   await zip.addFile('saved-messages.txt', formatTranscript(messages, t));
   await zip.addFile('saved-messages.json', formatJson({ formatVersion: FORMAT_VERSION, messages }));

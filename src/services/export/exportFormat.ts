@@ -6,6 +6,7 @@ import { hasAttachment } from '../../domain/media/mediaItems';
 import type { Attachment, AttachmentKind, CallSummary, ContentOptions, Message } from '../../domain/message/message';
 import { getMessageTime, hasUserContent } from '../../domain/message/messageRules';
 import { describeMessage, getMemberName } from '../../i18n/messageText';
+import { translateSourceNames } from '../../i18n/savedItemText';
 
 export interface ExportedMessage extends Pick<Message, 'id' | 'kind' | 'state'>, ContentOptions {
   call?: CallSummary;
@@ -39,12 +40,12 @@ export function toExportedMessage(
   return { id, kind, state, sentAt, senderId, senderName, ...content, replyToMessageId, isForwarded, call };
 }
 
-export function toExportedSavedItem(item: SavedItem): ExportedMessage {
-  const { senderName, chatTitle, sentAt } = item.source;
+export function toExportedSavedItem(item: SavedItem, t: TFunction): ExportedMessage {
+  const { senderName, chatTitle } = translateSourceNames(item.source, t);
   const fields = {
     id: item.sourceMessageId,
     state: 'sent' as const,
-    sentAt: new Date(sentAt).toISOString(),
+    sentAt: new Date(item.source.sentAt).toISOString(),
     senderName,
     chatTitle,
   };
