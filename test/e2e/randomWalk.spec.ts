@@ -61,8 +61,10 @@ const STEPS = {
     await page.keyboard.press(`ControlOrMeta+${(choice % 4) + 1}`);
   },
   async openChat(walk, choice) {
-    if (await showList(walk, 'Chats', choice))
-      await getChatRow(walk.page, '').getByText(pickItem(walk.chats, choice).title, { exact: true }).click();
+    const { id, title } = pickItem(walk.chats, choice);
+    if (!(await showList(walk, 'Chats', choice))) return;
+    await getChatRow(walk.page, '').getByText(title, { exact: true }).click();
+    await expect(walk.page).toHaveURL(`/chats/${id}`);
   },
   async openContact(walk, choice) {
     const row = walk.page.getByTestId(/(contact|group)-row/).filter({ hasText: pickItem(walk.chats, choice).title });

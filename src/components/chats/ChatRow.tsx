@@ -6,8 +6,7 @@ import { useDateFormat } from '../../context/DateFormatContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { Chat } from '../../domain/conversation/conversation';
 import { hasUserContent, toPreviewMessage } from '../../domain/message/messageRules';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useChatPreloading } from '../../hooks/useChatPreloading';
+import { useChatOpener } from '../../hooks/useChatOpener';
 import { describeMessage, getMemberName } from '../../i18n/messageText';
 import { getChatTitle } from '../../i18n/profileText';
 import type { MenuItem } from '../../types/overlays';
@@ -36,8 +35,7 @@ export const ChatRow = memo(function ChatRow({
   const { t } = useAppTranslation();
   const { formatListTime } = useDateFormat();
   const { userId } = useAccountClient();
-  const { openDetail } = useAppNavigation();
-  const preloadingProps = useChatPreloading(chat.id);
+  const openerProps = useChatOpener(chat.id);
   const { lastMessage, profiles } = chat;
   const showsDraft = chat.draftText !== '' && chat.unreadCount === 0;
 
@@ -61,10 +59,9 @@ export const ChatRow = memo(function ChatRow({
         {(triggerProps, isButtonShown) => (
           <PressableCard
             {...triggerProps}
-            {...preloadingProps}
+            {...openerProps}
             testID="chat-row"
             isSelected={isSelected}
-            onPress={() => openDetail('Conversation', { conversationId: chat.id })}
             style={styles.row}
           >
             <ProfileAvatar profile={getChatAvatarSubject(chat)} size={50} />

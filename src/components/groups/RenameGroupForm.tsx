@@ -5,6 +5,7 @@ import { useAppTranslation } from '../../context/TranslationContext';
 import { groupTitleSchema } from '../../domain/common/inputSchemas';
 import type { Chat } from '../../domain/conversation/conversation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useUnsavedWork } from '../../hooks/useUnsavedWork';
 import { ActionButton } from '../common/ActionButton';
 import { ErrorText } from '../common/ErrorText';
 import { ScrollColumn } from '../common/ScrollColumn';
@@ -15,6 +16,7 @@ export function RenameGroupForm({ chat, onSaved }: { chat: Chat; onSaved(): void
   const { messaging } = useAccountClient();
   const [input, setInput] = useState(chat.title);
   const { runAction, isPending, errorText } = useAsyncAction();
+  useUnsavedWork(input !== chat.title);
 
   function submitTitle(): void {
     const title = groupTitleSchema.safeParse(input).data;

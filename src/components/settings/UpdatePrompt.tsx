@@ -2,7 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { useAccountClient } from '../../context/AccountContext';
+import { useAccountClient, useNavigationStore } from '../../context/AccountContext';
 import { useAppServices } from '../../context/AppContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { ActionButton } from '../common/ActionButton';
@@ -13,11 +13,12 @@ export function UpdatePrompt(): ReactNode {
   const { t } = useAppTranslation();
   const { calls, storage } = useAccountClient();
   const { activateUpdate } = useStore(useAppServices().appShell);
-  // A restart would end the call, or lose the changes that could not be stored.
+  // A restart would end the call, or lose unsaved work or changes that could not be stored.
   const hasCall = useStore(calls.store, ({ call }) => call !== null);
+  const hasUnsavedWork = useStore(useNavigationStore(), ({ unsavedWork }) => unsavedWork.length > 0);
   const { isWriteFailing } = useStore(storage.status);
   const [isDismissed, setIsDismissed] = useState(false);
-  if (!activateUpdate || hasCall || isWriteFailing || isDismissed) return null;
+  if (!activateUpdate || hasCall || hasUnsavedWork || isWriteFailing || isDismissed) return null;
   return (
     <View style={{ paddingTop: 8 }}>
       <InlineBanner icon="sparkles-outline" text={t('settings.update.ready')}>
