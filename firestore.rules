@@ -45,6 +45,10 @@ service cloud.firestore {
       return isString(value, maxSize) && value.trim().size() > 0;
     }
 
+    function hasVisibleCharacter(value) {
+      return !value.matches('[\\pZ\\p{Cc}\\p{Cf}\\x{34f}\\x{115f}\\x{1160}\\x{2800}\\x{3164}\\x{fe00}-\\x{fe0f}\\x{ffa0}]*');
+    }
+
     function isIntegerInRange(value, min, max) {
       return value is int && value >= min && value <= max;
     }
@@ -80,6 +84,7 @@ service cloud.firestore {
     match /users/{userId} {
       function isValidProfile(user) {
         return isNonBlankString(user.displayName, 640)
+          && (user.displayName == resource.data.displayName || hasVisibleCharacter(user.displayName))
           && (user.avatarKey == null || user.avatarKey.matches(userId + '/[0-9a-f-]{36}'))
           && user.language in [null, 'en', 'es', 'hi', 'id', 'it', 'ja', 'pt', 'th', 'zh-Hans', 'zh-Hant'];
       }

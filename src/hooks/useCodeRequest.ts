@@ -13,7 +13,7 @@ export interface CodeRequestControls {
 
 /** `undefined` until the stored request has loaded. */
 export function useCodeRequest(purpose: CodePurpose): CodeRequestControls | undefined {
-  const { adapters } = useAppServices();
+  const { adapters, session } = useAppServices();
   const { i18n } = useAppTranslation();
   const [request, setRequest] = useState<CodeRequest>();
   useEffect(() => void readCodeRequest(adapters, purpose).then(setRequest), [adapters, purpose]);
@@ -26,8 +26,10 @@ export function useCodeRequest(purpose: CodePurpose): CodeRequestControls | unde
   return (
     request && {
       request,
-      requestCode: async (email) =>
-        replaceRequest(await sendCodeRequest(adapters, { ...request, email }, i18n.language)),
+      async requestCode(email) {
+        await session.waitForSignOut();
+        await replaceRequest(await sendCodeRequest(adapters, { ...request, email }, i18n.language));
+      },
       discardCode: () => replaceRequest({ ...request, sentCode: null }),
     }
   );

@@ -2,6 +2,7 @@
 // browser's on desktop, and expo-file-system's File on phones.
 import type { StoreApi } from 'zustand/vanilla';
 import type { Attachment, AttachmentKind } from '../domain/message/message';
+import type { ImageHeader } from '../utils/imageHeader';
 
 export type MediaKind = AttachmentKind | 'avatar';
 export type ProgressListener = (transferredBytes: number) => void;
@@ -112,7 +113,8 @@ export type FileState =
   | { status: 'missing' | 'cleared' }
   | { status: 'downloading'; percent: number }
   | { status: 'failed'; error: unknown }
-  | { status: 'stored'; uri: string };
+  /** `imageHeader` is set for an image or avatar within the pixel limit. No other received file may be decoded. */
+  | { status: 'stored'; uri: string; imageHeader?: ImageHeader };
 
 /** The one voice message that is playing or paused. */
 export interface VoicePlaybackState {

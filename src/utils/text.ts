@@ -13,8 +13,8 @@ export type TextValidity = 'valid' | 'blank' | 'tooLong';
 const MAX_CLUSTER_LENGTH = 32;
 /** Tibetan stacks and flag tags, the longest real runs, have fewer than 10 marks and format characters. */
 const EXCESS_MARKS_PATTERN = /([\p{M}\p{Cf}]{10})[\p{M}\p{Cf}]+/gu;
-/** Controls, spaces, default-ignorable characters and the blank Braille pattern. firestore.rules mirrors it. */
-const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
+/** Not a space, control, format or ignorable character, or the blank Braille pattern. firestore.rules has a subset. */
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 /** Also drops the invisible characters that come with text copied from a page. */
 export function normalizeIdentifier(input: string): string {

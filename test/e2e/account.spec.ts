@@ -120,4 +120,5 @@ test('a user exports their data and deletes the account; a contact keeps the cha
 
   await setOnline(secondPage, true);
   await expect(getTextbox(secondPage, 'E-mail address')).toBeVisible();
+  await expect(secondPage.getByText('Your account was deleted')).toBeVisible();
 });

@@ -57,6 +57,7 @@ test('a device that is signed out remotely wipes itself on its next connection @
 
   await setOnline(lostPage, true);
   await expect(getTextbox(lostPage, 'E-mail address')).toBeVisible();
+  await expect(lostPage.getByText('This device was signed out from another of your devices')).toBeVisible();
   expect(await listStoredKeys(lostPage, 'tern')).toEqual([]);
 });
 

@@ -1,7 +1,7 @@
 import { createContactPair, seedMessage } from '../support/accounts';
 import { buildNote, seedFavorite } from '../../dev/seed/favoriteRecords';
 import { buildImageAttachment } from '../support/attachmentFixture';
-import { getChatRow, getMessageRow, getTextbox, openTab } from '../support/browser';
+import { getChatRow, getMessageRow, getTextbox, openTab, sendText } from '../support/browser';
 import { expect, test } from './fixtures';
 
 const STACKED_MARKS = `ก${'\u0e47'.repeat(15_999)}`;
@@ -40,6 +40,8 @@ test('a received text or file name cannot freeze, reorder or mislead', async ({ 
   expect(mark.left).toBeGreaterThan(word.left);
   await expect(getMessageRow(page, 'ก').last()).toBeVisible();
   await expect(page.locator('body')).not.toContainText(/\u0e47{11}/);
+  await sendText(page, '    alpha\n    beta');
+  expect(await getMessageRow(page, 'alpha').getByText('alpha').textContent()).toBe('    alpha\n    beta');
   await getTextbox(page, 'Search').fill('invoice');
   await expectExtension(page.getByTestId('search-result'));
 

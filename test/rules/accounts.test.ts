@@ -52,6 +52,7 @@ test.each([
   ['handle', USER, { handle: 'admin', serverUpdatedAt }],
   ['role', USER, { role: 'admin', serverUpdatedAt }],
   ['a blank displayName', USER, { displayName: ' ', serverUpdatedAt }],
+  ['an invisible displayName', USER, { displayName: '\u200b\u3164', serverUpdatedAt }],
   ['an oversized displayName', USER, { displayName: 'x'.repeat(641), serverUpdatedAt }],
   ['another user’s avatarKey', USER, { avatarKey: `${USER_IDS.member}/${USER_IDS.member}`, serverUpdatedAt }],
   ['an unknown language', USER, { language: 'xx', serverUpdatedAt }],

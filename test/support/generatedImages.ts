@@ -25,6 +25,16 @@ export function generatePng({ width = 40, height = 30, extraChunks = [] } = {}) 
   );
 }
 
+/** A black square at one bit per pixel: 24 kB for a side of 14,000. */
+export function generateBlankPng(side: number) {
+  return joinParts(
+    '\x89PNG\r\n\x1a\n',
+    encodePngChunk('IHDR', joinParts(encodeUint32(side), encodeUint32(side), [1, 0, 0, 0, 0])),
+    encodePngChunk('IDAT', deflateSync(Buffer.alloc(side * (1 + Math.ceil(side / 8))))),
+    encodePngChunk('IEND', ''),
+  );
+}
+
 /** One pixel that alternates between red and blue. */
 export function generateAnimatedGif({ hasLocation = false } = {}) {
   const encodeFrame = (pixelCode) => [

@@ -40,7 +40,7 @@ export function DeletionForm({ children }: { children: ReactNode }): ReactNode {
         if (hasErrorReason(error, 'auth.errors.codeWrong')) setCode('');
         throw error;
       });
-      await session.signOut();
+      await session.completeAccountDeletion();
     });
 
   // Unlike at sign-in, the sixth digit does not submit: autofill must not delete an account.

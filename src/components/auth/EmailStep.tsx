@@ -7,6 +7,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { ActionButton } from '../common/ActionButton';
 import { BrandPanel } from '../common/BrandPanel';
 import { FormField } from '../common/FormField';
+import { SignOutNotice } from './SignOutNotice';
 
 export function EmailStep({
   initialEmail,
@@ -28,6 +29,7 @@ export function EmailStep({
 
   return (
     <BrandPanel title={t('auth.title')} helpText={t('auth.emailHelp')}>
+      <SignOutNotice />
       <FormField
         autoFocus
         label={t('auth.emailLabel')}

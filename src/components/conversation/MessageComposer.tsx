@@ -8,7 +8,7 @@ import { useAppTranslation } from '../../context/TranslationContext';
 import { MESSAGE_BODY_LIMIT } from '../../domain/message/messageLimits';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useRememberedCaret } from '../../hooks/useRememberedCaret';
-import { validateText } from '../../utils/text';
+import { trimKeepingIndent, validateText } from '../../utils/text';
 import { createLazyComponent } from '../common/createLazyComponent';
 import { IconButton } from '../common/IconButton';
 import { InlineBanner } from '../common/InlineBanner';
@@ -39,7 +39,7 @@ export const MessageComposer = memo(function MessageComposer({
   const { messaging } = useAccountClient();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState(() => messaging.drafts.getRecord(conversationId)?.text ?? '');
-  const validity = validateText(text.trim(), MESSAGE_BODY_LIMIT);
+  const validity = validateText(trimKeepingIndent(text), MESSAGE_BODY_LIMIT);
   const [isRecorderOpen, setIsRecorderOpen] = useState(false);
   const replyTargetId = useStore(messaging.drafts, ({ records }) => records.get(conversationId)?.replyToMessageId);
 

@@ -1,10 +1,12 @@
 // An image in a bubble, in Favorites or in the shared media grid. A tap downloads it or opens the viewer.
+// One that is not safe to decode is shown as a file.
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useStore } from 'zustand';
 import { MEDIA_FILLS } from '../../config/mediaTokens';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { formatFileName } from '../../utils/fileNames';
 import { IconButton } from '../common/IconButton';
 import { PressableSurface } from '../common/PressableSurface';
 import { ThemedIcon } from '../common/ThemedIcon';
@@ -13,6 +15,10 @@ import type { LoadedAttachmentProps } from './mediaProps';
 import { StoredImage } from './StoredImage';
 import { TransferProgress } from './TransferProgress';
 import { useAttachmentStatus } from './useAttachmentStatus';
+import { useExportHandler } from './useExportHandler';
+
+/** Fits the narrowest frame. */
+const FILE_NAME_WIDTH = 14;
 
 export function ImageAttachment(props: LoadedAttachmentProps): ReactNode {
   const { library, item, onLongPress } = props;
@@ -20,13 +26,20 @@ export function ImageAttachment(props: LoadedAttachmentProps): ReactNode {
   const { pushDetail } = useAppNavigation();
   const { isStored, transfer, detailText, downloadHint } = useAttachmentStatus(props);
   const uri = useStore(library.fileStates, () => library.getPreviewUri(item));
+  const isFile = useStore(library.fileStates, () => {
+    const state = library.getAttachmentState(item);
+    return state?.status === 'stored' && !state.imageHeader;
+  });
+  const hint = isFile ? t('common.save') : downloadHint;
+  const handleExport = useExportHandler(props);
   const [undecodableUri, setUndecodableUri] = useState<string | null>(null);
   useEffect(() => {
     if (isStored) void library.loadPreview(item);
   }, [library, item, isStored]);
 
-  function handlePress(): void {
-    if (isStored)
+  function handlePress(event: GestureResponderEvent): void {
+    if (isFile) handleExport(event);
+    else if (isStored)
       pushDetail('ImageViewer', {
         itemId: item.id,
         ...(item.conversationId && { conversationId: item.conversationId }),
@@ -37,7 +50,7 @@ export function ImageAttachment(props: LoadedAttachmentProps): ReactNode {
   return (
     <View style={[styles.frame, (!uri || uri === undecodableUri) && styles.placeholder]}>
       <PressableSurface
-        aria-label={downloadHint ? undefined : t('chats.kinds.image')}
+        aria-label={hint ? undefined : t('chats.kinds.image')}
         onPress={handlePress}
         onLongPress={onLongPress}
         style={styles.surface}
@@ -49,11 +62,20 @@ export function ImageAttachment(props: LoadedAttachmentProps): ReactNode {
         ) : (
           uri !== undefined && <StoredImage uri={uri} fit="cover" onError={() => setUndecodableUri(uri)} />
         )}
-        {downloadHint !== undefined && (
+        {hint !== undefined && (
           <>
-            <ThemedIcon name="arrow-down-circle-outline" size={30} tone="inverse" />
+            <ThemedIcon
+              name={isFile ? 'document-text-outline' : 'arrow-down-circle-outline'}
+              size={30}
+              tone="inverse"
+            />
+            {isFile && (
+              <ThemedText variant="caption" tone="inverse" style={styles.text}>
+                {formatFileName(item.attachment.fileName, FILE_NAME_WIDTH)}
+              </ThemedText>
+            )}
             <ThemedText variant={props.tileSide ? 'captionStrong' : 'label'} tone="inverse" style={styles.text}>
-              {downloadHint}
+              {hint}
             </ThemedText>
             <ThemedText variant="caption" tone="inverse" style={styles.text}>
               {detailText}

@@ -58,7 +58,7 @@ export function ViewerPage({ library, item, onClose }: LoadedAttachmentProps & {
         </ThemedText>
       )}
       <View testID="viewer-frame" style={styles.frame} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-        {state?.status === 'stored' ? (
+        {state?.status === 'stored' && state.imageHeader ? (
           frame && <FittedImage uri={state.uri} attachment={item.attachment} frame={frame} />
         ) : (
           <View style={styles.download}>

@@ -23,8 +23,6 @@ const codeRequestSchema = z.object({ email: emailSchema, language: z.string().ma
 
 export const requestSignInCodeContract = defineCallable<IssuedCode>()('requestCode', codeRequestSchema);
 
-export const requestCodeContract = defineCallable()('requestCode', codeRequestSchema);
-
 const signInRequestSchema = z.object({
   email: emailSchema,
   code: signInCodeSchema,

@@ -33,5 +33,6 @@ test('searches, shares an export, and deletes the account after a wrong code', a
   await user.paste(screen.getByLabelText('Code'), '123456');
   await pressButton('Delete my account');
   expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+  expect(screen.getByText(/^Your account was deleted/)).toBeOnTheScreen();
   expect(server.callables.deleteAccount).toHaveBeenLastCalledWith({ email: SESSION.email, code: '123456' });
 });

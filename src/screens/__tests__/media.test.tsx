@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeMediaAdapters, memoryObjects } from '../../../test/fakes/fakeMediaAdapters';
+import { generatePng } from '../../../test/support/generatedImages';
 import { BOB, createTestServer, renderApp } from '../../../test/support/renderApp';
 
 async function openChatWithImage() {
@@ -15,7 +16,7 @@ async function openChatWithImage() {
     width: 400,
     height: 300,
   };
-  memoryObjects.set(objectKey, new Blob([Buffer.alloc(attachment.bytes)]));
+  memoryObjects.set(objectKey, new Blob([Buffer.concat([generatePng({ width: 4, height: 3 })], attachment.bytes)]));
   server.seedMessage(server.seedContact(BOB), BOB, { kind: 'image', attachment });
   const adapters = createFakeMediaAdapters();
   adapters.mediaDevice.networkStatus.setState({ isOnWifi: false });

@@ -36,8 +36,10 @@ export async function readCodeRequest(adapters: Adapters, purpose: CodePurpose):
 }
 
 /** Never rejects: without the row, only a restart loses the code step. */
-export function writeCodeRequest({ keyValueStore }: Adapters, request: CodeRequest): Promise<void> {
-  return keyValueStore.writeEntries([[CODE_REQUEST_KEY, JSON.stringify(request)]]).catch(console.warn);
+export function writeCodeRequest({ keyValueStore, reportError }: Adapters, request: CodeRequest): Promise<void> {
+  return keyValueStore
+    .writeEntries([[CODE_REQUEST_KEY, JSON.stringify(request)]])
+    .catch((error: unknown) => reportError('writeCodeRequest', error));
 }
 
 export async function sendCodeRequest(

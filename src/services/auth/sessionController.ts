@@ -2,9 +2,8 @@
 import { withTimeout } from 'es-toolkit/promise';
 import { createStore } from 'zustand/vanilla';
 import {
-  requestCodeContract,
+  getSignOutReasonContract,
   revokeDeviceContract,
-  verifyCodeContract,
   type SignInResult,
 } from '../../domain/account/accountCallables';
 import type { DeviceSession } from '../../domain/account/user';
@@ -16,20 +15,27 @@ import { readStoredSession, removeStoredSession, wipeAccountData, writeStoredSes
 
 /** The request continues on the server, so this only bounds how long the credentials stay. */
 const REVOCATION_TIMEOUT_MS = 3_000;
+/** Allows for a cold start of the function. */
+const REASON_TIMEOUT_MS = 15_000;
+
+/** Why a session ended, unless the user chose Sign out on this device. */
+export type SignOutReason = 'revoked' | 'accountDeleted' | 'credentialsLost' | 'unknown';
 
 export type SessionState =
-  | { status: 'loading' | 'signedOut' | 'openElsewhere'; client?: undefined }
+  | { status: 'loading' | 'openElsewhere'; client?: undefined }
+  | { status: 'signedOut'; reason?: SignOutReason; client?: undefined }
   | { status: 'failed'; error: unknown; client?: undefined }
   | { status: 'signedIn'; client: AccountClient };
 
 export interface SessionController {
   store: ReadonlyStore<SessionState>;
-  requestCode(email: string, language: string): Promise<void>;
-  verifyCode(email: string, code: string): Promise<void>;
+  /** The sign-in screen shows before a sign-out has removed the credentials, which cancels every running request. */
+  waitForSignOut(): Promise<void>;
   completeSignIn(result: SignInResult): Promise<void>;
   /** Loads Firebase and starts the client's sync. The interface calls it after its first paint. */
   connectClient(): Promise<void>;
   signOut(): Promise<void>;
+  completeAccountDeletion(): Promise<void>;
 }
 
 export function createSessionController(adapters: Adapters): SessionController {
@@ -49,7 +55,7 @@ export function createSessionController(adapters: Adapters): SessionController {
   async function restoreSession(): Promise<void> {
     const session = await readStoredSession(adapters);
     // The rows stay for the same user's next sign-in.
-    if (session === 'unreadable') return replaceState({ status: 'signedOut' });
+    if (session === 'unreadable') return replaceState({ status: 'signedOut', reason: 'credentialsLost' });
     if (session && session !== 'ending')
       return replaceState({ status: 'signedIn', client: await createAccountClient(adapters, session) });
     await replaceState({ status: 'signedOut' });
@@ -63,16 +69,24 @@ export function createSessionController(adapters: Adapters): SessionController {
     await removeStoredSession(adapters);
   }
 
-  async function endSession({ deviceId }: DeviceSession, shouldRevoke: boolean): Promise<void> {
+  /** Needs the device's token, so it precedes `removeCredentials`. */
+  async function loadSignOutReason(): Promise<void> {
+    const reason = await withTimeout(() => backend.callFunction(getSignOutReasonContract, {}), REASON_TIMEOUT_MS);
+    await replaceState({ status: 'signedOut', reason });
+  }
+
+  async function endSession({ deviceId }: DeviceSession, reason?: SignOutReason): Promise<void> {
     if (store.getState().client?.deviceId !== deviceId) return;
     await replaceState({ status: 'loading' });
     const notificationsStopped = stopNotifications(adapters);
     await writeStoredSession(adapters, 'ending');
     await wipeAccountData(adapters, null);
-    await replaceState({ status: 'signedOut' });
+    await replaceState({ status: 'signedOut', reason });
+    if (reason === 'unknown')
+      await loadSignOutReason().catch((error: unknown) => adapters.reportError('getSignOutReason', error));
     // If the server does not answer, the device can still be revoked from another one.
     const revokeDevice = (): Promise<void> => backend.callFunction(revokeDeviceContract, { deviceId });
-    if (shouldRevoke)
+    if (!reason && adapters.deviceStatus.getState().isOnline)
       await withTimeout(revokeDevice, REVOCATION_TIMEOUT_MS).catch((error: unknown) =>
         adapters.reportError('revokeDevice', error),
       );
@@ -96,11 +110,7 @@ export function createSessionController(adapters: Adapters): SessionController {
   return {
     store,
     completeSignIn,
-    requestCode: (email, language) => backend.callFunction(requestCodeContract, { email, language }),
-    async verifyCode(email, code) {
-      const device = await adapters.describeDevice();
-      await completeSignIn(await backend.callFunction(verifyCodeContract, { email, code, device }));
-    },
+    waitForSignOut: () => runTransition(async () => undefined),
     async connectClient() {
       const { client } = store.getState();
       if (!client || connectedClients.has(client)) return;
@@ -109,18 +119,22 @@ export function createSessionController(adapters: Adapters): SessionController {
       if (client.signal.aborted) return;
       // Lost credentials are not a revocation: the outbox stays for the same user's next sign-in.
       if (authenticatedUserId !== client.userId) {
-        await replaceState({ status: 'signedOut' });
+        await replaceState({ status: 'signedOut', reason: 'credentialsLost' });
         return stopNotifications(adapters);
       }
       const unsubscribe = backend.subscribeToDocument(`deviceSessions/${client.deviceId}`, (deviceSession) => {
-        if (!deviceSession) void runTransition(() => endSession(client, false));
+        if (!deviceSession) void runTransition(() => endSession(client, 'unknown'));
       });
       client.addCleanup(unsubscribe);
       client.startSync();
     },
     async signOut() {
       const { client } = store.getState();
-      if (client) await runTransition(() => endSession(client, adapters.deviceStatus.getState().isOnline));
+      if (client) await runTransition(() => endSession(client));
+    },
+    async completeAccountDeletion() {
+      const { client } = store.getState();
+      if (client) await runTransition(() => endSession(client, 'accountDeleted'));
     },
   };
 }

@@ -15,7 +15,7 @@ import {
 } from 'firebase/firestore';
 import { httpsCallable, type FunctionsError } from 'firebase/functions';
 import type { FirebaseConnection } from '../../config/firebase';
-import { AppError, type ErrorReason } from '../../domain/common/errors';
+import { AppError } from '../../domain/common/errors';
 import type {
   Backend,
   CallableContract,
@@ -25,6 +25,7 @@ import type {
   Unsubscribe,
 } from '../../types/backend';
 import { decodeDocument } from '../../utils/timestamps';
+import { getCallableErrorReason } from './callableErrors';
 import { buildQuery, encodeValue } from './firestoreEncoding';
 
 const CALLABLE_TIMEOUT_MS = 30_000;
@@ -86,8 +87,8 @@ export function createFirebaseBackend({ app, auth, firestore, functions, probeUr
         const callable = httpsCallable<Request, Response>(functions, name, { timeout: CALLABLE_TIMEOUT_MS });
         return (await callable(request)).data;
       } catch (error) {
-        const { code, details, message } = error as FunctionsError;
-        const reason = (details as { reason?: ErrorReason } | undefined)?.reason ?? 'common.errors.unreachable';
+        const { code, message } = error as FunctionsError;
+        const reason = getCallableErrorReason(error as FunctionsError);
         throw new AppError(reason, `${name} failed with ${code}: ${message}`);
       }
     },

@@ -7,6 +7,7 @@ import type { Attachment, AttachmentKind, CallSummary, ContentOptions, Message }
 import { getMessageTime, hasUserContent } from '../../domain/message/messageRules';
 import { describeMessage, getMemberName } from '../../i18n/messageText';
 import { translateSourceNames } from '../../i18n/savedItemText';
+import { sanitizeFileName } from '../../utils/fileNames';
 
 export interface ExportedMessage extends Pick<Message, 'id' | 'kind' | 'state'>, ContentOptions {
   call?: CallSummary;
@@ -62,7 +63,9 @@ export function formatLocalTimestamp(date: Date): string {
 export function formatTranscript(messages: ExportedMessage[], t: TFunction): string {
   const lines = messages.map(({ kind, state, sentAt, senderName, chatTitle, text, attachment }) => {
     const author = kind === 'system' ? '' : `${senderName}${chatTitle ? ` (${chatTitle})` : ''}: `;
-    const content = attachment ? `<${t(`chats.kinds.${kind as AttachmentKind}`)}> ${attachment.fileName}` : text;
+    const content = attachment
+      ? `<${t(`chats.kinds.${kind as AttachmentKind}`)}> ${sanitizeFileName(attachment.fileName)}`
+      : text;
     const status = state === 'sending' || state === 'failed' ? ` <${t(`chats.states.${state}`)}>` : '';
     // The indent keeps a line of one message from reading as another message.
     const entry = `${author}${content}${status}`.replace(/\r\n|[\n\r\u2028\u2029]/g, '\n    ');

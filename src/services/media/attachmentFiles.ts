@@ -5,6 +5,7 @@ import { hasAttachment } from '../../domain/media/mediaItems';
 import type { RecordState } from '../../stores/recordStore';
 import type { ReadonlyStore } from '../../types/adapters';
 import type { FileExporter, FileState, MediaItem } from '../../types/media';
+import { sanitizeFileName } from '../../utils/fileNames';
 import type { Downloads } from './downloads';
 import { getAttachmentPath, getExportPath, getMediaClearedKey, getThumbnailPath } from './filePaths';
 import { createThumbnailImage, THUMBNAIL_SIDE } from './imageProcessing';
@@ -28,7 +29,9 @@ export interface AttachmentFiles {
 }
 
 /** Other formats may be transparent or animated, which a thumbnail would lose. */
-function needsThumbnail({ attachment: { mime, width = 0, height = 0 } }: MediaItem): boolean {
+function needsThumbnail(state: FileState | undefined): boolean {
+  if (state?.status !== 'stored' || !state.imageHeader) return false;
+  const { mime, width, height } = state.imageHeader;
   return mime === 'image/jpeg' && Math.max(width, height) > THUMBNAIL_SIDE;
 }
 
@@ -86,19 +89,20 @@ export function createAttachmentFiles(context: MediaContext, downloads: Download
     },
     getPreviewUri(item) {
       const original = getAttachmentState(item);
-      if (original?.status !== 'stored') return undefined;
-      const preview = needsThumbnail(item) ? files.getFileState(getThumbnailPath(item)) : original;
+      if (original?.status !== 'stored' || !original.imageHeader) return undefined;
+      const preview = needsThumbnail(original) ? files.getFileState(getThumbnailPath(item)) : original;
       return preview && (preview.status === 'stored' ? preview : original).uri;
     },
     async loadPreview(item) {
       const path = getThumbnailPath(item);
-      if (!needsThumbnail(item) || (await files.openFile(path))) return;
+      if (!needsThumbnail(getAttachmentState(item)) || (await files.openFile(path))) return;
       await runExclusively(() => storeThumbnail(item)).catch((error: unknown) =>
         files.setFileState(path, { status: 'failed', error }),
       );
     },
     async exportAttachment(item, exportFile) {
-      const { fileName, mime, objectKey } = item.attachment;
+      const { mime, objectKey } = item.attachment;
+      const fileName = sanitizeFileName(item.attachment.fileName);
       const content = await files.openFile(getAttachmentPath(item));
       if (!content) throw new AppError('media.errors.notFound', `objectKey ${objectKey} has no local file`);
       // The receiving app may read a copy after the share sheet closes, so each copy stays until the next export.

@@ -11,7 +11,11 @@ import { prepareImage } from './imageProcessing';
 import type { MediaContext } from './mediaContext';
 import { createPercentListener, superviseTransfer, toAppError } from './transfers';
 
-const IMAGE_ONLY_REASONS: ErrorReason[] = ['media.errors.imageTooLarge', 'media.errors.undecodable'];
+const IMAGE_ONLY_REASONS: ErrorReason[] = [
+  'media.errors.imageTooLarge',
+  'media.errors.tooManyPixels',
+  'media.errors.undecodable',
+];
 
 export interface OutgoingFile
   extends NamedFile, Pick<Attachment, 'durationMs' | 'waveform'>, Pick<MessageContent, 'replyToMessageId'> {

@@ -5,7 +5,7 @@ import type { Unsubscribe } from '../../types/backend';
 import { createBatchedTask } from '../../utils/scheduling';
 import type { Downloads } from './downloads';
 import { getAvatarPath } from './filePaths';
-import { createAvatarImage } from './imageProcessing';
+import { AVATAR_SIDE, createAvatarImage } from './imageProcessing';
 import type { MediaContext } from './mediaContext';
 import { toAppError } from './transfers';
 
@@ -27,7 +27,8 @@ export function createAvatars(context: MediaContext, downloads: Downloads): Avat
 
   function getAvatarUri(avatarKey: string): string | undefined {
     const state = files.getFileState(getAvatarPath(avatarKey));
-    return state?.status === 'stored' ? state.uri : undefined;
+    if (state?.status !== 'stored' || !state.imageHeader) return undefined;
+    return Math.max(state.imageHeader.width, state.imageHeader.height) <= AVATAR_SIDE ? state.uri : undefined;
   }
 
   async function loadAvatar(objectKey: string): Promise<void> {

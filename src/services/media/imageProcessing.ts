@@ -9,7 +9,7 @@ import { getExtension } from './filePaths';
 const ENCODING_QUALITY = 0.85;
 /** firestore.rules has the same cap. */
 const MAX_IMAGE_SIDE = 100_000;
-const AVATAR_SIDE = 512;
+export const AVATAR_SIDE = 512;
 export const THUMBNAIL_SIDE = 800;
 
 export interface PreparedImage extends StrippedImage, ImageSize {
@@ -74,6 +74,13 @@ export async function prepareImage(
   const format = isPhotoFormat(mime) ? 'jpeg' : 'webp';
   const converted = await transcodeImage(device, content, { format, maxSide: MAX_IMAGE_SIDE });
   return { ...converted, ...size, fileName: fileName.replace(/\.\w+$/, '') + getExtension(converted.mime) };
+}
+
+/** The header of a received image that is safe to decode. The type and size in its message are only the sender's claim. */
+export async function readDecodableHeader(content: Blob): Promise<ImageHeader | undefined> {
+  // The file can be removed while it is read.
+  const header = await readImageHeader(content).catch(() => null);
+  return header && !exceedsPixelLimit(header) ? header : undefined;
 }
 
 export function createAvatarImage(device: MediaDevice, content: Blob): Promise<StrippedImage> {

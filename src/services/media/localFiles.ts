@@ -7,6 +7,7 @@ import { isQuotaError } from '../../utils/storageErrors';
 import type { AccountCore } from '../account/accountCore';
 import { trackFileOperation } from './fileOperations';
 import type { DirectoryName } from './filePaths';
+import { readDecodableHeader } from './imageProcessing';
 
 export interface StoredFile {
   directory: DirectoryName;
@@ -54,9 +55,14 @@ export function createLocalFiles(core: AccountCore): LocalFiles {
   async function openFile(path: string): Promise<Blob | null> {
     const previousState = getFileState(path);
     const content = await fileStore.openFile(toStorePath(path));
+    const needsHeader = content && previousState?.status !== 'stored' && /^(images|avatars)\//.test(path);
+    const imageHeader = needsHeader ? await readDecodableHeader(content) : undefined;
     const isCurrent = getFileState(path) === previousState && !core.signal.aborted;
     if (isCurrent && Boolean(content) !== (previousState?.status === 'stored')) {
-      setFileStates([path], content ? { status: 'stored', uri: fileStore.createUri(content) } : { status: 'missing' });
+      setFileStates(
+        [path],
+        content ? { status: 'stored', uri: fileStore.createUri(content), imageHeader } : { status: 'missing' },
+      );
     }
     return content;
   }

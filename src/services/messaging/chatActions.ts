@@ -4,7 +4,7 @@ import type { Draft, LocalChatPrefs } from '../../domain/conversation/conversati
 import { updateGroupContract, type GroupChange } from '../../domain/conversation/groupCallables';
 import type { MessageContent, UnsentMessage } from '../../domain/message/message';
 import { MESSAGE_BODY_LIMIT } from '../../domain/message/messageLimits';
-import { validateText } from '../../utils/text';
+import { trimKeepingIndent, validateText } from '../../utils/text';
 import type { MessageDeletion } from './messageDeletion';
 import type { MessagingContext } from './messagingContext';
 
@@ -72,7 +72,7 @@ export function createChatActions(
   return {
     clearHistory,
     sendText(conversationId, text, options) {
-      const body = text.trim();
+      const body = trimKeepingIndent(text);
       const validity = validateText(body, MESSAGE_BODY_LIMIT);
       if (validity !== 'valid') {
         throw new AppError(
