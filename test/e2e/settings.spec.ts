@@ -58,7 +58,7 @@ test('a device that is signed out remotely wipes itself on its next connection @
   await setOnline(lostPage, true);
   await expect(getTextbox(lostPage, 'E-mail address')).toBeVisible();
   await expect(lostPage.getByText('This device was signed out from another of your devices')).toBeVisible();
-  expect(await listStoredKeys(lostPage, 'tern')).toEqual([]);
+  await expect.poll(() => listStoredKeys(lostPage, 'tern')).toEqual([]);
 });
 
 test('the appearance overrides the system and survives a reload, and the settings are accessible', async ({
