@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Dimensions, Linking } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { BOB, createTestServer, renderApp } from '../../../test/support/renderApp';
@@ -31,6 +31,7 @@ test('a link opens Contact Info above its chat, and the back action returns to t
   const url = `tern://chats/${server.seedContact(BOB)}/info`;
   const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderApp(server);
+  await waitFor(() => expect(Linking.getInitialURL).toHaveBeenCalled());
   await act(async () => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
   await screen.findByRole('button', { name: 'Block' });
 
@@ -41,13 +42,10 @@ test('a link opens Contact Info above its chat, and the back action returns to t
 test('an open chat shows Yesterday after midnight', async () => {
   const server = createTestServer();
   server.seedMessage(server.seedContact(BOB), BOB, { body: 'Good night' });
-  const { user } = await renderApp(server);
+  let elapsedMs = 0;
+  const { user } = await renderApp(server, { adapters: { getDeviceTime: () => Date.now() + elapsedMs } });
   await user.press(await screen.findByTestId('chat-row'));
   await screen.findByText('Today');
-  const clockSpies = [Date, performance].map((clock) => {
-    const readTime = clock.now.bind(clock);
-    return jest.spyOn(clock, 'now').mockImplementation(() => readTime() + 86_400_000);
-  });
+  elapsedMs = 86_400_000;
   expect(await screen.findByText('Yesterday')).toBeOnTheScreen();
-  clockSpies.forEach((spy) => spy.mockRestore());
 });
