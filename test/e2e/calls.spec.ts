@@ -1,6 +1,14 @@
 import AxeBuilder from '@axe-core/playwright';
 import { createContactPair } from '../support/accounts';
-import { getButton, getChatRow, getMessageRow, getTextbox, openDirectChat, sendText } from '../support/browser';
+import {
+  getButton,
+  getChatRow,
+  getMessageRow,
+  getTextbox,
+  openDirectChat,
+  sendText,
+  VIEWPORTS,
+} from '../support/browser';
 import { backdateCall, listCalls, listCallSignals, listCallSummaries } from '../support/calls';
 import { installWebRtcProbe, listMicrophoneStates, readInboundAudio } from '../support/webRtcProbe';
 import { expect, test } from './fixtures';
@@ -50,6 +58,9 @@ test('carries audio both ways through mute, minimize and an ICE restart', async 
     await Promise.all(pages.map((page) => expectPhase(page, 'Connected')));
     await Promise.all(pages.map(expectAudio));
     await expect(alicePage.getByRole('timer')).toHaveText(/^0:(?!00)\d\d$/);
+    await alicePage.setViewportSize({ width: 740, height: 340 });
+    await expect(alicePage.getByRole('timer')).toBeInViewport({ ratio: 1 });
+    await alicePage.setViewportSize(VIEWPORTS.desktop);
     expect(await alicePage.evaluate('microphoneTracks[0].getSettings().echoCancellation')).toBe(true);
   });
 

@@ -8,6 +8,7 @@ import {
   getMessageRow,
   getTextbox,
   openTab,
+  VIEWPORTS,
 } from '../support/browser';
 import { traverseHistory } from '../support/navigationActions';
 import { getNoteBody } from '../support/noteActions';
@@ -158,4 +159,20 @@ test('the keyboard searches, scrolls and moves through the list beside an open c
   await expect(getChatRow(page, 'Contact 1')).toBeInViewport({ ratio: 0.9 });
   await page.keyboard.press('ControlOrMeta+Shift+H');
   await expect(page.getByRole('dialog', { name: 'Call with Contact 1' })).toBeVisible();
+});
+
+test('search results can shrink while their list is being resized', async ({ openDevice }) => {
+  const { alice, bob, directId } = await createGroup();
+  for (const name of ['one', 'two', 'three', 'four', 'five']) await seedMessage(directId, bob, `ferry ${name}`);
+  const page = await openDevice(alice, { viewport: VIEWPORTS.phone });
+  await getChatRow(page, 'ferry five').waitFor();
+  await getTextbox(page, 'Search').fill('ferry');
+  await expect(page.getByTestId('search-result')).toHaveCount(5);
+  // Types between the resize and the timer that reports it to the list. The fixture fails a test on any page error.
+  await page.evaluate(`{
+    const root = document.getElementById('root');
+    root.style.width = '350px';
+    new ResizeObserver(() => document.execCommand('insertText', false, ' two')).observe(root);
+  }`);
+  await expect(page.getByTestId('search-result')).toHaveCount(1);
 });

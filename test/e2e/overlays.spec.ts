@@ -11,6 +11,7 @@ import {
   sendText,
   setOnline,
 } from '../support/browser';
+import { generatePng } from '../support/generatedImages';
 import { attachFiles } from '../support/mediaBrowser';
 import { dropFile, isMessageRead, ringDevice } from '../support/navigationActions';
 import { expect, test } from './fixtures';
@@ -147,4 +148,31 @@ test('the smallest group refuses Remove at once, and a left group shows no draft
   await getButton(page, 'Leave group').click();
   await getButton(page.getByRole('dialog'), 'Leave group').click();
   await expect(getChatRow(page, 'Hiking')).not.toContainText('Unsent');
+});
+
+test('the call card stays above the image viewer', async ({ openDevice }) => {
+  const { page, alice, bob } = await openChat(openDevice);
+  await attachFiles(page, 'Image', { name: 'pier.png', mimeType: 'image/png', buffer: generatePng() });
+  await page.getByTestId('message-row').locator('img').click();
+  await getButton(page, 'Zoom in').waitFor();
+  await ringDevice(page, bob, alice);
+  for (const name of ['Accept', 'Minimize', 'Hang up']) await getButton(page, name).click();
+  await expect(getButton(page, 'Return to call')).toHaveCount(0);
+  await expect(getButton(page, 'Zoom in')).toBeVisible();
+});
+
+test('with "Show notifications" off, a message raises no toast @serviceWorker', async ({ openDevice }) => {
+  const { page, bob, directId } = await openChat(openDevice, { permissions: ['notifications'] });
+  await expect(page).toHaveTitle('Tern');
+  await openTab(page, 'Me');
+  await getButton(page, 'Notifications').click();
+  const toggle = page.getByRole('switch', { name: 'Show notifications' });
+  await expect(toggle).toBeChecked();
+  await toggle.click();
+  await expect(toggle).not.toBeChecked();
+  await page.clock.install();
+  await seedMessage(directId, bob, 'Private');
+  await expect(page).toHaveTitle('(1) Tern');
+  await page.clock.runFor(1_000);
+  expect(await page.getByTestId('toast').count()).toBe(0);
 });

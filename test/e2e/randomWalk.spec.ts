@@ -190,6 +190,7 @@ test('a random walk keeps URL, screen and recipient in step, loses no text and r
     walk.texts.groupName = '';
     void beforeUnloadPrompt.accept();
   });
+  // Closes toasts, which can cover a row, except during a call.
   await page.addLocatorHandler(
     getButton(page.getByTestId('toast'), 'Close').and(page.locator('body:not(:has([aria-modal])) *')),
     (button) => button.evaluateAll(([element]) => element?.click()),
