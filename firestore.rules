@@ -124,6 +124,32 @@ service cloud.firestore {
       allow get: if request.auth.token.deviceId == deviceId;
     }
 
+    // A function adds a chat's new member to `memberIds` after it has compacted the deleted text away.
+    match /sharedNotes/{noteId} {
+      function getNote() {
+        return get(/databases/$(database)/documents/sharedNotes/$(noteId)).data;
+      }
+
+      function isNoteMember() {
+        return isMember(getNote().conversationId) && request.auth.uid in getNote().memberIds && !getNote().isPurged;
+      }
+
+      allow read: if hasDeviceSession() && request.auth.uid in resource.data.memberIds;
+
+      match /updates/{updateId} {
+        allow read: if isNoteMember();
+        allow create: if isUser(request.resource.data.authorId) && isUuid(updateId) && hasServerUpdatedAt()
+          && request.resource.data.keys().hasOnly(['authorId', 'clientId', 'update', 'serverUpdatedAt'])
+          && isSequence(request.resource.data.clientId)
+          && isString(request.resource.data.update, 400000)
+          && isNoteMember() && getNote().deletedAt == null && canDeliver(getNote().conversationId);
+      }
+
+      match /sharedNoteVersions/{versionId} {
+        allow read: if isNoteMember() && request.auth.uid in resource.data.memberIds;
+      }
+    }
+
     match /contactLinks/{linkId} {
       allow read: if hasDeviceSession() && request.auth.uid in resource.data.userIds;
     }
@@ -170,7 +196,8 @@ service cloud.firestore {
         function isValidMessage(message) {
           return message.keys().hasOnly([
               'conversationId', 'senderId', 'kind', 'state', 'createdAt', 'clientSequence', 'serverAt',
-              'serverUpdatedAt', 'replyToMessageId', 'isForwarded', message.kind == 'text' ? 'body' : 'attachment'
+              'serverUpdatedAt', 'replyToMessageId', 'isForwarded',
+              message.kind in ['text', 'sharedNote'] ? 'body' : 'attachment'
             ])
             && message.conversationId == conversationId
             && message.state == 'sent'
@@ -179,10 +206,12 @@ service cloud.firestore {
             && isSequence(message.clientSequence)
             && message.get('isForwarded', false) is bool
             && isDocumentId(message.get('replyToMessageId', messageId))
-            && message.kind in ['text', 'image', 'file', 'voice']
+            && message.kind in ['text', 'image', 'file', 'voice', 'sharedNote']
             && (message.kind == 'text'
               ? isNonBlankString(message.body, 16000)
-              : isAttachment(message.attachment, message.kind));
+              : message.kind == 'sharedNote'
+                ? isString(message.body, 1600)
+                : isAttachment(message.attachment, message.kind));
         }
 
         allow read: if hasDeviceSession()
@@ -205,7 +234,7 @@ service cloud.firestore {
           }
 
           function acceptsReactions(message) {
-            return message.state == 'sent' && message.kind in ['text', 'image', 'file', 'voice']
+            return message.state == 'sent' && message.kind in ['text', 'image', 'file', 'voice', 'sharedNote']
               && message.serverAt >= get(getMembershipPath(conversationId)).data.joinedAt;
           }
 

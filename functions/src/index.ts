@@ -10,3 +10,4 @@ export * from './media/mediaFunctions';
 export * from './messaging/messagingFunctions';
 export * from './profiles/profileFunctions';
 export * from './push/pushFunctions';
+export * from './sharedNotes/sharedNoteFunctions';

@@ -14,6 +14,7 @@ import notifications from './locales/en/notifications.json';
 import profile from './locales/en/profile.json';
 import search from './locales/en/search.json';
 import settings from './locales/en/settings.json';
+import sharedNotes from './locales/en/sharedNotes.json';
 
 export const english = {
   account,
@@ -31,4 +32,5 @@ export const english = {
   profile,
   search,
   settings,
+  sharedNotes,
 };

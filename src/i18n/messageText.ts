@@ -24,6 +24,8 @@ export function describeMessage(message: Message, profiles: Profiles, t: TFuncti
     case 'image':
     case 'voice':
       return t(`chats.kinds.${message.kind}`);
+    case 'sharedNote':
+      return message.body ? t('sharedNotes.preview', { title: message.body }) : t('sharedNotes.kind');
     case 'call':
       return t(`chats.callOutcomes.${message.call.outcome}`);
     case 'system': {

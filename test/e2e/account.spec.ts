@@ -23,7 +23,7 @@ test('search finds chats, messages and notes, loads older history and works offl
   openDevice,
 }) => {
   const { alice, bob, conversationId } = await createContactPair();
-  await seedMessage(conversationId, bob, '明日は渋谷で会議です');
+  await seedMessage(conversationId, bob, '明日は渋谷で会議です', { serverUpdatedAt: new Date(1) });
   await seedHistory(conversationId, alice, Array(HISTORY_PAGE_SIZE).fill('กินข้าว'));
   await seedFavorite(alice.id, buildNote({ title: 'Tokyo', bodyMarkdown: '- [ ] **Café** Miró' }));
   const [page, bobPage] = await Promise.all([openDevice(alice), openDevice(bob)]);

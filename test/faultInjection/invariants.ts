@@ -6,6 +6,7 @@ import { waitUntil } from '../support/waitUntil';
 import { repairStorage, restoreNetwork } from './operations';
 import type { Participant, Simulation } from './simulation';
 import { derivePastPeriods } from '../../src/domain/conversation/membershipPeriods';
+import { checkSharedNote } from './sharedNoteOperations';
 
 const CONVERGENCE_TIMEOUT_MS = 90_000;
 const waitForConvergence = (assertCondition) => waitUntil(assertCondition, CONVERGENCE_TIMEOUT_MS);
@@ -125,5 +126,6 @@ export async function checkInvariants(simulation: Simulation) {
       await checkReplica(simulation, participant, conversationId, serverMessages);
     }
     await checkNotes(simulation, participant);
+    await checkSharedNote(simulation, participant, waitForConvergence);
   }
 }

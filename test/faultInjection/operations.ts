@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { Timestamp } from 'firebase-admin/firestore';
 import { AppError } from '../../src/domain/common/errors';
 import type { Participant, Simulation } from './simulation';
+import { createSharedNoteOperations } from './sharedNoteOperations';
 
 interface Step extends Participant {
   simulation: Simulation;
@@ -111,6 +112,7 @@ const OPERATIONS: Record<string, [weight: number, applyStep: (step: Step) => unk
       trackPersistence(step);
     },
   ],
+  ...createSharedNoteOperations(trackPersistence),
   changeGroup: [
     6,
     ({ device, account, simulation: { owner, members, groupId }, selectItem, token }) => {

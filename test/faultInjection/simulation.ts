@@ -6,6 +6,7 @@ import { startDevice } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 import { addresses } from '../support/emulatorEnvironment';
 import { startNetworkProxy } from '../support/networkProxy';
+import { SHARED_NOTE_BODY } from './sharedNoteOperations';
 
 async function startFaultyDevice(account, conversationIds: string[]) {
   const faults = { clockSkewMs: 0, lostAcknowledgementCount: 0, stallsUploads: false };
@@ -48,7 +49,12 @@ export async function startSimulation() {
     const directIds = accounts.filter((peer) => peer !== account).map((peer) => getContactLinkId(account.id, peer.id));
     participants.push(await startFaultyDevice(account, [groupId, ...directIds]));
   }
+  const content = { title: 'Shared', bodyMarkdown: SHARED_NOTE_BODY, attachments: [] };
+  const noteId = await participants[0].device.client.sharedNotes.createNote(groupId, content);
+  for (const { device } of participants)
+    await waitUntil(() => expect(device.client.sharedNotes.getNote(noteId)).toMatchObject(content));
   return {
+    sharedNote: { id: noteId, edits: [] as { text: string; token: string; userId: string }[] },
     groupId,
     owner: alice,
     members: [bob, carol],

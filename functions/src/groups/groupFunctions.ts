@@ -6,6 +6,7 @@ import {
   restoreMembershipPeriodsContract,
 } from '../../../src/domain/conversation/historyCallables';
 import { createSessionCallable } from '../common/callable';
+import { deleteChatNotes } from '../sharedNotes/noteLifecycle';
 import { readPastPeriodMessages } from './formerMessages';
 import { applyGroupChange } from './groupDocuments';
 import { announceGroupRemoval, restorePeriods } from './membershipHistory';
@@ -28,6 +29,7 @@ export const onConversationDeleted = onDocumentDeleted(
   { document: 'conversations/{conversationId}', retry: true, timeoutSeconds: 540 },
   async ({ data, params }) => {
     await announceGroupRemoval(params.conversationId);
+    await deleteChatNotes(params.conversationId);
     await data?.ref.firestore.recursiveDelete(data.ref);
   },
 );

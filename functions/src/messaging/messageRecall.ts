@@ -9,6 +9,7 @@ import { canRecallMessage, getMessagesPath } from '../../../src/domain/message/m
 import { database, readDocument, SERVER_TIME } from '../common/database';
 import { announceRecall } from '../groups/membershipHistory';
 import { releaseObject } from '../media/objectReleases';
+import { withdrawSharedNote } from '../sharedNotes/noteLifecycle';
 
 const CONTENT_FIELDS = ['body', 'attachment', 'replyToMessageId', 'isForwarded', 'reactions'];
 
@@ -36,6 +37,8 @@ export async function applyRecall(userId: string, conversationId: string, messag
         `messageId ${messageId} has no content newer than ${RECALL_WINDOW_MS} ms`,
       );
     }
+    // First, and idempotent: once the card is recalled, a repeated request no longer reaches this line.
+    if (message.kind === 'sharedNote') await withdrawSharedNote(messageId, userId, conversation);
     await announceRecall(transaction, conversation, message.serverAt);
     if (hasAttachment(message)) releaseObject(transaction, message.attachment.objectKey);
     transaction.update(messageReference, { ...buildRecallFields(''), serverUpdatedAt: SERVER_TIME });

@@ -4,6 +4,7 @@ import { recallMessageContract } from '../../../src/domain/message/messageCallab
 import { createSessionCallable } from '../common/callable';
 import { sendMessagePush } from '../push/pushEvents';
 import { FAN_OUT_OPTIONS, vapidPrivateKey } from '../push/webPush';
+import { refreshChatNotes } from '../sharedNotes/noteLifecycle';
 import { refreshPreview } from './conversationPreview';
 import { applyRecall } from './messageRecall';
 import { aggregateReaction } from './reactionAggregate';
@@ -12,6 +13,8 @@ export const onMessageCreated = onDocumentCreated(
   { document: 'conversations/{conversationId}/messages/{messageId}', retry: true, ...FAN_OUT_OPTIONS },
   async ({ data, params }) => {
     if (data) await refreshPreview(params.conversationId, data.createTime);
+    // Every change of a group's members has a system message.
+    if (data?.get('kind') === 'system') await refreshChatNotes(params.conversationId);
     await sendMessagePush(params.conversationId, params.messageId);
   },
 );

@@ -56,6 +56,7 @@ export function MessageBubble({ message, deliveryState, onLongPress }: MessageBu
         return <AttachmentContent message={message} tone={tone} onLongPress={onLongPress} />;
       case 'call':
         return <CallRecordContent message={message} tone={tone} onLongPress={onLongPress} />;
+      case 'sharedNote':
       case 'system':
       case 'recalled':
       case 'unsupported':

@@ -1,10 +1,12 @@
 // Size rules of notes, and the conversion of a message to a saved item.
 import { exceedsLimit } from '../../utils/text';
-import type { Message, UserMessage } from '../message/message';
-import { getMessageTime, hasUserContent } from '../message/messageRules';
+import { hasAttachment } from '../media/mediaItems';
+import type { AttachedContent, Message, TextContent } from '../message/message';
+import { getMessageTime } from '../message/messageRules';
 import type { MessageSource, NoteContent, SavedItem } from './favorite';
 import { NOTE_BODY_LIMIT, NOTE_TITLE_LIMIT } from './favoriteLimits';
 
+type SavableMessage = Message & (TextContent | AttachedContent);
 export type SourceNames = Pick<MessageSource, 'chatTitle' | 'senderName'>;
 
 export function getNoteLimitError(content: NoteContent): `favorites.errors.${'title' | 'body'}TooLong` | null {
@@ -17,12 +19,17 @@ export function hasSameContent(left: NoteContent, right: NoteContent): boolean {
 }
 
 /** The object of an unsent attachment may never be uploaded. */
-export function canSaveMessage(message: Message): message is UserMessage {
-  return hasUserContent(message) && (message.kind === 'text' || message.state === 'sent');
+export function canSaveMessage(message: Message): message is SavableMessage {
+  return message.kind === 'text' || (hasAttachment(message) && message.state === 'sent');
 }
 
 /** The id is derived from the message, so every save of it on any device addresses one document. */
-export function toSavedItem(message: UserMessage, names: SourceNames, ownerId: string, updatedAt: number): SavedItem {
+export function toSavedItem(
+  message: SavableMessage,
+  names: SourceNames,
+  ownerId: string,
+  updatedAt: number,
+): SavedItem {
   const { id, conversationId } = message;
   const source = { ...names, conversationId, sentAt: Math.round(getMessageTime(message)) };
   const fields = { id: `${ownerId}_${id}`, sourceMessageId: id, source, updatedAt, deleted: false as const };

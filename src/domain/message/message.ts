@@ -54,8 +54,14 @@ export interface AttachedContent extends ContentOptions {
   attachment: Attachment;
 }
 
+/** The card of the shared note that has the message's id. `body` is the note's first title, or empty. */
+export interface SharedNoteCardContent extends ContentOptions {
+  kind: 'sharedNote';
+  body: string;
+}
+
 /** The part of a message that its author chooses. */
-export type MessageContent = TextContent | AttachedContent;
+export type MessageContent = TextContent | AttachedContent | SharedNoteCardContent;
 
 /** A function writes `reactions`, which is absent when there are none. */
 export type UserContent = MessageContent & { reactions?: ReactionsByUser };

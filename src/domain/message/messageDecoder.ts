@@ -40,6 +40,7 @@ const userContentSchema = z.object({
 const contentSchema: z.ZodType<UserContent | ServerContent> = z.discriminatedUnion('kind', [
   userContentSchema.extend({ kind: z.literal('text'), body: z.string() }),
   userContentSchema.extend({ kind: z.enum(ATTACHMENT_KINDS), attachment: attachmentSchema }),
+  userContentSchema.extend({ kind: z.literal('sharedNote'), body: z.string() }),
   z.object({
     kind: z.literal('call'),
     call: z.object({ outcome: z.enum(['ended', 'missed', 'declined', 'busy', 'failed']), durationSec: z.number() }),

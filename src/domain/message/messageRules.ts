@@ -1,7 +1,15 @@
 // Rules about messages that the app and the functions share.
 import { takeGraphemes } from '../../utils/text';
 import type { ReadMarker } from '../conversation/conversation';
-import type { Message, MessageContent, MessageOrderKey, ServerMessage, UserContent } from './message';
+import type {
+  AttachedContent,
+  Message,
+  MessageContent,
+  MessageOrderKey,
+  ServerMessage,
+  TextContent,
+  UserContent,
+} from './message';
 import { RECALL_WINDOW_MS } from './messageLimits';
 
 const PREVIEW_GRAPHEME_COUNT = 120;
@@ -51,6 +59,7 @@ const IS_USER_CONTENT: Record<Message['kind'], boolean> = {
   image: true,
   file: true,
   voice: true,
+  sharedNote: true,
   call: false,
   system: false,
   recalled: false,
@@ -62,7 +71,7 @@ export function hasUserContent<T extends Message>(message: T): message is T & Us
   return IS_USER_CONTENT[message.kind];
 }
 
-export function toForwardedContent(content: MessageContent): MessageContent {
+export function toForwardedContent(content: TextContent | AttachedContent): MessageContent {
   return content.kind === 'text'
     ? { kind: 'text', body: content.body, isForwarded: true }
     : { kind: content.kind, attachment: content.attachment, isForwarded: true };

@@ -6,6 +6,8 @@ import type { FavoriteDocument } from '../favorite/favorite';
 import { favoriteSchema } from '../favorite/favoriteSchema';
 import type { MessageReference } from '../message/message';
 import { isMarkerAhead } from '../message/messageRules';
+import type { SharedNote } from '../sharedNote/sharedNote';
+import { sharedNoteSchema } from '../sharedNote/sharedNoteSchemas';
 import {
   contactLinkSchema,
   conversationSchema,
@@ -67,6 +69,20 @@ export const SYNCED_COLLECTIONS = {
       const localMarker = { lastReadAt, lastReadSequence, lastReadMessageId };
       return isMarkerAhead(localMarker, remote) ? { ...remote, ...localMarker } : remote;
     },
+  }),
+  sharedNotes: declareCollection<SharedNote>({
+    name: 'sharedNotes',
+    getQuery: (userId) => ({ path: 'sharedNotes', filters: [['memberIds', 'array-contains', userId]] }),
+    getSchema: () => sharedNoteSchema,
+    getKey: getRecordId,
+    // A device learns of a withdrawal from the card's recall too, possibly before an older copy of the document.
+    mergeRecord: (remote, local) => (local.isPurged ? local : remote),
+    hasLargeRecords: true,
+    getReferenceQueries: (objectKey) =>
+      [{ path: 'sharedNotes' }, { path: 'sharedNoteVersions', isCollectionGroup: true }].map((source) => ({
+        ...source,
+        filters: [['objectKeys', 'array-contains', objectKey]],
+      })),
   }),
   conversationStates: declareUserCollection<ConversationState>('conversationStates', () => conversationStateSchema),
   hiddenMessages: declareUserCollection<MessageReference>('hiddenMessages', () => hiddenMessageSchema),

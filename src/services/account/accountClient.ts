@@ -7,6 +7,7 @@ import { createFavoriteService, type FavoriteService } from '../favorites/favori
 import { createMediaService, type MediaService } from '../media/mediaService';
 import { createMessagingService, type MessagingService } from '../messaging/messagingService';
 import { createNotificationService, type NotificationService } from '../push/notificationService';
+import { createSharedNoteService, type SharedNoteService } from '../sharedNotes/sharedNoteService';
 import type { AccountStorage } from '../storage/accountStorage';
 import { migrateFromFormat1 } from '../storage/format1Migration';
 import { startHeartbeat } from '../sync/heartbeat';
@@ -22,6 +23,7 @@ export interface AccountClient extends AccountCore {
   messaging: MessagingService;
   favorites: FavoriteService;
   media: MediaService;
+  sharedNotes: SharedNoteService;
   calls: CallService;
   notifications: NotificationService;
   /** Whether every synced collection has caught up with the server. */
@@ -45,9 +47,10 @@ export async function createAccountClient(adapters: Adapters, session: DeviceSes
   const messaging = createMessagingService(core, contacts);
   const favorites = createFavoriteService(core);
   const media = createMediaService(core, { profile, contacts, messaging, favorites });
+  const sharedNotes = createSharedNoteService(core, { contacts, messaging, favorites, media });
   const calls = createCallService(core, { contacts });
   const notifications = createNotificationService(core, { messaging, contacts, calls });
-  const services = { calls, messaging, profile, contacts, favorites, media, notifications };
+  const services = { calls, messaging, profile, contacts, favorites, media, sharedNotes, notifications };
   const serviceList: AccountService[] = Object.values(services);
   const tables = core.tables.flatMap(({ table, isLoadedOnDemand }) => (isLoadedOnDemand ? [] : table));
 

@@ -20,7 +20,7 @@ export type JobCategory = 'message' | 'note' | 'change';
 export interface JobHandler<Payload> {
   kind: string;
   /** Without a category, the job is not the user's work and is not counted. */
-  getCategory?(payload: Payload): JobCategory;
+  getCategory?(payload: Payload): JobCategory | undefined;
   /** Settled jobs stay until `removeJobs`. */
   retainsOutcome?: boolean;
   /** A job that is not ready blocks its ordering key. Enqueueing it again repeats the check. */

@@ -18,7 +18,7 @@ export interface OutboxEntry {
 }
 
 /** Ensures that the message's object exists in the media store. It runs again after a restart or Retry. */
-export type AttachmentUploader = (message: OutgoingMessage & AttachedContent, signal: AbortSignal) => Promise<void>;
+export type AttachmentUploader = (message: AttachedContent & { id: string }, signal: AbortSignal) => Promise<void>;
 
 export interface Outbox {
   jobs: JobStore<OutboxEntry>;

@@ -14,6 +14,7 @@ import notifications from './notifications.json';
 import profile from './profile.json';
 import search from './search.json';
 import settings from './settings.json';
+import sharedNotes from './sharedNotes.json';
 
 export default {
   account,
@@ -31,4 +32,5 @@ export default {
   profile,
   search,
   settings,
+  sharedNotes,
 };

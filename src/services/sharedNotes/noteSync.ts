@@ -1,0 +1,145 @@
+// Holds the sessions of the notes in use, and feeds them the server's updates: live while open, otherwise once.
+import { isEqual } from 'es-toolkit/predicate';
+import { toTimestampValue } from '../../domain/common/timestampValue';
+import { getUpdatesPath, type UpdateDocument } from '../../domain/sharedNote/sharedNote';
+import { updateDocumentSchema } from '../../domain/sharedNote/sharedNoteSchemas';
+import type { QuerySpec, RemoteDocument, Unsubscribe } from '../../types/backend';
+import { SYNC_OVERLAP_MS } from '../sync/checkpointedListener';
+import { openNoteSession, type NoteSession } from './noteSession';
+import type { SharedNoteContext } from './sharedNoteContext';
+
+/** Far above the count at which the server compacts. */
+const UPDATE_QUERY_LIMIT = 1_000;
+
+export interface NoteSync {
+  /** The session stays in memory until `releaseSession`. */
+  retainSession(noteId: string): { session: Promise<NoteSession>; releaseSession(): void };
+  withSession<T>(noteId: string, operation: (session: NoteSession) => T | Promise<T>): Promise<T>;
+  /** Brings the device's copy up to the note's revision. */
+  downloadChanges(noteId: string): Promise<void>;
+  subscribeToUpdates(noteId: string, session: NoteSession): Unsubscribe;
+}
+
+const decodeUpdates = (documents: RemoteDocument<object>[]): UpdateDocument[] =>
+  documents.flatMap(({ value }) => updateDocumentSchema.safeParse(value).data ?? []);
+
+function buildUpdateQuery(noteId: string, checkpoint: number): QuerySpec {
+  return {
+    path: getUpdatesPath(noteId),
+    filters: [['serverUpdatedAt', '>', toTimestampValue(Math.max(0, checkpoint - SYNC_OVERLAP_MS))]],
+    order: { fields: ['serverUpdatedAt'], direction: 'asc' },
+    limit: UPDATE_QUERY_LIMIT,
+  };
+}
+
+export function createNoteSync(
+  context: SharedNoteContext,
+  saveAsPrivateNote: (noteId: string) => Promise<void>,
+): NoteSync {
+  const { core, notes, jobs } = context;
+  const sessions = new Map<string, { session: Promise<NoteSession>; userCount: number }>();
+  const openIds: string[] = [];
+
+  const retainSession: NoteSync['retainSession'] = (noteId) => {
+    const entry = sessions.get(noteId) ?? { session: openNoteSession(context, noteId), userCount: 0 };
+    sessions.set(noteId, entry);
+    entry.userCount++;
+    return { session: entry.session, releaseSession: () => void (--entry.userCount === 0 && sessions.delete(noteId)) };
+  };
+
+  const withSession: NoteSync['withSession'] = (noteId, operation) => {
+    const { session, releaseSession } = retainSession(noteId);
+    return session.then(operation).finally(releaseSession);
+  };
+
+  function advanceCheckpoint({ store }: NoteSession, updateDocuments: UpdateDocument[], confirmedTime: number): void {
+    const checkpoint = Math.max(confirmedTime, ...updateDocuments.map(({ serverUpdatedAt }) => serverUpdatedAt));
+    if (checkpoint > store.progress.checkpoint) store.updateProgress({ checkpoint });
+  }
+
+  async function downloadIntoSession(noteId: string, session: NoteSession): Promise<void> {
+    const { store } = session;
+    const { revision, droppedClientIds, editedAt } = notes.getRecord(noteId)!;
+    const confirmedTime = core.clock.getConfirmedTime();
+    const needsRebuild =
+      store.isEmpty() || store.progress.isDiverged || !isEqual(droppedClientIds, store.progress.droppedClientIds);
+    const query = buildUpdateQuery(noteId, needsRebuild ? 0 : store.progress.checkpoint);
+    // An update that is acknowledged during the request is neither in its result nor in the queue afterwards.
+    const sentUpdates = new Map(jobs.listUnsentUpdates(noteId).map((update) => [update.id, update]));
+    const unsubscribe = jobs.updates.subscribe(() =>
+      jobs.listUnsentUpdates(noteId).forEach((update) => sentUpdates.set(update.id, update)),
+    );
+    const updateDocuments = decodeUpdates(await core.backend.getDocuments<object>(query).finally(unsubscribe));
+    const isOwnDrop = (clientId: number): boolean =>
+      store.progress.ownClientIds.includes(clientId) && !store.progress.droppedClientIds.includes(clientId);
+    if (droppedClientIds.some(isOwnDrop)) {
+      await saveAsPrivateNote(noteId);
+      sentUpdates.clear();
+    }
+    if (!context.getNote(noteId)) return;
+
+    const previousState = session.getState();
+    if (needsRebuild) {
+      store.updateProgress({ droppedClientIds, isDiverged: false, checkpoint: 0 });
+      session.rebuildReplica(updateDocuments, [...sentUpdates.values()]);
+    } else {
+      session.applyRemoteUpdates(updateDocuments);
+    }
+    advanceCheckpoint(session, updateDocuments, confirmedTime);
+    const { title, bodyMarkdown } = session.getState();
+    const hasChanged = title !== previousState.title || bodyMarkdown !== previousState.bodyMarkdown;
+    const isByOthers = updateDocuments.some(({ authorId }) => authorId !== core.userId);
+    const isUnseen = hasChanged && isByOthers && editedAt > core.signedInAt && !openIds.includes(noteId);
+    // A refusal during the request calls for another download, which rebuilds the replica.
+    context.updateCopy(noteId, {
+      revision: store.progress.isDiverged ? -1 : revision,
+      ...(isUnseen && { hasUnseenChanges: true }),
+    });
+  }
+
+  return {
+    retainSession,
+    withSession,
+    downloadChanges: (noteId) => withSession(noteId, (session) => downloadIntoSession(noteId, session)),
+    subscribeToUpdates(noteId, session) {
+      let listener: { buildCount: number; detachListener: Unsubscribe } | undefined;
+
+      function attachListener(): Unsubscribe {
+        const confirmedTime = core.clock.getConfirmedTime();
+        // A result from the SDK's cache can lack the updates that its documents depend on.
+        const receivedDocuments: UpdateDocument[] = [];
+        return core.backend.subscribeToQuery<object>(
+          buildUpdateQuery(noteId, session.store.progress.checkpoint),
+          (result) => {
+            receivedDocuments.push(...decodeUpdates(result.changedDocuments));
+            if (!result.isFromServer) return;
+            const updateDocuments = receivedDocuments.splice(0);
+            session.applyRemoteUpdates(updateDocuments);
+            advanceCheckpoint(session, updateDocuments, confirmedTime);
+          },
+        );
+      }
+
+      /** A rebuilt replica needs the documents that the listener had given the previous one. */
+      function reconcileListener(): void {
+        const { store, getBuildCount } = session;
+        const canListen = !store.isEmpty() && !store.progress.isDiverged && context.canDownload(noteId);
+        if (listener && (!canListen || listener.buildCount !== getBuildCount())) {
+          listener.detachListener();
+          listener = undefined;
+        }
+        if (canListen) listener ??= { buildCount: getBuildCount(), detachListener: attachListener() };
+        session.refreshAccess();
+      }
+
+      const unsubscribe = context.subscribeToChanges(reconcileListener);
+      openIds.push(noteId);
+      reconcileListener();
+      return () => {
+        openIds.splice(openIds.indexOf(noteId), 1);
+        unsubscribe();
+        listener?.detachListener();
+      };
+    },
+  };
+}
