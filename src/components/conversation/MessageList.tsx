@@ -123,7 +123,8 @@ export function MessageList({ conversationId, view, scrollMemory, isGroup }: Mes
           variant="opaque"
           icon="chevron-down"
           label={t('chats.jumpToNewest')}
-          onPress={scrollToNewest}
+          // FlashList can still repeat its scroll to `initialIndex`, so such a list is replaced instead of scrolled.
+          onPress={initialIndex < 0 ? scrollToNewest : () => view.jumpToAnchor({ kind: 'newest' })}
           style={styles.jumpButton}
         />
       )}
