@@ -7,6 +7,9 @@ import { repairStorage, restoreNetwork } from './operations';
 import type { Participant, Simulation } from './simulation';
 import { derivePastPeriods } from '../../src/domain/conversation/membershipPeriods';
 import { checkSharedNote } from './sharedNoteOperations';
+import { maxBy } from 'es-toolkit/array';
+import { refreshPreview } from '../../functions/src/messaging/conversationPreview';
+import { refreshChatNotes } from '../../functions/src/sharedNotes/noteLifecycle';
 
 const CONVERGENCE_TIMEOUT_MS = 90_000;
 const waitForConvergence = (assertCondition) => waitUntil(assertCondition, CONVERGENCE_TIMEOUT_MS);
@@ -106,6 +109,16 @@ async function checkNotes(simulation: Simulation, { account, device }: Participa
   expect({ lostEdits }).toEqual({ lostEdits: [] });
 }
 
+/** Production retries a trigger that fails, and the emulator does not. After one that succeeded, these change nothing. */
+async function repeatTriggers({ participants, groupId }: Simulation) {
+  for (const conversationId of new Set(participants.flatMap(({ conversationIds }) => conversationIds))) {
+    const { docs } = await database.collection(`conversations/${conversationId}/messages`).select().get();
+    const commitTime = maxBy(docs, ({ createTime }) => Number(createTime.valueOf()))?.createTime;
+    if (commitTime) await waitForConvergence(() => refreshPreview(conversationId, commitTime));
+  }
+  await waitForConvergence(() => refreshChatNotes(groupId));
+}
+
 export async function checkInvariants(simulation: Simulation) {
   const { participants } = simulation;
   for (const participant of participants) {
@@ -119,6 +132,7 @@ export async function checkInvariants(simulation: Simulation) {
       expect(device.client.jobs.countUnsyncedJobs()).toMatchObject({ note: 0, change: 0 });
     });
   }
+  await repeatTriggers(simulation);
   for (const participant of participants) {
     for (const conversationId of participant.conversationIds) {
       const serverMessages = await readServerMessages(conversationId);

@@ -5,6 +5,7 @@ import { readNoteContent } from '../../src/domain/sharedNote/noteDocument';
 import { mergeNoteUpdates } from '../../src/domain/sharedNote/noteMerge';
 import { getUpdatesPath } from '../../src/domain/sharedNote/sharedNote';
 import { decodeDocument } from '../../src/utils/timestamps';
+import { waitUntil } from '../support/waitUntil';
 
 export const SHARED_NOTE_BODY = Array.from({ length: 6 }, (_, index) => `- [ ] item${index}\n`).join('');
 
@@ -49,7 +50,8 @@ export const createSharedNoteOperations = (trackPersistence) => {
           return match ? [{ from: match.index, to: match.index + match[0].length, insert: '' }] : [];
         }),
     ],
-    compactSharedNote: [2, ({ simulation }) => refreshSharedNote(simulation.sharedNote.id, 1)],
+    // The emulator can fail a commit that it has applied.
+    compactSharedNote: [2, ({ simulation }) => waitUntil(() => refreshSharedNote(simulation.sharedNote.id, 1))],
   };
 };
 
