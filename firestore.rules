@@ -247,18 +247,48 @@ service cloud.firestore {
       }
     }
 
+    // Rules cannot loop, so a note's attachments are only counted. Nobody but its owner reads them.
+    function isNoteContent(note) {
+      return isString(note.title, 1600)
+        && isString(note.bodyMarkdown, 80000)
+        && note.get('attachments', []) is list
+        && note.get('attachments', []).size() == note.get('objectKeys', []).size()
+        && note.get('objectKeys', []).size() <= 100
+        && note.get('objectKeys', []).join('').matches('([0-9a-f-]{36}/[0-9a-f-]{36})*');
+    }
+
+    // An update is a resend after a lost acknowledgement.
+    match /users/{userId}/noteVersions/{versionId} {
+      allow read: if isUser(userId);
+      allow create, update: if isUser(userId) && isUuid(versionId) && isNoteContent(request.resource.data)
+        && request.resource.data.keys().hasOnly([
+          'noteId', 'title', 'bodyMarkdown', 'attachments', 'objectKeys', 'savedAt', 'expiresAt'
+        ])
+        && isUuid(request.resource.data.noteId)
+        && isIntegerInRange(request.resource.data.savedAt, 0, 8640000000000000)
+        && request.resource.data.expiresAt is timestamp;
+    }
+
     match /favorites/{favoriteId} {
-      function hasExactFields(favorite, contentFields) {
-        return favorite.keys().toSet() == contentFields.concat([
+      function hasFields(favorite, contentFields, optionalFields) {
+        return favorite.keys().removeAll(optionalFields.concat(['isPinned', 'purgeAt'])).toSet() == contentFields.concat([
           'ownerId', 'kind', 'deleted', 'updatedAt', 'serverUpdatedAt', 'writeId', 'baseWriteId', 'revision', 'writeLog'
         ]).toSet();
       }
 
+      function isValidConflict(conflict) {
+        return conflict.keys().hasOnly(['noteId', 'deviceId', 'base'])
+          && isUuid(conflict.noteId)
+          && isString(conflict.deviceId, 36)
+          && conflict.base.keys().hasOnly(['title', 'bodyMarkdown'])
+          && isNoteContent(conflict.base);
+      }
+
       function isValidNote(note) {
-        return hasExactFields(note, ['title', 'bodyMarkdown', 'isConflictedCopy'])
-          && isString(note.title, 1600)
-          && isString(note.bodyMarkdown, 80000)
-          && note.isConflictedCopy is bool;
+        return hasFields(note, ['title', 'bodyMarkdown', 'isConflictedCopy'], ['attachments', 'objectKeys', 'conflict'])
+          && isNoteContent(note)
+          && note.isConflictedCopy is bool
+          && (!('conflict' in note) || isValidConflict(note.conflict));
       }
 
       function isValidSavedItem(item) {
@@ -269,9 +299,9 @@ service cloud.firestore {
           && isString(item.source.senderName, 640)
           && isIntegerInRange(item.source.sentAt, 0, 8640000000000000)
           && (item.kind == 'message'
-            ? hasExactFields(item, ['sourceMessageId', 'source', 'bodyMarkdown'])
+            ? hasFields(item, ['sourceMessageId', 'source', 'bodyMarkdown'], [])
               && isNonBlankString(item.bodyMarkdown, 16000)
-            : hasExactFields(item, ['sourceMessageId', 'source', 'attachment', 'attachmentKind'])
+            : hasFields(item, ['sourceMessageId', 'source', 'attachment', 'attachmentKind'], [])
               && item.attachmentKind in ['image', 'file', 'voice']
               && isAttachment(item.attachment, item.attachmentKind));
       }
@@ -284,9 +314,12 @@ service cloud.firestore {
           && favorite.updatedAt is timestamp
           && isUuid(favorite.writeId)
           && favorite.writeLog is list && favorite.writeLog.size() <= 10 && favorite.writeLog.join('').size() <= 730
-          && (favorite.deleted
-            ? hasExactFields(favorite, [])
-            : (favorite.kind == 'note' ? isValidNote(favorite) : isValidSavedItem(favorite)));
+          && favorite.get('isPinned', false) is bool
+          && isSequence(favorite.get('purgeAt', 0))
+          // A deleted favorite keeps its content only with the time at which the server erases it.
+          && (favorite.deleted && hasFields(favorite, [], [])
+            || favorite.deleted == ('purgeAt' in favorite)
+              && (favorite.kind == 'note' ? isValidNote(favorite) : isValidSavedItem(favorite)));
       }
 
       function isValidWrite(baseWriteId, baseRevision) {

@@ -1,9 +1,9 @@
 // Jest projects: pure logic, components under both phone presets, and tests that need the emulators.
-const ESM_ONLY_PACKAGES = 'markdown-it-cjk-friendly|get-east-asian-width';
+const ESM_ONLY_PACKAGES = 'node-diff3';
 
 const nodeProject = {
   testEnvironment: 'node',
-  transform: { '\\.[jt]s$': '<rootDir>/test/support/esbuildTransform.js' },
+  transform: { '\\.m?[jt]s$': '<rootDir>/test/support/esbuildTransform.js' },
   transformIgnorePatterns: [`node_modules/(?!${ESM_ONLY_PACKAGES})`],
   modulePathIgnorePatterns: ['<rootDir>/dev/data'],
 };
@@ -16,6 +16,7 @@ const createPhoneProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/**/__tests__/*.test.tsx'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
+  transform: { '\\.mjs$': '<rootDir>/test/support/esbuildTransform.js' },
   transformIgnorePatterns: [
     `node_modules/(?!${UNCOMPILED_PACKAGES}|${ESM_ONLY_PACKAGES})`,
     'node_modules/@react-native/babel-preset',

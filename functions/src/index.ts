@@ -5,6 +5,7 @@ export * from './accountDeletion/accountDeletionFunctions';
 export * from './auth/authFunctions';
 export * from './calls/callFunctions';
 export * from './contacts/contactFunctions';
+export * from './favorites/favoriteFunctions';
 export * from './groups/groupFunctions';
 export * from './media/mediaFunctions';
 export * from './messaging/messagingFunctions';

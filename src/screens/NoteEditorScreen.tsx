@@ -7,25 +7,24 @@ import { IconButton } from '../components/common/IconButton';
 import { InlineBanner } from '../components/common/InlineBanner';
 import { ThemedText } from '../components/common/ThemedText';
 import { MissingFavorite } from '../components/favorites/FavoritesLoader';
-import { NoteEditor } from '../components/favorites/NoteEditor';
 import { NoteSaveStatus } from '../components/favorites/NoteSaveStatus';
 import { useSendToChat } from '../components/favorites/useSendToChat';
+import { NoteEditor } from '../components/noteEditor/NoteEditor';
+import { useNoteSource } from '../components/noteEditor/useNoteSource';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import { uuidSchema } from '../domain/common/inputSchemas';
 import { getNoteLimitError } from '../domain/favorite/favoriteRules';
 import { useConflictToast, useDeleteConfirmation, useFavorites } from '../hooks/useFavorites';
-import { createNoteDraft, type NoteDraftState } from '../services/favorites/noteDraft';
+import { createNoteDraft } from '../services/favorites/noteDraft';
 import type { ScreenProps } from '../types/routes';
-
-const selectLimitError = ({ content }: NoteDraftState) => getNoteLimitError(content);
 
 function OpenNote({ noteId, isStored }: { noteId: string; isStored: boolean }): ReactNode {
   const { t } = useAppTranslation();
   const { favorites } = useAccountClient();
   const [isNew] = useState(!isStored);
   const draft = useMemo(() => createNoteDraft(favorites, noteId), [favorites, noteId]);
-  const limitError = useStore(draft, selectLimitError);
+  const limitError = useNoteSource(draft, getNoteLimitError);
   const isConflictedCopy = useFavorites(({ getNote }) => getNote(noteId)?.isConflictedCopy);
   const requestDeletion = useDeleteConfirmation({ id: noteId, kind: 'note' }, true);
   const sendToChat = useSendToChat();
@@ -46,7 +45,7 @@ function OpenNote({ noteId, isStored }: { noteId: string; isStored: boolean }): 
         <IconButton
           icon="paper-plane-outline"
           label={t('messages.sendToChat')}
-          onPress={() => sendToChat({ ...draft.getState().content, kind: 'note' })}
+          onPress={() => sendToChat({ ...draft.getState(), kind: 'note' })}
         />
       }
     >
@@ -56,7 +55,7 @@ function OpenNote({ noteId, isStored }: { noteId: string; isStored: boolean }): 
           {isConflictedCopy && <InlineBanner icon="copy-outline" text={t('favorites.conflictedNotice')} />}
         </View>
       )}
-      <NoteEditor draft={draft} autoFocus={isNew} onDelete={requestDeletion} />
+      <NoteEditor source={draft} onSave={draft.flushAutosave} autoFocus={isNew} onDelete={requestDeletion} />
     </DetailScreenLayout>
   );
 }

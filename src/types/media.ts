@@ -58,6 +58,18 @@ export interface NamedFile {
   mime: string;
 }
 
+/** A file for a note or for Favorites. */
+export interface IncomingFile extends Omit<NamedFile, 'content'> {
+  content: Blob | Uint8Array<ArrayBuffer>;
+  /** An image that is too large or undecodable is kept as a file, with its metadata. */
+  acceptsOriginal?: boolean;
+}
+
+/** Uploads the user's own objects that are stored on this device. Repeating it transfers nothing. */
+export type AttachmentListUploader = (attachments: Attachment[], signal: AbortSignal) => Promise<void>;
+/** Lists attachments whose local files no cleanup or clearing action may remove. */
+export type AttachmentSource = () => Promise<Attachment[]>;
+
 export interface ImageSize {
   width: number;
   height: number;

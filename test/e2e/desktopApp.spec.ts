@@ -53,7 +53,7 @@ test('an update restarts the app and keeps a chat draft and an unsaved note @ser
   await getNoteBody(page).pressSequentially('Unsaved');
   await Promise.all([page.waitForEvent('load'), getButton(page, 'Update').click()]);
 
-  await expect(getNoteBody(page)).toHaveValue('Unsaved');
+  await expect(getNoteBody(page)).toHaveText('Unsaved');
   expect(await page.evaluate(() => navigator.serviceWorker.controller.scriptURL)).toContain('version=2');
   await openDirectChat(page, 'Bob Tanaka');
   await expect(getTextbox(page, 'Message')).toHaveValue('Half a thought');

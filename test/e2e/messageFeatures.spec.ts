@@ -218,7 +218,10 @@ test('messages become to-dos of a note, and the note is sent to a chat', async (
   await expect(getMessageRow(bobPage, '- [ ] Buy milk and eggs')).toBeVisible();
 
   await openFavorite(alicePage, 'Bring the tent');
-  await expect(getNoteBody(alicePage)).toHaveValue('- [ ] Bring the tent\n- [ ] Buy milk and eggs');
+  await expect(getNoteBody(alicePage).locator('[data-kind=todo]')).toContainText([
+    'Bring the tent',
+    'Buy milk and eggs',
+  ]);
   await getTextbox(alicePage, 'Title').fill('Camping');
   await getButton(alicePage, 'Send to chat').click();
   await sendToChats(alicePage, ['Bob Tanaka']);

@@ -87,7 +87,7 @@ test('each tab keeps its screen, and every way out of a recording asks first', a
   await expect(page).toHaveURL('/');
   await page.goForward();
   await openTab(page, 'Favorites');
-  await expect(getNoteBody(page)).toHaveValue('Boots');
+  await expect(getNoteBody(page)).toHaveText('Boots');
   await openTab(page, 'Chats');
   await expect(getTextbox(page, 'Message')).toBeVisible();
 });
@@ -108,10 +108,10 @@ test('a window keeps Tern across a reload, hands over all text, and cannot block
   await page.reload();
   await getNoteBody(page).pressSequentially('Every last word');
   await getButton(secondPage, 'Use here').click();
-  await expect(getNoteBody(secondPage)).toHaveValue('Every last word');
+  await expect(getNoteBody(secondPage)).toHaveText('Every last word');
 
   await getButton(page, 'Use here').click();
-  await expect(getNoteBody(page)).toHaveValue('Every last word');
+  await expect(getNoteBody(page)).toHaveText('Every last word');
   await getButton(secondPage, 'Use here').waitFor();
   await page.goto('about:blank');
   await expect(getNoteBody(secondPage)).toBeVisible();

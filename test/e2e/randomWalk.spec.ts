@@ -164,7 +164,10 @@ async function checkInvariants(walk) {
     expect(headings.at(-1), path).toContain(getExpectedHeading(walk));
     const showsChat = chat !== undefined && (path.endsWith(chat.id) || page.viewportSize().width >= 1_200);
     expect(field !== undefined, `A field at ${path}`).toBe(showsChat || /new-group|notes/.test(path));
-    if (field) expect(await field.locator.inputValue({ timeout: 1_000 })).toBe(walk.texts[field.key] ?? '');
+    if (field)
+      expect(
+        await field.locator.evaluate((element) => element.value ?? element.textContent, null, { timeout: 1_000 }),
+      ).toBe(walk.texts[field.key] ?? '');
     if (!showsChat) return;
     expect(await page.getByRole('button', { name: `${chat.title}, ` }).count()).toBe(1);
     chat.unseenMessageId = undefined;

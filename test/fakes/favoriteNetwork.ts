@@ -13,6 +13,7 @@ export function createFavoriteNetwork() {
   const server = createMemoryBackend(userId);
   const faults = { rejectsCommits: false };
   const devices = [];
+  const noteVersions = [];
 
   async function commitWrites(writes) {
     const isStale = ({ path, fields }) => (server.documents.get(path)?.writeId ?? null) !== fields.baseWriteId;
@@ -38,7 +39,10 @@ export function createFavoriteNetwork() {
       );
     const backend = {
       ...server,
-      commitWrites: (writes) => sendRequest(() => commitWrites(writes)),
+      commitWrites: async (writes) =>
+        writes[0].path.includes('/noteVersions/')
+          ? noteVersions.push(writes[0].fields)
+          : sendRequest(() => commitWrites(writes)),
       getDocument: (path) => sendRequest(() => server.getDocument(path)),
       subscribeToQuery: (query, onUpdate) =>
         server.subscribeToQuery(query, (update) => snapshots.push(() => onUpdate(update))),
@@ -96,5 +100,5 @@ export function createFavoriteNetwork() {
     return { devices, noteId };
   }
 
-  return { server, faults, addDevice, deliverAll, seedSharedNote };
+  return { server, noteVersions, faults, addDevice, deliverAll, seedSharedNote };
 }

@@ -1,4 +1,5 @@
 // Backend in memory, for component tests. It has no rules and no triggers; a test supplies the callables.
+import { get } from 'es-toolkit/compat';
 import type { Backend, QuerySpec } from '../../src/types/backend';
 import { AppError } from '../../src/domain/common/errors';
 
@@ -38,7 +39,7 @@ export function createMemoryBackend(userId: string) {
         return (isCollectionGroup ? segments.at(-1) : segments.join('/')) === path;
       })
       .filter(([, value]) =>
-        filters.every(([field, operator, operand]) => OPERATORS[operator](value[field], decodeValue(operand))),
+        filters.every(([field, operator, operand]) => OPERATORS[operator](get(value, field), decodeValue(operand))),
       )
       .map(([documentPath, value]) => ({ path: documentPath, value }));
     if (!order) return matches.slice(0, limit);

@@ -4,6 +4,7 @@ import 'react-native-gesture-handler/jestSetup';
 import './callModuleMocks';
 import './commonSetup';
 import './mediaModuleMocks';
+import './webViewMock';
 
 const PHONE_SIZE = { width: 430, height: 932, scale: 3, fontScale: 1 };
 Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });

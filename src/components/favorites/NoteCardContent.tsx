@@ -1,14 +1,15 @@
-// A note on its card: title, formatted excerpt and to-do progress.
+// A note on its card: title, formatted excerpt, to-do progress and first image.
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import type { Note } from '../../domain/favorite/favorite';
-import type { TodoItem } from '../../domain/favorite/noteMarkdown';
-import { summarizeNote, type ExcerptLine } from '../../domain/favorite/noteSummary';
+import type { NoteContent } from '../../domain/favorite/favorite';
+import { listReferencedAttachments } from '../../domain/favorite/noteReferences';
+import { summarizeNote, type ExcerptLine, type TodoItem } from '../../domain/favorite/noteSummary';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
-import { EMPHASIS_STYLES } from './noteRenderer';
+import { EMPHASIS_STYLES } from '../noteEditor/noteRenderer';
+import { AttachmentThumbnail } from './AttachmentThumbnail';
 
 function ExcerptRow({ marker, segments }: ExcerptLine): ReactNode {
   return (
@@ -47,30 +48,35 @@ function TodoProgress({ todos }: { todos: TodoItem[] }): ReactNode {
   );
 }
 
-export function NoteCardContent({ note }: { note: Note }): ReactNode {
+export function NoteCardContent({ note }: { note: NoteContent & { isConflictedCopy?: boolean } }): ReactNode {
   const { t } = useAppTranslation();
   const { bodyMarkdown } = note;
   const { lines, todos } = useMemo(() => summarizeNote(bodyMarkdown), [bodyMarkdown]);
   const title = note.title.trim() || t('favorites.untitled');
+  const image = listReferencedAttachments(note).find(({ width }) => width);
   return (
-    <View>
-      {(note.title.trim() !== '' || note.isConflictedCopy || lines.length === 0) && (
-        <ThemedText variant="strong" numberOfLines={note.isConflictedCopy ? undefined : 2} style={styles.title}>
-          {note.isConflictedCopy ? t('favorites.conflictedTitle', { title }) : title}
-        </ThemedText>
-      )}
-      {lines.map((line, index) => (
-        <ExcerptRow key={index} {...line} />
-      ))}
-      {todos.length > 0 && <TodoProgress todos={todos} />}
+    <View style={styles.content}>
+      <View style={styles.text}>
+        {(note.title.trim() !== '' || note.isConflictedCopy || lines.length === 0) && (
+          <ThemedText variant="strong" numberOfLines={note.isConflictedCopy ? undefined : 2} style={styles.title}>
+            {note.isConflictedCopy ? t('favorites.conflictedTitle', { title }) : title}
+          </ThemedText>
+        )}
+        {lines.map((line, index) => (
+          <ExcerptRow key={index} {...line} />
+        ))}
+        {todos.length > 0 && <TodoProgress todos={todos} />}
+      </View>
+      {image && <AttachmentThumbnail attachment={image} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { marginBottom: 4 },
+  content: { flexDirection: 'row', gap: 12 },
+  title: { marginBottom: 2 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flex: 1 },
-  progress: { gap: 10, marginTop: 6 },
+  progress: { gap: 10, marginTop: 2 },
   track: { flex: 1, height: 4, flexDirection: 'row', borderRadius: 2, overflow: 'hidden' },
 });

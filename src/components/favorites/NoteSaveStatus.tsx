@@ -1,5 +1,5 @@
 // Whether the open note is saved, and where.
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
@@ -7,18 +7,34 @@ import { useFavorites } from '../../hooks/useFavorites';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { ThemedText } from '../common/ThemedText';
 
+/** After this long without the server's answer, the status says where the note is. */
+const SAVING_TIMEOUT_MS = 3_000;
+
 export function NoteSaveStatus({ noteId, isOverLimit }: { noteId: string; isOverLimit: boolean }): ReactNode {
   const { t } = useAppTranslation();
   const isOnline = useIsOnline();
   const { isWriteFailing } = useStore(useAccountClient().storage.status);
-  const saveState = useFavorites(({ getSyncState }) => {
-    const syncState = getSyncState(noteId);
+  const syncState = useFavorites(({ getSyncState }) => getSyncState(noteId));
+  const [hasTimedOut, setHasTimedOut] = useState(false);
+  useEffect(() => {
+    if (syncState !== 'queued') return;
+    const timer = setTimeout(() => setHasTimedOut(true), SAVING_TIMEOUT_MS);
+    return () => {
+      clearTimeout(timer);
+      setHasTimedOut(false);
+    };
+  }, [syncState]);
+
+  function getSaveState() {
     if (syncState === 'synced') return 'saved';
     const canSync = !isOverLimit && syncState !== 'blocked';
-    if (syncState === 'typing' || (isOnline && canSync && syncState === 'queued')) return 'saving';
+    if (syncState === 'typing' || (isOnline && canSync && syncState === 'queued' && !hasTimedOut)) return 'saving';
     if (isWriteFailing) return 'failed';
-    return canSync ? 'offline' : 'unsynced';
-  });
+    if (!canSync) return 'unsynced';
+    return isOnline ? 'delayed' : 'offline';
+  }
+
+  const saveState = getSaveState();
   return (
     <ThemedText
       testID="note-save-status"

@@ -3,9 +3,29 @@ import type { Attachment, AttachmentKind } from '../message/message';
 
 export type FavoriteKind = 'note' | 'message' | 'file';
 
-export interface NoteContent {
+export interface NoteText {
   title: string;
   bodyMarkdown: string;
+}
+
+export interface NoteContent extends NoteText {
+  /** The body refers to them as `attachment:{id}`. */
+  attachments?: Attachment[];
+}
+
+/** An earlier state of a note, which the user can restore. */
+export interface NoteVersion extends NoteContent {
+  id: string;
+  savedAt: number;
+}
+
+/** Links a conflicted copy to its note. */
+export interface NoteConflict {
+  noteId: string;
+  /** The device whose text the copy holds. */
+  deviceId: string;
+  /** The text from which both descend. */
+  base: NoteText;
 }
 
 /** The names are copies, so a saved item needs no access to its chat. */
@@ -22,10 +42,14 @@ interface BaseFavorite<Kind extends FavoriteKind, IsDeleted extends boolean = fa
   /** The device's estimate of the server time at the last change. */
   updatedAt: number;
   deleted: IsDeleted;
+  isPinned?: boolean;
+  /** When the server erases what remains of a deleted favorite. */
+  purgeAt?: number;
 }
 
 export interface Note extends BaseFavorite<'note'>, NoteContent {
   isConflictedCopy: boolean;
+  conflict?: NoteConflict;
 }
 
 export interface SavedMessage extends BaseFavorite<'message'> {
@@ -35,6 +59,7 @@ export interface SavedMessage extends BaseFavorite<'message'> {
   bodyMarkdown: string;
 }
 
+/** A file that was added without a chat has its owner's id as `source.conversationId`. */
 export interface SavedFile extends BaseFavorite<'file'> {
   sourceMessageId: string;
   source: MessageSource;
@@ -44,8 +69,11 @@ export interface SavedFile extends BaseFavorite<'file'> {
 
 export type SavedItem = SavedMessage | SavedFile;
 export type Favorite = Note | SavedItem;
-/** A favorite or its tombstone. */
-export type FavoriteVersion = Favorite | BaseFavorite<FavoriteKind, true>;
+type AsDeleted<T> = T extends Favorite ? Omit<T, 'deleted'> & { deleted: true } : never;
+/** A favorite in Recently deleted. */
+export type DeletedFavorite = AsDeleted<Favorite>;
+/** A favorite, a deleted one, or a tombstone without content. */
+export type FavoriteVersion = Favorite | DeletedFavorite | BaseFavorite<FavoriteKind, true>;
 
 export type FavoriteDocument = FavoriteVersion & {
   ownerId: string;
@@ -62,6 +90,8 @@ export type FavoriteDocument = FavoriteVersion & {
 /** One atomic commit, which is resent unchanged until its outcome is known. */
 export interface CommitAttempt {
   editId: string;
+  /** The edit's version, if the first document holds something else. */
+  version?: FavoriteVersion;
   /** The first has the edit's content; a second is the conflicted copy of the version that it replaces. */
   documents: [FavoriteDocument, ...FavoriteDocument[]];
 }
@@ -73,6 +103,8 @@ export interface FavoriteEdit {
   version: FavoriteVersion;
   /** The server version that the user started from. */
   baseWriteId: string | null;
+  /** The note before the changes that are still unsent. */
+  base?: Note;
   attempt?: CommitAttempt;
   isRejected?: boolean;
 }

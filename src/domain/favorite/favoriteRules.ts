@@ -3,18 +3,43 @@ import { exceedsLimit } from '../../utils/text';
 import { hasAttachment } from '../media/mediaItems';
 import type { AttachedContent, Message, TextContent } from '../message/message';
 import { getMessageTime } from '../message/messageRules';
-import type { MessageSource, NoteContent, SavedItem } from './favorite';
-import { NOTE_BODY_LIMIT, NOTE_TITLE_LIMIT } from './favoriteLimits';
+import type {
+  DeletedFavorite,
+  FavoriteVersion,
+  MessageSource,
+  Note,
+  NoteContent,
+  NoteText,
+  SavedItem,
+} from './favorite';
+import { MAX_NOTE_ATTACHMENT_COUNT, NOTE_BODY_LIMIT, NOTE_TITLE_LIMIT } from './favoriteLimits';
+import { listReferencedAttachments } from './noteReferences';
 
 type SavableMessage = Message & (TextContent | AttachedContent);
 export type SourceNames = Pick<MessageSource, 'chatTitle' | 'senderName'>;
 
-export function getNoteLimitError(content: NoteContent): `favorites.errors.${'title' | 'body'}TooLong` | null {
+export type NoteLimitError = `favorites.errors.${'titleTooLong' | 'bodyTooLong' | 'tooManyAttachments'}`;
+
+export function getNoteLimitError(content: NoteContent): NoteLimitError | null {
+  if (listReferencedAttachments(content).length > MAX_NOTE_ATTACHMENT_COUNT)
+    return 'favorites.errors.tooManyAttachments';
   if (exceedsLimit(content.title, NOTE_TITLE_LIMIT)) return 'favorites.errors.titleTooLong';
   return exceedsLimit(content.bodyMarkdown, NOTE_BODY_LIMIT) ? 'favorites.errors.bodyTooLong' : null;
 }
 
-export function hasSameContent(left: NoteContent, right: NoteContent): boolean {
+export function isLiveNote(version: FavoriteVersion | undefined): version is Note {
+  return version?.kind === 'note' && !version.deleted;
+}
+
+export function isRestorable(version: FavoriteVersion): version is DeletedFavorite {
+  return version.deleted && ('title' in version || 'source' in version);
+}
+
+export function isBlankNote({ title, bodyMarkdown }: NoteText): boolean {
+  return !/\S/.test(title) && !/\S/.test(bodyMarkdown);
+}
+
+export function hasSameContent(left: NoteText, right: NoteText): boolean {
   return left.title === right.title && left.bodyMarkdown === right.bodyMarkdown;
 }
 

@@ -3,13 +3,15 @@ import { z } from 'zod/v3';
 import { ATTACHMENT_KINDS } from '../message/message';
 import { attachmentSchema } from '../message/messageDecoder';
 import type { DocumentSchema } from '../sync/documentSchemas';
-import type { FavoriteDocument } from './favorite';
+import type { FavoriteDocument, NoteVersion } from './favorite';
 
 const versionSchema = z
   .object({
     id: z.string(),
     ownerId: z.string(),
-    deleted: z.literal(false),
+    deleted: z.boolean(),
+    isPinned: z.boolean().optional(),
+    purgeAt: z.number().optional(),
     updatedAt: z.number(),
     writeId: z.string(),
     baseWriteId: z.string().nullable(),
@@ -25,12 +27,20 @@ const savedItemSchema = versionSchema.extend({
     .passthrough(),
 });
 
+const noteTextSchema = z.object({ title: z.string(), bodyMarkdown: z.string() });
+const noteContentSchema = noteTextSchema.extend({ attachments: z.array(attachmentSchema).optional() });
+
+export const noteVersionSchema: DocumentSchema<NoteVersion> = noteContentSchema.extend({
+  id: z.string(),
+  savedAt: z.number(),
+});
+
 export const favoriteSchema: DocumentSchema<FavoriteDocument> = z.union([
   versionSchema.extend({
     kind: z.literal('note'),
-    title: z.string(),
-    bodyMarkdown: z.string(),
+    ...noteContentSchema.shape,
     isConflictedCopy: z.boolean(),
+    conflict: z.object({ noteId: z.string(), deviceId: z.string(), base: noteTextSchema }).optional(),
   }),
   savedItemSchema.extend({ kind: z.literal('message'), bodyMarkdown: z.string() }),
   savedItemSchema.extend({
@@ -39,5 +49,10 @@ export const favoriteSchema: DocumentSchema<FavoriteDocument> = z.union([
     // Any attachment can be shown as a file.
     attachmentKind: z.enum(ATTACHMENT_KINDS).catch('file'),
   }),
-  versionSchema.extend({ kind: z.enum(['note', 'message', 'file']), deleted: z.literal(true) }),
+  versionSchema.extend({
+    kind: z.enum(['note', 'message', 'file']),
+    deleted: z.literal(true),
+    title: z.undefined(),
+    source: z.undefined(),
+  }),
 ]);

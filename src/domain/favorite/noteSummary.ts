@@ -1,16 +1,23 @@
 // The first lines and the to-do progress of a note, for its card.
-import type { Token } from 'markdown-it';
 import { takeGraphemes } from '../../utils/text';
-import { noteParser, type TodoItem } from './noteMarkdown';
+import { parseInline, type TextSegment } from './noteInline';
+import { isDelimiterRow, parseLines, splitTableCells, type NoteLine } from './noteLines';
 
 const EXCERPT_LINE_COUNT = 3;
 const MAX_SEGMENT_COUNT = 20;
 const MAX_SEGMENT_GRAPHEME_COUNT = 300;
+/** The card has a thumbnail instead. */
+const IMAGE_LINE_PATTERN = /^!\[(?:\\.|[^\\\]])*\]\(attachment:[\w-]+\)$/;
+
+export interface TodoItem {
+  lineIndex: number;
+  isChecked: boolean;
+}
 
 export interface ExcerptLine {
   /** A bullet, a number or a to-do. */
   marker?: string | TodoItem;
-  segments: { text: string; isBold: boolean; isItalic: boolean; isStruck: boolean }[];
+  segments: TextSegment[];
 }
 
 export interface NoteSummary {
@@ -18,33 +25,28 @@ export interface NoteSummary {
   todos: TodoItem[];
 }
 
-function getItemMarker(token: Token | undefined): ExcerptLine['marker'] {
-  if (token?.type !== 'list_item_open') return undefined;
-  return (token.meta as TodoItem | null) ?? (token.info ? token.info + token.markup : '•');
-}
+const toTodoItem = ({ index, isChecked }: NoteLine): TodoItem => ({ lineIndex: index, isChecked });
 
-function splitInlineToken(tokens: Token[], index: number): ExcerptLine[] {
-  const lines: ExcerptLine[] = [{ marker: getItemMarker(tokens[index - 2]), segments: [] }];
-  const depths: Record<string, number> = { strong: Number(tokens[index - 1]?.type === 'heading_open') };
-  for (const { type, tag, nesting, content } of tokens[index]!.children ?? []) {
-    depths[tag] = (depths[tag] ?? 0) + nesting;
-    if (type === 'softbreak') lines.push({ segments: [] });
-    const { segments } = lines.at(-1)!;
-    if (!content || segments.length === MAX_SEGMENT_COUNT) continue;
-    const text = takeGraphemes(content, MAX_SEGMENT_GRAPHEME_COUNT);
-    segments.push({ text, isBold: !!depths.strong, isItalic: !!depths.em, isStruck: !!depths.s });
-  }
-  return lines.filter(({ segments }) => segments.length > 0);
+function listSegments({ kind, content }: NoteLine): TextSegment[] {
+  if (kind === 'rule' || kind === 'fence' || content.trim() === '' || IMAGE_LINE_PATTERN.test(content)) return [];
+  if (kind === 'code') return [{ text: content, isBold: false, isItalic: false, isStruck: false }];
+  if (kind !== 'table') return parseInline(content.trim()).segments;
+  return isDelimiterRow(content) ? [] : parseInline(splitTableCells(content).filter(Boolean).join(' · ')).segments;
 }
 
 export function summarizeNote(markdown: string): NoteSummary {
-  const tokens = noteParser.parse(markdown, {});
+  const noteLines = parseLines(markdown);
   const lines: ExcerptLine[] = [];
-  for (let index = 0; index < tokens.length && lines.length < EXCERPT_LINE_COUNT; index++) {
-    if (tokens[index]!.type === 'inline') lines.push(...splitInlineToken(tokens, index));
+  for (const line of noteLines) {
+    const segments = listSegments(line)
+      .slice(0, MAX_SEGMENT_COUNT)
+      .map((segment) => ({
+        ...segment,
+        text: takeGraphemes(segment.text, MAX_SEGMENT_GRAPHEME_COUNT),
+        isBold: segment.isBold || line.kind === 'heading',
+      }));
+    const marker = line.kind === 'todo' ? toTodoItem(line) : line.label || undefined;
+    if (segments.length > 0 && lines.push({ marker, segments }) === EXCERPT_LINE_COUNT) break;
   }
-  return {
-    lines: lines.slice(0, EXCERPT_LINE_COUNT),
-    todos: tokens.flatMap(({ meta }) => (meta as TodoItem | null) ?? []),
-  };
+  return { lines, todos: noteLines.filter(({ kind }) => kind === 'todo').map(toTodoItem) };
 }

@@ -1,25 +1,33 @@
 // Turns a message's text into a to-do line of a note.
-import { findLinks } from '../../utils/links';
 import { limitClusters } from '../../utils/text';
+import type { MessageReference } from '../message/message';
+import { parseLines } from './noteLines';
+import { formatMessageLink } from './noteReferences';
+import { escapeInlineSyntax } from './noteText';
 
-/** A character that could start inline Markdown. `_` within a word cannot. */
-const INLINE_SYNTAX_PATTERN = /[\\`*~[<|]|_(?![a-z\d])|(?<![a-z\d])_/gi;
-
-/** The parser reads a link with a scheme before any other syntax, so such a link needs no escapes. */
-function escapeInlineSyntax(line: string): string {
-  const links = findLinks(line).filter(({ start, end }) => /^https?:/i.test(line.slice(start, end)));
-  return line.replace(INLINE_SYNTAX_PATTERN, (character, offset: number) =>
-    links.some(({ start, end }) => offset >= start && offset < end) ? character : `\\${character}`,
-  );
+/** The result starts with `markdown`. A code block that is still open is closed first. */
+export function appendLine(markdown: string, line: string): string {
+  const body = markdown === '' || markdown.endsWith('\n') ? markdown : `${markdown}\n`;
+  const { openFence } = parseLines(body).at(-1)!;
+  return `${body}${openFence ? `${openFence}\n` : ''}${line}`;
 }
 
-/** `text` becomes one line, escaped so that the preview shows its characters unchanged. */
+/** `text` becomes one line that shows its characters unchanged. */
 export function appendTodo(markdown: string, text: string): string {
   const line = limitClusters(text)
     .trim()
     .split(/[\r\n]+/)
     .map((part) => part.trim())
     .join(' ');
-  const separator = markdown === '' || markdown.endsWith('\n') ? '' : '\n';
-  return `${markdown}${separator}- [ ] ${escapeInlineSyntax(line)}`;
+  return appendLine(markdown, `- [ ] ${escapeInlineSyntax(line)}`);
+}
+
+export interface MessageTodo {
+  text: string;
+  message: MessageReference;
+}
+
+/** The to-do ends with a link to its message. */
+export function appendMessageTodo(markdown: string, { text, message }: MessageTodo): string {
+  return `${appendTodo(markdown, text)} ${formatMessageLink(message)}`;
 }

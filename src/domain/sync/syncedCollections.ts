@@ -94,6 +94,10 @@ export const SYNCED_COLLECTIONS = {
     mergeRecord: (remote, local) => (local.revision > remote.revision ? local : remote),
     hasLargeRecords: true,
     isOwned: true,
-    getReferenceQueries: (objectKey) => [{ path: 'favorites', filters: [['attachment.objectKey', '==', objectKey]] }],
+    getReferenceQueries: (objectKey) => [
+      { path: 'favorites', filters: [['attachment.objectKey', '==', objectKey]] },
+      { path: 'favorites', filters: [['objectKeys', 'array-contains', objectKey]] },
+      { path: 'noteVersions', isCollectionGroup: true, filters: [['objectKeys', 'array-contains', objectKey]] },
+    ],
   }),
 };

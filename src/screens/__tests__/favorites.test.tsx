@@ -1,13 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildImageAttachment } from '../../../test/support/attachmentFixture';
 import { ALICE, BOB, CAROL, createTestServer, renderApp } from '../../../test/support/renderApp';
+import { startEditorPage } from '../../../test/support/webViewMock';
 
 const getButton = (name) => screen.getByRole('button', { name });
-
-function typeBody(text) {
-  const selection = { start: text.length, end: text.length };
-  fireEvent(screen.getByLabelText('Note'), 'change', { nativeEvent: { text, selection } });
-}
 
 async function openNewNote() {
   const server = createTestServer();
@@ -15,19 +11,17 @@ async function openNewNote() {
   await user.press(screen.getByRole('tab', { name: 'Favorites' }));
   await screen.findByText('Nothing saved yet.');
   await user.press(getButton('New note'));
-  await screen.findByLabelText('Note');
-  return { server, user, adapters };
+  return { server, user, adapters, page: await startEditorPage() };
 }
 
-test('formats a note, continues its list and saves a to-do checked in the preview', async () => {
-  const { server, user } = await openNewNote();
-  typeBody('Milk');
-  await user.press(getButton('To-do item'));
-  typeBody('- [ ] Milk\n');
-  expect(screen.getByLabelText('Note')).toHaveDisplayValue('- [ ] Milk\n- [ ] ');
-  expect(screen.getByLabelText('Note')).toHaveProp('selection', { start: 17, end: 17 });
+test('exchanges text and commands with the editor page, and saves a to-do checked in the preview', async () => {
+  const { server, user, page } = await openNewNote();
+  page.insertText('- [ ] Milk\n- [ ] ');
+  await user.press(getButton('Bold'));
+  expect(page.messages.at(-1)).toEqual({ type: 'command', command: 'bold' });
   await user.press(getButton('Preview'));
-  await user.press(screen.getByRole('checkbox', { name: 'Milk' }));
+  await user.press(screen.getByText('Milk'));
+  expect(page.getText()).toBe('- [x] Milk\n- [ ] ');
 
   expect(screen.getByRole('checkbox', { name: 'Milk' })).toBeChecked();
   await screen.findByText('Saved');
@@ -37,8 +31,8 @@ test('formats a note, continues its list and saves a to-do checked in the previe
 });
 
 test('names the limit of a note that is too long, and counts the note at sign-out', async () => {
-  const { user, adapters } = await openNewNote();
-  typeBody('a'.repeat(20_001));
+  const { user, adapters, page } = await openNewNote();
+  page.insertText('a'.repeat(20_001));
   act(() => adapters.deviceStatus.setState({ isFocused: false }));
   expect(screen.getByText('Notes can have up to 20,000 characters.')).toBeOnTheScreen();
   expect(screen.getByText('Saved on this device only')).toBeOnTheScreen();

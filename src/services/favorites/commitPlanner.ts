@@ -5,16 +5,30 @@ import type {
   FavoriteEdit,
   FavoriteVersion,
   Note,
+  NoteText,
 } from '../../domain/favorite/favorite';
-import { hasSameContent } from '../../domain/favorite/favoriteRules';
+import { getNoteLimitError, hasSameContent, isLiveNote, isRestorable } from '../../domain/favorite/favoriteRules';
+import { toStoredContent } from '../../domain/favorite/noteReferences';
+import { keepAllWords, mergeTexts, mergeTitles } from '../../domain/favorite/threeWayMerge';
 
 /** firestore.rules mirrors this. */
 const MAX_WRITE_LOG_LENGTH = 10;
+/** A device that loses again within this time extends its conflicted copy. */
+const COPY_REUSE_MS = 600_000;
 
 export interface WriteIdentity {
   ownerId: string;
   deviceId: string;
   writeId: string;
+}
+
+export interface PlanContext {
+  remote: FavoriteDocument | undefined;
+  /** The note's unresolved conflicted copies, oldest first. */
+  copies: (FavoriteDocument & Note)[];
+  deviceId: string;
+  /** Called once per document. */
+  createIdentity(): WriteIdentity;
 }
 
 function buildDocument(version: FavoriteVersion, identity: WriteIdentity, base?: FavoriteDocument): FavoriteDocument {
@@ -30,26 +44,61 @@ function buildDocument(version: FavoriteVersion, identity: WriteIdentity, base?:
   };
 }
 
-function toConflictedCopy({ title, bodyMarkdown, updatedAt }: Note, id: string): Note {
-  return { id, kind: 'note', title, bodyMarkdown, updatedAt, isConflictedCopy: true, deleted: false };
+/** Adds the changes from `base` to `loser` to `copy`, without dropping a word that only one of them has. */
+function extendCopy(copy: Note, loser: Note, base: NoteText): Note {
+  const content = toStoredContent({
+    title: keepAllWords(mergeTitles(base.title, copy.title, loser.title)),
+    bodyMarkdown: mergeTexts(base.bodyMarkdown, copy.bodyMarkdown, loser.bodyMarkdown).map(keepAllWords).join('\n'),
+    attachments: [copy, loser].flatMap(({ attachments = [] }) => attachments),
+  });
+  return { ...copy, ...content, updatedAt: Math.max(copy.updatedAt, loser.updatedAt) };
 }
 
-/**
- * Returns `null` if the edit needs no write. A conflicted copy takes its id from the losing version, so resolving
- * the same conflict twice cannot create two. `createIdentity` is called once per document.
- */
+/** A new copy takes its id from the losing version, so resolving the same conflict twice cannot create two. */
+function planCopy(
+  loser: Note,
+  { id, deviceId }: { id: string; deviceId: string },
+  base: Note | undefined,
+  { copies, createIdentity }: PlanContext,
+): FavoriteDocument {
+  const recentCopy = copies.find(
+    ({ conflict, updatedAt }) =>
+      conflict?.deviceId === deviceId && Math.abs(loser.updatedAt - updatedAt) < COPY_REUSE_MS,
+  );
+  const extendedCopy = recentCopy && base && extendCopy(recentCopy, loser, base);
+  if (extendedCopy && !getNoteLimitError(extendedCopy))
+    return buildDocument(extendedCopy, createIdentity(), recentCopy);
+  // If `base` has itself lost a conflict, the other text does not descend from it, but both descend from that conflict's base.
+  const earlierConflict = copies.find(({ updatedAt }) => base && updatedAt >= Math.floor(base.updatedAt))?.conflict;
+  const ancestor = earlierConflict?.base ?? base;
+  const conflict = {
+    noteId: loser.id,
+    deviceId,
+    base: { title: ancestor?.title ?? '', bodyMarkdown: ancestor?.bodyMarkdown ?? '' },
+  };
+  const { updatedAt } = loser;
+  return buildDocument(
+    { id, kind: 'note', ...toStoredContent(loser), updatedAt, isConflictedCopy: true, conflict, deleted: false },
+    createIdentity(),
+  );
+}
+
+/** Returns `null` if the edit needs no write. */
 export function planCommit(
-  { version, baseWriteId, editId }: FavoriteEdit,
-  remote: FavoriteDocument | undefined,
-  createIdentity: () => WriteIdentity,
+  { version, base, baseWriteId, editId }: FavoriteEdit,
+  context: PlanContext,
 ): CommitAttempt['documents'] | null {
-  const replaceRemote = (): FavoriteDocument => buildDocument(version, createIdentity(), remote);
-  if (!remote || remote.deleted) return version.deleted ? null : [replaceRemote()];
-  if (remote.writeId === baseWriteId) return [replaceRemote()];
+  const { remote, deviceId, createIdentity } = context;
+  const replaceRemote = (content = version): FavoriteDocument => buildDocument(content, createIdentity(), remote);
+  if (!remote) return version.deleted && !isRestorable(version) ? null : [replaceRemote()];
+  if (remote.writeId === baseWriteId || (remote.deleted && !version.deleted)) return [replaceRemote()];
   // The base is stale. A concurrent change overrides a deletion, and two saves of one message are equal.
-  if (version.deleted || version.kind !== 'note' || remote.kind !== 'note') return null;
-  if (hasSameContent(version, remote)) return null;
-  return version.updatedAt > remote.updatedAt
-    ? [replaceRemote(), buildDocument(toConflictedCopy(remote, remote.writeId), createIdentity())]
-    : [buildDocument(toConflictedCopy(version, editId), createIdentity())];
+  if (!isLiveNote(version) || !isLiveNote(remote)) return null;
+  const { isPinned } = version.isPinned === base?.isPinned ? remote : version;
+  if (hasSameContent(version, remote) || (base && hasSameContent(version, base)))
+    return isPinned === remote.isPinned ? null : [replaceRemote({ ...remote, isPinned })];
+  if (base && hasSameContent(remote, base)) return [replaceRemote({ ...version, isPinned })];
+  if (version.updatedAt <= remote.updatedAt) return [planCopy(version, { id: editId, deviceId }, base, context)];
+  const remoteAuthor = { id: remote.writeId, deviceId: remote.writeLog.at(-1)?.split('/')[0] ?? '' };
+  return [replaceRemote({ ...version, isPinned }), planCopy(remote, remoteAuthor, base, context)];
 }

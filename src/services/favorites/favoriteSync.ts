@@ -1,12 +1,15 @@
 // Sends a favorite's unsynced edit to the server: the handler of its job.
 import { SERVER_TIMESTAMP, toTimestampValue } from '../../domain/common/timestampValue';
 import type { CommitAttempt, FavoriteDocument, FavoriteEdit } from '../../domain/favorite/favorite';
+import { hasSameContent, isLiveNote } from '../../domain/favorite/favoriteRules';
 import { favoriteSchema } from '../../domain/favorite/favoriteSchema';
-import type { DocumentWrite } from '../../types/backend';
+import type { DocumentWrite, QueryFilter } from '../../types/backend';
 import type { AccountCore } from '../account/accountCore';
 import type { JobStore } from '../jobs/job';
 import type { SyncedTable } from '../sync/syncedTable';
 import { planCommit, type WriteIdentity } from './commitPlanner';
+
+const MAX_COPY_COUNT = 50;
 
 interface EditSource {
   documents: SyncedTable<FavoriteDocument>;
@@ -15,9 +18,20 @@ interface EditSource {
 }
 
 function toDocumentWrite({ id, updatedAt, ...fields }: FavoriteDocument): DocumentWrite {
+  // Media cleanup cannot query the fields of a list's maps.
+  const objectKeys = 'attachments' in fields ? fields.attachments?.map(({ objectKey }) => objectKey) : undefined;
   return {
     path: `favorites/${id}`,
-    fields: { ...fields, updatedAt: toTimestampValue(updatedAt), serverUpdatedAt: SERVER_TIMESTAMP },
+    fields: { ...fields, objectKeys, updatedAt: toTimestampValue(updatedAt), serverUpdatedAt: SERVER_TIMESTAMP },
+  };
+}
+
+/** A later edit descends from the version that was sent, and from the written note only if that has the same text. */
+function getNextBase(id: string, { documents: [written], version = written }: CommitAttempt): Partial<FavoriteEdit> {
+  if (!isLiveNote(version) || !isLiveNote(written)) return { base: undefined, baseWriteId: written.writeId };
+  return {
+    base: version,
+    ...(written.id === id && hasSameContent(written, version) && { baseWriteId: written.writeId }),
   };
 }
 
@@ -33,21 +47,48 @@ export async function sendFavoriteEdit(
   const updateEdit = (changes: Partial<FavoriteEdit>): Promise<boolean> =>
     edits.updatePayload(id, { ...getEdit(), ...changes });
 
+  function planAttempt(edit: FavoriteEdit): CommitAttempt | undefined {
+    const remote = documents.getRecord(id);
+    const isStale = remote && remote.writeId !== edit.baseWriteId;
+    const copies = (isStale ? documents.listRecords() : [])
+      .flatMap((document) => (isLiveNote(document) && document.conflict?.noteId === id ? document : []))
+      .sort((left, right) => left.updatedAt - right.updatedAt);
+    const plannedDocuments = planCommit(edit, { remote, copies, deviceId, createIdentity });
+    if (plannedDocuments)
+      return { editId: edit.editId, version: isStale ? edit.version : undefined, documents: plannedDocuments };
+  }
+
   /** The rules deny both a stale base and a resend after a lost acknowledgement, so only a read gives the outcome. */
-  async function readOutcome({ documents: [written] }: CommitAttempt): Promise<'committed' | 'stale' | 'refused'> {
-    const document = await backend.getDocument<object>(`favorites/${written.id}`);
-    const remote = document && favoriteSchema.parse(document);
-    if (remote) documents.storeDocuments([remote]);
-    else void documents.removeRecords([written.id]);
+  async function readOutcome({
+    documents: [written, copy],
+  }: CommitAttempt): Promise<'committed' | 'stale' | 'refused'> {
+    const remote = await refreshDocument(written.id);
     // Only this device can have created the conflicted copy of its own edit.
-    if (remote && (written.id !== id || remote.writeLog.includes(written.writeLog.at(-1)!))) return 'committed';
-    return (remote?.writeId ?? null) === written.baseWriteId ? 'refused' : 'stale';
+    const isNewCopy = written.id !== id && written.baseWriteId === null;
+    if (remote && (isNewCopy || remote.writeLog.includes(written.writeLog.at(-1)!))) return 'committed';
+    if ((remote?.writeId ?? null) !== written.baseWriteId) return 'stale';
+    return copy?.baseWriteId && (await refreshDocument(copy.id))?.writeId !== copy.baseWriteId ? 'stale' : 'refused';
+  }
+
+  /** With its conflicted copies, which the listener may not have delivered yet. */
+  async function refreshDocument(documentId: string): Promise<FavoriteDocument | null> {
+    const document = await backend.getDocument<object>(`favorites/${documentId}`);
+    const remote = document && favoriteSchema.parse(document);
+    if (!remote) void documents.removeRecords([documentId]);
+    else if (remote.writeId !== documents.getRecord(documentId)?.writeId) {
+      const filters: QueryFilter[] = [
+        ['ownerId', '==', userId],
+        ['conflict.noteId', '==', documentId],
+      ];
+      const copies = await backend.getDocuments<object>({ path: 'favorites', filters, limit: MAX_COPY_COUNT });
+      documents.storeDocuments([remote, ...copies.map(({ value }) => value)]);
+    }
+    return remote;
   }
 
   for (let edit = getEdit(); isSendable(edit); edit = getEdit()) {
-    const plannedDocuments = edit.attempt?.documents ?? planCommit(edit, documents.getRecord(id), createIdentity);
-    if (!plannedDocuments) return;
-    const attempt = edit.attempt ?? { editId: edit.editId, documents: plannedDocuments };
+    const attempt = edit.attempt ?? planAttempt(edit);
+    if (!attempt) return;
     // If the local store is full, the commit still proceeds: the server is then the only durable copy.
     await updateEdit({ attempt });
     if (signal.aborted) return;
@@ -56,12 +97,14 @@ export async function sendFavoriteEdit(
       () => readOutcome(attempt),
     );
     if (signal.aborted) return;
-    const [written] = attempt.documents;
-    // A later edit descends from the written version, unless that version became a conflicted copy.
-    const { baseWriteId } = outcome === 'committed' && written.id === id ? { baseWriteId: written.writeId } : getEdit();
-    if (outcome === 'committed') documents.storeDocuments(attempt.documents);
-    if (outcome === 'committed' && getEdit().editId === attempt.editId) return edits.removeJobs([id]);
-    void updateEdit({ attempt: undefined, baseWriteId, isRejected: outcome === 'refused' });
-    if (outcome === 'refused') throw new Error(`favorite ${id} was refused with current baseWriteId ${baseWriteId}`);
+    const changes: Partial<FavoriteEdit> = { attempt: undefined, isRejected: outcome === 'refused' };
+    if (outcome === 'committed') {
+      documents.storeDocuments(attempt.documents);
+      if (getEdit().editId === attempt.editId) return edits.removeJobs([id]);
+      Object.assign(changes, getNextBase(id, attempt));
+    }
+    void updateEdit(changes);
+    if (outcome === 'refused')
+      throw new Error(`favorite ${id} was refused with current baseWriteId ${edit.baseWriteId}`);
   }
 }

@@ -1,9 +1,11 @@
-// The text of an open note: autosave, undo history, and changes that arrive from elsewhere.
-import { createStore } from 'zustand/vanilla';
+// The content of an open private note: autosave, versions, and changes that arrive from elsewhere.
+import { unionBy } from 'es-toolkit/array';
 import { AppError } from '../../domain/common/errors';
-import type { NoteContent } from '../../domain/favorite/favorite';
-import { hasSameContent } from '../../domain/favorite/favoriteRules';
-import type { ReadonlyStore } from '../../types/adapters';
+import { hasSameContent, isBlankNote } from '../../domain/favorite/favoriteRules';
+import { diffBodies } from '../../domain/favorite/noteDiff';
+import { listAttachmentIds } from '../../domain/favorite/noteReferences';
+import { applyBodyEdits, type BodyEdit, type NoteSource, type NoteSourceState } from '../../domain/favorite/noteSource';
+import { getRecordId } from '../../domain/sync/syncedCollections';
 import type { FavoriteService } from './favoriteService';
 
 export const AUTOSAVE_DELAY_MS = 1_000;
@@ -11,37 +13,41 @@ export const AUTOSAVE_DELAY_MS = 1_000;
 export const LOCAL_SAVE_INTERVAL_MS = 2_000;
 /** Keeps the row of an over-limit note below the 2 MB that Android can read back. */
 export const MAX_DRAFT_CODE_UNITS = 200_000;
-const MAX_UNDO_STEP_COUNT = 200;
-const EMPTY_CONTENT: NoteContent = { title: '', bodyMarkdown: '' };
+export const VERSION_INTERVAL_MS = 600_000;
+/** An edit is preceded by a version if it removes half of the body, within these bounds. */
+const LARGE_DELETION_LENGTHS = { min: 8, max: 80 };
 
-export interface NoteDraftState {
-  content: NoteContent;
-  undoStack: NoteContent[];
-  redoStack: NoteContent[];
-}
-
-export interface NoteDraft extends ReadonlyStore<NoteDraftState> {
+export interface NoteDraft extends NoteSource {
   /** Follows the stored note. The returned function saves the draft, and discards the note if it was left blank. */
   openDraft(): () => void;
-  /** Consecutive changes with one `undoGroup` and no save between them are one undo step. */
-  changeContent(changes: Partial<NoteContent>, undoGroup?: string): void;
-  undoChange(): void;
-  redoChange(): void;
   flushAutosave(): void;
+}
+
+function isLargeDeletion(body: string, edits: BodyEdit[]): boolean {
+  const { min, max } = LARGE_DELETION_LENGTHS;
+  const removedText = edits.map(({ from, to }) => body.slice(from, to)).join('');
+  return (
+    removedText.length >= Math.max(min, Math.min(max, body.length / 2)) || listAttachmentIds(removedText).length > 0
+  );
 }
 
 export function createNoteDraft(favorites: FavoriteService, noteId: string): NoteDraft {
   const { pendingAutosaves } = favorites;
-  const createState = (content: NoteContent): NoteDraftState => ({ content, undoStack: [], redoStack: [] });
-  const store = createStore(() => createState(favorites.getNote(noteId) ?? EMPTY_CONTENT));
+  const listeners = new Set<(externalEdits: BodyEdit[]) => void>();
+  const { title = '', bodyMarkdown = '', attachments = [] } = favorites.getNote(noteId) ?? {};
+  /** Its attachments include those that the body no longer refers to, since Undo can bring them back. */
+  let state: NoteSourceState = { title, bodyMarkdown, attachments };
+  /** What a note that is left blank can be restored to. */
+  let lastVersion = state;
+  let nextVersionTime = isBlankNote(state) ? performance.now() + VERSION_INTERVAL_MS : 0;
   let autosaveTimer: ReturnType<typeof setTimeout> | undefined;
   let localSaveTimer: ReturnType<typeof setInterval> | undefined;
-  let currentUndoGroup: string | undefined;
   let hasChanged = false;
+  const storeContent = (): void => favorites.storeNote(noteId, state);
 
-  function storeContent(): void {
-    currentUndoGroup = undefined;
-    favorites.storeNote(noteId, store.getState().content);
+  function setState(changes: Partial<NoteSourceState>, externalEdits: BodyEdit[] = []): void {
+    state = { ...state, ...changes };
+    listeners.forEach((listener) => listener(externalEdits));
   }
 
   function flushAutosave(): void {
@@ -53,62 +59,70 @@ export function createNoteDraft(favorites: FavoriteService, noteId: string): Not
     storeContent();
   }
 
-  function applyState(state: NoteDraftState, undoGroup?: string): void {
+  function changeContent(changes: Partial<NoteSourceState>, needsVersion = false): void {
+    const content = { ...state, ...changes };
+    if (hasSameContent(content, state)) return;
+    const length = content.title.length + content.bodyMarkdown.length;
+    if (length > MAX_DRAFT_CODE_UNITS) {
+      throw new AppError('favorites.errors.pasteTooLong', `length ${length} exceeds ${MAX_DRAFT_CODE_UNITS}`);
+    }
     const wasIdle = autosaveTimer === undefined;
+    if (needsVersion || performance.now() >= nextVersionTime) {
+      favorites.history.saveVersion(noteId, state, wasIdle ? favorites.getNote(noteId)?.updatedAt : undefined);
+      if (state.bodyMarkdown.length >= lastVersion.bodyMarkdown.length)
+        lastVersion = { ...state, title: state.title || lastVersion.title };
+      nextVersionTime = performance.now() + VERSION_INTERVAL_MS;
+    }
     hasChanged = true;
-    store.setState(state);
     clearTimeout(autosaveTimer);
     autosaveTimer = setTimeout(flushAutosave, AUTOSAVE_DELAY_MS);
-    if (wasIdle) {
-      pendingAutosaves.set(noteId, flushAutosave);
-      localSaveTimer = setInterval(storeContent, LOCAL_SAVE_INTERVAL_MS);
-      // Records the base version now, so that a remote edit during typing is a conflict and is not overwritten.
-      storeContent();
-    }
-    currentUndoGroup = undoGroup;
+    setState(changes);
+    if (!wasIdle) return;
+    pendingAutosaves.set(noteId, flushAutosave);
+    localSaveTimer = setInterval(storeContent, LOCAL_SAVE_INTERVAL_MS);
+    // Records the base version now, so that a remote edit during typing is a conflict and is not overwritten.
+    storeContent();
   }
 
   function applyStoredNote(): void {
     const note = favorites.getNote(noteId);
-    if (autosaveTimer !== undefined || !note || hasSameContent(note, store.getState().content)) return;
+    if (autosaveTimer !== undefined || !note) return;
+    const allAttachments = unionBy(state.attachments, note.attachments ?? [], getRecordId);
+    if (allAttachments.length > state.attachments.length) setState({ attachments: allAttachments });
+    if (hasSameContent(note, state)) return;
     hasChanged = false;
-    store.setState(createState(note));
+    nextVersionTime = 0;
+    setState({ title: note.title, bodyMarkdown: note.bodyMarkdown }, diffBodies(state.bodyMarkdown, note.bodyMarkdown));
+  }
+
+  function discardBlankNote(): Promise<void> {
+    if (isBlankNote(lastVersion)) return favorites.eraseFavorites([noteId]);
+    favorites.storeNote(noteId, lastVersion);
+    return favorites.deleteFavorite(noteId);
   }
 
   return {
-    ...store,
     flushAutosave,
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
     openDraft() {
       const unsubscribe = favorites.subscribeToChanges(applyStoredNote);
       applyStoredNote();
       return () => {
         unsubscribe();
-        const { title, bodyMarkdown } = store.getState().content;
         flushAutosave();
-        if (hasChanged && (title + bodyMarkdown).trim() === '') void favorites.deleteFavorite(noteId);
+        if (hasChanged && isBlankNote(state)) void discardBlankNote();
       };
     },
-    changeContent(changes, undoGroup) {
-      const { content: previousContent, undoStack } = store.getState();
-      const content = { ...previousContent, ...changes };
-      if (hasSameContent(content, previousContent)) return;
-      const length = content.title.length + content.bodyMarkdown.length;
-      if (length > MAX_DRAFT_CODE_UNITS) {
-        throw new AppError('favorites.errors.pasteTooLong', `length ${length} exceeds ${MAX_DRAFT_CODE_UNITS}`);
-      }
-      const extendsStep = undoGroup !== undefined && undoGroup === currentUndoGroup;
-      const nextUndoStack = extendsStep ? undoStack : [...undoStack, previousContent].slice(-MAX_UNDO_STEP_COUNT);
-      applyState({ content, undoStack: nextUndoStack, redoStack: [] }, undoGroup);
-    },
-    undoChange() {
-      const { content, undoStack, redoStack } = store.getState();
-      if (undoStack.length === 0) return;
-      applyState({ content: undoStack.at(-1)!, undoStack: undoStack.slice(0, -1), redoStack: [...redoStack, content] });
-    },
-    redoChange() {
-      const { content, undoStack, redoStack } = store.getState();
-      if (redoStack.length === 0) return;
-      applyState({ content: redoStack.at(-1)!, undoStack: [...undoStack, content], redoStack: redoStack.slice(0, -1) });
-    },
+    editBody: (edits) =>
+      changeContent(
+        { bodyMarkdown: applyBodyEdits(state.bodyMarkdown, edits) },
+        isLargeDeletion(state.bodyMarkdown, edits),
+      ),
+    setTitle: (newTitle) => changeContent({ title: newTitle }),
+    addAttachment: (attachment) => setState({ attachments: unionBy(state.attachments, [attachment], getRecordId) }),
   };
 }

@@ -1,7 +1,7 @@
 // The local copies of attachments: automatic and requested downloads, thumbnails, Save and Share.
 import { uniqBy } from 'es-toolkit/array';
 import { AppError } from '../../domain/common/errors';
-import { hasAttachment } from '../../domain/media/mediaItems';
+import { hasAttachment, toMediaItem } from '../../domain/media/mediaItems';
 import type { RecordState } from '../../stores/recordStore';
 import type { ReadonlyStore } from '../../types/adapters';
 import type { FileExporter, FileState, MediaItem } from '../../types/media';
@@ -9,7 +9,7 @@ import { sanitizeFileName } from '../../utils/fileNames';
 import type { Downloads } from './downloads';
 import { getAttachmentPath, getExportPath, getMediaClearedKey, getThumbnailPath } from './filePaths';
 import { createThumbnailImage, THUMBNAIL_SIDE } from './imageProcessing';
-import type { MediaContext } from './mediaContext';
+import { listRetainedAttachments, type MediaContext } from './mediaContext';
 
 export interface AttachmentFiles {
   /** A conversation's stored and unsent attachments, oldest first; without `conversationId`, those of Favorites. */
@@ -59,15 +59,7 @@ export function createAttachmentFiles(context: MediaContext, downloads: Download
   }
 
   async function listMediaItems(conversationId: string | undefined): Promise<MediaItem[]> {
-    if (!conversationId) {
-      // Only an attachment that was sent as an image has dimensions.
-      const attachments = await context.favorites.listAttachments();
-      return uniqBy(attachments, ({ id }) => id).map((attachment) => ({
-        id: attachment.id,
-        kind: attachment.width ? 'image' : 'file',
-        attachment,
-      }));
-    }
+    if (!conversationId) return uniqBy(await listRetainedAttachments(context), ({ id }) => id).map(toMediaItem);
     return (await messaging.repository.readStoredMessages(conversationId)).filter(hasAttachment);
   }
 

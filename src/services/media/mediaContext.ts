@@ -1,5 +1,6 @@
 // What the parts of the MediaLibrary share.
-import type { MediaDevice, MediaStore, MediaUpload, TransferOptions } from '../../types/media';
+import type { Attachment } from '../../domain/message/message';
+import type { AttachmentSource, MediaDevice, MediaStore, MediaUpload, TransferOptions } from '../../types/media';
 import type { AccountCore } from '../account/accountCore';
 import type { ProfileService } from '../account/profileService';
 import type { ContactService } from '../contacts/contactService';
@@ -18,6 +19,7 @@ export interface MediaContext extends MediaDependencies {
   core: AccountCore;
   device: MediaDevice;
   files: LocalFiles;
+  attachmentSources: AttachmentSource[];
   /** Rejects at once while offline. */
   connectToStore(): Promise<MediaStore>;
   /** Rejects if the upload stalls, and as soon as `options.signal` aborts. */
@@ -25,4 +27,11 @@ export interface MediaContext extends MediaDependencies {
   generateObjectKey(): string;
   /** Keeps a cleanup from running between the write of an outgoing file and the enqueueing of its message. */
   runExclusively<T>(task: () => Promise<T> | T): Promise<T>;
+}
+
+/** The attachments of favorites and notes. */
+export async function listRetainedAttachments({
+  attachmentSources,
+}: Pick<MediaContext, 'attachmentSources'>): Promise<Attachment[]> {
+  return (await Promise.all(attachmentSources.map((listAttachments) => listAttachments()))).flat();
 }

@@ -10,17 +10,18 @@ import { createAvatars, type Avatars } from './avatars';
 import { createDownloads } from './downloads';
 import { createLocalFiles } from './localFiles';
 import type { MediaContext, MediaDependencies } from './mediaContext';
+import { createNoteAttachments, type NoteAttachments } from './noteAttachments';
 import { createStorageManager, type StorageManager } from './storageManager';
 import { superviseTransfer } from './transfers';
 
-export interface MediaLibrary extends AttachmentSender, AttachmentFiles, Avatars, StorageManager {
+export interface MediaLibrary extends AttachmentSender, AttachmentFiles, Avatars, NoteAttachments, StorageManager {
   device: MediaDevice;
   voicePlayback: StoreApi<VoicePlaybackState>;
 }
 
 export function createMediaLibrary(
   core: AccountCore,
-  dependencies: MediaDependencies,
+  dependencies: MediaDependencies & Pick<MediaContext, 'attachmentSources'>,
   device: MediaDevice,
 ): MediaLibrary {
   const { adapters } = core;
@@ -46,6 +47,7 @@ export function createMediaLibrary(
     voicePlayback: createStore<VoicePlaybackState>(() => ({ positionMs: 0 })),
     ...createAttachmentSender(context),
     ...createAttachmentFiles(context, downloads),
+    ...createNoteAttachments(context),
     ...createAvatars(context, downloads),
     ...createStorageManager(context, downloads),
   };

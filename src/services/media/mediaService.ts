@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { ServerMessage } from '../../domain/message/message';
 import { getChangedRecords } from '../../stores/recordStore';
 import type { Adapters, ReadonlyStore } from '../../types/adapters';
+import type { AttachmentListUploader, AttachmentSource } from '../../types/media';
 import { createBatchedTask } from '../../utils/scheduling';
 import type { AccountCore, AccountService } from '../account/accountCore';
 import { waitForFileOperations } from './fileOperations';
@@ -18,10 +19,14 @@ export interface MediaService extends AccountService {
   loadLibrary(): Promise<MediaLibrary>;
   /** After `CLEANUP_DELAY_MS`, deletes the local files that no visible message, unsent message or favorite references. */
   scheduleFileCleanup(): void;
+  /** For a job's `prepareJob`. */
+  uploadAttachments: AttachmentListUploader;
+  addAttachmentSource(source: AttachmentSource): void;
 }
 
 export function createMediaService(core: AccountCore, dependencies: MediaDependencies): MediaService {
-  const { messaging } = dependencies;
+  const { messaging, favorites } = dependencies;
+  const attachmentSources: AttachmentSource[] = [() => favorites.listAttachments()];
   const store = createStore<{ library?: MediaLibrary }>(() => ({}));
   const recalledMessageIds = new Set<string>();
   const scheduleFileCleanup = createBatchedTask(
@@ -36,7 +41,7 @@ export function createMediaService(core: AccountCore, dependencies: MediaDepende
       import('./mediaLibrary'),
       core.adapters.loadMediaDevice(),
     ]);
-    const library = createMediaLibrary(core, dependencies, device);
+    const library = createMediaLibrary(core, { ...dependencies, attachmentSources }, device);
     store.setState({ library });
     return library;
   }
@@ -59,6 +64,11 @@ export function createMediaService(core: AccountCore, dependencies: MediaDepende
     if (recalledMessageIds.size > previousCount) scheduleFileCleanup();
   }
 
+  const uploadAttachments: AttachmentListUploader = async (attachments, signal) => {
+    if (attachments.length > 0) await (await loadLibrary()).uploadAttachments(attachments, signal);
+  };
+
+  favorites.setAttachmentUploader(uploadAttachments);
   messaging.setAttachmentUploader(async (message, signal) => (await loadLibrary()).uploadAttachment(message, signal));
   messaging.addClearHistoryHandler(cleanUpFiles);
 
@@ -66,12 +76,14 @@ export function createMediaService(core: AccountCore, dependencies: MediaDepende
     store,
     loadLibrary,
     scheduleFileCleanup,
+    uploadAttachments,
+    addAttachmentSource: (source) => void attachmentSources.push(source),
     startSync() {
       messaging.subscribeToDeletions(scheduleFileCleanup);
       messaging.repository.subscribeToMessages(detectRecalls);
-      dependencies.favorites.documents.subscribe((state, previousState) => {
+      favorites.documents.subscribe((state, previousState) => {
         if (previousState.records.size === 0) return;
-        if (getChangedRecords(state, previousState).some(({ kind, deleted }) => deleted && kind === 'file'))
+        if (getChangedRecords(state, previousState).some(({ kind, deleted }) => deleted && kind !== 'message'))
           scheduleFileCleanup();
       });
       createBatchedTask(scheduleFileCleanup, STARTUP_CLEANUP_DELAY_MS, core.signal)();

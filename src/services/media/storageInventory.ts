@@ -5,7 +5,7 @@ import { isPageRow } from '../messaging/history/pageRows';
 import { measureRowBytes } from '../storage/accountStorage';
 import { DIRECTORY_CATEGORIES, getObjectName, type DirectoryName } from './filePaths';
 import type { StoredFile } from './localFiles';
-import type { MediaContext } from './mediaContext';
+import { listRetainedAttachments, type MediaContext } from './mediaContext';
 
 export interface ObjectReferences {
   /** The chats that show the object. It counts towards the first, unless it is a favorite. */
@@ -26,7 +26,7 @@ export interface StorageInventory {
 export async function readInventory({
   files,
   messaging: { repository },
-  favorites,
+  attachmentSources,
 }: MediaContext): Promise<StorageInventory> {
   const references = new Map<string, ObjectReferences>();
   const pageBytes = new Map<string, number>();
@@ -50,7 +50,8 @@ export async function readInventory({
     pageBytes.set(conversationId, (pageBytes.get(conversationId) ?? 0) + bytes);
     for (const { objectKey } of attachments) addReference(objectKey, conversationId);
   }
-  for (const { objectKey } of await favorites.listAttachments()) addReference(objectKey).isFavorite = true;
+  for (const { objectKey } of await listRetainedAttachments({ attachmentSources }))
+    addReference(objectKey).isFavorite = true;
   return { files: storedFiles, references, pageBytes };
 }
 

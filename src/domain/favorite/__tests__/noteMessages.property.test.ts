@@ -2,15 +2,17 @@ import fc from 'fast-check';
 import { validateText } from '../../../utils/text';
 import { MESSAGE_BODY_LIMIT } from '../../message/messageLimits';
 import { toMessageContents } from '../favoriteMessages';
-import { noteParser } from '../noteMarkdown';
+import { joinSegments, parseInline } from '../noteInline';
+import { parseLines } from '../noteLines';
 import { summarizeNote } from '../noteSummary';
-import { appendTodo } from '../noteTodos';
+import { toReadableText } from '../noteText';
+import { appendMessageTodo, appendTodo } from '../noteTodos';
 
 const MARKUP_UNITS = [...'ab1 *_`~[]()<>#|\\!&-.会', '[x] ', 'a_b', '**', '__'];
 const getBodies = (title, bodyMarkdown) =>
   toMessageContents({ kind: 'note', title, bodyMarkdown }).map(({ body }) => body);
 
-test('any message becomes exactly one unchecked to-do that shows its characters unchanged', () => {
+test('any message becomes exactly one unchecked to-do that shows, copies and sends its characters unchanged', () => {
   const bodies = fc.constantFrom(
     '',
     'Text',
@@ -19,18 +21,22 @@ test('any message becomes exactly one unchecked to-do that shows its characters 
     '1. First',
     '> Quote',
     '---',
+    '```js\ncode',
+    '> ~~~\n> code\n',
     '| a |\n| - |\n| b |',
   );
   const texts = fc.string({ unit: fc.constantFrom(...MARKUP_UNITS) }).filter((text) => text.trim() !== '');
   fc.assert(
     fc.property(bodies, texts, (body, text) => {
-      const markdown = appendTodo(body, text);
+      const markdown = appendMessageTodo(body, { text, message: { conversationId: 'a_b', id: 'c' } });
       expect(markdown.startsWith(body)).toBe(true);
       expect(summarizeNote(markdown).todos.slice(summarizeNote(body).todos.length)).toMatchObject([
         { isChecked: false },
       ]);
-      const { children } = noteParser.parse(markdown, {}).findLast(({ type }) => type === 'inline');
-      expect(children.map(({ content }) => content).join('')).toBe(text.trim());
+      const { segments, spans } = parseInline(parseLines(markdown).at(-1).content);
+      expect(joinSegments(segments)).toBe(text.trim());
+      expect(spans.at(-1).url).toBe('message:a_b/c');
+      expect(toReadableText(markdown).split('\n').at(-1)).toBe(`- [ ] ${text.trim()}`);
     }),
     { numRuns: 1_000 },
   );

@@ -35,7 +35,8 @@ async function runSteps(steps) {
     if (!favorites.getNote(noteId)) return;
     if (!drafts.has(favorites)) drafts.set(favorites, createNoteDraft(favorites, noteId)).get(favorites).openDraft();
     const draft = drafts.get(favorites);
-    draft.changeContent({ bodyMarkdown: `${draft.getState().content.bodyMarkdown} ${word}` });
+    const { length } = draft.getState().bodyMarkdown;
+    draft.editBody([{ from: length, to: length, insert: ` ${word}` }]);
     expectedWords.add(word);
   }
 
@@ -78,7 +79,8 @@ test('three devices converge and lose no text after any interleaving of edits an
       }
       const bodies = serverNotes.map(({ bodyMarkdown }) => bodyMarkdown);
       expect(bodies.join(' ').split(' ')).toEqual(expect.arrayContaining(expectedWords));
-      expect(new Set(bodies).size).toBe(bodies.length);
+      const copyAuthors = serverNotes.flatMap(({ conflict }) => conflict?.deviceId ?? []);
+      expect(new Set(copyAuthors).size).toBe(copyAuthors.length);
     }),
     { numRuns: 400 },
   ));

@@ -1,35 +1,34 @@
 // The Edit and Preview tabs, with Undo and Redo.
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import type { NoteDraft } from '../../services/favorites/noteDraft';
 import { IconButton } from '../common/IconButton';
 import { PressableSurface } from '../common/PressableSurface';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
+import { getToggleProps } from '../favorites/toggleProps';
+import type { EditorStatus } from './editorProtocol';
 import { KEEP_FOCUS_PROPS } from './NoteToolbar';
-import { getToggleProps } from './toggleProps';
 
+/** In a narrower window, the longest labels need the room of the icons. */
+const MIN_ICON_WINDOW_WIDTH = 375;
 const MODE_ICONS = { edit: 'create-outline', preview: 'eye-outline' } as const;
 export type NoteMode = keyof typeof MODE_ICONS;
 
 interface NoteModeBarProps {
-  draft: NoteDraft;
+  status: EditorStatus;
   selectedMode: NoteMode;
   onSelectMode(mode: NoteMode): void;
   onCommand(command: 'undo' | 'redo'): void;
 }
 
-export function NoteModeBar({ draft, selectedMode, onSelectMode, onCommand }: NoteModeBarProps): ReactNode {
+export function NoteModeBar({ status, selectedMode, onSelectMode, onCommand }: NoteModeBarProps): ReactNode {
   const { t } = useAppTranslation();
   const palette = usePalette();
-  const isAvailable = {
-    undo: useStore(draft, ({ undoStack }) => undoStack.length > 0),
-    redo: useStore(draft, ({ redoStack }) => redoStack.length > 0),
-  };
+  const hasIcons = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
+  const isAvailable = { undo: status.canUndo, redo: status.canRedo };
   return (
     <View style={[styles.bar, { borderBottomColor: palette.divider }]}>
       <View style={styles.modes}>
@@ -44,8 +43,8 @@ export function NoteModeBar({ draft, selectedMode, onSelectMode, onCommand }: No
               onPress={() => onSelectMode(mode)}
               style={[styles.mode, isSelected && { borderBottomColor: palette.text.accent }]}
             >
-              <ThemedIcon name={MODE_ICONS[mode]} size={16} tone={tone} />
-              <ThemedText variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+              {hasIcons && <ThemedIcon name={MODE_ICONS[mode]} size={16} tone={tone} />}
+              <ThemedText variant="label" tone={tone}>
                 {t(`favorites.modes.${mode}`)}
               </ThemedText>
             </PressableSurface>
@@ -69,9 +68,8 @@ export function NoteModeBar({ draft, selectedMode, onSelectMode, onCommand }: No
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingLeft: 8, paddingRight: 4, borderBottomWidth: 1 },
-  modes: { flex: 1, flexDirection: 'row' },
+  modes: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
   mode: {
-    flexShrink: 1,
     minHeight: LAYOUT.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
@@ -80,5 +78,4 @@ const styles = StyleSheet.create({
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',
   },
-  label: { flexShrink: 1 },
 });

@@ -1,0 +1,43 @@
+// How many to-dos of the open note are done, with Uncheck all. It appears once one is.
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LAYOUT } from '../../config/designTokens';
+import { useAppTranslation } from '../../context/TranslationContext';
+import { parseLines } from '../../domain/favorite/noteLines';
+import type { NoteSource } from '../../domain/favorite/noteSource';
+import { ActionButton } from '../common/ActionButton';
+import { ThemedText } from '../common/ThemedText';
+import { KEEP_FOCUS_PROPS } from './NoteToolbar';
+import { useNoteSource } from './useNoteSource';
+
+export function TodoProgressBar({ source, onUncheckAll }: { source: NoteSource; onUncheckAll(): void }): ReactNode {
+  const { t } = useAppTranslation();
+  const body = useDeferredValue(
+    useNoteSource(source, ({ bodyMarkdown }) => (/\[x\]/i.test(bodyMarkdown) ? bodyMarkdown : '')),
+  );
+  return useMemo(() => {
+    const todos = parseLines(body).filter(({ kind }) => kind === 'todo');
+    const doneCount = todos.filter(({ isChecked }) => isChecked).length;
+    return (
+      doneCount > 0 && (
+        <View style={styles.bar}>
+          <ThemedText variant="detail" tone="secondary" style={styles.progress}>
+            {t('favorites.todoProgress', { doneCount, totalCount: todos.length })}
+          </ThemedText>
+          <ActionButton
+            {...KEEP_FOCUS_PROPS}
+            isCompact
+            variant="text"
+            label={t('favorites.uncheckAll')}
+            onPress={onUncheckAll}
+          />
+        </View>
+      )
+    );
+  }, [t, body, onUncheckAll]);
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', paddingLeft: LAYOUT.formGutter, paddingRight: 4 },
+  progress: { flex: 1 },
+});
