@@ -138,7 +138,7 @@ export const editorTheme = EditorView.theme({
     pointerEvents: 'none',
   },
   '@media (pointer: coarse), (max-width: 599px)': {
-    '&': { '--todo-padding': '10px' },
+    '.cm-content': { '--todo-padding': '10px' },
     '[data-kind=todo] .note-grip': { opacity: '0.5' },
   },
 });
