@@ -1,9 +1,10 @@
 // Favorites as React state, and the overlays that report a conflict and confirm a deletion.
 import { useEffect, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
-import { useAccountClient } from '../context/AccountContext';
+import { useAccountClient, useNavigationStore } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import type { Favorite } from '../domain/favorite/favorite';
+import { getCurrentStack } from '../domain/navigation/appLocation';
 import type { FavoriteService } from '../services/favorites/favoriteService';
 import { useAppNavigation } from './useAppNavigation';
 import { useOverlays } from './useOverlays';
@@ -41,21 +42,29 @@ export function useConflictToast(): void {
   );
 }
 
-/** `isOpen`: the favorite's own screen is showing, and closes with the deletion. */
-export function useDeleteConfirmation({ id, kind }: Pick<Favorite, 'id' | 'kind'>, isOpen: boolean): () => void {
+/** A deleted favorite's screens close. */
+export function useDeleteConfirmation(): (items: Pick<Favorite, 'id' | 'kind'>[], onConfirm?: () => void) => void {
   const { t } = useAppTranslation();
   const { favorites } = useAccountClient();
   const { requestConfirmation } = useOverlays();
-  const { goBack } = useAppNavigation();
-  return () =>
+  const { openTab } = useAppNavigation();
+  const navigationStore = useNavigationStore();
+  return (items, onConfirm) =>
     requestConfirmation({
-      title: t(kind === 'note' ? 'favorites.deleteNoteTitle' : 'favorites.deleteItemTitle'),
-      body: t(kind === 'note' ? 'favorites.deleteNoteBody' : 'favorites.deleteItemBody'),
+      title: t(
+        items.length === 1 && items[0]!.kind === 'note' ? 'favorites.deleteNoteTitle' : 'favorites.deleteItemTitle',
+      ),
+      body: t('favorites.deleteBody'),
       confirmLabel: t('common.delete'),
       icon: 'trash-outline',
       onConfirm() {
-        if (isOpen) goBack();
-        return favorites.deleteFavorite(id);
+        const ids = items.map(({ id }) => id);
+        const { location } = navigationStore.getState();
+        const stack = getCurrentStack(location);
+        const remainingStack = stack.filter(({ params }) => !ids.includes(params?.favoriteId?.toLowerCase() ?? ''));
+        if (remainingStack.length < stack.length) openTab(location.tab, remainingStack);
+        onConfirm?.();
+        return favorites.deleteFavorite(...ids);
       },
     });
 }

@@ -1,24 +1,70 @@
 // The Favorites tab.
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { xor } from 'es-toolkit/array';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { ActionButton } from '../components/common/ActionButton';
 import { EmptyState, LoadingState } from '../components/common/EmptyState';
 import { IconButton } from '../components/common/IconButton';
-import { RowList } from '../components/common/RowList';
+import { useMenuHandler } from '../components/common/MenuTarget';
+import { RowFrame, RowList } from '../components/common/RowList';
+import { SearchField } from '../components/common/SearchField';
 import { TabScreenLayout } from '../components/common/TabScreenLayout';
 import { ThemedText } from '../components/common/ThemedText';
 import { FavoriteCard } from '../components/favorites/FavoriteCard';
 import { FavoritesLoader } from '../components/favorites/FavoritesLoader';
 import { FilterPills, type FavoriteFilter } from '../components/favorites/FilterPills';
+import { SelectionActions } from '../components/favorites/SelectionActions';
+import { TagFilter } from '../components/favorites/TagFilter';
+import { FileDropArea } from '../components/noteEditor/FileDropArea';
+import { useFileIntake } from '../components/noteEditor/useFileIntake';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import { useAppNavigation, useOpenDetail } from '../hooks/useAppNavigation';
 import { useFavorites, useFavoriteSyncStatus } from '../hooks/useFavorites';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { useIsScreenVisible } from '../hooks/useIsScreenVisible';
+import { filterFavorites, listTags } from '../services/favorites/favoriteFilters';
+import { ImportNotesScreen } from './ImportNotesScreen';
 import { NoteEditorScreen } from './NoteEditorScreen';
+import { NoteHistoryScreen } from './NoteHistoryScreen';
+import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
 import { SavedItemScreen } from './SavedItemScreen';
 
-/** The routes load these through this module. With a second `import()` target, Markdown would load at start-up. */
-export const FAVORITE_DETAIL_SCREENS = { NoteEditorScreen, SavedItemScreen };
+/** The routes load these through this module. With a second `import()` target, the editor would load at start-up. */
+export const FAVORITE_DETAIL_SCREENS = {
+  ImportNotesScreen,
+  NoteEditorScreen,
+  NoteHistoryScreen,
+  RecentlyDeletedScreen,
+  SavedItemScreen,
+};
+
+function RecentlyDeletedLink(): ReactNode {
+  const { t } = useAppTranslation();
+  const { openDetail } = useAppNavigation();
+  return (
+    useFavorites(({ listDeletedFavorites }) => listDeletedFavorites().length > 0) && (
+      <RowFrame>
+        <ActionButton
+          isCompact
+          variant="text"
+          icon="trash-outline"
+          label={t('favorites.deleted.title')}
+          onPress={() => openDetail('RecentlyDeleted')}
+        />
+      </RowFrame>
+    )
+  );
+}
 
 function EmptyFavorites({ filter }: { filter: FavoriteFilter }): ReactNode {
   const { t } = useAppTranslation();
@@ -36,48 +82,122 @@ function EmptyFavorites({ filter }: { filter: FavoriteFilter }): ReactNode {
       <ThemedText variant="help" tone="secondary" style={styles.hint}>
         {t(`favorites.emptyHints.${filter}`)}
       </ThemedText>
+      <RecentlyDeletedLink />
     </EmptyState>
   );
 }
 
-function FavoriteRows({ filter }: { filter: FavoriteFilter }): ReactNode {
-  // In the split view, the list must not delay a keystroke in the editor beside it.
-  const favorites = useDeferredValue(useFavorites(({ listFavorites }) => listFavorites()));
-  const selectedId = useOpenDetail()?.params?.favoriteId;
-  return useMemo(() => {
-    const rows = favorites.filter(({ kind }) => filter === 'all' || kind === filter);
-    if (rows.length === 0) return <EmptyFavorites filter={filter} />;
-    return (
-      <RowList
-        data={rows}
-        keyExtractor={({ id }) => id}
-        getItemType={({ kind }) => kind}
-        renderItem={({ item }) => <FavoriteCard favorite={item} isSelected={item.id === selectedId} />}
-      />
-    );
-  }, [favorites, filter, selectedId]);
+/** `undefined` while no selection is being made. Android's Back ends one. */
+function useCheckedIds(): [string[] | undefined, Dispatch<SetStateAction<string[] | undefined>>] {
+  const [checkedIds, setCheckedIds] = useState<string[]>();
+  const handlesBack = useIsScreenVisible() && checkedIds !== undefined && Platform.OS === 'android';
+  useEffect(() => {
+    if (!handlesBack) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setCheckedIds(undefined);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [handlesBack]);
+  return [checkedIds, setCheckedIds];
 }
 
 export function FavoritesScreen(): ReactNode {
   const { t } = useAppTranslation();
-  const { adapters } = useAccountClient();
+  const { adapters, favorites, profile } = useAccountClient();
   const { openDetail } = useAppNavigation();
+  const openId = useOpenDetail()?.params?.favoriteId;
   const [filter, setFilter] = useState<FavoriteFilter>('all');
+  const [query, setQuery] = useState('');
+  const [chosenTag, setChosenTag] = useState<string>();
+  const [checkedIds, setCheckedIds] = useCheckedIds();
+  const toggleChecked = useCallback((id: string) => setCheckedIds((ids = []) => xor(ids, [id])), [setCheckedIds]);
+
+  // In the split view, the list must not delay a keystroke in the editor beside it.
+  const allFavorites = useDeferredValue(useFavorites(({ listFavorites }) => listFavorites()));
+  const deferredQuery = useDeferredValue(query);
+  const { tags, tag, rows } = useMemo(() => {
+    const candidates = allFavorites.filter(({ kind }) => filter === 'all' || kind === filter);
+    const usedTags = listTags(candidates);
+    const usedTag = usedTags.find((name) => name === chosenTag);
+    return { tags: usedTags, tag: usedTag, rows: filterFavorites(candidates, deferredQuery, usedTag) };
+  }, [allFavorites, filter, deferredQuery, chosenTag]);
+
+  /** Keeps the filters from hiding a favorite that is being added. */
+  function revealKind(kind: FavoriteFilter): void {
+    setFilter((currentFilter) => (currentFilter === kind ? kind : 'all'));
+    setQuery('');
+    setChosenTag(undefined);
+    setCheckedIds(undefined);
+  }
 
   function openNewNote(): void {
-    if (filter !== 'note') setFilter('all');
+    revealKind('note');
     openDetail('NoteEditor', { favoriteId: adapters.generateId(), isNew: true });
   }
+
+  const { addFiles, pickFiles } = useFileIntake((attachment) => {
+    revealKind('file');
+    return favorites.saveFile(attachment, profile.store.getState().user!.displayName);
+  });
+  const openMenu = useMenuHandler(() => [
+    { label: t('favorites.formats.image'), icon: 'image-outline', onSelect: () => pickFiles('image') },
+    { label: t('favorites.formats.file'), icon: 'attach', onSelect: () => pickFiles('file') },
+    { label: t('favorites.select'), icon: 'checkmark-circle-outline', onSelect: () => setCheckedIds([]) },
+    { label: t('favorites.import.title'), icon: 'folder-open-outline', onSelect: () => openDetail('ImportNotes') },
+    { label: t('favorites.deleted.title'), icon: 'trash-outline', onSelect: () => openDetail('RecentlyDeleted') },
+  ]);
+
+  const list = useMemo(() => {
+    if (rows.length === 0)
+      return deferredQuery.trim() ? (
+        <EmptyState icon="search-outline" text={t('favorites.noMatch', { query: deferredQuery.trim() })} />
+      ) : (
+        <EmptyFavorites filter={filter} />
+      );
+    return (
+      <RowList
+        key={`${filter}/${tag}/${deferredQuery}`}
+        data={rows}
+        keyExtractor={({ id }) => id}
+        getItemType={({ kind }) => kind}
+        ListFooterComponent={RecentlyDeletedLink}
+        renderItem={({ item }) => (
+          <FavoriteCard
+            favorite={item}
+            isOpen={item.id === openId}
+            isChecked={checkedIds?.includes(item.id)}
+            onToggleChecked={toggleChecked}
+          />
+        )}
+      />
+    );
+  }, [t, rows, filter, tag, deferredQuery, openId, checkedIds, toggleChecked]);
 
   return (
     <TabScreenLayout
       title={t('common.tabs.Favorites')}
-      actions={<IconButton variant="primary" icon="add" label={t('favorites.newNote')} onPress={openNewNote} />}
+      actions={
+        <>
+          <IconButton icon="ellipsis-horizontal" label={t('favorites.listActions')} onPress={openMenu} />
+          <IconButton variant="primary" icon="add" label={t('favorites.newNote')} onPress={openNewNote} />
+        </>
+      }
     >
-      <FilterPills selectedFilter={filter} onSelect={setFilter} />
-      <FavoritesLoader>
-        <FavoriteRows key={filter} filter={filter} />
-      </FavoritesLoader>
+      <FileDropArea onFiles={addFiles}>
+        {checkedIds ? (
+          <SelectionActions
+            items={rows.filter(({ id }) => checkedIds.includes(id))}
+            onSelectAll={() => setCheckedIds(rows.map(({ id }) => id))}
+            onClose={() => setCheckedIds(undefined)}
+          />
+        ) : (
+          <SearchField label={t('favorites.search')} value={query} onChangeText={setQuery} />
+        )}
+        <FilterPills selectedFilter={filter} onSelect={setFilter} />
+        <TagFilter tags={tags} selectedTag={tag} onSelect={setChosenTag} />
+        <FavoritesLoader>{list}</FavoritesLoader>
+      </FileDropArea>
     </TabScreenLayout>
   );
 }

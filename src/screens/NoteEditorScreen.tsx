@@ -5,9 +5,12 @@ import { useStore } from 'zustand';
 import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
 import { IconButton } from '../components/common/IconButton';
 import { InlineBanner } from '../components/common/InlineBanner';
+import { useMenuHandler } from '../components/common/MenuTarget';
 import { ThemedText } from '../components/common/ThemedText';
+import { ConflictNotice } from '../components/favorites/ConflictNotice';
 import { MissingFavorite } from '../components/favorites/FavoritesLoader';
 import { NoteSaveStatus } from '../components/favorites/NoteSaveStatus';
+import { useFavoriteActions } from '../components/favorites/useFavoriteActions';
 import { useSendToChat } from '../components/favorites/useSendToChat';
 import { NoteEditor } from '../components/noteEditor/NoteEditor';
 import { useNoteSource } from '../components/noteEditor/useNoteSource';
@@ -15,6 +18,7 @@ import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import { uuidSchema } from '../domain/common/inputSchemas';
 import { getNoteLimitError } from '../domain/favorite/favoriteRules';
+import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useConflictToast, useDeleteConfirmation, useFavorites } from '../hooks/useFavorites';
 import { createNoteDraft } from '../services/favorites/noteDraft';
 import type { ScreenProps } from '../types/routes';
@@ -25,9 +29,18 @@ function OpenNote({ noteId, isStored }: { noteId: string; isStored: boolean }): 
   const [isNew] = useState(!isStored);
   const draft = useMemo(() => createNoteDraft(favorites, noteId), [favorites, noteId]);
   const limitError = useNoteSource(draft, getNoteLimitError);
-  const isConflictedCopy = useFavorites(({ getNote }) => getNote(noteId)?.isConflictedCopy);
-  const requestDeletion = useDeleteConfirmation({ id: noteId, kind: 'note' }, true);
+  const requestDeletion = useDeleteConfirmation();
+  const { pushDetail } = useAppNavigation();
+  const { listMenuItems } = useFavoriteActions();
   const sendToChat = useSendToChat();
+  const openMenu = useMenuHandler(() => {
+    draft.flushAutosave();
+    return listMenuItems(favorites.getNote(noteId)!, {
+      label: t('favorites.history.title'),
+      icon: 'time-outline',
+      onSelect: () => pushDetail('NoteHistory', { favoriteId: noteId }),
+    });
+  });
   useEffect(() => draft.openDraft(), [draft]);
   useConflictToast();
 
@@ -42,20 +55,33 @@ function OpenNote({ noteId, isStored }: { noteId: string; isStored: boolean }): 
         </View>
       }
       actions={
-        <IconButton
-          icon="paper-plane-outline"
-          label={t('messages.sendToChat')}
-          onPress={() => sendToChat({ ...draft.getState(), kind: 'note' })}
-        />
+        <>
+          <IconButton
+            icon="paper-plane-outline"
+            label={t('messages.sendToChat')}
+            onPress={() => sendToChat({ ...draft.getState(), kind: 'note' })}
+          />
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={t('favorites.noteActions')}
+            disabled={!isStored}
+            onPress={openMenu}
+          />
+        </>
       }
     >
-      {(limitError || isConflictedCopy) && (
-        <View style={styles.banners}>
-          {limitError && <InlineBanner isError icon="alert-circle-outline" text={t(limitError)} />}
-          {isConflictedCopy && <InlineBanner icon="copy-outline" text={t('favorites.conflictedNotice')} />}
+      {limitError && (
+        <View style={styles.banner}>
+          <InlineBanner isError icon="alert-circle-outline" text={t(limitError)} />
         </View>
       )}
-      <NoteEditor source={draft} onSave={draft.flushAutosave} autoFocus={isNew} onDelete={requestDeletion} />
+      <ConflictNotice noteId={noteId} />
+      <NoteEditor
+        source={draft}
+        onSave={draft.flushAutosave}
+        autoFocus={isNew}
+        onDelete={() => requestDeletion([{ id: noteId, kind: 'note' }])}
+      />
     </DetailScreenLayout>
   );
 }
@@ -73,4 +99,4 @@ export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'
   return canOpen ? <OpenNote key={noteId} noteId={noteId} isStored={isStored} /> : <MissingFavorite />;
 }
 
-const styles = StyleSheet.create({ title: { flex: 1, alignItems: 'center' }, banners: { paddingTop: 8 } });
+const styles = StyleSheet.create({ title: { flex: 1, paddingLeft: 4 }, banner: { paddingTop: 8 } });

@@ -25,18 +25,23 @@ import type { ScreenProps } from '../types/routes';
 function SavedItemDetails({ item }: { item: SavedItem }): ReactNode {
   const { t } = useAppTranslation();
   const { formatDate } = useDateFormat();
-  const { openDetail } = useAppNavigation();
+  const { openMessage } = useAppNavigation();
   const { conversationId, sentAt } = item.source;
   const chat = useChat(conversationId);
   const copyText = useCopyText();
-  const requestDeletion = useDeleteConfirmation(item, true);
+  const requestDeletion = useDeleteConfirmation();
   const sendToChat = useSendToChat();
   useVoicePlaybackScope();
   return (
     <DetailScreenLayout
       title={t(`favorites.savedTitles.${item.kind}`)}
       actions={
-        <IconButton icon="trash-outline" tone="destructive" label={t('common.delete')} onPress={requestDeletion} />
+        <IconButton
+          icon="trash-outline"
+          tone="destructive"
+          label={t('common.delete')}
+          onPress={() => requestDeletion([item])}
+        />
       }
     >
       <ScrollColumn>
@@ -67,7 +72,7 @@ function SavedItemDetails({ item }: { item: SavedItem }): ReactNode {
             variant="secondary"
             icon="chatbubble-outline"
             label={t('favorites.openChat')}
-            onPress={() => openDetail('Conversation', { conversationId })}
+            onPress={() => openMessage(conversationId, item.sourceMessageId)}
           />
         )}
       </ScrollColumn>

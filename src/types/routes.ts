@@ -10,7 +10,10 @@ export type TabRouteParams = Record<TabName, undefined>;
 export type FavoriteRouteParams = {
   /** `isNew` opens an empty editor for an id that is not stored yet. */
   NoteEditor: { favoriteId: string; isNew?: boolean };
+  NoteHistory: { favoriteId: string };
   SavedItem: { favoriteId: string };
+  RecentlyDeleted: undefined;
+  ImportNotes: undefined;
 };
 
 export type SettingsRouteParams = {

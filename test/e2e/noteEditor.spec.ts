@@ -1,8 +1,8 @@
-import { createAccount } from '../support/accounts';
+import { createAccount, database } from '../support/accounts';
 import AxeBuilder from '@axe-core/playwright';
 import { devices } from '@playwright/test';
 import { buildNote, seedFavorite } from '../../dev/seed/favoriteRecords';
-import { getButton, setOnline, waitForServiceWorker } from '../support/browser';
+import { getButton, getTextbox, setOnline, waitForServiceWorker } from '../support/browser';
 import { generatePng } from '../support/generatedImages';
 import { chooseFiles } from '../support/mediaBrowser';
 import {
@@ -166,4 +166,31 @@ test('images and files are added offline by button, paste and drop, and reach a 
   expect((await download).suggestedFilename()).toBe('recipe.pdf');
   await getNoteBody(secondPage).getByRole('img', { name: 'pasted.png' }).click();
   await expect(getButton(secondPage, 'Zoom in')).toBeVisible();
+});
+
+test('in Italian at 320 wide, labels are whole and a long title wraps; shortcuts work on a Thai layout', async ({
+  openDevice,
+}) => {
+  const account = await createAccount();
+  const noteId = await seedFavorite(
+    account.id,
+    buildNote({ title: 'Lista della spesa '.repeat(5).slice(0, 84), bodyMarkdown: '- [ ] a\n- [ ] b' }),
+  );
+  const page = await openDevice(account, { viewport: { width: 320, height: 640 } });
+  await page.goto(`/favorites/notes/${noteId}`);
+  await getNoteBody(page).press('ControlOrMeta+End');
+  await getNoteBody(page).dispatchEvent('keydown', { key: 'ล', code: 'BracketRight', ctrlKey: true, metaKey: true });
+  await expect.poll(() => readServerBodies(account)).toEqual(['- [ ] a\n    - [ ] b']);
+
+  await database.doc(`users/${account.id}`).update({ language: 'it', serverUpdatedAt: new Date() });
+  for (const element of [
+    page.getByText('Anteprima'),
+    page.getByText('Modifica', { exact: true }),
+    getTextbox(page, 'Titolo'),
+  ]) {
+    await expect(element).toBeInViewport({ ratio: 1 });
+    expect(
+      await element.evaluate((node) => [node.scrollWidth - node.clientWidth, node.scrollHeight - node.clientHeight]),
+    ).toEqual([0, 0]);
+  }
 });

@@ -79,6 +79,18 @@ test('acceptance 9: an edit reaches a second device, and a conflict keeps both t
   await expect(getNoteBody(secondPage)).toHaveText('Older text');
   await expect(getFavoriteRow(firstPage, 'Plan (conflicted copy)')).toContainText('Older text');
   expect(await readServerBodies(account)).toEqual(['Newer text', 'Older text']);
+
+  await expect(firstPage.getByText('This note was changed on two devices at once.')).toBeVisible();
+  await getButton(secondPage, 'Merge').click();
+  await expect(secondPage.getByRole('dialog').getByRole('checkbox', { checked: true })).toContainText([
+    'Newer text',
+    'Older text',
+  ]);
+  await secondPage.getByRole('dialog').getByRole('button', { name: 'Merge' }).click();
+  for (const page of [firstPage, secondPage]) {
+    await expect(getNoteBody(page).locator('.cm-line')).toHaveText(['Newer text', 'Older text']);
+    await expect(getButton(page, 'Merge')).toBeHidden();
+  }
 });
 
 test('a reload keeps text that was typed during an unfinished local write', async ({ openDevice }) => {

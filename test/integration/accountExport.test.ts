@@ -35,7 +35,7 @@ test('exports chats, notes and saved copies, without recalled, hidden and cleare
   const onProgress = jest.fn();
   const { files, totals } = await waitUntil(async () => {
     const result = await exportAccount(receiver.client, { onProgress: onProgress.mockClear() });
-    expect(result.gaps).toEqual([]);
+    expect(result).toMatchObject({ gaps: [], totals: { messageCount: 2 } });
     return result;
   });
   expect(onProgress.mock.calls).toEqual([[50], [100]]);

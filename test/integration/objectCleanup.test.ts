@@ -8,7 +8,7 @@ test('deletes only old, unreferenced objects of the app, and resumes where the l
     () => `${randomUUID()}/${randomUUID()}`,
   ).sort();
   const objectKeys = new Set([firstKey, referencedKey, recentKey, lastKey, 'operator/backup.zip']);
-  await database.collection('favorites').add({ attachment: { objectKey: referencedKey } });
+  await database.collection('favorites').add({ objectKeys: [referencedKey] });
   const bucket = {
     deleteObject: async (objectKey) => void objectKeys.delete(objectKey),
     async listObjects(startAfterKey, maxCount) {

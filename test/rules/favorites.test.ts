@@ -69,7 +69,7 @@ test.each([
   expect(await getAllowedRoles(createWrite(id, buildNote({ ...nextVersion, ...fields })))).toEqual([]);
 });
 
-test('a tombstone keeps neither text nor attachment', async () => {
+test('a deleted favorite without purgeAt keeps neither text nor attachment', async () => {
   const { id, nextVersion } = await seedNote();
   expect(await isAllowed('owner', createWrite(id, buildNote({ ...nextVersion, deleted: true })))).toBe(false);
   expect(await isAllowed('owner', createSavedItemWrite({ ...FILE_FIELDS, deleted: true }))).toBe(false);
@@ -106,4 +106,55 @@ test.each([
   ['a malformed attachment', { ...FILE_FIELDS, attachment: { objectKey: 'key' } }, USER_IDS.owner],
 ])('denies a saved item with %s', async (_description, fields, idPrefix) => {
   expect(await isAllowed('owner', createSavedItemWrite(fields, idPrefix))).toBe(false);
+});
+
+const buildAttachmentFields = (count) => ({
+  attachments: Array(count).fill(FILE_FIELDS.attachment),
+  objectKeys: Array(count).fill(FILE_FIELDS.attachment.objectKey),
+});
+const CONFLICT = { noteId: randomUUID(), deviceId: randomUUID(), base: { title: '', bodyMarkdown: 'Base' } };
+
+test('only the owner writes attachments, pins, conflict links and Recently deleted', async () => {
+  const note = buildNote({
+    ...buildAttachmentFields(100),
+    isPinned: true,
+    conflict: CONFLICT,
+    deleted: true,
+    purgeAt: 1,
+  });
+  expect(await getAllowedRoles(createWrite(randomUUID(), note))).toEqual(['owner']);
+  expect(await getAllowedRoles(createSavedItemWrite({ ...FILE_FIELDS, deleted: true, purgeAt: 1 }))).toEqual(['owner']);
+});
+
+test.each([
+  ['101 attachments', buildAttachmentFields(101)],
+  ['attachments that cleanup cannot see', { attachments: [FILE_FIELDS.attachment] }],
+  ['a malformed object key', { ...buildAttachmentFields(1), objectKeys: ['key'] }],
+  ['a pin of another type', { isPinned: 1 }],
+  ['purgeAt while it is not deleted', { purgeAt: 1 }],
+  ['an unknown conflict field', { conflict: { ...CONFLICT, extra: 1 } }],
+])('denies a note with %s', async (_description, fields) => {
+  expect(await isAllowed('owner', createWrite(randomUUID(), buildNote(fields)))).toBe(false);
+});
+
+test("only the owner reads and writes a note's versions", async () => {
+  const path = `users/${USER_IDS.owner}/noteVersions`;
+  const version = {
+    noteId: randomUUID(),
+    title: '',
+    bodyMarkdown: 'Milk',
+    savedAt: 1,
+    expiresAt: new Date(),
+    ...buildAttachmentFields(1),
+  };
+  const createVersionWrite = (fields) => (database) =>
+    setDoc(doc(database, path, randomUUID()), { ...version, ...fields });
+  expect(await getAllowedRoles(createVersionWrite())).toEqual(['owner']);
+  expect(await getAllowedRoles((database) => getDocs(collection(database, path)))).toEqual(['owner']);
+  for (const fields of [
+    { role: 'admin' },
+    { expiresAt: null },
+    { bodyMarkdown: 'a'.repeat(NOTE_BODY_LIMIT.maxCodeUnits + 1) },
+  ])
+    expect(await isAllowed('owner', createVersionWrite(fields))).toBe(false);
 });

@@ -12,7 +12,7 @@ import {
   deleteBeforeContent,
   toggleTick,
 } from '../../src/components/noteEditor/page/keyCommands';
-import { swapItem } from '../../src/components/noteEditor/page/lineCommands';
+import { insertAttachmentLine, swapItem } from '../../src/components/noteEditor/page/lineCommands';
 
 export const PAGE_SETTINGS = {
   isReadOnly: false,
@@ -58,6 +58,7 @@ export function createHeadlessEditor(body: string, onTransaction = () => undefin
       tick: () => dispatchEdit(editor, toggleTick(state)),
       moveUp: () => dispatchEdit(editor, swapItem(state, -1)),
       moveDown: () => dispatchEdit(editor, swapItem(state, 1)),
+      attach: () => dispatchEdit(editor, insertAttachmentLine(state, 'FILE')),
       undo: () => undo(editor),
       redo: () => redo(editor),
     };

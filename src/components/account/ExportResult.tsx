@@ -5,7 +5,8 @@ import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
-import { deliverArchive, type ExportArchive, type ExportGap } from '../../services/export/accountExport';
+import type { ExportArchive, ExportGap } from '../../services/export/accountExport';
+import { deliverFile } from '../../services/export/fileDelivery';
 import type { FileExporter, MediaDevice } from '../../types/media';
 import { ActionButton } from '../common/ActionButton';
 import { ErrorText } from '../common/ErrorText';
@@ -27,7 +28,7 @@ export function ExportResult({ archive, exporters: { save, share } }: ExportResu
   const { runAction, errorText } = useAsyncAction();
   const saveButtonRef = useInitialFocus(useIsScreenVisible());
   const runExporter = (exportFile: FileExporter): Promise<void> =>
-    runAction(() => deliverArchive(client, archive, exportFile));
+    runAction(() => deliverFile(client, archive, exportFile));
 
   function describeGap({ reason, chatTitles }: ExportGap): string {
     const text = [t(`account.export.gaps.${reason}`), ...chatTitles.slice(0, MAX_LISTED_CHAT_COUNT)].join('\n• ');

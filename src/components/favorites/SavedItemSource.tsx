@@ -7,7 +7,7 @@ import { translateSourceNames } from '../../i18n/savedItemText';
 import { IconCircle } from '../common/IconCircle';
 import { ThemedText } from '../common/ThemedText';
 
-const ATTACHMENT_ICONS = { image: 'image', file: 'document', voice: 'mic' } as const;
+export const ATTACHMENT_ICONS = { image: 'image', file: 'document', voice: 'mic' } as const;
 
 export function SavedItemSource({ item }: { item: SavedItem }): ReactNode {
   const { t } = useAppTranslation();

@@ -36,7 +36,7 @@ const WEB_VIEW_PROPS: NoteBodyPageProps['dom'] = {
 };
 
 export interface NoteBodyHandle {
-  postMessage(message: HostMessage & { type: 'command' | 'insertLine' }): void;
+  postMessage(message: HostMessage & { type: 'command' | 'insertAttachment' }): void;
   editBody(edits: BodyEdit[]): void;
 }
 

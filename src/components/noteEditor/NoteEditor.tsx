@@ -77,7 +77,7 @@ export function NoteEditor({ source, autoFocus, getTickerName, onSave, onDelete 
   function insertAttachment(attachment: Attachment): void {
     const text = formatAttachmentLink(attachment);
     source.addAttachment(attachment);
-    if (bodyRef.current && isPageReady) return bodyRef.current.postMessage({ type: 'insertLine', text });
+    if (bodyRef.current && isPageReady) return bodyRef.current.postMessage({ type: 'insertAttachment', text });
     // The user has left the note while the file was being copied.
     const { bodyMarkdown: body } = source.getState();
     source.editBody([{ from: body.length, to: body.length, insert: appendLine(body, text).slice(body.length) }]);

@@ -19,7 +19,7 @@ export type HostMessage =
   | { type: 'load'; body: string; tickerNames: TickerName[] }
   | { type: 'changes'; packet: ChangePacket; tickerNames?: TickerName[]; isUndoable?: boolean }
   | { type: 'command'; command: EditorCommand }
-  | { type: 'insertLine'; text: string };
+  | { type: 'insertAttachment'; text: string };
 
 export type PageEvent =
   | { type: 'ready' }

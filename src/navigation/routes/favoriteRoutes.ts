@@ -10,6 +10,21 @@ export const FAVORITE_ROUTES: DetailRoutes<keyof FavoriteRouteParams> = {
     tab: 'Favorites',
     component: createLazyComponent(async () => (await loadScreens()).NoteEditorScreen),
   },
+  NoteHistory: {
+    path: 'favorites/notes/:favoriteId/history',
+    tab: 'Favorites',
+    component: createLazyComponent(async () => (await loadScreens()).NoteHistoryScreen),
+  },
+  RecentlyDeleted: {
+    path: 'favorites/deleted',
+    tab: 'Favorites',
+    component: createLazyComponent(async () => (await loadScreens()).RecentlyDeletedScreen),
+  },
+  ImportNotes: {
+    path: 'favorites/import',
+    tab: 'Favorites',
+    component: createLazyComponent(async () => (await loadScreens()).ImportNotesScreen),
+  },
   SavedItem: {
     path: 'favorites/saved/:favoriteId',
     tab: 'Favorites',

@@ -5,8 +5,8 @@ import { startEditorPage } from '../../../test/support/webViewMock';
 
 const getButton = (name) => screen.getByRole('button', { name });
 
-async function openNewNote() {
-  const server = createTestServer();
+async function openNewNote(serverOverrides) {
+  const server = Object.assign(createTestServer(), serverOverrides);
   const { user, adapters } = await renderApp(server);
   await user.press(screen.getByRole('tab', { name: 'Favorites' }));
   await screen.findByText('Nothing saved yet.');
@@ -68,4 +68,11 @@ test('lists a saved image under Files and opens it after the user has left its g
   await user.press(await screen.findByRole('button', { name: 'Files' }));
   await user.press(await screen.findByText('pier.png'));
   expect(await screen.findByTestId('saved-item')).toHaveTextContent(/Bob Tanaka.*Trip/);
+});
+
+test('says that a note is saved on this device when the server does not answer', async () => {
+  const { adapters, page } = await openNewNote({ commitWrites: () => new Promise(() => undefined) });
+  page.insertText('Milk');
+  act(() => adapters.deviceStatus.setState({ isFocused: false }));
+  expect(await screen.findByText('Saved on this device', {}, { timeout: 10_000 })).toBeOnTheScreen();
 });

@@ -1,13 +1,9 @@
 // Builds the ZIP archive of an account's chats and favorites, and hands it to the system.
 import type { TFunction } from 'i18next';
-import { AppError } from '../../domain/common/errors';
 import type { Chat } from '../../domain/conversation/conversation';
 import type { Favorite } from '../../domain/favorite/favorite';
 import { getChatTitle } from '../../i18n/profileText';
-import type { FileExporter } from '../../types/media';
 import type { AccountClient } from '../account/accountClient';
-import { trackFileOperation } from '../media/fileOperations';
-import type { DirectoryName } from '../media/filePaths';
 import { UNREADABLE_KEY_PREFIX } from '../storage/accountStorage';
 import { readWholeHistory, type HistoryGap } from './chatHistory';
 import { createNameAllocator } from './entryNames';
@@ -19,11 +15,10 @@ import {
   toExportedMessage,
   toExportedSavedItem,
 } from './exportFormat';
-import { createZipWriter, type ZipWriter } from './zipWriter';
+import type { ZipWriter } from './zipArchive';
 
 const FORMAT_VERSION = 1;
 const CHAT_BATCH_SIZE = 8;
-const EXPORT_DIRECTORY: DirectoryName = 'exports';
 
 /** Data that the archive may lack. `chatTitles` is empty for `notSynced`. */
 export interface ExportGap {
@@ -82,17 +77,17 @@ async function writeChats(
   return { totals, gaps: gaps.filter(({ chatTitles }) => chatTitles.length > 0) };
 }
 
-async function writeFavorites(zip: ZipWriter, favorites: Favorite[], t: TFunction): Promise<void> {
+async function writeFavorites(zip: ZipWriter, favorites: Favorite[], t: TFunction, directory = ''): Promise<void> {
   const allocateName = createNameAllocator();
   for (const note of favorites.filter((favorite) => favorite.kind === 'note')) {
     const title = note.title.trim() || t('favorites.untitled');
     const name = allocateName(note.isConflictedCopy ? t('favorites.conflictedTitle', { title }) : title);
-    await zip.addFile(`notes/${name}.md`, formatNote(note));
+    await zip.addFile(`${directory}notes/${name}.md`, formatNote(note));
   }
   const messages = favorites.filter((favorite) => favorite.kind !== 'note').map((item) => toExportedSavedItem(item, t));
   if (messages.length === 0) return;
-  await zip.addFile('saved-messages.txt', formatTranscript(messages, t));
-  await zip.addFile('saved-messages.json', formatJson({ formatVersion: FORMAT_VERSION, messages }));
+  await zip.addFile(`${directory}saved-messages.txt`, formatTranscript(messages, t));
+  await zip.addFile(`${directory}saved-messages.json`, formatJson({ formatVersion: FORMAT_VERSION, messages }));
 }
 
 /** What remains of local rows that could not be read, so that their text can be recovered by hand. */
@@ -105,13 +100,17 @@ async function writeUnreadableRows({ storage }: AccountClient, zip: ZipWriter): 
 /** Resolves to `null` if `options.signal` is aborted. */
 export async function buildExportArchive(client: AccountClient, options: ExportOptions): Promise<ExportArchive | null> {
   const { t, signal, onProgress } = options;
-  const zip = createZipWriter();
+  const zip = (await import('./zipArchive')).createZipWriter();
   await client.favorites.loadFavorites();
   client.messaging.chatList.rebuildList();
   const syncGaps: ExportGap[] = client.isCurrent() ? [] : [{ reason: 'notSynced', chatTitles: [] }];
   const favorites = client.favorites.listFavorites();
   const chatResult = await writeChats(client, zip, [...client.messaging.chatList.getState().chats.values()], options);
   if (!signal.aborted) await writeFavorites(zip, favorites, t);
+  const deletedFavorites = client.favorites
+    .listDeletedFavorites()
+    .map((item): Favorite => ({ ...item, deleted: false }));
+  if (!signal.aborted) await writeFavorites(zip, deletedFavorites, t, 'recently-deleted/');
   await writeUnreadableRows(client, zip);
   if (signal.aborted) return null;
 
@@ -128,24 +127,4 @@ export async function buildExportArchive(client: AccountClient, options: ExportO
   await zip.addFile('README.txt', `${paragraphs.join('\n\n')}\n`);
   onProgress(100);
   return { fileName: `${title.replace(/[ :]/g, '-')}.zip`, bytes: zip.finishArchive(), totals, gaps };
-}
-
-/** The stored copy is cache: the next export, Clear cache and sign-out each remove it. */
-export async function deliverArchive(
-  { adapters: { fileStore }, userId }: AccountClient,
-  { fileName, bytes }: ExportArchive,
-  exportFile: FileExporter,
-): Promise<void> {
-  const directory = `${userId}/${EXPORT_DIRECTORY}`;
-  const path = `${directory}/archive.zip`;
-  async function storeArchive(): Promise<Blob> {
-    await fileStore.removeEntry(directory);
-    await fileStore.writeFile(path, bytes);
-    return (await fileStore.openFile(path))!;
-  }
-  const content = await trackFileOperation(fileStore, storeArchive()).catch((error: unknown) => {
-    if (error instanceof AppError) throw error;
-    throw new AppError('account.errors.exportNotStored', `Writing ${path} failed: ${error}`);
-  });
-  await exportFile({ content, fileName, mime: 'application/zip' }, `${directory}/${fileName}`);
 }

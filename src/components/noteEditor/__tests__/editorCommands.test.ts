@@ -48,6 +48,9 @@ test.each([
   ['- a\n\t- b|\n\t\t- c', '{outdent}', '- a\n- b|\n\t- c'],
   ['- a\n- b|\n  - c', '{moveUp}', '- b|\n  - c\n- a'],
   ['- a|\n- b\n  - c\nend', '{moveDown}{moveDown}', '- b\n  - c\n- a|\nend'],
+  ['a|b', '{attach}', 'ab\nFILE\n|'],
+  ['```\na|', '{attach}', '```\na\n```\nFILE\n|'],
+  ['1. a|\n1. b', '{attach}{attach}', '1. a\n    FILE\n    FILE|\n1. b'],
   ['- [ ] a|', '{tick}', '- [x] a|'],
   ['|', 'ab{bulletList}{undo}', 'ab|'],
 ])('line formats: %j, %s gives %j', expectResult);

@@ -19,7 +19,7 @@ import {
 } from './editorState';
 import { editorTheme } from './editorTheme';
 import { breakLine, deleteAfterContent, deleteBeforeContent, toggleTick } from './keyCommands';
-import { insertLine, shiftItems, swapItem } from './lineCommands';
+import { insertAttachmentLine, shiftItems, swapItem } from './lineCommands';
 import type { EditPlanner } from './lineState';
 import { settleTypingRun } from './typingRun';
 
@@ -175,7 +175,7 @@ export function createEditorController({ parent, settings, postEvent, onFiles }:
       } else if (message.type === 'command') runCommand(view, message.command);
       else {
         if (!hasHadFocus) view.dispatch({ selection: { anchor: view.state.doc.length } });
-        runPlanner(view, (state) => insertLine(state, message.text));
+        runPlanner(view, (state) => insertAttachmentLine(state, message.text));
       }
     },
     applySettings(newSettings) {

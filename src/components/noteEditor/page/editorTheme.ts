@@ -21,6 +21,8 @@ export const editorTheme = EditorView.theme({
     caretColor: 'var(--primary)',
     WebkitTapHighlightColor: 'transparent',
   },
+  // The caret shows the focus, so the app's focus ring is not needed.
+  '.cm-content::after': { display: 'none' },
   '.cm-placeholder': { color: 'var(--secondary)' },
   '.cm-line': {
     padding: '0',
@@ -120,6 +122,7 @@ export const editorTheme = EditorView.theme({
     overflow: 'hidden',
   },
   '.note-image': { minHeight: '64px', maxHeight: '360px', textAlign: 'center' },
+  '.note-image:has(img)': { background: 'none', boxShadow: 'none' },
   '.note-image img': { position: 'absolute', inset: '0', width: '100%', height: '100%', objectFit: 'cover' },
   '.note-drop-line': { position: 'absolute', insetInline: '20px', height: '2px', background: 'var(--accent)' },
   '.note-drag-preview': {

@@ -76,13 +76,23 @@ export const toggleQuote: EditPlanner = (state) => {
 };
 
 /** Puts `text` on a line of its own, at or below the caret's line and outside code, and the caret below it. */
-export function insertLine(state: EditorState, text: string): TransactionSpec {
+function insertLine(state: EditorState, text: string): TransactionSpec {
   const lines = state.field(linesField);
   const line = lines.slice(getLineAt(state).index).find(({ openFence }) => !openFence) ?? lines.at(-1)!;
   const isEmpty = line.content.trim() === '' && !line.openFence;
   const from = isEmpty ? line.indentFrom : line.to;
   const insert = `${isEmpty ? '' : '\n'}${line.openFence ? `${line.openFence}\n` : ''}${text}\n`;
   return { changes: { from, to: line.to, insert }, selection: { anchor: from + insert.length } };
+}
+
+/** Within a list, it nests under the caret's item, so that the list and its numbers continue. */
+export function insertAttachmentLine(state: EditorState, text: string): TransactionSpec {
+  const line = getLineAt(state);
+  const lineBelow = state.field(linesField)[line.index + 1];
+  if (![line, lineBelow].every((entry) => entry && !entry.openFence && (isListItem(entry) || entry.depth > 0)))
+    return insertLine(state, text);
+  const insert = `\n${state.sliceDoc(line.from, line.markerFrom)}${isListItem(line) ? INDENTATION : ''}${text}`;
+  return { changes: { from: line.to, insert }, selection: { anchor: line.to + insert.length } };
 }
 
 export const toggleRule: EditPlanner = (state) => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { createNameAllocator } from '../entryNames';
-import { createZipWriter } from '../zipWriter';
+import { createZipWriter } from '../zipArchive';
 
 test('titles become distinct, portable file names', () => {
   const titles = ['Plan', 'plan', 'Plan (2)', '../../etc', 'CON', 'nul.txt', '...', '見積 #3: 50%?', '🎉'];

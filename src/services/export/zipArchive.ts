@@ -1,5 +1,5 @@
-// Compresses text files into a ZIP archive in memory, in slices that leave the interface responsive.
-import { strToU8, Zip, ZipDeflate } from 'fflate';
+// Reads and writes ZIP archives in memory. Load it with `import()`, or fflate would be in the start-up bundle.
+import { strToU8, unzipSync, Zip, ZipDeflate } from 'fflate';
 import { AppError } from '../../domain/common/errors';
 
 const SLICE_BYTES = 131_072;
@@ -8,8 +8,17 @@ const MAX_BLOCKING_MS = 40;
 const MAX_FILE_COUNT = 65_535;
 
 export interface ZipWriter {
-  addFile(path: string, text: string): Promise<void>;
+  /** Compresses in slices that leave the interface responsive. */
+  addFile(path: string, content: string | Uint8Array): Promise<void>;
   finishArchive(): Uint8Array<ArrayBuffer>;
+}
+
+/** `selectEntry` sees every entry, with its uncompressed size, which also bounds the memory that extracting it takes. */
+export function extractZipEntries(
+  archive: Uint8Array,
+  selectEntry: (name: string, size: number) => boolean,
+): Record<string, Uint8Array<ArrayBuffer>> {
+  return unzipSync(archive, { filter: ({ name, originalSize }) => selectEntry(name, originalSize) });
 }
 
 export function createZipWriter(): ZipWriter {
@@ -24,12 +33,12 @@ export function createZipWriter(): ZipWriter {
   });
 
   return {
-    async addFile(path, text) {
+    async addFile(path, content) {
       if (++fileCount > MAX_FILE_COUNT) {
         throw new AppError('account.errors.exportTooLarge', `fileCount exceeds ${MAX_FILE_COUNT}`);
       }
       const entry = new ZipDeflate(path, { level: 3 });
-      const bytes = strToU8(text);
+      const bytes = typeof content === 'string' ? strToU8(content) : content;
       zip.add(entry);
       for (let offset = 0; offset <= bytes.length; offset += SLICE_BYTES) {
         entry.push(bytes.subarray(offset, offset + SLICE_BYTES), offset + SLICE_BYTES > bytes.length);

@@ -1,0 +1,32 @@
+// Filters the list of favorites by text and by tag. What it derives from a favorite is cached until that changes.
+import { countBy } from 'es-toolkit/array';
+import type { Favorite } from '../../domain/favorite/favorite';
+import { listNoteTags } from '../../domain/favorite/noteText';
+import { foldSearchText } from '../../utils/text';
+import { createFavoriteEntry, findMatchingItems } from '../search/searchEntries';
+
+/** Search finds the rarer ones. */
+const MAX_LISTED_TAG_COUNT = 50;
+
+function cacheByFavorite<T>(deriveValue: (favorite: Favorite) => T): (favorite: Favorite) => T {
+  const cache = new WeakMap<Favorite, T>();
+  return (favorite) => cache.get(favorite) ?? cache.set(favorite, deriveValue(favorite)).get(favorite)!;
+}
+
+const getTags = cacheByFavorite((favorite) => (favorite.kind === 'note' ? listNoteTags(favorite) : []));
+const getSearchEntry = cacheByFavorite(createFavoriteEntry);
+
+/** Most used first. */
+export function listTags(favorites: Favorite[]): string[] {
+  // The prefix keeps a tag such as `constructor` from naming a property of every object.
+  return Object.entries(countBy(favorites.flatMap(getTags), (tag) => `#${tag}`))
+    .sort(([leftTag, leftCount], [rightTag, rightCount]) => rightCount - leftCount || (leftTag < rightTag ? -1 : 1))
+    .slice(0, MAX_LISTED_TAG_COUNT)
+    .map(([tag]) => tag.slice(1));
+}
+
+export function filterFavorites(favorites: Favorite[], query: string, tag: string | undefined): Favorite[] {
+  const taggedFavorites = tag ? favorites.filter((favorite) => getTags(favorite).includes(tag)) : favorites;
+  const foldedQuery = foldSearchText(query.trim());
+  return foldedQuery ? findMatchingItems(taggedFavorites.map(getSearchEntry), foldedQuery) : taggedFavorites;
+}
