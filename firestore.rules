@@ -94,12 +94,30 @@ service cloud.firestore {
         && changesOnly(['displayName', 'avatarKey', 'language', 'serverUpdatedAt'])
         && isValidProfile(request.resource.data);
 
+      // Functions write the membership periods.
       match /conversationStates/{conversationId} {
+        function getOwnerFields() {
+          return ['muted', 'mutedUntil', 'isArchived', 'isMarkedUnread', 'draft', 'serverUpdatedAt'];
+        }
+
+        function isValidDraft(draft) {
+          return draft.keys().hasOnly(['text', 'replyToMessageId', 'updatedAt'])
+            && isString(draft.text, 16000)
+            && (draft.replyToMessageId == null || isDocumentId(draft.replyToMessageId))
+            && isSequence(draft.updatedAt);
+        }
+
+        function isValidState(state) {
+          return state.get('muted', false) is bool
+            && isIntegerInRange(state.get('mutedUntil', 0), 0, 8640000000000000)
+            && state.get('isArchived', false) is bool
+            && state.get('isMarkedUnread', false) is bool
+            && (!('draft' in state) || isValidDraft(state.draft));
+        }
+
         allow read: if isUser(userId);
-        allow create, update: if isUser(userId) && hasServerUpdatedAt() && request.resource.data.muted is bool
-          && (resource == null
-            ? request.resource.data.keys().hasOnly(['muted', 'serverUpdatedAt'])
-            : changesOnly(['muted', 'serverUpdatedAt']));
+        allow create, update: if isUser(userId) && hasServerUpdatedAt() && isValidState(request.resource.data)
+          && (resource == null ? request.resource.data.keys().hasOnly(getOwnerFields()) : changesOnly(getOwnerFields()));
       }
 
       match /hiddenMessages/{messageId} {
@@ -193,12 +211,18 @@ service cloud.firestore {
       }
 
       match /messages/{messageId} {
+        // An attachment's `body` is its caption. Rules cannot loop, so readers validate each entity.
+        function hasValidText(message) {
+          return (message.kind == 'text' ? isNonBlankString(message.body, 16000) : isString(message.get('body', ''), 16000))
+            && message.get('entities', []) is list
+            && message.get('entities', []).size() <= 200;
+        }
+
         function isValidMessage(message) {
           return message.keys().hasOnly([
               'conversationId', 'senderId', 'kind', 'state', 'createdAt', 'clientSequence', 'serverAt',
-              'serverUpdatedAt', 'replyToMessageId', 'isForwarded',
-              message.kind in ['text', 'sharedNote'] ? 'body' : 'attachment'
-            ])
+              'serverUpdatedAt', 'replyToMessageId', 'isForwarded', 'body'
+            ].concat(message.kind == 'sharedNote' ? [] : message.kind == 'text' ? ['entities'] : ['entities', 'attachment']))
             && message.conversationId == conversationId
             && message.state == 'sent'
             && message.serverAt == request.time
@@ -207,11 +231,21 @@ service cloud.firestore {
             && message.get('isForwarded', false) is bool
             && isDocumentId(message.get('replyToMessageId', messageId))
             && message.kind in ['text', 'image', 'file', 'voice', 'sharedNote']
-            && (message.kind == 'text'
-              ? isNonBlankString(message.body, 16000)
-              : message.kind == 'sharedNote'
-                ? isString(message.body, 1600)
-                : isAttachment(message.attachment, message.kind));
+            && (message.kind == 'sharedNote'
+              ? isString(message.body, 1600)
+              : hasValidText(message) && (message.kind == 'text' || isAttachment(message.attachment, message.kind)));
+        }
+
+        // Mirrors canEditMessage. A former member can still read the messages that precede `lastDepartureAt`.
+        function isEditable(message) {
+          let membership = get(getMembershipPath(conversationId)).data;
+          return message.state == 'sent' && !message.get('isForwarded', false)
+            && (message.kind == 'text' || 'attachment' in message && message.kind != 'voice')
+            && request.time <= message.serverAt + duration.value(24, 'h')
+            && message.serverAt >= membership.joinedAt
+            && (membership.conversationKind == 'direct' || message.serverAt
+              > get(/databases/$(database)/documents/conversations/$(conversationId)).data
+                .get('lastDepartureAt', timestamp.value(0)));
         }
 
         allow read: if hasDeviceSession()
@@ -220,17 +254,28 @@ service cloud.firestore {
         allow get: if hasDeviceSession() && (resource == null || resource.data.senderId == request.auth.uid);
         allow create: if isUser(request.resource.data.senderId) && isUuid(messageId) && hasServerUpdatedAt()
           && isValidMessage(request.resource.data) && canDeliver(conversationId);
+        // An edit that waited on an offline device does not replace a later one.
+        allow update: if isUser(resource.data.senderId) && hasServerUpdatedAt()
+          && changesOnly(['body', 'entities', 'editedAt', 'serverUpdatedAt'])
+          && request.resource.data.editedAt.toMillis() > resource.data.get('editedAt', timestamp.value(0)).toMillis()
+          && hasValidText(request.resource.data) && canDeliver(conversationId) && isEditable(resource.data);
 
         // Clients read reactions from the message's `reactions` field, which a function writes.
         match /reactions/{userId} {
-          // Mirrors REACTION_EMOJIS in src/domain/message/reactions.ts. `null` removes the reaction.
+          // A keycap, a flag, or pictographs with their modifiers, joined into one emoji.
+          function isEmoji(value) {
+            let element = '[\\x{a9}\\x{ae}\\x{203c}\\x{2049}\\x{2122}-\\x{2b55}\\x{3030}\\x{303d}\\x{3297}\\x{3299}'
+              + '\\x{1f000}-\\x{1faff}][\\x{fe0f}\\x{1f3fb}-\\x{1f3ff}\\x{e0020}-\\x{e007f}]*';
+            return isString(value, 16) && value.matches(
+              '[0-9#*]\\x{fe0f}\\x{20e3}|[\\x{1f1e6}-\\x{1f1ff}]{2}|' + element + '(\\x{200d}' + element + ')*'
+            );
+          }
+
+          // `null` removes the reaction.
           function isValidReaction(reaction) {
             return reaction.keys().hasOnly(['userId', 'emoji', 'serverUpdatedAt'])
               && reaction.userId == userId
-              && reaction.emoji in [
-                null, '👍', '❤️', '😂', '😮', '🙏', '😢', '👎', '👏', '🎉', '🔥', '💯', '✅', '❌', '👀', '🤔',
-                '😍', '😊', '😅', '😎', '🥳', '😭', '😡', '😱', '😴', '🤗', '🤝', '💪', '👌', '🙌', '💔'
-              ];
+              && (reaction.emoji == null || isEmoji(reaction.emoji));
           }
 
           function acceptsReactions(message) {

@@ -35,7 +35,8 @@ export async function exportWebApp(projectDirectory: string, extraArguments: str
   const { manifestEntries } = await getManifest({
     globDirectory: outputDirectory,
     globPatterns: ['**/*'],
-    globIgnores: ['**/*.map', 'metadata.json', 'notification-worker.js'],
+    // The worker caches the emoji keywords of the one language in use.
+    globIgnores: ['**/*.map', 'metadata.json', 'notification-worker.js', '**/annotations-*.js'],
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
   });
   // A host answers a missing file with index.html and status 200. The hash keeps that answer out of the cache.

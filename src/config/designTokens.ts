@@ -1,11 +1,16 @@
 // Colors, type, radii, shadows and layout measures. LOOK.md explains them.
 import { Platform, type TextStyle } from 'react-native';
-import type { BackgroundName } from '../domain/account/appearance';
+import type { BackgroundName, TextSize } from '../domain/account/appearance';
 
 export type Gradient = readonly [string, string, ...string[]];
 
+/** White text reaches 4.5:1 on it. */
+export const PRIMARY_GRADIENT: Gradient = ['#0D7BC5', '#085FA3'];
+
 export const LIGHT_PALETTE = {
   isDark: false,
+  /** Multiplies every text size, in addition to the system's font scale. */
+  textScale: 1,
   background: ['#87CEEB', '#C5E8F7', '#E8F6FF'] as Gradient,
   /** Menus, sheets, dialogs and toasts are opaque. */
   overlay: '#E8F6FF',
@@ -16,6 +21,7 @@ export const LIGHT_PALETTE = {
   selectedFill: 'rgba(30, 156, 240, 0.12)',
   hoverFill: 'rgba(255, 255, 255, 0.3)',
   outgoingFill: 'rgba(255, 255, 255, 0.5)',
+  incomingFill: PRIMARY_GRADIENT,
   divider: 'rgba(30, 156, 240, 0.25)',
   bevel: {
     borderWidth: 1.5,
@@ -31,6 +37,7 @@ export type TextTone = keyof Palette['text'];
 
 export const DARK_PALETTE: Palette = {
   isDark: true,
+  textScale: 1,
   background: ['#0F2027', '#203A43', '#2C5364'],
   overlay: '#1B333D',
   text: { primary: '#FFFFFF', secondary: '#D3DEE4', accent: '#ADDEFF', destructive: '#FFCCCC', inverse: '#FFFFFF' },
@@ -40,6 +47,7 @@ export const DARK_PALETTE: Palette = {
   selectedFill: 'rgba(30, 156, 240, 0.18)',
   hoverFill: 'rgba(255, 255, 255, 0.07)',
   outgoingFill: 'rgba(255, 255, 255, 0.09)',
+  incomingFill: ['#17456B', '#12385A'],
   divider: 'rgba(255, 255, 255, 0.16)',
   bevel: {
     borderWidth: 1.5,
@@ -73,16 +81,29 @@ const BACKGROUNDS: Record<BackgroundName, { light: BackgroundColors; dark: Backg
   },
 };
 
-export function buildPalette(backgroundName: BackgroundName, isDark: boolean): Palette {
+/** Messages are 14, 15, 17 and 20. */
+export const TEXT_SCALES: Record<TextSize, number> = {
+  small: 14 / 15,
+  standard: 1,
+  large: 17 / 15,
+  extraLarge: 20 / 15,
+};
+
+export function buildPalette(
+  backgroundName: BackgroundName,
+  isDark: boolean,
+  textSize: TextSize = 'standard',
+): Palette {
   const { light, dark } = BACKGROUNDS[backgroundName];
-  return isDark ? { ...DARK_PALETTE, ...dark } : { ...LIGHT_PALETTE, ...light };
+  const textScale = TEXT_SCALES[textSize];
+  return isDark ? { ...DARK_PALETTE, ...dark, textScale } : { ...LIGHT_PALETTE, ...light, textScale };
 }
 
 /** White text reaches 4.5:1 on each of these fills. */
-export const PRIMARY_GRADIENT: Gradient = ['#0D7BC5', '#085FA3'];
 export const DESTRUCTIVE_GRADIENT: Gradient = ['#E02424', '#C0392B'];
 export const BADGE_FILLS = { unread: '#188842', muted: '#5C6F80', tab: '#E01414' };
-export const AVATAR_FILLS = ['#C25204', '#8250F5', '#DD1679', '#047F95', '#0B845C', '#A16707', '#5E61F0', '#E11D48'];
+/** Darkens a part of an incoming bubble, so white text keeps its contrast. */
+export const INCOMING_INSET_FILL = 'rgba(0, 0, 0, 0.2)';
 export const SCRIM_COLOR = 'rgba(0, 0, 0, 0.45)';
 
 /** The call screens are dark in both color schemes. White text reaches 4.5:1 on each fill. */
@@ -133,6 +154,12 @@ export const FONT_FAMILY = {
   bold: withFallback('Inter_700Bold'),
 };
 
+export const CODE_FONT_FAMILY = Platform.select({
+  ios: 'Menlo',
+  web: 'ui-monospace, Menlo, Consolas, monospace',
+  default: 'monospace',
+});
+
 /** Each Inter weight is its own family. In a browser, `fontWeight` selects the weight of the fallback font. */
 export const FONT_STYLES = {
   regular: { fontFamily: FONT_FAMILY.regular },
@@ -143,6 +170,13 @@ export const FONT_STYLES = {
 /** A line height of 1.5 leaves room for Thai and Devanagari marks. */
 function createTextStyle(fontSize: number, weight: keyof typeof FONT_FAMILY): TextStyle {
   return { fontSize, lineHeight: Math.round(fontSize * 1.5), ...FONT_STYLES[weight] };
+}
+
+const MIN_FONT_SIZE = 11;
+
+export function scaleTextSize(fontSize: number, textScale: number): { fontSize: number; lineHeight: number } {
+  const scaledSize = Math.max(MIN_FONT_SIZE, Math.round(fontSize * textScale));
+  return { fontSize: scaledSize, lineHeight: Math.round(scaledSize * 1.5) };
 }
 
 export const TEXT_STYLES = {

@@ -11,10 +11,10 @@ const PaletteContext = createContext(LIGHT_PALETTE);
 
 export function PaletteProvider({ children }: { children: ReactNode }): ReactNode {
   const { settings, isLoaded } = useStore(useAppServices().appearance.store);
-  const { colorScheme, background } = settings;
+  const { colorScheme, background, textSize } = settings;
   const systemScheme = useColorScheme();
   const isDark = (colorScheme === 'system' ? systemScheme : colorScheme) === 'dark';
-  const palette = useMemo(() => buildPalette(background, isDark), [background, isDark]);
+  const palette = useMemo(() => buildPalette(background, isDark, textSize), [background, isDark, textSize]);
   useEffect(() => applySystemTheme(colorScheme, palette.background[0]), [colorScheme, palette]);
   return (
     <PaletteContext value={palette}>

@@ -36,6 +36,7 @@ export function useMessageScroll<Item>(
   { messageWindow, state, jumpCount, jumpToAnchor, jumpToDivider }: ConversationWindow,
   initialIndex: number,
   { restoredAnchor, saveAnchor }: ScrollMemory,
+  onRowsSeen: (messageIds: string[]) => void,
 ): MessageScroll<Item> {
   const startsAtEnd = initialIndex < 0;
   const { messaging } = useAccountClient();
@@ -72,6 +73,7 @@ export function useMessageScroll<Item>(
     if (hasOlder && startIndex < PRELOAD_ROW_COUNT) messageWindow.extendWindow('older').catch(() => undefined);
     if (hasNewer && endIndex >= messages.length - PRELOAD_ROW_COUNT)
       messageWindow.extendWindow('newer').catch(() => undefined);
+    onRowsSeen(messages.slice(startIndex, endIndex + 1).map(({ id }) => id));
     const newestVisible = messages.findLast((message, index) => index <= endIndex && message.serverAt !== null);
     if (isWindowFocused && newestVisible?.serverAt) messaging.markMessageRead(newestVisible);
   }

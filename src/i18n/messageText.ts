@@ -15,15 +15,17 @@ export function getMemberName(profiles: Profiles, userId: string, t: TFunction):
   return profile ? getProfileName(profile, t) : t('chats.unknownUser');
 }
 
+const addCaption = (text: string, caption: string | undefined): string => (caption ? `${text} · ${caption}` : text);
+
 export function describeMessage(message: Message, profiles: Profiles, t: TFunction): string {
   switch (message.kind) {
     case 'text':
       return message.body;
     case 'file':
-      return formatFileName(message.attachment.fileName, FILE_NAME_WIDTH);
+      return addCaption(formatFileName(message.attachment.fileName, FILE_NAME_WIDTH), message.body);
     case 'image':
     case 'voice':
-      return t(`chats.kinds.${message.kind}`);
+      return addCaption(t(`chats.kinds.${message.kind}`), message.body);
     case 'sharedNote':
       return message.body ? t('sharedNotes.preview', { title: message.body }) : t('sharedNotes.kind');
     case 'call':

@@ -5,6 +5,7 @@ import { findVisibleElements } from '../components/common/screenFocus';
 import { useAccountClient, useNavigationStore } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import type { Chat } from '../domain/conversation/conversation';
+import { isChatUnread } from '../domain/conversation/conversationRules';
 import { getCurrentStack, TAB_NAMES } from '../domain/navigation/appLocation';
 import { findTopModal, useAppCommands } from '../hooks/useAppCommands';
 import { getOpenDetail, useAppNavigation } from '../hooks/useAppNavigation';
@@ -29,7 +30,7 @@ export function KeyboardShortcuts(): null {
 
   /** `openIndex` is -1 if no listed chat is open. */
   function openListedChat(selectChat: (chats: Chat[], openIndex: number) => Chat | undefined): void {
-    const { listedChats } = chatList.getState();
+    const listedChats = chatList.getState().listedChats.filter(({ isArchived }) => !isArchived);
     const openId = getOpenDetail(getCurrentStack(store.getState().location))?.params?.conversationId;
     const openIndex = listedChats.findIndex(({ id }) => id === openId);
     const chat = selectChat(listedChats, openIndex);
@@ -51,10 +52,7 @@ export function KeyboardShortcuts(): null {
     help: () => openSheet({ title: t('settings.shortcuts.title'), renderContent: () => <ShortcutList /> }),
     previousChat: () => openListedChat((chats, index) => chats[Math.max(0, index - 1)]),
     nextChat: () => openListedChat((chats, index) => chats[index + 1]),
-    nextUnreadChat: () =>
-      openListedChat((chats, index) =>
-        [...chats.slice(index + 1), ...chats].find(({ unreadCount }) => unreadCount > 0),
-      ),
+    nextUnreadChat: () => openListedChat((chats, index) => [...chats.slice(index + 1), ...chats].find(isChatUnread)),
   });
 
   useWindowEvent('keydown', handleListKey);

@@ -43,6 +43,8 @@ export function NotificationRouter(): null {
     return notifications.store.subscribe(({ toast }, previousState) => {
       openPendingTarget();
       if (toast === previousState.toast) return;
+      // An edit changes a toast that is showing, and does not bring back one that has closed.
+      if (toast?.eventId === previousState.toast?.eventId && overlayStore.getState().toast !== toastRequest) return;
       if (toast) {
         const icon = toast.kind === 'message' ? 'chatbubble' : 'person-add';
         toastRequest = { title: toast.title, body: toast.body, icon, onPress: () => openTarget(toast) };

@@ -1,11 +1,16 @@
 // The Chats tab.
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ComponentProps, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ComponentProps, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { ChatFilterPills } from '../components/chats/ChatFilterPills';
 import { ChatRow } from '../components/chats/ChatRow';
+import { NewChatButton } from '../components/chats/NewChatButton';
+import { useChatMenuItems } from '../components/chats/useChatMenuItems';
 import { ActionButton } from '../components/common/ActionButton';
 import { createLazyComponent } from '../components/common/createLazyComponent';
 import { EmptyState, LoadingState } from '../components/common/EmptyState';
+import { IconButton } from '../components/common/IconButton';
 import { RowList } from '../components/common/RowList';
 import { focusTopScreen } from '../components/common/screenFocus';
 import { SearchField } from '../components/common/SearchField';
@@ -14,9 +19,11 @@ import { FileDropZone } from '../components/media/FileDropZone';
 import { useAccountClient, useNavigationStore } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import type { Chat } from '../domain/conversation/conversation';
+import { matchesChatFilter, type ChatFilter } from '../domain/conversation/conversationRules';
+import { hasSearchFilter, type SearchFilters } from '../domain/message/searchFilters';
 import { getOpenDetail, useAppNavigation } from '../hooks/useAppNavigation';
-import { useChatMenuItems } from '../hooks/useChatMenuItems';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { useIsSplitView } from '../hooks/useIsSplitView';
 import type { NavigationState } from '../stores/navigationStore';
 
 const GlobalSearchResults = createLazyComponent(async () => (await import('./ChatSearchScreen')).GlobalSearchResults);
@@ -42,7 +49,10 @@ const selectOpenChatId = ({ location }: NavigationState): string | undefined =>
 
 /** Opening a chat renders two rows, and not the list with its layout passes. */
 function SelectableChatRow(props: Omit<ComponentProps<typeof ChatRow>, 'isSelected'>): ReactNode {
-  const isSelected = useStore(useNavigationStore(), (state) => selectOpenChatId(state) === props.chat.id);
+  const isSelected = useStore(
+    useNavigationStore(),
+    (state) => state.paneCount > 1 && selectOpenChatId(state) === props.chat.id,
+  );
   return (
     <FileDropZone conversationId={props.chat.id}>
       <ChatRow {...props} isSelected={isSelected} />
@@ -60,12 +70,20 @@ function revealChatRow(list: FlashListRef<Chat>, conversationId: string | undefi
   if (isBelow || row.y < offset) void list.scrollToIndex({ index, viewPosition: isBelow ? 1 : 0 });
 }
 
-function ChatRows(): ReactNode {
+function ChatRows({ filter }: { filter: ChatFilter }): ReactNode {
+  const { t } = useAppTranslation();
   const { chatList } = useAccountClient().messaging;
-  const chats = useStore(chatList, (state) => state.listedChats);
+  const listedChats = useStore(chatList, (state) => state.listedChats);
   const hasSynced = useStore(chatList, (state) => state.hasSynced);
+  const isSplitView = useIsSplitView();
   const getMenuItems = useChatMenuItems();
   const navigationStore = useNavigationStore();
+  // Reading the open chat does not remove its row from under the pointer.
+  const retainedId = useStore(navigationStore, (state) => (filter === 'unread' ? selectOpenChatId(state) : undefined));
+  const chats = useMemo(
+    () => listedChats.filter((chat) => chat.id === retainedId || matchesChatFilter(chat, filter)),
+    [listedChats, filter, retainedId],
+  );
   const listRef = useRef<FlashListRef<Chat>>(null);
   useEffect(
     () =>
@@ -77,12 +95,16 @@ function ChatRows(): ReactNode {
     [navigationStore],
   );
 
-  if (chats.length === 0) return hasSynced ? <EmptyChatList /> : <FirstSyncStatus />;
+  if (chats.length === 0 && !hasSynced) return <FirstSyncStatus />;
+  if (listedChats.length === 0) return <EmptyChatList />;
+  if (chats.length === 0) return <EmptyState icon="chatbubbles-outline" text={t(`chats.emptyFilters.${filter}`)} />;
   return (
     <RowList
+      key={filter}
       ref={listRef}
       data={chats}
       keyExtractor={(chat) => chat.id}
+      contentContainerStyle={isSplitView ? undefined : styles.aboveButton}
       ListFooterComponent={hasSynced ? undefined : FirstSyncStatus}
       renderItem={({ item }) => <SelectableChatRow chat={item} getMenuItems={getMenuItems} />}
     />
@@ -91,22 +113,62 @@ function ChatRows(): ReactNode {
 
 export function ChatListScreen(): ReactNode {
   const { t } = useAppTranslation();
+  const isSplitView = useIsSplitView();
+  const navigationStore = useNavigationStore();
+  const [filter, setFilter] = useState<ChatFilter>('all');
   const [query, setQuery] = useState('');
-  const [isFieldFocused, setIsFieldFocused] = useState(false);
-  const hasQuery = query.trim() !== '';
+  // Set from the field's focus until the search is closed, so the index is built before the first character.
+  const [searchFilters, setSearchFilters] = useState<SearchFilters>();
+  const showsResults = query.trim() !== '' || hasSearchFilter(searchFilters);
+  const isSearchIdle = searchFilters !== undefined && !showsResults;
+  const openSearch = (): void => setSearchFilters((filters) => filters ?? {});
+  useEffect(() => {
+    if (!isSearchIdle) return;
+    return navigationStore.subscribe((state, previousState) => {
+      if (selectOpenChatId(state) && selectOpenChatId(state) !== selectOpenChatId(previousState))
+        setSearchFilters(undefined);
+    });
+  }, [navigationStore, isSearchIdle]);
+
+  function closeSearch(): void {
+    setQuery('');
+    setSearchFilters(undefined);
+    Keyboard.dismiss();
+    focusTopScreen();
+  }
+
   return (
-    <TabScreenLayout title={t('common.tabs.Chats')}>
+    <TabScreenLayout title={t('common.tabs.Chats')} actions={isSplitView && <NewChatButton />}>
       <SearchField
         label={t('common.search')}
         value={query}
-        onChangeText={setQuery}
-        onEscape={focusTopScreen}
-        onFocus={() => setIsFieldFocused(true)}
-        onBlur={() => setIsFieldFocused(false)}
+        onChangeText={(text) => {
+          setQuery(text);
+          openSearch();
+        }}
+        onEscape={closeSearch}
+        onFocus={openSearch}
+        trailing={
+          searchFilters && (
+            <IconButton
+              icon="close-circle"
+              iconSize={18}
+              tone="secondary"
+              label={t('common.clear')}
+              onPress={closeSearch}
+            />
+          )
+        }
       />
-      {/* Mounted on focus, so the index is built before the first character. */}
-      {(hasQuery || isFieldFocused) && <GlobalSearchResults query={query} />}
-      {!hasQuery && <ChatRows />}
+      {searchFilters ? (
+        <GlobalSearchResults query={query} filters={searchFilters} onFiltersChange={setSearchFilters} />
+      ) : (
+        <ChatFilterPills selectedFilter={filter} onSelect={setFilter} />
+      )}
+      {!showsResults && <ChatRows filter={filter} />}
+      {!isSplitView && !showsResults && <NewChatButton isFloating />}
     </TabScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({ aboveButton: { paddingBottom: 76 } });

@@ -8,6 +8,7 @@ import { RowFrame } from '../components/common/RowList';
 import { SearchField } from '../components/common/SearchField';
 import { SearchResults } from '../components/search/SearchResults';
 import { useAppTranslation } from '../context/TranslationContext';
+import { hasSearchFilter, type SearchFilters } from '../domain/message/searchFilters';
 import { useChat } from '../hooks/useChat';
 import { getChatTitle } from '../i18n/profileText';
 import type { ScreenProps } from '../types/routes';
@@ -18,6 +19,7 @@ export const GlobalSearchResults = SearchResults;
 export function ChatSearchScreen({ route }: ScreenProps<'ChatSearch'>): ReactNode {
   const { t } = useAppTranslation();
   const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState<SearchFilters>({});
   const chat = useChat(route.params.conversationId);
   if (!chat) return <MissingChat />;
   return (
@@ -31,8 +33,10 @@ export function ChatSearchScreen({ route }: ScreenProps<'ChatSearch'>): ReactNod
           boxStyle={styles.field}
         />
       </RowFrame>
-      <SearchResults query={query} conversationId={chat.id} />
-      {query.trim() === '' && <EmptyState icon="search-outline" text={t('search.chatHint')} />}
+      <SearchResults query={query} conversationId={chat.id} filters={filters} onFiltersChange={setFilters} />
+      {query.trim() === '' && !hasSearchFilter(filters) && (
+        <EmptyState icon="search-outline" text={t('search.chatHint')} />
+      )}
     </DetailScreenLayout>
   );
 }

@@ -1,4 +1,4 @@
-// The color scheme and the background of this device.
+// The color scheme, the text size and the background of this device.
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -8,11 +8,11 @@ import { ScrollColumn } from '../components/common/ScrollColumn';
 import { ThemedIcon } from '../components/common/ThemedIcon';
 import { AppearancePreview } from '../components/settings/AppearancePreview';
 import { OptionTile, OptionTileGroup } from '../components/settings/OptionTile';
-import { buildPalette, CORNER_RADIUS } from '../config/designTokens';
+import { buildPalette, CORNER_RADIUS, TEXT_SCALES } from '../config/designTokens';
 import { useAppServices } from '../context/AppContext';
 import { usePalette } from '../context/PaletteContext';
 import { useAppTranslation } from '../context/TranslationContext';
-import { BACKGROUND_NAMES, COLOR_SCHEME_SETTINGS } from '../domain/account/appearance';
+import { BACKGROUND_NAMES, COLOR_SCHEME_SETTINGS, TEXT_SIZES } from '../domain/account/appearance';
 import { useOverlays } from '../hooks/useOverlays';
 
 const SCHEME_ICONS = { system: 'contrast-outline', light: 'sunny-outline', dark: 'moon-outline' } as const;
@@ -39,6 +39,24 @@ export function ThemePickerScreen(): ReactNode {
             </OptionTile>
           ))}
         </OptionTileGroup>
+        <OptionTileGroup label={t('settings.appearance.textSize')}>
+          {TEXT_SIZES.map((textSize) => (
+            <OptionTile
+              key={textSize}
+              columnCount={TEXT_SIZES.length}
+              label={t(`settings.appearance.textSizes.${textSize}`)}
+              isSelected={textSize === (settings.textSize ?? 'standard')}
+              onSelect={() => runWithErrorToast(() => updateSettings({ textSize }))}
+            >
+              <ThemedIcon
+                name="text"
+                size={Math.round(22 * TEXT_SCALES[textSize])}
+                tone="accent"
+                style={styles.sample}
+              />
+            </OptionTile>
+          ))}
+        </OptionTileGroup>
         <OptionTileGroup label={t('settings.appearance.background')}>
           {BACKGROUND_NAMES.map((background) => (
             <OptionTile
@@ -60,5 +78,6 @@ export function ThemePickerScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  sample: { lineHeight: 30 },
   swatch: { width: 66, height: 50, borderWidth: 1, borderRadius: CORNER_RADIUS.small },
 });

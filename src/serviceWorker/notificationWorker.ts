@@ -5,6 +5,7 @@ import {
   isEventClaimed,
   readSessionDeviceId,
   showNotification,
+  updateNotification,
 } from '../services/push/platform/browserNotifications';
 import type { EventNotification, PushPayload, WorkerMessage } from '../types/notifications';
 import { createSerialQueue } from '../utils/scheduling';
@@ -59,6 +60,7 @@ async function showRequiredNotification(notification: EventNotification): Promis
 async function handlePush({ deviceId, requiresNotification, ...message }: PushPayload): Promise<void> {
   // After an offline sign-out, the server still has the subscription.
   if (deviceId !== (await readSessionDeviceId())) return;
+  if (message.type === 'update') return updateNotification(self.registration, message.notification);
   if (message.type === 'dismiss') {
     // The claims suppress the notification if it arrives after its dismissal.
     await Promise.all([message.eventId, getDismissalId(message.eventId)].map(claimEvent));

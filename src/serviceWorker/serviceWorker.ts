@@ -7,6 +7,7 @@ import {
   type PrecacheEntry,
 } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
+import { StaleWhileRevalidate } from 'workbox-strategies';
 
 /** Defined by scripts/webExport.ts. */
 declare const PRECACHE_MANIFEST: PrecacheEntry[];
@@ -17,6 +18,8 @@ clientsClaim();
 precacheAndRoute(PRECACHE_MANIFEST);
 cleanupOutdatedCaches();
 registerRoute(new NavigationRoute(createHandlerBoundToURL('/index.html')));
+// Emoji keywords, which are not precached: each language has about 50 kB.
+registerRoute(/\/annotations-\w+\.js$/, new StaleWhileRevalidate());
 
 // Sent when the user accepts the update prompt.
 self.addEventListener('message', ({ data }) => data?.type === 'SKIP_WAITING' && self.skipWaiting());

@@ -16,6 +16,8 @@ export interface EventNotification {
 
 export type PushMessage =
   | { type: 'show'; notification: EventNotification }
+  /** Changes the text of a notification that is still displayed. */
+  | { type: 'update'; notification: EventNotification }
   /** `replacement` says why, where every push must show a notification. It has no private text. */
   | { type: 'dismiss'; eventId: string; replacement?: EventNotification };
 
@@ -60,6 +62,8 @@ export interface SystemNotifier {
   claimEvent(eventId: string): Promise<boolean>;
   /** Replaces the notification of the same kind and conversation. */
   showNotification(notification: EventNotification): Promise<void>;
+  /** Silently changes the text of the displayed notification with the same `eventId`, if there is one. */
+  updateNotification(notification: EventNotification): Promise<void>;
   dismissNotifications(shouldDismiss: (notification: EventNotification) => boolean): Promise<void>;
   setBadgeCount(count: number): Promise<void>;
   onOpen(listener: (notification: EventNotification) => void): Unsubscribe;

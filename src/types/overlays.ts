@@ -2,6 +2,7 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import type { Message } from '../domain/message/message';
+import type { Rectangle } from '../utils/popoverPosition';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -19,14 +20,16 @@ export interface MenuItem {
 }
 
 interface MessageScoped {
-  /** The overlay closes when this message is recalled or deleted. */
-  subjectMessage?: Message;
+  /** The overlay closes when one of these messages is recalled or deleted. */
+  subjectMessages?: Message[];
 }
 
 export interface MenuRequest extends MessageScoped {
   items: MenuItem[];
   /** In window coordinates. */
   anchor: { x: number; y: number };
+  /** The frame, in window coordinates, that the menu must leave visible. */
+  measureSubject?(): Rectangle | undefined;
 }
 
 export interface SheetRequest extends MessageScoped {

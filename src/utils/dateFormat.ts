@@ -37,6 +37,11 @@ export function getLocalDayIndex(timeMs: number): number {
   return Math.floor((timeMs - new Date(timeMs).getTimezoneOffset() * 60_000) / DAY_MS);
 }
 
+/** Noon of a `getLocalDayIndex` day in the device's time zone. */
+export function getLocalNoon(dayIndex: number): Date {
+  return new Date(1970, 0, 1 + dayIndex, 12);
+}
+
 export function createDateFormat({
   language,
   deviceTag,

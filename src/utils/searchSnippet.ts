@@ -1,4 +1,4 @@
-// Locates a folded query in the original text, for highlighting.
+// Locates search terms in the original text, for highlighting.
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { foldSearchText, limitClusters } from './text';
 
@@ -23,25 +23,28 @@ function joinSegments(segments: SnippetSegment[]): SnippetSegment[] {
 }
 
 /** One line around the first match, or from the start if there is none. A match covers whole graphemes. */
-export function buildSnippet(sourceText: string, foldedQuery: string): SnippetSegment[] {
+export function buildSnippet(sourceText: string, terms: string[]): SnippetSegment[] {
   const text = limitClusters(sourceText);
   const foldedText = foldSearchText(text);
   const graphemes: SnippetSegment[] = [];
-  let matchStart = foldedQuery === '' ? -1 : foldedText.indexOf(foldedQuery);
-  const firstMatchEnd = matchStart < 0 ? 0 : matchStart + foldedQuery.length;
+  const findMatch = (term: string, offset: number): { term: string; start: number; end: number } => {
+    const index = foldedText.indexOf(term, offset);
+    const start = index < 0 ? Infinity : index;
+    return { term, start, end: start + term.length };
+  };
+  let matches = terms.map((term) => findMatch(term, 0));
+  const firstMatchEnd = Math.min(...matches.map(({ end }) => end));
   // Folding changes lengths, so offsets in `foldedText` are accumulated per grapheme.
   let foldedOffset = 0;
   let trailingCount = 0;
   for (const grapheme of splitGraphemes(text)) {
-    if (foldedOffset >= firstMatchEnd && ++trailingCount > TRAILING_GRAPHEME_COUNT) {
+    if ((firstMatchEnd === Infinity || foldedOffset >= firstMatchEnd) && ++trailingCount > TRAILING_GRAPHEME_COUNT) {
       graphemes.push(ELLIPSIS);
       break;
     }
-    if (matchStart >= 0 && foldedOffset >= matchStart + foldedQuery.length) {
-      matchStart = foldedText.indexOf(foldedQuery, foldedOffset);
-    }
+    matches = matches.map((match) => (match.end <= foldedOffset ? findMatch(match.term, foldedOffset) : match));
     foldedOffset += foldSearchText(grapheme).length;
-    graphemes.push({ text: grapheme, isMatch: matchStart >= 0 && foldedOffset > matchStart });
+    graphemes.push({ text: grapheme, isMatch: matches.some(({ start }) => start < foldedOffset) });
   }
   const startIndex = graphemes.findIndex(({ isMatch }) => isMatch) - LEADING_GRAPHEME_COUNT;
   if (startIndex <= 0) return joinSegments(graphemes);

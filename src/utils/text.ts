@@ -55,15 +55,18 @@ export function trimKeepingIndent(text: string): string {
 /** Letters whose case folding or base letter does not follow from `toLowerCase` and decomposition. */
 const LETTER_FOLDS: Record<string, string> = { ß: 'ss', ς: 'σ', ı: 'i', ø: 'o', ł: 'l', đ: 'd', ħ: 'h' };
 
-/** Folds case, width and Latin accents. Marks of other scripts distinguish words, so they stay. */
+/** ASCII without the apostrophe, kana and unified Han: text that only needs lowercasing. */
+const PLAIN_SEARCH_TEXT_PATTERN = /^[\n -&(-~、。\u3041-\u3096\u30a1-\u30fc\u4e00-\u9fff]*$/;
+
+/** Folds case, width, apostrophes and Latin accents. Marks of other scripts distinguish words, so they stay. */
 export function foldSearchText(text: string): string {
-  if (/^[\n -~]*$/.test(text)) return text.toLowerCase();
+  if (PLAIN_SEARCH_TEXT_PATTERN.test(text)) return text.toLowerCase();
   // NFKC applies to width variants only: on all text it would also split the Thai vowel U+0E33.
   return limitClusters(text)
     .replace(/[\u00a0\u3000\uff01-\uff9f\uffe0-\uffe6]+/g, (variants) => variants.normalize('NFKC'))
     .toLowerCase()
     .normalize('NFD')
-    .replace(/[ßςıøłđħ]/g, (letter) => LETTER_FOLDS[letter]!)
+    .replace(/[ßςıøłđħ'‘’ʼ]/g, (letter) => LETTER_FOLDS[letter] ?? '')
     .replace(/([a-z])[\u0300-\u036f]+/g, '$1')
     .normalize('NFC');
 }

@@ -106,6 +106,6 @@ test('shortcuts reach chats, tabs, the search and the help, and Tab follows a re
 
   await seedMessage(groupId, bob, 'Moved to the top');
   await getChatRow(page, 'Moved to the top').waitFor();
-  await getTextbox(page, 'Search').press('Tab');
+  await getButton(page, 'Date').press('Tab');
   await expect(getChatRow(page, 'Moved to the top')).toBeFocused();
 });

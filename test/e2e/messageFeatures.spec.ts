@@ -78,7 +78,8 @@ test('typing status, replies and reactions reach the other user, after an offlin
   await getReaction(bobPage, '👍 1 reaction').click();
   await getReaction(alicePage, '👍 2 reactions').click();
   await chooseMenuItem(getOriginalRow(bobPage, 'pier'), 'More reactions');
-  await getDialogButton(bobPage, '🎉').click();
+  await getTextbox(bobPage, 'Search emoji').fill('tada');
+  await getDialogButton(bobPage, 'party popper').click();
   for (const page of [alicePage, bobPage]) await expect(getReaction(page, 'reaction')).toHaveText(['🎉 1']);
 
   await chooseMenuItem(getOriginalRow(bobPage, 'pier'), 'Recall');

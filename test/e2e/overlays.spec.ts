@@ -89,7 +89,14 @@ test('a menu survives the release of its long press, and a second right-click re
 
   const row = await getChatRow(page, 'Hiking').boundingBox();
   await page.mouse.click(row.x + 80, row.y + 20, { button: 'right' });
-  await expect(page.getByRole('menuitem')).toHaveText([/Pin/, /Mute/, /Delete locally/]);
+  await expect(page.getByRole('menuitem')).toHaveText([
+    /Pin/,
+    /Mute/,
+    /Mute for/,
+    /Mark as unread/,
+    /Archive/,
+    /Delete locally/,
+  ]);
 });
 
 test('a call over New group ends in its chat, and Back returns to the filled form @phone', async ({ openDevice }) => {

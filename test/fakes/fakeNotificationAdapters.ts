@@ -23,6 +23,9 @@ export function createFakeNotificationAdapters(permission = 'granted') {
       notifier.displayed.push(notification);
       notifier.history.push(notification);
     },
+    async updateNotification(update) {
+      notifier.displayed = notifier.displayed.map((other) => (other.eventId === update.eventId ? update : other));
+    },
     async dismissNotifications(shouldDismiss) {
       notifier.displayed = notifier.displayed.filter((notification) => !shouldDismiss(notification));
     },

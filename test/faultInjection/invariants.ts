@@ -3,6 +3,7 @@ import { database, readDocument } from '../support/accounts';
 import { compareMessages } from '../../src/domain/message/messageRules';
 import { decodeDocument } from '../../src/utils/timestamps';
 import { waitUntil } from '../support/waitUntil';
+import { checkEdits, dismissRejectedEdits, getOriginalBody } from './editOperations';
 import { repairStorage, restoreNetwork } from './operations';
 import type { Participant, Simulation } from './simulation';
 import { derivePastPeriods } from '../../src/domain/conversation/membershipPeriods';
@@ -38,7 +39,7 @@ function checkDelivery(simulation: Simulation, participant: Participant, convers
     .map(({ token }) => token);
   expect({ lostTokens }).toEqual({ lostTokens: [] });
 
-  const serverTokens = serverMessages.map(({ body }) => body);
+  const serverTokens = serverMessages.map(({ body }) => getOriginalBody(body));
   const sentTokens = sentMessages.map(({ token }) => token);
   expect(serverTokens.filter((token) => sentTokens.includes(token))).toEqual(
     sentTokens.filter((token) => serverTokens.includes(token)),
@@ -116,7 +117,7 @@ async function checkNotes(simulation: Simulation, { account, device }: Participa
 async function repeatTriggers({ participants, groupId }: Simulation) {
   for (const conversationId of new Set(participants.flatMap(({ conversationIds }) => conversationIds))) {
     const { docs } = await database.collection(`conversations/${conversationId}/messages`).select().get();
-    const commitTime = maxBy(docs, ({ createTime }) => Number(createTime.valueOf()))?.createTime;
+    const commitTime = maxBy(docs, ({ updateTime }) => Number(updateTime.valueOf()))?.updateTime;
     if (commitTime) await waitForConvergence(() => refreshPreview(conversationId, commitTime));
   }
   await waitForConvergence(() => refreshChatNotes(groupId));
@@ -132,6 +133,7 @@ export async function checkInvariants(simulation: Simulation) {
     const { device } = participant;
     await waitForConvergence(async () => {
       expect(device.listUnsentMessages().filter(({ failure }) => !failure || failure === 'timeout')).toEqual([]);
+      dismissRejectedEdits(simulation, participant);
       expect(device.client.jobs.countUnsyncedJobs()).toMatchObject({ note: 0, change: 0 });
     });
   }
@@ -140,6 +142,7 @@ export async function checkInvariants(simulation: Simulation) {
     for (const conversationId of participant.conversationIds) {
       const serverMessages = await readServerMessages(conversationId);
       checkDelivery(simulation, participant, conversationId, serverMessages);
+      checkEdits(simulation, serverMessages);
       await checkReplica(simulation, participant, conversationId, serverMessages);
     }
     await checkNotes(simulation, participant);

@@ -4,6 +4,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import fc from 'fast-check';
 import { Timestamp } from 'firebase-admin/firestore';
 import { AppError } from '../../src/domain/common/errors';
+import { createEditOperations } from './editOperations';
 import type { Participant, Simulation } from './simulation';
 import { createSharedNoteOperations } from './sharedNoteOperations';
 
@@ -112,6 +113,7 @@ const OPERATIONS: Record<string, [weight: number, applyStep: (step: Step) => unk
       trackPersistence(step);
     },
   ],
+  ...createEditOperations(trackPersistence),
   ...createSharedNoteOperations(trackPersistence),
   changeGroup: [
     6,

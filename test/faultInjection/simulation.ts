@@ -61,6 +61,13 @@ export async function startSimulation() {
     participants,
     /** Each message body, file name and each word of a note is a unique token. */
     sentMessages: [] as { id: string; conversationId: string; token: string; participant: Participant }[],
+    messageEdits: [] as {
+      id: string;
+      conversationId: string;
+      token: string;
+      editedAt: number;
+      participant: Participant;
+    }[],
     noteEdits: [] as { userId: string; token: string }[],
     optionalTokens: new Set<string>(),
   };

@@ -9,6 +9,7 @@ import {
   readDocument,
   seedMessage,
 } from '../support/accounts';
+import { database, SERVER_TIME } from '../../functions/src/common/database';
 import { applyContactAction } from '../../functions/src/contacts/contactLinks';
 import { applyRecall } from '../../functions/src/messaging/messageRecall';
 import { sendCodeRequest } from '../../src/services/auth/codeRequests';
@@ -29,18 +30,21 @@ async function startUnfocusedDevice(account) {
   return { device, notifier, pushService, waitForDisplayed };
 }
 
-test('notifies once for a message, not for a muted chat, and clears after a recall or a read elsewhere', async () => {
+test('notifies once for a message, not for a mention in a muted chat, follows an edit, and clears after a recall or a read elsewhere', async () => {
   const { alice, bob, groupId, directId } = await createGroup();
   await seedMessage(directId, alice, 'before the start');
   const { device, notifier, pushService, waitForDisplayed } = await startUnfocusedDevice(bob);
   device.client.messaging.setMuted(groupId, true);
-  await seedMessage(groupId, alice, 'muted');
+  await seedMessage(groupId, alice, '@bob', { entities: [{ type: 'mention', offset: 0, length: 4, userId: bob.id }] });
   await waitUntil(() => expect(device.getChat(groupId).unreadCount).toBe(1));
 
   const messageId = await seedMessage(directId, alice, 'secret');
   await waitForDisplayed(['Alice Moreau | secret']);
   await waitUntil(() => expect(notifier.badgeCount).toBe(2));
   pushService.emitMessage({ type: 'show', notification: notifier.displayed[0] });
+  const edit = { body: 'corrected', editedAt: new Date(), serverUpdatedAt: SERVER_TIME };
+  await database.doc(`conversations/${directId}/messages/${messageId}`).update(edit);
+  await waitForDisplayed(['Alice Moreau | corrected']);
   await applyRecall(alice.id, directId, messageId);
   await waitForDisplayed([]);
 

@@ -7,6 +7,7 @@ import {
   getMessageSearchText,
 } from '../../src/services/search/searchEntries';
 import { createSearchIndex } from '../../src/services/search/searchIndex';
+import { parseSearchTerms } from '../../src/utils/searchTerms';
 import { createFile, startMediaPair } from '../support/mediaDevices';
 import { seedHistory } from '../support/messageHistory';
 import { startDevice, stopAllDevices } from '../support/testDevice';
@@ -23,8 +24,9 @@ function openSearch(device) {
   stopIndexing = startIndexing();
   return {
     getState,
-    findMessages: (query) => findMatchingItems(getState().messages, query).map(getMessageSearchText),
-    findFavorites: (query) => findMatchingItems(getState().favorites, query).map(getFavoriteSearchText),
+    findMessages: (query) => findMatchingItems(getState().messages, parseSearchTerms(query)).map(getMessageSearchText),
+    findFavorites: (query) =>
+      findMatchingItems(getState().favorites, parseSearchTerms(query)).map(getFavoriteSearchText),
   };
 }
 

@@ -2,7 +2,7 @@
 import { createContactPair, createGroup, database, readDocument, seedMessage } from '../support/accounts';
 import { createDeviceSession } from '../../functions/src/auth/deviceSessions';
 import { applyRecall } from '../../functions/src/messaging/messageRecall';
-import { sendCallPush, sendMessagePush, sendRequestPush } from '../../functions/src/push/pushEvents';
+import { sendCallPush, sendEditPush, sendMessagePush, sendRequestPush } from '../../functions/src/push/pushEvents';
 import { loadPushAgent, MAX_SOCKET_COUNT, postPayload } from '../../functions/src/push/webPush';
 import spanish from '../../src/i18n/locales/es/strings';
 import { startPushServer } from '../support/pushServer';
@@ -35,7 +35,7 @@ async function subscribeDevice(account, preferences = {}) {
 const takePayloads = () =>
   Object.fromEntries(server.requests.splice(0).map(({ payload }) => [payload.deviceId, payload]));
 
-test('encrypts a message for each device in its own format, and dismisses it after a recall', async () => {
+test('encrypts a message for each device in its own format, updates it after an edit and dismisses it after a recall', async () => {
   const { alice, bob, carol, groupId } = await createGroup();
   const [previewDeviceId, privateDeviceId] = await Promise.all([
     subscribeDevice(bob),
@@ -53,6 +53,15 @@ test('encrypts a message for each device in its own format, and dismisses it aft
   expect(takePayloads()).toMatchObject({
     [previewDeviceId]: { notification: { eventId: messageId, title: 'Hiking', body: 'Alice Moreau: Summit at 9 ⛰️' } },
     [privateDeviceId]: { notification: { title: 'Tern', body: spanish.notifications.newMessage } },
+  });
+
+  await database.doc(`users/${carol.id}/conversationStates/${groupId}`).set({ mutedUntil: Date.now() + 3_600_000 });
+  await database.doc(`conversations/${groupId}/messages/${messageId}`).update({ body: 'Summit at 10' });
+  await sendEditPush(groupId, messageId, server.agent);
+  expect(server.requests.map((request) => request.headers.topic === headers.topic)).toEqual([false, false]);
+  expect(takePayloads()[previewDeviceId]).toMatchObject({
+    type: 'update',
+    notification: { body: 'Alice Moreau: Summit at 10' },
   });
 
   await applyRecall(alice.id, groupId, messageId);

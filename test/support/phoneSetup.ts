@@ -1,5 +1,5 @@
 // Native module mocks for the iOS and Android presets.
-import { Dimensions } from 'react-native';
+import { Dimensions, TextInput } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import './callModuleMocks';
 import './commonSetup';
@@ -8,6 +8,8 @@ import './webViewMock';
 
 const PHONE_SIZE = { width: 430, height: 932, scale: 3, fontScale: 1 };
 Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
+// React Native's mock lacks this method of the real component.
+TextInput.prototype.setSelection = jest.fn();
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));

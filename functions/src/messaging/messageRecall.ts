@@ -11,7 +11,7 @@ import { announceRecall } from '../groups/membershipHistory';
 import { releaseObject } from '../media/objectReleases';
 import { withdrawSharedNote } from '../sharedNotes/noteLifecycle';
 
-const CONTENT_FIELDS = ['body', 'attachment', 'replyToMessageId', 'isForwarded', 'reactions'];
+const CONTENT_FIELDS = ['body', 'entities', 'editedAt', 'attachment', 'replyToMessageId', 'isForwarded', 'reactions'];
 
 function buildRecallFields(fieldPrefix: string): Record<string, unknown> {
   return {
@@ -44,6 +44,7 @@ export async function applyRecall(userId: string, conversationId: string, messag
     transaction.update(messageReference, { ...buildRecallFields(''), serverUpdatedAt: SERVER_TIME });
     transaction.update(conversationReference, {
       ...(conversation.lastMessage?.id === messageId && buildRecallFields('lastMessage.')),
+      pinnedMessages: conversation.pinnedMessages?.filter(({ id }) => id !== messageId),
       revision: FieldValue.increment(1),
       serverUpdatedAt: SERVER_TIME,
     });

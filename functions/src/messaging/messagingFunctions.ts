@@ -1,11 +1,13 @@
 // Message functions.
-import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
-import { recallMessageContract } from '../../../src/domain/message/messageCallables';
+import type { Timestamp } from 'firebase-admin/firestore';
+import { onDocumentCreated, onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
+import { pinMessageContract, recallMessageContract } from '../../../src/domain/message/messageCallables';
 import { createSessionCallable } from '../common/callable';
-import { sendMessagePush } from '../push/pushEvents';
+import { sendEditPush, sendMessagePush } from '../push/pushEvents';
 import { FAN_OUT_OPTIONS, vapidPrivateKey } from '../push/webPush';
 import { refreshChatNotes } from '../sharedNotes/noteLifecycle';
 import { refreshPreview } from './conversationPreview';
+import { applyPinChange } from './messagePins';
 import { applyRecall } from './messageRecall';
 import { aggregateReaction } from './reactionAggregate';
 
@@ -16,6 +18,19 @@ export const onMessageCreated = onDocumentCreated(
     // Every change of a group's members has a system message.
     if (data?.get('kind') === 'system') await refreshChatNotes(params.conversationId);
     await sendMessagePush(params.conversationId, params.messageId);
+  },
+);
+
+export const onMessageEdited = onDocumentUpdated(
+  { document: 'conversations/{conversationId}/messages/{messageId}', retry: true, ...FAN_OUT_OPTIONS },
+  async ({ data, params }) => {
+    const [previousTime = 0, editTime = 0] = [data?.before, data?.after].map((snapshot) =>
+      (snapshot?.get('editedAt') as Timestamp | undefined)?.toMillis(),
+    );
+    // Reactions and recalls also update a message.
+    if (editTime <= previousTime) return;
+    await refreshPreview(params.conversationId, data!.after.updateTime);
+    await sendEditPush(params.conversationId, params.messageId);
   },
 );
 
@@ -31,4 +46,8 @@ export const recallMessage = createSessionCallable(
     await sendMessagePush(conversationId, messageId);
   },
   { secrets: [vapidPrivateKey] },
+);
+
+export const pinMessage = createSessionCallable(pinMessageContract, (request, { userId }) =>
+  applyPinChange(userId, request),
 );

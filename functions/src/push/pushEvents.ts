@@ -8,6 +8,7 @@ import type {
   Membership,
   Roster,
 } from '../../../src/domain/conversation/conversation';
+import { isMutedAt } from '../../../src/domain/conversation/conversationRules';
 import type { ServerMessage } from '../../../src/domain/message/message';
 import { countsAsUnread, getMessagesPath, isAfterMarker } from '../../../src/domain/message/messageRules';
 import {
@@ -19,6 +20,7 @@ import {
 import type { EventNotification } from '../../../src/types/notifications';
 import { readDocument } from '../common/database';
 import { deliverToDevices, findSubscribedDevices, type SubscribedDevice } from './pushDelivery';
+import { requiresNotification } from './pushTarget';
 import { isWebPushEnabled } from './webPush';
 
 const MAX_DISMISSAL_DELAY_MS = 60_000;
@@ -30,7 +32,7 @@ export interface DocumentChange<T> {
 
 async function isMuted(userId: string, conversationId: string): Promise<boolean> {
   const state = await readDocument<ConversationState>(`users/${userId}/conversationStates/${conversationId}`);
-  return state?.muted ?? false;
+  return isMutedAt(state, Date.now());
 }
 
 function deliverNotification(
@@ -58,8 +60,12 @@ function deliverDismissal(
   );
 }
 
-/** Notifies the other members of a message or, if it is recalled, dismisses their notification. */
-export async function sendMessagePush(conversationId: string, messageId: string, agent?: Agent): Promise<void> {
+async function pushMessageEvent(
+  type: 'show' | 'update',
+  conversationId: string,
+  messageId: string,
+  agent?: Agent,
+): Promise<void> {
   if (!isWebPushEnabled()) return;
   const [conversation, message] = await Promise.all([
     readDocument<Conversation>(`conversations/${conversationId}`),
@@ -89,7 +95,23 @@ export async function sendMessagePush(conversationId: string, messageId: string,
       : `contactLinks/${conversationId}`;
   const profiles = (await readDocument<Roster | ContactLink>(profilesPath))?.profiles ?? {};
   const chat = { groupTitle: conversation.title, profiles };
-  await deliverNotification(devices, (format) => buildMessageNotification(message, chat, format), agent);
+  // Where every push must show a notification, an edit would alert a second time.
+  const targets = devices.filter((device) => type === 'show' || !requiresNotification(device));
+  await deliverToDevices(
+    targets,
+    (format) => ({ type, notification: buildMessageNotification(message, chat, format) }),
+    agent,
+  );
+}
+
+/** Notifies the other members of a message or, if it is recalled, dismisses their notification. */
+export function sendMessagePush(conversationId: string, messageId: string, agent?: Agent): Promise<void> {
+  return pushMessageEvent('show', conversationId, messageId, agent);
+}
+
+/** Corrects the notification of the members who have not read the edited message. */
+export function sendEditPush(conversationId: string, messageId: string, agent?: Agent): Promise<void> {
+  return pushMessageEvent('update', conversationId, messageId, agent);
 }
 
 const isUnanswered = (call: CallRecord | null): boolean => call?.state === 'calling' || call?.state === 'ringing';

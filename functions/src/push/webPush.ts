@@ -52,7 +52,9 @@ export async function postPayload(
   agent?: Agent,
 ): Promise<void> {
   const { sendNotification } = await import('web-push');
-  const { eventId } = payload.type === 'show' ? payload.notification : payload;
+  const { eventId } = payload.type === 'dismiss' ? payload : payload.notification;
+  // An update shows nothing by itself, so it must not replace a notification that is still on its way.
+  const topic = payload.type === 'update' ? `${eventId}/update` : eventId;
   const isCall = payload.type === 'show' && payload.notification.kind === 'call';
   const options = {
     agent: agent ?? (await loadPushAgent()),
@@ -62,7 +64,7 @@ export async function postPayload(
       privateKey: vapidPrivateKey.value(),
     },
     // A dismissal has the topic of its notification, so it replaces one that the push service still holds.
-    topic: createHash('sha256').update(eventId).digest('base64url').slice(0, 32),
+    topic: createHash('sha256').update(topic).digest('base64url').slice(0, 32),
     TTL: isCall ? RING_TIMEOUT_MS / 1_000 : DEFAULT_TTL_SECONDS,
     urgency: 'high',
     timeout: REQUEST_TIMEOUT_MS,

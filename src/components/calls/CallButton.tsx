@@ -1,4 +1,4 @@
-// Starts a call from a conversation's header (`icon`) or from Contact Info (`row`).
+// Starts a call from a conversation's header (`icon`) or from Contact Info (`tile`).
 import type { ReactNode } from 'react';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppCommands } from '../../hooks/useAppCommands';
@@ -6,15 +6,15 @@ import { useCallStarter } from '../../hooks/useCallStarter';
 import { useChat } from '../../hooks/useChat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOverlays } from '../../hooks/useOverlays';
+import { ActionTile } from '../common/ActionTile';
 import { createLazyComponent } from '../common/createLazyComponent';
 import { IconButton } from '../common/IconButton';
-import { SettingsRow } from '../common/SettingsRow';
 
 const CallMemberPicker = createLazyComponent(async () => (await import('./CallMemberPicker')).CallMemberPicker);
 
 interface CallButtonProps {
   conversationId: string;
-  variant?: 'icon' | 'row';
+  variant?: 'icon' | 'tile';
 }
 
 export function CallButton({ conversationId, variant = 'icon' }: CallButtonProps): ReactNode {
@@ -45,7 +45,7 @@ export function CallButton({ conversationId, variant = 'icon' }: CallButtonProps
   useAppCommands(variant === 'icon' ? { call: handlePress } : {});
 
   const props = { icon: 'call-outline', label: t('calls.call'), onPress: handlePress } as const;
-  if (variant === 'row') return <SettingsRow {...props} description={offlineNotice} />;
+  if (variant === 'tile') return <ActionTile {...props} description={offlineNotice} />;
   // Offline it is dimmed but not disabled, so that a press can give the reason.
   return <IconButton {...props} accessibilityHint={offlineNotice} style={!isOnline && { opacity: 0.5 }} />;
 }

@@ -1,16 +1,20 @@
 // The parts that Contact Info and Group Info share.
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LAYOUT } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
+import { useDateFormat } from '../../context/DateFormatContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { isDeletedProfile } from '../../domain/account/contactLinks';
 import type { Chat } from '../../domain/conversation/conversation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOverlays } from '../../hooks/useOverlays';
 import { getChatTitle } from '../../i18n/profileText';
+import { ActionTile } from '../common/ActionTile';
 import { getChatAvatarSubject, ProfileAvatar } from '../common/ProfileAvatar';
 import { SettingsRow } from '../common/SettingsRow';
 import { ThemedText } from '../common/ThemedText';
+import { useMuteSheet } from './useChatMenuItems';
 
 export function ChatIdentity({ chat, subtitle }: { chat: Chat; subtitle: string }): ReactNode {
   const { t } = useAppTranslation();
@@ -27,26 +31,44 @@ export function ChatIdentity({ chat, subtitle }: { chat: Chat; subtitle: string 
   );
 }
 
-export function ChatOptionRows({ chat }: { chat: Chat }): ReactNode {
+/** `children` are the first tiles. */
+export function ChatActionTiles({ chat, children }: PropsWithChildren<{ chat: Chat }>): ReactNode {
   const { t } = useAppTranslation();
+  const { formatDate } = useDateFormat();
   const { messaging } = useAccountClient();
   const { pushDetail } = useAppNavigation();
+  const openMuteSheet = useMuteSheet();
+  const canMute = chat.isMember && !isDeletedProfile(chat.peer);
   return (
     <>
-      {chat.isMember && !isDeletedProfile(chat.peer) && (
+      <View style={styles.tiles}>
+        {children}
+        {canMute && (
+          <ActionTile
+            role="switch"
+            aria-checked={chat.isMuted}
+            icon={chat.isMuted ? 'notifications-off' : 'notifications-outline'}
+            label={t('chats.mute')}
+            onPress={() => messaging.setMuted(chat.id, !chat.isMuted)}
+          />
+        )}
+        <ActionTile
+          icon="search-outline"
+          label={t('common.search')}
+          onPress={() => pushDetail('ChatSearch', { conversationId: chat.id })}
+        />
+      </View>
+      {canMute && (
         <SettingsRow
-          icon="notifications-off-outline"
-          label={t('chats.mute')}
-          isChecked={chat.isMuted}
-          onPress={() => messaging.setMuted(chat.id, !chat.isMuted)}
+          hasChevron
+          icon="time-outline"
+          label={t('chats.muteFor')}
+          description={
+            chat.mutedUntil ? t('chats.mutedUntil', { time: formatDate(chat.mutedUntil, 'dateTime') }) : undefined
+          }
+          onPress={() => openMuteSheet(chat.id)}
         />
       )}
-      <SettingsRow
-        hasChevron
-        icon="search-outline"
-        label={t('common.search')}
-        onPress={() => pushDetail('ChatSearch', { conversationId: chat.id })}
-      />
     </>
   );
 }
@@ -68,6 +90,7 @@ export function ClearHistoryRow({ conversationId }: { conversationId: string }):
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', paddingVertical: 12 },
+  tiles: { flexDirection: 'row', justifyContent: 'center', gap: LAYOUT.rowGap },
   title: { maxWidth: '100%', marginTop: 8, textAlign: 'center' },
   subtitle: { textAlign: 'center' },
 });

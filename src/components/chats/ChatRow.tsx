@@ -1,16 +1,18 @@
 // One chat in the list.
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PRIMARY_GRADIENT, type TextTone } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { useDateFormat } from '../../context/DateFormatContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { Chat } from '../../domain/conversation/conversation';
+import { isChatUnread } from '../../domain/conversation/conversationRules';
 import { hasUserContent, toPreviewMessage } from '../../domain/message/messageRules';
 import { useChatOpener } from '../../hooks/useChatOpener';
 import { describeMessage, getMemberName } from '../../i18n/messageText';
 import { getChatTitle } from '../../i18n/profileText';
 import type { MenuItem } from '../../types/overlays';
-import { CountBadge } from '../common/CountBadge';
+import { CountBadge, SymbolBadge } from '../common/CountBadge';
 import { MenuTarget } from '../common/MenuTarget';
 import { PressableCard } from '../common/PressableCard';
 import { getChatAvatarSubject, ProfileAvatar } from '../common/ProfileAvatar';
@@ -38,10 +40,13 @@ export const ChatRow = memo(function ChatRow({
   const openerProps = useChatOpener(chat.id);
   const { lastMessage, profiles } = chat;
   const showsDraft = chat.draftText !== '' && chat.unreadCount === 0;
+  const isUnread = isChatUnread(chat);
+  const badgeFill = chat.isMuted ? 'muted' : 'unread';
+  const getTone = (tone: TextTone): TextTone => (isSelected ? 'inverse' : tone);
 
   function getPreviewText(): string {
     if (showsDraft) return chat.draftText;
-    if (!lastMessage) return '';
+    if (!lastMessage) return chat.peer?.handle ? `@${chat.peer.handle}` : '';
     const text = describeMessage(toPreviewMessage(lastMessage), profiles, t);
     const isOwn = lastMessage.senderId === userId;
     // A group's roster can arrive after its preview.
@@ -61,31 +66,55 @@ export const ChatRow = memo(function ChatRow({
             {...triggerProps}
             {...openerProps}
             testID="chat-row"
-            isSelected={isSelected}
-            style={styles.row}
+            aria-current={isSelected}
+            style={[styles.row, isSelected && styles.selectedRow]}
           >
             <ProfileAvatar profile={getChatAvatarSubject(chat)} size={50} />
             <View style={styles.fill}>
               <View style={[styles.line, isButtonShown && styles.lineBesideButton]}>
-                <ThemedText variant="strong" numberOfLines={1} style={styles.fill}>
+                <ThemedText
+                  variant={isUnread ? 'strong' : 'body'}
+                  tone={getTone('primary')}
+                  numberOfLines={1}
+                  style={styles.fill}
+                >
                   {titleContent ?? getChatTitle(chat, t)}
                 </ThemedText>
-                <ThemedText variant="caption" tone="secondary">
+                <ThemedText variant="caption" tone={getTone('secondary')}>
                   {formatListTime(chat.lastActivityAt)}
                 </ThemedText>
               </View>
               <View style={styles.line}>
                 {chat.hasFailedMessage && (
-                  <ThemedIcon name="alert-circle" size={15} tone="destructive" label={t('chats.states.failed')} />
+                  <ThemedIcon
+                    name="alert-circle"
+                    size={15}
+                    tone={getTone('destructive')}
+                    label={t('chats.states.failed')}
+                  />
                 )}
-                <ThemedText variant="help" tone="secondary" numberOfLines={1} style={styles.fill}>
-                  {showsDraft && <ThemedText variant="help" tone="destructive">{`${t('chats.draft')} `}</ThemedText>}
+                <ThemedText
+                  variant="help"
+                  tone={getTone(isUnread ? 'primary' : 'secondary')}
+                  numberOfLines={1}
+                  style={styles.fill}
+                >
+                  {showsDraft && (
+                    <ThemedText variant="help" tone={getTone('destructive')}>{`${t('chats.draft')} `}</ThemedText>
+                  )}
                   {getPreviewText().replace(/\s+/g, ' ')}
                 </ThemedText>
-                {chat.isMuted && <ThemedIcon name="notifications-off" size={14} label={t('chats.muted')} />}
-                {chat.isPinned && <ThemedIcon name="pin" size={15} label={t('chats.pinned')} />}
-                {chat.unreadCount > 0 && (
-                  <CountBadge count={chat.unreadCount} fill={chat.isMuted ? 'muted' : 'unread'} />
+                {chat.isMuted && (
+                  <ThemedIcon name="notifications-off" size={14} tone={getTone('secondary')} label={t('chats.muted')} />
+                )}
+                {chat.isPinned && (
+                  <ThemedIcon name="pin" size={15} tone={getTone('secondary')} label={t('chats.pinned')} />
+                )}
+                {chat.hasUnreadMention && <SymbolBadge symbol="@" label={t('chats.mentioned')} fill="unread" />}
+                {chat.unreadCount > 0 ? (
+                  <CountBadge count={chat.unreadCount} fill={badgeFill} />
+                ) : (
+                  chat.isMarkedUnread && <SymbolBadge symbol="" label={t('chats.markedUnread')} fill={badgeFill} />
                 )}
               </View>
             </View>
@@ -98,6 +127,7 @@ export const ChatRow = memo(function ChatRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  selectedRow: { backgroundColor: PRIMARY_GRADIENT[1] },
   fill: { flex: 1 },
   line: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: 6 },
   lineBesideButton: { paddingRight: 32 },

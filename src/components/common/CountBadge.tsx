@@ -1,4 +1,4 @@
-// An unread count.
+// An unread count, or another mark of that shape.
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { BADGE_FILLS, CORNER_RADIUS } from '../../config/designTokens';
@@ -6,27 +6,25 @@ import { useAppTranslation } from '../../context/TranslationContext';
 import { MAX_BADGE_COUNT } from '../../domain/conversation/conversationLimits';
 import { ThemedText } from './ThemedText';
 
-export function CountBadge({
-  count,
-  fill,
-  style,
-}: {
-  count: number;
+interface BadgeProps {
   fill: keyof typeof BADGE_FILLS;
   style?: StyleProp<ViewStyle>;
-}): ReactNode {
-  const { t } = useAppTranslation();
+}
+
+export function SymbolBadge({ symbol, label, fill, style }: BadgeProps & { symbol: string; label: string }): ReactNode {
   return (
-    <View
-      role="img"
-      aria-label={t('common.unreadCount', { count })}
-      style={[styles.badge, { backgroundColor: BADGE_FILLS[fill] }, style]}
-    >
+    <View role="img" aria-label={label} style={[styles.badge, { backgroundColor: BADGE_FILLS[fill] }, style]}>
       <ThemedText variant="captionStrong" tone="inverse" maxFontSizeMultiplier={1.3}>
-        {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
+        {symbol}
       </ThemedText>
     </View>
   );
+}
+
+export function CountBadge({ count, ...props }: BadgeProps & { count: number }): ReactNode {
+  const { t } = useAppTranslation();
+  const symbol = count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+  return <SymbolBadge {...props} symbol={symbol} label={t('common.unreadCount', { count })} />;
 }
 
 const styles = StyleSheet.create({

@@ -35,6 +35,7 @@ export function InputBox({
   ...props
 }: InputBoxProps): ReactNode {
   const palette = usePalette();
+  const fontSize = Math.round(15 * palette.textScale);
   const [isFocused, setIsFocused] = useState(false);
   const borderColor = isInvalid ? palette.text.destructive : isFocused ? palette.text.accent : palette.inputBorder;
   return (
@@ -62,7 +63,7 @@ export function InputBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, icon && styles.inputAfterIcon, { color: palette.text.primary }, style]}
+        style={[styles.input, icon && styles.inputAfterIcon, { color: palette.text.primary, fontSize }, style]}
       />
       {trailing}
     </View>
@@ -77,7 +78,6 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: LAYOUT.touchTarget,
     paddingHorizontal: 14,
-    fontSize: 15,
     fontFamily: FONT_FAMILY.regular,
     outlineWidth: 0,
     outlineStyle: 'solid',

@@ -1,5 +1,5 @@
 // Opens a menu by long press, right-click, the menu key, or a button that appears on hover and on focus.
-import { startTransition, useState, type ReactNode } from 'react';
+import { startTransition, useRef, useState, type ReactNode } from 'react';
 import {
   Platform,
   View,
@@ -11,6 +11,7 @@ import {
 import { useOverlayStore } from '../../context/AccountContext';
 import { useScreenId } from '../../context/ScreenContext';
 import { useAppTranslation } from '../../context/TranslationContext';
+import type { Message } from '../../domain/message/message';
 import { type MenuItem, type MenuRequest } from '../../types/overlays';
 import { IconButton } from './IconButton';
 
@@ -19,7 +20,9 @@ const LONG_PRESS_DELAY_MS = 300;
 type MenuHandler = (event: GestureResponderEvent) => void;
 export type MenuTriggerProps = Pick<PressableProps, 'onLongPress' | 'delayLongPress'> & { onContextMenu: MenuHandler };
 
-interface MenuTargetProps extends Pick<MenuRequest, 'subjectMessage'> {
+interface MenuTargetProps {
+  /** The menu leaves this message visible, and closes when it is recalled or deleted. */
+  subjectMessage?: Message;
   getItems(): MenuItem[];
   style?: StyleProp<ViewStyle>;
   /** Positions the hover button. */
@@ -31,7 +34,7 @@ interface MenuTargetProps extends Pick<MenuRequest, 'subjectMessage'> {
 /** Returns a handler that opens the menu at the pointer or, for a key press, at the control. */
 export function useMenuHandler(
   getItems: () => MenuItem[],
-  subjectMessage?: MenuRequest['subjectMessage'],
+  subject?: Pick<MenuRequest, 'subjectMessages' | 'measureSubject'>,
 ): MenuHandler {
   const { openModal } = useOverlayStore();
   const screenId = useScreenId();
@@ -39,7 +42,7 @@ export function useMenuHandler(
     event.preventDefault();
     const { pageX, pageY } = event.nativeEvent;
     const openMenuAt = (x: number, y: number): void =>
-      openModal('menu', { items: getItems(), anchor: { x, y }, subjectMessage }, screenId);
+      openModal('menu', { items: getItems(), anchor: { x, y }, ...subject }, screenId);
     if (Platform.OS === 'web' ? pageX || pageY : pageX !== undefined) openMenuAt(pageX, pageY);
     else
       (event.target as unknown as View).measureInWindow((x, y, width, height) =>
@@ -67,9 +70,17 @@ function HoverButton(props: { style: StyleProp<ViewStyle>; onPress: MenuHandler 
 export function MenuTarget({ getItems, subjectMessage, style, buttonStyle, children }: MenuTargetProps): ReactNode {
   const [isHovered, setIsHovered] = useState(false);
   const [hasFocus, setHasFocus] = useState(false);
-  const openMenu = useMenuHandler(getItems, subjectMessage);
+  const targetRef = useRef<View & Partial<Pick<Element, 'getBoundingClientRect'>>>(null);
+  const openMenu = useMenuHandler(
+    getItems,
+    subjectMessage && {
+      subjectMessages: [subjectMessage],
+      measureSubject: () => targetRef.current?.getBoundingClientRect?.(),
+    },
+  );
   return (
     <View
+      ref={targetRef}
       style={style}
       onPointerEnter={({ nativeEvent }) => startTransition(() => setIsHovered(nativeEvent.pointerType === 'mouse'))}
       onPointerLeave={() => setIsHovered(false)}

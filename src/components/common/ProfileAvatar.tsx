@@ -1,7 +1,8 @@
 // A user's picture, or initials on a color that depends only on the id.
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { AVATAR_FILLS, FONT_STYLES } from '../../config/designTokens';
+import { FONT_STYLES } from '../../config/designTokens';
+import { getAvatarFill } from '../../config/identityColors';
 import type { PublicProfile } from '../../domain/account/user';
 import type { Chat } from '../../domain/conversation/conversation';
 import { getNameInitials } from '../../utils/text';
@@ -20,7 +21,7 @@ export const ProfileAvatar = memo(function ProfileAvatar({
   profile: AvatarSubject;
   size: number;
 }): ReactNode {
-  const backgroundColor = AVATAR_FILLS[parseInt(profile.id.slice(0, 2), 16) % AVATAR_FILLS.length];
+  const backgroundColor = getAvatarFill(profile.id);
   const { avatarKey } = profile;
   const initials = (
     <Text allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.36 }]}>

@@ -1,12 +1,13 @@
 // Text in one of the design's styles and tones.
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { TEXT_STYLES, type TextTone } from '../../config/designTokens';
+import { scaleTextSize, TEXT_STYLES, type TextTone } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { limitClusters } from '../../utils/text';
 import { createStyleCache } from './cachedStyle';
 
-const getColorStyle = createStyleCache((color) => ({ color }));
+export const getColorStyle = createStyleCache((color) => ({ color }));
+const getSizeStyle = createStyleCache((fontSize) => scaleTextSize(Number(fontSize), 1));
 
 interface ThemedTextProps extends TextProps {
   variant?: keyof typeof TEXT_STYLES;
@@ -25,8 +26,11 @@ export function ThemedText({
   children,
   ...props
 }: ThemedTextProps): ReactNode {
+  const { text, textScale } = usePalette();
+  const isScaled = textScale !== 1 && props.allowFontScaling !== false;
+  const sizeStyle = isScaled && getSizeStyle(String(TEXT_STYLES[variant].fontSize! * textScale));
   return (
-    <Text {...props} style={[styles[variant], getColorStyle(usePalette().text[tone]), style]}>
+    <Text {...props} style={[styles[variant], sizeStyle, getColorStyle(text[tone]), style]}>
       {Array.isArray(children) ? Children.map(children, limitStrings) : limitStrings(children)}
     </Text>
   );

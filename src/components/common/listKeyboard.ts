@@ -5,7 +5,7 @@ export const SEARCH_FIELD_SELECTOR = 'input[enterkeyhint=search]';
 const LIST_SELECTOR = '[data-row-list]';
 const CELL_SELECTOR = '[data-list-cell]';
 const CONTROL_SELECTOR = 'button:enabled, a[href], [tabindex="0"]';
-const SCOPE_SELECTOR = '[data-screen], [aria-modal]';
+const SCOPE_SELECTOR = '[data-screen], [aria-modal], [data-list-scope]';
 const ROW_STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
 const CONTROL_STEPS: Record<string, number> = { ArrowRight: 1, ArrowLeft: -1 };
 
@@ -13,6 +13,8 @@ const CONTROL_STEPS: Record<string, number> = { ArrowRight: 1, ArrowLeft: -1 };
 export const ROW_LIST_PROPS = { dataSet: { rowList: 'rows' } };
 /** The same, and Enter in the search field opens the first row. */
 export const RESULT_LIST_PROPS = { dataSet: { rowList: 'results' } };
+/** For a panel with its own search field and list, inside a screen that has another list. */
+export const LIST_SCOPE_PROPS = { dataSet: { listScope: true } };
 
 const listControls = (cell: Element): HTMLElement[] => [...cell.querySelectorAll<HTMLElement>(CONTROL_SELECTOR)];
 

@@ -30,3 +30,10 @@ export interface ModalLayerProps {
 export interface SlideInProps extends ViewProps {
   fromEdge: 'top' | 'bottom';
 }
+
+/** A day is a result of `getLocalDayIndex`. */
+export interface DayFieldProps {
+  label: string;
+  day: number;
+  onChange(day: number): void;
+}

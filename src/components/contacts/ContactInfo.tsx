@@ -9,7 +9,7 @@ import { useBlockConfirmation } from '../../hooks/useBlockConfirmation';
 import { useContactRelation } from '../../hooks/useContactEntries';
 import { useOverlays } from '../../hooks/useOverlays';
 import { CallButton } from '../calls/CallButton';
-import { ChatIdentity, ChatOptionRows, ClearHistoryRow } from '../chats/ChatInfoSections';
+import { ChatActionTiles, ChatIdentity, ClearHistoryRow } from '../chats/ChatInfoSections';
 import { DetailScreenLayout } from '../common/DetailScreenLayout';
 import { ScrollColumn } from '../common/ScrollColumn';
 import { SettingsRow } from '../common/SettingsRow';
@@ -25,8 +25,9 @@ export function ContactInfo({ chat, peer }: { chat: Chat; peer: PublicProfile })
     <DetailScreenLayout title={t('contacts.infoTitle')}>
       <ScrollColumn>
         <ChatIdentity chat={chat} subtitle={isDeletedProfile(peer) ? t('account.deletedNotice') : `@${peer.handle}`} />
-        {relation === 'contact' && <CallButton conversationId={chat.id} variant="row" />}
-        <ChatOptionRows chat={chat} />
+        <ChatActionTiles chat={chat}>
+          {relation === 'contact' && <CallButton conversationId={chat.id} variant="tile" />}
+        </ChatActionTiles>
         <SharedMediaSection conversationId={chat.id} />
         <ClearHistoryRow conversationId={chat.id} />
         {relation === 'blocked' && (

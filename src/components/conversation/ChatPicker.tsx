@@ -9,7 +9,7 @@ import type { MessageContent } from '../../domain/message/message';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { AccountClient } from '../../services/account/accountClient';
-import { foldSearchText } from '../../utils/text';
+import { filterByQuery } from '../../utils/searchTerms';
 import { ActionButton } from '../common/ActionButton';
 import { CheckMark } from '../common/CheckMark';
 import { EmptyState } from '../common/EmptyState';
@@ -21,7 +21,7 @@ import { SearchField } from '../common/SearchField';
 import { SectionLabel } from '../common/SectionLabel';
 import { ThemedText } from '../common/ThemedText';
 
-/** In the order of the chat list, followed by the contacts that have no messages. */
+/** In the order of the chat list, followed by the chats that were deleted locally. */
 function listWritableChats({ messaging, contacts, userId }: AccountClient): Chat[] {
   const { listedChats, chats } = messaging.chatList.getState();
   return [...new Set([...listedChats, ...chats.values()])].filter(({ id, kind, isMember }) =>
@@ -55,7 +55,13 @@ function ChatOption({ chat, isChecked, onToggle }: { chat: Chat; isChecked: bool
   );
 }
 
-export function ChatPicker({ contents, onClose }: { contents: MessageContent[]; onClose(): void }): ReactNode {
+interface ChatPickerProps {
+  contents: MessageContent[];
+  onSent?(): void;
+  onClose(): void;
+}
+
+export function ChatPicker({ contents, onSent, onClose }: ChatPickerProps): ReactNode {
   const { t } = useAppTranslation();
   const client = useAccountClient();
   const { showToast } = useOverlays();
@@ -66,10 +72,7 @@ export function ChatPicker({ contents, onClose }: { contents: MessageContent[]; 
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   if (chats.length === 0) return <EmptyState icon="chatbubbles-outline" text={t('chats.empty')} />;
 
-  const foldedQuery = foldSearchText(query.trim());
-  const matches = chats.filter(({ title, peer }) =>
-    foldSearchText(peer ? `${title} @${peer.handle}` : title).includes(foldedQuery),
-  );
+  const matches = filterByQuery(chats, query, ({ title, peer }) => (peer ? `${title} @${peer.handle}` : title));
 
   function toggleChat(chatId: string): void {
     setSelectedIds((ids) => (ids.includes(chatId) ? ids.filter((id) => id !== chatId) : [...ids, chatId]));
@@ -78,6 +81,7 @@ export function ChatPicker({ contents, onClose }: { contents: MessageContent[]; 
   function submitContents(): void {
     client.messaging.sendToChats(selectedIds, contents);
     onClose();
+    onSent?.();
     showToast({
       title: t('messages.sendingToChats', { count: selectedIds.length }),
       icon: 'arrow-redo',
@@ -87,7 +91,7 @@ export function ChatPicker({ contents, onClose }: { contents: MessageContent[]; 
 
   return (
     <View style={styles.picker}>
-      {contents.length > 1 && (
+      {contents.length > 1 && !contents[0]!.isForwarded && (
         <InlineBanner icon="information-circle-outline" text={t('messages.splitNotice', { count: contents.length })} />
       )}
       <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />

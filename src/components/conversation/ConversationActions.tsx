@@ -5,9 +5,9 @@ import { isDeletedProfile } from '../../domain/account/contactLinks';
 import type { Chat } from '../../domain/conversation/conversation';
 import { useAppCommands } from '../../hooks/useAppCommands';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useChatMenuItems } from '../../hooks/useChatMenuItems';
 import { useIsSplitView } from '../../hooks/useIsSplitView';
 import { CallButton } from '../calls/CallButton';
+import { useChatMenuItems } from '../chats/useChatMenuItems';
 import { IconButton } from '../common/IconButton';
 import { useMenuHandler } from '../common/MenuTarget';
 

@@ -1,13 +1,21 @@
-// A conversation's messages, or its loading, offline or empty state.
+// A conversation's messages with their pin and selection bars, or its loading, offline or empty state.
 import { memo, useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useAccountClient } from '../../context/AccountContext';
+import { useConversationStore } from '../../context/ConversationContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMessageWindow } from '../../hooks/useMessageWindow';
 import { useScrollMemory } from '../../hooks/useScrollMemory';
+import { useUnseenMentions } from '../../hooks/useUnseenMentions';
+import { createLazyComponent } from '../common/createLazyComponent';
 import { EmptyState, LoadingState } from '../common/EmptyState';
 import { MessageList } from './MessageList';
 import { OpenMessageContext } from './openMessageContext';
+
+const PinnedMessageBar = createLazyComponent(async () => (await import('./conversationBars')).PinnedMessageBar);
+const SelectionBar = createLazyComponent(async () => (await import('./conversationBars')).SelectionBar);
 
 interface ConversationHistoryProps {
   conversationId: string;
@@ -25,6 +33,10 @@ export const ConversationHistory = memo(function ConversationHistory({
 }: ConversationHistoryProps): ReactNode {
   const { t } = useAppTranslation();
   const isOnline = useIsOnline();
+  const { chatList } = useAccountClient().messaging;
+  const pinnedIds = useStore(chatList, ({ chats }) => chats.get(conversationId)?.pinnedMessageIds);
+  const isSelecting = useStore(useConversationStore(), ({ selectedIds }) => selectedIds.length > 0);
+  const unseenMentions = useUnseenMentions(conversationId);
   const scrollMemory = useScrollMemory(conversationId, !targetMessageId);
   const messageId = targetMessageId ?? scrollMemory.restoredAnchor?.messageId;
   const view = useMessageWindow(
@@ -46,6 +58,7 @@ export const ConversationHistory = memo(function ConversationHistory({
           conversationId={conversationId}
           view={view}
           scrollMemory={scrollMemory}
+          unseenMentions={unseenMentions}
           isGroup={isGroup}
         />
       );
@@ -58,10 +71,16 @@ export const ConversationHistory = memo(function ConversationHistory({
   }
 
   return (
-    <View style={styles.history}>
-      <OpenMessageContext value={jumpToMessage}>{renderContent()}</OpenMessageContext>
-    </View>
+    <OpenMessageContext value={jumpToMessage}>
+      {pinnedIds?.[0] !== undefined && (
+        <View style={styles.pinFrame}>
+          <PinnedMessageBar conversationId={conversationId} pinnedIds={pinnedIds} isMember={isMember} />
+        </View>
+      )}
+      <View style={styles.history}>{renderContent()}</View>
+      {isSelecting && <SelectionBar messages={state.messages} />}
+    </OpenMessageContext>
   );
 });
 
-const styles = StyleSheet.create({ history: { flex: 1 } });
+const styles = StyleSheet.create({ history: { flex: 1 }, pinFrame: { minHeight: 50 } });

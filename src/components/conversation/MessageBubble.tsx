@@ -1,24 +1,28 @@
 // A message's content, time and delivery state. Incoming bubbles are blue, outgoing ones pale.
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { BOX_SHADOW, CORNER_RADIUS, PRIMARY_GRADIENT } from '../../config/designTokens';
+import { BOX_SHADOW, CORNER_RADIUS } from '../../config/designTokens';
 import { useDateFormat } from '../../context/DateFormatContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { hasAttachment } from '../../domain/media/mediaItems';
 import type { DeliveryState, Message } from '../../domain/message/message';
+import { getEditTime, getFormattedText } from '../../domain/message/messageEdits';
 import { getMessageTime, hasUserContent } from '../../domain/message/messageRules';
 import { describeMessage } from '../../i18n/messageText';
+import { isEmojiOnly } from '../../utils/emoji';
 import { CallRecordContent } from '../calls/CallRecordContent';
 import { createLazyComponent } from '../common/createLazyComponent';
 import { GradientView } from '../common/GradientView';
-import { LinkedText } from '../common/LinkedText';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
 import { AttachmentContent } from '../media/AttachmentContent';
+import { FormattedBody } from './FormattedBody';
 
-const MessageQuote = createLazyComponent(async () => (await import('./MessageQuote')).MessageQuote);
+const MessageQuote = createLazyComponent(async () => (await import('./conversationBars')).MessageQuote);
 
+const MAX_LARGE_EMOJI_COUNT = 3;
+const NO_FILL = ['transparent', 'transparent'] as const;
 const STATE_ICONS = {
   sending: { name: 'time-outline', tone: 'secondary' },
   sent: { name: 'checkmark', tone: 'secondary' },
@@ -36,24 +40,41 @@ interface MessageBubbleProps {
 export function MessageBubble({ message, deliveryState, onLongPress }: MessageBubbleProps): ReactNode {
   const { t } = useAppTranslation();
   const { formatDate } = useDateFormat();
-  const { outgoingFill, divider } = usePalette();
+  const { incomingFill, outgoingFill, divider, isDark } = usePalette();
   const isOwn = deliveryState !== undefined;
   const tone = isOwn ? 'primary' : 'inverse';
   const userMessage = hasUserContent(message) ? message : undefined;
   const isStacked = Boolean(hasAttachment(message) || userMessage?.replyToMessageId || userMessage?.isForwarded);
+  const content = getFormattedText(message);
+  const isLargeEmoji = !isStacked && !content.entities?.length && isEmojiOnly(content.body, MAX_LARGE_EMOJI_COUNT);
+  const formattedBody = (
+    <FormattedBody
+      content={content}
+      tone={tone}
+      onLongPress={onLongPress}
+      style={isStacked ? styles.stackedText : styles.text}
+    />
+  );
 
   function renderContent(): ReactElement {
     switch (message.kind) {
       case 'text':
-        return (
-          <ThemedText tone={tone} style={isStacked ? styles.stackedText : styles.text}>
-            <LinkedText text={message.body} />
+        return isLargeEmoji ? (
+          <ThemedText testID="large-emoji" style={styles.largeEmoji}>
+            {message.body}
           </ThemedText>
+        ) : (
+          formattedBody
         );
       case 'image':
       case 'file':
       case 'voice':
-        return <AttachmentContent message={message} tone={tone} onLongPress={onLongPress} />;
+        return (
+          <>
+            <AttachmentContent message={message} tone={tone} onLongPress={onLongPress} />
+            {content.body !== '' && <View style={styles.caption}>{formattedBody}</View>}
+          </>
+        );
       case 'call':
         return <CallRecordContent message={message} tone={tone} onLongPress={onLongPress} />;
       case 'sharedNote':
@@ -70,11 +91,13 @@ export function MessageBubble({ message, deliveryState, onLongPress }: MessageBu
 
   return (
     <GradientView
-      colors={isOwn ? [outgoingFill, outgoingFill] : PRIMARY_GRADIENT}
+      colors={isLargeEmoji ? NO_FILL : isOwn ? [outgoingFill, outgoingFill] : incomingFill}
       style={[
         styles.bubble,
         isStacked && styles.stackedBubble,
         isOwn ? [styles.outgoing, { borderColor: divider }] : styles.incoming,
+        !isDark && !isLargeEmoji && styles.raised,
+        isLargeEmoji && styles.emojiBubble,
       ]}
     >
       {userMessage?.isForwarded && (
@@ -89,7 +112,8 @@ export function MessageBubble({ message, deliveryState, onLongPress }: MessageBu
       )}
       {renderContent()}
       <View style={[styles.footer, isStacked && styles.stackedFooter]}>
-        <ThemedText variant="caption" tone={isOwn ? 'secondary' : 'inverse'} style={styles.time}>
+        <ThemedText variant="caption" tone={isOwn || isLargeEmoji ? 'secondary' : 'inverse'} style={styles.time}>
+          {getEditTime(message) > 0 && `${t('messages.edited')} `}
           {formatDate(getMessageTime(message), 'time')}
         </ThemedText>
         {isOwn && hasUserContent(message) && (
@@ -114,8 +138,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: 13,
     paddingVertical: 7,
     borderRadius: CORNER_RADIUS.row,
-    boxShadow: BOX_SHADOW.low,
   },
+  raised: { boxShadow: BOX_SHADOW.low },
+  emojiBubble: { borderWidth: 0, paddingHorizontal: 4, paddingVertical: 0 },
+  largeEmoji: { fontSize: 44, lineHeight: 58 },
+  caption: { maxWidth: 240 },
   stackedBubble: {
     flexDirection: 'column',
     flexWrap: 'nowrap',

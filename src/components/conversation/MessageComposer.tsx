@@ -1,87 +1,144 @@
-// The message field with its Attach, Record and Send buttons. The text and the reply target are kept as the chat's draft.
+// The message field with its Attach, Emoji, Record and Send buttons. It writes the chat's draft or edits a message.
 import { memo, useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type TextInput, type TextInputKeyPressEvent, type TextStyle } from 'react-native';
+import {
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+  type TextInput,
+  type TextInputKeyPressEvent,
+  type TextStyle,
+} from 'react-native';
 import { useStore } from 'zustand';
+import { shallow } from 'zustand/vanilla/shallow';
 import { CORNER_RADIUS } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
+import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
+import { replaceSelection, toggleStyle } from '../../domain/message/markupEditing';
+import type { TextStyleName } from '../../domain/message/message';
 import { MESSAGE_BODY_LIMIT } from '../../domain/message/messageLimits';
+import { useDismissal } from '../../hooks/useDismissal';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
-import { useRememberedCaret } from '../../hooks/useRememberedCaret';
 import { trimKeepingIndent, validateText } from '../../utils/text';
 import { createLazyComponent } from '../common/createLazyComponent';
 import { IconButton } from '../common/IconButton';
-import { InlineBanner } from '../common/InlineBanner';
 import { InputBox } from '../common/InputBox';
 import { LengthCounter } from '../common/LengthCounter';
-import { scrollNearestList } from '../common/listKeyboard';
 import { MAIN_FIELD_PROPS } from '../common/screenFocus';
+import { findKeyCommand } from '../composer/composerKeys';
+import { useComposerText } from '../composer/useComposerText';
+import { useMentionSuggestions } from '../composer/useMentionSuggestions';
+import { useMessageEdit } from '../composer/useMessageEdit';
 import { AttachmentButton } from '../media/AttachmentButton';
 
-const DraftQuote = createLazyComponent(async () => (await import('./MessageQuote')).DraftQuote);
+const ComposerQuote = createLazyComponent(async () => (await import('./conversationBars')).ComposerQuote);
+const FormatBar = createLazyComponent(async () => (await import('./conversationBars')).FormatBar);
+const LongTextNotice = createLazyComponent(async () => (await import('./conversationBars')).LongTextNotice);
+const MentionSuggestions = createLazyComponent(async () => (await import('./conversationBars')).MentionSuggestions);
+const EmojiPanel = createLazyComponent(async () => (await import('../emoji/emojiPickers')).EmojiPanel);
 const RecordingBar = createLazyComponent(async () => (await import('../media/AttachmentView')).RecordingBar);
 
 const LINE_HEIGHT = 22;
 const MAX_LINE_COUNT = 6;
 const VERTICAL_PADDING = 11;
-const IME_KEY_CODE = 229;
-/** In heights of the message list. */
-const PAGE_STEPS: Record<string, number> = { PageUp: -0.85, PageDown: 0.85 };
 /** An on-screen keyboard has no Shift+Enter, so there Enter adds a line. */
 const HAS_HARDWARE_KEYBOARD = Platform.OS === 'web' && !window.matchMedia('(pointer: coarse)').matches;
 
-export const MessageComposer = memo(function MessageComposer({
-  conversationId,
-}: {
+interface MessageComposerProps {
   conversationId: string;
-}): ReactNode {
+  /** It stays mounted, so a recording continues. */
+  isHidden: boolean;
+}
+
+function Composer({ conversationId, isHidden }: MessageComposerProps): ReactNode {
   const { t } = useAppTranslation();
   const { messaging } = useAccountClient();
-  const inputRef = useRef<TextInput>(null);
-  const [text, setText] = useState(() => messaging.drafts.getRecord(conversationId)?.text ?? '');
-  const validity = validateText(trimKeepingIndent(text), MESSAGE_BODY_LIMIT);
-  const [isRecorderOpen, setIsRecorderOpen] = useState(false);
-  const replyTargetId = useStore(messaging.drafts, ({ records }) => records.get(conversationId)?.replyToMessageId);
-
+  const lineHeight = Math.round(LINE_HEIGHT * usePalette().textScale);
   const isVisible = useIsScreenVisible();
-  const handleSelectionChange = useRememberedCaret(conversationId, inputRef, text.length);
+  const inputRef = useRef<TextInput>(null);
+  const [isRecorderOpen, setIsRecorderOpen] = useState(false);
+  const [isEmojiPanelOpen, setIsEmojiPanelOpen] = useState(false);
+  const replyTargetId = useStore(messaging.drafts, ({ records }) => records.get(conversationId)?.replyToMessageId);
+  const field = useComposerText(conversationId, inputRef);
+  const { editedMessage, editLastMessage, submitEdit, cancelEdit } = useMessageEdit(conversationId);
+  const mentions = useMentionSuggestions(conversationId, field);
+  const { text, selection } = field;
+  const validity = validateText(trimKeepingIndent(text), MESSAGE_BODY_LIMIT);
+  const removesCaption = editedMessage !== undefined && editedMessage.kind !== 'text' && text.trim() === '';
+  const canSubmit = validity === 'valid' || removesCaption;
+  const hasInput = text !== '' || editedMessage !== undefined;
+  const quotedId = editedMessage?.id ?? replyTargetId;
 
   const focusField = useEffectEvent(() => HAS_HARDWARE_KEYBOARD && isVisible && inputRef.current?.focus());
   useLayoutEffect(() => {
     if (!isRecorderOpen) focusField();
   }, [isRecorderOpen]);
   useEffect(() => {
-    if (!replyTargetId) return;
+    if (!quotedId) return;
     // A closing menu first returns the focus to its trigger.
     const timer = setTimeout(() => inputRef.current?.focus());
     return () => clearTimeout(timer);
-  }, [replyTargetId]);
+  }, [quotedId]);
 
-  function changeText(newText: string): void {
-    setText(newText);
-    messaging.saveDraft(conversationId, newText);
-    if (newText !== '') messaging.reportTyping(conversationId);
-  }
+  const removeQuote = (): void => (editedMessage ? cancelEdit() : messaging.setReplyTarget(conversationId, undefined));
+  useDismissal(!isHidden && (mentions.members.length > 0 || isEmojiPanelOpen || editedMessage !== undefined), () => {
+    if (mentions.members.length > 0) mentions.dismissSuggestions();
+    else if (isEmojiPanelOpen) setIsEmojiPanelOpen(false);
+    else cancelEdit();
+    if (HAS_HARDWARE_KEYBOARD) inputRef.current?.focus();
+  });
 
   function submitText(): void {
-    if (validity !== 'valid') return;
-    messaging.sendText(conversationId, text, { replyToMessageId: messaging.takeReplyTarget(conversationId) });
-    changeText('');
+    // The field keeps the focus under an incoming call, where the user cannot see what would be sent.
+    if (!canSubmit || !isVisible) return;
+    if (editedMessage) submitEdit();
+    else {
+      messaging.sendText(conversationId, text, { replyToMessageId: messaging.takeReplyTarget(conversationId) });
+      field.changeText('');
+    }
+    setIsEmojiPanelOpen(false);
     inputRef.current?.focus();
   }
 
-  function handleKeyPress(event: TextInputKeyPressEvent): void {
-    const { key, shiftKey, isComposing, keyCode, target } = event.nativeEvent as unknown as KeyboardEvent;
-    if (isComposing || keyCode === IME_KEY_CODE) return;
-    if (key === 'Escape' && replyTargetId) messaging.setReplyTarget(conversationId, undefined);
-    else if (PAGE_STEPS[key]) scrollNearestList(target as Element, PAGE_STEPS[key]);
-    else if (key !== 'Enter' || shiftKey) return;
-    // The field keeps the focus under an incoming call, where the user cannot see what would be sent.
-    else if (isVisible) submitText();
-    event.preventDefault();
+  function applyStyle(type: TextStyleName): void {
+    field.applyChange(toggleStyle(field, type));
+    inputRef.current?.focus();
   }
 
-  const quote = replyTargetId !== undefined && <DraftQuote conversationId={conversationId} messageId={replyTargetId} />;
+  function toggleEmojiPanel(): void {
+    setIsEmojiPanelOpen(!isEmojiPanelOpen);
+    if (isEmojiPanelOpen) inputRef.current?.focus();
+    else Keyboard.dismiss();
+  }
+
+  function insertEmoji(emoji: string): void {
+    field.applyChange(replaceSelection(field, emoji));
+    if (HAS_HARDWARE_KEYBOARD) inputRef.current?.focus();
+  }
+
+  function handleKeyPress(event: TextInputKeyPressEvent): void {
+    const keyEvent = event.nativeEvent as unknown as KeyboardEvent;
+    if (keyEvent.defaultPrevented) return;
+    const runCommand = findKeyCommand(keyEvent, {
+      mentions,
+      applyStyle,
+      submitText,
+      editLastMessage: hasInput ? undefined : editLastMessage,
+      removeQuote: quotedId ? removeQuote : undefined,
+    });
+    if (runCommand) event.preventDefault();
+    runCommand?.();
+  }
+
+  const quote = quotedId !== undefined && (
+    <ComposerQuote
+      conversationId={conversationId}
+      messageId={quotedId}
+      editedMessage={editedMessage}
+      onCancel={removeQuote}
+    />
+  );
   if (isRecorderOpen) {
     return (
       <View>
@@ -93,9 +150,21 @@ export const MessageComposer = memo(function MessageComposer({
     );
   }
   return (
-    <View>
+    <View style={isHidden && styles.hidden}>
+      {selection.start < selection.end && <FormatBar onSelect={applyStyle} />}
+      {mentions.members.length > 0 && (
+        <MentionSuggestions
+          {...mentions}
+          onSelect={(member) => {
+            mentions.insertMention(member);
+            inputRef.current?.focus();
+          }}
+        />
+      )}
       {quote}
-      {validity === 'tooLong' && <InlineBanner isError icon="alert-circle-outline" text={t('chats.errors.tooLong')} />}
+      {validity === 'tooLong' && (
+        <LongTextNotice conversationId={conversationId} text={text} isEdit={Boolean(editedMessage)} />
+      )}
       <View style={styles.counter}>
         <LengthCounter text={text} limit={MESSAGE_BODY_LIMIT} />
       </View>
@@ -108,34 +177,50 @@ export const MessageComposer = memo(function MessageComposer({
           label={t('chats.messageLabel')}
           placeholder={t('chats.messageLabel')}
           value={text}
-          onChangeText={changeText}
-          onSelectionChange={handleSelectionChange}
+          onChangeText={field.changeText}
+          onSelectionChange={({ nativeEvent }) => field.changeSelection(nativeEvent.selection)}
           onKeyPress={HAS_HARDWARE_KEYBOARD ? handleKeyPress : undefined}
+          // The on-screen keyboard takes the panel's position.
+          onFocus={HAS_HARDWARE_KEYBOARD ? undefined : () => setIsEmojiPanelOpen(false)}
+          trailing={
+            <IconButton
+              icon={isEmojiPanelOpen ? 'happy' : 'happy-outline'}
+              label={t('messages.emoji.title')}
+              aria-expanded={isEmojiPanelOpen}
+              onPress={toggleEmojiPanel}
+              style={styles.emojiButton}
+            />
+          }
           boxStyle={styles.box}
-          style={styles.input}
+          style={[styles.input, { lineHeight, maxHeight: lineHeight * MAX_LINE_COUNT + 2 * VERTICAL_PADDING }]}
         />
         <IconButton
-          absorbsDoubleTap={text !== ''}
+          absorbsDoubleTap={hasInput}
           variant="primary"
-          icon={text ? 'send' : 'mic'}
-          label={t(text ? 'chats.send' : 'messages.voice.record')}
-          disabled={text !== '' && validity !== 'valid'}
-          onPress={text ? submitText : () => setIsRecorderOpen(true)}
+          icon={editedMessage ? 'checkmark' : hasInput ? 'send' : 'mic'}
+          label={t(editedMessage ? 'common.save' : hasInput ? 'chats.send' : 'messages.voice.record')}
+          disabled={hasInput && !canSubmit}
+          onPress={hasInput ? submitText : () => setIsRecorderOpen(true)}
         />
       </View>
+      {isEmojiPanelOpen && <EmojiPanel focusesSearch={HAS_HARDWARE_KEYBOARD} onSelect={insertEmoji} />}
     </View>
   );
-});
+}
+
+// Without a comparison function, React 19.2 never updates the effect events of a memoized component.
+export const MessageComposer = memo(Composer, shallow);
 
 const styles = StyleSheet.create({
+  hidden: { display: 'none' },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, padding: 8 },
   recorder: { minHeight: 62, justifyContent: 'center', padding: 8 },
   counter: { paddingHorizontal: 16 },
   box: { flex: 1, borderRadius: CORNER_RADIUS.card },
+  emojiButton: { alignSelf: 'flex-end' },
   input: {
-    lineHeight: LINE_HEIGHT,
-    maxHeight: LINE_HEIGHT * MAX_LINE_COUNT + 2 * VERTICAL_PADDING,
     paddingTop: VERTICAL_PADDING,
+    paddingRight: 0,
     paddingBottom: VERTICAL_PADDING,
     ...Platform.select({ web: { fieldSizing: 'content' } as TextStyle }),
   },

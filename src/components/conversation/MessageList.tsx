@@ -1,9 +1,10 @@
 // The virtualized messages of a conversation, newest at the bottom.
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BOX_SHADOW, LAYOUT } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
+import { useConversationStore } from '../../context/ConversationContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { getDeliveryState } from '../../domain/message/keyRanges';
 import type { Message } from '../../domain/message/message';
@@ -13,7 +14,10 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMessageScroll } from '../../hooks/useMessageScroll';
 import type { ConversationWindow } from '../../hooks/useMessageWindow';
 import type { ScrollMemory } from '../../hooks/useScrollMemory';
+import type { UnseenMentions } from '../../hooks/useUnseenMentions';
+import { toggleSelection } from '../../stores/conversationStore';
 import { getLocalDayIndex } from '../../utils/dateFormat';
+import { CountBadge } from '../common/CountBadge';
 import { IconButton } from '../common/IconButton';
 import { ListCell } from '../common/ListCell';
 import { ROW_LIST_PROPS } from '../common/listKeyboard';
@@ -45,6 +49,7 @@ interface MessageListProps {
   conversationId: string;
   view: ConversationWindow;
   scrollMemory: ScrollMemory;
+  unseenMentions: UnseenMentions;
   isGroup: boolean;
 }
 
@@ -60,10 +65,16 @@ function LoadingNotice({ offlineKey }: { offlineKey: 'chats.olderOffline' | 'cha
 const OlderMessagesNotice = (): ReactNode => <LoadingNotice offlineKey="chats.olderOffline" />;
 const NewerMessagesNotice = (): ReactNode => <LoadingNotice offlineKey="chats.historyOffline" />;
 
-export function MessageList({ conversationId, view, scrollMemory, isGroup }: MessageListProps): ReactNode {
+export function MessageList({
+  conversationId,
+  view,
+  scrollMemory,
+  unseenMentions,
+  isGroup,
+}: MessageListProps): ReactNode {
   const { t } = useAppTranslation();
   const { userId } = useAccountClient();
-  const { anchor, highlightedId } = view;
+  const { anchor, highlightedId, messageWindow } = view;
   const { messages, hasOlder, hasNewer, firstUnreadId, readRanges } = view.state;
   const profiles = useMemberProfiles(conversationId);
   const getMenuItems = useMessageMenuItems();
@@ -73,7 +84,14 @@ export function MessageList({ conversationId, view, scrollMemory, isGroup }: Mes
     view,
     initialIndex,
     scrollMemory,
+    unseenMentions.markSeen,
   );
+  const store = useConversationStore();
+  const handleToggle = useCallback(
+    (id: string, isRange: boolean) => toggleSelection(store, id, isRange ? messageWindow.getState().messages : []),
+    [store, messageWindow],
+  );
+  const [nextMentionId] = unseenMentions.messageIds;
 
   const [toListItem] = useState(createItemMapper);
   const items = useMemo(() => messages.map(toListItem), [messages, toListItem]);
@@ -83,21 +101,25 @@ export function MessageList({ conversationId, view, scrollMemory, isGroup }: Mes
       const startsDay = previous
         ? getLocalDayIndex(getMessageTime(previous)) < getLocalDayIndex(getMessageTime(message))
         : !hasOlder;
+      const startsUnread = message.id === firstUnreadId;
       return (
         <MessageRow
           message={message}
           profiles={profiles}
           deliveryState={isOwn ? getDeliveryState(message, readRanges) : undefined}
           startsDay={startsDay}
-          startsUnread={message.id === firstUnreadId}
+          startsUnread={startsUnread}
           isHighlighted={message.id === highlightedId}
           hasAvatarColumn={isGroup && !isOwn}
-          startsSenderRun={startsDay || previous?.senderId !== message.senderId || previous.kind === 'system'}
+          startsSenderRun={
+            startsDay || startsUnread || previous?.senderId !== message.senderId || previous.kind === 'system'
+          }
           getMenuItems={getMenuItems}
+          onToggleSelection={handleToggle}
         />
       );
     },
-    [userId, hasOlder, profiles, readRanges, firstUnreadId, highlightedId, isGroup, getMenuItems],
+    [userId, hasOlder, profiles, readRanges, firstUnreadId, highlightedId, isGroup, getMenuItems, handleToggle],
   );
 
   return (
@@ -118,6 +140,20 @@ export function MessageList({ conversationId, view, scrollMemory, isGroup }: Mes
         ListFooterComponent={hasNewer ? NewerMessagesNotice : undefined}
         renderItem={renderMessage}
       />
+      {nextMentionId !== undefined && (
+        <View style={styles.mentionButton}>
+          <IconButton
+            variant="opaque"
+            icon="at"
+            label={t('messages.jumpToMention')}
+            onPress={() => {
+              unseenMentions.markSeen([nextMentionId]);
+              view.jumpToAnchor({ kind: 'message', messageId: nextMentionId });
+            }}
+          />
+          <CountBadge count={unseenMentions.messageIds.length} fill="unread" style={styles.mentionCount} />
+        </View>
+      )}
       {(isFarFromEnd || hasNewer) && (
         <IconButton
           variant="opaque"
@@ -134,5 +170,7 @@ export function MessageList({ conversationId, view, scrollMemory, isGroup }: Mes
 
 const styles = StyleSheet.create({
   notice: { textAlign: 'center', padding: 12 },
+  mentionButton: { position: 'absolute', right: LAYOUT.listGutter, bottom: 64 },
+  mentionCount: { position: 'absolute', top: -8, right: -4, pointerEvents: 'none' },
   jumpButton: { position: 'absolute', right: LAYOUT.listGutter, bottom: 8, boxShadow: BOX_SHADOW.low },
 });

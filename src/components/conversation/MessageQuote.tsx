@@ -1,11 +1,10 @@
-// The quoted message of a reply: inside its bubble, and in the bar above the composer.
+// A quoted message: inside a reply's bubble, and in the bar above the composer.
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
-import { useAccountClient } from '../../context/AccountContext';
+import { CORNER_RADIUS, INCOMING_INSET_FILL, LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import type { ServerMessage, UserContent } from '../../domain/message/message';
+import type { Message, UserContent } from '../../domain/message/message';
 import { toPreviewMessage } from '../../domain/message/messageRules';
 import { useMemberProfiles } from '../../hooks/useChat';
 import { useQuotedMessage } from '../../hooks/useQuotedMessage';
@@ -16,24 +15,21 @@ import { ThemedText } from '../common/ThemedText';
 import type { BubbleContentProps } from './bubbleContentProps';
 import { OpenMessageContext } from './openMessageContext';
 
-/** Darkens the incoming bubble, so white text keeps its contrast. */
-const INCOMING_QUOTE_FILL = 'rgba(0, 0, 0, 0.18)';
-
 interface QuoteTextProps extends Pick<BubbleContentProps, 'tone'> {
-  original: ServerMessage | null | undefined;
-  isDraft?: boolean;
+  original: Message | null | undefined;
+  /** The default is the sender's name. */
+  getHeading?(senderName: string): string;
 }
 
-function QuoteText({ original, tone, isDraft }: QuoteTextProps): ReactNode {
+export function QuoteText({ original, tone, getHeading = String }: QuoteTextProps): ReactNode {
   const { t } = useAppTranslation();
   const profiles = useMemberProfiles(original?.conversationId ?? '');
   const accentTone = tone === 'inverse' ? tone : 'accent';
-  const name = original && getMemberName(profiles, original.senderId, t);
   return (
     <View style={[styles.text, { borderLeftColor: usePalette().text[accentTone] }]}>
       {original && (
         <ThemedText variant="captionStrong" tone={accentTone} numberOfLines={1}>
-          {isDraft ? t('messages.replyingTo', { name }) : name}
+          {getHeading(getMemberName(profiles, original.senderId, t))}
         </ThemedText>
       )}
       <ThemedText variant="help" tone={tone} numberOfLines={1} style={original?.state !== 'sent' && styles.notice}>
@@ -54,24 +50,45 @@ export function MessageQuote({ message, tone, onLongPress }: BubbleContentProps<
       testID="message-quote"
       onPress={() => original && openMessage(original.id)}
       onLongPress={onLongPress}
-      style={[styles.quote, { backgroundColor: tone === 'inverse' ? INCOMING_QUOTE_FILL : selectedFill }]}
+      style={[styles.quote, { backgroundColor: tone === 'inverse' ? INCOMING_INSET_FILL : selectedFill }]}
     >
       <QuoteText original={original} tone={tone} />
     </PressableSurface>
   );
 }
 
-export function DraftQuote({ conversationId, messageId }: { conversationId: string; messageId: string }): ReactNode {
+interface ComposerQuoteProps {
+  conversationId: string;
+  messageId: string;
+  /** Without it, the quote is that of a reply. */
+  editedMessage: Message | undefined;
+  onCancel(): void;
+}
+
+function ReplyTarget({ conversationId, messageId }: ComposerQuoteProps): ReactNode {
   const { t } = useAppTranslation();
-  const { messaging } = useAccountClient();
+  const original = useQuotedMessage(conversationId, messageId);
+  return <QuoteText original={original} tone="primary" getHeading={(name) => t('messages.replyingTo', { name })} />;
+}
+
+export function ComposerQuote(props: ComposerQuoteProps): ReactNode {
+  const { t } = useAppTranslation();
+  const { editedMessage, onCancel } = props;
   return (
-    <View testID="reply-bar" style={[styles.bar, { borderTopColor: usePalette().divider }]}>
-      <QuoteText isDraft original={useQuotedMessage(conversationId, messageId)} tone="primary" />
+    <View
+      testID={editedMessage ? 'edit-bar' : 'reply-bar'}
+      style={[styles.bar, { borderTopColor: usePalette().divider }]}
+    >
+      {editedMessage ? (
+        <QuoteText original={editedMessage} tone="primary" getHeading={() => t('messages.editing')} />
+      ) : (
+        <ReplyTarget {...props} />
+      )}
       <IconButton
         icon="close"
         tone="secondary"
-        label={t('messages.cancelReply')}
-        onPress={() => messaging.setReplyTarget(conversationId, undefined)}
+        label={t(editedMessage ? 'messages.cancelEdit' : 'messages.cancelReply')}
+        onPress={onCancel}
       />
     </View>
   );

@@ -1,27 +1,33 @@
 // One message with the separators above it and, in a group, its sender.
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
+import { getNameColor } from '../../config/identityColors';
+import { useConversationStore } from '../../context/ConversationContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { PublicProfile } from '../../domain/account/user';
 import type { DeliveryState, Message } from '../../domain/message/message';
-import { getMessageTime, hasUserContent } from '../../domain/message/messageRules';
+import { getMessageTime, hasUserContent, toPreviewMessage } from '../../domain/message/messageRules';
 import { describeMessage, getMemberName } from '../../i18n/messageText';
 import type { MenuItem } from '../../types/overlays';
 import { createLazyComponent } from '../common/createLazyComponent';
 import { MenuTarget } from '../common/MenuTarget';
 import { ProfileAvatar } from '../common/ProfileAvatar';
-import { ThemedText } from '../common/ThemedText';
+import { getColorStyle, ThemedText } from '../common/ThemedText';
 import { MessageBubble } from './MessageBubble';
 import { MessageRowFrame } from './MessageRowFrame';
 import { DateSeparator, UnreadDivider } from './MessageSeparators';
+import { RecalledTextButton } from './RecalledTextButton';
+import { SelectionTarget } from './SelectionTarget';
 import { SendFailureNotice } from './SendFailureNotice';
 
 const ReactionChips = createLazyComponent(async () => (await import('./ReactionChips')).ReactionChips);
 
 const AVATAR_SIZE = 32;
 const MENU_BUTTON_GUTTER = 40;
+const CHECK_MARK_GUTTER = 34;
 
 interface MessageRowProps {
   message: Message;
@@ -34,12 +40,25 @@ interface MessageRowProps {
   hasAvatarColumn: boolean;
   isHighlighted: boolean;
   getMenuItems(message: Message): MenuItem[];
+  onToggleSelection(messageId: string, isRange: boolean): void;
+}
+
+/** A screen reader treats such a bubble as one element. Any other has controls that it must reach. */
+function isPlainText(message: Message): boolean {
+  return (
+    message.kind === 'text' && !message.replyToMessageId && !message.entities?.some(({ type }) => type === 'codeBlock')
+  );
 }
 
 export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactNode {
   const { message, profiles, deliveryState, hasAvatarColumn, getMenuItems } = props;
   const { t } = useAppTranslation();
-  const { selectedFill, overlay, text } = usePalette();
+  const { selectedFill, overlay, text, isDark } = usePalette();
+  // `undefined` outside selection mode.
+  const isSelected = useStore(useConversationStore(), ({ selectedIds }) =>
+    selectedIds.length > 0 ? selectedIds.includes(message.id) : undefined,
+  );
+  const isSelecting = isSelected !== undefined;
   const isOwn = deliveryState !== undefined;
   const showsSender = hasAvatarColumn && props.startsSenderRun;
   const sender = profiles[message.senderId];
@@ -60,13 +79,19 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
             styles.row,
             isOwn && styles.ownRow,
             hasAvatarColumn && styles.indentedRow,
-            props.isHighlighted && { backgroundColor: selectedFill },
+            isSelecting && (hasAvatarColumn ? styles.selectableIndentedRow : styles.selectableRow),
+            (props.isHighlighted || isSelected) && { backgroundColor: selectedFill },
           ]}
         >
           {showsSender && (
             <View style={styles.sender}>
               <View style={styles.avatar}>{sender && <ProfileAvatar profile={sender} size={AVATAR_SIZE} />}</View>
-              <ThemedText variant="captionStrong" tone="secondary" numberOfLines={1}>
+              <ThemedText
+                testID="sender-name"
+                variant="label"
+                numberOfLines={1}
+                style={getColorStyle(getNameColor(profiles, message.senderId, isDark))}
+              >
                 {getMemberName(profiles, message.senderId, t)}
               </ThemedText>
             </View>
@@ -81,7 +106,8 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
               <Pressable
                 {...triggerProps}
                 testID="message-bubble"
-                accessible={message.kind === 'text' && !message.replyToMessageId}
+                accessible={isPlainText(message)}
+                disabled={isSelecting}
                 style={[
                   styles.bubbleFrame,
                   props.isHighlighted && { boxShadow: `0px 0px 0px 1px ${overlay}, 0px 0px 0px 4px ${text.accent}` },
@@ -101,6 +127,14 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
             </View>
           )}
           {message.state === 'failed' && <SendFailureNotice message={message} />}
+          {isOwn && message.kind === 'recalled' && <RecalledTextButton message={message} />}
+          {isSelecting && (
+            <SelectionTarget
+              label={describeMessage(toPreviewMessage(message), profiles, t)}
+              isSelected={isSelected}
+              onToggle={(isRange) => props.onToggleSelection(message.id, isRange)}
+            />
+          )}
         </MessageRowFrame>
       )}
     </>
@@ -111,6 +145,8 @@ const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', paddingHorizontal: LAYOUT.listGutter, paddingVertical: 4 },
   ownRow: { alignItems: 'flex-end' },
   indentedRow: { paddingLeft: LAYOUT.listGutter + AVATAR_SIZE + 6 },
+  selectableRow: { paddingLeft: LAYOUT.listGutter + CHECK_MARK_GUTTER },
+  selectableIndentedRow: { paddingLeft: LAYOUT.listGutter + CHECK_MARK_GUTTER + AVATAR_SIZE + 6 },
   sender: { maxWidth: '80%', paddingLeft: 6, paddingBottom: 2 },
   avatar: { position: 'absolute', top: 2, left: -(AVATAR_SIZE + 6) },
   target: { maxWidth: '92%', paddingRight: MENU_BUTTON_GUTTER },

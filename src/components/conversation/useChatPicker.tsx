@@ -1,19 +1,22 @@
-// Opens the sheet that sends a message or a favorite to chosen chats.
+// Opens the sheet that sends messages or a favorite to chosen chats.
 import { useCallback } from 'react';
-import { type Message, type MessageContent } from '../../domain/message/message';
+import type { MessageContent } from '../../domain/message/message';
 import { useOverlays } from '../../hooks/useOverlays';
+import type { SheetRequest } from '../../types/overlays';
 import { createLazyComponent } from '../common/createLazyComponent';
 
 const ChatPicker = createLazyComponent(async () => (await import('./ChatPicker')).ChatPicker);
 
-export function useChatPicker(): (title: string, contents: MessageContent[], subjectMessage?: Message) => void {
+type ChatPickerOptions = Pick<SheetRequest, 'subjectMessages'> & { onSent?(): void };
+
+export function useChatPicker(): (title: string, contents: MessageContent[], options?: ChatPickerOptions) => void {
   const { openSheet } = useOverlays();
   return useCallback(
-    (title, contents, subjectMessage) =>
+    (title, contents, { subjectMessages, onSent } = {}) =>
       openSheet({
         title,
-        subjectMessage,
-        renderContent: (closeSheet) => <ChatPicker contents={contents} onClose={closeSheet} />,
+        subjectMessages,
+        renderContent: (closeSheet) => <ChatPicker contents={contents} onSent={onSent} onClose={closeSheet} />,
       }),
     [openSheet],
   );

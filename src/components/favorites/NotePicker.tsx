@@ -1,11 +1,11 @@
-// The content of the Add to note sheet: appends a to-do to a new or an existing note.
+// The content of the Add to note sheet: appends to-dos to a new or an existing note.
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
 import { useDateFormat } from '../../context/DateFormatContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { Note } from '../../domain/favorite/favorite';
-import { appendTodo } from '../../domain/favorite/noteTodos';
+import { appendMessageTodo, type MessageTodo } from '../../domain/favorite/noteTodos';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -49,7 +49,7 @@ function NoteOption({ icon, title, detail, onPress }: NoteOptionProps): ReactNod
   );
 }
 
-export function NotePicker({ todoText, onClose }: { todoText: string; onClose(): void }): ReactNode {
+export function NotePicker({ todos, onClose }: { todos: MessageTodo[]; onClose(): void }): ReactNode {
   const { t } = useAppTranslation();
   const { formatDate } = useDateFormat();
   const { favorites } = useAccountClient();
@@ -75,9 +75,10 @@ export function NotePicker({ todoText, onClose }: { todoText: string; onClose():
       if (noteId)
         await favorites.updateNote(noteId, (note) => ({
           ...note,
-          bodyMarkdown: appendTodo(note.bodyMarkdown, todoText),
+          bodyMarkdown: todos.reduce(appendMessageTodo, note.bodyMarkdown),
         }));
-      const favoriteId = noteId ?? (await favorites.createNote({ title: '', bodyMarkdown: appendTodo('', todoText) }));
+      const favoriteId =
+        noteId ?? (await favorites.createNote({ title: '', bodyMarkdown: todos.reduce(appendMessageTodo, '') }));
       onClose();
       showToast({
         title: t('messages.addedToNote'),

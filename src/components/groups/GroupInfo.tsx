@@ -6,7 +6,7 @@ import type { Chat } from '../../domain/conversation/conversation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMemberProfiles } from '../../hooks/useChat';
 import { useOverlays } from '../../hooks/useOverlays';
-import { ChatIdentity, ChatOptionRows, ClearHistoryRow } from '../chats/ChatInfoSections';
+import { ChatActionTiles, ChatIdentity, ClearHistoryRow } from '../chats/ChatInfoSections';
 import { DetailScreenLayout } from '../common/DetailScreenLayout';
 import { RowFrame, RowList } from '../common/RowList';
 import { SectionLabel } from '../common/SectionLabel';
@@ -57,6 +57,7 @@ export function GroupInfo({ chat }: { chat: Chat }): ReactNode {
         ListHeaderComponent={
           <RowFrame>
             <ChatIdentity chat={chat} subtitle={chat.isMember ? memberCountText : t('groups.formerMember')} />
+            <ChatActionTiles chat={chat} />
             {canManage && <SettingsRow icon="create-outline" label={t('groups.rename')} onPress={openRenameSheet} />}
             {canManage && (
               <SettingsRow
@@ -66,7 +67,6 @@ export function GroupInfo({ chat }: { chat: Chat }): ReactNode {
                 onPress={() => pushDetail('AddMembers', { conversationId: chat.id })}
               />
             )}
-            <ChatOptionRows chat={chat} />
             <SharedMediaSection conversationId={chat.id} />
             {chat.isMember && <SectionLabel text={memberCountText} />}
           </RowFrame>

@@ -5,12 +5,14 @@ import { SCRIM_COLOR } from '../../config/designTokens';
 
 interface BackdropProps {
   isDimmed?: boolean;
+  /** A horizontal band of the window that is not dimmed. */
+  clearBand?: { y: number; height: number };
   forwardsRightClick?: boolean;
   onPress(): void;
 }
 
 /** A plain responder, so that it is never the overlay's first focusable element. */
-export function Backdrop({ isDimmed = true, forwardsRightClick, onPress }: BackdropProps): ReactNode {
+export function Backdrop({ isDimmed = true, clearBand, forwardsRightClick, onPress }: BackdropProps): ReactNode {
   const contextMenuProps = {
     // A right-click beside an open menu opens the menu of what is under the pointer.
     onContextMenu(event: ReactMouseEvent) {
@@ -30,8 +32,15 @@ export function Backdrop({ isDimmed = true, forwardsRightClick, onPress }: Backd
       aria-hidden
       onStartShouldSetResponder={() => true}
       onResponderRelease={onPress}
-      style={[StyleSheet.absoluteFill, isDimmed && styles.dimmed]}
-    />
+      style={[StyleSheet.absoluteFill, isDimmed && !clearBand && styles.dimmed]}
+    >
+      {isDimmed && clearBand && (
+        <>
+          <View style={[styles.dimmed, { height: Math.max(0, clearBand.y) }]} />
+          <View style={[StyleSheet.absoluteFill, styles.dimmed, { top: clearBand.y + clearBand.height }]} />
+        </>
+      )}
+    </View>
   );
 }
 

@@ -15,14 +15,18 @@ import { ToastCard } from './ToastCard';
 function useSubjectMessageWatch(kind: 'menu' | 'sheet'): void {
   const store = useOverlayStore();
   const { repository } = useAccountClient().messaging;
-  const message = useStore(store, (state) => state[kind]?.subjectMessage);
+  const messages = useStore(store, (state) => state[kind]?.subjectMessages);
   useEffect(() => {
     // Only the user can remove a message that the server does not have yet.
-    if (!message?.serverAt) return;
-    return repository.subscribeToMessage(message.conversationId, message.id, (currentMessage) => {
-      if (currentMessage?.kind !== message.kind) store.setState({ [kind]: null });
-    });
-  }, [store, repository, kind, message]);
+    const subscriptions = messages
+      ?.filter(({ serverAt }) => serverAt)
+      .map((message) =>
+        repository.subscribeToMessage(message.conversationId, message.id, (currentMessage) => {
+          if (currentMessage?.kind !== message.kind) store.setState({ [kind]: null });
+        }),
+      );
+    return () => subscriptions?.forEach((unsubscribe) => unsubscribe());
+  }, [store, repository, kind, messages]);
 }
 
 export function OverlayHost({ call, children }: PropsWithChildren<{ call?: ReactNode }>): ReactNode {

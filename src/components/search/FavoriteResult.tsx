@@ -14,22 +14,18 @@ const KIND_ICONS = { note: 'document-text', message: 'bookmark', file: 'attach' 
 
 interface FavoriteResultProps {
   favorite: Favorite;
-  foldedQuery: string;
+  terms: string[];
   isSelected: boolean;
 }
 
-export function FavoriteResult({ favorite, foldedQuery, isSelected }: FavoriteResultProps): ReactNode {
+export function FavoriteResult({ favorite, terms, isSelected }: FavoriteResultProps): ReactNode {
   const { t } = useAppTranslation();
   const { openDetail } = useAppNavigation();
   const searchText = getFavoriteSearchText(favorite);
 
   function renderTitle(): ReactNode {
     if (favorite.kind !== 'note') return translateSourceNames(favorite.source, t).senderName;
-    return favorite.title.trim() ? (
-      <HighlightedText text={favorite.title} foldedQuery={foldedQuery} />
-    ) : (
-      t('favorites.untitled')
-    );
+    return favorite.title.trim() ? <HighlightedText text={favorite.title} terms={terms} /> : t('favorites.untitled');
   }
 
   return (
@@ -40,10 +36,7 @@ export function FavoriteResult({ favorite, foldedQuery, isSelected }: FavoriteRe
       isSelected={isSelected}
       onPress={() => openDetail(favorite.kind === 'note' ? 'NoteEditor' : 'SavedItem', { favoriteId: favorite.id })}
     >
-      <HighlightedText
-        text={favorite.kind === 'file' ? formatFileName(searchText) : searchText}
-        foldedQuery={foldedQuery}
-      />
+      <HighlightedText text={favorite.kind === 'file' ? formatFileName(searchText) : searchText} terms={terms} />
     </ResultCard>
   );
 }

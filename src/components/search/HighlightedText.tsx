@@ -4,8 +4,8 @@ import { StyleSheet, Text } from 'react-native';
 import { LIGHT_PALETTE, PRIMARY_GRADIENT } from '../../config/designTokens';
 import { buildSnippet } from '../../utils/searchSnippet';
 
-export function HighlightedText({ text, foldedQuery }: { text: string; foldedQuery: string }): ReactNode {
-  return buildSnippet(text, foldedQuery).map((segment, index) =>
+export function HighlightedText({ text, terms }: { text: string; terms: string[] }): ReactNode {
+  return buildSnippet(text, terms).map((segment, index) =>
     segment.isMatch ? (
       <Text key={index} testID="search-match" style={styles.match}>
         {segment.text}

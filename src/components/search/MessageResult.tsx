@@ -7,7 +7,7 @@ import type { Message } from '../../domain/message/message';
 import { getMessageTime } from '../../domain/message/messageRules';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useChat, useMemberProfiles } from '../../hooks/useChat';
-import { getMemberName } from '../../i18n/messageText';
+import { describeMessage, getMemberName } from '../../i18n/messageText';
 import { getChatTitle } from '../../i18n/profileText';
 import { getMessageSearchText } from '../../services/search/searchEntries';
 import { formatFileName } from '../../utils/fileNames';
@@ -18,13 +18,13 @@ import { ResultCard } from './ResultCard';
 
 interface MessageResultProps {
   message: Message;
-  foldedQuery: string;
+  terms: string[];
   isSelected: boolean;
   /** In the search of one chat, the card shows the sender instead of the chat. */
   isChatScoped: boolean;
 }
 
-export function MessageResult({ message, foldedQuery, isSelected, isChatScoped }: MessageResultProps): ReactNode {
+export function MessageResult({ message, terms, isSelected, isChatScoped }: MessageResultProps): ReactNode {
   const { id: messageId, conversationId, senderId } = message;
   const { t } = useAppTranslation();
   const { openMessage } = useAppNavigation();
@@ -34,7 +34,7 @@ export function MessageResult({ message, foldedQuery, isSelected, isChatScoped }
   if (!chat) return null;
   const senderName = isOwn ? t('chats.you') : getMemberName(profiles, senderId, t);
   const sender = profiles[senderId] ?? { id: senderId, displayName: senderName, avatarKey: null };
-  const searchText = getMessageSearchText(message);
+  const searchText = getMessageSearchText(message, formatFileName) || describeMessage(message, profiles, t);
   const hasSenderPrefix = !isChatScoped && (isOwn || chat.kind === 'group');
 
   return (
@@ -47,10 +47,7 @@ export function MessageResult({ message, foldedQuery, isSelected, isChatScoped }
     >
       {hasSenderPrefix && t('chats.senderPreview', { name: senderName, text: '' })}
       {hasAttachment(message) && <ThemedIcon name="attach" size={14} />}
-      <HighlightedText
-        text={hasAttachment(message) ? formatFileName(searchText) : searchText}
-        foldedQuery={foldedQuery}
-      />
+      <HighlightedText text={searchText} terms={terms} />
     </ResultCard>
   );
 }

@@ -1,16 +1,19 @@
 // The sections of one query's results.
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useAppTranslation } from '../../context/TranslationContext';
+import type { SearchFilters } from '../../domain/message/searchFilters';
 import { useOpenDetail } from '../../hooks/useAppNavigation';
-import { useChatMenuItems } from '../../hooks/useChatMenuItems';
 import { getChatTitle } from '../../i18n/profileText';
 import { ChatRow } from '../chats/ChatRow';
+import { useChatMenuItems } from '../chats/useChatMenuItems';
 import { ListCell } from '../common/ListCell';
 import { ActionButton } from '../common/ActionButton';
 import { RESULT_LIST_PROPS } from '../common/listKeyboard';
 import { RowFrame } from '../common/RowList';
 import { SectionLabel } from '../common/SectionLabel';
+import { ContactRow } from '../contacts/ContactRow';
 import { FileDropZone } from '../media/FileDropZone';
 import { FavoriteResult } from './FavoriteResult';
 import { HighlightedText } from './HighlightedText';
@@ -22,22 +25,23 @@ const DRAW_DISTANCE = 100;
 
 interface ResultListProps {
   matches: SearchMatches;
-  foldedQuery: string;
+  terms: string[];
+  filters: SearchFilters;
   isChatScoped: boolean;
 }
 
-export function ResultList({ matches, foldedQuery, isChatScoped }: ResultListProps): ReactNode {
+export function ResultList({ matches, terms, filters, isChatScoped }: ResultListProps): ReactNode {
   const { t } = useAppTranslation();
   const openParams = useOpenDetail()?.params;
   const getMenuItems = useChatMenuItems();
   const listRef = useRef<FlashListRef<ResultRow>>(null);
   // The query for which each section was expanded.
-  const [expandedQueries, setExpandedQueries] = useState<Partial<Record<SectionName, string>>>({});
+  const [expandedQueries, setExpandedQueries] = useState<Partial<Record<SectionName, string[]>>>({});
   const rows = useMemo(
-    () => buildResultRows(matches, (section) => expandedQueries[section] === foldedQuery),
-    [matches, expandedQueries, foldedQuery],
+    () => buildResultRows(matches, (section) => expandedQueries[section] === terms),
+    [matches, expandedQueries, terms],
   );
-  useLayoutEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [foldedQuery]);
+  useLayoutEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [terms, filters]);
 
   function renderResultRow({ item: row }: { item: ResultRow }): ReactElement {
     switch (row.type) {
@@ -56,7 +60,7 @@ export function ResultList({ matches, foldedQuery, isChatScoped }: ResultListPro
               isCompact
               variant="text"
               label={t('search.showAll', { total: row.total })}
-              onPress={() => setExpandedQueries({ ...expandedQueries, [row.section]: foldedQuery })}
+              onPress={() => setExpandedQueries({ ...expandedQueries, [row.section]: terms })}
             />
           </RowFrame>
         );
@@ -65,25 +69,27 @@ export function ResultList({ matches, foldedQuery, isChatScoped }: ResultListPro
           <FileDropZone conversationId={row.item.id} testID="search-result">
             <ChatRow
               chat={row.item}
-              titleContent={<HighlightedText text={getChatTitle(row.item, t)} foldedQuery={foldedQuery} />}
+              titleContent={<HighlightedText text={getChatTitle(row.item, t)} terms={terms} />}
               isSelected={row.item.id === openParams?.conversationId && !openParams.messageId}
               getMenuItems={getMenuItems}
             />
           </FileDropZone>
         );
-      case 'favorite':
+      case 'contact':
         return (
-          <FavoriteResult
-            favorite={row.item}
-            foldedQuery={foldedQuery}
-            isSelected={row.item.id === openParams?.favoriteId}
-          />
+          <View testID="search-result">
+            <RowFrame>
+              <ContactRow profile={row.item} />
+            </RowFrame>
+          </View>
         );
+      case 'favorite':
+        return <FavoriteResult favorite={row.item} terms={terms} isSelected={row.item.id === openParams?.favoriteId} />;
       case 'message':
         return (
           <MessageResult
             message={row.item}
-            foldedQuery={foldedQuery}
+            terms={terms}
             isSelected={row.item.id === openParams?.messageId}
             isChatScoped={isChatScoped}
           />

@@ -1,45 +1,67 @@
-// Searches this device for a query and shows the results, or the loading, empty or error state.
+// Searches this device for a query and shows the filters and the results, or the loading, empty or error state.
 import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
+import { hasSearchFilter, matchesSearchFilters, type SearchFilters } from '../../domain/message/searchFilters';
+import { useContactEntries } from '../../hooks/useContactEntries';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { getChatTitle } from '../../i18n/profileText';
 import { findMatchingItems } from '../../services/search/searchEntries';
+import { parseSearchTerms } from '../../utils/searchTerms';
 import { foldSearchText } from '../../utils/text';
 import { ActionButton } from '../common/ActionButton';
 import { EmptyState, LoadingState } from '../common/EmptyState';
 import { OlderHistoryNotice } from './OlderHistoryNotice';
 import { ResultList } from './ResultList';
+import type { SearchMatches } from './resultRows';
+import { SearchFilterBar } from './SearchFilterBar';
+
+const NO_MATCHES: SearchMatches = { chats: [], contacts: [], favorites: [], messages: [] };
 
 interface SearchResultsProps {
-  /** While it is blank, the index is built and nothing is shown. */
+  /** While it is blank and no filter is set, the index is built and no result is shown. */
   query: string;
   /** Limits the search to this chat's messages. */
   conversationId?: string;
+  /** With any of these set, only messages are found. */
+  filters: SearchFilters;
+  onFiltersChange(filters: SearchFilters): void;
 }
 
-export function SearchResults({ query, conversationId }: SearchResultsProps): ReactNode {
+function MatchList({ query, conversationId, filters }: SearchResultsProps): ReactNode {
   const { t } = useAppTranslation();
   const { status, messages, favorites, incompleteIds, rebuildIndex } = useSearchIndex(conversationId);
   const listedChats = useStore(useAccountClient().messaging.chatList, (state) => state.listedChats);
-  const foldedQuery = foldSearchText(query.trim());
+  const profiles = useContactEntries().contact;
+  const terms = useMemo(() => parseSearchTerms(query), [query]);
   const chats = useMemo(
-    () =>
-      conversationId ? [] : listedChats.map((item) => ({ item, foldedText: foldSearchText(getChatTitle(item, t)) })),
-    [conversationId, listedChats, t],
+    () => listedChats.map((item) => ({ item, foldedText: foldSearchText(getChatTitle(item, t)) })),
+    [listedChats, t],
   );
-  const matches = useMemo(
-    () =>
-      foldedQuery !== '' && {
-        chats: findMatchingItems(chats, foldedQuery),
-        favorites: findMatchingItems(favorites, foldedQuery),
-        messages: findMatchingItems(messages, foldedQuery),
-      },
-    [chats, favorites, messages, foldedQuery],
+  const contacts = useMemo(
+    () => profiles.map((item) => ({ item, foldedText: foldSearchText(`${item.displayName} @${item.handle}`) })),
+    [profiles],
   );
+  const matches = useMemo((): SearchMatches => {
+    if (hasSearchFilter(filters))
+      return {
+        ...NO_MATCHES,
+        messages: findMatchingItems(messages, terms).filter((message) => matchesSearchFilters(message, filters)),
+      };
+    if (terms.length === 0) return NO_MATCHES;
+    if (conversationId) return { ...NO_MATCHES, messages: findMatchingItems(messages, terms) };
+    const matchingChats = findMatchingItems(chats, terms);
+    const listedPeerIds = new Set(matchingChats.map(({ peer }) => peer?.id));
+    return {
+      chats: matchingChats,
+      contacts: findMatchingItems(contacts, terms).filter(({ id }) => !listedPeerIds.has(id)),
+      favorites: findMatchingItems(favorites, terms),
+      messages: findMatchingItems(messages, terms),
+    };
+  }, [chats, contacts, favorites, messages, terms, filters, conversationId]);
 
-  if (!matches) return null;
+  if (query.trim() === '' && !hasSearchFilter(filters)) return null;
   if (status === 'failed') {
     return (
       <EmptyState icon="alert-circle-outline" text={t('common.errors.unexpected')}>
@@ -48,14 +70,25 @@ export function SearchResults({ query, conversationId }: SearchResultsProps): Re
     );
   }
   const hasMatches = Object.values(matches).some((items) => items.length > 0);
+  const unsearchedIds = incompleteIds.filter((id) => id === (filters.conversationId ?? id));
+  const emptyText = hasSearchFilter(filters) ? t('search.noFilterMatch') : t('search.noMatch', { query: query.trim() });
   return (
     <>
-      {incompleteIds.length > 0 && <OlderHistoryNotice conversationIds={incompleteIds} />}
-      {hasMatches && <ResultList matches={matches} foldedQuery={foldedQuery} isChatScoped={Boolean(conversationId)} />}
-      {!hasMatches && status === 'loading' && <LoadingState />}
-      {!hasMatches && status === 'ready' && (
-        <EmptyState icon="search-outline" text={t('search.noMatch', { query: query.trim() })} />
+      {unsearchedIds.length > 0 && <OlderHistoryNotice conversationIds={unsearchedIds} />}
+      {hasMatches && (
+        <ResultList matches={matches} terms={terms} filters={filters} isChatScoped={Boolean(conversationId)} />
       )}
+      {!hasMatches && status === 'loading' && <LoadingState />}
+      {!hasMatches && status === 'ready' && <EmptyState icon="search-outline" text={emptyText} />}
+    </>
+  );
+}
+
+export function SearchResults(props: SearchResultsProps): ReactNode {
+  return (
+    <>
+      <SearchFilterBar scopeId={props.conversationId} filters={props.filters} onChange={props.onFiltersChange} />
+      <MatchList {...props} />
     </>
   );
 }

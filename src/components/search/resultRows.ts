@@ -1,15 +1,17 @@
-// Arranges matches as the rows of one list: chats, favorites, then messages.
+// Arranges matches as the rows of one list: chats, contacts, favorites, then messages.
+import type { PublicProfile } from '../../domain/account/user';
 import type { Chat } from '../../domain/conversation/conversation';
 import type { Favorite } from '../../domain/favorite/favorite';
 import type { Message } from '../../domain/message/message';
 
 /** Short first sections keep the messages within reach. */
-const COLLAPSED_ROW_COUNTS = { chats: 5, favorites: 3, messages: Infinity };
+const COLLAPSED_ROW_COUNTS = { chats: 5, contacts: 3, favorites: 3, messages: Infinity };
 
 export type SectionName = keyof typeof COLLAPSED_ROW_COUNTS;
 
 export interface SearchMatches {
   chats: Chat[];
+  contacts: PublicProfile[];
   favorites: Favorite[];
   messages: Message[];
 }
@@ -17,6 +19,7 @@ export interface SearchMatches {
 export type ResultRow =
   | { type: 'heading' | 'showAll'; section: SectionName; total: number }
   | { type: 'chat'; item: Chat }
+  | { type: 'contact'; item: PublicProfile }
   | { type: 'favorite'; item: Favorite }
   | { type: 'message'; item: Message };
 
@@ -38,6 +41,10 @@ export function buildResultRows(matches: SearchMatches, isExpanded: (section: Se
     ...buildSection(
       'chats',
       matches.chats.map((item) => ({ type: 'chat', item })),
+    ),
+    ...buildSection(
+      'contacts',
+      matches.contacts.map((item) => ({ type: 'contact', item })),
     ),
     ...buildSection(
       'favorites',

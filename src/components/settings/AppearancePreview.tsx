@@ -1,7 +1,7 @@
 // Two sample bubbles on the chosen background.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BOX_SHADOW, CORNER_RADIUS, PRIMARY_GRADIENT } from '../../config/designTokens';
+import { BOX_SHADOW, CORNER_RADIUS } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { GradientView } from '../common/GradientView';
@@ -9,11 +9,11 @@ import { ThemedText } from '../common/ThemedText';
 
 export function AppearancePreview(): ReactNode {
   const { t } = useAppTranslation();
-  const { background, bevel, outgoingFill } = usePalette();
+  const { background, bevel, incomingFill, outgoingFill } = usePalette();
   return (
     <View style={[styles.frame, bevel]}>
       <GradientView colors={background} style={styles.messages}>
-        <GradientView colors={PRIMARY_GRADIENT} style={[styles.bubble, styles.incoming]}>
+        <GradientView colors={incomingFill} style={[styles.bubble, styles.incoming]}>
           <ThemedText tone="inverse">{t('settings.appearance.sampleIncoming')}</ThemedText>
         </GradientView>
         <View style={[styles.bubble, styles.outgoing, { backgroundColor: outgoingFill }]}>

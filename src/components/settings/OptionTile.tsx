@@ -1,4 +1,4 @@
-// Radio buttons drawn as tiles with a picture above the label, in a grid of three columns.
+// Radio buttons drawn as tiles with a picture above the label, in a grid.
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
@@ -8,7 +8,12 @@ import { PressableSurface } from '../common/PressableSurface';
 import { SectionLabel } from '../common/SectionLabel';
 import { ThemedText } from '../common/ThemedText';
 
-type OptionTileProps = PropsWithChildren<{ label: string; isSelected: boolean; onSelect(): void }>;
+type OptionTileProps = PropsWithChildren<{
+  label: string;
+  isSelected: boolean;
+  columnCount?: number;
+  onSelect(): void;
+}>;
 
 export function OptionTileGroup({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
   return (
@@ -21,11 +26,11 @@ export function OptionTileGroup({ label, children }: PropsWithChildren<{ label: 
   );
 }
 
-export function OptionTile({ label, isSelected, onSelect, children }: OptionTileProps): ReactNode {
+export function OptionTile({ label, isSelected, columnCount = 3, onSelect, children }: OptionTileProps): ReactNode {
   const { bevel, text, selectedFill } = usePalette();
   const selectedStyle = { borderWidth: bevel.borderWidth, borderColor: text.accent, backgroundColor: selectedFill };
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, { width: `${99.99 / columnCount}%` }]}>
       <PressableSurface
         role="radio"
         aria-label={label}
@@ -50,8 +55,15 @@ export function OptionTile({ label, isSelected, onSelect, children }: OptionTile
 const styles = StyleSheet.create({
   // Cells have padding because a percentage width does not subtract `gap`.
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -LAYOUT.rowGap / 2 },
-  cell: { width: '33.33%', padding: LAYOUT.rowGap / 2 },
-  tile: { flexGrow: 1, alignItems: 'center', gap: 6, padding: 12, borderRadius: CORNER_RADIUS.control },
+  cell: { padding: LAYOUT.rowGap / 2 },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 4,
+    paddingVertical: 12,
+    borderRadius: CORNER_RADIUS.control,
+  },
   label: { textAlign: 'center' },
   badge: { position: 'absolute', top: 5, right: 5 },
 });

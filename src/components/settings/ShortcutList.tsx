@@ -34,6 +34,11 @@ const SECTIONS = [
       ['navigation.scrollMessages', 'PgUp PgDn'],
       ['chats.send', 'Enter'],
       ['settings.shortcuts.newLine', 'Shift Enter'],
+      ['messages.editLast', '↑'],
+      ['messages.styles.bold', 'Ctrl B'],
+      ['messages.styles.italic', 'Ctrl I'],
+      ['messages.styles.strikethrough', 'Ctrl Shift X'],
+      ['messages.styles.code', 'Ctrl E'],
     ],
   },
   {

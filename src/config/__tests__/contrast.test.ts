@@ -1,4 +1,6 @@
+import fc from 'fast-check';
 import { BACKGROUND_NAMES } from '../../domain/account/appearance';
+import { getAvatarFill, getNameColor } from '../identityColors';
 
 jest.mock('react-native', () => ({ Platform: { select: (options) => options.default } }));
 const { buildPalette } = jest.requireActual('../designTokens');
@@ -18,6 +20,10 @@ function computeLuminance(...layers) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
+const USER_IDS = fc.sample(fc.uuid(), { numRuns: 300, unbiased: true });
+const ROSTER = Object.fromEntries(USER_IDS.slice(0, 9).map((id) => [id, {}]));
+const listNameColors = (isDark) => Object.keys(ROSTER).map((id) => getNameColor(ROSTER, id, isDark));
+
 const cases = BACKGROUND_NAMES.flatMap((name) => ['light', 'dark'].map((scheme) => [name, scheme]));
 
 test.each(cases)('text reaches 4.5:1 on the %s background in the %s scheme', (name, scheme) => {
@@ -27,7 +33,7 @@ test.each(cases)('text reaches 4.5:1 on the %s background in the %s scheme', (na
   const failures = [];
   for (const surface of [...palette.background, palette.overlay]) {
     for (const fill of [surface, selectedFill, bannerFill, inputFill, outgoingFill, hoverFill]) {
-      for (const tone of Object.values(tones)) {
+      for (const tone of [...Object.values(tones), ...listNameColors(palette.isDark)]) {
         const ratio = (computeLuminance(tone) + 0.05) / (computeLuminance(surface, fill) + 0.05);
         const contrast = Math.max(ratio, 1 / ratio);
         if (contrast < 4.5) failures.push({ surface, fill, tone, contrast });
@@ -35,4 +41,12 @@ test.each(cases)('text reaches 4.5:1 on the %s background in the %s scheme', (na
     }
   }
   expect(failures).toEqual([]);
+});
+
+test('people get many colors, and white text reaches 4.5:1 on avatars and incoming bubbles', () => {
+  const avatarFills = [...new Set(USER_IDS.map(getAvatarFill))];
+  const fills = [...avatarFills, ...[false, true].flatMap((isDark) => buildPalette('sky', isDark).incomingFill)];
+  expect(fills.filter((fill) => 1.05 / (computeLuminance(fill) + 0.05) < 4.5)).toEqual([]);
+  expect(avatarFills.length).toBeGreaterThan(80);
+  expect(new Set(listNameColors(false)).size).toBe(9);
 });

@@ -1,5 +1,5 @@
 // Identity and interpretation of contact links.
-import { foldSearchText } from '../../utils/text';
+import { filterByQuery } from '../../utils/searchTerms';
 import type { ContactLink, PublicProfile } from './user';
 
 export type ContactRelation = 'none' | 'contact' | 'incoming' | 'outgoing' | 'blocked';
@@ -33,9 +33,5 @@ export function getContactRelation(link: ContactLink | undefined, userId: string
 }
 
 export function filterProfiles(profiles: PublicProfile[], query: string): PublicProfile[] {
-  const foldedQuery = foldSearchText(query.trim());
-  if (foldedQuery === '') return profiles;
-  return profiles.filter(({ displayName, handle }) =>
-    foldSearchText(`${displayName} @${handle}`).includes(foldedQuery),
-  );
+  return filterByQuery(profiles, query, ({ displayName, handle }) => `${displayName} @${handle}`);
 }

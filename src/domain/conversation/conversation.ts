@@ -1,8 +1,10 @@
 // Conversations and the per-user and per-device state attached to them.
 import type { PublicProfile } from '../account/user';
-import type { Message, ServerMessage } from '../message/message';
+import type { Message, MessageOrderKey, ServerMessage } from '../message/message';
 
 export type ConversationKind = 'direct' | 'group';
+
+export type PinnedMessage = Pick<ServerMessage, 'id' | 'serverAt'>;
 
 export interface Conversation {
   id: string;
@@ -23,6 +25,8 @@ export interface Conversation {
   lastDepartureAt?: number;
   /** By user id, the departures that a recall can still follow. */
   recentDepartures?: Record<string, number>;
+  /** In message order. */
+  pinnedMessages?: PinnedMessage[];
   createdAt: number;
   serverUpdatedAt: number;
 }
@@ -51,10 +55,24 @@ export interface Membership extends ReadMarker {
   lastReadMessageId: string | null;
 }
 
+/** An empty one is the tombstone of a draft that was sent or erased. */
+export interface SyncedDraft {
+  text: string;
+  replyToMessageId: string | null;
+  /** Server time, as its device estimated it. The later draft wins. */
+  updatedAt: number;
+}
+
 /** Synced between one user's devices and invisible to other members. */
 export interface ConversationState {
   id: string;
+  /** Without an end. */
   muted?: boolean;
+  /** Server time. */
+  mutedUntil?: number;
+  isArchived?: boolean;
+  isMarkedUnread?: boolean;
+  draft?: SyncedDraft;
   // Functions write the remaining fields, for groups only.
   removedAt?: number | null;
   /** The group's title at `removedAt`. */
@@ -90,12 +108,16 @@ export interface ConversationSummary {
   unreadTimes: number[];
   /** Their `clientSequence`, at the same indexes. */
   unreadSequences?: number[];
+  /** The unread messages that mention the user, oldest first. */
+  unreadMentions?: MessageOrderKey[];
 }
 
 export interface Draft {
   id: string;
   text: string;
   replyToMessageId?: string;
+  /** As in `SyncedDraft`. A draft of format 1 has none. */
+  updatedAt?: number;
 }
 
 export interface TypingState {
@@ -120,10 +142,17 @@ export interface Chat {
   hasFailedMessage: boolean;
   lastActivityAt: number;
   unreadCount: number;
+  hasUnreadMention: boolean;
+  isMarkedUnread: boolean;
+  /** Oldest first. */
+  pinnedMessageIds: string[];
   /** Truncated like a preview. */
   draftText: string;
   isPinned: boolean;
   isMuted: boolean;
+  /** Set while a mute has an end. */
+  mutedUntil: number | undefined;
+  isArchived: boolean;
   isMember: boolean;
   isListed: boolean;
   hasClearedHistory: boolean;

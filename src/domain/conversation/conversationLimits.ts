@@ -6,3 +6,4 @@ export const MIN_GROUP_MEMBER_COUNT = 3;
 export const MAX_GROUP_MEMBER_COUNT = 200;
 /** Higher unread counts are shown as "99+". */
 export const MAX_BADGE_COUNT = 99;
+export const MAX_PINNED_MESSAGE_COUNT = 50;

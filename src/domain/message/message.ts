@@ -44,12 +44,31 @@ export interface ContentOptions {
   isForwarded?: boolean;
 }
 
-export interface TextContent extends ContentOptions {
-  kind: 'text';
+export const TEXT_STYLE_NAMES = ['bold', 'italic', 'strikethrough', 'code', 'codeBlock'] as const;
+export type TextStyleName = (typeof TEXT_STYLE_NAMES)[number];
+
+/** A range of `body`, in UTF-16 units. Only a code block has a `language`. */
+export type MessageEntity = { offset: number; length: number } & (
+  { type: TextStyleName; language?: string } | { type: 'mention'; userId: string }
+);
+
+export interface FormattedText {
+  /** Plain text, without markers. */
   body: string;
+  entities?: MessageEntity[];
 }
 
-export interface AttachedContent extends ContentOptions {
+interface EditableContent extends ContentOptions {
+  /** When its sender last edited it: server time, as that device estimated it. Each edit has a later one. */
+  editedAt?: number;
+}
+
+export interface TextContent extends EditableContent, FormattedText {
+  kind: 'text';
+}
+
+/** `body` is the caption. It is empty after an edit has removed the caption. */
+export interface AttachedContent extends EditableContent, Partial<FormattedText> {
   kind: AttachmentKind;
   attachment: Attachment;
 }

@@ -7,3 +7,8 @@ export const recallMessageContract = defineCallable()(
   'recallMessage',
   z.object({ conversationId: documentIdSchema, messageId: documentIdSchema }),
 );
+
+export const pinMessageContract = defineCallable()(
+  'pinMessage',
+  z.object({ conversationId: documentIdSchema, messageId: documentIdSchema, isPinned: z.boolean() }),
+);

@@ -1,6 +1,14 @@
 // Turns a message document into a ServerMessage, once, where it enters.
 import { z } from 'zod/v3';
-import { ATTACHMENT_KINDS, type Attachment, type ServerContent, type ServerMessage, type UserContent } from './message';
+import {
+  ATTACHMENT_KINDS,
+  TEXT_STYLE_NAMES,
+  type Attachment,
+  type MessageEntity,
+  type ServerContent,
+  type ServerMessage,
+  type UserContent,
+} from './message';
 
 const MAX_DATE_MS = 8.64e15;
 const timeSchema = z.number().min(-MAX_DATE_MS).max(MAX_DATE_MS).catch(0);
@@ -37,9 +45,28 @@ const userContentSchema = z.object({
   reactions: z.record(z.string()).optional(),
 });
 
-const contentSchema: z.ZodType<UserContent | ServerContent> = z.discriminatedUnion('kind', [
-  userContentSchema.extend({ kind: z.literal('text'), body: z.string() }),
-  userContentSchema.extend({ kind: z.enum(ATTACHMENT_KINDS), attachment: attachmentSchema }),
+const rangeSchema = z.object({ offset: z.number().int().nonnegative(), length: z.number().int().positive() });
+const entitySchema: z.ZodType<MessageEntity> = z.discriminatedUnion('type', [
+  rangeSchema.extend({ type: z.enum(TEXT_STYLE_NAMES), language: z.string().max(20).optional() }),
+  rangeSchema.extend({ type: z.literal('mention'), userId: z.string().max(128) }),
+]);
+
+const editableContentSchema = userContentSchema.extend({
+  // Rules cannot check the items of a list. Without an unknown or invalid entity, the text is still whole.
+  entities: z
+    .array(z.unknown())
+    .transform((items) => items.flatMap((item) => entitySchema.safeParse(item).data ?? []))
+    .optional(),
+  editedAt: timeSchema.optional(),
+});
+
+const contentSchema: z.ZodType<UserContent | ServerContent, z.ZodTypeDef, unknown> = z.discriminatedUnion('kind', [
+  editableContentSchema.extend({ kind: z.literal('text'), body: z.string() }),
+  editableContentSchema.extend({
+    kind: z.enum(ATTACHMENT_KINDS),
+    attachment: attachmentSchema,
+    body: z.string().optional(),
+  }),
   userContentSchema.extend({ kind: z.literal('sharedNote'), body: z.string() }),
   z.object({
     kind: z.literal('call'),

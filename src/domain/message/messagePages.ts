@@ -1,16 +1,20 @@
 // Pure operations on sorted lists of messages.
 import { partition } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 import type { Message, ServerMessage, UnsentMessage } from './message';
+import { getEditTime } from './messageEdits';
 import { compareMessages, getMessageTime } from './messageRules';
 
 /** In UTF-16 units of JSON. A page stays far below the 2 MB row limit of Android's SQLite cursor. */
 export const MAX_PAGE_SIZE = 40_000;
 
 /** An older copy never replaces a newer one, and a recall is final. */
-function isNewerCopy(message: ServerMessage, stored: ServerMessage): boolean {
-  return (
-    stored.kind !== 'recalled' && (message.kind === 'recalled' || message.serverUpdatedAt > stored.serverUpdatedAt)
-  );
+export function isNewerCopy(message: ServerMessage, stored: ServerMessage): boolean {
+  if (stored.kind === 'recalled' || message.kind === 'recalled') return stored.kind !== 'recalled';
+  // `serverUpdatedAt` is a request time, so an edit can commit after a reaction that has a later one.
+  const order = getEditTime(message) - getEditTime(stored) || message.serverUpdatedAt - stored.serverUpdatedAt;
+  // The editor's SDK first reports its own merge of the edit, which can lack a concurrent reaction.
+  return order > 0 || (order === 0 && getEditTime(message) > 0 && !isEqual(message, stored));
 }
 
 /** Returns `storedMessages` itself if nothing changes. */

@@ -36,7 +36,7 @@ export function getMessagesPath(conversationId: string): string {
 
 /** Also accepts an undecoded document. */
 export function toPreviewMessage<T extends object>(message: T): T {
-  const { reactions, ...preview } = message as { body?: string; reactions?: unknown };
+  const { reactions, entities, ...preview } = message as { body?: string; reactions?: unknown; entities?: unknown };
   return (preview.body ? { ...preview, body: toPreviewText(preview.body) } : preview) as T;
 }
 
@@ -72,9 +72,11 @@ export function hasUserContent<T extends Message>(message: T): message is T & Us
 }
 
 export function toForwardedContent(content: TextContent | AttachedContent): MessageContent {
+  // A forwarded mention calls for nobody's attention.
+  const fields = { entities: content.entities?.filter(({ type }) => type !== 'mention'), isForwarded: true };
   return content.kind === 'text'
-    ? { kind: 'text', body: content.body, isForwarded: true }
-    : { kind: content.kind, attachment: content.attachment, isForwarded: true };
+    ? { ...fields, kind: 'text', body: content.body }
+    : { ...fields, kind: content.kind, attachment: content.attachment, body: content.body };
 }
 
 /** Whether a reply or a reaction can refer to the message. */

@@ -1,10 +1,10 @@
 // The reaction emoji and pure operations on reactions, shared by the app and the functions.
+import { countBy, union } from 'es-toolkit/array';
 import type { ReactionsByUser } from './message';
 import { getMessagesPath } from './messageRules';
 
-/** firestore.rules mirrors this list. */
-export const REACTION_EMOJIS =
-  '👍 ❤️ 😂 😮 🙏 😢 👎 👏 🎉 🔥 💯 ✅ ❌ 👀 🤔 😍 😊 😅 😎 🥳 😭 😡 😱 😴 🤗 🤝 💪 👌 🙌 💔'.split(' ');
+/** The message menu offers these. Any emoji can be a reaction. */
+export const QUICK_REACTIONS = ['👍', '❤️', '😂', '😮', '🙏'];
 
 export function getReactionPath(conversationId: string, messageId: string, userId: string): string {
   return `${getMessagesPath(conversationId)}/${messageId}/reactions/${userId}`;
@@ -21,11 +21,10 @@ export function applyReaction(
   return Object.keys(otherReactions).length > 0 ? otherReactions : undefined;
 }
 
-/** In the order of `REACTION_EMOJIS`, so a changed count does not reorder the result. */
+/** The order depends only on the emoji, so a changed count does not reorder the result. */
 export function countReactions(reactions: ReactionsByUser): { emoji: string; count: number }[] {
-  const emojis = Object.values(reactions);
-  return REACTION_EMOJIS.filter((emoji) => emojis.includes(emoji)).map((emoji) => ({
-    emoji,
-    count: emojis.filter((value) => value === emoji).length,
-  }));
+  const counts = countBy(Object.values(reactions), String);
+  return union(QUICK_REACTIONS, Object.keys(counts).sort()).flatMap((emoji) =>
+    counts[emoji] ? { emoji, count: counts[emoji] } : [],
+  );
 }

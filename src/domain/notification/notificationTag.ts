@@ -4,3 +4,7 @@ import type { EventNotification } from '../../types/notifications';
 export function getNotificationTag({ kind, conversationId }: EventNotification): string {
   return `${kind}/${conversationId}`;
 }
+
+export function isOutdatedBy(displayed: EventNotification | null | undefined, update: EventNotification): boolean {
+  return displayed?.eventId === update.eventId && displayed.body !== update.body;
+}

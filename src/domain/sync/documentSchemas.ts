@@ -23,6 +23,7 @@ export const conversationSchema: DocumentSchema<Conversation> = documentSchema.e
   lastMessageAt: z.number(),
   revision: z.number(),
   rosterRevision: z.number(),
+  pinnedMessages: z.array(z.object({ id: z.string(), serverAt: z.number() })).optional(),
   createdAt: z.number(),
   serverUpdatedAt: z.number(),
 });
@@ -40,6 +41,10 @@ export const membershipSchema: DocumentSchema<Membership> = documentSchema.exten
 
 export const conversationStateSchema: DocumentSchema<ConversationState> = documentSchema.extend({
   muted: z.boolean().optional(),
+  mutedUntil: z.number().optional(),
+  isArchived: z.boolean().optional(),
+  isMarkedUnread: z.boolean().optional(),
+  draft: z.object({ text: z.string(), replyToMessageId: z.string().nullable(), updatedAt: z.number() }).optional(),
   removedAt: z.number().nullish(),
   title: z.string().optional(),
   pastPeriods: z.record(z.number()).optional(),

@@ -84,7 +84,11 @@ export const SYNCED_COLLECTIONS = {
         filters: [['objectKeys', 'array-contains', objectKey]],
       })),
   }),
-  conversationStates: declareUserCollection<ConversationState>('conversationStates', () => conversationStateSchema),
+  conversationStates: declareCollection<ConversationState>({
+    ...declareUserCollection('conversationStates', () => conversationStateSchema),
+    // After a write to a document that it has not cached, the SDK first reports only the written fields.
+    mergeRecord: (remote, local) => ({ ...local, ...remote }),
+  }),
   hiddenMessages: declareUserCollection<MessageReference>('hiddenMessages', () => hiddenMessageSchema),
   favorites: declareCollection<FavoriteDocument>({
     name: 'favorites',

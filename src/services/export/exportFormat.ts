@@ -3,7 +3,15 @@ import type { TFunction } from 'i18next';
 import type { PublicProfile } from '../../domain/account/user';
 import type { Note, SavedItem } from '../../domain/favorite/favorite';
 import { hasAttachment } from '../../domain/media/mediaItems';
-import type { Attachment, AttachmentKind, CallSummary, ContentOptions, Message } from '../../domain/message/message';
+import type {
+  Attachment,
+  AttachmentKind,
+  CallSummary,
+  ContentOptions,
+  Message,
+  MessageEntity,
+} from '../../domain/message/message';
+import { getEditTime, getFormattedText } from '../../domain/message/messageEdits';
 import { getMessageTime, hasUserContent } from '../../domain/message/messageRules';
 import { describeMessage, getMemberName } from '../../i18n/messageText';
 import { translateSourceNames } from '../../i18n/savedItemText';
@@ -16,7 +24,10 @@ export interface ExportedMessage extends Pick<Message, 'id' | 'kind' | 'state'>,
   senderId?: string;
   senderName: string;
   chatTitle?: string;
+  /** Of an attachment, its caption. */
   text?: string;
+  entities?: MessageEntity[];
+  isEdited?: true;
   attachment?: Omit<Attachment, 'id' | 'objectKey'>;
 }
 
@@ -35,10 +46,12 @@ export function toExportedMessage(
   const call = message.kind === 'call' ? message.call : undefined;
   const sentAt = new Date(getMessageTime(message)).toISOString();
   const senderName = getMemberName(profiles, senderId, t);
+  const { body, entities } = getFormattedText(message);
+  const options = { entities, isEdited: getEditTime(message) > 0 || undefined, replyToMessageId, isForwarded };
   const content = hasAttachment(message)
-    ? { attachment: toExportedAttachment(message.attachment) }
+    ? { attachment: toExportedAttachment(message.attachment), text: body || undefined }
     : { text: describeMessage(message, profiles, t) };
-  return { id, kind, state, sentAt, senderId, senderName, ...content, replyToMessageId, isForwarded, call };
+  return { id, kind, state, sentAt, senderId, senderName, ...content, ...options, call };
 }
 
 export function toExportedSavedItem(item: SavedItem, t: TFunction): ExportedMessage {
@@ -64,7 +77,7 @@ export function formatTranscript(messages: ExportedMessage[], t: TFunction): str
   const lines = messages.map(({ kind, state, sentAt, senderName, chatTitle, text, attachment }) => {
     const author = kind === 'system' ? '' : `${senderName}${chatTitle ? ` (${chatTitle})` : ''}: `;
     const content = attachment
-      ? `<${t(`chats.kinds.${kind as AttachmentKind}`)}> ${sanitizeFileName(attachment.fileName)}`
+      ? `<${t(`chats.kinds.${kind as AttachmentKind}`)}> ${sanitizeFileName(attachment.fileName)}${text ? `\n${text}` : ''}`
       : text;
     const status = state === 'sending' || state === 'failed' ? ` <${t(`chats.states.${state}`)}>` : '';
     // The indent keeps a line of one message from reading as another message.

@@ -2,7 +2,7 @@
 import { countBy } from 'es-toolkit/array';
 import type { Favorite } from '../../domain/favorite/favorite';
 import { listNoteTags } from '../../domain/favorite/noteText';
-import { foldSearchText } from '../../utils/text';
+import { parseSearchTerms } from '../../utils/searchTerms';
 import { createFavoriteEntry, findMatchingItems } from '../search/searchEntries';
 
 /** Search finds the rarer ones. */
@@ -27,6 +27,6 @@ export function listTags(favorites: Favorite[]): string[] {
 
 export function filterFavorites(favorites: Favorite[], query: string, tag: string | undefined): Favorite[] {
   const taggedFavorites = tag ? favorites.filter((favorite) => getTags(favorite).includes(tag)) : favorites;
-  const foldedQuery = foldSearchText(query.trim());
-  return foldedQuery ? findMatchingItems(taggedFavorites.map(getSearchEntry), foldedQuery) : taggedFavorites;
+  const terms = parseSearchTerms(query);
+  return terms.length > 0 ? findMatchingItems(taggedFavorites.map(getSearchEntry), terms) : taggedFavorites;
 }

@@ -34,6 +34,8 @@ export interface AttachmentSender {
   uploadPercents: ReadonlyStore<RecordState<number>>;
   /** Queues one message per file, in order, and releases the accepted files. The caller releases the refused ones. */
   sendFiles(conversationId: string, outgoingFiles: OutgoingFile[]): Promise<RefusedFile[]>;
+  /** Queues `text` as a UTF-8 file. */
+  sendTextAsFile(conversationId: string, text: string, replyToMessageId?: string): Promise<void>;
   /** Deletes the pickers' temporary copies, after any send that is using them. */
   releaseFiles(pickedFiles: NamedFile[]): Promise<void>;
   uploadAttachment: AttachmentUploader;
@@ -88,6 +90,15 @@ export function createAttachmentSender(context: MediaContext): AttachmentSender 
       );
       return (await Promise.all(results)).flat();
     },
+    sendTextAsFile: (conversationId, text, replyToMessageId) =>
+      runExclusively(async () => {
+        const content = new TextEncoder().encode(text);
+        assertMediaSize('file', content.length);
+        const identity = { id: core.adapters.generateId(), objectKey: context.generateObjectKey() };
+        const attachment = { ...identity, fileName: 'message.txt', mime: 'text/plain', bytes: content.length };
+        await files.writeFile(getAttachmentPath({ kind: 'file', attachment }), content);
+        messaging.enqueueMessage(conversationId, { kind: 'file', attachment, replyToMessageId });
+      }),
     async uploadAttachment({ id, kind, attachment }, signal) {
       const { objectKey } = attachment;
       const content =

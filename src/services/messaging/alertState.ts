@@ -1,7 +1,9 @@
 // What notifications need to know about chats.
+import { isMutedAt } from '../../domain/conversation/conversationRules';
 import type { MessageReference, ServerMessage } from '../../domain/message/message';
-import { isMessageVisible, type ChatTables } from './chatTables';
+import { isMessageVisible } from './chatTables';
 import { getLastServerMessage } from './history/chatSummary';
+import type { MessagingContext } from './messagingContext';
 
 export interface AlertState {
   /** The newest visible message that the server has, with a truncated body. */
@@ -12,12 +14,12 @@ export interface AlertState {
   isMessageDismissed(message: MessageReference & { serverAt: number }): boolean;
 }
 
-export function createAlertState(tables: ChatTables): AlertState {
+export function createAlertState({ core, tables }: MessagingContext): AlertState {
   return {
     getNewestMessage: (conversationId) => getLastServerMessage(tables, conversationId),
     isChatSilenced(conversationId, eventTime) {
       const state = tables.conversationStates.getRecord(conversationId);
-      return Boolean(state?.muted) || (state?.removedAt ?? 0) >= eventTime;
+      return isMutedAt(state, core.clock.getServerTime()) || (state?.removedAt ?? 0) >= eventTime;
     },
     isMessageDismissed(message) {
       const { id, conversationId, serverAt } = message;

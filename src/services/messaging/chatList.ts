@@ -2,8 +2,9 @@
 import { groupBy } from 'es-toolkit/array';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { getPeerProfile } from '../../domain/account/contactLinks';
+import { getContactRelation, getPeerProfile } from '../../domain/account/contactLinks';
 import type { Chat, Conversation } from '../../domain/conversation/conversation';
+import { isMutedAt } from '../../domain/conversation/conversationRules';
 import type { UnsentMessage } from '../../domain/message/message';
 import { joinUnsentMessages } from '../../domain/message/messagePages';
 import { getMessageTime, toPreviewText } from '../../domain/message/messageRules';
@@ -11,17 +12,20 @@ import type { SyncedRecordView } from '../../stores/recordStore';
 import type { ReadonlyStore } from '../../types/adapters';
 import { createBatchedTask } from '../../utils/scheduling';
 import type { ContactService } from '../contacts/contactService';
-import { countUnreadMessages, getLastServerMessage } from './history/chatSummary';
+import { countUnreadMessages, getLastServerMessage, listUnreadMentions } from './history/chatSummary';
 import type { MessagingContext } from './messagingContext';
 
 /** These keep the list's render out of the frame that shows a new message or a typed character. */
 const MESSAGE_REBUILD_DELAY_MS = 40;
 const DRAFT_REBUILD_DELAY_MS = 400;
+/** One long timer would miss a suspension or a corrected clock. */
+const MAX_MUTE_CHECK_DELAY_MS = 60_000;
+const NO_IDS: string[] = [];
 export const NO_PROFILES = {};
 
 export interface ChatListState {
   chats: ReadonlyMap<string, Chat>;
-  /** Pinned first, then by last activity. */
+  /** Pinned first, then by last activity. It includes the archived chats. */
   listedChats: Chat[];
   unreadCount: number;
   /** False on a new device until the server has sent the whole list. */
@@ -45,7 +49,8 @@ function isSameChat(left: Chat, right: Chat): boolean {
 const hasTableSynced = ({ syncStatus }: Pick<SyncedRecordView<unknown>, 'syncStatus'>): boolean =>
   syncStatus.getState().hasSynced;
 
-export function createChatList({ core, tables, outbox }: MessagingContext, { links }: ContactService): ChatList {
+export function createChatList(context: MessagingContext, { links }: ContactService): ChatList {
+  const { core, tables, outbox, edits, pins } = context;
   const store = createStore<ChatListState>(() => ({
     chats: new Map(),
     listedChats: [],
@@ -57,6 +62,23 @@ export function createChatList({ core, tables, outbox }: MessagingContext, { lin
   const getProfiles = (id: string): Chat['profiles'] =>
     (links.getRecord(id) ?? tables.rosters.getRecord(id))?.profiles ?? NO_PROFILES;
   let partialListIds: string[] = [];
+  let muteTimer: ReturnType<typeof setTimeout> | undefined;
+  core.addCleanup(() => clearTimeout(muteTimer));
+
+  function getPinnedIds(conversationId: string): string[] {
+    const ids = pins.listPinnedIds(conversationId);
+    if (ids.length === 0) return NO_IDS;
+    const previousIds = store.getState().chats.get(conversationId)?.pinnedMessageIds;
+    return previousIds && shallow(ids, previousIds) ? previousIds : ids;
+  }
+
+  function rebuildAtMuteEnd(endTime: number): void {
+    clearTimeout(muteTimer);
+    if (endTime === Infinity || core.signal.aborted) return;
+    const remainingMs = endTime - core.clock.getServerTime();
+    const checkMute = remainingMs > MAX_MUTE_CHECK_DELAY_MS ? () => rebuildAtMuteEnd(endTime) : rebuildList;
+    muteTimer = setTimeout(checkMute, Math.min(remainingMs, MAX_MUTE_CHECK_DELAY_MS));
+  }
 
   function buildChat(conversation: Conversation, unsentMessages: UnsentMessage[] = []): Chat {
     const { id, kind, ownerId, memberIds } = conversation;
@@ -70,6 +92,8 @@ export function createChatList({ core, tables, outbox }: MessagingContext, { lin
     const lastMessage = joinUnsentMessages(lastServerMessage ? [lastServerMessage] : [], unsentMessages).at(-1) ?? null;
     const title = conversation.title ?? peer?.displayName ?? '';
     const hasHistory = conversation.lastMessage !== null || (Boolean(state?.removedAt) && !state?.isGroupRemoved);
+    const hasRow = hasHistory || getContactRelation(link, core.userId) === 'contact';
+    const isMuted = isMutedAt(state, core.clock.getServerTime());
     return {
       id,
       kind,
@@ -79,15 +103,20 @@ export function createChatList({ core, tables, outbox }: MessagingContext, { lin
       ownerId,
       memberIds,
       memberCount: memberIds.length,
-      lastMessage,
+      lastMessage: lastMessage && edits.applyPending(lastMessage),
       hasFailedMessage: unsentMessages.some((message) => message.state === 'failed'),
       lastActivityAt: Math.max(conversation.lastMessageAt, lastMessage ? getMessageTime(lastMessage) : 0),
       unreadCount: countUnreadMessages(tables, id),
+      hasUnreadMention: listUnreadMentions(tables, id).length > 0,
+      isMarkedUnread: state?.isMarkedUnread ?? false,
+      pinnedMessageIds: getPinnedIds(id),
       draftText,
       isPinned: prefs?.pinned ?? false,
-      isMuted: state?.muted ?? false,
+      isMuted,
+      mutedUntil: isMuted && !state?.muted ? state?.mutedUntil : undefined,
+      isArchived: state?.isArchived ?? false,
       isMember: !state?.removedAt,
-      isListed: Boolean(lastMessage || draftText || (hasHistory && !prefs?.isDeleted)) && title !== '',
+      isListed: Boolean(lastMessage || draftText || (hasRow && !prefs?.isDeleted)) && title !== '',
       hasClearedHistory: (prefs?.hiddenBefore ?? 0) > 0,
       isRemovedGroup: state?.isGroupRemoved ?? false,
     };
@@ -114,9 +143,13 @@ export function createChatList({ core, tables, outbox }: MessagingContext, { lin
     store.setState({
       chats,
       listedChats: shallow(listedChats, previousState.listedChats) ? previousState.listedChats : listedChats,
-      unreadCount: listedChats.reduce((sum, chat) => sum + (chat.isMuted ? 0 : chat.unreadCount), 0),
+      unreadCount: listedChats.reduce(
+        (sum, chat) => sum + (chat.isMuted ? 0 : chat.unreadCount || Number(chat.isMarkedUnread)),
+        0,
+      ),
       hasSynced,
     });
+    rebuildAtMuteEnd(Math.min(...[...chats.values()].flatMap(({ mutedUntil }) => mutedUntil ?? [])));
   }
 
   function rebuildOnChange(sources: Pick<ReadonlyStore<unknown>, 'subscribe'>[], delayMs: number): void {
@@ -130,10 +163,10 @@ export function createChatList({ core, tables, outbox }: MessagingContext, { lin
     getProfiles,
     observeTables() {
       rebuildOnChange(
-        [...syncedTables, ...syncedTables.map((table) => table.syncStatus), tables.rosters, tables.prefs],
+        [...syncedTables, ...syncedTables.map((table) => table.syncStatus), tables.rosters, tables.prefs, pins.jobs],
         0,
       );
-      rebuildOnChange([tables.summaries, outbox.jobs], MESSAGE_REBUILD_DELAY_MS);
+      rebuildOnChange([tables.summaries, outbox.jobs, edits.jobs], MESSAGE_REBUILD_DELAY_MS);
       rebuildOnChange([tables.drafts], DRAFT_REBUILD_DELAY_MS);
       rebuildList();
     },

@@ -1,6 +1,6 @@
 // Delete for me. An unsent message is withdrawn, or recalled if its write has already left the device.
 import { hasErrorReason } from '../../domain/common/errors';
-import type { MessageReference } from '../../domain/message/message';
+import type { FormattedText, MessageReference } from '../../domain/message/message';
 import { recallMessageContract } from '../../domain/message/messageCallables';
 import type { Unsubscribe } from '../../types/backend';
 import { isMessageDelivered } from './messageDelivery';
@@ -12,12 +12,17 @@ export interface MessageDeletion {
   /** Reports a Delete for me on any of the user's devices. */
   subscribeToDeletions(listener: () => void): Unsubscribe;
   /** Needs a connection. */
-  recallMessage(message: MessageReference): Promise<void>;
+  recallMessage(message: MessageReference & Partial<FormattedText>): Promise<void>;
+  /** The text of a message that this device has recalled since the app started. It is never stored. */
+  getRecalledText(messageId: string): FormattedText | undefined;
 }
 
 export function createMessageDeletion({ core, tables, outbox }: MessagingContext): MessageDeletion {
-  const recallMessage = ({ conversationId, id }: MessageReference): Promise<void> =>
-    core.callFunction(recallMessageContract, { conversationId, messageId: id });
+  const recalledTexts = new Map<string, FormattedText>();
+  const recallMessage: MessageDeletion['recallMessage'] = ({ conversationId, id, body, entities }) => {
+    if (body) recalledTexts.set(id, { body, entities });
+    return core.callFunction(recallMessageContract, { conversationId, messageId: id });
+  };
 
   const withdrawals = core.jobs.registerHandler<MessageReference>({
     kind: 'withdrawMessage',
@@ -39,6 +44,7 @@ export function createMessageDeletion({ core, tables, outbox }: MessagingContext
 
   return {
     recallMessage,
+    getRecalledText: (messageId) => recalledTexts.get(messageId),
     subscribeToDeletions: tables.hiddenMessages.subscribe,
     hideMessage({ id, conversationId }) {
       const job = outbox.jobs.getRecord(id);

@@ -52,7 +52,7 @@ export interface RepositoryControls {
 }
 
 export function createMessageRepository(context: MessagingContext, readMarkers: ReadMarkers): RepositoryControls {
-  const { core, tables, outbox, reactions } = context;
+  const { core, tables, outbox, reactions, edits } = context;
   const histories = new Map<string, ChatHistory>();
   const pageCache: PageCache = new Map();
   const listeners = new Set<MessageChangeListener>();
@@ -124,7 +124,7 @@ export function createMessageRepository(context: MessagingContext, readMarkers: 
       const unsentMessages = outbox.listMessages(conversationId);
       const hasPages = tables.summaries.getRecord(conversationId) || !tables.summaries.isComplete();
       const messages = hasPages ? await getHistory(conversationId).withPages((pages) => pages.readAllPages()) : [];
-      return joinUnsentMessages(messages.filter(isVisible), unsentMessages);
+      return joinUnsentMessages(messages.filter(isVisible), unsentMessages).map(edits.applyPending);
     },
     async iterateMissingMessages(conversationId, onPage, signal) {
       const history = getHistory(conversationId);
@@ -163,6 +163,7 @@ export function createMessageRepository(context: MessagingContext, readMarkers: 
     observeTables() {
       observeTable(outbox.jobs, ({ payload }) => payload.message.conversationId);
       observeTable(reactions.jobs, ({ payload }) => payload.conversationId);
+      observeTable(edits.jobs, ({ payload }) => payload.conversationId);
       observeTable(tables.memberships, ({ conversationId }) => conversationId);
       for (const table of [tables.prefs, tables.readRanges, tables.conversationStates])
         observeTable<{ id: string }>(table, getRecordId);

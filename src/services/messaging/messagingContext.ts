@@ -3,13 +3,17 @@ import type { ServerMessage } from '../../domain/message/message';
 import type { AccountCore } from '../account/accountCore';
 import type { ChatTables } from './chatTables';
 import type { Outbox } from './outbox';
+import type { PendingEdits } from './pendingEdits';
 import type { PendingReactions } from './pendingReactions';
+import type { PinnedMessages } from './pinnedMessages';
 
 export interface MessagingContext {
   core: AccountCore;
   tables: ChatTables;
   outbox: Outbox;
   reactions: PendingReactions;
+  edits: PendingEdits;
+  pins: PinnedMessages;
 }
 
 /** `storedMessages` is empty if the change is to an unsent, hidden or cleared message, or to the read state. */

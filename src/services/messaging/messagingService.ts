@@ -3,33 +3,45 @@ import type { Chat, Draft } from '../../domain/conversation/conversation';
 import type { RecordView } from '../../stores/recordStore';
 import type { AccountCore, AccountService } from '../account/accountCore';
 import type { ContactService } from '../contacts/contactService';
+import { createEmojiPreferences, type EmojiPreferenceStore } from '../emoji/emojiPreferences';
 import { createAlertState, type AlertState } from './alertState';
 import { createChatActions, type ChatActions } from './chatActions';
 import { createChatList, type ChatList } from './chatList';
 import { createChatTables } from './chatTables';
+import { createDraftSync, type DraftActions } from './draftSync';
 import { createFormerGroupTracker } from './formerGroups';
+import { listUnreadMentions } from './history/chatSummary';
 import { createMessageDeletion, type MessageDeletion } from './messageDeletion';
 import { createMessageRepository, type MessageRepository } from './messageRepository';
 import { createOutbox, type Outbox } from './outbox';
+import { createPendingEdits } from './pendingEdits';
 import { createPendingReactions, type PendingReactions } from './pendingReactions';
+import { createPinnedMessages, type PinnedMessages } from './pinnedMessages';
 import { createReadMarkers, type ReadMarkers } from './readMarkers';
 import { fetchRecentChats } from './recentChats';
 import { startRosterSync } from './rosterSync';
+import { createTextMessages, type TextMessages } from './textMessages';
 import { createTypingStates, type TypingStates } from './typingStates';
 
 export interface MessagingService
   extends
     Required<AccountService>,
     ChatActions,
+    DraftActions,
+    TextMessages,
+    Pick<PinnedMessages, 'setMessagePinned'>,
     MessageDeletion,
     TypingStates,
     AlertState,
-    Pick<ReadMarkers, 'markMessageRead' | 'fetchReaderIds'>,
+    Pick<ReadMarkers, 'markMessageRead' | 'markChatRead' | 'fetchReaderIds'>,
     Pick<PendingReactions, 'setReaction'>,
     Pick<Outbox, 'enqueueMessage' | 'retryMessage' | 'setAttachmentUploader'> {
   repository: MessageRepository;
   chatList: Omit<ChatList, 'observeTables' | 'showPartialList' | 'getProfiles'>;
   drafts: RecordView<Draft>;
+  emojiPreferences: EmojiPreferenceStore;
+  /** Oldest first. */
+  listUnreadMentionIds(conversationId: string): string[];
   /** `Chat.profiles`, without waiting for the list. Reading a former group's messages adds to them. */
   getProfiles(conversationId: string): Chat['profiles'];
 }
@@ -38,7 +50,10 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
   const tables = createChatTables(core);
   const outbox = createOutbox(core);
   const reactions = createPendingReactions(core);
-  const context = { core, tables, outbox, reactions };
+  const edits = createPendingEdits(core, outbox);
+  const pins = createPinnedMessages(core, tables);
+  const context = { core, tables, outbox, reactions, edits, pins };
+  const draftSync = createDraftSync(context);
   const readMarkers = createReadMarkers(context);
   const repositoryControls = createMessageRepository(context, readMarkers);
   const deletion = createMessageDeletion(context);
@@ -46,13 +61,19 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
   const trackFormerGroups = createFormerGroupTracker(context);
 
   return {
-    ...createChatActions(context, deletion, repositoryControls.removeClearedMessages),
+    ...createChatActions(context, { ...deletion, ...draftSync.actions }, repositoryControls.removeClearedMessages),
+    ...draftSync.actions,
+    ...createTextMessages(context),
     ...deletion,
     ...createTypingStates(core, tables),
-    ...createAlertState(tables),
+    ...createAlertState(context),
     repository: repositoryControls.repository,
     chatList,
     drafts: tables.drafts,
+    emojiPreferences: createEmojiPreferences(core),
+    listUnreadMentionIds: (conversationId) => listUnreadMentions(tables, conversationId).map(({ id }) => id),
+    setMessagePinned: pins.setMessagePinned,
+    markChatRead: readMarkers.markChatRead,
     getProfiles: chatList.getProfiles,
     markMessageRead: readMarkers.markMessageRead,
     fetchReaderIds: readMarkers.fetchReaderIds,
@@ -72,7 +93,10 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
           fetchRecentChats(context, contacts).then(chatList.showPartialList),
         );
       repositoryControls.startSync();
-      reactions.startSync();
+      reactions.jobs.startExpiry();
+      edits.jobs.startExpiry();
+      pins.startSync();
+      draftSync.startSync();
       startRosterSync(core, tables);
     },
   };

@@ -4,30 +4,23 @@ import { SERVER_TIMESTAMP } from '../../domain/common/timestampValue';
 import type { MessageReference, Reaction, ServerMessage } from '../../domain/message/message';
 import { hasUserContent } from '../../domain/message/messageRules';
 import { applyReaction, getReactionPath } from '../../domain/message/reactions';
-import { getChangedRecords } from '../../stores/recordStore';
-import { createBatchedTask } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
 import { commitOrReject } from '../jobs/documentWrites';
-import { isQueued, type Job, type JobStore } from '../jobs/job';
-
-/** How long an acknowledged reaction overrides the message's aggregate. It covers the function's cold start. */
-const AGGREGATION_TIMEOUT_MS = 15_000;
+import { createOptimisticJobs, type OptimisticJobs } from '../jobs/optimisticJobs';
 
 export type PendingReaction = MessageReference & Pick<Reaction, 'emoji'>;
 
 export interface PendingReactions {
-  jobs: JobStore<PendingReaction>;
-  startSync(): void;
+  jobs: OptimisticJobs<PendingReaction>;
   /** A `null` `emoji` removes the reaction. Stays pending while offline, and rejects if the server refuses it. */
   setReaction(message: MessageReference, emoji: string | null): Promise<void>;
   applyPending(message: ServerMessage): ServerMessage;
 }
 
-export function createPendingReactions({ jobs: queue, backend, userId, signal }: AccountCore): PendingReactions {
-  const jobs = queue.registerHandler<PendingReaction>({
+export function createPendingReactions(core: AccountCore): PendingReactions {
+  const { backend, userId } = core;
+  const jobs = createOptimisticJobs<PendingReaction>(core, {
     kind: 'setReaction',
-    retainsOutcome: true,
-    getCategory: () => 'change',
     runJobs: ([{ id, conversationId, emoji }]) =>
       commitOrReject(backend, [
         {
@@ -37,28 +30,11 @@ export function createPendingReactions({ jobs: queue, backend, userId, signal }:
       ]),
   });
 
-  function scheduleRemoval(job: Job<PendingReaction>): void {
-    const removeJob = (): void => void (jobs.getRecord(job.id) === job && jobs.removeJobs([job.id]));
-    if (!isQueued(job)) createBatchedTask(removeJob, job.state === 'rejected' ? 0 : AGGREGATION_TIMEOUT_MS, signal)();
-  }
-
   return {
     jobs,
-    startSync() {
-      jobs.listRecords().forEach(scheduleRemoval);
-      jobs.subscribe((state, previousState) => getChangedRecords(state, previousState).forEach(scheduleRemoval));
-    },
-    setReaction({ id, conversationId }, emoji) {
-      jobs.enqueueJob({ id, orderingKey: `reactions/${id}`, payload: { id, conversationId, emoji } });
-      return new Promise((resolve, reject) => {
-        const unsubscribe = jobs.subscribe(({ records }) => {
-          const job = records.get(id);
-          if (job && isQueued(job)) return;
-          unsubscribe();
-          if (job?.state !== 'rejected') resolve();
-          else reject(new AppError('messages.errors.reactionRejected', `The reaction to messageId ${id} was refused`));
-        });
-      });
+    async setReaction({ id, conversationId }, emoji) {
+      if (!(await jobs.submitJob({ id, orderingKey: `reactions/${id}`, payload: { id, conversationId, emoji } })))
+        throw new AppError('messages.errors.reactionRejected', `The reaction to messageId ${id} was refused`);
     },
     applyPending(message) {
       const job = jobs.getRecord(message.id);

@@ -10,7 +10,7 @@ import { membershipSchema } from '../../domain/sync/documentSchemas';
 import type { RemoteDocument, Unsubscribe } from '../../types/backend';
 import { createDocumentWrites } from '../jobs/documentWrites';
 import { getCurrentMembership, getReadablePeriods } from './chatTables';
-import { countUnreadMessages } from './history/chatSummary';
+import { countUnreadMessages, getLastServerMessage } from './history/chatSummary';
 import type { MessagingContext } from './messagingContext';
 
 /** Every device with the chat open reads each marker write, so those of a group wait longer for more messages. */
@@ -23,6 +23,8 @@ const SUBSCRIPTION_DELAY_MS = 150;
 export interface ReadMarkers {
   /** Moves the read marker forward to `message`. */
   markMessageRead(message: ServerMessage): void;
+  /** Moves it to the newest message, and removes the unread mark. */
+  markChatRead(conversationId: string): void;
   /** Keeps the chat's read ranges current. */
   subscribeToPeerMarkers(conversationId: string): Unsubscribe;
   /** The ids of the other members who have read `message`. Needs a connection. */
@@ -68,19 +70,27 @@ export function createReadMarkers({ core, tables }: MessagingContext): ReadMarke
     return [Infinity, ...rangeStarts.filter((time) => time > firstPeriod.range.start.serverAt)];
   }
 
+  function markMessageRead(message: ServerMessage): void {
+    const { id, conversationId, serverAt, clientSequence } = message;
+    const membership = getCurrentMembership(tables, conversationId);
+    if (!membership || serverAt < membership.joinedAt || !isAfterMarker(message, membership)) return;
+    const isOwnOnly = message.senderId === core.userId && countUnreadMessages(tables, conversationId) === 0;
+    const marker = { lastReadMessageId: id, lastReadAt: serverAt, lastReadSequence: clientSequence };
+    void tables.memberships.putRecords([{ ...membership, ...marker }]);
+    markerWrites.enqueueWrite(
+      `${getMembersPath(conversationId)}/${core.userId}`,
+      { ...marker, lastReadAt: toTimestampValue(serverAt) },
+      isOwnOnly ? OWN_MESSAGE_MARKER_DELAY_MS : MARKER_DELAY_MS[membership.conversationKind],
+    );
+  }
+
   return {
-    markMessageRead(message) {
-      const { id, conversationId, serverAt, clientSequence } = message;
-      const membership = getCurrentMembership(tables, conversationId);
-      if (!membership || serverAt < membership.joinedAt || !isAfterMarker(message, membership)) return;
-      const isOwnOnly = message.senderId === core.userId && countUnreadMessages(tables, conversationId) === 0;
-      const marker = { lastReadMessageId: id, lastReadAt: serverAt, lastReadSequence: clientSequence };
-      void tables.memberships.putRecords([{ ...membership, ...marker }]);
-      markerWrites.enqueueWrite(
-        `${getMembersPath(conversationId)}/${core.userId}`,
-        { ...marker, lastReadAt: toTimestampValue(serverAt) },
-        isOwnOnly ? OWN_MESSAGE_MARKER_DELAY_MS : MARKER_DELAY_MS[membership.conversationKind],
-      );
+    markMessageRead,
+    markChatRead(conversationId) {
+      const message = getLastServerMessage(tables, conversationId);
+      if (message) markMessageRead(message);
+      if (tables.conversationStates.getRecord(conversationId)?.isMarkedUnread)
+        tables.conversationStates.writeFields(conversationId, { isMarkedUnread: false });
     },
     subscribeToPeerMarkers(conversationId) {
       const listeners = new Map<number, Unsubscribe>();

@@ -1,5 +1,7 @@
 // Presents each event once, as a toast in the focused app and otherwise as a system notification, and sets the badge.
 import type { StoreApi } from 'zustand/vanilla';
+import type { ServerMessage } from '../../domain/message/message';
+import { isOutdatedBy } from '../../domain/notification/notificationTag';
 import type { EventNotification, PushMessage } from '../../types/notifications';
 import { createBatchedTask, createSerialQueue } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
@@ -67,8 +69,20 @@ export async function startNotificationController(
     }
   }
 
+  function updateNotification(notification: EventNotification): Promise<void> {
+    if (isOutdatedBy(store.getState().toast, notification)) store.setState({ toast: notification });
+    return notifier.updateNotification(notification);
+  }
+
+  function followEdits(messages: ServerMessage[]): void {
+    const { view, settings } = store.getState();
+    for (const notification of view ? events.describeEdits(messages, { t: view.t, ...settings }) : [])
+      enqueueTask(() => updateNotification(notification));
+  }
+
   async function handlePushMessage(message: PushMessage): Promise<void> {
     if (message.type === 'show') await presentNotification(message.notification);
+    else if (message.type === 'update') await updateNotification(message.notification);
     else await dismissNotifications(({ eventId }) => eventId === message.eventId);
   }
 
@@ -121,6 +135,7 @@ export async function startNotificationController(
   store.subscribe(({ toast }) => toast && isOnScreen(toast) && store.setState({ toast: null }));
   // The user may have changed the permission in the system's settings.
   core.addCleanup(deviceStatus.subscribe(({ isForeground }) => isForeground && enqueueTask(refreshPermission)));
+  core.addCleanup(sources.messaging.repository.subscribeToMessages((_, messages) => followEdits(messages)));
   core.addCleanup(pushService.onMessage((message) => enqueueTask(() => handlePushMessage(message))));
   core.addCleanup(notifier.onOpen((openedNotification) => store.setState({ openedNotification })));
   startPushRegistration(core, store, pushService).catch(logNotificationError);

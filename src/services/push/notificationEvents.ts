@@ -3,6 +3,8 @@ import { getContactRelation } from '../../domain/account/contactLinks';
 import type { ContactLink } from '../../domain/account/user';
 import { RING_TIMEOUT_MS } from '../../domain/call/callStateMachine';
 import type { Chat } from '../../domain/conversation/conversation';
+import type { ServerMessage } from '../../domain/message/message';
+import { getEditTime } from '../../domain/message/messageEdits';
 import { countsAsUnread } from '../../domain/message/messageRules';
 import {
   buildCallNotification,
@@ -25,6 +27,8 @@ export interface EventSources {
 export interface NotificationEvents {
   /** Notifications of the events since the previous call. */
   collectNotifications(format: NotificationFormat): EventNotification[];
+  /** The current text of the notifications of those `messages` that were edited. */
+  describeEdits(messages: ServerMessage[], format: NotificationFormat): EventNotification[];
   /** False for an event that sync has not delivered yet, because a push message can arrive first. */
   isObsolete(notification: EventNotification): boolean;
 }
@@ -41,13 +45,18 @@ export function createNotificationEvents(
 
   const isIncomingRequest = (link: ContactLink): boolean => getContactRelation(link, userId) === 'incoming';
 
+  function describeMessage(message: ServerMessage, format: NotificationFormat): EventNotification[] {
+    const chat = messaging.chatList.getState().chats.get(message.conversationId);
+    if (!chat || !countsAsUnread(message, userId)) return [];
+    const groupTitle = chat.kind === 'group' ? chat.title : null;
+    return [buildMessageNotification(message, { groupTitle, profiles: chat.profiles }, format)];
+  }
+
   function collectMessage(chat: Chat, format: NotificationFormat): EventNotification[] {
     const message = messaging.getNewestMessage(chat.id);
     if (!message || message.serverAt <= (newestMessageTimes.get(chat.id) ?? startTime)) return [];
     newestMessageTimes.set(chat.id, message.serverAt);
-    if (!countsAsUnread(message, userId)) return [];
-    const groupTitle = chat.kind === 'group' ? chat.title : null;
-    return [buildMessageNotification(message, { groupTitle, profiles: chat.profiles }, format)];
+    return describeMessage(message, format);
   }
 
   function collectRequests(format: NotificationFormat): EventNotification[] {
@@ -73,6 +82,8 @@ export function createNotificationEvents(
       ...collectRequests(format),
       ...collectCall(format),
     ],
+    describeEdits: (messages, format) =>
+      messages.filter(getEditTime).flatMap((message) => describeMessage(message, format)),
     isObsolete(notification) {
       const { kind, conversationId, eventId, eventTime } = notification;
       if (kind === 'contactRequest') {

@@ -3,6 +3,7 @@ import type { Favorite } from '../../domain/favorite/favorite';
 import { hasAttachment } from '../../domain/media/mediaItems';
 import type { Message } from '../../domain/message/message';
 import { getMessageBody } from '../../domain/message/messageRules';
+import { hasAllTerms } from '../../utils/searchTerms';
 import { foldSearchText } from '../../utils/text';
 
 /** What the note toolbar writes: rules, heading, list and to-do markers, and bold. */
@@ -13,10 +14,11 @@ export interface SearchEntry<Item> {
   foldedText: string;
 }
 
-/** Empty for recalled, system and call messages, and for voice messages, whose file name is generated. */
-export function getMessageSearchText(message: Message): string {
-  if (hasAttachment(message)) return message.kind === 'voice' ? '' : message.attachment.fileName;
-  return getMessageBody(message) ?? '';
+/** Empty for recalled, system and call messages. A voice message's file name is generated, so it is left out. */
+export function getMessageSearchText(message: Message, formatName: (fileName: string) => string = String): string {
+  const body = getMessageBody(message) ?? '';
+  if (!hasAttachment(message) || message.kind === 'voice') return body;
+  return `${formatName(message.attachment.fileName)}${body && ` · ${body}`}`;
 }
 
 /** Excludes a note's title. */
@@ -36,6 +38,6 @@ export function createFavoriteEntry(item: Favorite): SearchEntry<Favorite> {
   return { item, foldedText: foldSearchText(`${title}\n${getFavoriteSearchText(item)}`) };
 }
 
-export function findMatchingItems<Item>(entries: SearchEntry<Item>[], foldedQuery: string): Item[] {
-  return entries.filter(({ foldedText }) => foldedText.includes(foldedQuery)).map(({ item }) => item);
+export function findMatchingItems<Item>(entries: SearchEntry<Item>[], terms: string[]): Item[] {
+  return entries.filter(({ foldedText }) => hasAllTerms(foldedText, terms)).map(({ item }) => item);
 }

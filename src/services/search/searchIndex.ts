@@ -43,8 +43,8 @@ export function createSearchIndex(client: AccountClient, scopeId?: string): Sear
     const runSerially = createSerialQueue();
     const scheduleRefresh = createBatchedTask(refreshIndex, REFRESH_DELAY_MS, abortController.signal);
     const getFavoriteEntry = memoize(createFavoriteEntry);
-    /** By conversation id, then by message id. */
-    const storedEntries = new Map<string, Map<string, SearchEntry<Message>>>();
+    /** By conversation id. */
+    const storedEntries = new Map<string, SearchEntry<Message>[]>();
     const currentIds = new Set<string>();
     const subscriptions = [
       chatList.subscribe(scheduleRefresh),
@@ -55,12 +55,12 @@ export function createSearchIndex(client: AccountClient, scopeId?: string): Sear
       if (currentIds.has(conversationId)) return;
       currentIds.add(conversationId);
       const previousEntries = storedEntries.get(conversationId);
-      const entries = new Map<string, SearchEntry<Message>>();
-      for (const message of await repository.readStoredMessages(conversationId)) {
-        const previousEntry = previousEntries?.get(message.id);
+      // Most changes leave a message at its index.
+      const entries = (await repository.readStoredMessages(conversationId)).map((message, index) => {
+        const previousEntry = previousEntries?.[index];
         const isUnchanged = previousEntry && getMessageSearchText(previousEntry.item) === getMessageSearchText(message);
-        entries.set(message.id, isUnchanged ? { ...previousEntry, item: message } : createMessageEntry(message));
-      }
+        return isUnchanged ? { ...previousEntry, item: message } : createMessageEntry(message);
+      });
       storedEntries.set(conversationId, entries);
     }
 
@@ -73,7 +73,7 @@ export function createSearchIndex(client: AccountClient, scopeId?: string): Sear
       return {
         status: 'ready',
         messages: [...storedEntries.values()]
-          .flatMap((entries) => [...entries.values()])
+          .flat()
           .sort((left, right) => getMessageTime(left.item) - getMessageTime(right.item))
           .reverse(),
         favorites: scopeId ? [] : favorites.listFavorites().map((favorite) => getFavoriteEntry(favorite)),

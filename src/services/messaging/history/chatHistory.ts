@@ -118,9 +118,9 @@ export function createChatHistory(
     return messages ? toSlice(messages, location.range) : readStoredSlice(pages, cursor, direction);
   }
 
-  async function refreshSummary(pages: PageStore): Promise<void> {
+  async function refreshSummary(pages: PageStore, changedMessages: ServerMessage[] = []): Promise<void> {
     const messages = await readUnreadRange(tables, conversationId, (cursor) => readStoredSlice(pages, cursor, 'older'));
-    updateSummary(tables, conversationId, messages);
+    updateSummary(tables, conversationId, messages, changedMessages);
   }
 
   const storeMessages: ChatHistory['storeMessages'] = (messages, updateIndex) =>
@@ -128,7 +128,7 @@ export function createChatHistory(
       const storedMessages = await pages.upsertMessages(messages.filter(isRetained), updateIndex);
       if (storedMessages.length > 0) onStored(storedMessages);
       outbox.jobs.removeJobs(messages.filter(({ senderId }) => senderId === core.userId).map(({ id }) => id));
-      await refreshSummary(pages);
+      await refreshSummary(pages, storedMessages);
       return storedMessages;
     });
 

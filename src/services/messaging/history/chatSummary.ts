@@ -1,9 +1,12 @@
 // Derives a chat's unread messages and its preview from its newest messages.
+import { uniqBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { MAX_BADGE_COUNT } from '../../../domain/conversation/conversationLimits';
 import { canAdvance, getMarkerKey, isKeyBefore, MAX_KEY, toTimeKey } from '../../../domain/message/keyRanges';
+import { mentionsUser } from '../../../domain/message/mentions';
 import type { MessageOrderKey, ServerMessage } from '../../../domain/message/message';
-import { compareMessages, countsAsUnread, toPreviewMessage } from '../../../domain/message/messageRules';
+import { isNewerCopy } from '../../../domain/message/messagePages';
+import { compareMessages, countsAsUnread, getOrderKey, toPreviewMessage } from '../../../domain/message/messageRules';
 import { getCurrentMembership, isMessageVisible, type ChatTables } from '../chatTables';
 import type { MessageSlice } from './messageSource';
 
@@ -45,7 +48,32 @@ export async function readUnreadRange(
   return messages;
 }
 
-export function updateSummary(tables: ChatTables, conversationId: string, messages: ServerMessage[]): void {
+export function listUnreadMentions(tables: ChatTables, conversationId: string): MessageOrderKey[] {
+  return (tables.summaries.getRecord(conversationId)?.unreadMentions ?? []).filter(
+    (key) =>
+      !isKeyBefore(key, getUnreadStartKey(tables, conversationId)) &&
+      isMessageVisible(tables, { ...key, conversationId }),
+  );
+}
+
+/** Keeps the known mentions outside `messages`, since the unread range ends at the badge's maximum. */
+function mergeUnreadMentions(tables: ChatTables, conversationId: string, messages: ServerMessage[]): MessageOrderKey[] {
+  const userId = tables.memberships.getRecord(conversationId)?.userId ?? '';
+  const mentions = getUnreadMessages(tables, conversationId, messages).filter((message) =>
+    mentionsUser(message, userId),
+  );
+  const otherKeys = listUnreadMentions(tables, conversationId).filter(
+    (key) => !messages.some(({ id }) => id === key.id),
+  );
+  return uniqBy([...otherKeys, ...mentions.map(getOrderKey)], ({ id }) => id).sort(compareMessages);
+}
+
+export function updateSummary(
+  tables: ChatTables,
+  conversationId: string,
+  messages: ServerMessage[],
+  changedMessages: ServerMessage[],
+): void {
   const previousSummary = tables.summaries.getRecord(conversationId);
   const lastMessage = messages.at(-1);
   const unreadMessages = getUnreadMessages(tables, conversationId, messages).slice(-(MAX_BADGE_COUNT + 1));
@@ -56,6 +84,7 @@ export function updateSummary(tables: ChatTables, conversationId: string, messag
     lastMessage: lastMessage ? toPreviewMessage(lastMessage) : null,
     unreadTimes: unreadMessages.map(({ serverAt }) => serverAt),
     unreadSequences: unreadMessages.map(({ clientSequence }) => clientSequence),
+    unreadMentions: mergeUnreadMentions(tables, conversationId, [...messages, ...changedMessages]),
   };
   if (!isEqual(summary, previousSummary)) void tables.summaries.putRecords([summary]);
 }
@@ -97,6 +126,5 @@ export function getLastServerMessage(tables: ChatTables, conversationId: string)
   const [stored, remote] = getVisiblePreviews(tables, conversationId);
   if (!stored || !remote) return stored ?? remote ?? null;
   if (stored.id !== remote.id) return compareMessages(stored, remote) > 0 ? stored : remote;
-  const isRemoteNewer = remote.kind === 'recalled' || remote.serverUpdatedAt > stored.serverUpdatedAt;
-  return isRemoteNewer && stored.kind !== 'recalled' ? remote : stored;
+  return isNewerCopy(remote, stored) ? remote : stored;
 }

@@ -2,7 +2,7 @@
 import { toTimestampValue } from '../../../domain/common/timestampValue';
 import { intersectRanges, isKeyBefore, MAX_KEY, toTimeKey } from '../../../domain/message/keyRanges';
 import { decodeMessage } from '../../../domain/message/messageDecoder';
-import { RECALL_WINDOW_MS } from '../../../domain/message/messageLimits';
+import { EDIT_WINDOW_MS, RECALL_WINDOW_MS } from '../../../domain/message/messageLimits';
 import { getMessagesPath } from '../../../domain/message/messageRules';
 import type { Unsubscribe } from '../../../types/backend';
 import { subscribeFromCheckpoint, SYNC_OVERLAP_MS, SYNC_PAGE_SIZE } from '../../sync/checkpointedListener';
@@ -46,7 +46,8 @@ export function startChatSync(
       if (checkpoint === undefined)
         return pages.find(({ firstKey }) => firstKey.serverAt >= joinedAt)?.firstKey.serverAt;
       if (leftAt === null || checkpoint > leftAt + SETTLING_TIME_MS) return undefined;
-      return Math.min(checkpoint, leftAt) - SETTLING_TIME_MS;
+      // The departure ends all editing, so only a device that had not caught up by then can lack an edit.
+      return checkpoint < leftAt ? checkpoint - EDIT_WINDOW_MS - SYNC_OVERLAP_MS : leftAt - SETTLING_TIME_MS;
     });
     let range =
       startTime === undefined

@@ -20,7 +20,7 @@ export interface MessageLookup {
 }
 
 export function createMessageLookup(
-  { core, tables }: MessagingContext,
+  { core, tables, edits }: MessagingContext,
   pageCache: PageCache,
   getHistory: (conversationId: string) => ChatHistory,
   subscribeToMessages: (listener: MessageChangeListener) => Unsubscribe,
@@ -53,9 +53,12 @@ export function createMessageLookup(
     getMessage,
     subscribeToMessage(conversationId, messageId, onMessage) {
       let currentMessage: ServerMessage | null | undefined;
+      let shownMessage: ServerMessage | null | undefined;
       let isActive = true;
       function publishMessage(message: ServerMessage | null): void {
-        if (isActive && message !== currentMessage) onMessage((currentMessage = message));
+        currentMessage = message;
+        const editedMessage = message && edits.applyPending(message);
+        if (isActive && editedMessage !== shownMessage) onMessage((shownMessage = editedMessage));
       }
       async function loadMessage(): Promise<void> {
         const message = currentMessage ?? (await getMessage(conversationId, messageId).catch(() => null));

@@ -24,7 +24,7 @@ export interface MessageSource {
 }
 
 export function createMessageSource(context: MessagingContext, conversationId: string): MessageSource {
-  const { core, tables, outbox } = context;
+  const { core, tables, outbox, edits } = context;
 
   async function fetchFormerDocuments(selection: MessageSelection): Promise<object[]> {
     const { documents, profiles } = await core.callFunction(readFormerMessagesContract, { conversationId, selection });
@@ -35,8 +35,9 @@ export function createMessageSource(context: MessagingContext, conversationId: s
 
   async function fetchSlice(period: MembershipPeriod, request: PageRequest): Promise<MessageSlice> {
     const { range, direction } = request;
-    // The SDK omits a document while a resend of it is pending, which would make a full page look like the last one.
-    const limit = Math.min(request.limit + outbox.listMessages(conversationId).length, MAX_PAGE_LIMIT);
+    // The SDK omits a document while a write to it is pending, which would make a full page look like the last one.
+    const pendingCount = outbox.listMessages(conversationId).length + edits.jobs.listRecords().length;
+    const limit = Math.min(request.limit + pendingCount, MAX_PAGE_LIMIT);
     const documents =
       period.leftAt === null
         ? (await core.backend.getDocuments<object>(buildPageQuery(conversationId, { ...request, limit }))).map(

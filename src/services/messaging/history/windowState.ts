@@ -1,4 +1,4 @@
-// What a window shows: its visible server messages, joined with the unsent ones and the user's pending reactions.
+// What a window shows: its visible server messages, joined with the unsent ones and the user's pending changes.
 import { shallow } from 'zustand/vanilla/shallow';
 import { canAdvance, isInRange, toTimeKey, type Direction, type KeyRange } from '../../../domain/message/keyRanges';
 import type { UnsentMessage } from '../../../domain/message/message';
@@ -26,7 +26,7 @@ export function trimSlice(slice: MessageSlice, removedSide: Direction): MessageS
 }
 
 export function buildWindowState(
-  { tables, outbox, reactions }: MessagingContext,
+  { tables, outbox, reactions, edits }: MessagingContext,
   conversationId: string,
   { slice, status, firstUnreadId }: Pick<WindowState, 'status' | 'firstUnreadId'> & { slice: MessageSlice },
   previousState?: WindowState,
@@ -40,7 +40,10 @@ export function buildWindowState(
   const serverMessages = slice.messages
     .filter((message) => isMessageVisible(tables, message))
     .map(reactions.applyPending);
-  const messages = status === 'reading' ? [] : joinUnsentMessages(serverMessages, unsentMessages.filter(isInWindow));
+  const messages =
+    status === 'reading'
+      ? []
+      : joinUnsentMessages(serverMessages, unsentMessages.filter(isInWindow)).map(edits.applyPending);
   return {
     status,
     firstUnreadId,

@@ -43,6 +43,11 @@ test('shows a notification, reports the tap that launched the app, and dismisses
     { request },
     { request: { identifier: 'service', content: {} } },
   ]);
+  for (const changes of [{}, { eventId: 'm0', body: 'other' }, { body: 'hello' }])
+    await systemNotifier.updateNotification({ ...NOTIFICATION, ...changes });
+  expect(Notifications.scheduleNotificationAsync.mock.calls.slice(1)).toMatchObject([
+    [{ identifier: 'message/c1', content: { body: 'hello', sound: false } }],
+  ]);
   await systemNotifier.dismissNotifications(() => true);
   expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([['message/c1']]);
 });

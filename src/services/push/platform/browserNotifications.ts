@@ -1,6 +1,6 @@
 // Notification state and operations that the app's window and the notification worker share.
 import { clear, createStore, get, set, update } from 'idb-keyval';
-import { getNotificationTag } from '../../../domain/notification/notificationTag';
+import { getNotificationTag, isOutdatedBy } from '../../../domain/notification/notificationTag';
 import type { EventNotification } from '../../../types/notifications';
 
 const MAX_CLAIMED_EVENT_COUNT = 500;
@@ -51,6 +51,16 @@ export function showNotification(
     ...overrides,
   };
   return registration.showNotification(notification.title, options);
+}
+
+export async function updateNotification(
+  registration: ServiceWorkerRegistration,
+  update: EventNotification,
+): Promise<void> {
+  for (const { data, tag } of await registration.getNotifications()) {
+    const overrides = { tag, silent: true, renotify: false };
+    if (isOutdatedBy(data as EventNotification, update)) await showNotification(registration, update, overrides);
+  }
 }
 
 export async function dismissNotifications(

@@ -1,7 +1,7 @@
 // SystemNotifier on expo-notifications, for phones.
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { getNotificationTag } from '../../../domain/notification/notificationTag';
+import { getNotificationTag, isOutdatedBy } from '../../../domain/notification/notificationTag';
 import type { EventNotification, SystemNotifier } from '../../../types/notifications';
 import { setForegroundService } from '../../platform/foregroundService';
 
@@ -11,6 +11,17 @@ const claimedEventIds = new Set<string>();
 function toEventNotification({ request }: Notifications.Notification): EventNotification | undefined {
   // Android also lists the notification of the foreground service, which has no data.
   return request.content.data?.notification as EventNotification | undefined;
+}
+
+async function presentNotification(
+  notification: EventNotification,
+  alert: Notifications.NotificationContentInput,
+): Promise<void> {
+  await Notifications.scheduleNotificationAsync({
+    identifier: getNotificationTag(notification),
+    content: { title: notification.title, body: notification.body, ...alert, data: { notification } },
+    trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
+  });
 }
 
 export const systemNotifier: SystemNotifier = {
@@ -46,12 +57,11 @@ export const systemNotifier: SystemNotifier = {
     claimedEventIds.add(eventId);
     return true;
   },
-  async showNotification(notification) {
-    await Notifications.scheduleNotificationAsync({
-      identifier: getNotificationTag(notification),
-      content: { title: notification.title, body: notification.body, sound: true, data: { notification } },
-      trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
-    });
+  showNotification: (notification) => presentNotification(notification, { sound: true }),
+  async updateNotification(notification) {
+    const displayed = (await Notifications.getPresentedNotificationsAsync()).map(toEventNotification);
+    if (displayed.some((candidate) => isOutdatedBy(candidate, notification)))
+      await presentNotification(notification, { sound: false, interruptionLevel: 'passive' });
   },
   async dismissNotifications(shouldDismiss) {
     for (const presented of await Notifications.getPresentedNotificationsAsync()) {

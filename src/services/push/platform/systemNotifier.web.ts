@@ -5,6 +5,7 @@ import {
   clearSharedState,
   dismissNotifications,
   showNotification,
+  updateNotification,
   writeSessionDeviceId,
 } from './browserNotifications';
 import { findWorker, registerWorker, subscribeToWorker } from './workerRegistration';
@@ -25,6 +26,10 @@ export const systemNotifier: SystemNotifier = {
   },
   claimEvent,
   showNotification: async (notification) => showNotification(await registerWorker(), notification),
+  async updateNotification(notification) {
+    const registration = await findWorker();
+    if (registration) await updateNotification(registration, notification);
+  },
   async dismissNotifications(shouldDismiss) {
     const registration = await findWorker();
     if (registration) await dismissNotifications(registration, shouldDismiss);

@@ -1,0 +1,41 @@
+// A card with an icon circle above its label, for the row of actions in a chat's info.
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { IconName } from '../../types/overlays';
+import { IconCircle } from './IconCircle';
+import { PressableCard } from './PressableCard';
+import type { PressableSurfaceProps } from './PressableSurface';
+import { ThemedText } from './ThemedText';
+
+interface ActionTileProps extends PressableSurfaceProps {
+  icon: IconName;
+  label: string;
+  description?: string;
+}
+
+export function ActionTile({ icon, label, description, ...props }: ActionTileProps): ReactNode {
+  return (
+    <PressableCard
+      aria-label={label}
+      accessibilityHint={description}
+      isSelected={props['aria-checked'] === true}
+      {...props}
+      style={styles.tile}
+    >
+      <IconCircle icon={icon} size={48} />
+      <ThemedText variant="label" style={styles.text}>
+        {label}
+      </ThemedText>
+      {description !== undefined && (
+        <ThemedText variant="caption" tone="secondary" style={styles.text}>
+          {description}
+        </ThemedText>
+      )}
+    </PressableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, maxWidth: 150, alignItems: 'center', gap: 6, paddingHorizontal: 4, paddingVertical: 12 },
+  text: { maxWidth: '100%', textAlign: 'center' },
+});

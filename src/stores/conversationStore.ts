@@ -1,0 +1,36 @@
+// What the user is doing in an open conversation: editing one message, or selecting several.
+import { union, xor } from 'es-toolkit/array';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { toMarkup } from '../domain/message/markupEditing';
+import type { Message } from '../domain/message/message';
+import { getFormattedText } from '../domain/message/messageEdits';
+
+export interface ConversationActivity {
+  /** `text` is the composer's. The chat's draft is kept meanwhile. */
+  edit: { message: Message; originalText: string; text: string } | null;
+  /** In the order of selection. Empty outside selection mode. */
+  selectedIds: string[];
+}
+
+export type ConversationStore = StoreApi<ConversationActivity>;
+
+export function createConversationStore(): ConversationStore {
+  return createStore<ConversationActivity>(() => ({ edit: null, selectedIds: [] }));
+}
+
+export function startEditing(store: ConversationStore, message: Message): void {
+  const text = toMarkup(getFormattedText(message));
+  store.setState({ edit: { message, originalText: text, text } });
+}
+
+/** If `messages` has the message that was selected last, everything from that one to `messageId` is selected. */
+export function toggleSelection(store: ConversationStore, messageId: string, messages: Message[]): void {
+  const { selectedIds } = store.getState();
+  const ids = messages.flatMap(({ id, kind }) => (kind === 'system' ? [] : id));
+  const edges = [selectedIds.at(-1)!, messageId].map((id) => ids.indexOf(id));
+  store.setState({
+    selectedIds: edges.includes(-1)
+      ? xor(selectedIds, [messageId])
+      : union(selectedIds, ids.slice(Math.min(...edges), Math.max(...edges) + 1)),
+  });
+}
