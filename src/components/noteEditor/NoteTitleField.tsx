@@ -10,9 +10,9 @@ import { useOverlays } from '../../hooks/useOverlays';
 import { LengthCounter } from '../common/LengthCounter';
 import { useNoteSource } from './useNoteSource';
 
-/** A browser's text area does not grow by itself. */
+/** Without `field-sizing`, which Firefox ESR lacks, a browser's text area does not grow by itself. */
 function fitHeight(input: TextInput | null): void {
-  if (Platform.OS !== 'web' || !input) return;
+  if (Platform.OS !== 'web' || !input || CSS.supports('field-sizing', 'content')) return;
   const textArea = input as unknown as HTMLElement;
   textArea.style.height = '0';
   textArea.style.height = `${textArea.scrollHeight}px`;
@@ -54,6 +54,7 @@ export function NoteTitleField({ source, onSubmit }: { source: NoteSource; onSub
 const styles = StyleSheet.create({
   row: { paddingHorizontal: LAYOUT.formGutter, borderBottomWidth: 1 },
   input: {
+    ...Platform.select<object>({ web: { fieldSizing: 'content' } }),
     maxHeight: 240,
     paddingHorizontal: 0,
     paddingTop: 14,

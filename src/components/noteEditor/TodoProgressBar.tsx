@@ -15,14 +15,14 @@ export function TodoProgressBar({ source, onUncheckAll }: { source: NoteSource; 
   const body = useDeferredValue(
     useNoteSource(source, ({ bodyMarkdown }) => (/\[x\]/i.test(bodyMarkdown) ? bodyMarkdown : '')),
   );
-  return useMemo(() => {
-    const todos = parseLines(body).filter(({ kind }) => kind === 'todo');
-    const doneCount = todos.filter(({ isChecked }) => isChecked).length;
-    return (
+  const todos = useMemo(() => parseLines(body).filter(({ kind }) => kind === 'todo'), [body]);
+  const [doneCount, totalCount] = [todos.filter(({ isChecked }) => isChecked).length, todos.length];
+  return useMemo(
+    () =>
       doneCount > 0 && (
         <View style={styles.bar}>
           <ThemedText variant="detail" tone="secondary" style={styles.progress}>
-            {t('favorites.todoProgress', { doneCount, totalCount: todos.length })}
+            {t('favorites.todoProgress', { doneCount, totalCount })}
           </ThemedText>
           <ActionButton
             {...KEEP_FOCUS_PROPS}
@@ -32,9 +32,9 @@ export function TodoProgressBar({ source, onUncheckAll }: { source: NoteSource; 
             onPress={onUncheckAll}
           />
         </View>
-      )
-    );
-  }, [t, body, onUncheckAll]);
+      ),
+    [t, doneCount, totalCount, onUncheckAll],
+  );
 }
 
 const styles = StyleSheet.create({

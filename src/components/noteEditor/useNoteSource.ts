@@ -1,8 +1,10 @@
 // A part of a NoteSource's state as React state.
-import { useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import type { NoteSource, NoteSourceState } from '../../domain/favorite/noteSource';
+import { memoizeWeakly } from '../../utils/memoization';
 
-/** `selectValue` must return the same value for the same state. */
+/** A `selectValue` that keeps its identity runs once per state. */
 export function useNoteSource<T>(source: NoteSource, selectValue: (state: NoteSourceState) => T): T {
-  return useSyncExternalStore(source.subscribe, () => selectValue(source.getState()));
+  const getValue = useMemo(() => memoizeWeakly(selectValue), [selectValue]);
+  return useSyncExternalStore(source.subscribe, () => getValue(source.getState()));
 }

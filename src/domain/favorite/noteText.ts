@@ -6,7 +6,7 @@ import { parseLines } from './noteLines';
 /** A character that could start inline Markdown. `_` within a word cannot. */
 const INLINE_SYNTAX_PATTERN = /[\\`*~[<]|_(?![a-z\d])|(?<![a-z\d])_/gi;
 /** Without a match, no such character has an effect. */
-const MARKUP_PATTERN = /([`*_~])[^]*\1|\]\(|<\S*>|\\[!-/:-@[-`{-~]/;
+const MARKUP_PATTERN = /([`*_~])[^]*\1|\]\(|<[^\s<]*>|\\[!-/:-@[-`{-~]/;
 const REFERENCE_PATTERN = / ?\[↗\]\(message:[\w/-]+\)|!?\[((?:\\.|[^\\[\]])*)\]\(attachment:[\w-]+\)/g;
 const ESCAPE_OR_CODE_PATTERN = /\\([!-/:-@[-`{-~])|`[^`]*`/g;
 const TAG_PATTERN = /(?<=^|[\s(（、。，])[#＃][\p{L}\p{N}_][\p{L}\p{M}\p{N}_/-]{0,59}|`[^`]*`/gu;

@@ -3,18 +3,14 @@ import { countBy } from 'es-toolkit/array';
 import type { Favorite } from '../../domain/favorite/favorite';
 import { listNoteTags } from '../../domain/favorite/noteText';
 import { parseSearchTerms } from '../../utils/searchTerms';
+import { memoizeWeakly } from '../../utils/memoization';
 import { createFavoriteEntry, findMatchingItems } from '../search/searchEntries';
 
 /** Search finds the rarer ones. */
 const MAX_LISTED_TAG_COUNT = 50;
 
-function cacheByFavorite<T>(deriveValue: (favorite: Favorite) => T): (favorite: Favorite) => T {
-  const cache = new WeakMap<Favorite, T>();
-  return (favorite) => cache.get(favorite) ?? cache.set(favorite, deriveValue(favorite)).get(favorite)!;
-}
-
-const getTags = cacheByFavorite((favorite) => (favorite.kind === 'note' ? listNoteTags(favorite) : []));
-const getSearchEntry = cacheByFavorite(createFavoriteEntry);
+const getTags = memoizeWeakly((favorite: Favorite) => (favorite.kind === 'note' ? listNoteTags(favorite) : []));
+const getSearchEntry = memoizeWeakly(createFavoriteEntry);
 
 /** Most used first. */
 export function listTags(favorites: Favorite[]): string[] {

@@ -1,5 +1,4 @@
 // Reads a note from Markdown, plain text or Google Keep's Takeout JSON.
-import { attempt } from 'es-toolkit/util';
 import { z } from 'zod/v3';
 import { AppError } from '../../domain/common/errors';
 import { NOTE_TITLE_LIMIT } from '../../domain/favorite/favoriteLimits';
@@ -37,14 +36,11 @@ function parseMarkdownNote(path: string, text: string): NewNote {
     .slice(headingLine.length)
     .replace(/^\s*\n/, '')
     .trimEnd();
-  if (!heading && bodyMarkdown === '') return { title: '', bodyMarkdown };
   return fitTitle(heading ? removeEscapes(heading) : removeExtension(getFileName(path)), bodyMarkdown);
 }
 
 function parseKeepNote(path: string, json: string): NewNote {
-  const { data: note } = keepNoteSchema.safeParse(
-    attempt(() => JSON.parse(json, (_key, value) => value ?? undefined))[1],
-  );
+  const { data: note } = keepNoteSchema.safeParse(JSON.parse(json, (_key, value) => value ?? undefined));
   if (!note || (note.textContent ?? note.listContent ?? note.isTrashed) === undefined)
     throw new AppError('favorites.errors.notKeepNote', `${path} does not match keepNoteSchema`);
   if (note.isTrashed) throw new AppError('favorites.errors.inKeepTrash', `${path} has isTrashed set`);
@@ -81,5 +77,6 @@ function parseKeepNote(path: string, json: string): NewNote {
 
 /** Links to other files are left as they are written. */
 export function parseNoteFile(path: string, text: string): NewNote {
+  if (text.trim() === '') return { title: '', bodyMarkdown: '' };
   return /\.json$/i.test(path) ? parseKeepNote(path, text) : parseMarkdownNote(path, text);
 }

@@ -128,7 +128,7 @@ test('each skipped file is named with its cause, and the others are imported', a
     'long.md': 'bodyTooLong',
     'empty.md': 'emptyFile',
     'other.json': 'notKeepNote',
-    'cut.json': 'notKeepNote',
+    'cut.json': 'damagedFile',
     'letter.docx': 'notNote',
     'broken.zip': 'damagedFile',
     'huge.zip': 'fileTooLarge',
