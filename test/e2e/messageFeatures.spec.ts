@@ -203,7 +203,7 @@ test('a voice message is cancelled, recorded offline, played and sought @service
 test('messages become to-dos of a note, and the note is sent to a chat', async ({ openDevice }) => {
   const { alicePage, bobPage } = await openChatOnBothSides(openDevice);
   await sendText(bobPage, 'Bring the tent');
-  await sendText(bobPage, 'Buy milk\nand eggs');
+  await sendText(bobPage, 'Buy milk\n2*3*4 eggs [large]');
   for (const [text, noteName] of [
     ['tent', 'New note'],
     ['milk', 'Bring the tent'],
@@ -216,17 +216,23 @@ test('messages become to-dos of a note, and the note is sent to a chat', async (
   await openTab(alicePage, 'Favorites');
   await chooseMenuItem(getFavoriteRow(alicePage, '0 of 2 done'), 'Send to chat');
   await sendToChats(alicePage, ['Bob Tanaka']);
-  await expect(getMessageRow(bobPage, '- [ ] Buy milk and eggs')).toBeVisible();
+  await expect(getMessageRow(bobPage, '☐ Buy milk 2*3*4 eggs [large]')).not.toContainText('message:');
 
   await openFavorite(alicePage, 'Bring the tent');
   await expect(getNoteBody(alicePage).locator('[data-kind=todo]')).toContainText([
     'Bring the tent',
-    'Buy milk and eggs',
+    'Buy milk 2*3*4 eggs [large]',
   ]);
   await getTextbox(alicePage, 'Title').fill('Camping');
   await getButton(alicePage, 'Send to chat').click();
   await sendToChats(alicePage, ['Bob Tanaka']);
   await expect(getMessageRow(bobPage, 'Camping')).toContainText('Bring the tent');
+  await getNoteBody(alicePage).press('ControlOrMeta+a');
+  await alicePage.keyboard.press('ControlOrMeta+c');
+  await alicePage.getByRole('link', { name: 'Open chat' }).first().click();
+  await expect(alicePage).toHaveURL(/messageId=/);
+  await getTextbox(alicePage, 'Message').press('ControlOrMeta+v');
+  await expect(getTextbox(alicePage, 'Message')).toHaveValue('- [ ] Bring the tent\n- [ ] Buy milk 2*3*4 eggs [large]');
 });
 
 test('a chat that fits on the screen shows every row and is read, at its unread divider and after a quote jump', async ({

@@ -45,6 +45,8 @@ const SECTIONS = [
     title: 'settings.shortcuts.notes',
     shortcuts: [
       ['favorites.formats.bold', 'Ctrl B'],
+      ['favorites.formats.italic', 'Ctrl I'],
+      ['favorites.formats.strikethrough', 'Ctrl Shift X'],
       ['favorites.formats.heading', 'Ctrl Shift 1'],
       ['favorites.formats.numberedList', 'Ctrl Shift 7'],
       ['favorites.formats.bulletList', 'Ctrl Shift 8'],

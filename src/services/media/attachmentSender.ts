@@ -7,8 +7,8 @@ import type { ReadonlyStore } from '../../types/adapters';
 import type { NamedFile } from '../../types/media';
 import type { AttachmentUploader } from '../messaging/outbox';
 import { getAttachmentPath } from './filePaths';
-import { prepareImage } from './imageProcessing';
 import type { MediaContext } from './mediaContext';
+import { storeOutgoingFile } from './outgoingFiles';
 import { createPercentListener, superviseTransfer, toAppError } from './transfers';
 
 const IMAGE_ONLY_REASONS: ErrorReason[] = [
@@ -46,24 +46,12 @@ export function createAttachmentSender(context: MediaContext): AttachmentSender 
   const uploadPercents = createRecordStore<number>();
 
   async function enqueueFile(conversationId: string, file: OutgoingFile): Promise<void> {
-    const { kind, content, durationMs, waveform, replyToMessageId } = file;
-    assertMediaSize('file', content.size);
-    assertMediaSize(kind, content.size);
-    const image = kind === 'image' ? await prepareImage(device, file) : undefined;
-    const attachment: Attachment = {
-      id: core.adapters.generateId(),
-      objectKey: context.generateObjectKey(),
-      fileName: (image ?? file).fileName,
-      mime: (image ?? file).mime || 'application/octet-stream',
-      bytes: image?.bytes.length ?? content.size,
-      width: image?.width,
-      height: image?.height,
+    const { kind, durationMs, waveform, replyToMessageId } = file;
+    const attachment = {
+      ...(await storeOutgoingFile(context, file)),
       durationMs: durationMs && Math.round(durationMs),
       waveform,
     };
-    // A converted image can be larger than its source.
-    assertMediaSize(kind, attachment.bytes);
-    await files.writeFile(getAttachmentPath({ kind, attachment }), image?.bytes ?? content);
     messaging.enqueueMessage(conversationId, { kind, attachment, replyToMessageId });
   }
 

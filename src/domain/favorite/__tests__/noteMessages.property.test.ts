@@ -49,12 +49,31 @@ test('a to-do joins lines and keeps a URL as typed', () => {
 });
 
 test('a note is sent with its title, and a blank note is not sent', () => {
-  expect(getBodies('Trip', '- [ ] Tent')).toEqual(['Trip\n\n- [ ] Tent']);
+  expect(getBodies('Trip', '- [ ] Tent')).toEqual(['Trip\n\n☐ Tent']);
   expect(getBodies(' ', '\n')).toEqual([]);
 });
 
+test('a note is sent formatted and without markup, followed by its attachments', () => {
+  const attachment = { id: '1', width: 4 };
+  const bodyMarkdown =
+    '- [x] **Tent** \\*2 [↗](message:a/b)\n1. [Map](https://example.com)\n1. `go`\n![a.png](attachment:1)';
+  expect(
+    toMessageContents({ kind: 'note', title: '', bodyMarkdown, attachments: [attachment, { id: 'removed' }] }),
+  ).toEqual([
+    {
+      kind: 'text',
+      body: '☑ Tent *2\n1. Map (https://example.com)\n2. go',
+      entities: [
+        { type: 'bold', offset: 2, length: 4 },
+        { type: 'code', offset: 42, length: 2 },
+      ],
+    },
+    { kind: 'image', attachment },
+  ]);
+});
+
 test('a long note is split into valid messages of whole lines, words or graphemes', () => {
-  const units = fc.constantFrom('- [ ] Buy milk\n', 'word ', '会', '👩🏽‍🍳');
+  const units = fc.constantFrom('Buy some milk\n', 'word ', '会', '👩🏽‍🍳');
   fc.assert(
     fc.property(units, fc.integer({ min: 3_990, max: 9_000 }), (unit, unitCount) => {
       const bodies = getBodies('', unit.repeat(unitCount));
