@@ -1,7 +1,7 @@
 // Starts the servers that the dev entry point uses.
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
-import { createServer } from 'node:http';
+import { createServer, type RequestListener } from 'node:http';
 import path from 'node:path';
 import sirv from 'sirv';
 import { startInbox } from '../inbox/inboxServer';
@@ -36,17 +36,21 @@ export async function startServices({ shouldKeepData }: { shouldKeepData: boolea
   return addresses;
 }
 
-export async function serveExportedApp({ host, ports }: ServiceAddresses): Promise<void> {
-  const serveFile = sirv(path.join(DEV_DIRECTORY, 'dist'), {
+export function createExportHandler(directory: string): RequestListener {
+  return sirv(directory, {
     single: true,
     dev: true,
     etag: true,
+    gzip: true,
     // The caching that docs/deployment.md asks of a host.
     setHeaders(response, pathname) {
       if (HASHED_FILE_PATTERN.test(pathname)) response.setHeader('Cache-Control', 'max-age=31536000, immutable');
     },
   });
-  await once(createServer(serveFile).listen(ports.app, host), 'listening');
+}
+
+export async function serveExportedApp({ host, ports }: ServiceAddresses): Promise<void> {
+  await once(createServer(createExportHandler(path.join(DEV_DIRECTORY, 'dist'))).listen(ports.app, host), 'listening');
 }
 
 export async function seedAndPrintLogins({ ports }: ServiceAddresses): Promise<void> {

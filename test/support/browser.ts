@@ -15,7 +15,7 @@ const DISABLED_FEATURES = [
   'AimEnabled,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch',
 ];
 
-export function getLaunchOptions() {
+export function getLaunchOptions(hostRules: string[] = []) {
   return {
     executablePath: findChromium(),
     args: [
@@ -25,7 +25,7 @@ export function getLaunchOptions() {
       '--disable-sync',
       '--disable-quic',
       '--disable-gpu',
-      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+      `--host-resolver-rules=${[...hostRules, 'MAP 127.0.0.1 127.0.0.1', 'MAP localhost 127.0.0.1', 'MAP * ~NOTFOUND'].join()}`,
       '--use-fake-device-for-media-stream',
       '--allow-loopback-in-peer-connection',
     ],
