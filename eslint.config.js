@@ -79,6 +79,11 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: [{ regex: '^firebase/' }] }] },
   },
   {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['**/__tests__/**', 'src/services/platform/errorReporter.ts'],
+    rules: { 'no-console': 'error' },
+  },
+  {
     files: ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}'],
     ignores: ['**/__tests__/**', '**/*.web.{ts,tsx}', 'src/serviceWorker/**'],
     rules: phoneRuntimeRules,

@@ -5,6 +5,7 @@ import { createStore, useStore } from 'zustand';
 import { useAppServices } from '../context/AppContext';
 import { loadLocale } from '../i18n/localeLoader';
 import type { ProfileService } from '../services/account/profileService';
+import { reportError } from '../services/platform/errorReporter';
 import { useDeviceStatus } from './useDeviceStatus';
 import { useSystemLanguage } from './useSystemLanguage';
 
@@ -32,7 +33,7 @@ export function useActiveLanguage(): boolean {
         // Selects the regional forms of Han characters and the screen reader's voice.
         if (Platform.OS === 'web') document.documentElement.lang = language;
       })
-      .catch((error: unknown) => console.warn(`loadLocale failed for language ${language}`, error))
+      .catch((error: unknown) => reportError(`loadLocale for language ${language}`, error))
       .finally(() => isCurrent && setIsReady(true));
     return () => {
       isCurrent = false;

@@ -7,6 +7,7 @@ import { useAppTranslation } from '../../context/TranslationContext';
 import { formatByteSize } from '../../i18n/byteSizeText';
 import type { OutgoingFile } from '../../services/media/attachmentSender';
 import { exceedsPixelLimit } from '../../domain/media/mediaLimits';
+import { reportError } from '../../services/platform/errorReporter';
 import { readImageHeader } from '../../utils/imageHeader';
 import type { NamedFile } from '../../types/media';
 import { formatFileName } from '../../utils/fileNames';
@@ -36,7 +37,10 @@ function ImagePreview({ content }: { content: Blob }): ReactNode {
   const [uri] = useState(() => fileStore.createUri(content));
   const [isDecodable, setIsDecodable] = useState(false);
   useEffect(() => {
-    readImageHeader(content).then((header) => setIsDecodable(!header || !exceedsPixelLimit(header)), console.warn);
+    readImageHeader(content).then(
+      (header) => setIsDecodable(!header || !exceedsPixelLimit(header)),
+      (error: unknown) => reportError('readImageHeader', error),
+    );
   }, [content]);
   useEffect(() => () => fileStore.revokeUri(uri), [fileStore, uri]);
   return (

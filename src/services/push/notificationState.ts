@@ -1,6 +1,7 @@
 // The state that the notification service, its controller and the interface share.
 import type { TFunction } from 'i18next';
 import type { EventNotification, NotifierPermission } from '../../types/notifications';
+import { reportError } from '../platform/errorReporter';
 
 export interface NotificationSettings {
   isEnabled: boolean;
@@ -34,5 +35,5 @@ export function canShowSystemNotifications({ permission, settings }: Notificatio
 }
 
 export function logNotificationError(error: unknown): void {
-  console.warn('A notification operation failed', error);
+  reportError('A notification operation', error);
 }

@@ -2,6 +2,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { AppearanceSettings } from '../../domain/account/appearance';
 import type { KeyValueStore, ReadonlyStore } from '../../types/adapters';
+import { reportError } from '../platform/errorReporter';
 import { STORAGE_KEY_PREFIX } from '../storage/accountStorage';
 
 const STORAGE_KEY = `${STORAGE_KEY_PREFIX}appearance`;
@@ -18,7 +19,7 @@ export function createAppearanceService(keyValueStore: KeyValueStore): Appearanc
   keyValueStore
     .getItem(STORAGE_KEY)
     .then((json) => json && store.setState({ settings: JSON.parse(json) as AppearanceSettings }))
-    .catch((error: unknown) => console.warn(`getItem failed for ${STORAGE_KEY}`, error))
+    .catch((error: unknown) => reportError(`getItem for ${STORAGE_KEY}`, error))
     .finally(() => store.setState({ isLoaded: true }));
   return {
     store,
