@@ -6,6 +6,7 @@ import { CallOverlay } from '../components/calls/CallOverlay';
 import { FileDropTarget } from '../components/media/FileDropTarget';
 import { OverlayHost } from '../components/overlays/OverlayHost';
 import { UpdatePrompt } from '../components/settings/UpdatePrompt';
+import { PrivateCopyToast } from '../components/sharedNotes/PrivateCopyToast';
 import { useAccountClient, useNavigationStore } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import { buildInitialState, readLocation } from '../domain/navigation/navigatorState';
@@ -72,6 +73,7 @@ export function RootNavigator(): ReactNode {
       </OverlayHost>
       <WindowTitle appName={t('common.appName')} />
       {isReady && <NotificationRouter />}
+      <PrivateCopyToast />
       <KeyboardShortcuts />
       <FileDropTarget />
       {/* Mounted last, so that its back handler runs before the container's. */}

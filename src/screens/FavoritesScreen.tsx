@@ -26,26 +26,36 @@ import { SelectionActions } from '../components/favorites/SelectionActions';
 import { TagFilter } from '../components/favorites/TagFilter';
 import { FileDropArea } from '../components/noteEditor/FileDropArea';
 import { useFileIntake } from '../components/noteEditor/useFileIntake';
+import { SharedNoteList } from '../components/sharedNotes/SharedNoteList';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import { useAppNavigation, useOpenDetail } from '../hooks/useAppNavigation';
 import { useFavorites, useFavoriteSyncStatus } from '../hooks/useFavorites';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useIsScreenVisible } from '../hooks/useIsScreenVisible';
+import { useSharedNoteList } from '../hooks/useSharedNotes';
 import { filterFavorites, listTags } from '../services/favorites/favoriteFilters';
+import { createFavoriteEntry, findMatchingItems } from '../services/search/searchEntries';
+import { parseSearchTerms } from '../utils/searchTerms';
+import { ChatNotesScreen } from './ChatNotesScreen';
 import { ImportNotesScreen } from './ImportNotesScreen';
 import { NoteEditorScreen } from './NoteEditorScreen';
 import { NoteHistoryScreen } from './NoteHistoryScreen';
 import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
 import { SavedItemScreen } from './SavedItemScreen';
+import { SharedNoteHistoryScreen } from './SharedNoteHistoryScreen';
+import { SharedNoteScreen } from './SharedNoteScreen';
 
 /** The routes load these through this module. With a second `import()` target, the editor would load at start-up. */
 export const FAVORITE_DETAIL_SCREENS = {
+  ChatNotesScreen,
   ImportNotesScreen,
   NoteEditorScreen,
   NoteHistoryScreen,
   RecentlyDeletedScreen,
   SavedItemScreen,
+  SharedNoteHistoryScreen,
+  SharedNoteScreen,
 };
 
 function RecentlyDeletedLink(): ReactNode {
@@ -66,7 +76,7 @@ function RecentlyDeletedLink(): ReactNode {
   );
 }
 
-function EmptyFavorites({ filter }: { filter: FavoriteFilter }): ReactNode {
+function EmptyFavorites({ filter }: { filter: Exclude<FavoriteFilter, 'shared'> }): ReactNode {
   const { t } = useAppTranslation();
   const hasSynced = useFavoriteSyncStatus('hasSynced');
   const isOnline = useIsOnline();
@@ -122,6 +132,14 @@ export function FavoritesScreen(): ReactNode {
     const usedTag = usedTags.find((name) => name === chosenTag);
     return { tags: usedTags, tag: usedTag, rows: filterFavorites(candidates, deferredQuery, usedTag) };
   }, [allFavorites, filter, deferredQuery, chosenTag]);
+  const sharedNotes = useDeferredValue(useSharedNoteList());
+  const sharedRows = useMemo(
+    () =>
+      filter === 'shared'
+        ? findMatchingItems(sharedNotes.map(createFavoriteEntry), parseSearchTerms(deferredQuery))
+        : undefined,
+    [filter, sharedNotes, deferredQuery],
+  );
 
   /** Keeps the filters from hiding a favorite that is being added. */
   function revealKind(kind: FavoriteFilter): void {
@@ -149,12 +167,10 @@ export function FavoritesScreen(): ReactNode {
   ]);
 
   const list = useMemo(() => {
-    if (rows.length === 0)
-      return deferredQuery.trim() ? (
-        <EmptyState icon="search-outline" text={t('favorites.noMatch', { query: deferredQuery.trim() })} />
-      ) : (
-        <EmptyFavorites filter={filter} />
-      );
+    if ((sharedRows ?? rows).length === 0 && deferredQuery.trim())
+      return <EmptyState icon="search-outline" text={t('favorites.noMatch', { query: deferredQuery.trim() })} />;
+    if (filter === 'shared') return <SharedNoteList notes={sharedRows!} />;
+    if (rows.length === 0) return <EmptyFavorites filter={filter} />;
     return (
       <RowList
         key={`${filter}/${tag}/${deferredQuery}`}
@@ -172,7 +188,7 @@ export function FavoritesScreen(): ReactNode {
         )}
       />
     );
-  }, [t, rows, filter, tag, deferredQuery, openId, checkedIds, toggleChecked]);
+  }, [t, rows, sharedRows, filter, tag, deferredQuery, openId, checkedIds, toggleChecked]);
 
   return (
     <TabScreenLayout

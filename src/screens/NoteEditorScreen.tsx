@@ -23,6 +23,12 @@ import { useConflictToast, useDeleteConfirmation, useFavorites } from '../hooks/
 import { createNoteDraft } from '../services/favorites/noteDraft';
 import type { ScreenProps } from '../types/routes';
 
+function SaveStatus({ noteId, isOverLimit }: { noteId: string; isOverLimit: boolean }): ReactNode {
+  return (
+    <NoteSaveStatus syncState={useFavorites(({ getSyncState }) => getSyncState(noteId))} isOverLimit={isOverLimit} />
+  );
+}
+
 function OpenNote({ noteId, isStored }: { noteId: string; isStored: boolean }): ReactNode {
   const { t } = useAppTranslation();
   const { favorites } = useAccountClient();
@@ -51,7 +57,7 @@ function OpenNote({ noteId, isStored }: { noteId: string; isStored: boolean }): 
           <ThemedText role="heading" variant="header">
             {t(isNew ? 'favorites.newNote' : 'favorites.editNote')}
           </ThemedText>
-          {isStored && <NoteSaveStatus noteId={noteId} isOverLimit={limitError !== null} />}
+          {isStored && <SaveStatus noteId={noteId} isOverLimit={limitError !== null} />}
         </View>
       }
       actions={

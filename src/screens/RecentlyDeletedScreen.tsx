@@ -1,18 +1,21 @@
-// Deleted favorites, which can be restored for 30 days.
+// Deleted favorites and shared notes, which can be restored for 30 days.
 import type { ReactNode } from 'react';
 import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
 import { IconButton } from '../components/common/IconButton';
 import { DeletedItemList, type DeletedItem } from '../components/favorites/DeletedItemList';
 import { FavoriteCardContent } from '../components/favorites/FavoriteCard';
 import { FavoritesLoader } from '../components/favorites/FavoritesLoader';
+import { NoteCardContent } from '../components/favorites/NoteCardContent';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
+import { SHARED_NOTE_RETENTION_MS } from '../domain/sharedNote/sharedNote';
 import { useFavorites } from '../hooks/useFavorites';
 import { useOverlays } from '../hooks/useOverlays';
+import { useSharedNoteList } from '../hooks/useSharedNotes';
 
 export function RecentlyDeletedScreen(): ReactNode {
   const { t } = useAppTranslation();
-  const { favorites } = useAccountClient();
+  const { favorites, sharedNotes } = useAccountClient();
   const { requestConfirmation } = useOverlays();
   const deletedFavorites = useFavorites(({ listDeletedFavorites }) => listDeletedFavorites());
 
@@ -34,6 +37,15 @@ export function RecentlyDeletedScreen(): ReactNode {
     onRestore: () => favorites.restoreFavorite(favorite.id),
     onErase: () => requestErasure([favorite.id], t('favorites.deleted.erase')),
   }));
+  const sharedItems = useSharedNoteList()
+    .filter(({ deletedAt, canDelete }) => deletedAt !== null && canDelete)
+    .map((note): DeletedItem => ({
+      id: note.id,
+      purgeAt: note.deletedAt! + SHARED_NOTE_RETENTION_MS,
+      summary: <NoteCardContent note={note} />,
+      note,
+      onRestore: () => sharedNotes.setDeleted(note.id, false),
+    }));
 
   return (
     <DetailScreenLayout
@@ -55,7 +67,7 @@ export function RecentlyDeletedScreen(): ReactNode {
       }
     >
       <FavoritesLoader>
-        <DeletedItemList items={items} />
+        <DeletedItemList items={[...items, ...sharedItems]} />
       </FavoritesLoader>
     </DetailScreenLayout>
   );

@@ -14,6 +14,9 @@ export type FavoriteRouteParams = {
   SavedItem: { favoriteId: string };
   RecentlyDeleted: undefined;
   ImportNotes: undefined;
+  ChatNotes: { conversationId: string };
+  SharedNote: { conversationId: string; noteId: string };
+  SharedNoteHistory: { conversationId: string; noteId: string };
 };
 
 export type SettingsRouteParams = {
@@ -45,7 +48,7 @@ export type AppRouteParams = DetailRouteParams & { Tabs: NavigatorScreenParams<T
 
 export interface DetailRoute {
   name: keyof DetailRouteParams;
-  params?: { conversationId?: string; favoriteId?: string; [name: string]: unknown };
+  params?: { conversationId?: string; favoriteId?: string; noteId?: string; [name: string]: unknown };
 }
 
 export interface AppLocation {

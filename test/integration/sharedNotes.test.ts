@@ -145,6 +145,19 @@ test('recalling the card withdraws the note from the server and from every devic
   expect(await database.doc(`sharedNotes/${noteId}`).listCollections()).toEqual([]);
 });
 
+test('deleting an unsent card shares nothing, and keeps the text as a private note', async () => {
+  const { alice, conversationId } = await createContactPair();
+  const device = await startDevice(alice);
+  const { sharedNotes, messaging, favorites } = device.client;
+  device.setOnline(false);
+  const noteId = await sharedNotes.createNote(conversationId, { title: 'Trip', bodyMarkdown: BODY, attachments: [] });
+  messaging.hideMessage({ id: noteId, conversationId });
+  device.setOnline(true);
+  await waitUntil(() => expect(favorites.listFavorites()).toMatchObject([{ title: 'Trip', bodyMarkdown: BODY }]));
+  expect(sharedNotes.listNotes()).toEqual([]);
+  expect((await database.doc(`sharedNotes/${noteId}`).get()).exists).toBe(false);
+});
+
 test('its creator or the group’s owner deletes a note, which keeps its files and can be restored for 30 days', async () => {
   const { alice, bob, carol, groupId } = await createGroup();
   const attachment = {

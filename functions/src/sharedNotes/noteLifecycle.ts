@@ -3,6 +3,8 @@ import { Timestamp, type DocumentData, type Query, type Transaction } from 'fire
 import type { ContactLink } from '../../../src/domain/account/user';
 import { AppError } from '../../../src/domain/common/errors';
 import type { Conversation } from '../../../src/domain/conversation/conversation';
+import type { ServerMessage } from '../../../src/domain/message/message';
+import { getMessagesPath } from '../../../src/domain/message/messageRules';
 import {
   getSharedNotePath,
   getSharedVersionsPath,
@@ -68,6 +70,12 @@ async function createNote(
 ): Promise<void> {
   // In the transaction, so that a concurrent change of members either precedes the note or finds it.
   const conversation = await readDocument<Conversation>(`conversations/${origin.conversationId}`, transaction);
+  const card = await readDocument<ServerMessage>(`${getMessagesPath(origin.conversationId)}/${noteId}`, transaction);
+  if (card?.kind !== 'sharedNote' || card.senderId !== origin.creatorId)
+    throw new AppError(
+      'sharedNotes.errors.notCreator',
+      `creatorId ${origin.creatorId} has sent no card for noteId ${noteId}`,
+    );
   const noteCount = (await queryChatNotes(origin.conversationId).where('isPurged', '==', false).count().get()).data()
     .count;
   if (noteCount >= MAX_SHARED_NOTES_PER_CHAT)

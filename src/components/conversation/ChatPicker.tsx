@@ -5,8 +5,10 @@ import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { getContactRelation } from '../../domain/account/contactLinks';
 import type { Chat } from '../../domain/conversation/conversation';
+import type { NoteContent } from '../../domain/favorite/favorite';
 import type { MessageContent } from '../../domain/message/message';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { AccountClient } from '../../services/account/accountClient';
 import { filterByQuery } from '../../utils/searchTerms';
@@ -20,6 +22,7 @@ import { RowFrame, RowList } from '../common/RowList';
 import { SearchField } from '../common/SearchField';
 import { SectionLabel } from '../common/SectionLabel';
 import { ThemedText } from '../common/ThemedText';
+import { SendModeChoice } from '../sharedNotes/SendModeChoice';
 
 /** In the order of the chat list, followed by the chats that were deleted locally. */
 function listWritableChats({ messaging, contacts, userId }: AccountClient): Chat[] {
@@ -55,13 +58,15 @@ function ChatOption({ chat, isChecked, onToggle }: { chat: Chat; isChecked: bool
   );
 }
 
-interface ChatPickerProps {
+export interface ChatPickerProps {
   contents: MessageContent[];
+  /** Offers to send it as a live note instead of `contents`. */
+  note?: NoteContent;
   onSent?(): void;
   onClose(): void;
 }
 
-export function ChatPicker({ contents, onSent, onClose }: ChatPickerProps): ReactNode {
+export function ChatPicker({ contents, note, onSent, onClose }: ChatPickerProps): ReactNode {
   const { t } = useAppTranslation();
   const client = useAccountClient();
   const { showToast } = useOverlays();
@@ -70,6 +75,8 @@ export function ChatPicker({ contents, onSent, onClose }: ChatPickerProps): Reac
   const [chats] = useState(() => listWritableChats(client));
   const [query, setQuery] = useState('');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [isLive, setIsLive] = useState(false);
+  const { runAction, errorText } = useAsyncAction();
   if (chats.length === 0) return <EmptyState icon="chatbubbles-outline" text={t('chats.empty')} />;
 
   const matches = filterByQuery(chats, query, ({ title, peer }) => (peer ? `${title} @${peer.handle}` : title));
@@ -78,8 +85,17 @@ export function ChatPicker({ contents, onSent, onClose }: ChatPickerProps): Reac
     setSelectedIds((ids) => (ids.includes(chatId) ? ids.filter((id) => id !== chatId) : [...ids, chatId]));
   }
 
-  function submitContents(): void {
-    client.messaging.sendToChats(selectedIds, contents);
+  /** After a refusal, only the chats that have no note yet stay selected. */
+  async function shareNote({ title, bodyMarkdown, attachments = [] }: NoteContent): Promise<void> {
+    for (const chatId of selectedIds) {
+      await client.sharedNotes.createNote(chatId, { title, bodyMarkdown, attachments });
+      toggleChat(chatId);
+    }
+  }
+
+  async function submitContents(): Promise<void> {
+    if (note && isLive) await shareNote(note);
+    else client.messaging.sendToChats(selectedIds, contents);
     onClose();
     onSent?.();
     showToast({
@@ -90,8 +106,10 @@ export function ChatPicker({ contents, onSent, onClose }: ChatPickerProps): Reac
   }
 
   return (
-    <View style={styles.picker}>
-      {contents.length > 1 && !contents[0]!.isForwarded && (
+    <View style={[styles.picker, note && styles.pickerWithModes]}>
+      {note && <SendModeChoice isLive={isLive} onChange={setIsLive} />}
+      {errorText !== undefined && <InlineBanner isError icon="alert-circle-outline" text={errorText} />}
+      {!isLive && contents.length > 1 && !contents[0]!.isForwarded && (
         <InlineBanner icon="information-circle-outline" text={t('messages.splitNotice', { count: contents.length })} />
       )}
       <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />
@@ -110,7 +128,7 @@ export function ChatPicker({ contents, onSent, onClose }: ChatPickerProps): Reac
           icon="send"
           label={t('chats.send')}
           disabled={selectedIds.length === 0}
-          onPress={submitContents}
+          onPress={() => runAction(submitContents)}
         />
       </RowFrame>
     </View>
@@ -119,6 +137,7 @@ export function ChatPicker({ contents, onSent, onClose }: ChatPickerProps): Reac
 
 const styles = StyleSheet.create({
   picker: { height: 520, flexShrink: 1, paddingTop: 4 },
+  pickerWithModes: { height: 620 },
   option: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   fill: { flex: 1 },
 });

@@ -10,6 +10,7 @@ import { CallButton } from '../calls/CallButton';
 import { useChatMenuItems } from '../chats/useChatMenuItems';
 import { IconButton } from '../common/IconButton';
 import { useMenuHandler } from '../common/MenuTarget';
+import { ChatNotesButton } from '../sharedNotes/ChatNotesButton';
 
 export function ConversationActions({ chat }: { chat: Chat }): ReactNode {
   const { t } = useAppTranslation();
@@ -23,6 +24,11 @@ export function ConversationActions({ chat }: { chat: Chat }): ReactNode {
       icon: 'information-circle-outline',
       onSelect: () => pushDetail('ChatInfo', { conversationId: chat.id }),
     },
+    {
+      label: t('sharedNotes.listTitle'),
+      icon: 'document-text-outline',
+      onSelect: () => pushDetail('ChatNotes', { conversationId: chat.id }),
+    },
     isSplitView
       ? { label: t('navigation.closeChat'), icon: 'close-outline', onSelect: goBack }
       : { label: t('search.chatLabel'), icon: 'search-outline', onSelect: openSearch },
@@ -32,6 +38,7 @@ export function ConversationActions({ chat }: { chat: Chat }): ReactNode {
 
   return (
     <>
+      <ChatNotesButton conversationId={chat.id} />
       {chat.isMember && !isDeletedProfile(chat.peer) && <CallButton conversationId={chat.id} />}
       {isSplitView && <IconButton icon="search-outline" label={t('search.chatLabel')} onPress={openSearch} />}
       <IconButton icon="ellipsis-vertical" aria-haspopup="menu" label={t('navigation.chatMenu')} onPress={openMenu} />

@@ -20,6 +20,7 @@ import { AttachmentContent } from '../media/AttachmentContent';
 import { FormattedBody } from './FormattedBody';
 
 const MessageQuote = createLazyComponent(async () => (await import('./conversationBars')).MessageQuote);
+const SharedNoteCard = createLazyComponent(async () => (await import('../sharedNotes/SharedNoteCard')).SharedNoteCard);
 
 const MAX_LARGE_EMOJI_COUNT = 3;
 const NO_FILL = ['transparent', 'transparent'] as const;
@@ -44,7 +45,12 @@ export function MessageBubble({ message, deliveryState, onLongPress }: MessageBu
   const isOwn = deliveryState !== undefined;
   const tone = isOwn ? 'primary' : 'inverse';
   const userMessage = hasUserContent(message) ? message : undefined;
-  const isStacked = Boolean(hasAttachment(message) || userMessage?.replyToMessageId || userMessage?.isForwarded);
+  const isStacked = Boolean(
+    hasAttachment(message) ||
+    message.kind === 'sharedNote' ||
+    userMessage?.replyToMessageId ||
+    userMessage?.isForwarded,
+  );
   const content = getFormattedText(message);
   const isLargeEmoji = !isStacked && !content.entities?.length && isEmojiOnly(content.body, MAX_LARGE_EMOJI_COUNT);
   const formattedBody = (
@@ -78,6 +84,11 @@ export function MessageBubble({ message, deliveryState, onLongPress }: MessageBu
       case 'call':
         return <CallRecordContent message={message} tone={tone} onLongPress={onLongPress} />;
       case 'sharedNote':
+        return (
+          <View style={styles.noteFrame}>
+            <SharedNoteCard message={message} tone={tone} onLongPress={onLongPress} />
+          </View>
+        );
       case 'system':
       case 'recalled':
       case 'unsupported':
@@ -150,6 +161,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
     paddingVertical: 4,
   },
+  noteFrame: { width: 264, maxWidth: '100%', minHeight: 64 },
   quoteFrame: { minHeight: 49 },
   stackedText: { paddingHorizontal: 9, paddingTop: 3 },
   stackedFooter: { paddingTop: 2, paddingRight: 8 },

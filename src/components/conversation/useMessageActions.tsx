@@ -4,6 +4,8 @@ import { useAccountClient } from '../../context/AccountContext';
 import { useDateFormat } from '../../context/DateFormatContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { canSaveMessage } from '../../domain/favorite/favoriteRules';
+import type { MessageTodo } from '../../domain/favorite/noteTodos';
+import { hasAttachment } from '../../domain/media/mediaItems';
 import type { Message } from '../../domain/message/message';
 import { getFormattedText } from '../../domain/message/messageEdits';
 import { getMessageTime, toForwardedContent } from '../../domain/message/messageRules';
@@ -25,8 +27,12 @@ export interface MessageAction extends MenuItem {
 export type MessageActions = Record<'forward' | 'copy' | 'save' | 'addToNote' | 'delete', MessageAction>;
 
 const getText = (message: Message): string => getFormattedText(message).body;
-const getTodoText = (message: Message): string =>
-  getText(message) || (message.kind === 'file' ? message.attachment.fileName : '');
+
+function toMessageTodos(message: Message): MessageTodo[] {
+  const attachment = hasAttachment(message) && message.kind !== 'voice' ? message.attachment : undefined;
+  const text = getText(message) || attachment?.fileName;
+  return text ? [{ text, message, attachment }] : [];
+}
 
 /** `messages` belong to one chat, oldest first. `onDone` follows a completed action, and not a cancelled one. */
 export function useMessageActions(): (messages: Message[], onDone?: () => void) => MessageActions {
@@ -42,7 +48,7 @@ export function useMessageActions(): (messages: Message[], onDone?: () => void) 
       const chat = messages[0] && messaging.chatList.getState().chats.get(messages[0].conversationId);
       const savableMessages = messages.filter(canSaveMessage);
       const textMessages = messages.filter(getText);
-      const todos = messages.filter(getTodoText).map((message) => ({ text: getTodoText(message), message }));
+      const todos = messages.flatMap(toMessageTodos);
 
       function formatEntry(message: Message): string {
         const name = getMemberName(chat?.profiles ?? {}, message.senderId, t);

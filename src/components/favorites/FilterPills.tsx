@@ -9,7 +9,7 @@ import { PressableSurface } from '../common/PressableSurface';
 import { ThemedText } from '../common/ThemedText';
 import { getToggleProps } from './toggleProps';
 
-const FAVORITE_FILTERS = ['all', 'note', 'message', 'file'] as const;
+const FAVORITE_FILTERS = ['all', 'note', 'message', 'file', 'shared'] as const;
 export type FavoriteFilter = (typeof FAVORITE_FILTERS)[number];
 
 interface FilterPillsProps {
@@ -37,7 +37,7 @@ export function FilterPills({ selectedFilter, onSelect }: FilterPillsProps): Rea
               <View style={[StyleSheet.absoluteFill, styles.shape, bevel]} />
             )}
             <ThemedText variant="label" tone={isSelected ? 'inverse' : 'primary'}>
-              {t(`favorites.filters.${filter}`)}
+              {t(filter === 'shared' ? 'sharedNotes.filter' : `favorites.filters.${filter}`)}
             </ThemedText>
           </PressableSurface>
         );

@@ -1,15 +1,15 @@
 // A note on its card: title, formatted excerpt, to-do progress and first image.
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { NoteContent } from '../../domain/favorite/favorite';
 import { listReferencedAttachments } from '../../domain/favorite/noteReferences';
-import { summarizeNote, type ExcerptLine, type TodoItem } from '../../domain/favorite/noteSummary';
+import { summarizeNote, type ExcerptLine } from '../../domain/favorite/noteSummary';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
 import { EMPHASIS_STYLES } from '../noteEditor/noteRenderer';
 import { AttachmentThumbnail } from './AttachmentThumbnail';
+import { TodoProgress } from './TodoProgress';
 
 function ExcerptRow({ marker, segments }: ExcerptLine): ReactNode {
   return (
@@ -27,22 +27,6 @@ function ExcerptRow({ marker, segments }: ExcerptLine): ReactNode {
             {text}
           </Text>
         ))}
-      </ThemedText>
-    </View>
-  );
-}
-
-function TodoProgress({ todos }: { todos: TodoItem[] }): ReactNode {
-  const { t } = useAppTranslation();
-  const palette = usePalette();
-  const doneCount = todos.filter(({ isChecked }) => isChecked).length;
-  return (
-    <View style={[styles.row, styles.progress]}>
-      <View style={[styles.track, { backgroundColor: palette.divider }]}>
-        <View style={{ width: `${(100 * doneCount) / todos.length}%`, backgroundColor: palette.text.accent }} />
-      </View>
-      <ThemedText variant="captionStrong" tone="accent">
-        {t('favorites.todoProgress', { doneCount, totalCount: todos.length })}
       </ThemedText>
     </View>
   );
@@ -77,6 +61,4 @@ const styles = StyleSheet.create({
   title: { marginBottom: 2 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flex: 1 },
-  progress: { gap: 10, marginTop: 2 },
-  track: { flex: 1, height: 4, flexDirection: 'row', borderRadius: 2, overflow: 'hidden' },
 });

@@ -1,11 +1,13 @@
-// The content of the Add to note sheet: appends to-dos to a new or an existing note.
+// The content of the Add to note sheet: appends to-dos to a shared note of the chat, or to a private one.
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
 import { useDateFormat } from '../../context/DateFormatContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { Note } from '../../domain/favorite/favorite';
+import { toReadableText } from '../../domain/favorite/noteText';
 import { appendMessageTodo, type MessageTodo } from '../../domain/favorite/noteTodos';
+import type { SharedNoteView } from '../../domain/sharedNote/sharedNote';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -21,6 +23,10 @@ import { ThemedText } from '../common/ThemedText';
 
 /** Captures the first line of a body, after its heading, list or to-do marker. */
 const FIRST_LINE_PATTERN = /^[\s#-]*(?:\[[ xX]\] )?(.*)/;
+
+type TargetNote = Note | SharedNoteView;
+
+const isShared = (note: TargetNote): note is SharedNoteView => 'conversationId' in note;
 
 interface NoteOptionProps {
   icon: IconName;
@@ -52,38 +58,63 @@ function NoteOption({ icon, title, detail, onPress }: NoteOptionProps): ReactNod
 export function NotePicker({ todos, onClose }: { todos: MessageTodo[]; onClose(): void }): ReactNode {
   const { t } = useAppTranslation();
   const { formatDate } = useDateFormat();
-  const { favorites } = useAccountClient();
+  const { favorites, sharedNotes } = useAccountClient();
   const { showToast, runWithErrorToast } = useOverlays();
   const { pushDetail } = useAppNavigation();
   const { runAction, errorText } = useAsyncAction();
   const [query, setQuery] = useState('');
-  const [notes, setNotes] = useState<Note[]>();
+  const [notes, setNotes] = useState<TargetNote[]>();
+  const { conversationId } = todos[0]!.message;
   useEffect(() => {
-    void runWithErrorToast(favorites.loadFavorites).then(() =>
-      setNotes(favorites.listFavorites().filter((favorite) => favorite.kind === 'note')),
+    void runWithErrorToast(() => Promise.all([favorites.loadFavorites(), sharedNotes.loadNotes()])).then(() =>
+      setNotes([
+        ...sharedNotes
+          .listNotes()
+          .filter((note) => note.conversationId === conversationId && note.isDownloaded && !note.isReadOnly),
+        ...favorites.listFavorites().filter((favorite) => favorite.kind === 'note'),
+      ]),
     );
-  }, [favorites, runWithErrorToast]);
+  }, [favorites, sharedNotes, conversationId, runWithErrorToast]);
   if (!notes) return <LoadingState />;
 
-  function getNoteTitle(note: Note): string {
-    const title = note.title.trim() || FIRST_LINE_PATTERN.exec(note.bodyMarkdown)![1] || t('favorites.untitled');
-    return note.isConflictedCopy ? t('favorites.conflictedTitle', { title }) : title;
+  function getNoteTitle(note: TargetNote): string {
+    const title =
+      note.title.trim() || FIRST_LINE_PATTERN.exec(toReadableText(note.bodyMarkdown))![1] || t('favorites.untitled');
+    return !isShared(note) && note.isConflictedCopy ? t('favorites.conflictedTitle', { title }) : title;
   }
 
-  const submitTodo = (noteId?: string): Promise<void> =>
+  const attachments = todos.flatMap(({ attachment }) => attachment ?? []);
+  const appendTodos = (body: string): string => todos.reduce(appendMessageTodo, body);
+
+  /** Resolves to the id of the note. */
+  async function storeTodos(target?: TargetNote): Promise<string> {
+    if (!target) return favorites.createNote({ title: '', bodyMarkdown: appendTodos(''), attachments });
+    if (isShared(target))
+      await sharedNotes.editNote(
+        target.id,
+        (body) => [{ from: body.length, to: body.length, insert: appendTodos(body).slice(body.length) }],
+        { attachments },
+      );
+    else
+      await favorites.updateNote(target.id, (note) => ({
+        ...note,
+        bodyMarkdown: appendTodos(note.bodyMarkdown),
+        attachments: [...(note.attachments ?? []), ...attachments],
+      }));
+    return target.id;
+  }
+
+  const submitTodo = (target?: TargetNote): Promise<void> =>
     runAction(async () => {
-      if (noteId)
-        await favorites.updateNote(noteId, (note) => ({
-          ...note,
-          bodyMarkdown: todos.reduce(appendMessageTodo, note.bodyMarkdown),
-        }));
-      const favoriteId =
-        noteId ?? (await favorites.createNote({ title: '', bodyMarkdown: todos.reduce(appendMessageTodo, '') }));
+      const noteId = await storeTodos(target);
       onClose();
       showToast({
         title: t('messages.addedToNote'),
         icon: 'checkbox',
-        onPress: () => pushDetail('NoteEditor', { favoriteId }),
+        onPress: () =>
+          target && isShared(target)
+            ? pushDetail('SharedNote', { conversationId, noteId })
+            : pushDetail('NoteEditor', { favoriteId: noteId }),
       });
     });
 
@@ -100,10 +131,10 @@ export function NotePicker({ todos, onClose }: { todos: MessageTodo[]; onClose()
           ListEmptyComponent={<EmptyState icon="search-outline" text={t('messages.noNoteMatch', { query })} />}
           renderItem={({ item: note }) => (
             <NoteOption
-              icon="document-text"
+              icon={isShared(note) ? 'people' : 'document-text'}
               title={getNoteTitle(note)}
-              detail={formatDate(note.updatedAt, 'dateTime')}
-              onPress={() => submitTodo(note.id)}
+              detail={isShared(note) ? t('sharedNotes.kind') : formatDate(note.updatedAt, 'dateTime')}
+              onPress={() => submitTodo(note)}
             />
           )}
         />

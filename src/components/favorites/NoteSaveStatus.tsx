@@ -3,18 +3,22 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import { useFavorites } from '../../hooks/useFavorites';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import type { FavoriteService } from '../../services/favorites/favoriteService';
 import { ThemedText } from '../common/ThemedText';
 
 /** After this long without the server's answer, the status says where the note is. */
 const SAVING_TIMEOUT_MS = 3_000;
 
-export function NoteSaveStatus({ noteId, isOverLimit }: { noteId: string; isOverLimit: boolean }): ReactNode {
+interface NoteSaveStatusProps {
+  syncState: ReturnType<FavoriteService['getSyncState']>;
+  isOverLimit?: boolean;
+}
+
+export function NoteSaveStatus({ syncState, isOverLimit }: NoteSaveStatusProps): ReactNode {
   const { t } = useAppTranslation();
   const isOnline = useIsOnline();
   const { isWriteFailing } = useStore(useAccountClient().storage.status);
-  const syncState = useFavorites(({ getSyncState }) => getSyncState(noteId));
   const [hasTimedOut, setHasTimedOut] = useState(false);
   useEffect(() => {
     if (syncState !== 'queued') return;

@@ -14,7 +14,7 @@ import { RestorableItemSheet } from './RestorableItemSheet';
 
 interface VersionHistoryProps {
   /** Newest first. */
-  versions: NoteVersion[];
+  versions: (NoteVersion & { caption?: string })[];
   /** Without it, versions can only be read. An error is shown in the sheet. */
   onRestore?(version: NoteVersion): unknown;
 }
@@ -42,6 +42,7 @@ export function VersionHistory({ versions, onRestore }: VersionHistoryProps): Re
           <PressableCard testID="version-row" onPress={() => openVersion(version)} style={styles.card}>
             <ThemedText variant="label" tone="accent">
               {formatDate(version.savedAt, 'dateTime')}
+              {version.caption && ` · ${version.caption}`}
             </ThemedText>
             <NoteCardContent note={version} />
           </PressableCard>

@@ -10,7 +10,8 @@ export function useSendToChat(): (favorite: SendableFavorite) => void {
   const openChatPicker = useChatPicker();
   return (favorite) => {
     const contents = toMessageContents(favorite);
-    if (contents.length > 0) openChatPicker(t('messages.sendToChat'), contents);
+    if (contents.length > 0)
+      openChatPicker(t('messages.sendToChat'), contents, { note: favorite.kind === 'note' ? favorite : undefined });
     else showToast({ title: t('favorites.errors.blankNote'), isError: true });
   };
 }

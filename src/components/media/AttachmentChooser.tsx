@@ -1,4 +1,4 @@
-// The attachment sheet: the Image and File pickers, or the preview of pasted and dropped files.
+// The attachment sheet: Image, File and Shared note, or the preview of pasted and dropped files.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
@@ -9,21 +9,18 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFileSender } from '../../hooks/useFileSender';
 import { useMediaLibrary } from '../../hooks/useMediaLibrary';
 import { useOverlays } from '../../hooks/useOverlays';
+import { useSharedNoteCreator } from '../../hooks/useSharedNotes';
 import { getErrorText } from '../../i18n/translator';
 import type { OutgoingFile } from '../../services/media/attachmentSender';
 import { getVisibleConversationId } from '../../stores/navigationStore';
 import type { NamedFile } from '../../types/media';
+import type { MenuItem } from '../../types/overlays';
 import { LoadingState } from '../common/EmptyState';
 import { PressableCard } from '../common/PressableCard';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
 import { DroppedFileList } from './DroppedFileList';
 import { RefusedFileList } from './RefusedFileList';
-
-const SOURCES = [
-  { kind: 'image', icon: 'image-outline' },
-  { kind: 'file', icon: 'document-outline' },
-] as const;
 
 interface AttachmentChooserProps {
   conversationId: string;
@@ -38,6 +35,7 @@ export function AttachmentChooser({ conversationId, droppedFiles, onClose }: Att
   const { selectedFill } = usePalette();
   const { openSheet, showToast, runWithErrorToast } = useOverlays();
   const { runAction, isPending } = useAsyncAction();
+  const createSharedNote = useSharedNoteCreator(conversationId);
   const library = useMediaLibrary();
   if (!library || isPending) return <LoadingState />;
 
@@ -68,19 +66,21 @@ export function AttachmentChooser({ conversationId, droppedFiles, onClose }: Att
   };
 
   if (droppedFiles) return <DroppedFileList droppedFiles={droppedFiles} onSend={submitFiles} onEmpty={onClose} />;
+  const sources: MenuItem[] = [
+    { label: t('chats.kinds.image'), icon: 'image-outline', onSelect: () => pickAndSend('image') },
+    { label: t('chats.kinds.file'), icon: 'document-outline', onSelect: () => pickAndSend('file') },
+    { label: t('sharedNotes.kind'), icon: 'checkbox-outline', onSelect: () => createSharedNote().then(onClose) },
+  ];
   return (
     <View style={styles.grid}>
-      {SOURCES.map(({ kind, icon }) => (
-        <PressableCard
-          key={kind}
-          aria-label={t(`chats.kinds.${kind}`)}
-          onPress={() => runWithErrorToast(() => pickAndSend(kind))}
-          style={styles.source}
-        >
+      {sources.map(({ label, icon, onSelect }) => (
+        <PressableCard key={icon} aria-label={label} onPress={() => runWithErrorToast(onSelect)} style={styles.source}>
           <View style={[styles.tile, { backgroundColor: selectedFill }]}>
             <ThemedIcon name={icon} size={24} tone="accent" />
           </View>
-          <ThemedText variant="label">{t(`chats.kinds.${kind}`)}</ThemedText>
+          <ThemedText variant="label" style={styles.label}>
+            {label}
+          </ThemedText>
         </PressableCard>
       ))}
     </View>
@@ -89,6 +89,7 @@ export function AttachmentChooser({ conversationId, droppedFiles, onClose }: Att
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', gap: 12, padding: LAYOUT.formGutter, paddingTop: 8 },
-  source: { flex: 1, alignItems: 'center', gap: 8, paddingVertical: 14 },
+  source: { flex: 1, alignItems: 'center', gap: 8, paddingHorizontal: 4, paddingVertical: 14 },
+  label: { textAlign: 'center' },
   tile: { width: 48, height: 48, borderRadius: CORNER_RADIUS.control, alignItems: 'center', justifyContent: 'center' },
 });

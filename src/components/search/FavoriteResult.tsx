@@ -1,10 +1,9 @@
 // A matching note or saved item.
 import type { ReactNode } from 'react';
 import { useAppTranslation } from '../../context/TranslationContext';
-import type { Favorite } from '../../domain/favorite/favorite';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { translateSourceNames } from '../../i18n/savedItemText';
-import { getFavoriteSearchText } from '../../services/search/searchEntries';
+import { getFavoriteSearchText, type SearchableFavorite } from '../../services/search/searchEntries';
 import { formatFileName } from '../../utils/fileNames';
 import { IconCircle } from '../common/IconCircle';
 import { HighlightedText } from './HighlightedText';
@@ -13,7 +12,7 @@ import { ResultCard } from './ResultCard';
 const KIND_ICONS = { note: 'document-text', message: 'bookmark', file: 'attach' } as const;
 
 interface FavoriteResultProps {
-  favorite: Favorite;
+  favorite: SearchableFavorite;
   terms: string[];
   isSelected: boolean;
 }
@@ -21,6 +20,7 @@ interface FavoriteResultProps {
 export function FavoriteResult({ favorite, terms, isSelected }: FavoriteResultProps): ReactNode {
   const { t } = useAppTranslation();
   const { openDetail } = useAppNavigation();
+  const isShared = 'conversationId' in favorite;
   const searchText = getFavoriteSearchText(favorite);
 
   function renderTitle(): ReactNode {
@@ -28,13 +28,18 @@ export function FavoriteResult({ favorite, terms, isSelected }: FavoriteResultPr
     return favorite.title.trim() ? <HighlightedText text={favorite.title} terms={terms} /> : t('favorites.untitled');
   }
 
+  function openFavorite(): void {
+    if (isShared) openDetail('SharedNote', { conversationId: favorite.conversationId, noteId: favorite.id });
+    else openDetail(favorite.kind === 'note' ? 'NoteEditor' : 'SavedItem', { favoriteId: favorite.id });
+  }
+
   return (
     <ResultCard
-      leading={<IconCircle icon={KIND_ICONS[favorite.kind]} size={40} />}
+      leading={<IconCircle icon={isShared ? 'people' : KIND_ICONS[favorite.kind]} size={40} />}
       title={renderTitle()}
       timeMs={favorite.updatedAt}
       isSelected={isSelected}
-      onPress={() => openDetail(favorite.kind === 'note' ? 'NoteEditor' : 'SavedItem', { favoriteId: favorite.id })}
+      onPress={openFavorite}
     >
       <HighlightedText text={favorite.kind === 'file' ? formatFileName(searchText) : searchText} terms={terms} />
     </ResultCard>

@@ -84,7 +84,13 @@ export function ResultList({ matches, terms, filters, isChatScoped }: ResultList
           </View>
         );
       case 'favorite':
-        return <FavoriteResult favorite={row.item} terms={terms} isSelected={row.item.id === openParams?.favoriteId} />;
+        return (
+          <FavoriteResult
+            favorite={row.item}
+            terms={terms}
+            isSelected={row.item.id === (openParams?.favoriteId ?? openParams?.noteId)}
+          />
+        );
       case 'message':
         return (
           <MessageResult

@@ -1,8 +1,8 @@
 // Arranges matches as the rows of one list: chats, contacts, favorites, then messages.
 import type { PublicProfile } from '../../domain/account/user';
 import type { Chat } from '../../domain/conversation/conversation';
-import type { Favorite } from '../../domain/favorite/favorite';
 import type { Message } from '../../domain/message/message';
+import type { SearchableFavorite } from '../../services/search/searchEntries';
 
 /** Short first sections keep the messages within reach. */
 const COLLAPSED_ROW_COUNTS = { chats: 5, contacts: 3, favorites: 3, messages: Infinity };
@@ -12,7 +12,7 @@ export type SectionName = keyof typeof COLLAPSED_ROW_COUNTS;
 export interface SearchMatches {
   chats: Chat[];
   contacts: PublicProfile[];
-  favorites: Favorite[];
+  favorites: SearchableFavorite[];
   messages: Message[];
 }
 
@@ -20,7 +20,7 @@ export type ResultRow =
   | { type: 'heading' | 'showAll'; section: SectionName; total: number }
   | { type: 'chat'; item: Chat }
   | { type: 'contact'; item: PublicProfile }
-  | { type: 'favorite'; item: Favorite }
+  | { type: 'favorite'; item: SearchableFavorite }
   | { type: 'message'; item: Message };
 
 export function getRowKey(row: ResultRow): string {

@@ -1,8 +1,8 @@
 // Turns a message's text into a to-do line of a note.
 import { limitClusters } from '../../utils/text';
-import type { MessageReference } from '../message/message';
+import type { Attachment, MessageReference } from '../message/message';
 import { parseLines } from './noteLines';
-import { formatMessageLink } from './noteReferences';
+import { formatAttachmentLink, formatMessageLink } from './noteReferences';
 import { escapeInlineSyntax } from './noteText';
 
 /** The result starts with `markdown`. A code block that is still open is closed first. */
@@ -25,9 +25,11 @@ export function appendTodo(markdown: string, text: string): string {
 export interface MessageTodo {
   text: string;
   message: MessageReference;
+  attachment?: Attachment;
 }
 
-/** The to-do ends with a link to its message. */
-export function appendMessageTodo(markdown: string, { text, message }: MessageTodo): string {
-  return `${appendTodo(markdown, text)} ${formatMessageLink(message)}`;
+/** The to-do ends with a link to its message, and its attachment is on the next line. */
+export function appendMessageTodo(markdown: string, { text, message, attachment }: MessageTodo): string {
+  const body = `${appendTodo(markdown, text)} ${formatMessageLink(message)}`;
+  return attachment ? appendLine(body, formatAttachmentLink(attachment)) : body;
 }

@@ -12,12 +12,15 @@ export const PREFERRED_PLACEMENTS: Partial<Record<DetailRoute['name'], Placement
   ChatInfo: 'panel',
   ChatSearch: 'panel',
   AddMembers: 'panel',
+  ChatNotes: 'panel',
+  SharedNote: 'panel',
+  SharedNoteHistory: 'panel',
   ImageViewer: 'window',
 };
 
 /** Routes with one id are one screen, which is mounted once and keeps its state when its other params change. */
 export function getScreenId({ name, params }: DetailRoute): string {
-  return `${name}/${params?.favoriteId ?? params?.conversationId ?? ''}`;
+  return `${name}/${params?.favoriteId ?? params?.noteId ?? params?.conversationId ?? ''}`;
 }
 
 export function listScreenIds({ stacks }: AppLocation): string[] {

@@ -61,7 +61,10 @@ export interface SharedNoteCopy
   hasUnseenChanges: boolean;
 }
 
-export interface SharedNoteView extends SharedNoteCopy, Pick<SharedNote, 'deletedAt'> {
+/** It has the fields by which lists, search and the export read a private note. */
+export interface SharedNoteView extends Omit<SharedNoteCopy, 'editedAt'>, Pick<SharedNote, 'deletedAt'> {
+  kind: 'note';
+  updatedAt: number;
   isDownloaded: boolean;
   isReadOnly: boolean;
   canDelete: boolean;

@@ -25,6 +25,21 @@ export const FAVORITE_ROUTES: DetailRoutes<keyof FavoriteRouteParams> = {
     tab: 'Favorites',
     component: createLazyComponent(async () => (await loadScreens()).ImportNotesScreen),
   },
+  ChatNotes: {
+    path: 'chats/:conversationId/notes',
+    tab: 'Chats',
+    component: createLazyComponent(async () => (await loadScreens()).ChatNotesScreen),
+  },
+  SharedNote: {
+    path: 'chats/:conversationId/notes/:noteId',
+    tab: 'Chats',
+    component: createLazyComponent(async () => (await loadScreens()).SharedNoteScreen),
+  },
+  SharedNoteHistory: {
+    path: 'chats/:conversationId/notes/:noteId/history',
+    tab: 'Chats',
+    component: createLazyComponent(async () => (await loadScreens()).SharedNoteHistoryScreen),
+  },
   SavedItem: {
     path: 'favorites/saved/:favoriteId',
     tab: 'Favorites',

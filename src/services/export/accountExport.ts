@@ -90,6 +90,20 @@ async function writeFavorites(zip: ZipWriter, favorites: Favorite[], t: TFunctio
   await zip.addFile(`${directory}saved-messages.json`, formatJson({ formatVersion: FORMAT_VERSION, messages }));
 }
 
+async function writeSharedNotes(
+  { sharedNotes, messaging }: AccountClient,
+  zip: ZipWriter,
+  t: TFunction,
+): Promise<void> {
+  const allocateName = createNameAllocator();
+  await sharedNotes.loadNotes();
+  for (const note of sharedNotes.listNotes().filter(({ deletedAt, canDelete }) => deletedAt === null || canDelete)) {
+    const chat = messaging.chatList.getState().chats.get(note.conversationId);
+    const name = `${note.title.trim() || t('favorites.untitled')}${chat ? ` (${getChatTitle(chat, t)})` : ''}`;
+    await zip.addFile(`shared-notes/${allocateName(name)}.md`, formatNote(note));
+  }
+}
+
 /** What remains of local rows that could not be read, so that their text can be recovered by hand. */
 async function writeUnreadableRows({ storage }: AccountClient, zip: ZipWriter): Promise<void> {
   const allocateName = createNameAllocator();
@@ -103,7 +117,8 @@ export async function buildExportArchive(client: AccountClient, options: ExportO
   const zip = (await import('./zipArchive')).createZipWriter();
   await client.favorites.loadFavorites();
   client.messaging.chatList.rebuildList();
-  const syncGaps: ExportGap[] = client.isCurrent() ? [] : [{ reason: 'notSynced', chatTitles: [] }];
+  const syncGaps: ExportGap[] =
+    client.isCurrent() && client.sharedNotes.isCurrent() ? [] : [{ reason: 'notSynced', chatTitles: [] }];
   const favorites = client.favorites.listFavorites();
   const chatResult = await writeChats(client, zip, [...client.messaging.chatList.getState().chats.values()], options);
   if (!signal.aborted) await writeFavorites(zip, favorites, t);
@@ -111,6 +126,7 @@ export async function buildExportArchive(client: AccountClient, options: ExportO
     .listDeletedFavorites()
     .map((item): Favorite => ({ ...item, deleted: false }));
   if (!signal.aborted) await writeFavorites(zip, deletedFavorites, t, 'recently-deleted/');
+  if (!signal.aborted) await writeSharedNotes(client, zip, t);
   await writeUnreadableRows(client, zip);
   if (signal.aborted) return null;
 

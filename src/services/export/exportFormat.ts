@@ -1,7 +1,7 @@
 // The text, JSON and Markdown forms of exported data. docs/account.md describes them.
 import type { TFunction } from 'i18next';
 import type { PublicProfile } from '../../domain/account/user';
-import type { Note, SavedItem } from '../../domain/favorite/favorite';
+import type { NoteText, SavedItem } from '../../domain/favorite/favorite';
 import { hasAttachment } from '../../domain/media/mediaItems';
 import type {
   Attachment,
@@ -87,7 +87,7 @@ export function formatTranscript(messages: ExportedMessage[], t: TFunction): str
   return lines.join('');
 }
 
-export function formatNote({ title, bodyMarkdown }: Note): string {
+export function formatNote({ title, bodyMarkdown }: NoteText): string {
   if (title.trim() === '') return bodyMarkdown;
   // A title is plain text.
   return `# ${title.replace(/[\\`*_[\]<>#&~]/g, '\\$&').replace(/\s+/g, ' ')}\n\n${bodyMarkdown}`;

@@ -35,7 +35,7 @@ export interface MessagingService
     AlertState,
     Pick<ReadMarkers, 'markMessageRead' | 'markChatRead' | 'fetchReaderIds'>,
     Pick<PendingReactions, 'setReaction'>,
-    Pick<Outbox, 'enqueueMessage' | 'retryMessage' | 'setAttachmentUploader'> {
+    Pick<Outbox, 'enqueueMessage' | 'retryMessage' | 'waitUntilSettled' | 'setAttachmentUploader'> {
   repository: MessageRepository;
   chatList: Omit<ChatList, 'observeTables' | 'showPartialList' | 'getProfiles'>;
   drafts: RecordView<Draft>;
@@ -80,6 +80,7 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
     setReaction: reactions.setReaction,
     enqueueMessage: outbox.enqueueMessage,
     retryMessage: outbox.retryMessage,
+    waitUntilSettled: outbox.waitUntilSettled,
     setAttachmentUploader: outbox.setAttachmentUploader,
     observeTables() {
       trackFormerGroups();

@@ -29,6 +29,8 @@ export interface Outbox {
   /** Shows the message at once, persists it, then sends it. */
   enqueueMessage(conversationId: string, content: MessageContent): UnsentMessage;
   retryMessage(messageId: string): void;
+  /** Resolves once the message is acknowledged, rejected or removed, or `signal` aborts. */
+  waitUntilSettled(messageId: string, signal: AbortSignal): Promise<void>;
   setAttachmentUploader(uploader: AttachmentUploader): void;
 }
 
@@ -108,6 +110,18 @@ export function createOutbox(core: AccountCore): Outbox {
 
   return {
     jobs,
+    waitUntilSettled: (messageId, signal) =>
+      new Promise((resolve) => {
+        function checkJob(): void {
+          const job = jobs.getRecord(messageId);
+          if (job && isQueued(job) && !signal.aborted) return;
+          unsubscribe();
+          resolve();
+        }
+        const unsubscribe = jobs.subscribe(checkJob);
+        signal.addEventListener('abort', checkJob);
+        checkJob();
+      }),
     lastQueuedIds,
     listMessages: (conversationId) => listJobs(conversationId).map(getUnsentMessage),
     enqueueMessage: (conversationId, content) =>

@@ -1,13 +1,17 @@
 // The searchable text of messages and favorites.
 import type { Favorite } from '../../domain/favorite/favorite';
+import { toReadableText } from '../../domain/favorite/noteText';
 import { hasAttachment } from '../../domain/media/mediaItems';
 import type { Message } from '../../domain/message/message';
 import { getMessageBody } from '../../domain/message/messageRules';
+import type { SharedNoteView } from '../../domain/sharedNote/sharedNote';
 import { hasAllTerms } from '../../utils/searchTerms';
 import { foldSearchText } from '../../utils/text';
 
 /** What the note toolbar writes: rules, heading, list and to-do markers, and bold. */
 const NOTE_MARKUP_PATTERN = /^[ \t]*(?:-{3,}$|#{1,6} |[-*+] (?:\[[ xX]\] )?)|\*\*/gm;
+
+export type SearchableFavorite = Favorite | SharedNoteView;
 
 export interface SearchEntry<Item> {
   item: Item;
@@ -22,10 +26,10 @@ export function getMessageSearchText(message: Message, formatName: (fileName: st
 }
 
 /** Excludes a note's title. */
-export function getFavoriteSearchText(favorite: Favorite): string {
+export function getFavoriteSearchText(favorite: SearchableFavorite): string {
   if (favorite.kind === 'file') return favorite.attachment.fileName;
   return favorite.kind === 'note'
-    ? favorite.bodyMarkdown.replace(NOTE_MARKUP_PATTERN, '').trim()
+    ? toReadableText(favorite.bodyMarkdown).replace(NOTE_MARKUP_PATTERN, '').trim()
     : favorite.bodyMarkdown;
 }
 
@@ -33,7 +37,7 @@ export function createMessageEntry(item: Message): SearchEntry<Message> {
   return { item, foldedText: foldSearchText(getMessageSearchText(item)) };
 }
 
-export function createFavoriteEntry(item: Favorite): SearchEntry<Favorite> {
+export function createFavoriteEntry<Item extends SearchableFavorite>(item: Item): SearchEntry<Item> {
   const title = item.kind === 'note' ? item.title : '';
   return { item, foldedText: foldSearchText(`${title}\n${getFavoriteSearchText(item)}`) };
 }

@@ -1,14 +1,19 @@
 // The folded text of this device's messages and favorites. It exists only in memory, while a search is open.
 import { memoize } from 'es-toolkit/function';
 import { createStore } from 'zustand/vanilla';
-import type { Favorite } from '../../domain/favorite/favorite';
 import type { Message } from '../../domain/message/message';
 import { getMessageTime } from '../../domain/message/messageRules';
 import type { ReadonlyStore } from '../../types/adapters';
 import type { Unsubscribe } from '../../types/backend';
 import { createBatchedTask, createSerialQueue } from '../../utils/scheduling';
 import type { AccountClient } from '../account/accountClient';
-import { createFavoriteEntry, createMessageEntry, getMessageSearchText, type SearchEntry } from './searchEntries';
+import {
+  createFavoriteEntry,
+  createMessageEntry,
+  getMessageSearchText,
+  type SearchableFavorite,
+  type SearchEntry,
+} from './searchEntries';
 
 const REFRESH_DELAY_MS = 200;
 
@@ -16,7 +21,7 @@ export interface SearchIndexState {
   status: 'loading' | 'ready' | 'failed';
   /** Newest first, without hidden and cleared messages. */
   messages: SearchEntry<Message>[];
-  favorites: SearchEntry<Favorite>[];
+  favorites: SearchEntry<SearchableFavorite>[];
   /** The conversations with messages that only the server has. */
   incompleteIds: string[];
 }
@@ -28,7 +33,7 @@ export interface SearchIndex extends ReadonlyStore<SearchIndexState> {
 
 /** With `scopeId`, the index has only that conversation's messages. */
 export function createSearchIndex(client: AccountClient, scopeId?: string): SearchIndex {
-  const { messaging, favorites } = client;
+  const { messaging, favorites, sharedNotes } = client;
   const { repository, chatList } = messaging;
   const store = createStore<SearchIndexState>(() => ({
     status: 'loading',
@@ -37,6 +42,10 @@ export function createSearchIndex(client: AccountClient, scopeId?: string): Sear
     incompleteIds: [],
   }));
   const isInScope = (conversationId: string): boolean => !scopeId || conversationId === scopeId;
+  const listFavorites = (): SearchableFavorite[] =>
+    [...favorites.listFavorites(), ...sharedNotes.listNotes().filter(({ deletedAt }) => deletedAt === null)].sort(
+      (left, right) => right.updatedAt - left.updatedAt,
+    );
 
   function startIndexing(): Unsubscribe {
     const abortController = new AbortController();
@@ -68,7 +77,7 @@ export function createSearchIndex(client: AccountClient, scopeId?: string): Sear
       const conversationIds = [...chatList.getState().chats.keys()].filter(isInScope);
       const [missingFlags] = await Promise.all([
         Promise.all(conversationIds.map((id) => indexConversation(id).then(() => repository.hasMissingHistory(id)))),
-        scopeId ? undefined : favorites.loadFavorites(),
+        scopeId ? undefined : Promise.all([favorites.loadFavorites(), sharedNotes.loadNotes()]),
       ]);
       return {
         status: 'ready',
@@ -76,7 +85,7 @@ export function createSearchIndex(client: AccountClient, scopeId?: string): Sear
           .flat()
           .sort((left, right) => getMessageTime(left.item) - getMessageTime(right.item))
           .reverse(),
-        favorites: scopeId ? [] : favorites.listFavorites().map((favorite) => getFavoriteEntry(favorite)),
+        favorites: scopeId ? [] : listFavorites().map((favorite) => getFavoriteEntry(favorite)),
         incompleteIds: conversationIds.filter((_, index) => missingFlags[index]),
       };
     }
@@ -96,7 +105,11 @@ export function createSearchIndex(client: AccountClient, scopeId?: string): Sear
       );
     }
 
-    if (!scopeId) subscriptions.push(favorites.subscribeToChanges(scheduleRefresh));
+    if (!scopeId)
+      subscriptions.push(
+        favorites.subscribeToChanges(scheduleRefresh),
+        sharedNotes.subscribeToChanges(scheduleRefresh),
+      );
     refreshIndex();
     return stopIndexing;
   }

@@ -23,9 +23,14 @@ export interface NoteCatalog extends Omit<SharedNoteContext, 'core' | 'jobs'> {
   /** Most recently edited first, with the deleted ones. The array keeps its identity until a note changes. */
   listNotes(): SharedNoteView[];
   listStaleIds(): string[];
+  /** Whether the list and every copy have caught up with the server. */
+  isCurrent(): boolean;
+  canWriteInChat(conversationId: string): boolean;
   getCopy(noteId: string): SharedNoteCopy | undefined;
   /** For a note that this device creates. */
   addCopy(noteId: string, conversationId: string): void;
+  /** Removes the copy of a note that the server has refused to create. */
+  removeOrphanedCopy(noteId: string): void;
 }
 
 export function createNoteCatalog(
@@ -36,6 +41,7 @@ export function createNoteCatalog(
   const notes = createSyncedTable(core, SYNCED_COLLECTIONS.sharedNotes);
   const copies = createRecordTable<SharedNoteCopy>(core.storage, { name: 'sharedNoteCopies', getKey: getRecordId });
   const listeners = new Set<() => void>();
+  const notifyListeners = (): void => listeners.forEach((listener) => listener());
   let views = new Map<string, SharedNoteView>();
   let sortedViews: SharedNoteView[] = [];
   let loadResult: Promise<void> | undefined;
@@ -48,19 +54,24 @@ export function createNoteCatalog(
     return copies.getRecord(id) ?? { ...EMPTY_COPY, id, conversationId, creatorId, editedAt, title };
   }
 
+  function canWriteInChat(conversationId: string): boolean {
+    const chat = messaging.chatList.getState().chats.get(conversationId);
+    return chat?.kind === 'group' ? chat.isMember : contacts.links.getRecord(conversationId)?.state === 'accepted';
+  }
+
   function buildView(id: string): SharedNoteView[] {
     const [note, copy] = [notes.getRecord(id), getBaseCopy(id)];
     if (!copy || note?.isPurged) return [];
     const chat = messaging.chatList.getState().chats.get(copy.conversationId);
-    const canWrite =
-      chat?.kind === 'group' ? chat.isMember : contacts.links.getRecord(copy.conversationId)?.state === 'accepted';
+    const canWrite = canWriteInChat(copy.conversationId);
     const pendingAction = jobs.requests.getRecord(getRequestId({ noteId: id, action: 'delete' }))?.payload.action;
     const pendingDeletedAt =
       pendingAction === 'delete' ? (views.get(id)?.deletedAt ?? core.clock.getServerTime()) : null;
     const deletedAt = pendingAction ? pendingDeletedAt : (note?.deletedAt ?? null);
-    const view = {
+    const view: SharedNoteView = {
       ...copy,
-      editedAt: Math.max(copy.editedAt, note?.editedAt ?? 0),
+      kind: 'note',
+      updatedAt: Math.max(copy.editedAt, note?.editedAt ?? 0),
       deletedAt,
       isDownloaded: copies.getRecord(id) !== undefined,
       isReadOnly: !canWrite || deletedAt !== null,
@@ -79,10 +90,10 @@ export function createNoteCatalog(
   function rebuildViews(): void {
     for (const { id, isPurged } of notes.listRecords()) if (isPurged) removeCopy(id);
     const noteIds = new Set([...notes.listRecords(), ...copies.listRecords()].map(getRecordId));
-    const nextViews = [...noteIds].flatMap(buildView).sort((left, right) => right.editedAt - left.editedAt);
+    const nextViews = [...noteIds].flatMap(buildView).sort((left, right) => right.updatedAt - left.updatedAt);
     if (!shallow(nextViews, sortedViews)) sortedViews = nextViews;
     views = new Map(sortedViews.map((view) => [view.id, view]));
-    listeners.forEach((listener) => listener());
+    notifyListeners();
   }
 
   /** A former member does not see the note's tombstone, but does see the recall of its card. */
@@ -95,6 +106,7 @@ export function createNoteCatalog(
     await Promise.all([notes.loadRecords(), copies.loadRecords()]);
     for (const source of [notes, copies, jobs.requests, messaging.chatList, contacts.links])
       source.subscribe(rebuildViews);
+    for (const source of [notes.syncStatus, jobs.updates]) source.subscribe(notifyListeners);
     isLoaded = true;
     rebuildViews();
   }
@@ -111,19 +123,24 @@ export function createNoteCatalog(
     return note?.isPurged === false && messaging.chatList.getState().chats.get(note.conversationId)?.isMember === true;
   }
 
+  const listStaleIds = (): string[] =>
+    notes
+      .listRecords()
+      .flatMap(({ id, revision }) =>
+        isLoaded && canDownload(id) && copies.getRecord(id)?.revision !== revision ? id : [],
+      );
+
   return {
     notes,
     loadNotes,
     canDownload,
+    canWriteInChat,
+    isCurrent: () => notes.syncStatus.getState().isCurrent && listStaleIds().length === 0,
+    removeOrphanedCopy: (noteId) => void (notes.getRecord(noteId) ?? removeCopy(noteId)),
     getCopy: copies.getRecord,
     getNote: (noteId) => views.get(noteId),
     listNotes: () => sortedViews,
-    listStaleIds: () =>
-      notes
-        .listRecords()
-        .flatMap(({ id, revision }) =>
-          isLoaded && canDownload(id) && copies.getRecord(id)?.revision !== revision ? id : [],
-        ),
+    listStaleIds,
     addCopy: (id, conversationId) =>
       void copies.putRecords([
         { ...EMPTY_COPY, id, conversationId, creatorId: core.userId, editedAt: core.clock.getServerTime() },

@@ -33,6 +33,9 @@ export interface NoteJobs {
 
 interface NoteJobOptions {
   uploadAttachments(attachments: Attachment[], signal: AbortSignal): Promise<void>;
+  /** Resolves once the note's card has been delivered or withdrawn. */
+  waitForCard(request: NoteRequest, signal: AbortSignal): Promise<void>;
+  onCreationRefused(noteId: string): void;
   /** Runs before the job is removed. */
   onUpdateSent(noteId: string): void;
   /** Must save the device's text elsewhere before it resolves. */
@@ -48,9 +51,13 @@ export function createNoteJobs(core: AccountCore, options: NoteJobOptions): Note
   const requests = core.jobs.registerHandler<NoteRequest>({
     kind: 'updateSharedNote',
     getCategory: ({ action }) => (action === 'delete' || action === 'restore' ? 'change' : undefined),
+    async prepareJob(request, signal) {
+      if (request.action === 'create') await options.waitForCard(request, signal);
+    },
     runJobs: ([request]) =>
       core.callFunction(updateSharedNoteContract, request).catch((cause: unknown) => {
         if (!(cause instanceof AppError) || isTransientFailure(cause) || !core.connection.isOnline()) throw cause;
+        if (request.action === 'create') options.onCreationRefused(request.noteId);
         throw new JobRejection(`${request.action} of noteId ${request.noteId} was refused`, { cause });
       }),
   });
@@ -63,9 +70,7 @@ export function createNoteJobs(core: AccountCore, options: NoteJobOptions): Note
   const updates = core.jobs.registerHandler<UnsentUpdate>({
     kind: 'sendNoteUpdate',
     getCategory: () => 'change',
-    async prepareJob({ attachments }, signal) {
-      if (attachments.length > 0) await options.uploadAttachments(attachments, signal);
-    },
+    prepareJob: ({ attachments }, signal) => options.uploadAttachments(attachments, signal),
     async runJobs([update]) {
       try {
         // Applying an update twice changes nothing, so a resend takes a new id and a denial is always a refusal.

@@ -34,7 +34,7 @@ function buildUpdateQuery(noteId: string, checkpoint: number): QuerySpec {
 
 export function createNoteSync(
   context: SharedNoteContext,
-  saveAsPrivateNote: (noteId: string) => Promise<void>,
+  keepRefusedEdits: (noteId: string) => Promise<void>,
 ): NoteSync {
   const { core, notes, jobs } = context;
   const sessions = new Map<string, { session: Promise<NoteSession>; userCount: number }>();
@@ -73,7 +73,7 @@ export function createNoteSync(
     const isOwnDrop = (clientId: number): boolean =>
       store.progress.ownClientIds.includes(clientId) && !store.progress.droppedClientIds.includes(clientId);
     if (droppedClientIds.some(isOwnDrop)) {
-      await saveAsPrivateNote(noteId);
+      await keepRefusedEdits(noteId);
       sentUpdates.clear();
     }
     if (!context.getNote(noteId)) return;

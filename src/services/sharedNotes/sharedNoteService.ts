@@ -28,7 +28,9 @@ const MAX_DOWNLOAD_RETRY_DELAY_MS = 60_000;
 
 /** The synchronous methods know no content until `loadNotes` has resolved; the asynchronous ones call it. */
 export interface SharedNoteService
-  extends AccountService, Pick<NoteCatalog, 'loadNotes' | 'getNote' | 'listNotes' | 'subscribeToChanges'> {
+  extends
+    AccountService,
+    Pick<NoteCatalog, 'loadNotes' | 'getNote' | 'listNotes' | 'subscribeToChanges' | 'isCurrent' | 'canWriteInChat'> {
   /** Sends the note's card, and resolves to the note's id. */
   createNote(conversationId: string, content?: SharedNoteContent): Promise<string>;
   /** Keeps the note live until the returned function is called. */
@@ -39,6 +41,9 @@ export interface SharedNoteService
     getEdits: (bodyMarkdown: string) => BodyEdit[],
     content?: Partial<Omit<SharedNoteContent, 'bodyMarkdown'>>,
   ): Promise<void>;
+  hasUnsentEdits(noteId: string): boolean;
+  /** Resolves to the id of the new private note. */
+  savePrivateCopy(noteId: string): Promise<string>;
   setDeleted(noteId: string, isDeleted: boolean): void;
   /** Newest first. Needs a connection. */
   fetchVersions(noteId: string): Promise<SharedNoteVersion[]>;
@@ -64,12 +69,10 @@ export function createSharedNoteService(core: AccountCore, dependencies: SharedN
     core,
   );
   const jobs = createNoteJobs(core, {
-    uploadAttachments: async (attachments, signal) => {
-      const { uploadAttachment } = await media.loadLibrary();
-      for (const attachment of attachments)
-        await uploadAttachment({ id: attachment.id, kind: attachment.width ? 'image' : 'file', attachment }, signal);
-    },
-    onRefusal: saveAsPrivateNote,
+    uploadAttachments: media.uploadAttachments,
+    waitForCard: ({ noteId }, signal) => messaging.waitUntilSettled(noteId, signal),
+    onCreationRefused: (noteId) => catalog.removeOrphanedCopy(noteId),
+    onRefusal: keepRefusedEdits,
     onUpdateSent(noteId) {
       // The first of a run goes at once, so that a single tick reaches the cards quickly.
       requestRefresh(noteId, sentNoteIds.has(noteId) ? MAX_REFRESH_DELAY_MS : 0);
@@ -83,7 +86,7 @@ export function createSharedNoteService(core: AccountCore, dependencies: SharedN
 
   async function loadNoteSync(): Promise<NoteSync> {
     const [{ createNoteSync }] = await Promise.all([import('./noteSync'), catalog.loadNotes()]);
-    return (noteSync ??= createNoteSync({ ...catalog, core, jobs }, saveAsPrivateNote));
+    return (noteSync ??= createNoteSync({ ...catalog, core, jobs }, keepRefusedEdits));
   }
 
   function requestRefresh(noteId: string, delayMs?: number): void {
@@ -91,18 +94,24 @@ export function createSharedNoteService(core: AccountCore, dependencies: SharedN
     if (conversationId) jobs.enqueueRequest({ conversationId, noteId, action: 'refresh' }, delayMs);
   }
 
-  async function saveAsPrivateNote(noteId: string): Promise<void> {
+  async function savePrivateCopy(noteId: string): Promise<string> {
+    await favorites.loadFavorites();
+    const favoriteId = core.adapters.generateId();
+    // Unlike `createNote`, this accepts a merged note that is over the limit.
+    favorites.storeNote(favoriteId, catalog.getCopy(noteId)!);
+    return favoriteId;
+  }
+
+  async function keepRefusedEdits(noteId: string): Promise<void> {
     await (
       await loadNoteSync()
     ).withSession(noteId, async ({ store, refreshAccess }) => {
       store.updateProgress({ isDiverged: true });
       refreshAccess();
-      await favorites.loadFavorites();
-      const favoriteId = core.adapters.generateId();
-      // Unlike `createNote`, this accepts a merged note that is over the limit.
-      favorites.storeNote(favoriteId, catalog.getCopy(noteId)!);
+      const favoriteId = await savePrivateCopy(noteId);
       jobs.updates.removeJobs(jobs.listUnsentUpdates(noteId).map(({ id }) => id));
       catalog.updateCopy(noteId, { revision: -1 });
+      catalog.removeOrphanedCopy(noteId);
       privateCopyListeners.forEach((listener) => listener(favoriteId));
     });
   }
@@ -142,9 +151,17 @@ export function createSharedNoteService(core: AccountCore, dependencies: SharedN
         .forEach((update) => jobs.updates.hasStarted(update.id) || jobs.enqueueUpdate(update, 0));
     });
 
+  media.addAttachmentSource(async () => {
+    await catalog.loadNotes();
+    const unsentUpdates = jobs.updates.listRecords().map(({ payload }) => payload);
+    return [...catalog.listNotes(), ...unsentUpdates].flatMap(({ attachments }) => attachments);
+  });
+
   return {
     ...catalog,
     editNote,
+    savePrivateCopy,
+    hasUnsentEdits: (noteId) => jobs.listUnsentUpdates(noteId).length > 0,
     startSync() {
       catalog.subscribeToChanges(scheduleDownloads);
       core.connection.subscribeToOnline(scheduleDownloads);
