@@ -128,7 +128,7 @@ test('a list is ticked, extended, reordered and reset in one view, and pasted te
   await getButton(page, 'Uncheck all').click();
   await page.keyboard.press('Enter');
   const html = `<b style="font-weight:normal"><p><span style="font-weight:700">Tea </span>and <a href="https://example.test/a">cake</a> <img alt="photo" src="https://example.test/a.png"></p>
-    <ul><li><i>one</i></li><ul><li>2*3</li></ul><li><input type="checkbox" checked> done</li></ul><ol start="3"><li>three</li></ol></b>`;
+    <ul><li><i><em>one</em></i></li><ul><li>2*3</li></ul><li><input type="checkbox" checked> done</li></ul><ol start="3"><li>three</li></ol></b>`;
   await transferData(body, 'paste', { 'text/plain': 'plain', 'text/html': html });
   await expectBody(
     '- [ ] **two eggs**\n- [ ] Milk\nend\n**Tea** and [cake](https://example.test/a) [photo](https://example.test/a.png)\n\n- *one*\n    - 2*3\n- [x] done\n\n3. three',

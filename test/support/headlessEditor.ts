@@ -6,12 +6,7 @@ import {
   planFormat,
   settingsFacet,
 } from '../../src/components/noteEditor/page/editorState';
-import {
-  breakLine,
-  deleteAfterContent,
-  deleteBeforeContent,
-  toggleTick,
-} from '../../src/components/noteEditor/page/keyCommands';
+import { breakLine, deleteForward, deleteBackward, toggleTick } from '../../src/components/noteEditor/page/keyCommands';
 import { insertAttachmentLine, swapItem } from '../../src/components/noteEditor/page/lineCommands';
 
 export const PAGE_SETTINGS = {
@@ -50,9 +45,9 @@ export function createHeadlessEditor(body: string, onTransaction = () => undefin
     const commands = {
       Enter: () => dispatchEdit(editor, breakLine(state)),
       Backspace: () =>
-        dispatchEdit(editor, deleteBeforeContent(state)) ||
+        dispatchEdit(editor, deleteBackward(state)) ||
         editor.update({ changes: { from: Math.max(0, head - 1), to: head }, userEvent: 'delete.backward' }),
-      Delete: () => dispatchEdit(editor, deleteAfterContent(state)),
+      Delete: () => dispatchEdit(editor, deleteForward(state)),
       Home: () => editor.update({ selection: { anchor: state.doc.lineAt(head).from } }),
       Left: () => editor.update({ selection: { anchor: Math.max(0, head - 1) } }),
       tick: () => dispatchEdit(editor, toggleTick(state)),

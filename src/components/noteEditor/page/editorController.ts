@@ -18,7 +18,7 @@ import {
   settingsFacet,
 } from './editorState';
 import { editorTheme } from './editorTheme';
-import { breakLine, deleteAfterContent, deleteBeforeContent, toggleTick } from './keyCommands';
+import { breakLine, deleteForward, deleteBackward, toggleTick } from './keyCommands';
 import { insertAttachmentLine, shiftItems, swapItem } from './lineCommands';
 import type { EditPlanner } from './lineState';
 import { settleTypingRun } from './typingRun';
@@ -29,10 +29,10 @@ const COMPOSITION_END_DELAY_MS = 60;
 const KEY_PLANNERS: Record<string, EditPlanner> = {
   Enter: breakLine,
   'Shift-Enter': breakLine,
-  Backspace: deleteBeforeContent,
-  'Mod-Backspace': deleteBeforeContent,
-  'Alt-Backspace': deleteBeforeContent,
-  Delete: deleteAfterContent,
+  Backspace: deleteBackward,
+  'Mod-Backspace': deleteBackward,
+  'Alt-Backspace': deleteBackward,
+  Delete: deleteForward,
   'Mod-Enter': toggleTick,
   // Where no item can shift, Tab leaves the editor.
   Tab: (state) => shiftItems(state, 1),

@@ -1,9 +1,19 @@
 // Enter, Backspace and Delete around markers that the user does not see.
+import { findClusterBreak } from '@codemirror/state';
 import { createTickEdit, isListItem } from '../../../domain/favorite/noteLines';
 import { listPendingDelimiters } from './inlineCommands';
 import { getNextMarker, removeQuoteLevel, shiftItems } from './lineCommands';
-import { getLineAt, hasInlineContent, linesField, type EditPlanner } from './lineState';
-import { getClosing, getDelimiter, getOpening, listEnclosingSpans, startTypingRun } from './typingRun';
+import { getLineAt, hasInlineContent, linesField, listSpans, type EditPlanner } from './lineState';
+import {
+  DELIMITERS,
+  getClosing,
+  getDelimiter,
+  getOpening,
+  listEnclosingSpans,
+  setTypingRun,
+  startTypingRun,
+  typingRunField,
+} from './typingRun';
 
 /** Removes the innermost of the marker, the indentation and the quote level of the caret's line. */
 const removePrefix: EditPlanner = (state) => {
@@ -50,11 +60,34 @@ export const breakLine: EditPlanner = (state) => {
   return { changes: { from, to, insert }, selection: { anchor }, effects: startTypingRun(pendingDelimiters, anchor) };
 };
 
-export const deleteBeforeContent: EditPlanner = (state) => {
+/** After formatted text or an escaped character, deletes the last visible character and not a marker. */
+const deleteAtSpanEnd: EditPlanner = (state) => {
+  const { head } = state.selection.main;
+  const line = getLineAt(state);
+  const spans = listSpans(line);
+  const to = spans.reduceRight(
+    (offset, span) => (span.type in DELIMITERS && span.to === offset ? span.contentTo : offset),
+    head,
+  );
+  const escape = spans.find((span) => span.type === 'escape' && span.to === to);
+  if (to === head && !escape) return null;
+  const from = escape?.from ?? line.contentFrom + findClusterBreak(line.content, to - line.contentFrom, false);
+  const deletion = state
+    .update({ selection: { anchor: to } })
+    .state.update({ changes: { from, to }, userEvent: 'delete.backward' });
+  return {
+    changes: deletion.changes,
+    selection: deletion.newSelection,
+    effects: setTypingRun.of(deletion.state.field(typingRunField)),
+  };
+};
+
+export const deleteBackward: EditPlanner = (state) => {
   const { head, empty } = state.selection.main;
   const line = getLineAt(state);
   const lineAbove = state.field(linesField)[line.index - 1];
-  if (!empty || head !== line.contentFrom) return null;
+  if (!empty) return null;
+  if (head !== line.contentFrom) return deleteAtSpanEnd(state);
   if (!lineAbove) return removePrefix(state);
   return (
     removePrefix(state) ?? { changes: { from: lineAbove.kind === 'rule' ? lineAbove.from : lineAbove.to, to: head } }
@@ -62,7 +95,7 @@ export const deleteBeforeContent: EditPlanner = (state) => {
 };
 
 /** Joins the next line without its marker, unless this line has nothing to join it to. */
-export const deleteAfterContent: EditPlanner = (state) => {
+export const deleteForward: EditPlanner = (state) => {
   const { head, empty } = state.selection.main;
   const line = getLineAt(state);
   const lineBelow = state.field(linesField)[line.index + 1];

@@ -64,11 +64,14 @@ export const caretFilter = EditorState.transactionFilter.of((transaction) => {
   if (!empty && (line !== getLineAt(state, to) || to - from === state.doc.length)) return transaction;
   if (from >= line.contentFrom && to <= line.to) return transaction;
   const lines = state.field(linesField);
-  const previousHead =
-    empty && !docChanged && !transaction.isUserEvent('select.pointer') ? startState.selection.main.head : -1;
+  const previousHead = !docChanged && !transaction.isUserEvent('select.pointer') ? startState.selection.main.head : -1;
   const clampOffset = (offset: number): number => {
     // An arrow key stepped into the marker or into a CRLF, so it continues to the adjacent line.
-    if (previousHead === line.contentFrom && offset === previousHead - 1)
+    if (
+      previousHead === line.contentFrom &&
+      offset < previousHead &&
+      (offset > line.from || offset === previousHead - 1)
+    )
       return lines[line.index - 1]?.to ?? previousHead;
     if (previousHead === line.to && offset > line.to) return lines[line.index + 1]?.contentFrom ?? previousHead;
     return Math.min(Math.max(offset, line.contentFrom), line.to);

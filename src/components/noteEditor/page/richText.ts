@@ -1,8 +1,10 @@
 // Converts pasted HTML to a note's Markdown. The HTML is parsed in an inert document, so it loads and runs nothing.
+import { difference } from 'es-toolkit/array';
 import TurndownService from 'turndown';
 import { escapeInlineSyntax } from '../../../domain/favorite/noteText';
 import { isOpenableUrl } from '../../../utils/links';
 
+const INLINE_TAGS: TurndownService.TagName[] = ['b', 'strong', 'i', 'em', 's', 'del', 'span'];
 const FORMAT_SELECTOR =
   'a[href], b, strong, i, em, s, del, li, blockquote, hr, code, table, h1, h2, h3, h4, h5, h6, [style*=mso-list], span[style*=font-weight]';
 
@@ -11,14 +13,20 @@ function wrapLines(content: string, delimiter: string): string {
 }
 
 /** Google Docs formats with styles alone, inside a `b` element whose weight is normal. */
-function getDelimiter(element: HTMLElement): string {
-  const { nodeName, style } = element;
-  const isBold = style.fontWeight ? /bold|[6-9]00/.test(style.fontWeight) : /^(B|STRONG)$/.test(nodeName);
+function listDelimiters({ nodeName, style }: HTMLElement): string[] {
+  const isBold = style.fontWeight ? /bold|[6-9]00/.test(style.fontWeight) : /^(B|STRONG|H\d)$/.test(nodeName);
   const isItalic = style.fontStyle === 'italic' || /^(I|EM)$/.test(nodeName);
-  const isStruck = style.textDecoration.includes('line-through') || /^(S|DEL|STRIKE)$/.test(nodeName);
-  return (
-    (isStruck ? '~~' : '') + (isBold && !element.closest('h1, h2, h3, h4, h5, h6') ? '**' : '') + (isItalic ? '*' : '')
-  );
+  const isStruck = style.textDecoration.includes('line-through') || /^(S|DEL)$/.test(nodeName);
+  return [isStruck ? '~~' : '', isBold ? '**' : '', isItalic ? '*' : ''];
+}
+
+/** Without the formats that an enclosing element already has. */
+function getDelimiter(element: HTMLElement): string {
+  const inheritedDelimiters: string[] = [];
+  for (let parent = element.parentElement; parent; parent = parent.parentElement) {
+    if (parent.matches(`${INLINE_TAGS}, h1, h2, h3, h4, h5, h6`)) inheritedDelimiters.push(...listDelimiters(parent));
+  }
+  return difference(listDelimiters(element), inheritedDelimiters).join('');
 }
 
 function formatItem(content: string, item: HTMLElement): string {
@@ -50,7 +58,7 @@ function formatWordItem(content: string, paragraph: HTMLElement): string {
 }
 
 const RULES: [TurndownService.Filter, (content: string, element: HTMLElement) => string][] = [
-  [['b', 'strong', 'i', 'em', 's', 'del', 'span'], (content, element) => wrapLines(content, getDelimiter(element))],
+  [INLINE_TAGS, (content, element) => wrapLines(content, getDelimiter(element))],
   ['div', (content) => `\n${content}\n`],
   ['br', () => '\n'],
   ['li', formatItem],
