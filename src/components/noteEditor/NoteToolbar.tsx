@@ -63,6 +63,7 @@ export function NoteToolbar({ canFormat, activeFormats, onFormat, onAttach, onDe
     <View style={[styles.bar, { borderTopColor: divider }]}>
       <ScrollView
         horizontal={!wrapsTools}
+        scrollEnabled={canFormat}
         keyboardShouldPersistTaps="always"
         contentContainerStyle={wrapsTools && styles.wrappedTools}
       >
