@@ -39,6 +39,7 @@ const config: ExpoConfig = {
     package: 'app.tern.messenger',
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0D7BC5' },
+    permissions: ['android.permission.BLUETOOTH_CONNECT'],
     blockedPermissions: ['android.permission.CAMERA', 'android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single' },

@@ -120,6 +120,13 @@ service cloud.firestore {
           && (resource == null ? request.resource.data.keys().hasOnly(getOwnerFields()) : changesOnly(getOwnerFields()));
       }
 
+      match /callNotes/{callId} {
+        allow read: if isUser(userId);
+        allow create, update: if isUser(userId) && hasServerUpdatedAt() && isUuid(callId)
+          && request.resource.data.keys().hasOnly(['noteId', 'serverUpdatedAt'])
+          && isUuid(request.resource.data.noteId);
+      }
+
       match /hiddenMessages/{messageId} {
         allow read: if isUser(userId);
         allow create, update: if isUser(userId) && hasServerUpdatedAt()
@@ -385,25 +392,36 @@ service cloud.firestore {
     }
 
     match /calls/{callId} {
-      allow read: if hasDeviceSession() && request.auth.uid in resource.data.participantIds;
+      // `busyUserIds` is a subset of `participantIds`, but a query is allowed only by the field that it filters.
+      allow read: if hasDeviceSession()
+        && (request.auth.uid in resource.data.participantIds || request.auth.uid in resource.data.busyUserIds);
+      allow get: if isMember(resource.data.conversationId);
 
       match /signals/{signalId} {
-        function getCall() {
-          return get(/databases/$(database)/documents/calls/$(callId)).data;
-        }
-
-        function isValidSignal(signal, call) {
-          return signal.keys().hasOnly(['senderDeviceId', 'kind', 'sequence', 'payload'])
+        function isValidSignal(signal) {
+          return signal.keys().hasOnly([
+              'senderDeviceId', 'senderEndpointId', 'recipientDeviceId', 'recipientEndpointId', 'kind', 'sequence',
+              'payload'
+            ])
             && signal.senderDeviceId == request.auth.token.deviceId
-            && signal.senderDeviceId in [call.callerDeviceId, call.calleeDeviceId]
-            && call.state in ['calling', 'ringing', 'connected']
+            && signalId.split('_')[0] == signal.senderDeviceId
+            && isUuid(signal.senderEndpointId)
+            && isUuid(signal.recipientEndpointId)
             && signal.kind in ['offer', 'answer', 'candidate', 'restart']
             && isSequence(signal.sequence)
             && isString(signal.payload, 32000);
         }
 
-        allow read: if hasDeviceSession() && request.auth.uid in getCall().participantIds;
-        allow create: if hasDeviceSession() && isValidSignal(request.resource.data, getCall());
+        // A joining device sends its first offer while its request is in flight. A finished call has no devices.
+        function canSendSignal(signal, call) {
+          return signal.recipientDeviceId in call.deviceIds
+            && (signal.senderDeviceId in call.deviceIds
+              || signal.kind == 'offer' && signal.sequence == 0 && canDeliver(call.conversationId));
+        }
+
+        allow read: if hasDeviceSession() && resource.data.recipientDeviceId == request.auth.token.deviceId;
+        allow create: if hasDeviceSession() && isValidSignal(request.resource.data)
+          && canSendSignal(request.resource.data, get(/databases/$(database)/documents/calls/$(callId)).data);
       }
     }
   }

@@ -20,7 +20,7 @@ export function getFunctionsParameters(): Record<string, string> {
   return {
     MAIL_FROM: 'Tern <no-reply@tern.test>',
     CODE_REQUESTS_PER_IP_PER_HOUR: '100000',
-    ICE_SERVER_URLS: '',
+    ICE_SERVER_URLS: process.env.TEST_ICE_SERVER_URLS ?? '',
     VAPID_PUBLIC_KEY: '',
     VAPID_SUBJECT: 'mailto:operator@tern.test',
     S3_BUCKET_URL: process.env.TEST_S3_BUCKET_URL ?? `http://${host}:${ports.media}`,

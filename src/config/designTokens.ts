@@ -116,6 +116,8 @@ export const CALL_COLORS = {
   outline: 'rgba(255, 255, 255, 0.35)',
   control: 'rgba(255, 255, 255, 0.18)',
   selectedControl: '#0D7BC5',
+  /** A border, never a fill. */
+  speaking: '#4ADE80',
   accept: '#24883D',
   hangUp: '#E02424',
 };

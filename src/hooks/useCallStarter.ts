@@ -1,9 +1,10 @@
-// Starts a call and explains a refusal.
+// Starts, joins or moves a call, and explains a refusal.
 import type { TFunction } from 'i18next';
 import { Linking, Platform } from 'react-native';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import { hasErrorReason } from '../domain/common/errors';
+import type { CallService } from '../services/calls/callService';
 import type { ConfirmationRequest } from '../types/overlays';
 import { useOverlays } from './useOverlays';
 
@@ -20,17 +21,22 @@ export function buildMicrophonePrompt(t: TFunction, onRetry: () => unknown): Con
   };
 }
 
-export function useCallStarter(): (peerId: string) => Promise<void> {
+export function useCallEntry(): (requestEntry: (calls: CallService) => Promise<void>) => Promise<void> {
   const { calls } = useAccountClient();
   const { requestConfirmation, runWithErrorToast } = useOverlays();
   const { t } = useAppTranslation();
 
-  return function startCall(peerId): Promise<void> {
+  return function enterCall(requestEntry): Promise<void> {
     return runWithErrorToast(() =>
-      calls.startCall(peerId).catch((error: unknown) => {
+      requestEntry(calls).catch((error: unknown) => {
         if (!hasErrorReason(error, 'calls.errors.microphoneDenied')) throw error;
-        requestConfirmation(buildMicrophonePrompt(t, () => startCall(peerId)));
+        requestConfirmation(buildMicrophonePrompt(t, () => enterCall(requestEntry)));
       }),
     );
   };
+}
+
+export function useCallStarter(): (peerId: string) => Promise<void> {
+  const enterCall = useCallEntry();
+  return (peerId) => enterCall((calls) => calls.startCall(peerId));
 }

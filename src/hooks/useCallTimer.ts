@@ -1,21 +1,19 @@
-// A call's elapsed time as text, or `null` for a call that has not connected.
+// A call's elapsed time as text, or `null` for a call that has had no audio.
 import { useSyncExternalStore } from 'react';
 import { useAccountClient } from '../context/AccountContext';
-import type { LocalCall } from '../domain/call/call';
 import { formatCallDuration } from '../utils/callDuration';
 
 const POLL_INTERVAL_MS = 250;
 
-function subscribeToClock(onTick: () => void): () => void {
+export function subscribeToClock(onTick: () => void): () => void {
   const timer = setInterval(onTick, POLL_INTERVAL_MS);
   return () => clearInterval(timer);
 }
 
-export function useCallTimer({ connectedAt, summary }: LocalCall): string | null {
+export function useCallTimer(connectedAt: number | null, endedAt?: number): string | null {
   const { clock } = useAccountClient();
   return useSyncExternalStore(subscribeToClock, () => {
     if (connectedAt === null) return null;
-    const elapsedSec = Math.max(Math.floor((clock.getServerTime() - connectedAt) / 1_000), 0);
-    return formatCallDuration(summary?.durationSec ?? elapsedSec);
+    return formatCallDuration(Math.max(Math.floor(((endedAt ?? clock.getServerTime()) - connectedAt) / 1_000), 0));
   });
 }

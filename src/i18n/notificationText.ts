@@ -1,6 +1,7 @@
 // Builds notifications in the reader's language, for the app and the push function.
 import type { TFunction } from 'i18next';
 import type { ContactLink, PublicProfile } from '../domain/account/user';
+import type { CallRecord } from '../domain/call/call';
 import type { ServerMessage } from '../domain/message/message';
 import { toPreviewMessage } from '../domain/message/messageRules';
 import type { EventNotification } from '../types/notifications';
@@ -31,8 +32,8 @@ export function buildMessageNotification(
 }
 
 export function buildCallNotification(
-  call: { id: string; conversationId: string; startedAt: number },
-  caller: PublicProfile,
+  call: Pick<CallRecord, 'id' | 'kind' | 'conversationId' | 'startedAt'>,
+  chatTitle: string,
   { t, showsPreviews }: NotificationFormat,
 ): EventNotification {
   return {
@@ -40,8 +41,8 @@ export function buildCallNotification(
     eventId: call.id,
     conversationId: call.conversationId,
     eventTime: call.startedAt,
-    title: showsPreviews ? caller.displayName : t('common.appName'),
-    body: t('calls.phases.incoming'),
+    title: showsPreviews ? chatTitle : t('common.appName'),
+    body: t(call.kind === 'group' ? 'calls.incomingGroup' : 'calls.phases.incoming'),
   };
 }
 

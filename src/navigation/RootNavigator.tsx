@@ -2,6 +2,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useLayoutEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { CallDock } from '../components/calls/CallDock';
 import { CallOverlay } from '../components/calls/CallOverlay';
 import { FileDropTarget } from '../components/media/FileDropTarget';
 import { OverlayHost } from '../components/overlays/OverlayHost';
@@ -69,7 +70,9 @@ export function RootNavigator(): ReactNode {
     >
       <OverlayHost call={<CallOverlay />}>
         <UpdatePrompt />
-        <ScreenStack />
+        <CallDock>
+          <ScreenStack />
+        </CallDock>
       </OverlayHost>
       <WindowTitle appName={t('common.appName')} />
       {isReady && <NotificationRouter />}

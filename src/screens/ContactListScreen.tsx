@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { ActionButton } from '../components/common/ActionButton';
 import { EmptyState, LoadingState } from '../components/common/EmptyState';
+import { IconButton } from '../components/common/IconButton';
 import { RowFrame, RowList } from '../components/common/RowList';
 import { SearchField } from '../components/common/SearchField';
 import { SectionLabel } from '../components/common/SectionLabel';
@@ -76,7 +77,15 @@ export function ContactListScreen(): ReactNode {
     <TabScreenLayout
       title={t('common.tabs.Contacts')}
       actions={
-        <ActionButton isCompact icon="people" label={t('groups.newGroup')} onPress={() => openDetail('GroupCreate')} />
+        <>
+          <IconButton icon="time-outline" label={t('calls.recent.title')} onPress={() => openDetail('RecentCalls')} />
+          <ActionButton
+            isCompact
+            icon="people"
+            label={t('groups.newGroup')}
+            onPress={() => openDetail('GroupCreate')}
+          />
+        </>
       }
     >
       <SearchField label={t('contacts.searchLabel')} value={query} onChangeText={setQuery} />

@@ -1,6 +1,7 @@
 // One chat: header, messages and composer.
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { JoinCallBar } from '../components/calls/lazyCallViews';
 import { MissingChat } from '../components/chats/MissingChat';
 import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
 import { ConversationActions } from '../components/conversation/ConversationActions';
@@ -52,6 +53,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
   return (
     <FileDropZone conversationId={chat.id} style={styles.screen}>
       <DetailScreenLayout title={<ConversationTitle chat={chat} />} actions={<ConversationActions chat={chat} />}>
+        {chat.isMember && chat.activeCallId && <JoinCallBar callId={chat.activeCallId} />}
         <ConversationStoreContext value={store}>
           <ConversationHistory
             key={request.count}

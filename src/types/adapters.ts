@@ -2,8 +2,8 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { AppearanceSettings } from '../domain/account/appearance';
 import type { Device } from '../domain/account/user';
-import type { CallAdapters } from '../domain/call/call';
 import type { Backend } from './backend';
+import type { CallAdapters } from './calls';
 import type { MediaAdapters } from './media';
 import type { NotificationAdapters } from './notifications';
 

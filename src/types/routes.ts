@@ -35,6 +35,7 @@ export type ChatRouteParams = {
   ChatSearch: { conversationId: string };
   AddMembers: { conversationId: string };
   GroupCreate: undefined;
+  RecentCalls: undefined;
 };
 
 export type AccountRouteParams = { ExportData: undefined; DeleteAccount: undefined };

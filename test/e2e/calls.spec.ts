@@ -1,45 +1,48 @@
 import AxeBuilder from '@axe-core/playwright';
-import { createContactPair } from '../support/accounts';
+import { createContactPair, createGroupOf } from '../support/accounts';
 import {
   getButton,
   getChatRow,
   getMessageRow,
   getTextbox,
   openDirectChat,
+  openTab,
   sendText,
   VIEWPORTS,
 } from '../support/browser';
 import { backdateCall, listCalls, listCallSignals, listCallSummaries } from '../support/calls';
-import { installWebRtcProbe, listMicrophoneStates, readInboundAudio } from '../support/webRtcProbe';
+import {
+  expectAudio,
+  expectMutualAudio,
+  expectSilence,
+  listMicrophoneStates,
+  POLL_OPTIONS,
+} from '../support/webRtcProbe';
 import { expect, test } from './fixtures';
+import { expectPhase, getCallNotice, getCallTile, openCallDevices, ringGroup } from '../support/callActions';
+import { getNoteBody, readServerBodies } from '../support/noteActions';
 
-const POLL_OPTIONS = { intervals: [100] };
-const expectPhase = (page, phase) => expect(page.getByTestId('call-phase')).toHaveText(phase);
 const expectAccessible = async (page) =>
   expect((await new AxeBuilder({ page }).include('[role=dialog]').analyze()).violations).toEqual([]);
-const readIceUsername = (page) => page.evaluate('peerConnection.currentRemoteDescription.sdp.match(/ice-ufrag:.+/)[0]');
+const readIceUsername = (page) =>
+  page.evaluate('peerConnections[0].currentRemoteDescription.sdp.match(/ice-ufrag:.+/)[0]');
+
+/** The app stops using the server, while its peer connections stay. */
+function overrideOnline(page, values) {
+  return page.evaluate((onlineValues) => {
+    for (const isOnline of onlineValues) {
+      Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true });
+      dispatchEvent(new Event(isOnline ? 'online' : 'offline'));
+    }
+  }, values);
+}
 
 async function openCallPair(openDevice) {
   const pair = await createContactPair();
-  const pages = await Promise.all(
-    [pair.alice, pair.bob].map((account) => openDevice(account, { permissions: ['microphone'] })),
-  );
-  await Promise.all(pages.map(installWebRtcProbe));
+  const pages = await openCallDevices(openDevice, [pair.alice, pair.bob]);
   await openDirectChat(pages[0], pair.bob.displayName);
   return { ...pair, pages, alicePage: pages[0], bobPage: pages[1] };
 }
-
-/** The energy of the next second of audio that `page` plays. Chromium's fake microphone beeps twice a second. */
-async function measureAudioEnergy(page) {
-  const { totalAudioEnergy, totalSamplesDuration = 0 } = await readInboundAudio(page);
-  await expect
-    .poll(async () => (await readInboundAudio(page)).totalSamplesDuration ?? 0, POLL_OPTIONS)
-    .toBeGreaterThan(totalSamplesDuration + 1);
-  return (await readInboundAudio(page)).totalAudioEnergy - totalAudioEnergy;
-}
-
-const expectAudio = (page) => expect.poll(() => measureAudioEnergy(page), POLL_OPTIONS).toBeGreaterThan(0.01);
-const expectSilence = (page) => expect.poll(() => measureAudioEnergy(page), POLL_OPTIONS).toBeLessThan(1e-6);
 
 test('carries audio both ways through mute, minimize and an ICE restart', async ({ openDevice }) => {
   const { alice, pages, alicePage, bobPage, conversationId } = await openCallPair(openDevice);
@@ -56,7 +59,7 @@ test('carries audio both ways through mute, minimize and an ICE restart', async 
   await test.step('connects with echo cancellation', async () => {
     await getButton(bobPage, 'Accept').click();
     await Promise.all(pages.map((page) => expectPhase(page, 'Connected')));
-    await Promise.all(pages.map(expectAudio));
+    await expectMutualAudio(pages);
     await expect(alicePage.getByRole('timer')).toHaveText(/^0:(?!00)\d\d$/);
     await alicePage.setViewportSize({ width: 740, height: 340 });
     await expect(alicePage.getByRole('timer')).toBeInViewport({ ratio: 1 });
@@ -64,9 +67,14 @@ test('carries audio both ways through mute, minimize and an ICE restart', async 
     expect(await alicePage.evaluate('microphoneTracks[0].getSettings().echoCancellation')).toBe(true);
   });
 
-  await test.step('mutes one direction', async () => {
+  await test.step('mutes one direction, also on another microphone', async () => {
     await getButton(alicePage, 'Mute').click();
     await expect(getButton(alicePage, 'Mute')).toHaveAttribute('aria-pressed', 'true');
+    await getButton(alicePage, 'Microphone').click();
+    await alicePage.getByRole('menuitem', { name: 'Fake Audio Input 2' }).click();
+    await expect
+      .poll(() => alicePage.evaluate('peerConnections[0].getSenders()[0].track.label'))
+      .toBe('Fake Audio Input 2');
     await Promise.all([expectSilence(bobPage), expectAudio(alicePage)]);
     await getButton(alicePage, 'Mute').click();
   });
@@ -75,57 +83,130 @@ test('carries audio both ways through mute, minimize and an ICE restart', async 
     await getButton(bobPage, 'Speaker').click();
     await bobPage.getByRole('menuitem', { name: 'Fake Audio Output 2' }).click();
     const previousUsername = await readIceUsername(alicePage);
-    await bobPage.evaluate(() => {
-      for (const isOnline of [false, true]) {
-        Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true });
-        dispatchEvent(new Event(isOnline ? 'online' : 'offline'));
-      }
-    });
+    await overrideOnline(bobPage, [false, true]);
     await expect.poll(() => readIceUsername(alicePage), POLL_OPTIONS).not.toBe(previousUsername);
-    await Promise.all(pages.map(expectAudio));
+    await expectMutualAudio(pages);
     await expect(bobPage.getByRole('dialog').getByRole('alert')).toBeHidden();
   });
 
-  await test.step('minimizes, drags and restores', async () => {
+  await test.step('minimizes to a card that covers no screen', async () => {
     await getButton(alicePage, 'Minimize').click();
     await sendText(alicePage, 'Still here');
     await expect(getMessageRow(alicePage, 'Still here')).toBeVisible();
-    const card = getButton(alicePage, 'Return to call');
-    await card.hover();
-    await alicePage.mouse.down();
-    await alicePage.mouse.move(120, 400, { steps: 5 });
-    await alicePage.mouse.up();
-    expect((await card.boundingBox()).x).toBeLessThan(120);
-    await card.click();
+    const card = await alicePage.getByRole('region', { name: 'Call with Bob Tanaka' }).boundingBox();
+    expect((await alicePage.getByRole('main').boundingBox()).y).toBeGreaterThanOrEqual(card.y + card.height);
+    await getButton(alicePage, 'Return to call').click();
   });
 
   await getButton(alicePage, 'Hang up').click();
   await Promise.all(pages.map((page) => expectPhase(page, 'Ended')));
   for (const page of pages) {
     await expect(page.getByTestId('call-record')).toHaveText(/Voice call0:(?!00)\d\d/);
-    expect(await listMicrophoneStates(page)).toEqual(['ended']);
   }
+  expect(await Promise.all(pages.map(listMicrophoneStates))).toEqual([['ended', 'ended'], ['ended']]);
   await expect(getTextbox(bobPage, 'Message')).toHaveValue('Draft x');
   await expect(getTextbox(bobPage, 'Message')).toBeFocused();
   const [call] = await listCalls(conversationId);
   await expect.poll(() => listCallSignals(call.id)).toEqual([]);
 });
 
-test('acceptance 6: an unanswered call is missed after 45 s, and its record calls back', async ({ openDevice }) => {
+test('a call moves to another device with its timer, mute state and note, and a reload ends it', async ({
+  openDevice,
+}) => {
+  const { alice, bob, conversationId } = await createContactPair();
+  const [desktop, bobPage] = await openCallDevices(openDevice, [alice, bob]);
+  const [phone] = await openCallDevices(openDevice, [alice]);
+  await phone.setViewportSize(VIEWPORTS.phone);
+  await openTab(desktop, 'Contacts');
+  await getButton(desktop, 'Call Bob Tanaka').click();
+  await getButton(bobPage, 'Accept').click();
+  await expectMutualAudio([desktop, bobPage]);
+  await getButton(desktop, 'Take notes').click();
+  await expect(getTextbox(desktop, 'Title')).toHaveValue(/^Call with Bob Tanaka, \w+ \d+, \d{4}$/);
+  await getNoteBody(desktop).fill('Bring the map');
+  await getButton(desktop, 'Mute').click();
+  await expect.poll(() => readServerBodies(alice)).toEqual(['Bring the map']);
+
+  await getButton(phone, 'Move call here').click();
+  await expect(desktop.getByTestId('toast')).toContainText(/Call moved to .*Linux/);
+  expect(await listMicrophoneStates(desktop)).toEqual(['ended']);
+  await expect(getNoteBody(phone)).toHaveText('Bring the map');
+  await expect(getButton(phone, 'Return to call')).toHaveText(/0:(?!00)\d\d/);
+  await Promise.all([expectAudio(phone), expectSilence(bobPage)]);
+  await getButton(phone, 'Mute').click();
+  await expectAudio(bobPage);
+
+  phone.on('dialog', (dialog) => dialog.accept());
+  await Promise.all([phone.reload(), expect(getCallNotice(bobPage)).toHaveText('Call ended')]);
+  await expect(bobPage.getByTestId('call-record')).toContainText('Voice call');
+  await expect(getButton(bobPage, 'Open notes')).toHaveCount(0);
+  await openDirectChat(desktop, bob.displayName);
+  await getButton(desktop, 'Open notes').click();
+  await expect(getNoteBody(desktop)).toHaveText('Bring the map');
+  expect(await listCallSummaries(conversationId)).toMatchObject([{ outcome: 'ended' }]);
+});
+
+test('every pair of a four-person call has audio, and a member who leaves offline returns', async ({ openDevice }) => {
+  const { members, groupId } = await createGroupOf(['Alice Moreau', 'Bob Tanaka', 'Carol Singh', 'Dan Okoro']);
+  const pages = await openCallDevices(openDevice, members);
+  const [alicePage, bobPage, carolPage, danPage] = pages;
+  await ringGroup(alicePage, 'Hiking', ['Dan Okoro']);
+  await expectPhase(bobPage, 'Incoming group call');
+  await Promise.all([bobPage, carolPage].map((page) => getButton(page, 'Accept').click()));
+  await getChatRow(danPage, 'Hiking').click();
+  await expect(danPage.getByTestId('call-bar')).toContainText('3 people in the call');
+  await getButton(danPage, 'Join').click();
+  await expectMutualAudio(pages);
+
+  await getButton(bobPage, 'Mute').click();
+  await expect(getCallTile(alicePage, 'Bob Tanaka')).toContainText('Muted');
+  await expect(getCallTile(alicePage, 'Dan Okoro')).toContainText('Speaking');
+  await expectAccessible(alicePage);
+  await getButton(bobPage, 'Hang up').click();
+
+  await overrideOnline(danPage, [false]);
+  await getButton(danPage, 'Hang up').click();
+  await expect(alicePage.getByTestId('call-tile')).toHaveCount(2);
+  expect((await listCalls(groupId))[0].busyUserIds).toContain(members[3].id);
+  await overrideOnline(danPage, [true]);
+  await getButton(danPage, 'Join').click();
+  await expectMutualAudio([alicePage, carolPage, danPage]);
+
+  for (const page of [alicePage, carolPage]) await getButton(page, 'Hang up').click();
+  await expectPhase(danPage, 'Waiting for others');
+  await getButton(danPage, 'Hang up').click();
+  await expect(bobPage.getByTestId('call-record')).toHaveText([/Group call(?!0:00)\d:\d\d/]);
+  await expect(bobPage.getByTestId('call-bar')).toHaveCount(0);
+});
+
+test('acceptance 6: an unanswered call is missed after 45 s, and its record calls back', async ({
+  openDevice,
+}, testInfo) => {
   const { alice, alicePage, bobPage, conversationId } = await openCallPair(openDevice);
   await getButton(alicePage, 'Call').click();
   await expectPhase(alicePage, 'Ringing');
   const [call] = await listCalls(conversationId);
   expect(call.expiresAt - call.startedAt).toBe(45_000);
-  await backdateCall(call.id, 44_000);
+  // The desktop run waits the real time.
+  const skippedMs = testInfo.project.name === 'phone' ? 44_000 : 0;
+  if (skippedMs > 0) await backdateCall(call.id, skippedMs);
 
-  await expect(alicePage.getByTestId('call-record')).toContainText('Missed call0:00');
+  await expect(alicePage.getByTestId('call-record')).toContainText('Missed call0:00', { timeout: 65_000 });
+  expect(Date.now() - call.startedAt + skippedMs).toBeGreaterThanOrEqual(45_000);
   expect(await listCallSummaries(conversationId)).toEqual([{ outcome: 'missed', durationSec: 0 }]);
   expect(await listMicrophoneStates(alicePage)).toEqual(['ended']);
   await getChatRow(bobPage, alice.displayName).getByLabel('1 unread').click();
   await bobPage.getByTestId('call-record').click();
   await getButton(alicePage, 'Decline').click();
   await expect(bobPage.getByText('Alice Moreau declined the call.')).toBeVisible();
+
+  await bobPage.getByTestId('call-phase').waitFor({ state: 'detached' });
+  await openTab(bobPage, 'Contacts');
+  await getButton(bobPage, 'Recent calls').click();
+  const recentCalls = bobPage.getByTestId('recent-call');
+  await expect(recentCalls).toHaveText([/Alice Moreau.*Outgoing · Declined call/, /Alice Moreau.*Missed call/]);
+  await getButton(recentCalls.last(), 'Call back').click();
+  await expectPhase(alicePage, 'Incoming voice call');
 });
 
 test('acceptance 7: a denied microphone starts no call and shows the settings prompt', async ({ openDevice }) => {

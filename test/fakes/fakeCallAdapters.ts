@@ -1,30 +1,58 @@
-// Call audio in memory. Its CallMedia connects after a delay; `reportState('failed')` makes it fail.
-import type { CallAudio, CallMediaState } from '../../src/domain/call/call';
+// Call audio in memory. Its CallMedia connects to each peer after a delay; `reportState('failed')` makes it fail.
 import { AppError } from '../../src/domain/common/errors';
+import type { CallAudio, PeerConnectionState } from '../../src/types/calls';
+
+/** Indexed by the payload of an offer or an answer, so that a departure reaches its peer without the server. */
+const departureReceivers = [];
 
 function createFakeCallMedia(connectDelayMs: number) {
-  let timer;
+  const connections = new Map();
+
+  function connectPeer(peer) {
+    const { endpointId, isOfferer } = peer;
+    const { onEvent, openChannel } = media.options;
+    const channel = openChannel(peer);
+    const payload = String(departureReceivers.length);
+    departureReceivers.push((departure) => media.isOpen && onEvent({ type: 'peerDeparted', endpointId, departure }));
+    connections.set(endpointId, {});
+    if (isOfferer) channel.sendSignal({ kind: 'offer', payload });
+    channel.setSignalHandler((signal) => {
+      if (signal.kind === 'offer') channel.sendSignal({ kind: 'answer', payload });
+      connections.set(endpointId, {
+        sendDeparture: departureReceivers[signal.payload],
+        timer: setTimeout(() => onEvent({ type: 'peerStateChanged', endpointId, state: 'connected' }), connectDelayMs),
+      });
+    });
+  }
+
   const media = {
     options: undefined,
     isOpen: true,
     isMuted: false,
     outputId: 'default',
-    reportState: (state: CallMediaState) => media.options.onStateChange(state),
+    listPeers: () => media.options.getConfiguration().peers,
+    reportState: (state: PeerConnectionState) =>
+      media
+        .listPeers()
+        .forEach(({ endpointId }) => media.options.onEvent({ type: 'peerStateChanged', endpointId, state })),
     start(options) {
       media.options = options;
-      const { isCaller, channel } = options;
-      if (isCaller) channel.sendSignal({ kind: 'offer', payload: 'sdp' });
-      channel.setSignalHandler(({ kind }) => {
-        if (kind === 'offer') channel.sendSignal({ kind: 'answer', payload: 'sdp' });
-        timer = setTimeout(() => media.reportState('connected'), connectDelayMs);
-      });
+      const connectPeers = () =>
+        media.listPeers().forEach((peer) => media.isOpen && !connections.has(peer.endpointId) && connectPeer(peer));
+      options.subscribeToConfiguration(connectPeers);
+      connectPeers();
     },
     mute: (isMuted) => void (media.isMuted = isMuted),
     speaker: async (outputId) => void (media.outputId = outputId),
-    end() {
-      clearTimeout(timer);
+    end(departure) {
       media.isOpen = false;
+      for (const { timer, sendDeparture } of connections.values()) {
+        clearTimeout(timer);
+        if (departure) sendDeparture?.(departure);
+      }
     },
+    /** As when the process is killed: the peers learn nothing. */
+    dropConnections: () => connections.forEach((connection) => delete connection.sendDeparture),
   };
   return media;
 }

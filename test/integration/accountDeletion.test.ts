@@ -14,7 +14,6 @@ import { closeAccount } from '../../functions/src/accountDeletion/accountClosure
 import { completeDeletions, purgeAccount } from '../../functions/src/accountDeletion/accountPurge';
 import { createDeviceSession, getEmailIndexPath } from '../../functions/src/auth/deviceSessions';
 import { issueSignInCode } from '../../functions/src/auth/signInCodes';
-import { applyCallRequest } from '../../functions/src/calls/callTransitions';
 import { applyContactAction } from '../../functions/src/contacts/contactLinks';
 import { applyGroupChange } from '../../functions/src/groups/groupDocuments';
 import { createSessionController } from '../../src/services/auth/sessionController';
@@ -23,6 +22,7 @@ import { getContactLinkId } from '../../src/domain/account/contactLinks';
 import { createFakeAdapters } from '../fakes/fakeAdapters';
 import { createNodeBackend, startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
+import { sendCallRequest } from '../support/calls';
 
 afterEach(() => {
   jest.restoreAllMocks();
@@ -175,9 +175,8 @@ test('a direct chat and its live call are deleted with the second user', async (
   const { alice, bob, conversationId } = await createContactPair();
   const conversationPath = `conversations/${conversationId}`;
   const messagePath = `${conversationPath}/messages/${await seedMessage(conversationId, alice, 'Hello')}`;
-  const callId = randomUUID();
-  await applyCallRequest({ action: 'start', callId, calleeId: bob.id }, { userId: alice.id, deviceId: 'caller' });
-  await applyCallRequest({ action: 'accept', callId }, { userId: bob.id, deviceId: 'callee' });
+  const { id: callId } = await sendCallRequest(alice, { action: 'start', calleeId: bob.id });
+  await sendCallRequest(bob, { action: 'join', callId });
   await Promise.all([alice, bob].map(closeWithCode));
   const callPaths = [`calls/${callId}`, `callLeases/${alice.id}`, `callLeases/${bob.id}`];
   const paths = [`contactLinks/${conversationId}`, conversationPath, messagePath, ...callPaths];

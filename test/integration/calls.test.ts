@@ -1,13 +1,16 @@
-import { createContactPair } from '../support/accounts';
+import { createContactPair, createGroupOf } from '../support/accounts';
 import { AppError } from '../../src/domain/common/errors';
 import { backdateCall, countCallLeases, listCalls, listCallSignals, listCallSummaries } from '../support/calls';
 import { startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
+import { applyGroupChange } from '../../functions/src/groups/groupDocuments';
+import { revokeDevice } from '../../src/services/account/deviceList';
 
 afterEach(stopAllDevices);
 
 const getCall = (device) => device.client.calls.store.getState().call;
 const getControls = (device) => device.client.calls.store.getState().controls;
+const getMedia = (device) => device.adapters.callAudio.openedMedia.at(-1);
 const waitForPhase = (device, phase) => waitUntil(() => expect(getCall(device)?.phase).toBe(phase));
 const waitForOutcomes = (conversationId, expectedOutcomes) =>
   waitUntil(async () =>
@@ -42,6 +45,7 @@ async function connectCall(caller, callee) {
 /** Offline first, so that the device sends nothing as it stops. */
 async function killApp(device) {
   device.setOnline(false);
+  getMedia(device).dropConnections();
   await device.stopApp();
   device.setOnline(true);
 }
@@ -60,7 +64,7 @@ test('all devices ring, and a late decline does not end the call that another de
   await getControls(callee).acceptCall();
   const callFunction = jest.spyOn(phone.client.backend, 'callFunction');
   getControls(phone).leaveCall();
-  await waitUntil(() => expect(callFunction.mock.calls[0][1].action).toBe('hangUp'));
+  await waitUntil(() => expect(callFunction.mock.calls[0][1].action).toBe('decline'));
   expect((await callFunction.mock.results[0].value).call.state).toBe('connected');
   await Promise.all(
     [phone, tablet].flatMap((device) => [waitForPhase(device, undefined), waitForAudioRelease(device)]),
@@ -97,7 +101,7 @@ test('a killed app ends the call by lease expiry or by its restart, and both can
   await connectCall(callee, caller);
   await killApp(caller);
   await caller.restartApp();
-  await Promise.all([waitForOutcomes(conversationId, ['failed', 'failed']), waitForAudioRelease(callee)]);
+  await Promise.all([waitForOutcomes(conversationId, ['failed', 'ended']), waitForAudioRelease(callee)]);
   await ringDevice(caller, callee);
 });
 
@@ -113,8 +117,8 @@ test('cancel, decline, media failure and block each leave one record and release
   await waitForAudioRelease(caller);
 
   await connectCall(caller, callee);
-  callee.adapters.callAudio.openedMedia.at(-1).reportState('failed');
-  await waitForAudioRelease(caller);
+  getMedia(callee).reportState('failed');
+  expect([caller, callee].map((device) => getCall(device).end.reason)).toEqual(['peerLost', 'failed']);
 
   await connectCall(caller, callee);
   await callee.client.contacts.updateLink(alice.id, 'block');
@@ -154,18 +158,103 @@ test('cancels a call whose start response was lost', async () => {
   await Promise.all([caller, callee].map(waitForAudioRelease));
 });
 
-test('sends an offline hang-up on reconnection, and hangs up on sign-out', async () => {
+test('a hang-up reaches the other side without the server, and the server without the peer connection', async () => {
   const { caller, callee, conversationId } = await startPair();
   await connectCall(caller, callee);
   caller.setOnline(false);
   getControls(caller).leaveCall();
-  await waitForAudioRelease(caller);
-  await new Promise(setImmediate);
+  expect(getCall(callee).end.reason).toBe('ended');
+  await waitForOutcomes(conversationId, ['ended']);
   caller.setOnline(true);
-  await waitForAudioRelease(callee);
 
   await connectCall(caller, callee);
-  await callee.session.signOut();
-  await waitForOutcomes(conversationId, ['ended', 'ended']);
+  caller.setOnline(false);
+  getMedia(caller).dropConnections();
+  getControls(caller).leaveCall();
+  await new Promise(setImmediate);
+  caller.setOnline(true);
+  await Promise.all([waitForOutcomes(conversationId, ['ended', 'ended']), waitForAudioRelease(callee)]);
+});
+
+test('signing out or handing over a ringing device leaves the others ringing, and a revoked one hangs up', async () => {
+  const { bob, caller, callee, conversationId } = await startPair();
+  const [phone, tablet] = await Promise.all([startDevice(bob), startDevice(bob)]);
+  await ringDevice(caller, callee);
+  await Promise.all([phone, tablet].map((device) => waitForPhase(device, 'incoming')));
+  await tablet.client.disposeClient();
+  await phone.session.signOut();
+  await Promise.all([phone, tablet].map(waitForAudioRelease));
+  await getControls(callee).acceptCall();
+  await Promise.all([caller, callee].map((device) => waitForPhase(device, 'connected')));
+
+  getMedia(callee).dropConnections();
+  await revokeDevice((await startDevice(bob)).client, callee.client.deviceId);
+  await waitForOutcomes(conversationId, ['ended']);
   await Promise.all([caller, callee].map(waitForAudioRelease));
+});
+
+test('a failed transfer leaves the call where it was, and a complete one takes its mute state and note', async () => {
+  const { alice, bob, caller, callee, conversationId } = await startPair();
+  const phone = await startDevice(bob);
+  const { calls } = phone.client;
+  const callId = await connectCall(caller, callee);
+  await waitUntil(() => expect(calls.remoteCall.getState().connectedAt).not.toBeNull());
+  getControls(callee).setMuted(true);
+  await waitUntil(() => expect(getCall(caller).participants[1].isMuted).toBe(true));
+  const noteId = await callee.client.calls.getOrCreateNote(callId, 'Call with Alice');
+  await waitUntil(() => expect(calls.remoteCall.getState().connectedAt).toBe(getCall(callee).connectedAt));
+
+  phone.adapters.callAudio.isMicrophoneGranted = false;
+  await expect(calls.joinCall(callId)).rejects.toMatchObject({ reason: 'calls.errors.microphoneDenied' });
+  Object.assign(phone.adapters.callAudio, { isMicrophoneGranted: true, connectDelayMs: 60_000 });
+  await calls.joinCall(callId);
+  await waitUntil(() => expect(getMedia(caller).listPeers()).toHaveLength(2));
+  getMedia(phone).reportState('failed');
+  expect(getCall(phone).end.reason).toBe('transferFailed');
+  await waitUntil(async () => expect((await listCalls(conversationId))[0].deviceIds).toHaveLength(2));
+  expect([caller, callee].map((device) => getCall(device).phase)).toEqual(['connected', 'connected']);
+
+  const callerPhases = new Set();
+  caller.client.calls.store.subscribe(({ call }) => callerPhases.add(call?.phase));
+  const { connectedAt } = getCall(callee);
+  phone.adapters.callAudio.connectDelayMs = 10;
+  await calls.startCall(alice.id);
+  await waitUntil(() =>
+    expect(getCall(callee).end).toMatchObject({ reason: 'transferred', deviceName: 'Test device' }),
+  );
+  await waitUntil(() => expect(getCall(phone)).toMatchObject({ isTransferredIn: true, isMuted: true, connectedAt }));
+  expect([getMedia(phone).isMuted, getMedia(callee).isOpen, callerPhases.has('ended')]).toEqual([true, false, false]);
+
+  await waitUntil(() => expect(phone.client.favorites.getNote(calls.noteLinks.getRecord(callId).noteId)).toBeDefined());
+  expect(await calls.getOrCreateNote(callId, 'Another title')).toBe(noteId);
+  expect(caller.client.calls.noteLinks.listRecords()).toEqual([]);
+  getControls(phone).leaveCall();
+  await waitForOutcomes(conversationId, ['ended']);
+});
+
+test('a removed member is dropped by the other devices at once, even if their own stays silent', async () => {
+  const { members, groupId } = await createGroupOf(['Alice', 'Bob', 'Carol', 'Dan']);
+  const [alice, bob, carol] = members;
+  const devices = await Promise.all([alice, bob, carol].map((account) => startDevice(account)));
+  const [aliceDevice, bobDevice, carolDevice] = devices;
+  await aliceDevice.client.calls.ringMembers(groupId, [bob.id]);
+  const callId = getCall(aliceDevice).id;
+  await waitForPhase(bobDevice, 'incoming');
+  expect(getCall(carolDevice)).toBeNull();
+  await Promise.all([getControls(bobDevice).acceptCall(), carolDevice.client.calls.joinCall(callId)]);
+  const listPhases = (device) => getCall(device).participants.map(({ phase }) => phase);
+  await waitUntil(() => expect(devices.flatMap(listPhases)).toEqual(Array(9).fill('connected')));
+
+  carolDevice.setOnline(false);
+  await applyGroupChange(alice.id, groupId, { action: 'remove', userId: carol.id });
+  expect((await listCalls(groupId))[0].participantIds).not.toContain(carol.id);
+  await waitUntil(() => expect(getMedia(bobDevice).listPeers()).toMatchObject([{ userId: alice.id }]));
+  carolDevice.setOnline(true);
+  await waitUntil(() => expect(getCall(carolDevice).end.reason).toBe('removed'));
+  await waitForAudioRelease(carolDevice);
+
+  getControls(aliceDevice).leaveCall();
+  await waitForPhase(bobDevice, 'waiting');
+  getControls(bobDevice).leaveCall();
+  await waitForOutcomes(groupId, ['ended']);
 });

@@ -9,6 +9,8 @@ import { loadFormat1Fixture } from '../support/format1Fixture';
 import { listFilePaths } from '../support/mediaDevices';
 import { startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
+import { subscribeToRecentCalls } from '../../src/services/calls/callQueries';
+import { purgeFinishedCalls } from '../../functions/src/calls/callTransitions';
 
 let device;
 afterEach(() => Promise.all([device?.stopApp(), stopAllDevices()]).then(() => (device = undefined)));
@@ -116,4 +118,18 @@ test('its queued work reaches the server once, and it receives what it lacks, wi
       expect.arrayContaining(listIds(leftGroup.messages)),
     ),
   );
+});
+
+test('a call of format 1 is in Recent calls, and is deleted with an account', async () => {
+  const { expected, startApp } = await loadFormat1Fixture();
+  device = await startApp();
+  const onCalls = jest.fn();
+  device.client.addCleanup(subscribeToRecentCalls(device.client, onCalls));
+  await waitUntil(() => expect(onCalls.mock.lastCall[0]).toHaveLength(1));
+  const [[call]] = onCalls.mock.lastCall;
+  expect(call).toMatchObject({ kind: 'direct', state: 'ended', durationSec: 1, busyUserIds: [] });
+  expect(Object.values(call.participants)).toMatchObject([{ status: 'left' }, { status: 'left' }]);
+
+  await purgeFinishedCalls(expected.accounts.alice.id);
+  await waitUntil(() => expect(onCalls).toHaveBeenLastCalledWith([]));
 });

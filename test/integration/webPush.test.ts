@@ -6,6 +6,8 @@ import { sendCallPush, sendEditPush, sendMessagePush, sendRequestPush } from '..
 import { loadPushAgent, MAX_SOCKET_COUNT, postPayload } from '../../functions/src/push/webPush';
 import spanish from '../../src/i18n/locales/es/strings';
 import { startPushServer } from '../support/pushServer';
+import { sendCallRequest } from '../support/calls';
+import { randomUUID } from 'node:crypto';
 
 // Node loads these ES modules itself, so the test runs them untransformed.
 const requireWithNode = process.getBuiltinModule('node:module').createRequire(__filename);
@@ -101,19 +103,36 @@ test('of the messages of one commit, pushes only those after the read marker', a
 test('pushes a call until it stops ringing, and a contact request once', async () => {
   const { alice, bob, conversationId } = await createContactPair();
   await Promise.all([subscribeDevice(bob), subscribeDevice(alice)]);
-  const call = { id: 'call-1', conversationId, callerId: alice.id, calleeId: bob.id, startedAt: 1 };
   const link = await readDocument(`contactLinks/${conversationId}`);
-  async function sendTransitions(sendPush, document, states) {
-    const versions = [null, ...states.map((state) => ({ ...document, state }))];
-    for (const index of states.keys())
-      await sendPush({ before: versions[index], after: versions[index + 1] }, server.agent);
+  async function sendVersions(sendPush, versions) {
+    for (const [index, after] of versions.entries())
+      await sendPush({ before: versions[index - 1] ?? null, after }, server.agent);
   }
-  await sendTransitions(sendCallPush, call, ['calling', 'ringing', 'connected', 'connected', 'ended']);
-  await sendTransitions(sendRequestPush, link, ['pending', 'pending', 'declined']);
+  const callId = randomUUID();
+  const callVersions = [await sendCallRequest(alice, { action: 'start', callId, calleeId: bob.id })];
+  for (const action of ['ring', 'join', 'renew', 'hangUp'])
+    callVersions.push(await sendCallRequest(bob, { action, callId }));
+  await sendVersions(sendCallPush, callVersions);
+  await sendVersions(
+    sendRequestPush,
+    ['pending', 'pending', 'declined'].map((state) => ({ ...link, state })),
+  );
   expect(server.requests).toMatchObject([
     { headers: { ttl: '45' }, payload: { notification: { title: 'Alice Moreau', body: 'Incoming voice call' } } },
-    { payload: { type: 'dismiss', eventId: 'call-1' } },
+    { payload: { type: 'dismiss', eventId: callId } },
     { payload: { notification: { title: 'Alice Moreau', body: 'New contact request' } } },
+  ]);
+});
+
+test('pushes a group call only to the members whom it rings', async () => {
+  const { alice, bob, carol, groupId } = await createGroup();
+  await Promise.all([alice, bob, carol].map((account) => subscribeDevice(account)));
+  const call = await sendCallRequest(alice, { action: 'startInGroup', conversationId: groupId, calleeIds: [bob.id] });
+  const joinedCall = await sendCallRequest(carol, { action: 'join', callId: call.id });
+  await sendCallPush({ before: null, after: call }, server.agent);
+  await sendCallPush({ before: call, after: joinedCall }, server.agent);
+  expect(server.requests).toMatchObject([
+    { payload: { notification: { title: 'Hiking', body: 'Incoming group call' } } },
   ]);
 });
 

@@ -32,6 +32,16 @@ export async function createGroup(title = 'Hiking') {
   return { alice, bob, carol, groupId, directId };
 }
 
+/** A group that its first member owns. The others are that member's contacts, but not each other's. */
+export async function createGroupOf(displayNames: string[], title = 'Hiking') {
+  const members = await Promise.all(displayNames.map((displayName) => createAccount(displayName)));
+  const [owner, ...others] = members;
+  for (const member of others) await seedContactLink(owner, member);
+  const groupId = randomUUID();
+  await applyGroupChange(owner.id, groupId, { action: 'create', title, userIds: others.map(({ id }) => id) });
+  return { members, groupId };
+}
+
 export async function fetchInbox(email: string) {
   const response = await fetch(
     `http://${addresses.host}:${addresses.ports.inbox}/api/messages?to=${encodeURIComponent(email)}`,

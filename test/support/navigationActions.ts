@@ -1,16 +1,13 @@
 // Events that the navigation tests cause: incoming calls, dropped files and browser history.
 import { readDocument } from './accounts';
-import { randomUUID } from 'node:crypto';
-import { applyCallRequest } from '../../functions/src/calls/callTransitions';
 import { getButton } from './browser';
+import { sendCallRequest } from './calls';
 
 /** Rings `page` from a caller that has no browser. Resolves to a function that hangs up. */
 export async function ringDevice(page, caller, callee) {
-  const callId = randomUUID();
-  const actor = { userId: caller.id, deviceId: randomUUID() };
-  await applyCallRequest({ action: 'start', callId, calleeId: callee.id }, actor);
+  const { id: callId } = await sendCallRequest(caller, { action: 'start', calleeId: callee.id });
   await getButton(page.getByRole('dialog'), 'Accept').waitFor();
-  return () => applyCallRequest({ action: 'hangUp', callId }, actor);
+  return () => sendCallRequest(caller, { action: 'hangUp', callId });
 }
 
 /** Resolves to whether the app kept the browser from opening the file. */

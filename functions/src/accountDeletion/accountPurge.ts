@@ -1,8 +1,7 @@
 // Deletes a closed account's data. Every step is idempotent, so a run can be interrupted and repeated.
 import { Timestamp, type Query } from 'firebase-admin/firestore';
-import type { TerminalCallState } from '../../../src/domain/call/call';
 import { SYNCED_COLLECTIONS } from '../../../src/domain/sync/syncedCollections';
-import { endLiveCall } from '../calls/callTransitions';
+import { purgeFinishedCalls, removeFromLeasedCall } from '../calls/callTransitions';
 import { database, readDocument } from '../common/database';
 import { toAdminQuery } from '../common/queries';
 import { HOUR_MS } from '../common/rateLimit';
@@ -10,7 +9,6 @@ import { createUserQuery, DELETIONS_PATH, type AccountDeletion } from './account
 import { closeContactLinks, removeFromGroups } from './sharedDocuments';
 
 const DELETE_BATCH_SIZE = 200;
-const TERMINAL_CALL_STATES: TerminalCallState[] = ['ended', 'missed', 'declined', 'failed'];
 
 type ObjectRemover = (objectKey: string) => Promise<void>;
 
@@ -36,11 +34,10 @@ export async function purgeAccount(userId: string, deleteObject: ObjectRemover):
     transaction.delete(database.doc(`users/${userId}`));
   });
   // The call precedes links: its record needs the direct conversation, which is deleted with its second user.
-  await endLiveCall(userId);
+  await removeFromLeasedCall(userId);
   // Links precede groups: while one is accepted, that contact can add the user to a group.
   await closeContactLinks(userId);
   await removeFromGroups(userId);
-  const calls = database.collection('calls').where('participantIds', 'array-contains', userId);
   await Promise.all([
     database.recursiveDelete(database.doc(`users/${userId}`)),
     ...Object.values(SYNCED_COLLECTIONS).map(
@@ -48,7 +45,7 @@ export async function purgeAccount(userId: string, deleteObject: ObjectRemover):
     ),
     deleteQueryResults(database.collectionGroup('reactions').where('userId', '==', userId)),
     // A call that started before its link was closed expires, and the last purge deletes it.
-    deleteQueryResults(calls.where('state', 'in', TERMINAL_CALL_STATES)),
+    purgeFinishedCalls(userId),
   ]);
   // Last, so that an unreachable bucket delays nothing else.
   if (deletion.avatarKey) await deleteObject(deletion.avatarKey);

@@ -7,6 +7,7 @@ import {
   verifyCodeContract,
 } from '../../../src/domain/account/accountCallables';
 import { AppError } from '../../../src/domain/common/errors';
+import { hangUpDevice } from '../calls/callTransitions';
 import { createPublicCallable, createSessionCallable } from '../common/callable';
 import { consumeRateLimit, HOUR_MS } from '../common/rateLimit';
 import { getClientNetwork } from './clientNetwork';
@@ -35,6 +36,7 @@ export const getSignOutReason = createPublicCallable(getSignOutReasonContract, a
   return (await hasAccount(auth.uid)) ? 'revoked' : 'accountDeleted';
 });
 
-export const revokeDevice = createSessionCallable(revokeDeviceContract, ({ deviceId }, { userId }) =>
-  revokeDeviceSession(userId, deviceId),
-);
+export const revokeDevice = createSessionCallable(revokeDeviceContract, async ({ deviceId }, { userId }) => {
+  await revokeDeviceSession(userId, deviceId);
+  await hangUpDevice({ userId, deviceId });
+});

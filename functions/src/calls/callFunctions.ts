@@ -2,9 +2,8 @@
 import { defineSecret, defineString } from 'firebase-functions/params';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { transitionCallContract } from '../../../src/domain/call/callCallables';
-import { isCallLive } from '../../../src/domain/call/callStateMachine';
 import { createSessionCallable } from '../common/callable';
-import { applyCallRequest, expireOverdueCalls } from './callTransitions';
+import { applyCallRequest, releaseExpiredLeases } from './callTransitions';
 import { buildIceServers } from './iceServers';
 
 const iceServerUrls = defineString('ICE_SERVER_URLS', {
@@ -19,9 +18,9 @@ export const transitionCall = createSessionCallable(
     // Built first, so that an invalid ICE_SERVER_URLS starts no call.
     const iceServers = buildIceServers(iceServerUrls.value(), turnSecret.value(), actor.userId, Date.now());
     const call = await applyCallRequest(request, actor);
-    return { call, iceServers: isCallLive(call) ? iceServers : [] };
+    return { call, iceServers: call.deviceIds.includes(actor.deviceId) ? iceServers : [] };
   },
   { secrets: [turnSecret] },
 );
 
-export const closeOverdueCalls = onSchedule('every 1 minutes', expireOverdueCalls);
+export const closeExpiredCalls = onSchedule('every 1 minutes', releaseExpiredLeases);

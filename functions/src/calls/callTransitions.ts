@@ -1,153 +1,163 @@
-// Stores the state machine's results. A call, its leases and its conversation record change in one transaction.
-import { mapValues } from 'es-toolkit/object';
-import { Timestamp, type Transaction } from 'firebase-admin/firestore';
+// Authorizes call requests, and reads what the state machine needs for them.
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { getContactLinkId } from '../../../src/domain/account/contactLinks';
 import type { ContactLink } from '../../../src/domain/account/user';
-import { LIVE_CALL_STATES, type CallRecord } from '../../../src/domain/call/call';
-import type { CallAction, CallRequest } from '../../../src/domain/call/callCallables';
 import {
-  applyCallAction,
-  expireCall,
-  getCallSummary,
-  isCallLive,
-  resolveCallStart,
+  listEndpoints,
+  LIVE_CALL_STATES,
+  TERMINAL_CALL_STATES,
   type CallActor,
-  type CallStartRequest,
-} from '../../../src/domain/call/callStateMachine';
+  type CallRecord,
+} from '../../../src/domain/call/call';
+import {
+  buildTransition,
+  listCalleeIds,
+  resolveCallRequest,
+  type CallTransition,
+} from '../../../src/domain/call/callAdmission';
+import {
+  isStartRequest,
+  type ActionRequest,
+  type CallRequest,
+  type StartRequest,
+} from '../../../src/domain/call/callCallables';
+import { applyCallAction, expireCall, removeParticipant } from '../../../src/domain/call/callStateMachine';
 import { AppError } from '../../../src/domain/common/errors';
+import type { Conversation } from '../../../src/domain/conversation/conversation';
 import { database, readDocument } from '../common/database';
-import { createServerMessage } from '../messaging/conversationDocuments';
+import { commitTransition, readLeasedCallId, type CallReader } from './callDocuments';
 
 const MAX_EXPIRIES_PER_RUN = 500;
+const PURGE_BATCH_SIZE = 200;
 
-type Transition = ReturnType<typeof resolveCallStart>;
-
-const getLeasePath = (userId: string): string => `callLeases/${userId}`;
-
-function readCall(callId: string, transaction: Transaction): Promise<CallRecord | null> {
-  return readDocument<CallRecord>(`calls/${callId}`, transaction);
+async function readLinkState({ transaction }: CallReader, linkId: string): Promise<ContactLink['state'] | undefined> {
+  return (await readDocument<ContactLink>(`contactLinks/${linkId}`, transaction))?.state;
 }
 
-async function isLinkAccepted(linkId: string, transaction: Transaction): Promise<boolean> {
-  return (await readDocument<ContactLink>(`contactLinks/${linkId}`, transaction))?.state === 'accepted';
-}
-
-function buildTransition(storedCall: CallRecord, call: CallRecord): Transition {
-  return { call, changedCalls: call === storedCall ? [] : [call] };
-}
-
-function writeCall(transaction: Transaction, call: CallRecord, sequence: number): void {
-  const { id, ...fields } = call;
-  transaction.set(
-    database.doc(`calls/${id}`),
-    mapValues(fields, (value, name) =>
-      name.endsWith('At') && typeof value === 'number' ? Timestamp.fromMillis(value) : value,
-    ),
-  );
-  const leases = call.participantIds.map((userId) => database.doc(getLeasePath(userId)));
-  if (call.state === 'calling') leases.forEach((lease) => transaction.set(lease, { callId: id }));
-
-  const summary = getCallSummary(call);
-  if (!summary) return;
-  // A call declined as busy never held the leases.
-  if (summary.outcome !== 'busy') leases.forEach((lease) => transaction.delete(lease));
-  const { conversationId, callerId: senderId } = call;
-  // Not the call's id: a participant could send a message with that id and make this transaction fail.
-  createServerMessage(
-    transaction,
-    { id: `call_${id}`, conversationId, senderId, kind: 'call', call: summary },
-    sequence,
-  );
-}
-
-function deleteSignals({ id }: CallRecord): Promise<void> {
-  return database.recursiveDelete(database.collection(`calls/${id}/signals`));
-}
-
-async function commitTransition(
-  resolveTransition: (transaction: Transaction) => Promise<Transition>,
-): Promise<CallRecord> {
-  const { call, changedCalls } = await database.runTransaction(async (transaction) => {
-    const transition = await resolveTransition(transaction);
-    transition.changedCalls.forEach((changedCall, index) => writeCall(transaction, changedCall, index));
-    return transition;
-  });
-  // Includes an unchanged `call`, so a repeated request completes an interrupted deletion.
-  const closedCalls = [...new Set([call, ...changedCalls])].filter((record) => !isCallLive(record));
-  await Promise.all(closedCalls.map(deleteSignals));
-  return call;
-}
-
-async function resolveStart(transaction: Transaction, request: CallStartRequest): Promise<Transition> {
-  const { callId, userId, calleeId, deviceId } = request;
-  const [storedCall, isContact, ...leases] = await Promise.all([
-    readCall(callId, transaction),
-    isLinkAccepted(getContactLinkId(userId, calleeId), transaction),
-    ...[userId, calleeId].map((id) => readDocument<{ callId: string }>(getLeasePath(id), transaction)),
-  ]);
-  if (storedCall?.callerDeviceId === deviceId) return buildTransition(storedCall, storedCall);
-  if (storedCall) throw new AppError('common.errors.invalidRequest', `callId ${callId} belongs to another device`);
-  if (!isContact) throw new AppError('calls.errors.cannotCall', `calleeId ${calleeId} is not an accepted contact`);
-
-  const leasedIds = new Set(leases.flatMap((lease) => lease?.callId ?? []));
-  const leasedCalls = await Promise.all([...leasedIds].map((id) => readCall(id, transaction)));
-  return resolveCallStart(
-    request,
-    leasedCalls.filter((call) => call !== null),
-    Date.now(),
-  );
-}
-
-async function resolveAction(
-  transaction: Transaction,
-  callId: string,
-  action: CallAction,
-  actor: CallActor,
-): Promise<Transition> {
-  const call = await readCall(callId, transaction);
-  if (!call?.participantIds.includes(actor.userId)) {
-    throw new AppError('common.errors.invalidRequest', `userId ${actor.userId} has no call with callId ${callId}`);
+/** Resolves to the request without the members who must not ring, and to the group's live call. */
+async function authorizeStart(
+  reader: CallReader,
+  request: StartRequest,
+  userId: string,
+): Promise<{ allowedRequest: StartRequest; activeCallId?: string | null }> {
+  const calleeIds = listCalleeIds(request);
+  const linkStates = await Promise.all(calleeIds.map((id) => readLinkState(reader, getContactLinkId(userId, id))));
+  if (request.action === 'start') {
+    if (linkStates[0] === 'accepted') return { allowedRequest: request };
+    throw new AppError('calls.errors.cannotCall', `calleeId ${request.calleeId} is not an accepted contact`);
   }
-  const isBlocked =
-    (action === 'accept' || action === 'renew') && !(await isLinkAccepted(call.conversationId, transaction));
-  return buildTransition(call, applyCallAction(call, isBlocked ? 'hangUp' : action, actor, Date.now()));
+  const group = await readDocument<Conversation>(`conversations/${request.conversationId}`, reader.transaction);
+  if (!group?.memberIds.includes(userId)) {
+    throw new AppError(
+      'groups.errors.notMember',
+      `userId ${userId} is not in conversationId ${request.conversationId}`,
+    );
+  }
+  const allowedIds = calleeIds.filter((id, index) => group.memberIds.includes(id) && linkStates[index] !== 'blocked');
+  return { allowedRequest: { ...request, calleeIds: allowedIds }, activeCallId: group.activeCallId };
+}
+
+async function resolveStart(reader: CallReader, request: StartRequest, actor: CallActor): Promise<CallTransition> {
+  const [{ allowedRequest, activeCallId }, ...leasedIds] = await Promise.all([
+    authorizeStart(reader, request, actor.userId),
+    ...[actor.userId, ...listCalleeIds(request)].map((userId) => readLeasedCallId(userId, reader.transaction)),
+  ]);
+  const calls = await reader.readCalls([request.callId, activeCallId, ...leasedIds]);
+  if (calls.some(({ id, callerId }) => id === request.callId && callerId !== actor.userId)) {
+    throw new AppError('common.errors.invalidRequest', `callId ${request.callId} belongs to another user`);
+  }
+  return resolveCallRequest(allowedRequest, actor, calls, Date.now());
+}
+
+async function canTakePart(reader: CallReader, call: CallRecord, userId: string): Promise<boolean> {
+  const { kind, conversationId, participantIds } = call;
+  if (kind === 'direct') {
+    return participantIds.includes(userId) && (await readLinkState(reader, conversationId)) === 'accepted';
+  }
+  return (await readDocument(`conversations/${conversationId}/members/${userId}`, reader.transaction)) !== null;
+}
+
+async function resolveAction(reader: CallReader, request: ActionRequest, actor: CallActor): Promise<CallTransition> {
+  const { action, callId } = request;
+  const { userId } = actor;
+  const isEntry = action === 'join' || action === 'transfer';
+  const [[call], leasedId] = await Promise.all([
+    reader.readCalls([callId]),
+    isEntry ? readLeasedCallId(userId, reader.transaction) : undefined,
+  ]);
+  const isParticipant = call?.participantIds.includes(userId);
+  const needsCheck = isEntry || action === 'renew' || !isParticipant;
+  const isAllowed = call && (!needsCheck || (await canTakePart(reader, call, userId)));
+  if (!call || !(isAllowed || isParticipant)) {
+    throw new AppError('common.errors.invalidRequest', `userId ${userId} has no call with callId ${callId}`);
+  }
+  if (!isAllowed) return buildTransition([call], [removeParticipant(call, userId, Date.now())]);
+  const otherCalls = leasedId === callId ? [] : await reader.readCalls([leasedId]);
+  return resolveCallRequest(request, actor, [...otherCalls, call], Date.now());
 }
 
 export function applyCallRequest(request: CallRequest, actor: CallActor): Promise<CallRecord> {
-  return commitTransition((transaction) =>
-    request.action === 'start'
-      ? resolveStart(transaction, { ...request, ...actor })
-      : resolveAction(transaction, request.callId, request.action, actor),
+  return commitTransition((reader) =>
+    isStartRequest(request) ? resolveStart(reader, request, actor) : resolveAction(reader, request, actor),
   );
 }
 
-/** Closes the live call of `userId`, if there is one, as a hang-up by its caller. */
-export async function endLiveCall(userId: string): Promise<void> {
-  const endedCall = await database.runTransaction(async (transaction) => {
-    const lease = await readDocument<{ callId: string }>(getLeasePath(userId), transaction);
-    const call = lease && (await readCall(lease.callId, transaction));
-    if (!call) return null;
-    const caller = { userId: call.callerId, deviceId: call.callerDeviceId };
-    writeCall(transaction, applyCallAction(call, 'hangUp', caller, Date.now()), 0);
-    return call;
+function changeCall(callId: string, getResult: (call: CallRecord) => CallRecord): Promise<CallRecord> {
+  return commitTransition(async ({ readCalls }) => {
+    const calls = await readCalls([callId]);
+    return buildTransition(calls, calls.map(getResult));
   });
-  if (endedCall) await deleteSignals(endedCall);
 }
 
-/** Closes the calls whose devices are both gone. */
-export async function expireOverdueCalls(): Promise<void> {
-  const overdueCalls = await database
+/** For a member who has left the group or was removed from it. */
+export async function removeFromCall(callId: string, userId: string): Promise<void> {
+  await changeCall(callId, (call) => removeParticipant(call, userId, Date.now()));
+}
+
+export async function removeFromLeasedCall(userId: string): Promise<void> {
+  const callId = await readLeasedCallId(userId);
+  if (callId) await removeFromCall(callId, userId);
+}
+
+/** For a revoked device, whose own request would be refused. */
+export async function hangUpDevice(actor: CallActor): Promise<void> {
+  const callId = await readLeasedCallId(actor.userId);
+  if (!callId) return;
+  await changeCall(callId, (call) => {
+    const endpointId = listEndpoints(call).find(({ deviceId }) => deviceId === actor.deviceId)?.id;
+    if (!endpointId) return call;
+    const leftAt = Date.now();
+    return applyCallAction(call, { action: 'hangUp', callId, endpointId, leftAt, connectedAt: null }, actor, leftAt);
+  });
+}
+
+/** Deletes the finished calls of `userId`. A group call stays, without that user, for its other participants. */
+export async function purgeFinishedCalls(userId: string): Promise<void> {
+  const query = database
+    .collection('calls')
+    .where('participantIds', 'array-contains', userId)
+    .where('state', 'in', TERMINAL_CALL_STATES)
+    .select('kind', 'participantIds')
+    .limit(PURGE_BATCH_SIZE);
+  const { docs } = await query.get();
+  if (docs.length === 0) return;
+  const removal = { participantIds: FieldValue.arrayRemove(userId), [`participants.${userId}`]: FieldValue.delete() };
+  const batch = database.batch();
+  for (const call of docs) {
+    if (call.get('kind') === 'group' && call.get('participantIds').length > 1) batch.update(call.ref, removal);
+    else batch.delete(call.ref);
+  }
+  await batch.commit();
+  await purgeFinishedCalls(userId);
+}
+
+/** Ends the expired leases of calls that have no device left to report them. */
+export async function releaseExpiredLeases(): Promise<void> {
+  const expiredCalls = await database
     .collection('calls')
     .where('state', 'in', LIVE_CALL_STATES)
     .where('expiresAt', '<=', Timestamp.now())
     .limit(MAX_EXPIRIES_PER_RUN)
     .get();
-  await Promise.all(
-    overdueCalls.docs.map(({ id }) =>
-      commitTransition(async (transaction) => {
-        const call = (await readCall(id, transaction))!;
-        return buildTransition(call, expireCall(call, Date.now()));
-      }),
-    ),
-  );
+  await Promise.all(expiredCalls.docs.map(({ id }) => changeCall(id, (call) => expireCall(call, Date.now()))));
 }

@@ -1,6 +1,6 @@
 // The operator's STUN and TURN servers, with credentials in the format of coturn's `use-auth-secret`.
 import { createHmac } from 'node:crypto';
-import type { IceServer } from '../../../src/domain/call/call';
+import type { IceServer } from '../../../src/types/calls';
 
 const CREDENTIAL_LIFETIME_SEC = 3_600;
 

@@ -7,6 +7,7 @@ import type { ContactLink, PublicProfile } from '../../../src/domain/account/use
 import { AppError } from '../../../src/domain/common/errors';
 import type { Conversation, ConversationState, Membership } from '../../../src/domain/conversation/conversation';
 import type { GroupChange } from '../../../src/domain/conversation/groupCallables';
+import { removeFromCall } from '../calls/callTransitions';
 import { database, readDocument, SERVER_TIME } from '../common/database';
 import {
   buildConversationFields,
@@ -49,6 +50,7 @@ async function assertNotFormerMember(transaction: Transaction, userId: string, c
 export async function applyGroupChange(userId: string, conversationId: string, change: GroupChange): Promise<void> {
   const reference = database.doc(`conversations/${conversationId}`);
   const members = reference.collection('members');
+  let callDeparture: [callId: string, userId: string] | undefined;
 
   await database.runTransaction(async (transaction) => {
     const group = await readDocument<Conversation>(reference.path, transaction);
@@ -63,6 +65,7 @@ export async function applyGroupChange(userId: string, conversationId: string, c
 
     const departureFields = group && membership && recordDeparture(transaction, group, membership);
     if (departingId) transaction.delete(members.doc(departingId));
+    if (departingId && group?.activeCallId) callDeparture = [group.activeCallId, departingId];
     // onConversationDeleted removes the messages.
     if (memberIds.length === 0) return void transaction.delete(reference);
 
@@ -97,4 +100,6 @@ export async function applyGroupChange(userId: string, conversationId: string, c
       ),
     );
   });
+  // If this fails, the member's next renewal removes them.
+  if (callDeparture) await removeFromCall(...callDeparture);
 }

@@ -1,7 +1,9 @@
 // Decides who gets a push message for each event. Without VAPID keys, each function returns before any read.
+import { difference } from 'es-toolkit/array';
 import type { Agent } from 'node:https';
 import type { ContactLink } from '../../../src/domain/account/user';
-import type { CallRecord } from '../../../src/domain/call/call';
+import { listUserIds, type CallRecord } from '../../../src/domain/call/call';
+import { callSchema } from '../../../src/domain/call/callSchema';
 import type {
   Conversation,
   ConversationState,
@@ -114,18 +116,23 @@ export function sendEditPush(conversationId: string, messageId: string, agent?: 
   return pushMessageEvent('update', conversationId, messageId, agent);
 }
 
-const isUnanswered = (call: CallRecord | null): boolean => call?.state === 'calling' || call?.state === 'ringing';
+async function readCallTitle({ kind, conversationId, callerId }: CallRecord): Promise<string | null | undefined> {
+  if (kind === 'group') return (await readDocument<Conversation>(`conversations/${conversationId}`))?.title;
+  return (await readDocument<ContactLink>(`contactLinks/${conversationId}`))?.profiles[callerId]?.displayName;
+}
 
-/** Notifies the callee when a call starts, and dismisses the notification when it stops ringing. */
-export async function sendCallPush({ before, after: call }: DocumentChange<CallRecord>, agent?: Agent): Promise<void> {
-  if (!isWebPushEnabled() || !call || isUnanswered(before) === isUnanswered(call)) return;
-  const devices = await findSubscribedDevices([call.calleeId], async (id) => !(await isMuted(id, call.conversationId)));
-  if (!isUnanswered(call)) {
-    const { id: eventId, conversationId, startedAt: eventTime } = call;
-    return deliverDismissal(devices, { kind: 'call', eventId, conversationId, eventTime }, agent);
-  }
-  const caller = (await readDocument<ContactLink>(`contactLinks/${call.conversationId}`))?.profiles[call.callerId];
-  if (caller) await deliverNotification(devices, (format) => buildCallNotification(call, caller, format), agent);
+/** Notifies each callee when a call starts, and dismisses their notification when it stops ringing for them. */
+export async function sendCallPush({ before, after }: DocumentChange<object>, agent?: Agent): Promise<void> {
+  if (!isWebPushEnabled() || !after) return;
+  const call = callSchema.parse(after);
+  const { id: eventId, conversationId, startedAt: eventTime } = call;
+  const invitedIds = listUserIds(call, 'invited');
+  const userIds = before ? difference(listUserIds(callSchema.parse(before), 'invited'), invitedIds) : invitedIds;
+  const devices = await findSubscribedDevices(userIds, async (userId) => !(await isMuted(userId, conversationId)));
+  if (devices.length === 0) return;
+  if (before) return deliverDismissal(devices, { kind: 'call', eventId, conversationId, eventTime }, agent);
+  const title = await readCallTitle(call);
+  if (title) await deliverNotification(devices, (format) => buildCallNotification(call, title, format), agent);
 }
 
 export async function sendRequestPush(

@@ -4,7 +4,7 @@ import type { Agent } from 'node:https';
 import { once, retry } from 'es-toolkit/function';
 import type { GlobalOptions } from 'firebase-functions/options';
 import { defineSecret, defineString } from 'firebase-functions/params';
-import { RING_TIMEOUT_MS } from '../../../src/domain/call/callStateMachine';
+import { RING_TIMEOUT_MS } from '../../../src/domain/call/callLimits';
 import type { PushPayload } from '../../../src/types/notifications';
 import { encodePayload } from './pushPayload';
 import type { PushTarget } from './pushTarget';

@@ -2,15 +2,11 @@
 import type { ReactNode } from 'react';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppCommands } from '../../hooks/useAppCommands';
-import { useCallStarter } from '../../hooks/useCallStarter';
 import { useChat } from '../../hooks/useChat';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useOverlays } from '../../hooks/useOverlays';
 import { ActionTile } from '../common/ActionTile';
-import { createLazyComponent } from '../common/createLazyComponent';
 import { IconButton } from '../common/IconButton';
-
-const CallMemberPicker = createLazyComponent(async () => (await import('./CallMemberPicker')).CallMemberPicker);
+import { useChatCaller } from './useChatCaller';
 
 interface CallButtonProps {
   conversationId: string;
@@ -19,28 +15,11 @@ interface CallButtonProps {
 
 export function CallButton({ conversationId, variant = 'icon' }: CallButtonProps): ReactNode {
   const { t } = useAppTranslation();
-  const { openSheet, showToast } = useOverlays();
-  const startCall = useCallStarter();
+  const callChat = useChatCaller();
   const isOnline = useIsOnline();
-  const peer = useChat(conversationId)?.peer;
+  const chat = useChat(conversationId);
   const offlineNotice = isOnline ? undefined : t('calls.errors.offline');
-
-  function handlePress(): void {
-    if (offlineNotice) return showToast({ title: offlineNotice, icon: 'cloud-offline-outline' });
-    if (peer) return void startCall(peer.id);
-    openSheet({
-      title: t('calls.pickMemberTitle'),
-      renderContent: (closeSheet) => (
-        <CallMemberPicker
-          conversationId={conversationId}
-          onSelect={(memberId) => {
-            closeSheet();
-            void startCall(memberId);
-          }}
-        />
-      ),
-    });
-  }
+  const handlePress = (): void => chat && callChat(chat);
 
   useAppCommands(variant === 'icon' ? { call: handlePress } : {});
 

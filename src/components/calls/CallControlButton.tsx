@@ -7,6 +7,8 @@ import { PressableSurface, type PressableSurfaceProps } from '../common/Pressabl
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
 
+const CONTROL_SIZE = 54;
+
 interface CallControlButtonProps extends PressableSurfaceProps {
   label: string;
   variant?: 'control' | 'accept' | 'hangUp';
@@ -22,7 +24,7 @@ export function CallControlButton({
   variant = 'control',
   isOn,
   icon = 'call',
-  size = 60,
+  size = CONTROL_SIZE,
   isLabelHidden,
   ...props
 }: CallControlButtonProps): ReactNode {
@@ -48,7 +50,7 @@ export function CallControlButton({
             />
           </View>
           {!isLabelHidden && (
-            <ThemedText variant="label" tone="inverse" style={styles.label}>
+            <ThemedText variant={size > CONTROL_SIZE ? 'label' : 'detail'} tone="inverse" style={styles.label}>
               {label}
             </ThemedText>
           )}

@@ -1,50 +1,89 @@
-// The members of a group whom the user can call.
+// Chooses the members whom a group call rings.
+import { xor } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { LAYOUT } from '../../config/designTokens';
+import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { filterProfiles } from '../../domain/account/contactLinks';
+import type { PublicProfile } from '../../domain/account/user';
+import { MAX_CALL_SIZE } from '../../domain/call/callLimits';
 import { useChat } from '../../hooks/useChat';
-import { useContactEntries } from '../../hooks/useContactEntries';
+import { ActionButton } from '../common/ActionButton';
+import { CheckMark } from '../common/CheckMark';
 import { EmptyState } from '../common/EmptyState';
-import { IconCircle } from '../common/IconCircle';
 import { PressableCard } from '../common/PressableCard';
 import { ProfileSummary } from '../common/ProfileSummary';
 import { SearchField } from '../common/SearchField';
+import { ThemedText } from '../common/ThemedText';
 
-const MIN_SEARCHABLE_COUNT = 8;
+const MAX_CALLEE_COUNT = MAX_CALL_SIZE - 1;
 
 interface CallMemberPickerProps {
   conversationId: string;
-  onSelect(memberId: string): void;
+  onStart(memberIds: string[]): void;
 }
 
-export function CallMemberPicker({ conversationId, onSelect }: CallMemberPickerProps): ReactNode {
-  const { t } = useAppTranslation();
+export function CallMemberPicker({ conversationId, onStart }: CallMemberPickerProps): ReactNode {
+  const { t, i18n } = useAppTranslation();
+  const { userId } = useAccountClient();
+  const chat = useChat(conversationId);
+  const memberIds = chat?.memberIds.filter((id) => id !== userId) ?? [];
+  const canRingAll = memberIds.length <= MAX_CALLEE_COUNT;
   const [query, setQuery] = useState('');
-  const conversation = useChat(conversationId);
-  const memberIds = new Set(conversation?.memberIds);
-  const members = useContactEntries().contact.filter(({ id }) => memberIds.has(id));
-  const matches = filterProfiles(members, query);
+  const [pickedIds, setPickedIds] = useState(canRingAll ? memberIds : []);
+  const selectedIds = pickedIds.filter((id) => memberIds.includes(id));
+  const members = memberIds
+    .flatMap((id) => chat?.profiles[id] ?? [])
+    .sort((left, right) => left.displayName.localeCompare(right.displayName, i18n.language));
 
-  if (members.length === 0) return <EmptyState icon="people-outline" text={t('calls.noCallableMembers')} />;
+  function renderMember({ item: profile }: { item: PublicProfile }) {
+    const isChecked = selectedIds.includes(profile.id);
+    return (
+      <PressableCard
+        testID="call-member"
+        role="checkbox"
+        aria-checked={isChecked}
+        isSelected={isChecked}
+        disabled={!isChecked && selectedIds.length >= MAX_CALLEE_COUNT}
+        onPress={() => setPickedIds(xor(selectedIds, [profile.id]))}
+      >
+        <ProfileSummary profile={profile}>
+          <CheckMark isChecked={isChecked} />
+        </ProfileSummary>
+      </PressableCard>
+    );
+  }
+
   return (
     <>
-      {members.length >= MIN_SEARCHABLE_COUNT && (
-        <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />
-      )}
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
-        {matches.length === 0 && <EmptyState icon="search-outline" text={t('calls.noMemberMatch', { query })} />}
-        {matches.map((profile) => (
-          <PressableCard key={profile.id} testID="call-member" onPress={() => onSelect(profile.id)}>
-            <ProfileSummary profile={profile}>
-              <IconCircle icon="call" size={34} />
-            </ProfileSummary>
-          </PressableCard>
-        ))}
-      </ScrollView>
+      <ThemedText variant="help" tone="secondary" style={styles.help}>
+        {t('calls.pickMembers', { limit: MAX_CALLEE_COUNT })}
+      </ThemedText>
+      {!canRingAll && <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />}
+      <FlatList
+        data={filterProfiles(members, query)}
+        renderItem={renderMember}
+        ListEmptyComponent={
+          query ? <EmptyState icon="search-outline" text={t('calls.noMemberMatch', { query })} /> : null
+        }
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      />
+      <ActionButton
+        absorbsDoubleTap
+        icon="call"
+        label={t('calls.start')}
+        disabled={selectedIds.length === 0}
+        onPress={() => onStart(selectedIds)}
+        style={styles.start}
+      />
     </>
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: LAYOUT.rowGap, padding: LAYOUT.listGutter, paddingTop: 6 } });
+const styles = StyleSheet.create({
+  help: { paddingHorizontal: LAYOUT.formGutter, paddingBottom: 8 },
+  list: { gap: LAYOUT.rowGap, paddingHorizontal: LAYOUT.listGutter, paddingVertical: 6 },
+  start: { marginHorizontal: LAYOUT.listGutter, marginVertical: 8 },
+});

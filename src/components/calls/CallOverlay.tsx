@@ -4,9 +4,7 @@ import { useStore } from 'zustand';
 import { useAccountClient } from '../../context/AccountContext';
 import { ScreenIdContext } from '../../context/ScreenContext';
 import { CALL_SCREEN_ID } from '../../domain/navigation/appLocation';
-import { createLazyComponent } from '../common/createLazyComponent';
-
-const CallLayer = createLazyComponent(async () => (await import('./CallLayer')).CallLayer);
+import { CallLayer } from './lazyCallViews';
 
 export function CallOverlay(): ReactNode {
   const state = useStore(useAccountClient().calls.store);

@@ -1,4 +1,4 @@
-// The frame of the full-screen call views: the other person, their status lines and a row of controls.
+// The frame of the full-screen call views: the other person or the group, status lines and a row of controls.
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CALL_COLORS, LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import type { LocalCall } from '../../domain/call/call';
+import type { LocalCall } from '../../domain/call/localCall';
 import { useCallTimer } from '../../hooks/useCallTimer';
 import { GradientView } from '../common/GradientView';
 import { ModalLayer } from '../common/ModalLayer';
@@ -19,6 +19,8 @@ interface CallScreenLayoutProps {
   /** Why the call ended, or why a control failed. */
   notice: string | undefined;
   header?: ReactNode;
+  /** Shown instead of the avatar. */
+  tiles?: ReactNode;
   /** Covers the screen. */
   dialog?: ReactNode;
   onClose(): void;
@@ -30,6 +32,7 @@ export function CallScreenLayout({
   call,
   notice,
   header,
+  tiles,
   dialog,
   onClose,
   children,
@@ -37,28 +40,28 @@ export function CallScreenLayout({
   const { t } = useAppTranslation();
   const { background } = usePalette();
   const { top, bottom, left } = useSafeAreaInsets();
-  const timerText = useCallTimer(call);
+  const timerText = useCallTimer(call.connectedAt, call.end?.endedAt);
   const isShortWindow = useIsShortWindow();
-  const { phase, peer } = call;
+  const { phase, subject, kind } = call;
   const isIncoming = phase === 'incoming';
   return (
-    <ModalLayer isUnsolicited label={t('calls.callWith', { name: peer.displayName })} onClose={onClose}>
+    <ModalLayer isUnsolicited label={t('calls.callWith', { name: subject.displayName })} onClose={onClose}>
       <StatusBar style="light" />
       <GradientView colors={isIncoming ? CALL_COLORS.incomingBackground : background} style={styles.fill}>
         <View style={[styles.fill, !isIncoming && styles.scrim]}>
           <View style={[styles.header, !isIncoming && styles.bar, { paddingTop: top + 8, paddingLeft: left + 8 }]}>
             {header}
           </View>
-          <ScrollView contentContainerStyle={[styles.content, isShortWindow && styles.compactContent]}>
-            <CallAvatar profile={peer} isPulsing={isIncoming || phase === 'ringing'} />
+          <ScrollView contentContainerStyle={[styles.content, isShortWindow && !tiles && styles.compactContent]}>
+            {!tiles && <CallAvatar profile={subject} isPulsing={isIncoming || phase === 'ringing'} />}
             <View style={styles.status}>
               <ThemedText role="heading" variant="display" tone="inverse" style={styles.text}>
-                {peer.displayName}
+                {subject.displayName}
               </ThemedText>
               <ThemedText testID="call-phase" aria-live="polite" tone="inverse" style={styles.text}>
-                {t(`calls.phases.${phase}`)}
+                {t(isIncoming && kind === 'group' ? 'calls.incomingGroup' : `calls.phases.${phase}`)}
               </ThemedText>
-              <View style={[styles.details, isShortWindow && styles.compactDetails]}>
+              <View style={[styles.details, (isShortWindow || Boolean(tiles)) && styles.compactDetails]}>
                 {timerText && (
                   <ThemedText role="timer" variant="header" tone="inverse" style={styles.timer}>
                     {timerText}
@@ -71,6 +74,7 @@ export function CallScreenLayout({
                 )}
               </View>
             </View>
+            {tiles}
           </ScrollView>
           <View
             style={[
@@ -100,5 +104,11 @@ const styles = StyleSheet.create({
   details: { minHeight: 80, maxWidth: 340, alignItems: 'center', gap: 4 },
   compactDetails: { minHeight: 26 },
   timer: { fontVariant: ['tabular-nums'] },
-  controls: { flexDirection: 'row', justifyContent: 'center', gap: 8, padding: LAYOUT.formGutter },
+  controls: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: 6,
+    paddingTop: LAYOUT.formGutter,
+  },
 });

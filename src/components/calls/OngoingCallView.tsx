@@ -4,14 +4,18 @@ import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { IconButton } from '../common/IconButton';
 import { ThemedText } from '../common/ThemedText';
-import { CallControlButton } from './CallControlButton';
+import { AudioDeviceButtons } from './AudioDeviceButtons';
+import { HangUpButton, MuteButton, NotesButton } from './CallActionButtons';
 import { CallScreenLayout } from './CallScreenLayout';
 import type { CallViewProps } from './callViewProps';
-import { SpeakerButton } from './SpeakerButton';
+import { ParticipantTiles } from './ParticipantTiles';
+import { useAudioWarning } from './useAudioWarning';
 
-export function OngoingCallView({ call, controls, endReason }: CallViewProps & { endReason?: string }): ReactNode {
+export function OngoingCallView({ endReason, ...props }: CallViewProps & { endReason?: string }): ReactNode {
+  const { call, controls } = props;
   const { t } = useAppTranslation();
   const outputSelection = useAsyncAction();
+  const warning = useAudioWarning(props) ?? (call.isMicrophoneReset ? t('calls.microphoneReset') : undefined);
   const hasEnded = call.phase === 'ended';
   const closeView = (): void => (hasEnded ? controls.dismissCall() : controls.setMinimized(true));
   const header = (
@@ -24,7 +28,7 @@ export function OngoingCallView({ call, controls, endReason }: CallViewProps & {
         onPress={closeView}
       />
       <ThemedText variant="strong" tone="inverse">
-        {t('calls.title')}
+        {t(call.kind === 'group' ? 'calls.groupTitle' : 'calls.title')}
       </ThemedText>
     </>
   );
@@ -32,23 +36,18 @@ export function OngoingCallView({ call, controls, endReason }: CallViewProps & {
   return (
     <CallScreenLayout
       call={call}
-      notice={hasEnded ? endReason : outputSelection.errorText}
+      notice={hasEnded ? endReason : (outputSelection.errorText ?? warning)}
       header={header}
+      tiles={call.kind === 'group' && !hasEnded && <ParticipantTiles {...props} />}
       onClose={closeView}
     >
-      <CallControlButton
-        label={t('calls.mute')}
-        icon={call.isMuted ? 'mic-off' : 'mic-outline'}
-        isOn={call.isMuted}
-        disabled={hasEnded}
-        onPress={() => controls.setMuted(!call.isMuted)}
+      <MuteButton {...props} />
+      <AudioDeviceButtons
+        {...props}
+        onSelectOutput={(outputId) => outputSelection.runAction(() => controls.selectOutput(outputId))}
       />
-      <SpeakerButton
-        outputId={call.outputId}
-        disabled={hasEnded}
-        onSelect={(outputId) => outputSelection.runAction(() => controls.selectOutput(outputId))}
-      />
-      <CallControlButton variant="hangUp" label={t('calls.hangUp')} disabled={hasEnded} onPress={controls.leaveCall} />
+      <NotesButton {...props} />
+      <HangUpButton {...props} />
     </CallScreenLayout>
   );
 }

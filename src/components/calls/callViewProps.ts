@@ -1,14 +1,12 @@
 // Props of the components that show a call.
-import type { LocalCall } from '../../domain/call/call';
-import type { CallControls } from '../../services/calls/callSession';
+import type { LocalCall } from '../../domain/call/localCall';
+import type { CallControls } from '../../stores/callStore';
 
 export interface CallViewProps {
   call: LocalCall;
   controls: CallControls;
 }
 
-export interface SpeakerButtonProps {
-  outputId: string;
-  disabled: boolean;
-  onSelect(outputId: string): void;
+export interface AudioDeviceButtonsProps extends CallViewProps {
+  onSelectOutput(outputId: string): void;
 }

@@ -7,13 +7,13 @@ import { getContactLinkId } from '../../domain/account/contactLinks';
 import type { PublicProfile } from '../../domain/account/user';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBlockConfirmation } from '../../hooks/useBlockConfirmation';
+import { useCallStarter } from '../../hooks/useCallStarter';
 import { useContactRelation } from '../../hooks/useContactEntries';
 import { GlassCard } from '../common/GlassCard';
 import { IconButton } from '../common/IconButton';
 import { PressableCard } from '../common/PressableCard';
 import { ProfileSummary } from '../common/ProfileSummary';
 import { recoverFocus } from '../common/screenFocus';
-import { ThemedIcon } from '../common/ThemedIcon';
 import { ContactActionButton } from './ContactActionButton';
 
 export function ContactRow({ profile }: { profile: PublicProfile }): ReactNode {
@@ -21,6 +21,7 @@ export function ContactRow({ profile }: { profile: PublicProfile }): ReactNode {
   const { userId } = useAccountClient();
   const { openDetail } = useAppNavigation();
   const confirmBlock = useBlockConfirmation();
+  const startCall = useCallStarter();
   const relation = useContactRelation(profile.id);
   const rowRef = useRef<View>(null);
   const focusedProfileIdRef = useRef<string>(undefined);
@@ -33,15 +34,24 @@ export function ContactRow({ profile }: { profile: PublicProfile }): ReactNode {
 
   if (relation === 'contact') {
     return (
-      <PressableCard
-        ref={rowRef}
-        testID="contact-row"
-        onPress={() => openDetail('Conversation', { conversationId: getContactLinkId(userId, profile.id) })}
-      >
-        <ProfileSummary profile={profile}>
-          <ThemedIcon name="chatbubble-outline" tone="accent" />
-        </ProfileSummary>
-      </PressableCard>
+      <View style={styles.contact}>
+        <PressableCard
+          ref={rowRef}
+          testID="contact-row"
+          onPress={() => openDetail('Conversation', { conversationId: getContactLinkId(userId, profile.id) })}
+          style={styles.contactCard}
+        >
+          <ProfileSummary profile={profile} />
+        </PressableCard>
+        {/* A sibling, because a button cannot contain another. */}
+        <IconButton
+          variant="primary"
+          icon="call"
+          label={t('calls.callName', { name: profile.displayName })}
+          onPress={() => startCall(profile.id)}
+          style={styles.callButton}
+        />
+      </View>
     );
   }
 
@@ -81,6 +91,9 @@ export function ContactRow({ profile }: { profile: PublicProfile }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  contact: { justifyContent: 'center' },
+  contactCard: { paddingRight: 68 },
+  callButton: { position: 'absolute', right: 14 },
   card: { gap: 10, paddingVertical: 10 },
   actions: { flexDirection: 'row', gap: 10 },
   action: { flex: 1 },

@@ -22,6 +22,8 @@ export interface Conversation {
   rosterRevision: number;
   /** Unset for a group of format 1, whose earlier departures recorded no period. */
   tracksPeriods?: boolean;
+  /** The group's live call. */
+  activeCallId?: string | null;
   lastDepartureAt?: number;
   /** By user id, the departures that a recall can still follow. */
   recentDepartures?: Record<string, number>;
@@ -138,6 +140,7 @@ export interface Chat {
   /** In joining order. */
   memberIds: string[];
   memberCount: number;
+  activeCallId: string | null;
   lastMessage: Message | null;
   hasFailedMessage: boolean;
   lastActivityAt: number;

@@ -28,6 +28,8 @@ export interface SystemEvent {
 export interface CallSummary {
   outcome: 'ended' | 'missed' | 'declined' | 'busy' | 'failed';
   durationSec: number;
+  /** The members who were rung, for a group call that nobody answered. */
+  missedUserIds?: string[];
 }
 
 /** One emoji per user id. */

@@ -70,7 +70,11 @@ const contentSchema: z.ZodType<UserContent | ServerContent, z.ZodTypeDef, unknow
   userContentSchema.extend({ kind: z.literal('sharedNote'), body: z.string() }),
   z.object({
     kind: z.literal('call'),
-    call: z.object({ outcome: z.enum(['ended', 'missed', 'declined', 'busy', 'failed']), durationSec: z.number() }),
+    call: z.object({
+      outcome: z.enum(['ended', 'missed', 'declined', 'busy', 'failed']),
+      durationSec: z.number(),
+      missedUserIds: z.array(z.string()).optional(),
+    }),
   }),
   z.object({
     kind: z.literal('system'),

@@ -86,7 +86,7 @@ export function canReferenceMessage(message: Message): boolean {
 
 export function countsAsUnread(message: ServerMessage, userId: string): boolean {
   if (message.senderId === userId) return false;
-  if (message.kind === 'call') return message.call.outcome === 'missed';
+  if (message.kind === 'call') return message.call.missedUserIds?.includes(userId) ?? message.call.outcome === 'missed';
   return message.kind === 'unsupported' || hasUserContent(message);
 }
 

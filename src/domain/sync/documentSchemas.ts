@@ -1,6 +1,7 @@
 // Schemas of the synced documents. They keep unknown fields, so a device stores what a later release adds.
 import { z } from 'zod/v3';
 import type { ContactLink } from '../account/user';
+import type { CallNoteLink } from '../call/localCall';
 import type { Conversation, ConversationState, Membership, Roster } from '../conversation/conversation';
 import type { MessageReference } from '../message/message';
 import { decodeMessage } from '../message/messageDecoder';
@@ -23,6 +24,7 @@ export const conversationSchema: DocumentSchema<Conversation> = documentSchema.e
   lastMessageAt: z.number(),
   revision: z.number(),
   rosterRevision: z.number(),
+  activeCallId: z.string().nullish(),
   pinnedMessages: z.array(z.object({ id: z.string(), serverAt: z.number() })).optional(),
   createdAt: z.number(),
   serverUpdatedAt: z.number(),
@@ -56,6 +58,8 @@ export const conversationStateSchema: DocumentSchema<ConversationState> = docume
 export const hiddenMessageSchema: DocumentSchema<MessageReference> = documentSchema.extend({
   conversationId: z.string(),
 });
+
+export const callNoteLinkSchema: DocumentSchema<CallNoteLink> = documentSchema.extend({ noteId: z.string() });
 
 export const rosterSchema: DocumentSchema<Roster> = z.object({
   conversationId: z.string(),

@@ -9,6 +9,7 @@ import { isMarkerAhead } from '../message/messageRules';
 import type { SharedNote } from '../sharedNote/sharedNote';
 import { sharedNoteSchema } from '../sharedNote/sharedNoteSchemas';
 import {
+  callNoteLinkSchema,
   contactLinkSchema,
   conversationSchema,
   conversationStateSchema,
@@ -28,6 +29,8 @@ export interface SyncedCollection<T> {
   mergeRecord?(remoteRecord: T, localRecord: T): T;
   /** Its records can be large: each has its own local row, and they load on demand. */
   hasLargeRecords?: boolean;
+  /** Its service attaches the listener when the records are first needed, and the export does not wait for it. */
+  isSyncedOnDemand?: boolean;
   /** The documents are the user's alone, and are deleted with the account. */
   isOwned?: boolean;
   /** Find any user's documents that reference a media object, which is then kept. */
@@ -89,6 +92,7 @@ export const SYNCED_COLLECTIONS = {
     // After a write to a document that it has not cached, the SDK first reports only the written fields.
     mergeRecord: (remote, local) => ({ ...local, ...remote }),
   }),
+  callNotes: { ...declareUserCollection('callNotes', () => callNoteLinkSchema), isSyncedOnDemand: true },
   hiddenMessages: declareUserCollection<MessageReference>('hiddenMessages', () => hiddenMessageSchema),
   favorites: declareCollection<FavoriteDocument>({
     name: 'favorites',

@@ -25,6 +25,11 @@ export const CHAT_ROUTES: DetailRoutes<keyof (ChatRouteParams & AccountRoutePara
     tab: 'Contacts',
     component: createLazyComponent(async () => (await import('../../screens/GroupCreateScreen')).GroupCreateScreen),
   },
+  RecentCalls: {
+    path: 'contacts/calls',
+    tab: 'Contacts',
+    component: createLazyComponent(async () => (await import('../../screens/RecentCallsScreen')).RecentCallsScreen),
+  },
   ExportData: {
     path: 'me/export',
     tab: 'Me',

@@ -48,7 +48,7 @@ export async function createAccountClient(adapters: Adapters, session: DeviceSes
   const favorites = createFavoriteService(core);
   const media = createMediaService(core, { profile, contacts, messaging, favorites });
   const sharedNotes = createSharedNoteService(core, { contacts, messaging, favorites, media });
-  const calls = createCallService(core, { contacts });
+  const calls = createCallService(core, { contacts, messaging, favorites });
   const notifications = createNotificationService(core, { messaging, contacts, calls });
   const services = { calls, messaging, profile, contacts, favorites, media, sharedNotes, notifications };
   const serviceList: AccountService[] = Object.values(services);

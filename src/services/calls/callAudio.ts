@@ -1,92 +1,64 @@
-// Call audio on phones: react-native-webrtc carries it; expo-audio has the permission, the routing and the tones.
-import { range, sum } from 'es-toolkit/math';
-import { createAudioPlayer, requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
-import { Vibration } from 'react-native';
-import { mediaDevices, RTCPeerConnection as NativePeerConnection } from 'react-native-webrtc';
-import { DEFAULT_OUTPUT_ID, LOUDSPEAKER_OUTPUT_ID, type CallAudio } from '../../domain/call/call';
-import { RING_TIMEOUT_MS } from '../../domain/call/callStateMachine';
+// Call audio on phones: react-native-webrtc carries it, and InCallManager has the audio mode, focus, route and proximity sensor.
+import { requestRecordingPermissionsAsync } from 'expo-audio';
+import { DeviceEventEmitter, PermissionsAndroid, Platform } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
+import {
+  mediaDevices,
+  RTCPeerConnection as NativePeerConnection,
+  type MediaStream as NativeMediaStream,
+} from 'react-native-webrtc';
+import { LOUDSPEAKER_OUTPUT_ID } from '../../domain/call/localCall';
 import { AppError } from '../../domain/common/errors';
-import { reportError } from '../platform/errorReporter';
-import { TONE_SOURCES } from './toneSources';
-import { createWebRtcMedia } from './webRtcMedia';
+import type { CallAudio, WebRtcPlatform } from '../../types/calls';
+import { playPhoneTone } from './phoneTones';
+import { openWebRtcMedia } from './webRtcMedia';
 
-const VIBRATION_CYCLE_MS = [800, 2_200];
-/** Finite, because Android would continue a repeating pattern while the app is suspended. */
-const VIBRATION_PATTERN_MS = [
-  0,
-  ...range(0, RING_TIMEOUT_MS, sum(VIBRATION_CYCLE_MS)).flatMap(() => VIBRATION_CYCLE_MS),
-];
+/** Android 12. */
+const BLUETOOTH_PERMISSION_API_LEVEL = 31;
 
-/** A `null` output restores the mode outside calls. */
-function setAudioRoute(outputId: string | null): Promise<void> {
-  const isInCall = outputId !== null;
-  return setAudioModeAsync({
-    allowsRecording: isInCall,
-    playsInSilentMode: isInCall,
-    shouldPlayInBackground: isInCall,
-    interruptionMode: isInCall ? 'doNotMix' : 'mixWithOthers',
-    shouldRouteThroughEarpiece: isInCall && outputId !== LOUDSPEAKER_OUTPUT_ID,
-  });
-}
-
-function requestAudioRoute(outputId: string | null): void {
-  setAudioRoute(outputId).catch((error: unknown) => reportError(`setAudioRoute(${outputId})`, error));
-}
-
-export const callAudio: CallAudio = {
-  async openMedia() {
+// The library implements the part of the DOM interfaces that webRtcMedia uses, under its own types.
+const PHONE_PLATFORM: WebRtcPlatform = {
+  async openMicrophone() {
     const { granted, status } = await requestRecordingPermissionsAsync();
     if (!granted) throw new AppError('calls.errors.microphoneDenied', `The recording permission is ${status}`);
+    // InCallManager checks it once, at the start. Without it, the call proceeds without Bluetooth headsets.
+    if (Platform.OS === 'android' && Platform.Version >= BLUETOOTH_PERMISSION_API_LEVEL) {
+      await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT');
+    }
     // react-native-webrtc enables echo cancellation, noise suppression and gain control by default.
     const microphone = await mediaDevices.getUserMedia({ audio: true }).catch((error: unknown) => {
       throw new AppError('calls.errors.microphoneUnavailable', `getUserMedia failed: ${String(error)}`);
     });
-    let selectedOutputId = DEFAULT_OUTPUT_ID;
-    requestAudioRoute(selectedOutputId);
-
-    // The library implements the part of the DOM interfaces that webRtcMedia uses, under its own types.
-    return createWebRtcMedia({
-      microphone: microphone as unknown as MediaStream,
-      createConnection({ iceServers }) {
-        const connection = new NativePeerConnection({ iceServers }) as unknown as RTCPeerConnection;
-        // On iOS, WebRTC reconfigures the audio session when its audio starts.
-        connection.addEventListener('connectionstatechange', () => {
-          const hasCustomRoute = selectedOutputId !== DEFAULT_OUTPUT_ID;
-          if (connection.connectionState === 'connected' && hasCustomRoute) requestAudioRoute(selectedOutputId);
-        });
-        return connection;
-      },
-      async selectOutput(outputId) {
-        await setAudioRoute(outputId);
-        selectedOutputId = outputId;
-      },
-      releaseAudio() {
-        microphone.release();
-        requestAudioRoute(null);
-      },
-    });
+    return microphone as unknown as MediaStream;
   },
-
-  playTone(tone) {
-    if (tone === 'ringtone') {
-      // The mode outside calls follows the silent switch.
-      requestAudioRoute(null);
-      Vibration.vibrate(VIBRATION_PATTERN_MS);
-    }
-    // Otherwise pausing the player deactivates the iOS audio session that WebRTC is using.
-    const player = createAudioPlayer(TONE_SOURCES[tone], { keepAudioSessionActive: true });
-    player.loop = true;
-    try {
-      player.play();
-    } catch (error) {
-      // iOS cannot activate the audio session during a cellular call, for example. The call proceeds without its tone.
-      reportError(`playTone(${tone})`, error);
-    }
+  closeMicrophone(microphone) {
+    microphone.getAudioTracks().forEach((track) => track.stop());
+    (microphone as unknown as NativeMediaStream).release();
+  },
+  createConnection: ({ iceServers, iceTransportPolicy, bundlePolicy }) =>
+    new NativePeerConnection({ iceServers, iceTransportPolicy, bundlePolicy }) as unknown as RTCPeerConnection,
+  async selectOutput(outputId) {
+    const isLoudspeaker = outputId === LOUDSPEAKER_OUTPUT_ID;
+    // `false` would force Android's earpiece over a headset. `null`, which the types omit, restores automatic routing.
+    InCallManager.setForceSpeakerphoneOn((isLoudspeaker || null) as boolean);
+    // Only Android ignores the sensor by itself when the earpiece is not in use.
+    if (Platform.OS === 'ios') InCallManager[isLoudspeaker ? 'stopProximitySensor' : 'startProximitySensor']();
+  },
+  startSession({ onInterruption }) {
+    // Keeps Android in the communication mode on every route. expo-audio's setAudioModeAsync would leave that mode.
+    InCallManager.start({ media: 'audio', auto: true });
+    // A cellular call takes Android's audio focus transiently. A permanent loss, as to a music app, is never followed by a gain.
+    const subscription = DeviceEventEmitter.addListener('onAudioFocusChange', ({ eventText }: { eventText: string }) =>
+      onInterruption(eventText === 'AUDIOFOCUS_LOSS_TRANSIENT'),
+    );
     return () => {
-      Vibration.cancel();
-      player.pause();
-      player.remove();
-      player.release();
+      subscription.remove();
+      InCallManager.stop();
     };
   },
+};
+
+export const callAudio: CallAudio = {
+  openMedia: (microphoneId) => openWebRtcMedia(PHONE_PLATFORM, microphoneId),
+  playTone: playPhoneTone,
 };

@@ -1,123 +1,216 @@
-// Decides which call this device is in: starts one, rings for one, or closes one that it has left.
-import type { StoreApi } from 'zustand/vanilla';
-import { getContactLinkId, getPeerProfile } from '../../domain/account/contactLinks';
-import type { ContactLink } from '../../domain/account/user';
-import type { CallAudio, CallRecord } from '../../domain/call/call';
-import { transitionCallContract, type CallAction } from '../../domain/call/callCallables';
-import { createCallRecord, isCallOverdue, isCallUnanswered, isDeviceInCall } from '../../domain/call/callStateMachine';
+// Decides which call this device is in: enters one, rings for one, offers to take one over, or closes one that it has left.
+import { isEqual } from 'es-toolkit/predicate';
+import { isCallExpired, listEndpoints, type CallRecord } from '../../domain/call/call';
+import { createCallRecord } from '../../domain/call/callAdmission';
+import {
+  transitionCallContract,
+  type ActionRequest,
+  type EntryRequest,
+  type StartRequest,
+} from '../../domain/call/callCallables';
+import { DEFAULT_DEVICE_ID, type CallSubject } from '../../domain/call/localCall';
+import type { SessionState } from '../../domain/call/sessionState';
 import { AppError } from '../../domain/common/errors';
+import type { CallStores } from '../../stores/callStore';
+import type { Unsubscribe } from '../../types/backend';
 import type { AccountCore } from '../account/accountCore';
-import type { ContactService } from '../contacts/contactService';
-import type { CallStoreState } from './callService';
+import { createCallDirectory, type CallSources } from './callDirectory';
+import { decodeCall, subscribeToCall } from './callQueries';
 import { createCallSession, type CallSession } from './callSession';
+
+const MICROPHONE_KEY = 'callMicrophoneId';
 
 export interface CallController {
   startCall(peerId: string): Promise<void>;
-  handleLiveCall(): void;
+  ringMembers(conversationId: string, memberIds: string[]): Promise<void>;
+  joinCall(callId: string): Promise<void>;
+  observeCall(callId: string, onCall: (call: CallRecord) => void): Unsubscribe;
+  /** `document` is the call that the account has leased. */
+  setLeasedCall(document: object | null): void;
 }
 
-interface CallControllerOptions {
-  core: AccountCore;
-  contacts: ContactService;
-  store: StoreApi<CallStoreState>;
-  audio: CallAudio;
-  /** The account's live call, as the listener last reported it. */
-  getLiveCall(): CallRecord | undefined;
-}
-
-export function createCallController(options: CallControllerOptions): CallController {
-  const { core, contacts, store, audio, getLiveCall } = options;
-  /** By call id: the action with which this device left, or `null` if the server ended its part. */
-  const exitActions = new Map<string, CallAction | null>();
-  let exitRequest: Promise<unknown> = Promise.resolve();
+export async function createCallController(
+  core: AccountCore,
+  sources: CallSources,
+  { store, remoteCall }: CallStores,
+): Promise<CallController> {
+  const { userId, deviceId, adapters, clock } = core;
+  const directory = createCallDirectory(userId, sources);
+  const [audio, storedMicrophoneId] = await Promise.all([
+    adapters.loadCallAudio(),
+    core.storage.readValue<string>(MICROPHONE_KEY),
+  ]);
+  /** By call id: how this device last left it. `null` if the server ended its part. */
+  const exitRequests = new Map<string, ActionRequest | null>();
+  const requestsInFlight = new Map<string, Promise<unknown>>();
+  const observedCalls = new Map<string, CallRecord>();
+  let microphoneId = storedMicrophoneId ?? DEFAULT_DEVICE_ID;
+  let leasedCall: CallRecord | undefined;
   let session: CallSession | undefined;
+  let expiryTimer: ReturnType<typeof setTimeout> | undefined;
   let isOpeningMedia = false;
 
-  /** A failed request is repeated at the listener's next update, which a reconnection also causes. */
-  function sendAction(callId: string, action: CallAction): Promise<unknown> {
-    return core.callFunction(transitionCallContract, { callId, action }).catch(() => undefined);
+  function getActiveState(): SessionState | undefined {
+    return session?.getState().stage.name === 'ended' ? undefined : session?.getState();
   }
 
-  function openSession(initialCall: CallRecord, link: ContactLink): CallSession {
-    session?.dismissCall();
-    session = createCallSession({
+  /** The last session can know a newer version than the listener. */
+  function getLeasedCall(): CallRecord | undefined {
+    const call = session?.getState().call;
+    return call && call.id === leasedCall?.id && call.revision > leasedCall.revision ? call : leasedCall;
+  }
+
+  /** A failed request is repeated at the listener's next update, which a reconnection also causes. */
+  function sendInBackground(request: ActionRequest, precondition: Promise<unknown> = Promise.resolve()): void {
+    const key = JSON.stringify(request);
+    if (requestsInFlight.has(key)) return;
+    const removeEntry = (): boolean => requestsInFlight.delete(key);
+    const response = precondition.then(() => core.callFunction(transitionCallContract, request));
+    requestsInFlight.set(key, response.then(removeEntry, removeEntry));
+  }
+
+  function openSession(call: CallRecord, subject: CallSubject): CallSession {
+    session?.dispatchEvent({ type: 'dismissed' });
+    return (session = createCallSession({
       core,
       store,
       audio,
-      initialCall,
-      peer: getPeerProfile(link, core.userId),
-      onExit(storedCallId, action) {
-        exitActions.set(initialCall.id, action);
-        exitRequest = storedCallId.then((callId) => {
-          if (callId) exitActions.set(callId, action);
-          if (callId && action) return sendAction(callId, action);
-          return handleLiveCall();
-        });
+      call,
+      subject,
+      microphoneId,
+      isContact: directory.isContact,
+      onSelectMicrophone: (selectedId) => void core.storage.writeValue(MICROPHONE_KEY, (microphoneId = selectedId)),
+      onEnd(exitRequest, entry) {
+        exitRequests.set(session!.getState().call.id, exitRequest);
+        if (exitRequest) sendInBackground(exitRequest, entry);
+        reconcileLeasedCall();
       },
-    });
-    return session;
+    }));
   }
 
-  function handleLiveCall(): void {
-    const call = getLiveCall();
-    if (!call || session?.isActive() || core.signal.aborted) return;
-    const exitAction = exitActions.get(call.id);
-    const link = contacts.links.getRecord(call.conversationId);
-    if (exitAction === null) return;
-    if (exitAction) {
-      void sendAction(call.id, exitAction);
-    } else if (isCallOverdue(call, core.clock.getServerTime())) {
-      void sendAction(call.id, 'expire');
-    } else if (isDeviceInCall(call, core.deviceId)) {
-      // The app restarted during the call.
-      exitRequest = sendAction(call.id, isCallUnanswered(call) ? 'hangUp' : 'fail');
-    } else if (call.calleeId === core.userId && isCallUnanswered(call) && link?.state === 'accepted') {
-      openSession(call, link).startRinging();
+  function isOnOtherDevice(call: CallRecord): boolean {
+    return (call.participants[userId]?.endpoint?.deviceId ?? deviceId) !== deviceId;
+  }
+
+  /** The request that the server needs because it has this device, or an expired lease, in a call without a session. */
+  function findCleanupRequest(call: CallRecord): ActionRequest | undefined {
+    const exitRequest = exitRequests.get(call.id);
+    const participant = call.participants[userId];
+    const endpoint = listEndpoints(call).find((entry) => entry.deviceId === deviceId);
+    if (endpoint) {
+      if (exitRequest && 'endpointId' in exitRequest && exitRequest.endpointId === endpoint.id) return exitRequest;
+      // The app restarted during the call, or gave up on an entry that the server then applied.
+      const leftAt = participant!.confirmedAt;
+      return { action: 'hangUp', callId: call.id, endpointId: endpoint.id, leftAt, connectedAt: null };
+    }
+    if (isCallExpired(call, clock.getServerTime())) return { action: 'expire', callId: call.id };
+    return participant?.status === 'invited' && exitRequest?.action === 'decline' ? exitRequest : undefined;
+  }
+
+  /** Rings for the leased call, or offers to take it over. */
+  function presentLeasedCall(): void {
+    const call = getActiveState() || core.signal.aborted ? undefined : getLeasedCall();
+    // On a new device, a call can arrive before its conversation.
+    const subject = call && !isCallExpired(call, clock.getServerTime()) && directory.findSubject(call);
+    const remote = subject && isOnOtherDevice(call) ? { id: call.id, subject, connectedAt: call.connectedAt } : null;
+    if (!isEqual(remote, remoteCall.getState())) remoteCall.setState(remote, true);
+    if (subject && call.participants[userId]?.status === 'invited' && !exitRequests.has(call.id)) {
+      openSession(call, subject).dispatchEvent({ type: 'invited' });
     }
   }
 
-  /** A call that is ringing from the same person does not count: calling them accepts it. */
-  function assertNoOtherCall(peerId: string): void {
-    const { call } = store.getState();
-    if (!call || call.phase === 'ended' || (call.phase === 'incoming' && call.peer.id === peerId)) return;
-    throw new AppError('calls.errors.alreadyInCall', `This device is in callId ${call.id}`);
+  function reconcileLeasedCall(): void {
+    clearTimeout(expiryTimer);
+    presentLeasedCall();
+    const call = getLeasedCall();
+    if (!call?.busyUserIds.includes(userId) || getActiveState() || core.signal.aborted) return;
+    const request = findCleanupRequest(call);
+    if (request) sendInBackground(request);
+    else expiryTimer = setTimeout(reconcileLeasedCall, call.expiresAt - clock.getServerTime());
   }
 
-  async function startCall(peerId: string): Promise<void> {
-    const link = contacts.links.getRecord(getContactLinkId(core.userId, peerId));
-    if (link?.state !== 'accepted') {
-      throw new AppError('calls.errors.cannotCall', `peerId ${peerId} is not an accepted contact`);
+  /** A call that is ringing in the same conversation does not count: entering accepts it. */
+  function authorizeEntry(call: CallRecord): CallSubject {
+    const subject = directory.findSubject(call);
+    if (!subject) {
+      const reason = call.kind === 'group' ? 'groups.errors.notMember' : 'calls.errors.cannotCall';
+      throw new AppError(reason, `userId ${userId} cannot call in conversationId ${call.conversationId}`);
     }
-    assertNoOtherCall(peerId);
+    const state = getActiveState();
+    if (!state || (state.stage.name === 'ringing' && state.call.conversationId === call.conversationId)) return subject;
+    throw new AppError('calls.errors.alreadyInCall', `This device is in callId ${state.call.id}`);
+  }
+
+  function buildJoinRequest(call: CallRecord): EntryRequest {
+    return { action: isOnOtherDevice(call) ? 'transfer' : 'join', callId: call.id, endpointId: adapters.generateId() };
+  }
+
+  async function enterCall(target: CallRecord, startRequest?: StartRequest): Promise<void> {
+    authorizeEntry(target);
     if (isOpeningMedia) return;
     isOpeningMedia = true;
-    const media = await audio.openMedia().finally(() => (isOpeningMedia = false));
+    const media = await audio.openMedia(microphoneId).finally(() => (isOpeningMedia = false));
     if (core.signal.aborted) return media.end();
+    let subject: CallSubject;
     try {
       // The permission prompt can stay open for any length of time.
-      assertNoOtherCall(peerId);
+      subject = authorizeEntry(target);
     } catch (error) {
       media.end();
       throw error;
     }
-    if (session?.isActive()) return session.acceptWithMedia(media);
+    const ringingCall = getActiveState()?.call;
+    if (ringingCall) return session!.enterCall(media, buildJoinRequest(ringingCall));
 
-    const { userId, deviceId, adapters, clock } = core;
-    const request = { userId, deviceId, callId: adapters.generateId(), calleeId: peerId };
-    await openSession(createCallRecord(request, clock.getServerTime()), link).startCalling(media, exitRequest);
+    // Calling where the account is already in a call moves that call here.
+    const ownCall = getLeasedCall();
+    const call = ownCall?.conversationId === target.conversationId && isOnOtherDevice(ownCall) ? ownCall : target;
+    const request = call === target && startRequest ? startRequest : buildJoinRequest(call);
+    const entry = openSession(call, subject).enterCall(media, request, Promise.all(requestsInFlight.values()));
+    reconcileLeasedCall();
+    await entry;
   }
 
-  const unsubscribe = contacts.links.subscribe(() => {
-    const { call, controls } = store.getState();
-    if (call && contacts.links.getRecord(call.conversationId)?.state !== 'accepted') controls.leaveCall();
-    // On a new device, a call can arrive before its contact link.
-    else handleLiveCall();
-  });
+  const generateIds = () => ({ callId: adapters.generateId(), endpointId: adapters.generateId() });
+  const enterNewCall = (request: StartRequest): Promise<void> =>
+    enterCall(createCallRecord(request, core, clock.getServerTime()), request);
+
+  core.addCleanup(
+    directory.subscribeToChanges(() => {
+      const state = getActiveState();
+      if (!state) presentLeasedCall();
+      else if (!directory.findSubject(state.call)) session!.dispatchEvent({ type: 'accessLost' });
+    }),
+  );
   core.addCleanup(() => {
-    unsubscribe();
-    session?.leaveCall();
-    session?.dismissCall();
+    clearTimeout(expiryTimer);
+    session?.dispatchEvent({ type: 'appClosing' });
   });
 
-  return { startCall, handleLiveCall };
+  return {
+    startCall: (calleeId) => enterNewCall({ ...generateIds(), action: 'start', calleeId }),
+    ringMembers: (conversationId, calleeIds) =>
+      enterNewCall({ ...generateIds(), action: 'startInGroup', conversationId, calleeIds }),
+    async joinCall(callId) {
+      const call =
+        (leasedCall?.id === callId ? getLeasedCall() : observedCalls.get(callId)) ??
+        decodeCall(core, await core.backend.getDocument(`calls/${callId}`));
+      if (!call) throw new AppError('common.errors.invalidRequest', `callId ${callId} has no valid document`);
+      await enterCall(call);
+    },
+    observeCall(callId, onCall) {
+      const unsubscribe = subscribeToCall(core, callId, (call) => {
+        observedCalls.set(callId, call);
+        onCall(call);
+      });
+      return () => {
+        unsubscribe();
+        observedCalls.delete(callId);
+      };
+    },
+    setLeasedCall(document) {
+      leasedCall = decodeCall(core, document);
+      reconcileLeasedCall();
+    },
+  };
 }

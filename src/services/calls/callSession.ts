@@ -1,255 +1,150 @@
-// This device's part in one call: follows the call document, and owns the media, the tones and the timers.
-import type { StoreApi } from 'zustand/vanilla';
-import type { PublicProfile } from '../../domain/account/user';
+// This device's part in one call: runs the session machine, and turns the user's actions into its events.
+import type { Device } from '../../domain/account/user';
+import type { CallRecord } from '../../domain/call/call';
+import type { ActionRequest, EntryRequest } from '../../domain/call/callCallables';
+import type { CallEndReason, CallPhase, CallSettings, CallSubject } from '../../domain/call/localCall';
+import { transitionSession, type SessionEvent } from '../../domain/call/sessionMachine';
 import {
-  DEFAULT_OUTPUT_ID,
-  type CallAudio,
-  type CallMedia,
-  type CallMediaState,
-  type CallPhase,
-  type CallRecord,
-  type CallTone,
-  type IceServer,
-  type SignalChannel,
-} from '../../domain/call/call';
-import { transitionCallContract, type CallAction, type CallRequest } from '../../domain/call/callCallables';
-import { applyCallAction, getCallSummary, isCallLive, isDeviceInCall } from '../../domain/call/callStateMachine';
-import type { CallSummary } from '../../domain/message/message';
+  CONFIRMATION_TIMEOUT_MS,
+  createSessionState,
+  getAudioDeadline,
+  getCallPhase,
+  holdsMicrophone,
+  toLocalCall,
+} from '../../domain/call/sessionState';
+import type { CallControls, CallStores } from '../../stores/callStore';
+import type { CallAudio, CallMedia, CallTone } from '../../types/calls';
+import { createStateRunner, startTimeout } from '../../utils/stateRunner';
 import type { AccountCore } from '../account/accountCore';
-import { assertOnline } from './assertOnline';
-import type { CallStoreState } from './callService';
-import { openSignalChannel } from './signalChannel';
+import type { SessionContext } from './sessionContext';
+import { addMediaEffects } from './sessionMedia';
+import { addRequestEffects, sendRequest } from './sessionRequests';
 
-export const LEASE_RENEWAL_INTERVAL_MS = 10_000;
-export const MEDIA_TIMEOUT_MS = 20_000;
-const MIN_EXPIRY_DELAY_MS = 500;
-const DISMISS_DELAYS_MS = { ended: 1_500, missed: 1_500, declined: 3_000, busy: 4_000, failed: 8_000 };
 const PHASE_TONES: Partial<Record<CallPhase, CallTone>> = { incoming: 'ringtone', ringing: 'ringback' };
+/** Long enough to read the reason. */
+const DISMISS_DELAYS_MS: Record<CallEndReason, number | null> = {
+  dismissed: null,
+  left: 1_500,
+  ended: 1_500,
+  missed: 1_500,
+  declined: 3_000,
+  busy: 4_000,
+  removed: 4_000,
+  transferred: 4_000,
+  peerLost: 4_000,
+  transferFailed: 8_000,
+  failed: 8_000,
+};
 
-export interface CallControls {
-  /** Rejects with an `AppError`, and the call keeps ringing. */
-  acceptCall(): Promise<void>;
-  /** Cancels, declines or hangs up. */
-  leaveCall(): void;
-  setMuted(isMuted: boolean): void;
-  selectOutput(outputId: string): Promise<void>;
-  setMinimized(isMinimized: boolean): void;
-  /** Removes an ended call from the store before its delay is over. */
-  dismissCall(): void;
+export interface CallSession extends Pick<SessionContext, 'getState' | 'dispatchEvent'> {
+  /** Takes over `media`. Sends `request` after `previousExit`, which releases the lease of this device's previous call. */
+  enterCall(media: CallMedia, request: EntryRequest, previousExit?: Promise<unknown>): Promise<void>;
 }
 
-export interface CallSession extends CallControls {
-  isActive(): boolean;
-  startRinging(): void;
-  /** Sends `start` after `previousExit`, which releases the lease of this device's previous call. */
-  startCalling(media: CallMedia, previousExit: Promise<unknown>): Promise<void>;
-  acceptWithMedia(media: CallMedia): Promise<void>;
-}
-
-interface CallSessionOptions {
+interface CallSessionOptions extends Pick<CallStores, 'store'> {
   core: AccountCore;
-  store: StoreApi<CallStoreState>;
   audio: CallAudio;
-  initialCall: CallRecord;
-  peer: PublicProfile;
-  /**
-   * `storedCallId` resolves once `start` has settled, to `null` if the server confirmed no call.
-   * `action` is what the server must still be sent.
-   */
-  onExit(storedCallId: Promise<string | null>, action: CallAction | null): void;
+  call: CallRecord;
+  subject: CallSubject;
+  microphoneId: string;
+  isContact(userId: string): boolean;
+  onSelectMicrophone(microphoneId: string): void;
+  /** `exitRequest` must not be sent before `entry` has settled. */
+  onEnd(exitRequest: ActionRequest | null, entry: Promise<unknown>): void;
 }
 
-export function createCallSession({ core, store, audio, initialCall, peer, onExit }: CallSessionOptions): CallSession {
-  const settings = { isEndedByUser: false, isMuted: false, isMinimized: false, outputId: DEFAULT_OUTPUT_ID };
-  const timers: Partial<Record<'expiry' | 'renewal' | 'media' | 'dismissal', ReturnType<typeof setTimeout>>> = {};
-  const cleanups: (() => void)[] = [];
-  let call = initialCall;
-  let isActive = true;
-  let isStored = false;
-  let startRequest: Promise<unknown> = Promise.resolve();
-  let channel: SignalChannel | undefined;
-  let iceServers: IceServer[] | undefined;
-  let media: CallMedia | undefined;
-  let mediaPhase: 'connecting' | 'connected' | 'reconnecting' | undefined;
-  let summary: CallSummary | null = null;
-  let playback: { tone: CallTone; stopTone(): void } | undefined;
+export function createCallSession(options: CallSessionOptions): CallSession {
+  const { core, store, audio, subject } = options;
+  const { userId, deviceId, clock } = core;
+  const runner = createStateRunner(
+    createSessionState({ userId, deviceId }, options.call, options.microphoneId),
+    (state, event: SessionEvent) => transitionSession(state, event, clock.getServerTime()),
+  );
+  const { getState, dispatchEvent, addEffect } = runner;
+  const context = { ...runner, core };
+  const changeSettings = (settings: Partial<CallSettings>): void =>
+    dispatchEvent({ type: 'settingsChanged', settings });
+  /** The resources of the latest attempt to enter. */
+  let attempt: { media: CallMedia; entry?: Promise<unknown> } | undefined;
 
-  function setTimer(name: keyof typeof timers, delayMs: number, callback: () => void): void {
-    clearTimeout(timers[name]);
-    timers[name] = setTimeout(callback, delayMs);
-  }
-
-  function getPhase(): CallPhase {
-    if (!isActive) return 'ended';
-    if (!media) return 'incoming';
-    if (call.state === 'connected' || call.calleeId === core.userId) return mediaPhase ?? 'connecting';
-    return call.state === 'ringing' ? 'ringing' : 'calling';
-  }
-
-  function updateTone(): void {
-    const tone = PHASE_TONES[getPhase()];
-    if (tone === playback?.tone) return;
-    playback?.stopTone();
-    playback = tone && { tone, stopTone: audio.playTone(tone) };
-  }
-
-  function publishState(): void {
-    updateTone();
-    const { id, conversationId, connectedAt } = call;
-    const phase = getPhase();
-    store.setState({ call: { ...settings, id, conversationId, connectedAt, peer, phase, summary }, controls: session });
-  }
-
-  function updateSettings(changes: Partial<typeof settings>): void {
-    Object.assign(settings, changes);
-    if (isActive) publishState();
-  }
-
-  /** Without `endSummary`, or on a device that only rang, the call disappears with no Ended screen. */
-  function exitCall(action: CallAction | null, endSummary: CallSummary | null): void {
-    if (!isActive) return;
-    isActive = false;
-    summary = endSummary;
-    Object.values(timers).forEach((timer) => clearTimeout(timer));
-    cleanups.forEach((cleanup) => cleanup());
-    updateTone();
-    media?.end();
-    onExit(
-      startRequest.then(() => (isStored ? call.id : null)),
-      action,
-    );
-    if (!media || !summary) return session.dismissCall();
-    publishState();
-    setTimer('dismissal', DISMISS_DELAYS_MS[summary.outcome], session.dismissCall);
-  }
-
-  /** Ends the call here at once, with the outcome that the server will compute. */
-  function exitWithAction(action: 'hangUp' | 'fail'): void {
-    exitCall(action, getCallSummary(applyCallAction(call, action, core, core.clock.getServerTime())));
-  }
-
-  async function sendRequest(request: CallRequest): Promise<void> {
-    assertOnline(core);
-    const response = await core.callFunction(transitionCallContract, request);
-    iceServers = response.iceServers;
-    handleCallUpdate(response.call);
-  }
-
-  const sendAction = (action: CallAction): Promise<void> => sendRequest({ action, callId: call.id });
-  const failCall = (): void => exitWithAction('fail');
-
-  function scheduleRenewal(delayMs: number): void {
-    setTimer('renewal', delayMs, () => {
-      scheduleRenewal(LEASE_RENEWAL_INTERVAL_MS);
-      // The lease outlasts several failed renewals.
-      sendAction('renew').catch(() => undefined);
-    });
-  }
-
-  function updateMediaTimeout(): void {
-    if (mediaPhase === 'connected') {
-      clearTimeout(timers.media);
-      delete timers.media;
-    } else if (call.state === 'connected' && !timers.media) setTimer('media', MEDIA_TIMEOUT_MS, failCall);
-  }
-
-  function handleMediaState(state: CallMediaState): void {
-    if (state === 'failed') failCall();
-    if (!isActive) return;
-    if (state === 'connected') mediaPhase = 'connected';
-    else if (mediaPhase === 'connected') mediaPhase = 'reconnecting';
-    updateMediaTimeout();
-    publishState();
-  }
-
-  /** The caller starts while the call rings, so its offer and candidates are there when the callee accepts. */
-  function startMediaWhenReady(): void {
-    if (mediaPhase || !media || !channel || !iceServers || !isDeviceInCall(call, core.deviceId)) return;
-    mediaPhase = 'connecting';
-    media.start({
-      channel,
-      isCaller: call.callerId === core.userId,
-      getIceServers: () => iceServers ?? [],
-      onStateChange: handleMediaState,
-      subscribeToNetworkChange: (listener) => core.connection.subscribeToOnline((isOnline) => isOnline && listener()),
-    });
-  }
-
-  function handleCallUpdate(update: CallRecord | null): void {
-    if (!update || update.revision < call.revision) return;
-    call = update;
-    isStored = true;
-    if (!isCallLive(call)) exitCall(null, getCallSummary(call));
-    else if (call.state === 'connected' && !isDeviceInCall(call, core.deviceId)) exitCall(null, null);
-    // The server applied an `accept` that this device had given up on.
-    else if (call.state === 'connected' && !media) failCall();
-    if (!isActive) return;
-
-    if (!channel) {
-      channel = openSignalChannel(core, call.id, (cleanup) => cleanups.push(cleanup));
-      cleanups.push(core.backend.subscribeToDocument(`calls/${call.id}`, handleCallUpdate));
-    }
-    if (call.state === 'connected' && !timers.renewal) {
-      // The two devices alternate, so their transactions do not contend.
-      scheduleRenewal(LEASE_RENEWAL_INTERVAL_MS / (call.callerId === core.userId ? 2 : 1));
-    }
-    const expiryDelayMs = Math.max(call.expiresAt - core.clock.getServerTime(), MIN_EXPIRY_DELAY_MS);
-    setTimer('expiry', expiryDelayMs, () => void sendAction('expire').catch(failCall));
-    updateMediaTimeout();
-    publishState();
-    startMediaWhenReady();
-  }
-
-  const session: CallSession = {
-    isActive: () => isActive,
-    startRinging() {
-      handleCallUpdate(call);
-      // Without the confirmation, the caller sees Calling instead of Ringing.
-      sendAction('ring').catch(() => undefined);
-    },
-    async startCalling(openedMedia, previousExit) {
-      media = openedMedia;
-      const request = previousExit.then(async () => {
-        if (isActive) await sendRequest({ action: 'start', callId: call.id, calleeId: call.calleeId });
-      });
-      startRequest = request.catch(() => exitCall('hangUp', null));
-      publishState();
-      await request;
-    },
-    async acceptWithMedia(openedMedia) {
-      if (getPhase() !== 'incoming') return openedMedia.end();
-      media = openedMedia;
-      media.mute(settings.isMuted);
-      publishState();
-      try {
-        await sendAction('accept');
-      } catch (error) {
-        // The listener can confirm an `accept` whose response was lost.
-        if (!isActive || call.state === 'connected') return;
-        openedMedia.end();
-        media = undefined;
-        publishState();
+  async function sendEntry(request: EntryRequest, previousExit?: Promise<unknown>): Promise<void> {
+    await previousExit;
+    if (!holdsMicrophone(getState())) return;
+    try {
+      await sendRequest(context, request);
+    } catch (error) {
+      if (getState().stage.name === 'entering') {
+        dispatchEvent({ type: 'entryRejected' });
         throw error;
       }
+      // The listener has confirmed an entry whose response was lost. A repetition returns the ICE servers.
+      if (holdsMicrophone(getState())) await sendRequest(context, request).catch(() => undefined);
+    }
+  }
+
+  async function enterCall(media: CallMedia, request: EntryRequest, previousExit?: Promise<unknown>): Promise<void> {
+    if (!['idle', 'ringing'].includes(getState().stage.name)) return media.end();
+    const entry = sendEntry(request, previousExit);
+    attempt = { media, entry: entry.catch(() => undefined) };
+    dispatchEvent({ type: 'entryRequested', request });
+    await entry;
+  }
+
+  async function loadTransferTargetName(targetDeviceId: string): Promise<void> {
+    const device = await core.backend.getDocument<Device>(`devices/${targetDeviceId}`);
+    if (device) dispatchEvent({ type: 'transferTargetNamed', deviceName: device.name });
+  }
+
+  const controls: CallControls = {
+    activity: addMediaEffects(context, () => attempt!.media, options.isContact),
+    async acceptCall() {
+      const media = await audio.openMedia(getState().settings.microphoneId);
+      await enterCall(media, { action: 'join', callId: getState().call.id, endpointId: core.adapters.generateId() });
     },
-    acceptCall: async () => session.acceptWithMedia(await audio.openMedia()),
-    leaveCall() {
-      settings.isEndedByUser = true;
-      exitWithAction('hangUp');
-    },
-    setMuted(isMuted) {
-      if (isActive) media?.mute(isMuted);
-      updateSettings({ isMuted });
-    },
+    leaveCall: () => dispatchEvent({ type: 'leaveRequested' }),
+    setMuted: (isMuted) => changeSettings({ isMuted }),
     async selectOutput(outputId) {
-      if (isActive) await media?.speaker(outputId);
-      updateSettings({ outputId });
+      if (holdsMicrophone(getState())) await attempt!.media.speaker(outputId);
+      changeSettings({ outputId });
     },
-    setMinimized: (isMinimized) => updateSettings({ isMinimized }),
-    dismissCall() {
-      clearTimeout(timers.dismissal);
-      if (!isActive && store.getState().controls === session) store.setState({ call: null, controls: null });
+    selectMicrophone(microphoneId) {
+      options.onSelectMicrophone(microphoneId);
+      changeSettings({ microphoneId, isMicrophoneReset: false });
     },
+    setMinimized: (isMinimized) => changeSettings({ isMinimized }),
+    dismissCall: () => dispatchEvent({ type: 'dismissed' }),
   };
-  return session;
+
+  addRequestEffects(context);
+  addEffect(
+    (state) => PHASE_TONES[getCallPhase(state)],
+    (tone) => audio.playTone(tone),
+  );
+  addEffect(getAudioDeadline, (deadline) =>
+    startTimeout(() => dispatchEvent({ type: 'audioTimedOut' }), deadline - clock.getServerTime()),
+  );
+  addEffect(
+    ({ stage }) => stage.name === 'transferring' && !stage.isMuteKnown,
+    () => startTimeout(() => dispatchEvent({ type: 'confirmationTimedOut' }), CONFIRMATION_TIMEOUT_MS),
+  );
+  addEffect(
+    ({ stage }) => stage.name === 'ended' && DISMISS_DELAYS_MS[stage.reason],
+    (delayMs) => startTimeout(controls.dismissCall, delayMs),
+  );
+  addEffect(
+    ({ stage, call }) =>
+      stage.name === 'ended' && stage.reason === 'transferred' && call.participants[userId]?.endpoint?.deviceId,
+    (targetDeviceId) =>
+      core.runInBackground('Reading the target of a transfer', loadTransferTargetName(targetDeviceId)),
+  );
+  addEffect(
+    (state) => ({ call: toLocalCall(state, subject) }),
+    ({ call }) => store.setState(call ? { call, controls } : { call: null, controls: null }),
+  );
+  addEffect(
+    ({ stage }) => stage.name === 'ended' && { exitRequest: stage.exitRequest },
+    ({ exitRequest }) => options.onEnd(exitRequest, attempt?.entry ?? Promise.resolve()),
+  );
+
+  return { getState, dispatchEvent, enterCall };
 }

@@ -1,5 +1,5 @@
 // The bundled call tones, which scripts/generateCallTones.ts writes.
-import type { CallTone } from '../../domain/call/call';
+import type { CallTone } from '../../types/calls';
 
 /** Metro resolves each to an asset id on phones and to a URL on desktop. */
 export const TONE_SOURCES: Record<CallTone, number | string> = {

@@ -1,118 +1,130 @@
-// CallMedia on WebRTC, for phones and desktop. Only the caller creates offers, so offers never collide.
-import type { CallMedia, CallMediaOptions, CallSignal } from '../../domain/call/call';
+// CallMedia on WebRTC, for phones and desktop: one microphone, and a connection to each peer.
+import { DEFAULT_DEVICE_ID } from '../../domain/call/localCall';
 import { AppError } from '../../domain/common/errors';
+import type { CallMedia, CallMediaOptions, WebRtcPlatform } from '../../types/calls';
 import { createSerialQueue } from '../../utils/scheduling';
 import { reportError } from '../platform/errorReporter';
+import { analyzeSamples, SAMPLE_WINDOW_SIZE, toAudioSample, type AudioSample } from './audioStats';
+import { openPeerConnection, type PeerConnection } from './peerConnection';
 
-/** What differs between react-native-webrtc and a browser. */
-export interface WebRtcPlatform {
-  microphone: MediaStream;
-  /** The connection plays the remote audio. */
-  createConnection(configuration: RTCConfiguration): RTCPeerConnection;
-  selectOutput(outputId: string): Promise<void>;
-  releaseAudio(): void;
+const STATS_INTERVAL_MS = 500;
+
+interface Microphone {
+  stream: MediaStream;
+  microphoneId: string;
 }
 
-/** Returns a function that closes the connection. */
-function openConnection(platform: WebRtcPlatform, options: CallMediaOptions): () => void {
-  const { isCaller, channel, onStateChange } = options;
-  const getConfiguration = (): RTCConfiguration => ({ iceServers: options.getIceServers() });
-  const connection = platform.createConnection(getConfiguration());
-  const runSerially = createSerialQueue();
-  let isClosed = false;
-  let isRestartPending = false;
+async function openMicrophoneOrDefault(platform: WebRtcPlatform, microphoneId: string): Promise<Microphone> {
+  try {
+    return { stream: await platform.openMicrophone(microphoneId), microphoneId };
+  } catch (error) {
+    if (microphoneId === DEFAULT_DEVICE_ID) throw error;
+    return openMicrophoneOrDefault(platform, DEFAULT_DEVICE_ID);
+  }
+}
 
-  function enqueueStep(runStep: () => Promise<void>): void {
-    runSerially(() => (isClosed ? undefined : runStep())).catch((error: unknown) => {
-      if (isClosed) return;
-      reportError(`WebRTC negotiation in signalingState ${connection.signalingState}`, error);
-      onStateChange('failed');
+/** Returns a function that stops the reports. */
+function reportActivity(connections: Map<string, PeerConnection>, { onActivity }: CallMediaOptions): () => void {
+  const histories = new WeakMap<PeerConnection, AudioSample[]>();
+
+  async function analyzeConnection(connection: PeerConnection) {
+    // A connection can close during the read.
+    const report = await connection.readStats().catch(() => undefined);
+    const samples = report ? [...(histories.get(connection) ?? []), toAudioSample(report)] : [];
+    histories.set(connection, samples.slice(1 - SAMPLE_WINDOW_SIZE));
+    return { ...analyzeSamples(samples), userId: connection.peer.userId };
+  }
+
+  const timer = setInterval(async () => {
+    const results = await Promise.all([...connections.values()].map(analyzeConnection));
+    onActivity({
+      isLocalUserSpeaking: results.some(({ isLocalSpeaking }) => isLocalSpeaking),
+      speakingUserIds: results.flatMap(({ isPeerSpeaking, userId }) => (isPeerSpeaking ? userId : [])),
+      weakUserIds: results.flatMap(({ isWeak, userId }) => (isWeak ? userId : [])),
     });
-  }
-
-  /** Sent before it is applied, so that it precedes its candidates. */
-  async function sendDescription(kind: 'offer' | 'answer', description: RTCSessionDescriptionInit): Promise<void> {
-    channel.sendSignal({ kind, payload: description.sdp ?? '' });
-    await connection.setLocalDescription(description);
-  }
-
-  async function restartIce(): Promise<void> {
-    if (!isCaller) return channel.sendSignal({ kind: 'restart', payload: '' });
-    // One offer is outstanding at a time, so each answer matches the local description.
-    isRestartPending = connection.signalingState !== 'stable';
-    if (isRestartPending) return;
-    // TURN credentials are short-lived.
-    connection.setConfiguration(getConfiguration());
-    await sendDescription('offer', await connection.createOffer({ iceRestart: true }));
-  }
-
-  async function handleSignal({ kind, payload }: CallSignal): Promise<void> {
-    if (kind === 'candidate') {
-      // One unusable candidate does not prevent a connection through the others.
-      await connection.addIceCandidate(JSON.parse(payload) as RTCIceCandidateInit).catch(() => undefined);
-    } else if (kind === 'offer') {
-      if (connection.remoteDescription) connection.setConfiguration(getConfiguration());
-      await connection.setRemoteDescription({ type: kind, sdp: payload });
-      await sendDescription('answer', await connection.createAnswer());
-    } else if (kind === 'answer') {
-      await connection.setRemoteDescription({ type: kind, sdp: payload });
-      if (isRestartPending) await restartIce();
-    } else if (isCaller) await restartIce();
-  }
-
-  connection.onicecandidate = ({ candidate }) => {
-    if (candidate) channel.sendSignal({ kind: 'candidate', payload: JSON.stringify(candidate) });
-  };
-  connection.onconnectionstatechange = () => {
-    const state = connection.connectionState;
-    if (isClosed) return;
-    if (state === 'connected') onStateChange('connected');
-    if (state !== 'disconnected' && state !== 'failed') return;
-    onStateChange('disconnected');
-    enqueueStep(restartIce);
-  };
-
-  enqueueStep(async () => {
-    for (const track of platform.microphone.getAudioTracks()) {
-      // The microphone was unplugged, or its permission was revoked.
-      track.onended = () => onStateChange('failed');
-      connection.addTrack(track, platform.microphone);
-    }
-    if (isCaller) await sendDescription('offer', await connection.createOffer({}));
-  });
-  channel.setSignalHandler((signal) => enqueueStep(() => handleSignal(signal)));
-  const unsubscribe = options.subscribeToNetworkChange(() => enqueueStep(restartIce));
-
-  return () => {
-    isClosed = true;
-    unsubscribe();
-    connection.close();
-  };
+  }, STATS_INTERVAL_MS);
+  return () => clearInterval(timer);
 }
 
-export function createWebRtcMedia(platform: WebRtcPlatform): CallMedia {
-  const tracks = platform.microphone.getAudioTracks();
-  let closeConnection: (() => void) | undefined;
-  return {
-    start(options) {
+export async function openWebRtcMedia(platform: WebRtcPlatform, microphoneId: string): Promise<CallMedia> {
+  /** By endpoint id. */
+  const connections = new Map<string, PeerConnection>();
+  const runSerially = createSerialQueue();
+  const status = { isMuted: false, isInterrupted: false, hasEnded: false };
+  let microphone = await openMicrophoneOrDefault(platform, microphoneId);
+  let startOptions: CallMediaOptions | undefined;
+  const getTrack = (): MediaStreamTrack => microphone.stream.getAudioTracks()[0]!;
+
+  function updateStatus(changes: Partial<typeof status> = {}): void {
+    const { isMuted, isInterrupted } = Object.assign(status, changes);
+    getTrack().enabled = !isMuted && !isInterrupted;
+    connections.forEach((connection) => connection.setPlaybackEnabled(!isInterrupted));
+  }
+
+  /** Opens the selected microphone, or the default one if that was unplugged. */
+  async function reconcileMicrophone(options: CallMediaOptions): Promise<void> {
+    const selectedId = options.getConfiguration().microphoneId;
+    if (status.hasEnded) return;
+    if (selectedId !== microphone.microphoneId || getTrack().readyState === 'ended') {
+      const replacement = await openMicrophoneOrDefault(platform, selectedId);
+      platform.closeMicrophone((status.hasEnded ? replacement : microphone).stream);
+      if (status.hasEnded) return;
+      microphone = replacement;
+      updateStatus();
+      connections.forEach((connection) => connection.replaceMicrophone(replacement.stream));
+      if (replacement.microphoneId !== selectedId) options.onEvent({ type: 'microphoneReset' });
+    }
+    getTrack().onended = () => applyConfiguration(options);
+  }
+
+  function applyConfiguration(options: CallMediaOptions): void {
+    runSerially(() => reconcileMicrophone(options)).catch(() => options.onEvent({ type: 'microphoneLost' }));
+    const { peers } = options.getConfiguration();
+    for (const [endpointId, connection] of connections) {
+      if (peers.some((peer) => peer.endpointId === endpointId)) continue;
+      connections.delete(endpointId);
+      connection.closeConnection();
+    }
+    for (const peer of peers.filter(({ endpointId }) => !connections.has(endpointId))) {
       try {
-        closeConnection = openConnection(platform, options);
+        connections.set(peer.endpointId, openPeerConnection(platform, options, peer, microphone.stream));
       } catch (error) {
         reportError('createConnection with ICE_SERVER_URLS', error);
-        options.onStateChange('failed');
+        options.onEvent({ type: 'peerStateChanged', endpointId: peer.endpointId, state: 'failed' });
       }
+    }
+  }
+
+  const cleanups = [
+    platform.startSession({
+      onAppClosing: () => startOptions?.onEvent({ type: 'appClosing' }),
+      onInterruption(isInterrupted) {
+        updateStatus({ isInterrupted });
+        startOptions?.onActivity({ isInterrupted });
+      },
+    }),
+  ];
+
+  return {
+    start(options) {
+      startOptions = options;
+      cleanups.push(
+        options.subscribeToConfiguration(() => applyConfiguration(options)),
+        options.subscribeToNetworkChange(() => connections.forEach((connection) => connection.restartIce())),
+        reportActivity(connections, options),
+      );
+      applyConfiguration(options);
     },
-    mute(isMuted) {
-      for (const track of tracks) track.enabled = !isMuted;
-    },
+    mute: (isMuted) => updateStatus({ isMuted }),
     speaker: (outputId) =>
       platform.selectOutput(outputId).catch((error: unknown) => {
         throw new AppError('calls.errors.outputUnavailable', `outputId ${outputId} was rejected: ${String(error)}`);
       }),
-    end() {
-      for (const track of tracks) track.stop();
-      closeConnection?.();
-      platform.releaseAudio();
+    end(departure) {
+      status.hasEnded = true;
+      connections.forEach((connection) => connection.closeConnection(departure));
+      platform.closeMicrophone(microphone.stream);
+      cleanups.forEach((cleanup) => cleanup());
     },
   };
 }

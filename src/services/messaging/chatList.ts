@@ -103,6 +103,7 @@ export function createChatList(context: MessagingContext, { links }: ContactServ
       ownerId,
       memberIds,
       memberCount: memberIds.length,
+      activeCallId: conversation.activeCallId ?? null,
       lastMessage: lastMessage && edits.applyPending(lastMessage),
       hasFailedMessage: unsentMessages.some((message) => message.state === 'failed'),
       lastActivityAt: Math.max(conversation.lastMessageAt, lastMessage ? getMessageTime(lastMessage) : 0),

@@ -1,8 +1,8 @@
 // The adapters that production and development share.
 import { getRandomBytes } from 'expo-crypto';
 import { v4 as generateUuid } from 'uuid';
-import type { CallAdapters } from '../../domain/call/call';
 import type { CoreAdapters } from '../../types/adapters';
+import type { CallAdapters } from '../../types/calls';
 import { createKeyValueStore } from '../storage/keyValueStore';
 import { createDeviceStatus } from './deviceStatus';
 import { reportError } from './errorReporter';

@@ -1,6 +1,6 @@
 // Keeps the account running in Android's background: during a call, and with "Stay connected" on.
 import { shallow } from 'zustand/vanilla/shallow';
-import type { CallPhase } from '../../domain/call/call';
+import type { CallPhase } from '../../domain/call/localCall';
 import type { ReadonlyStore } from '../../types/adapters';
 import type { ForegroundServiceRequest } from '../../types/foregroundService';
 import type { SystemNotifier } from '../../types/notifications';
@@ -12,6 +12,7 @@ function selectRequest(state: NotificationState, callPhase: CallPhase = 'ended')
   if (!state.view) return null;
   const { t } = state.view;
   // A ringing phone needs the service too, or it would not learn in the background that the caller has hung up.
+  // Every other phase holds the microphone, also in a group call that is waiting for others.
   if (callPhase !== 'ended') {
     return { title: t('calls.title'), description: t('calls.restore'), usesMicrophone: callPhase !== 'incoming' };
   }

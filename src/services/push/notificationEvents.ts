@@ -1,7 +1,7 @@
 // Finds the events that need a notification in the synced state, and tells when a notification is obsolete.
 import { getContactRelation } from '../../domain/account/contactLinks';
 import type { ContactLink } from '../../domain/account/user';
-import { RING_TIMEOUT_MS } from '../../domain/call/callStateMachine';
+import { RING_TIMEOUT_MS } from '../../domain/call/callLimits';
 import type { Chat } from '../../domain/conversation/conversation';
 import type { ServerMessage } from '../../domain/message/message';
 import { getEditTime } from '../../domain/message/messageEdits';
@@ -70,7 +70,7 @@ export function createNotificationEvents(
     const { call } = calls.store.getState();
     if (call?.phase !== 'incoming' || collectedCallIds.has(call.id)) return [];
     collectedCallIds.add(call.id);
-    return [buildCallNotification({ ...call, startedAt: clock.getServerTime() }, call.peer, format)];
+    return [buildCallNotification({ ...call, startedAt: clock.getServerTime() }, call.subject.displayName, format)];
   }
 
   return {

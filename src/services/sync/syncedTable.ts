@@ -1,4 +1,5 @@
 // A RecordTable that mirrors a declared collection.
+import { omit } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { createStore } from 'zustand/vanilla';
 import type { SyncedCollection } from '../../domain/sync/syncedCollections';
@@ -96,6 +97,9 @@ export function createSyncedTable<T>(core: AccountCore, collection: SyncedCollec
       core.runInBackground(`Decoding the stored documents of ${name}`, retryUndecodedDocuments());
     },
   };
-  core.tables.push({ table: syncedTable, isLoadedOnDemand: hasLargeRecords });
+  core.tables.push({
+    table: collection.isSyncedOnDemand ? omit(syncedTable, ['startSync', 'syncStatus']) : syncedTable,
+    isLoadedOnDemand: hasLargeRecords,
+  });
   return syncedTable;
 }

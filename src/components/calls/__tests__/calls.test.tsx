@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { addCallServer } from '../../../../test/fakes/memoryCallServer';
 import { ALICE, BOB, CAROL, createTestServer, renderApp, SESSION } from '../../../../test/support/renderApp';
-import { applyCallAction, createCallRecord } from '../../../domain/call/callStateMachine';
 
 const BOB_ACTOR = { userId: BOB.id, deviceId: 'bob-device' };
 
@@ -10,39 +10,35 @@ beforeEach(() => jest.clearAllMocks());
 
 async function openChat(seedChat = (server, chatId) => server.seedMessage(chatId, BOB, { body: 'Call me' })) {
   const server = createTestServer();
-  function applyRequest(request, actor) {
-    const path = `calls/${request.callId}`;
-    const call =
-      request.action === 'start'
-        ? createCallRecord({ ...request, ...actor }, Date.now())
-        : applyCallAction(server.documents.get(path), request.action, actor, Date.now());
-    server.setDocument(path, call);
-    return { call, iceServers: [] };
-  }
-  const transitionCall = (server.callables.transitionCall = jest.fn((request) => applyRequest(request, SESSION)));
+  const applyRequest = addCallServer(server, SESSION);
+  const { transitionCall } = server.callables;
   seedChat(server, server.seedContact(BOB));
   const { user, adapters } = await renderApp(server);
   await user.press(await screen.findByTestId('chat-row'));
 
-  async function receiveCall() {
-    const callId = randomUUID();
-    const offer = { senderDeviceId: BOB_ACTOR.deviceId, kind: 'offer', sequence: 0 };
-    server.setDocument(`calls/${callId}/signals/offer`, offer);
-    await act(async () => applyRequest({ action: 'start', callId, calleeId: ALICE.id }, BOB_ACTOR));
+  const callId = randomUUID();
+  const sendRequest = (request, actor = BOB_ACTOR) => act(async () => void applyRequest({ callId, ...request }, actor));
+  const receiveCall = () => sendRequest({ action: 'start', calleeId: ALICE.id });
+  async function connectMedia() {
+    await screen.findAllByText('Connecting');
+    await act(async () => adapters.callAudio.openedMedia.at(-1).reportState('connected'));
   }
   const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
-  return { adapters, audio: adapters.callAudio, transitionCall, receiveCall, pressButton };
+  return { adapters, audio: adapters.callAudio, transitionCall, sendRequest, receiveCall, connectMedia, pressButton };
 }
 
 test('accepts a call, applies its controls and explains a media failure', async () => {
-  const { adapters, audio, receiveCall, pressButton } = await openChat();
+  const { adapters, audio, receiveCall, connectMedia, pressButton } = await openChat();
   await receiveCall();
   await pressButton('Accept');
+  await connectMedia();
   await screen.findByText('Connected');
-  for (const name of ['Mute', 'Speaker', 'Minimize', 'Return to call']) await pressButton(name);
+  for (const name of ['Speaker', 'Minimize', 'Mute', 'Return to call']) await pressButton(name);
   const [media] = audio.openedMedia;
   expect(media).toMatchObject({ isOpen: true, isMuted: true, outputId: 'loudspeaker' });
   expect(screen.getByRole('button', { name: 'Mute' })).toBeSelected();
+  act(() => media.options.onActivity({ weakUserIds: [BOB.id] }));
+  expect(screen.getByText('Weak connection')).toBeOnTheScreen();
 
   await act(async () => media.reportState('failed'));
   expect(screen.getByText(/The audio connection failed/)).toBeOnTheScreen();
@@ -59,7 +55,7 @@ test('a denied microphone links to the system settings, for outgoing and incomin
   await receiveCall();
   for (const name of ['Accept', 'Open settings', 'Decline']) await pressButton(name);
   expect(Linking.openSettings).toHaveBeenCalledTimes(2);
-  expect(transitionCall.mock.calls.map(([{ action }]) => action)).toEqual(['ring', 'hangUp']);
+  expect(transitionCall.mock.calls.map(([{ action }]) => action)).toEqual(['ring', 'decline']);
 });
 
 test('cancelling a call gives no end reason', async () => {
@@ -86,16 +82,40 @@ test('calls back from a record, and refuses a second call', async () => {
   expect(audio.openedMedia).toHaveLength(1);
 });
 
-test('a group call offers only the members who are contacts', async () => {
-  const { transitionCall, pressButton } = await openChat((server) => {
-    const groupId = randomUUID();
-    server.seedContact({ id: randomUUID(), handle: 'dan', displayName: 'Dan Okoro', avatarKey: null });
-    server.seedConversation(groupId, { kind: 'group', title: 'Hike', memberIds: [ALICE.id, BOB.id, CAROL.id] });
-    server.seedMessage(groupId, BOB, { body: 'Saturday?' });
+test('moves a call here from another device', async () => {
+  const { audio, sendRequest, receiveCall, connectMedia, pressButton } = await openChat();
+  await receiveCall();
+  const desktop = { userId: ALICE.id, deviceId: 'desktop' };
+  for (const request of [{ action: 'join' }, { action: 'renew', isMuted: true }]) await sendRequest(request, desktop);
+  await pressButton('Move call here');
+  await connectMedia();
+  expect(audio.openedMedia).toMatchObject([{ isOpen: true, isMuted: true }]);
+
+  for (const action of ['transfer', 'completeTransfer']) await sendRequest({ action }, desktop);
+  expect(await screen.findByText('Call moved to another device.')).toBeOnTheScreen();
+  expect(audio.openedMedia).toMatchObject([{ isOpen: false }]);
+});
+
+test('a group call rings the chosen members, and keeps the microphone in the background while alone', async () => {
+  const { adapters, transitionCall, sendRequest, connectMedia, pressButton } = await openChat((server) => {
+    const conversationId = randomUUID();
+    const profiles = Object.fromEntries([ALICE, BOB, CAROL].map((profile) => [profile.id, profile]));
+    const memberIds = Object.keys(profiles);
+    server.seedConversation(conversationId, { kind: 'group', title: 'Hike', memberIds, rosterRevision: 1 });
+    server.setDocument(`conversations/${conversationId}/rosters/current`, { conversationId, revision: 1, profiles });
+    server.seedMessage(conversationId, BOB, { body: 'Saturday?' });
   });
   await pressButton('Call');
-  expect(await screen.findAllByTestId('call-member')).toHaveLength(1);
-  await pressButton(/@bob/);
+  fireEvent.press(await screen.findByRole('checkbox', { name: /@carol/, checked: true }), { nativeEvent: {} });
+  await pressButton('Start call');
   await screen.findByText('Calling');
-  expect(transitionCall).toHaveBeenCalledWith(expect.objectContaining({ action: 'start', calleeId: BOB.id }));
+  const [{ callId, calleeIds }] = transitionCall.mock.calls[0];
+  expect(calleeIds).toEqual([BOB.id]);
+
+  for (const action of ['join', 'renew']) await sendRequest({ action, callId, isMuted: true });
+  await connectMedia();
+  expect(screen.getAllByTestId('call-tile')[1]).toHaveTextContent(/Bob Tanaka.*Muted/);
+  await sendRequest({ action: 'hangUp', callId, leftAt: Date.now() });
+  await screen.findByText('Waiting for others');
+  expect(adapters.notifier.serviceRequests).toMatchObject([{ usesMicrophone: true }]);
 });
