@@ -24,7 +24,8 @@ function openSearch(device) {
   stopIndexing = startIndexing();
   return {
     getState,
-    findMessages: (query) => findMatchingItems(getState().messages, parseSearchTerms(query)).map(getMessageSearchText),
+    findMessages: (query) =>
+      findMatchingItems(getState().messages, parseSearchTerms(query)).map((message) => getMessageSearchText(message)),
     findFavorites: (query) =>
       findMatchingItems(getState().favorites, parseSearchTerms(query)).map(getFavoriteSearchText),
   };

@@ -78,7 +78,7 @@ function MatchList({ query, conversationId, filters }: SearchResultsProps): Reac
       {hasMatches && (
         <ResultList matches={matches} terms={terms} filters={filters} isChatScoped={Boolean(conversationId)} />
       )}
-      {!hasMatches && status === 'loading' && <LoadingState />}
+      {status === 'loading' && <LoadingState />}
       {!hasMatches && status === 'ready' && <EmptyState icon="search-outline" text={emptyText} />}
     </>
   );

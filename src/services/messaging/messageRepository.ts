@@ -1,5 +1,5 @@
 // The one way to read messages. Pages, ranges, unsent messages and unread state are private to it.
-import { canAdvance, isKeyBefore, MAX_KEY } from '../../domain/message/keyRanges';
+import { canAdvance, isKeyBefore, MAX_KEY, MIN_KEY } from '../../domain/message/keyRanges';
 import type { Message, ServerMessage, UnsentMessage } from '../../domain/message/message';
 import { joinUnsentMessages } from '../../domain/message/messagePages';
 import type { MessageWindow, WindowAnchor } from '../../domain/message/messageWindow';
@@ -20,6 +20,9 @@ import { createWindowLoader } from './history/windowLoader';
 import type { MessageChangeListener, MessagingContext } from './messagingContext';
 import type { ReadMarkers } from './readMarkers';
 
+/** About 1,500 short messages. */
+const BATCH_PAGE_COUNT = 12;
+
 /** Results never include hidden or cleared messages. */
 export interface MessageRepository extends MessageLookup {
   /** Has no side effects, so it can be called during a render. */
@@ -28,6 +31,12 @@ export interface MessageRepository extends MessageLookup {
   preloadChat(conversationId: string): Promise<void>;
   /** What this device has, oldest first, with the unsent messages. */
   readStoredMessages(conversationId: string): Promise<Message[]>;
+  /** Passes on the same messages in batches, newest first, so that a long history never blocks the interface. */
+  iterateStoredMessages(
+    conversationId: string,
+    onBatch: (messages: Message[]) => void,
+    signal: AbortSignal,
+  ): Promise<void>;
   listUnsentMessages(conversationId?: string): UnsentMessage[];
   /** Passes on, page by page, the messages that only the server has. It stores none, so no quota limits it. */
   iterateMissingMessages(
@@ -58,6 +67,7 @@ export function createMessageRepository(context: MessagingContext, readMarkers: 
   const listeners = new Set<MessageChangeListener>();
   const scheduler = createSyncScheduler(context, getHistory);
   const isVisible = (message: ServerMessage): boolean => isMessageVisible(tables, message);
+  const hasPages = (id: string): boolean => Boolean(tables.summaries.getRecord(id)) || !tables.summaries.isComplete();
   const emitChange: MessageChangeListener = (...change) => listeners.forEach((listener) => listener(...change));
 
   function getHistory(conversationId: string): ChatHistory {
@@ -122,9 +132,20 @@ export function createMessageRepository(context: MessagingContext, readMarkers: 
     async readStoredMessages(conversationId) {
       // A message moves from the outbox to the pages, so reading in that order cannot miss it.
       const unsentMessages = outbox.listMessages(conversationId);
-      const hasPages = tables.summaries.getRecord(conversationId) || !tables.summaries.isComplete();
-      const messages = hasPages ? await getHistory(conversationId).withPages((pages) => pages.readAllPages()) : [];
+      const messages = hasPages(conversationId)
+        ? await getHistory(conversationId).withPages((pages) => pages.readAllPages())
+        : [];
       return joinUnsentMessages(messages.filter(isVisible), unsentMessages).map(edits.applyPending);
+    },
+    async iterateStoredMessages(conversationId, onBatch, signal) {
+      let unsentMessages = outbox.listMessages(conversationId);
+      for (let cursor = MAX_KEY; canAdvance(cursor, 'older') && !signal.aborted; unsentMessages = []) {
+        const { messages, start } = hasPages(conversationId)
+          ? await getHistory(conversationId).withPages((pages) => pages.readPagesBefore(cursor, BATCH_PAGE_COUNT))
+          : { messages: [], start: MIN_KEY };
+        onBatch(joinUnsentMessages(messages.filter(isVisible), unsentMessages).map(edits.applyPending).reverse());
+        cursor = start;
+      }
     },
     async iterateMissingMessages(conversationId, onPage, signal) {
       const history = getHistory(conversationId);

@@ -18,6 +18,7 @@ import {
 const REFRESH_DELAY_MS = 200;
 
 export interface SearchIndexState {
+  /** While `loading`, `messages` grows from each chat's newest ones. */
   status: 'loading' | 'ready' | 'failed';
   /** Newest first, without hidden and cleared messages. */
   messages: SearchEntry<Message>[];
@@ -49,10 +50,12 @@ export function createSearchIndex(client: AccountClient, scopeId?: string): Sear
 
   function startIndexing(): Unsubscribe {
     const abortController = new AbortController();
+    const { signal } = abortController;
     const runSerially = createSerialQueue();
-    const scheduleRefresh = createBatchedTask(refreshIndex, REFRESH_DELAY_MS, abortController.signal);
+    const scheduleRefresh = createBatchedTask(refreshIndex, REFRESH_DELAY_MS, signal);
+    const schedulePublication = createBatchedTask(publishMessages, REFRESH_DELAY_MS, signal);
     const getFavoriteEntry = memoize(createFavoriteEntry);
-    /** By conversation id. */
+    /** By conversation id, newest first. */
     const storedEntries = new Map<string, SearchEntry<Message>[]>();
     const currentIds = new Set<string>();
     const subscriptions = [
@@ -60,34 +63,52 @@ export function createSearchIndex(client: AccountClient, scopeId?: string): Sear
       repository.subscribeToMessages((conversationId) => currentIds.delete(conversationId) && scheduleRefresh()),
     ];
 
-    async function indexConversation(conversationId: string): Promise<void> {
-      if (currentIds.has(conversationId)) return;
+    function publishMessages(changes?: Partial<SearchIndexState>): void {
+      const messages = [...storedEntries.values()]
+        .flat()
+        .sort((left, right) => getMessageTime(right.item) - getMessageTime(left.item));
+      if (!signal.aborted) store.setState({ ...changes, messages });
+    }
+
+    /** A first pass makes each batch searchable at once. A later one replaces the entries when it is complete. */
+    async function indexConversation(conversationId: string, onBatch: () => void): Promise<void> {
       currentIds.add(conversationId);
-      const previousEntries = storedEntries.get(conversationId);
-      // Most changes leave a message at its index.
-      const entries = (await repository.readStoredMessages(conversationId)).map((message, index) => {
-        const previousEntry = previousEntries?.[index];
-        const isUnchanged = previousEntry && getMessageSearchText(previousEntry.item) === getMessageSearchText(message);
-        return isUnchanged ? { ...previousEntry, item: message } : createMessageEntry(message);
-      });
+      const previousEntries = new Map(storedEntries.get(conversationId)?.map((entry) => [entry.item.id, entry]));
+      const entries: SearchEntry<Message>[] = [];
+      if (!storedEntries.has(conversationId)) storedEntries.set(conversationId, entries);
+
+      function addEntries(messages: Message[]): void {
+        for (const message of messages) {
+          const previousEntry = previousEntries.get(message.id);
+          const isUnchanged =
+            previousEntry && getMessageSearchText(previousEntry.item) === getMessageSearchText(message);
+          entries.push(isUnchanged ? { ...previousEntry, item: message } : createMessageEntry(message));
+        }
+        if (store.getState().status === 'loading') schedulePublication();
+        onBatch();
+      }
+      await repository.iterateStoredMessages(conversationId, addEntries, signal);
       storedEntries.set(conversationId, entries);
     }
 
-    async function buildState(): Promise<SearchIndexState> {
+    async function updateIndex(): Promise<void> {
       const conversationIds = [...chatList.getState().chats.keys()].filter(isInScope);
-      const [missingFlags] = await Promise.all([
-        Promise.all(conversationIds.map((id) => indexConversation(id).then(() => repository.hasMissingHistory(id)))),
+      const passes: Promise<void>[] = [];
+      const firstBatches = conversationIds
+        .filter((id) => !currentIds.has(id))
+        .map((id) => new Promise<void>((resolve) => passes.push(indexConversation(id, resolve).finally(resolve))));
+      const publication = Promise.all([
+        Promise.all(conversationIds.map(repository.hasMissingHistory)),
         scopeId ? undefined : Promise.all([favorites.loadFavorites(), sharedNotes.loadNotes()]),
-      ]);
-      return {
-        status: 'ready',
-        messages: [...storedEntries.values()]
-          .flat()
-          .sort((left, right) => getMessageTime(left.item) - getMessageTime(right.item))
-          .reverse(),
-        favorites: scopeId ? [] : listFavorites().map((favorite) => getFavoriteEntry(favorite)),
-        incompleteIds: conversationIds.filter((_, index) => missingFlags[index]),
-      };
+        ...firstBatches,
+      ]).then(([missingFlags]) =>
+        publishMessages({
+          favorites: scopeId ? [] : listFavorites().map((favorite) => getFavoriteEntry(favorite)),
+          incompleteIds: conversationIds.filter((_, index) => missingFlags[index]),
+        }),
+      );
+      await Promise.all([publication, ...passes]);
+      publishMessages({ status: 'ready' });
     }
 
     function stopIndexing(): void {
@@ -96,13 +117,11 @@ export function createSearchIndex(client: AccountClient, scopeId?: string): Sear
     }
 
     function refreshIndex(): void {
-      runSerially(async () => abortController.signal.aborted || store.setState(await buildState())).catch(
-        (error: unknown) => {
-          client.reportError('Building the search index', error);
-          stopIndexing();
-          store.setState({ ...store.getInitialState(), status: 'failed' });
-        },
-      );
+      runSerially(async () => signal.aborted || updateIndex()).catch((error: unknown) => {
+        client.reportError('Building the search index', error);
+        stopIndexing();
+        store.setState({ ...store.getInitialState(), status: 'failed' });
+      });
     }
 
     if (!scopeId)

@@ -29,6 +29,11 @@ export interface PageStore {
   readPage(page: PageReference): Promise<ServerMessage[] | null>;
   /** Bypasses the cache. With `text`, it parses only the pages whose JSON has it. */
   readAllPages(text?: string): Promise<ServerMessage[]>;
+  /** Bypasses the cache. `start` is the cursor for the pages before these, or `MIN_KEY` if there are none. */
+  readPagesBefore(
+    cursor: MessageOrderKey,
+    pageCount: number,
+  ): Promise<{ messages: ServerMessage[]; start: MessageOrderKey }>;
   /** Stores the messages and `updateIndex`'s changes in one transaction. Resolves to the stored copies of `messages`. */
   upsertMessages(messages: ServerMessage[], updateIndex?: (index: ChatIndex) => void): Promise<ServerMessage[]>;
   /** Turns the page into a gap. */
@@ -161,6 +166,16 @@ export async function openPageStore(options: PageStoreOptions): Promise<PageStor
         const json = rows?.get(getPageKey(page));
         return json && !json.includes(text) ? [] : (parsePage(page, json) ?? []);
       });
+    },
+    async readPagesBefore(cursor, pageCount) {
+      const olderPages = index.pages.filter(({ firstKey }) => isKeyBefore(firstKey, cursor));
+      const pages = olderPages.slice(-pageCount);
+      const rows = await Promise.all(pages.map((page) => storage.readRow(getPageKey(page))));
+      const messages = pages.flatMap((page, offset) => parsePage(page, rows[offset]) ?? []);
+      return {
+        messages: messages.filter((message) => isKeyBefore(message, cursor)),
+        start: olderPages.length > pageCount ? pages[0]!.firstKey : MIN_KEY,
+      };
     },
     evictPage: replaceWithGap,
     removeAllPages: () => removePages(index.pages),
