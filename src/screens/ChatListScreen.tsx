@@ -1,7 +1,7 @@
 // The Chats tab.
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ComponentProps, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { useStore } from 'zustand';
 import { ChatFilterPills } from '../components/chats/ChatFilterPills';
 import { ChatRow } from '../components/chats/ChatRow';
@@ -130,6 +130,11 @@ export function ChatListScreen(): ReactNode {
     });
   }, [navigationStore, isSearchIdle]);
 
+  /** The Tab key passes through the search field, and must still be able to reach the list's filters. */
+  const closeIdleSearch: ViewProps['onFocus'] = ({ target }) => {
+    if ((target as unknown as Partial<Element>).matches?.(':focus-visible')) setSearchFilters(undefined);
+  };
+
   function closeSearch(): void {
     setQuery('');
     setSearchFilters(undefined);
@@ -165,10 +170,14 @@ export function ChatListScreen(): ReactNode {
       ) : (
         <ChatFilterPills selectedFilter={filter} onSelect={setFilter} />
       )}
-      {!showsResults && <ChatRows filter={filter} />}
+      {!showsResults && (
+        <View style={styles.rows} onFocus={closeIdleSearch}>
+          <ChatRows filter={filter} />
+        </View>
+      )}
       {!isSplitView && !showsResults && <NewChatButton isFloating />}
     </TabScreenLayout>
   );
 }
 
-const styles = StyleSheet.create({ aboveButton: { paddingBottom: 76 } });
+const styles = StyleSheet.create({ rows: { flex: 1 }, aboveButton: { paddingBottom: 76 } });

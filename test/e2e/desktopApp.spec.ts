@@ -108,4 +108,5 @@ test('shortcuts reach chats, tabs, the search and the help, and Tab follows a re
   await getChatRow(page, 'Moved to the top').waitFor();
   await getButton(page, 'Date').press('Tab');
   await expect(getChatRow(page, 'Moved to the top')).toBeFocused();
+  await expect(getButton(page, 'Groups')).toBeVisible();
 });

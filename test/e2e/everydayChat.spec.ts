@@ -74,6 +74,8 @@ test('formatting, edits, emoji, pins and selections reach the other user @phone'
     for (const name of ['Emoji', 'Skin tone', 'Medium skin tone']) await getButton(page, name).click();
     await getTextbox(page, 'Search emoji').fill('hand wave');
     await getButton(page, 'waving hand').click();
+    await page.getByTestId('message-list').click({ position: { x: 4, y: 4 } });
+    await expect(page.getByTestId('emoji-picker')).toHaveCount(0);
     await composer.press('Enter');
     await expect(bobPage.getByTestId('large-emoji')).toHaveText('👋🏽');
     await chooseMenuItem(getMessageRow(page, 'Agreed'), 'More reactions');

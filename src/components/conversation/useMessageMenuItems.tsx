@@ -21,7 +21,7 @@ export function useMessageMenuItems(): (message: Message) => MenuItem[] {
   const { t } = useAppTranslation();
   const { messaging, clock, userId } = useAccountClient();
   const store = useConversationStore();
-  const { openSheet, runWithProgressToast } = useOverlays();
+  const { openSheet, requestConfirmation, runWithProgressToast } = useOverlays();
   const getActions = useMessageActions();
 
   return useCallback(
@@ -34,6 +34,18 @@ export function useMessageMenuItems(): (message: Message) => MenuItem[] {
       const { delete: deleteAction, ...actions } = getActions([message]);
       const openMessageSheet = (title: string, renderContent: SheetRequest['renderContent']): void =>
         openSheet({ subjectMessages: [message], title, renderContent });
+
+      function requestEdit(): void {
+        const { edit } = store.getState();
+        if (edit?.text === edit?.originalText) return startEditing(store, message);
+        requestConfirmation({
+          title: t('navigation.discardTitle'),
+          body: t('navigation.discardBody'),
+          confirmLabel: t('messages.voice.discard'),
+          icon: 'trash-outline',
+          onConfirm: () => startEditing(store, message),
+        });
+      }
 
       function buildReactionItem(emoji: string): MenuItem {
         const isSelected = reactions?.[userId] === emoji;
@@ -66,7 +78,7 @@ export function useMessageMenuItems(): (message: Message) => MenuItem[] {
         messaging.isMessageEditable(message) && {
           label: t('messages.edit'),
           icon: 'create-outline',
-          onSelect: () => startEditing(store, message),
+          onSelect: requestEdit,
         },
         ...Object.values(actions).filter(({ isAvailable }) => isAvailable),
         canRespond &&
@@ -105,6 +117,6 @@ export function useMessageMenuItems(): (message: Message) => MenuItem[] {
         deleteAction,
       ]);
     },
-    [t, messaging, clock, userId, store, openSheet, runWithProgressToast, getActions],
+    [t, messaging, clock, userId, store, openSheet, requestConfirmation, runWithProgressToast, getActions],
   );
 }

@@ -1,5 +1,5 @@
 // The emoji picker in its two positions: at the composer, and in the Reactions sheet.
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BOX_SHADOW, CORNER_RADIUS } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
@@ -7,17 +7,28 @@ import { usePalette } from '../../context/PaletteContext';
 import type { MessageReference } from '../../domain/message/message';
 import { useIsSplitView } from '../../hooks/useIsSplitView';
 import { useOverlays } from '../../hooks/useOverlays';
+import { useWindowEvent } from '../../hooks/useWindowEvent';
 import { EmojiChooser } from './EmojiChooser';
 
 const POPOVER_WIDTH = 392;
 
+interface EmojiPanelProps {
+  focusesSearch: boolean;
+  onSelect(emoji: string): void;
+  onClose(): void;
+}
+
 /** In the phone layout it takes the keyboard's position; beside other panes it floats above the composer. */
-export function EmojiPanel(props: { focusesSearch: boolean; onSelect(emoji: string): void }): ReactNode {
+export function EmojiPanel({ onClose, ...props }: EmojiPanelProps): ReactNode {
   const { bevel, overlay } = usePalette();
   const { width, height } = useWindowDimensions();
   const isFloating = useIsSplitView();
+  const panelRef = useRef<View & HTMLElement>(null);
+  // The panel's parent is the composer.
+  useWindowEvent('click', ({ target }) => panelRef.current?.parentElement?.contains(target as Node) || onClose());
   return (
     <View
+      ref={panelRef}
       style={[
         { height: Math.min(isFloating ? 400 : 340, height / 2), backgroundColor: overlay },
         isFloating && [styles.popover, bevel],

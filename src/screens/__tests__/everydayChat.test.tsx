@@ -62,6 +62,8 @@ test('the composer formats, mentions, inserts emoji, edits, restores recalled te
   await chooseMenuItem('noon', 'Edit');
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('**noon** @bob');
   await typeMessage('```\nnpm ci\n```');
+  await chooseMenuItem('noon', 'Edit');
+  await pressControl('Cancel');
   await pressControl('Save');
   await screen.findByText(/^edited/);
   await waitForDocument({ body: 'npm ci', editedAt: expect.any(Number) });

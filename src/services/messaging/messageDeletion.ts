@@ -17,7 +17,7 @@ export interface MessageDeletion {
   getRecalledText(messageId: string): FormattedText | undefined;
 }
 
-export function createMessageDeletion({ core, tables, outbox }: MessagingContext): MessageDeletion {
+export function createMessageDeletion({ core, tables, outbox, edits }: MessagingContext): MessageDeletion {
   const recalledTexts = new Map<string, FormattedText>();
   const recallMessage: MessageDeletion['recallMessage'] = ({ conversationId, id, body, entities }) => {
     if (body) recalledTexts.set(id, { body, entities });
@@ -52,6 +52,7 @@ export function createMessageDeletion({ core, tables, outbox }: MessagingContext
         tables.hiddenMessages.writeFields(id, { conversationId });
       } else {
         void tables.hiddenMessages.putRecords([{ id, conversationId }]);
+        edits.jobs.removeJobs([id]);
         if (outbox.jobs.hasStarted(id))
           withdrawals.enqueueJob({ id, orderingKey: `withdrawals/${id}`, payload: { id, conversationId } });
       }
