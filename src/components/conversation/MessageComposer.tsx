@@ -203,7 +203,13 @@ function Composer({ conversationId, isHidden }: MessageComposerProps): ReactNode
           onPress={hasInput ? submitText : () => setIsRecorderOpen(true)}
         />
       </View>
-      {isEmojiPanelOpen && <EmojiPanel focusesSearch={HAS_HARDWARE_KEYBOARD} onSelect={insertEmoji} onClose={() => setIsEmojiPanelOpen(false)} />}
+      {isEmojiPanelOpen && (
+        <EmojiPanel
+          focusesSearch={HAS_HARDWARE_KEYBOARD}
+          onSelect={insertEmoji}
+          onClose={() => setIsEmojiPanelOpen(false)}
+        />
+      )}
     </View>
   );
 }

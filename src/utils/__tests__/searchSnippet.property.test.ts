@@ -37,6 +37,10 @@ test('a snippet of a long text starts shortly before the match', () => {
   ]);
 });
 
+test('a snippet shows each word, however far apart they are', () => {
+  expect(listMatches(`oats ${'and '.repeat(500)}rice`, 'rice oats')).toEqual(['oats', 'rice']);
+});
+
 test('every run of graphemes is found, and the first highlight contains it', () => {
   const grapheme = fc.constantFrom('a', 'É', 'e\u0301', 'ß', 'İ', 'Σ', 'ｶﾞ', 'Ａ', 'ข้', 'ทำ', '渋', '한', '👩🏽‍🍳', '+');
   const createText = (minLength) => fc.string({ unit: grapheme, minLength, maxLength: 40, size: 'max' });
