@@ -23,6 +23,9 @@ export interface EmojiSection {
 
 type GridRow = SectionName | EmojiEntry[];
 
+/** Each row has about eight controls, so only a few rows are drawn outside the viewport. */
+const DRAW_DISTANCE = LAYOUT.touchTarget;
+
 const SECTION_ICONS = {
   recent: 'time',
   smileys: 'happy',
@@ -112,6 +115,7 @@ export function EmojiGrid({ sections, columnCount, skinTone, onSelect }: EmojiGr
         {...RESULT_LIST_PROPS}
         testID="emoji-grid"
         data={rows}
+        drawDistance={DRAW_DISTANCE}
         initialScrollIndex={jump.rowIndex || undefined}
         getItemType={(row) => typeof row}
         renderItem={renderGridRow}
