@@ -66,7 +66,8 @@ export function buildSnippet(text: string, terms: string[]): SnippetSegment[] {
   let position = 0;
   for (const { start, end } of ranges) {
     const contextStart = start - Math.ceil(LEADING_GRAPHEME_COUNT / ranges.length);
-    if (contextStart > position) {
+    // An ellipsis must save more than a word.
+    if (contextStart > position + MAX_PARTIAL_WORD_LENGTH) {
       position = Math.min(start, findWordStart(contextStart));
       segments.push(ELLIPSIS);
     }
