@@ -4,6 +4,7 @@ import { departureSchema } from '../../domain/call/callCallables';
 import type { CallMediaOptions, CallPeer, CallSignal, PeerConnectionState, WebRtcPlatform } from '../../types/calls';
 import { createSerialQueue } from '../../utils/scheduling';
 import { reportError } from '../platform/errorReporter';
+import { createSignalBatcher, type SignalContent } from './signalBatcher';
 
 /** Closing a connection discards what its data channel has not yet delivered. */
 const DEPARTURE_DELIVERY_MS = 1_000;
@@ -48,6 +49,7 @@ export function openPeerConnection(
 ): PeerConnection {
   const { endpointId, isOfferer } = peer;
   const channel = options.openChannel(peer);
+  const { startSignal, addCandidate, flushSignal } = createSignalBatcher(channel);
   const connection = platform.createConnection(buildConfiguration(options, peer));
   const sender = connection.addTrack(microphone.getAudioTracks()[0]!, microphone);
   const departureChannel = connection.createDataChannel('departure', { negotiated: true, id: 0 });
@@ -68,7 +70,8 @@ export function openPeerConnection(
 
   /** A description has no address, so it need not wait for the ICE servers. Applying it starts the gathering. */
   async function sendDescription(kind: 'offer' | 'answer', description: RTCSessionDescriptionInit): Promise<void> {
-    channel.sendSignal({ kind, payload: description.sdp ?? '' });
+    startSignal(kind, description.sdp);
+    if (!options.getConfiguration().iceServers) flushSignal();
     await waitForIceServers(options);
     // At every negotiation, because TURN credentials are short-lived.
     connection.setConfiguration(buildConfiguration(options, peer));
@@ -76,23 +79,19 @@ export function openPeerConnection(
   }
 
   async function restartIce(): Promise<void> {
-    if (!isOfferer) return channel.sendSignal({ kind: 'restart', payload: '' });
+    if (!isOfferer) return startSignal('restart');
     // One offer is outstanding at a time, so each answer matches the local description.
     isRestartPending = connection.signalingState !== 'stable';
     if (!isRestartPending) await sendDescription('offer', await connection.createOffer({ iceRestart: true }));
   }
 
   async function handleSignal({ kind, payload }: CallSignal): Promise<void> {
-    if (kind === 'candidate') {
-      // One unusable candidate does not prevent a connection through the others.
-      await connection.addIceCandidate(JSON.parse(payload) as RTCIceCandidateInit).catch(() => undefined);
-    } else if (kind === 'offer') {
-      await connection.setRemoteDescription({ type: kind, sdp: payload });
-      await sendDescription('answer', await connection.createAnswer());
-    } else if (kind === 'answer') {
-      await connection.setRemoteDescription({ type: kind, sdp: payload });
-      if (isRestartPending) await restartIce();
-    } else if (isOfferer) await restartIce();
+    const { sdp, candidates } = JSON.parse(payload) as SignalContent;
+    if (kind === 'offer' || kind === 'answer') await connection.setRemoteDescription({ type: kind, sdp });
+    if (kind === 'offer') await sendDescription('answer', await connection.createAnswer());
+    // One unusable candidate does not prevent a connection through the others.
+    await Promise.allSettled(candidates.map((candidate) => connection.addIceCandidate(candidate)));
+    if (isOfferer && (kind === 'restart' || (kind === 'answer' && isRestartPending))) await restartIce();
   }
 
   function setPlaybackEnabled(isEnabled: boolean): void {
@@ -103,7 +102,7 @@ export function openPeerConnection(
     if (!isClosed) playback ??= { track, stopPlayback: platform.playTrack?.(track) };
   };
   connection.onicecandidate = ({ candidate }) => {
-    if (candidate) channel.sendSignal({ kind: 'candidate', payload: JSON.stringify(candidate) });
+    if (candidate) addCandidate(candidate.toJSON());
   };
   connection.onconnectionstatechange = () => {
     const state = connection.connectionState;

@@ -3,8 +3,8 @@ import type { Unsubscribe } from '../../types/backend';
 import type { CallPeer, CallSignal, SignalChannel } from '../../types/calls';
 import type { AccountCore } from '../account/accountCore';
 
-/** A negotiation with one peer takes about 10 documents in each direction. */
-const MAX_SIGNAL_COUNT = 5_000;
+/** A negotiation with one peer takes about 3 documents in each direction. */
+const MAX_SIGNAL_COUNT = 2_000;
 
 interface SignalDocument extends CallSignal {
   senderDeviceId: string;

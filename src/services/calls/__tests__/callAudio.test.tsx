@@ -48,7 +48,10 @@ async function startMedia({ isOfferer = true, isContact = true, iceServers = [] 
   RTCPeerConnection.mockImplementation(() => connection);
   const sentSignals = [];
   const channel = {
-    sendSignal: ({ kind, payload }) => sentSignals.push(`${kind}:${payload}`),
+    sendSignal: ({ kind, payload }) => {
+      const { sdp, candidates } = JSON.parse(payload);
+      sentSignals.push([kind, sdp, ...candidates.map(({ candidate }) => candidate)].join(':'));
+    },
     setSignalHandler: jest.fn(),
   };
   const peers = [{ endpointId: 'peer', userId: 'bob', isOfferer }];
@@ -63,7 +66,8 @@ async function startMedia({ isOfferer = true, isContact = true, iceServers = [] 
     openChannel: () => channel,
     isContact: () => isContact,
   });
-  const [[receiveSignal]] = channel.setSignalHandler.mock.calls;
+  const [[handleSignal]] = channel.setSignalHandler.mock.calls;
+  const receiveSignal = (kind) => handleSignal({ kind, payload: JSON.stringify({ sdp: 'remote', candidates: [] }) });
   const dropConnection = () => Object.assign(connection, { connectionState: 'disconnected' }).onconnectionstatechange();
   const nativeObjects = { track, microphone, connection, dataChannel };
   return { ...nativeObjects, ...listeners, media, configuration, sentSignals, receiveSignal, dropConnection };
@@ -130,23 +134,35 @@ test('exchanges departures over the data channel, and closes it only after the d
 test('the offerer restarts ICE once, after its outstanding offer is answered', async () => {
   const { sentSignals, receiveSignal, dropConnection } = await startMedia();
   dropConnection();
-  receiveSignal({ kind: 'restart', payload: '' });
-  receiveSignal({ kind: 'answer', payload: 'initial' });
+  receiveSignal('restart');
+  receiveSignal('answer');
   await waitFor(() => expect(sentSignals).toEqual(['offer:initial', 'offer:restarted']));
 });
 
 test('the answerer requests a restart instead of offering', async () => {
   const { sentSignals, receiveSignal, dropConnection } = await startMedia({ isOfferer: false });
-  receiveSignal({ kind: 'offer', payload: 'initial' });
+  receiveSignal('offer');
   dropConnection();
   await waitFor(() => expect(sentSignals).toEqual(['answer:initial', 'restart:']));
+});
+
+test('sends an answer and its usable candidates as one signal', async () => {
+  const { connection, sentSignals, receiveSignal } = await startMedia({ isOfferer: false });
+  const gatherCandidate = (candidate) => connection.onicecandidate({ candidate: { toJSON: () => ({ candidate }) } });
+  connection.setLocalDescription.mockImplementation(async () =>
+    ['ipv4', 'tcptype active', 'ipv6'].forEach(gatherCandidate),
+  );
+  receiveSignal('offer');
+  await waitFor(() => expect(sentSignals).toHaveLength(1));
+  gatherCandidate('relay');
+  await waitFor(() => expect(sentSignals).toEqual(['answer:initial:ipv4:ipv6', 'candidate::relay']));
 });
 
 test('a rejected description fails the connection', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
   const { connection, receiveSignal, onEvent } = await startMedia({ isOfferer: false });
   connection.setRemoteDescription.mockRejectedValue(new Error('Invalid SDP'));
-  receiveSignal({ kind: 'offer', payload: '' });
+  receiveSignal('offer');
   await waitFor(() => expect(onEvent).toHaveBeenCalledWith(expect.objectContaining({ state: 'failed' })));
 });
 
