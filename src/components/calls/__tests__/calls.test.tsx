@@ -14,7 +14,7 @@ async function openChat(seedChat = (server, chatId) => server.seedMessage(chatId
   const { transitionCall } = server.callables;
   seedChat(server, server.seedContact(BOB));
   const { user, adapters } = await renderApp(server);
-  await user.press(await screen.findByTestId('chat-row'));
+  await user.press((await screen.findAllByTestId('chat-row'))[0]);
 
   const callId = randomUUID();
   const sendRequest = (request, actor = BOB_ACTOR) => act(async () => void applyRequest({ callId, ...request }, actor));
@@ -89,6 +89,7 @@ test('moves a call here from another device', async () => {
   for (const request of [{ action: 'join' }, { action: 'renew', isMuted: true }]) await sendRequest(request, desktop);
   await pressButton('Move call here');
   await connectMedia();
+  await sendRequest({ action: 'confirmTransfer', isMuted: true }, desktop);
   expect(audio.openedMedia).toMatchObject([{ isOpen: true, isMuted: true }]);
 
   for (const action of ['transfer', 'completeTransfer']) await sendRequest({ action }, desktop);
