@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
+import { buildWebFonts } from 'scripts/webFonts';
 import { getManifest } from 'workbox-build';
 import { PROJECT_ROOT, runProcess } from './processes';
 
@@ -31,12 +32,14 @@ export async function exportWebApp(projectDirectory: string, extraArguments: str
     'dist',
     projectDirectory,
   ]);
-  await buildWorkers(outputDirectory);
+  await Promise.all([buildWorkers(outputDirectory), buildWebFonts(outputDirectory)]);
   const { manifestEntries } = await getManifest({
     globDirectory: outputDirectory,
     globPatterns: ['**/*'],
     // The worker caches the emoji keywords of the one language in use.
-    globIgnores: ['**/*.map', 'metadata.json', 'notification-worker.js', '**/annotations-*.js'],
+    globIgnores: ['**/*.{map,ttf}', 'metadata.json', 'notification-worker.js', '**/annotations-*.js'],
+    // The page has just downloaded these, and their names contain a hash.
+    dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
   });
   // A host answers a missing file with index.html and status 200. The hash keeps that answer out of the cache.

@@ -1,5 +1,6 @@
 // `npm run dev`: Metro on the emulators, with data kept between runs.
 import path from 'node:path';
+import { buildWebFonts } from 'scripts/webFonts';
 import { startProcess } from '../../scripts/processes';
 import { buildWorkers } from '../../scripts/webExport';
 import { runLauncher, superviseProcess } from './lifecycle';
@@ -11,6 +12,7 @@ runLauncher(async () => {
   const addresses = await startServices({ shouldKeepData: true });
   await copyPublicFiles();
   await buildWorkers(path.join(DEV_DIRECTORY, 'public'));
+  await buildWebFonts(path.join(DEV_DIRECTORY, 'public'), { includesUnusedIcons: true });
   await seedAndPrintLogins(addresses);
   const args = ['start', DEV_DIRECTORY, '--dev-client', '--port', String(addresses.ports.app)];
   const metro = process.env.DEV_HOST

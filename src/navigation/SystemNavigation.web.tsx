@@ -1,4 +1,4 @@
-// Keeps the browser's history in step with the location, and guards unsaved work when the window is left.
+// Synchronizes the browser's history with the location, and guards unsaved work when the window is left.
 import { isEqual } from 'es-toolkit/predicate';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';

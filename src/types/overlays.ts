@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { Message } from '../domain/message/message';
 import type { Rectangle } from '../utils/popoverPosition';
 
+/** Write a name as a literal, to which only `-outline` may be added: the desktop font has no other icons. */
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 export interface MenuItem {

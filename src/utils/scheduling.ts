@@ -1,4 +1,5 @@
 // Timers that end with an AbortSignal.
+import { Mutex } from 'es-toolkit/promise';
 
 /** Returns a trigger. All calls within `delayMs` of the first result in one run of `task`. */
 export function createBatchedTask(task: () => void, delayMs: number, signal: AbortSignal): () => void {
@@ -15,12 +16,8 @@ export function createBatchedTask(task: () => void, delayMs: number, signal: Abo
 
 /** Returns a function that runs asynchronous tasks one at a time, in call order. */
 export function createSerialQueue(): <T>(task: () => Promise<T> | T) => Promise<T> {
-  let tail: Promise<unknown> = Promise.resolve();
-  return (task) => {
-    const result = tail.then(task);
-    tail = result.catch(() => undefined);
-    return result;
-  };
+  const mutex = new Mutex();
+  return (task) => mutex.acquire().then(task).finally(() => mutex.release());
 }
 
 /** Settles like `operation`, or rejects as soon as `signal` aborts, for operations that cannot be aborted themselves. */

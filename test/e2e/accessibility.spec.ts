@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { walkScreens } from '../support/screenTour';
+import { walkScreens } from '../support/screenTraversal';
 import { expect, test } from './fixtures';
 
 async function listSeriousViolations(page) {

@@ -175,7 +175,7 @@ async function checkInvariants(walk) {
   await checkUnseenMessages(walk);
 }
 
-test('a random walk keeps URL, screen and recipient in step, loses no text and reads nothing unseen', async ({
+test('a random walk keeps URL, screen and recipient consistent, loses no text and reads nothing unseen', async ({
   openDevice,
 }) => {
   test.setTimeout(60_000 + STEP_COUNT * 3_000);

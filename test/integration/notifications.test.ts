@@ -102,7 +102,7 @@ test('removes the push token at sign-out, and sends the next code in the request
   const devicePath = `devices/${device.client.deviceId}`;
   await waitUntil(async () => expect((await readDocument(devicePath)).pushToken).not.toBeNull());
   await device.session.signOut();
-  expect(await readDocument(devicePath)).toBeNull();
+  await waitUntil(async () => expect(await readDocument(devicePath)).toBeNull());
 
   const email = generateEmail();
   await sendCodeRequest({ ...device.adapters, backend: createNodeBackend() }, { purpose: 'signIn', email }, 'th');

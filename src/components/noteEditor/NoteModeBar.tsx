@@ -55,7 +55,7 @@ export function NoteModeBar({ status, selectedMode, onSelectMode, onCommand }: N
         <IconButton
           key={command}
           {...KEEP_FOCUS_PROPS}
-          icon={`arrow-${command}-outline`}
+          icon={command === 'undo' ? 'arrow-undo-outline' : 'arrow-redo-outline'}
           iconSize={20}
           label={t(`favorites.${command}`)}
           disabled={!isAvailable[command]}

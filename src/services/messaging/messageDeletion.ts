@@ -36,7 +36,7 @@ export function createMessageDeletion({ core, tables, outbox, edits }: Messaging
         tables.hiddenMessages.writeFields(message.id, { conversationId: message.conversationId });
       } catch (error) {
         if (!hasErrorReason(error, 'chats.errors.recallExpired')) throw error;
-        // The others have it for good, so its sender must see that it was delivered.
+        // It can no longer be recalled, so its sender must see that it was delivered.
         showMessage();
       }
     },

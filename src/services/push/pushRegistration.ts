@@ -1,4 +1,4 @@
-// Keeps the device document's pushToken in step with the permission, the settings and the language.
+// Keeps the device document's pushToken synchronized with the permission, the settings and the language.
 import { SERVER_TIMESTAMP } from '../../domain/common/timestampValue';
 import type { ReadonlyStore } from '../../types/adapters';
 import type { PushRegistration, PushService } from '../../types/notifications';

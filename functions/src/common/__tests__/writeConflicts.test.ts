@@ -1,7 +1,7 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { retryOnConflict } from '../writeConflicts';
 
-test('backs off between conflicts, then gives up, and repeats no other error', async () => {
+test('backs off between conflicts, then rejects, and repeats no other error', async () => {
   jest.useFakeTimers({ now: 0 });
   jest.spyOn(Math, 'random').mockReturnValue(1);
   async function listAttemptTimes(code) {
