@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
-import { buildWebFonts } from 'scripts/webFonts';
+import { buildWebFonts } from './webFonts';
 import { getManifest } from 'workbox-build';
 import { PROJECT_ROOT, runProcess } from './processes';
 

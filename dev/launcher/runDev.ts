@@ -1,6 +1,6 @@
 // `npm run dev`: Metro on the emulators, with data kept between runs.
 import path from 'node:path';
-import { buildWebFonts } from 'scripts/webFonts';
+import { buildWebFonts } from '../../scripts/webFonts';
 import { startProcess } from '../../scripts/processes';
 import { buildWorkers } from '../../scripts/webExport';
 import { runLauncher, superviseProcess } from './lifecycle';
