@@ -17,7 +17,11 @@ export function createBatchedTask(task: () => void, delayMs: number, signal: Abo
 /** Returns a function that runs asynchronous tasks one at a time, in call order. */
 export function createSerialQueue(): <T>(task: () => Promise<T> | T) => Promise<T> {
   const mutex = new Mutex();
-  return (task) => mutex.acquire().then(task).finally(() => mutex.release());
+  return (task) =>
+    mutex
+      .acquire()
+      .then(task)
+      .finally(() => mutex.release());
 }
 
 /** Settles like `operation`, or rejects as soon as `signal` aborts, for operations that cannot be aborted themselves. */

@@ -1,9 +1,7 @@
 // One session in the system's Firefox, which Playwright cannot drive: sign in, chat, send a photo and edit a note.
 import { createContactPair, database, fetchSignInCode, seedMessage } from '../support/accounts';
 import assert from 'node:assert/strict';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { mkdir } from 'node:fs/promises';
 import puppeteer, { type Page } from 'puppeteer-core';
 import { APP_URL, VIEWPORTS } from '../support/browser';
 import { generatePng } from '../support/generatedImages';
@@ -19,7 +17,20 @@ async function typeText(page: Page, label: string, text: string) {
   await page.keyboard.type(text);
 }
 
-async function runSession(page: Page, photoPath: string) {
+/** Headless Firefox cancels every file picker. */
+async function dropPhoto(page: Page) {
+  await page.$eval(
+    '[data-testid=message-list]',
+    (list, bytes) => {
+      const dataTransfer = new DataTransfer();
+      dataTransfer.items.add(new File([new Uint8Array(bytes)], 'photo.png', { type: 'image/png' }));
+      list.dispatchEvent(new DragEvent('drop', { bubbles: true, cancelable: true, dataTransfer }));
+    },
+    [...generatePng({ width: 400, height: 300 })],
+  );
+}
+
+async function runSession(page: Page) {
   const { alice, bob, conversationId } = await createContactPair();
   const readSentKinds = async () =>
     (await database.collection(`conversations/${conversationId}/messages`).where('senderId', '==', alice.id).get()).docs
@@ -35,10 +46,11 @@ async function runSession(page: Page, photoPath: string) {
   await seedMessage(conversationId, bob, 'Received in Firefox');
   await waitForText(page, '[data-testid=message-row]', 'Received in Firefox');
 
-  await clickLabel(page, 'Attach');
-  const [fileChooser] = await Promise.all([page.waitForFileChooser(), clickLabel(page, 'Image', '[role=dialog]')]);
-  await fileChooser.accept([photoPath]);
-  await page.waitForFunction(() => document.querySelector('[data-testid=message-row] img')?.naturalWidth === 400);
+  await dropPhoto(page);
+  await clickLabel(page, 'Send', '[role=dialog]');
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('[data-testid=message-row] img')].some((image) => image.naturalWidth === 400),
+  );
   await waitUntil(async () => assert.deepEqual(await readSentKinds(), ['image', 'text']));
 
   await page.locator('[role=tab] ::-p-text(Favorites)').click();
@@ -53,9 +65,6 @@ async function runSession(page: Page, photoPath: string) {
 }
 
 export async function testFirefoxSession(executablePath: string): Promise<void> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'tern-firefox-'));
-  const photoPath = path.join(directory, 'photo.png');
-  await writeFile(photoPath, generatePng({ width: 400, height: 300 }));
   const browser = await puppeteer.launch({
     browser: 'firefox',
     executablePath,
@@ -67,11 +76,14 @@ export async function testFirefoxSession(executablePath: string): Promise<void> 
     const page = await browser.newPage();
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error));
-    await runSession(page, photoPath);
+    await runSession(page).catch(async (error) => {
+      await mkdir('test-results', { recursive: true });
+      await page.screenshot({ path: 'test-results/firefox.png' });
+      throw error;
+    });
     assert.deepEqual(pageErrors, []);
     console.log(`${await browser.version()}: signed in, exchanged messages, sent a photo and edited a note`);
   } finally {
     await browser.close();
-    await rm(directory, { recursive: true });
   }
 }

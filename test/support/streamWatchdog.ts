@@ -16,13 +16,15 @@ export function addStreamWatchdog(backend: Backend): Backend {
     // The rules deny this read, and a denial proves that the stream works.
     if (!(await backend.getDocument('probes/stream').catch(isPermissionDenied))) return false;
     // Another limit makes it another target, whose result reaches the listener through the SDK's cache.
-    await Promise.allSettled([...activeQueries].map((query) => backend.getDocuments({ ...query, limit: query.limit + 1 })));
+    await Promise.allSettled(
+      [...activeQueries].map((query) => backend.getDocuments({ ...query, limit: query.limit + 1 })),
+    );
     return true;
   }
 
   /** Probes never overlap and their timeout doubles. Otherwise they would keep a slow emulator overloaded. */
   async function runProbes() {
-    for (let timeoutMs = PROBE_INTERVAL_MS; !isSignedOut; ) {
+    for (let timeoutMs = PROBE_INTERVAL_MS; !isSignedOut;) {
       await delay(PROBE_INTERVAL_MS, undefined, { ref: false });
       if (!isNetworkEnabled || isSignedOut) continue;
       const isResponsive = await Promise.race([probeStream(), delay(timeoutMs, false, { ref: false })]);

@@ -1,4 +1,5 @@
 import { createFakeAdapters } from '../../../../test/fakes/fakeAdapters';
+import { generatePng } from '../../../../test/support/generatedImages';
 import { BOB, createTestServer, SESSION } from '../../../../test/support/memoryServer';
 import { AppError } from '../../../domain/common/errors';
 import { SEND_TIMEOUT_MS } from '../../../domain/message/messageLimits';
@@ -116,7 +117,7 @@ test('Cancel frees the queue at once, whichever step of the upload hangs', async
 test('a failed avatar download is repeated, and a stalled avatar upload fails', async () => {
   const { adapters } = await startClient();
   const library = await client.media.loadLibrary();
-  await adapters.mediaStore.upload({ objectKey: 'user/avatar', content: new Blob(['image']) }, () => {});
+  await adapters.mediaStore.upload({ objectKey: 'user/avatar', content: new Blob([generatePng()]) }, () => {});
   jest.spyOn(adapters.mediaStore, 'downloadUrl').mockRejectedValueOnce(new Error('503'));
   const onUri = jest.fn();
   library.subscribeToAvatar('user/avatar', onUri);
