@@ -13,6 +13,7 @@ import { SessionGate } from './src/navigation/SessionGate';
 import { CrashScreen } from './src/screens/CrashScreen';
 import { createSessionController } from './src/services/auth/sessionController';
 import { createAppShell } from './src/services/platform/appShell';
+import { createPendingInvitation } from './src/services/platform/pendingInvitation';
 import { createAppearanceService } from './src/services/settings/appearanceService';
 import type { Adapters } from './src/types/adapters';
 
@@ -23,6 +24,7 @@ export function createApp(adapters: Adapters): ComponentType {
     translator: createTranslator(),
     appearance: createAppearanceService(adapters.keyValueStore),
     appShell: createAppShell(restartApp),
+    pendingInvitation: createPendingInvitation(adapters),
   };
 
   async function restartApp(): Promise<void> {

@@ -18,6 +18,10 @@ const locales = Object.fromEntries(
     .map((language) => [language, { ios: readPermissionPrompts(language) }]),
 );
 
+/** Invitation links to this host open in the phone app. */
+const appUrl = process.env.EXPO_PUBLIC_APP_URL?.trim();
+const linkHosts = appUrl ? [new URL(appUrl).hostname] : [];
+
 const config: ExpoConfig = {
   name: 'Tern',
   slug: 'tern',
@@ -29,6 +33,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: 'app.tern.messenger',
     supportsTablet: true,
+    ...(appUrl && { associatedDomains: linkHosts.map((host) => `applinks:${host}`) }),
     infoPlist: {
       ...englishSettings.permissionPrompts,
       CFBundleAllowMixedLocalizations: true,
@@ -38,6 +43,12 @@ const config: ExpoConfig = {
   android: {
     package: 'app.tern.messenger',
     allowBackup: false,
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, pathPrefix: '/invite' },
+    })),
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0D7BC5' },
     permissions: ['android.permission.BLUETOOTH_CONNECT'],
     blockedPermissions: ['android.permission.CAMERA', 'android.permission.SYSTEM_ALERT_WINDOW'],

@@ -4,9 +4,17 @@ rules_version = '2';
 // roles are written by functions. String sizes are UTF-16 units and mirror the limits in src/domain.
 service cloud.firestore {
   match /databases/{database}/documents {
+    function getSessionPath() {
+      return /databases/$(database)/documents/deviceSessions/$(request.auth.token.deviceId);
+    }
+
     function hasDeviceSession() {
-      return request.auth != null
-        && exists(/databases/$(database)/documents/deviceSessions/$(request.auth.token.deviceId));
+      return request.auth != null && exists(getSessionPath());
+    }
+
+    // A function sets `sendPausedUntil` past the message rate limit.
+    function isBelowMessageLimit() {
+      return request.time >= get(getSessionPath()).data.get('sendPausedUntil', request.time);
     }
 
     function isUser(userId) {
@@ -97,7 +105,7 @@ service cloud.firestore {
       // Functions write the membership periods.
       match /conversationStates/{conversationId} {
         function getOwnerFields() {
-          return ['muted', 'mutedUntil', 'isArchived', 'isMarkedUnread', 'draft', 'serverUpdatedAt'];
+          return ['muted', 'mutedUntil', 'isArchived', 'isMarkedUnread', 'draft', 'nickname', 'serverUpdatedAt'];
         }
 
         function isValidDraft(draft) {
@@ -112,6 +120,7 @@ service cloud.firestore {
             && isIntegerInRange(state.get('mutedUntil', 0), 0, 8640000000000000)
             && state.get('isArchived', false) is bool
             && state.get('isMarkedUnread', false) is bool
+            && isString(state.get('nickname', ''), 640)
             && (!('draft' in state) || isValidDraft(state.draft));
         }
 
@@ -260,7 +269,7 @@ service cloud.firestore {
         // A sender reads an id back to distinguish a lost acknowledgement from a rejection.
         allow get: if hasDeviceSession() && (resource == null || resource.data.senderId == request.auth.uid);
         allow create: if isUser(request.resource.data.senderId) && isUuid(messageId) && hasServerUpdatedAt()
-          && isValidMessage(request.resource.data) && canDeliver(conversationId);
+          && isValidMessage(request.resource.data) && canDeliver(conversationId) && isBelowMessageLimit();
         // An edit that waited on an offline device does not replace a later one.
         allow update: if isUser(resource.data.senderId) && hasServerUpdatedAt()
           && changesOnly(['body', 'entities', 'editedAt', 'serverUpdatedAt'])

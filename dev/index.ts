@@ -13,6 +13,13 @@ const addresses: ServiceAddresses = {
   host: appServerUrl.hostname,
   ports: getPorts(Number(appServerUrl.port) - BASE_PORTS.app),
 };
+const inboxUrl = `http://${addresses.host}:${addresses.ports.inbox}`;
+const operator = {
+  appUrl: `${appServerUrl.origin}/`,
+  termsUrl: `${inboxUrl}/terms`,
+  privacyUrl: `${inboxUrl}/privacy`,
+  supportEmail: 'support@tern.test',
+};
 const platformAdapters = createPlatformAdapters();
 const backend = createLazyBackend(
   async () => (await import('./emulatorBackend')).createEmulatorBackend(addresses),
@@ -29,4 +36,6 @@ const loadNotificationAdapters = async () => ({
   notifier: (await import('../src/services/push/platform/systemNotifier')).systemNotifier,
 });
 
-registerRootComponent(createApp({ ...platformAdapters, ...mediaAdapters, backend, loadNotificationAdapters }));
+registerRootComponent(
+  createApp({ ...platformAdapters, ...mediaAdapters, backend, operator, loadNotificationAdapters }),
+);

@@ -2,7 +2,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
-import { readFirebaseOptions } from '../src/config/environment';
+import { readFirebaseOptions, readOperatorSettings } from '../src/config/environment';
 import { getFunctionsBuildOptions } from './functionsBundle';
 import { PROJECT_ROOT } from './processes';
 import { exportWebApp } from './webExport';
@@ -11,6 +11,8 @@ async function buildProduction(): Promise<void> {
   const environmentFile = path.join(PROJECT_ROOT, '.env');
   if (existsSync(environmentFile)) process.loadEnvFile(environmentFile);
   console.log(`Building for Firebase project ${readFirebaseOptions().projectId}`);
+  if (Object.values(readOperatorSettings()).includes(undefined))
+    console.warn('The terms, privacy policy or support address is not set; app stores require them. See .env.example');
   await build(getFunctionsBuildOptions(path.join(PROJECT_ROOT, 'functions')));
   // Metro's cache would keep the variables that an earlier build inlined.
   await exportWebApp(PROJECT_ROOT, ['--clear', ...process.argv.slice(2)]);

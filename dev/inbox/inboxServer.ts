@@ -7,6 +7,12 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import type { ServiceAddresses } from '../ports';
 
+/** Stand-ins for the operator's pages. */
+const POLICY_VARIABLES: Record<string, string> = {
+  '/terms': 'EXPO_PUBLIC_TERMS_URL',
+  '/privacy': 'EXPO_PUBLIC_PRIVACY_URL',
+};
+
 export interface InboxMessage {
   to: string;
   subject: string;
@@ -33,6 +39,9 @@ export async function startInbox({ host, ports }: ServiceAddresses): Promise<voi
       const recipient = url.searchParams.get('to')?.toLowerCase();
       response.setHeader('content-type', 'application/json');
       response.end(JSON.stringify(messages.filter(({ to }) => !recipient || to === recipient)));
+    } else if (url.pathname in POLICY_VARIABLES) {
+      response.setHeader('content-type', 'text/plain; charset=utf-8');
+      response.end(`A deployment links to its operator’s own page, which ${POLICY_VARIABLES[url.pathname]} names.`);
     } else {
       response.setHeader('content-type', 'text/html; charset=utf-8');
       createReadStream(path.join(__dirname, 'inbox.html')).pipe(response);

@@ -20,6 +20,8 @@ export function getFunctionsParameters(): Record<string, string> {
   return {
     MAIL_FROM: 'Tern <no-reply@tern.test>',
     CODE_REQUESTS_PER_IP_PER_HOUR: '100000',
+    MAILS_PER_HOUR: '100000',
+    REPORT_EMAIL: 'operator@tern.test',
     ICE_SERVER_URLS: process.env.TEST_ICE_SERVER_URLS ?? '',
     VAPID_PUBLIC_KEY: '',
     VAPID_SUBJECT: 'mailto:operator@tern.test',

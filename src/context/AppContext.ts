@@ -3,7 +3,7 @@ import type { i18n } from 'i18next';
 import { createContext, use } from 'react';
 import type { SessionController } from '../services/auth/sessionController';
 import type { AppearanceService } from '../services/settings/appearanceService';
-import type { Adapters, AppShellState, ReadonlyStore } from '../types/adapters';
+import type { Adapters, AppShellState, PendingInvitation, ReadonlyStore } from '../types/adapters';
 
 export interface AppServices {
   adapters: Adapters;
@@ -11,6 +11,7 @@ export interface AppServices {
   translator: i18n;
   appearance: AppearanceService;
   appShell: ReadonlyStore<AppShellState>;
+  pendingInvitation: PendingInvitation;
 }
 
 export const AppContext = createContext<AppServices | null>(null);

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import {
+  applyNickname,
   getContactLinkId,
   getContactRelation,
   getPeerProfile,
@@ -13,7 +14,8 @@ import type { PublicProfile } from '../domain/account/user';
 import { useRecord } from './useRecord';
 
 export function useContactEntries(): Record<ContactRelation, PublicProfile[]> {
-  const { contacts, userId } = useAccountClient();
+  const { contacts, messaging, userId } = useAccountClient();
+  const nicknames = useStore(messaging.nicknames);
   const { language } = useAppTranslation().i18n;
   const links = useStore(contacts.links, (state) => state.records);
   return useMemo(() => {
@@ -24,12 +26,13 @@ export function useContactEntries(): Record<ContactRelation, PublicProfile[]> {
       outgoing: [],
       blocked: [],
     };
-    for (const link of links.values()) entries[getContactRelation(link, userId)].push(getPeerProfile(link, userId));
+    for (const link of links.values())
+      entries[getContactRelation(link, userId)].push(applyNickname(getPeerProfile(link, userId), nicknames));
     const collator = new Intl.Collator(language);
     for (const profiles of Object.values(entries))
       profiles.sort((left, right) => collator.compare(left.displayName, right.displayName));
     return entries;
-  }, [links, userId, language]);
+  }, [links, nicknames, userId, language]);
 }
 
 export function useContactRelation(peerId: string | undefined): ContactRelation {

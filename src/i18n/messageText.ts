@@ -33,7 +33,8 @@ export function describeMessage(message: Message, profiles: Profiles, t: TFuncti
     case 'system': {
       const { type, targetIds = [], title } = message.systemEvent;
       const targets = targetIds.map((userId) => getMemberName(profiles, userId, t)).join(t('groups.nameSeparator'));
-      return t(`groups.events.${type}`, { name: getMemberName(profiles, message.senderId, t), targets, title });
+      const eventName = type === 'added' && targetIds.includes(message.senderId) ? 'joined' : type;
+      return t(`groups.events.${eventName}`, { name: getMemberName(profiles, message.senderId, t), targets, title });
     }
     case 'recalled':
     case 'unsupported':

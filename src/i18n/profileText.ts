@@ -11,3 +11,9 @@ export function getProfileName(profile: PublicProfile, t: TFunction): string {
 export function getChatTitle({ title, peer }: Pick<Chat, 'title' | 'peer'>, t: TFunction): string {
   return peer ? getProfileName(peer, t) : title;
 }
+
+/** The line under a name: the handle and, under a nickname, the person's own name. */
+export function getHandleText(profile: PublicProfile, t: TFunction): string {
+  if (isDeletedProfile(profile)) return t('account.deletedNotice');
+  return profile.publicName ? `${profile.publicName} · @${profile.handle}` : `@${profile.handle}`;
+}

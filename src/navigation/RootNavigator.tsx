@@ -13,6 +13,7 @@ import { useAppTranslation } from '../context/TranslationContext';
 import { buildInitialState, readLocation } from '../domain/navigation/navigatorState';
 import { getPaneCount, HAS_PANES, subscribeToWindowSize } from '../hooks/useIsSplitView';
 import type { AppRouteParams, DetailRouteParams } from '../types/routes';
+import { InvitationRouter } from './InvitationRouter';
 import { KeyboardShortcuts } from './KeyboardShortcuts';
 import { DETAIL_ROUTES } from './linking';
 import { NotificationRouter } from './NotificationRouter';
@@ -76,6 +77,7 @@ export function RootNavigator(): ReactNode {
       </OverlayHost>
       <WindowTitle appName={t('common.appName')} />
       {isReady && <NotificationRouter />}
+      {isReady && <InvitationRouter />}
       <PrivateCopyToast />
       <KeyboardShortcuts />
       <FileDropTarget />

@@ -7,6 +7,7 @@ import { OverlayHost } from '../components/overlays/OverlayHost';
 import { AccountProvider, useAccountClient } from '../context/AccountContext';
 import { useAppServices } from '../context/AppContext';
 import { DateFormatProvider } from '../context/DateFormatContext';
+import { formatInvitationUrl } from '../domain/invitation/invitationUrls';
 import { OpenElsewhereScreen } from '../screens/OpenElsewhereScreen';
 import { RootNavigator } from './RootNavigator';
 
@@ -21,7 +22,7 @@ const ProfileSetupScreen = createLazyComponent(
 );
 
 function AccountGate(): ReactNode {
-  const { session } = useAppServices();
+  const { session, pendingInvitation } = useAppServices();
   const hasProfile = useStore(useAccountClient().profile.store, (state) => state.user !== null);
   useEffect(() => {
     const timer = setTimeout(session.connectClient, CONNECT_DELAY_MS);
@@ -29,9 +30,11 @@ function AccountGate(): ReactNode {
       clearTimeout(timer);
       // The URL can name one of this account's chats, so the next account must not inherit it.
       const hasSessionEnded = ['loading', 'signedOut'].includes(session.store.getState().status);
-      if (hasSessionEnded && Platform.OS === 'web') window.history.replaceState(null, '', '/');
+      const { token } = pendingInvitation.getState();
+      if (hasSessionEnded && Platform.OS === 'web')
+        window.history.replaceState(null, '', token ? formatInvitationUrl('/', token) : '/');
     };
-  }, [session]);
+  }, [session, pendingInvitation]);
 
   if (hasProfile)
     return (

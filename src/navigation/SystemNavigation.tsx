@@ -2,6 +2,7 @@
 import { useEffect } from 'react';
 import { BackHandler, Linking } from 'react-native';
 import { useNavigationStore } from '../context/AccountContext';
+import { parseInvitationToken } from '../domain/invitation/invitationUrls';
 import { getCurrentStack, ROOT_LOCATION } from '../domain/navigation/appLocation';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import type { AppLocation } from '../types/routes';
@@ -18,7 +19,8 @@ export function SystemNavigation(): null {
 
   useEffect(() => {
     function openLink(url: string | null): void {
-      const location = url && parsePath(url.replace(LINK_PREFIX, ''));
+      // InvitationRouter opens invitations.
+      const location = url && !parseInvitationToken(url) && parsePath(url.replace(LINK_PREFIX, ''));
       if (location) openTab(location.tab, getCurrentStack(location));
     }
     function handleBackPress(): boolean {

@@ -26,7 +26,8 @@ function getStackKey(location: AppLocation): string {
 function readEntry(deviceId: string): HistoryEntry {
   const entry = history.state as HistoryEntry | null;
   if (entry?.deviceId === deviceId) return entry;
-  const linkedLocation = entry?.deviceId ? undefined : parsePath(window.location.pathname + window.location.search);
+  const { pathname, search, hash } = window.location;
+  const linkedLocation = entry?.deviceId ? undefined : parsePath(pathname + search + hash);
   return { deviceId, index: 0, location: linkedLocation ?? ROOT_LOCATION };
 }
 

@@ -1,8 +1,7 @@
 // Contact Info for a direct chat, Group Info for a group.
 import type { ReactNode } from 'react';
 import { MissingChat } from '../components/chats/MissingChat';
-import { ContactInfo } from '../components/contacts/ContactInfo';
-import { GroupInfo } from '../components/groups/GroupInfo';
+import { ContactInfo, GroupInfo } from '../components/people/lazyPeopleViews';
 import { useChat } from '../hooks/useChat';
 import type { ScreenProps } from '../types/routes';
 

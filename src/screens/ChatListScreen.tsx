@@ -16,6 +16,7 @@ import { focusTopScreen } from '../components/common/screenFocus';
 import { SearchField } from '../components/common/SearchField';
 import { TabScreenLayout } from '../components/common/TabScreenLayout';
 import { FileDropZone } from '../components/media/FileDropZone';
+import { usePersonalLinkSheet } from '../components/people/usePersonalLinkSheet';
 import { useAccountClient, useNavigationStore } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import type { Chat } from '../domain/conversation/conversation';
@@ -37,9 +38,17 @@ function FirstSyncStatus(): ReactNode {
 function EmptyChatList(): ReactNode {
   const { t } = useAppTranslation();
   const { openTab } = useAppNavigation();
+  const openPersonalLink = usePersonalLinkSheet();
   return (
     <EmptyState icon="chatbubbles-outline" text={t('chats.empty')}>
       <ActionButton isCompact label={t('chats.findPeople')} onPress={() => openTab('Contacts')} />
+      <ActionButton
+        isCompact
+        variant="secondary"
+        icon="qr-code-outline"
+        label={t('invitations.invite')}
+        onPress={openPersonalLink}
+      />
     </EmptyState>
   );
 }

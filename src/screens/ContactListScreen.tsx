@@ -1,4 +1,4 @@
-// The Contacts tab: handle search, requests, accepted contacts and groups.
+// The Contacts tab: search, the personal link, requests, accepted contacts and groups.
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -8,10 +8,12 @@ import { IconButton } from '../components/common/IconButton';
 import { RowFrame, RowList } from '../components/common/RowList';
 import { SearchField } from '../components/common/SearchField';
 import { SectionLabel } from '../components/common/SectionLabel';
+import { SettingsRow } from '../components/common/SettingsRow';
 import { TabScreenLayout } from '../components/common/TabScreenLayout';
 import { ContactRow } from '../components/contacts/ContactRow';
 import { GroupRow } from '../components/contacts/GroupRow';
 import { HandleSearchStatus } from '../components/contacts/HandleSearchStatus';
+import { usePersonalLinkSheet } from '../components/people/usePersonalLinkSheet';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import { filterProfiles } from '../domain/account/contactLinks';
@@ -36,6 +38,7 @@ export function ContactListScreen(): ReactNode {
   const ownHandle = useStore(profile.store, (state) => state.user!.handle);
   const hasSynced = useStore(contacts.links.syncStatus, (status) => status.hasSynced);
   const { openDetail } = useAppNavigation();
+  const openPersonalLink = usePersonalLinkSheet();
   const [query, setQuery] = useState('');
   const entries = useContactEntries();
   const groups = useStore(
@@ -64,6 +67,17 @@ export function ContactListScreen(): ReactNode {
     ...(matchingGroups.length > 0 ? [t('navigation.groupsSection'), ...matchingGroups] : []),
   ];
 
+  const inviteRow = query.trim() === '' && (
+    <RowFrame>
+      <SettingsRow
+        icon="qr-code-outline"
+        label={t('invitations.invite')}
+        description={t('invitations.inviteHelp')}
+        onPress={openPersonalLink}
+      />
+    </RowFrame>
+  );
+
   function renderEmptyList(): ReactNode {
     if (search.status !== 'idle') return <HandleSearchStatus search={search} />;
     return hasSynced ? (
@@ -90,10 +104,14 @@ export function ContactListScreen(): ReactNode {
     >
       <SearchField label={t('contacts.searchLabel')} value={query} onChangeText={setQuery} />
       {items.length === 0 ? (
-        renderEmptyList()
+        <>
+          {inviteRow}
+          {renderEmptyList()}
+        </>
       ) : (
         <RowList
           data={items}
+          ListHeaderComponent={inviteRow || undefined}
           keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
           getItemType={(item) => typeof item}
           renderItem={({ item }) => (

@@ -9,6 +9,7 @@ import { ConversationFooter } from '../components/conversation/ConversationFoote
 import { ConversationHistory } from '../components/conversation/ConversationHistory';
 import { ConversationTitle } from '../components/conversation/ConversationTitle';
 import { FileDropZone } from '../components/media/FileDropZone';
+import { JoinRequestBar } from '../components/people/lazyPeopleViews';
 import { useAccountClient } from '../context/AccountContext';
 import { ConversationStoreContext } from '../context/ConversationContext';
 import { useChat } from '../hooks/useChat';
@@ -54,6 +55,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
     <FileDropZone conversationId={chat.id} style={styles.screen}>
       <DetailScreenLayout title={<ConversationTitle chat={chat} />} actions={<ConversationActions chat={chat} />}>
         {chat.isMember && chat.activeCallId && <JoinCallBar callId={chat.activeCallId} />}
+        {chat.joinRequestCount > 0 && <JoinRequestBar chat={chat} />}
         <ConversationStoreContext value={store}>
           <ConversationHistory
             key={request.count}

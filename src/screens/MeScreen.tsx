@@ -11,7 +11,9 @@ import { SectionLabel } from '../components/common/SectionLabel';
 import { SettingsRow } from '../components/common/SettingsRow';
 import { TabScreenLayout } from '../components/common/TabScreenLayout';
 import { StorageSettingsRow } from '../components/media/StorageSettingsRow';
+import { usePersonalLinkSheet } from '../components/people/usePersonalLinkSheet';
 import { DesktopAppRows } from '../components/settings/DesktopAppRows';
+import { OperatorRows } from '../components/settings/OperatorLinks';
 import { ShortcutList } from '../components/settings/ShortcutList';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppServices } from '../context/AppContext';
@@ -41,6 +43,7 @@ export function MeScreen(): ReactNode {
   const user = useStore(profile.store, (state) => state.user!);
   const { openDetail } = useAppNavigation();
   const confirmSignOut = useSignOutConfirmation();
+  const openPersonalLink = usePersonalLinkSheet();
   const { settings } = useStore(useAppServices().appearance.store);
   const notificationStatus = useStore(
     notifications.store,
@@ -65,6 +68,7 @@ export function MeScreen(): ReactNode {
             />
           </ProfileSummary>
         </GlassCard>
+        <SettingsRow icon="qr-code-outline" label={t('invitations.personalTitle')} onPress={openPersonalLink} />
         <SectionLabel text={t('settings.preferencesSection')} />
         <SettingsRow
           {...getLinkProps('Language')}
@@ -97,6 +101,7 @@ export function MeScreen(): ReactNode {
           description={email}
           onPress={confirmSignOut}
         />
+        <OperatorRows />
       </ScrollColumn>
     </TabScreenLayout>
   );

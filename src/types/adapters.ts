@@ -59,10 +59,25 @@ export interface AppShellState {
 
 export type CreateAppShell = (restartApp: () => Promise<void>) => ReadonlyStore<AppShellState>;
 
+/** Setting `token` opens that invitation, as soon as an account with a profile is signed in. */
+export type PendingInvitation = StoreApi<{ token?: string }>;
+
+export type CreatePendingInvitation = (adapters: CoreAdapters) => PendingInvitation;
+
+/** The addresses of whoever runs this deployment. */
+export interface OperatorSettings {
+  /** The desktop app's URL, with a trailing slash. Invitation links start with it. */
+  appUrl: string;
+  termsUrl?: string;
+  privacyUrl?: string;
+  supportEmail?: string;
+}
+
 export type ApplySystemTheme = (colorScheme: AppearanceSettings['colorScheme'], titleBarColor: string) => void;
 
 export interface CoreAdapters {
   backend: Backend;
+  operator: OperatorSettings;
   keyValueStore: KeyValueStore;
   deviceStatus: ReadonlyStore<DeviceStatus>;
   instanceLock: InstanceLock;

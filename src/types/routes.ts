@@ -34,6 +34,7 @@ export type ChatRouteParams = {
   ChatInfo: { conversationId: string };
   ChatSearch: { conversationId: string };
   AddMembers: { conversationId: string };
+  Invitation: { token: string };
   GroupCreate: undefined;
   RecentCalls: undefined;
 };

@@ -207,7 +207,7 @@ test('an avatar from Profile Setup reaches another user, and sign-out removes it
   await expect.poll(async () => (await userQuery.get()).docs[0]?.get('avatarKey')).toBeTruthy();
 
   await openTab(peerPage, 'Contacts');
-  await getTextbox(peerPage, 'Search by handle').fill(handle);
+  await getTextbox(peerPage, 'Search by name or handle').fill(handle);
   const avatar = peerPage.getByTestId('contact-row').locator('img');
   await expect.poll(() => getNaturalSize(avatar)).toEqual([512, 512]);
   expect(await avatar.evaluate(async ({ src }) => (await fetch(src)).text())).not.toContain(LOCATION_MARKER);

@@ -34,7 +34,7 @@ test('acceptance 2: an accepted request makes two users contacts who can open a 
   const [alice, bob] = await Promise.all([createAccount('Alice Moreau'), createAccount('Bob Tanaka')]);
   const [alicePage, bobPage] = await Promise.all([openDevice(alice), openDevice(bob)]);
   await openTab(alicePage, 'Contacts');
-  await getTextbox(alicePage, 'Search by handle').fill(`@${bob.handle.toUpperCase()}`);
+  await getTextbox(alicePage, 'Search by name or handle').fill(`@${bob.handle.toUpperCase()}`);
   await getButton(alicePage, 'Add').click();
   await expect(getButton(alicePage, 'Cancel request')).toBeVisible();
   await openTab(bobPage, 'Contacts');

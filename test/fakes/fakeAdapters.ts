@@ -15,6 +15,12 @@ export function createFakeAdapters() {
     ...createFakeMediaAdapters(),
     ...createFakeCallAdapters(),
     ...createFakeNotificationAdapters(),
+    operator: {
+      appUrl: 'https://tern.test/',
+      termsUrl: 'https://tern.test/terms',
+      privacyUrl: 'https://tern.test/privacy',
+      supportEmail: 'support@tern.test',
+    },
     keyValueStore: createMemoryKeyValueStore(),
     deviceStatus: createStore(() => ({ isOnline: true, isForeground: true, isFocused: true })),
     instanceLock: createInstanceLock(),

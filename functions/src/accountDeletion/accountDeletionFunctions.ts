@@ -3,9 +3,11 @@ import { onDocumentCreated } from 'firebase-functions/firestore';
 import { warn as logWarning } from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { deleteAccountContract, requestDeletionCodeContract } from '../../../src/domain/account/accountCallables';
-import { sendCodeEmail, smtpUrl } from '../auth/codeEmail';
+import { sendCodeEmail } from '../auth/codeEmail';
 import { codeHashKey, issueSignInCode } from '../auth/signInCodes';
 import { createSessionCallable } from '../common/callable';
+import { consumeAccountLimit, consumeMailLimit } from '../common/rateLimit';
+import { smtpUrl } from '../common/smtp';
 import { BUCKET_SECRETS, deleteObject } from '../media/bucket';
 import { assertAccountEmail, closeAccount } from './accountClosure';
 import { completeDeletions, purgeAccount } from './accountPurge';
@@ -17,6 +19,8 @@ export const requestDeletionCode = createSessionCallable(
   async ({ email, language }, { userId }) => {
     const scope = { email, purpose: 'deletion' } as const;
     await assertAccountEmail(userId, email);
+    await consumeAccountLimit('requestDeletionCode', userId);
+    await consumeMailLimit('code');
     return issueSignInCode(scope, (code) => sendCodeEmail(scope, code, language));
   },
   { secrets: [codeHashKey, smtpUrl] },

@@ -5,6 +5,8 @@ import { purgeFinishedCalls, removeFromLeasedCall } from '../calls/callTransitio
 import { database, readDocument } from '../common/database';
 import { toAdminQuery } from '../common/queries';
 import { HOUR_MS } from '../common/rateLimit';
+import { purgeInvitations } from '../invitations/invitationDocuments';
+import { REPORTS_PATH } from '../reports/reportDocuments';
 import { createUserQuery, DELETIONS_PATH, type AccountDeletion } from './accountClosure';
 import { closeContactLinks, removeFromGroups } from './sharedDocuments';
 
@@ -44,6 +46,9 @@ export async function purgeAccount(userId: string, deleteObject: ObjectRemover):
       ({ isOwned, getQuery }) => isOwned && deleteQueryResults(toAdminQuery(getQuery(userId))),
     ),
     deleteQueryResults(database.collectionGroup('reactions').where('userId', '==', userId)),
+    purgeInvitations(userId),
+    // Reports about the account stay until they expire.
+    deleteQueryResults(database.collection(REPORTS_PATH).where('reporterId', '==', userId)),
     // A call that started before its link was closed expires, and the last purge deletes it.
     purgeFinishedCalls(userId),
   ]);

@@ -37,6 +37,14 @@ export async function hasAccount(userId: string): Promise<boolean> {
   return !(await database.collection('emailIndex').where('userId', '==', userId).limit(1).get()).empty;
 }
 
+export function getSuspensionPath(userId: string): string {
+  return `suspensions/${userId}`;
+}
+
+export async function isSuspended(userId: string, transaction?: Transaction): Promise<boolean> {
+  return (await readDocument(getSuspensionPath(userId), transaction)) !== null;
+}
+
 /**
  * Signs the token first, so that a failure leaves no device. `authorizeSession` runs in the transaction that stores the
  * session, and returns further fields for it.
@@ -54,6 +62,8 @@ export async function createDeviceSession(
     createAuthUser(userId),
   ]);
   await database.runTransaction(async (transaction) => {
+    if (await isSuspended(userId, transaction))
+      throw new AppError('safety.errors.suspended', `userId ${userId} is suspended`);
     const sessionFields = await authorizeSession?.(transaction);
     transaction
       .set(database.doc(`deviceSessions/${deviceId}`), { ...sessionFields, userId }, { merge: true })

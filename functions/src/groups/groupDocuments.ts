@@ -14,7 +14,8 @@ import {
   buildMembershipFields,
   createServerMessage,
 } from '../messaging/conversationDocuments';
-import { transitionGroup } from './groupTransition';
+import { readPublicProfile } from '../profiles/profiles';
+import { transitionGroup, type GroupCommand } from './groupTransition';
 import { getStateReference, recordDeparture, updateState } from './membershipHistory';
 
 /** Resolves to the profiles of the owner and of `contactIds`. */
@@ -39,6 +40,12 @@ async function readContactProfiles(
   });
 }
 
+async function readAdmittedProfile(transaction: Transaction, userId: string): Promise<PublicProfile> {
+  const profile = await readPublicProfile(userId, transaction);
+  if (!profile) throw new AppError('contacts.errors.accountMissing', `userId ${userId} has no profile`);
+  return profile;
+}
+
 /** onConversationDeleted may still run for a removed group, and would delete a new group with the same id. */
 async function assertNotFormerMember(transaction: Transaction, userId: string, conversationId: string): Promise<void> {
   const state = await readDocument<ConversationState>(getStateReference(userId, conversationId).path, transaction);
@@ -47,59 +54,82 @@ async function assertNotFormerMember(transaction: Transaction, userId: string, c
   }
 }
 
-export async function applyGroupChange(userId: string, conversationId: string, change: GroupChange): Promise<void> {
+/** `group` was read in `transaction`, which has no write yet. Resolves to the member who departs, if any. */
+export async function writeGroupChange(
+  transaction: Transaction,
+  group: Conversation | null,
+  { userId, conversationId, change }: { userId: string; conversationId: string; change: GroupCommand },
+): Promise<string | undefined> {
   const reference = database.doc(`conversations/${conversationId}`);
   const members = reference.collection('members');
-  let callDeparture: [callId: string, userId: string] | undefined;
+  const { title, photoKey, description, ownerId, memberIds, events } = transitionGroup(group, userId, change);
+  if (events.length === 0) return undefined;
+  if (!group) await assertNotFormerMember(transaction, userId, conversationId);
+  const addedIds = difference(memberIds, group?.memberIds ?? []);
+  const addedProfiles =
+    change.action === 'admit'
+      ? [await readAdmittedProfile(transaction, change.userId)]
+      : await readContactProfiles(transaction, userId, difference(addedIds, [userId]));
+  // A change removes at most one member.
+  const [departingId] = difference(group?.memberIds ?? [], memberIds);
+  const membership = departingId && (await readDocument<Membership>(members.doc(departingId).path, transaction));
 
-  await database.runTransaction(async (transaction) => {
-    const group = await readDocument<Conversation>(reference.path, transaction);
-    const { title, ownerId, memberIds, events } = transitionGroup(group, userId, change);
-    if (events.length === 0) return;
-    if (!group) await assertNotFormerMember(transaction, userId, conversationId);
-    const addedIds = difference(memberIds, group?.memberIds ?? []);
-    const addedProfiles = await readContactProfiles(transaction, userId, difference(addedIds, [userId]));
-    // A change removes at most one member.
-    const [departingId] = difference(group?.memberIds ?? [], memberIds);
-    const membership = departingId && (await readDocument<Membership>(members.doc(departingId).path, transaction));
+  const departureFields = group && membership && recordDeparture(transaction, group, membership);
+  if (departingId) transaction.delete(members.doc(departingId));
+  // onConversationDeleted removes the messages.
+  if (memberIds.length === 0) {
+    transaction.delete(reference);
+    return departingId;
+  }
 
-    const departureFields = group && membership && recordDeparture(transaction, group, membership);
-    if (departingId) transaction.delete(members.doc(departingId));
-    if (departingId && group?.activeCallId) callDeparture = [group.activeCallId, departingId];
-    // onConversationDeleted removes the messages.
-    if (memberIds.length === 0) return void transaction.delete(reference);
-
-    if (!group) transaction.create(reference, { ...buildConversationFields('group', memberIds), tracksPeriods: true });
-    else if (ownerId !== group.ownerId)
-      transaction.update(members.doc(ownerId!), { role: 'owner', serverUpdatedAt: SERVER_TIME });
-    for (const memberId of addedIds) {
-      transaction.set(
-        members.doc(memberId),
-        buildMembershipFields(conversationId, 'group', memberId, memberId === ownerId ? 'owner' : 'member'),
-      );
-      updateState(transaction, memberId, conversationId, {
-        removedAt: null,
-        hasAllPeriods: !group || group.tracksPeriods,
-      });
-    }
-    const revision = FieldValue.increment(addedIds.length > 0 ? 1 : 0);
-    if (addedIds.length > 0) {
-      const profiles = keyBy(addedProfiles, ({ id }) => id);
-      transaction.set(
-        reference.collection('rosters').doc('current'),
-        { conversationId, profiles, revision },
-        { merge: true },
-      );
-    }
-    transaction.update(reference, { ...departureFields, title, ownerId, memberIds, rosterRevision: revision });
-    events.forEach((systemEvent, index) =>
-      createServerMessage(
-        transaction,
-        { id: randomUUID(), conversationId, senderId: userId, kind: 'system', systemEvent },
-        index,
-      ),
+  if (!group) transaction.create(reference, { ...buildConversationFields('group', memberIds), tracksPeriods: true });
+  else if (ownerId !== group.ownerId) {
+    transaction.update(members.doc(ownerId!), { role: 'owner', serverUpdatedAt: SERVER_TIME });
+    if (!departingId) transaction.update(members.doc(userId), { role: 'member', serverUpdatedAt: SERVER_TIME });
+  }
+  for (const memberId of addedIds) {
+    transaction.set(
+      members.doc(memberId),
+      buildMembershipFields(conversationId, 'group', memberId, memberId === ownerId ? 'owner' : 'member'),
     );
+    updateState(transaction, memberId, conversationId, {
+      removedAt: null,
+      hasAllPeriods: !group || group.tracksPeriods,
+    });
+  }
+  const revision = FieldValue.increment(addedIds.length > 0 ? 1 : 0);
+  if (addedIds.length > 0) {
+    const profiles = keyBy(addedProfiles, ({ id }) => id);
+    transaction.set(
+      reference.collection('rosters').doc('current'),
+      { conversationId, profiles, revision },
+      { merge: true },
+    );
+  }
+  transaction.update(reference, {
+    ...departureFields,
+    title,
+    photoKey,
+    description,
+    ownerId,
+    memberIds,
+    rosterRevision: revision,
+  });
+  events.forEach((systemEvent, index) =>
+    createServerMessage(
+      transaction,
+      { id: randomUUID(), conversationId, senderId: userId, kind: 'system', systemEvent },
+      index,
+    ),
+  );
+  return departingId;
+}
+
+export async function applyGroupChange(userId: string, conversationId: string, change: GroupChange): Promise<void> {
+  const [callId, departingId] = await database.runTransaction(async (transaction) => {
+    const group = await readDocument<Conversation>(`conversations/${conversationId}`, transaction);
+    return [group?.activeCallId, await writeGroupChange(transaction, group, { userId, conversationId, change })];
   });
   // If this fails, the member's next renewal removes them.
-  if (callDeparture) await removeFromCall(...callDeparture);
+  if (callId && departingId) await removeFromCall(callId, departingId);
 }

@@ -6,13 +6,19 @@ import {
   restoreMembershipPeriodsContract,
 } from '../../../src/domain/conversation/historyCallables';
 import { createSessionCallable } from '../common/callable';
+import { consumeAccountLimit } from '../common/rateLimit';
+import { getInvitationReference } from '../invitations/invitationDocuments';
 import { deleteChatNotes } from '../sharedNotes/noteLifecycle';
 import { readPastPeriodMessages } from './formerMessages';
 import { applyGroupChange } from './groupDocuments';
 import { announceGroupRemoval, restorePeriods } from './membershipHistory';
 
-export const updateGroup = createSessionCallable(updateGroupContract, ({ conversationId, change }, { userId }) =>
-  applyGroupChange(userId, conversationId, change),
+export const updateGroup = createSessionCallable(
+  updateGroupContract,
+  async ({ conversationId, change }, { userId }) => {
+    if (change.action === 'create') await consumeAccountLimit('createGroup', userId);
+    await applyGroupChange(userId, conversationId, change);
+  },
 );
 
 export const readFormerMessages = createSessionCallable(
@@ -29,6 +35,7 @@ export const onConversationDeleted = onDocumentDeleted(
   { document: 'conversations/{conversationId}', retry: true, timeoutSeconds: 540 },
   async ({ data, params }) => {
     await announceGroupRemoval(params.conversationId);
+    await getInvitationReference({ kind: 'group', targetId: params.conversationId }).delete();
     await deleteChatNotes(params.conversationId);
     await data?.ref.firestore.recursiveDelete(data.ref);
   },

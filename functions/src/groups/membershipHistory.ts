@@ -59,6 +59,19 @@ export function recordDeparture(
   };
 }
 
+/** The system message of a departure has the time of `removedAt`, in every format. */
+export async function wasRemovedByOwner(
+  userId: string,
+  conversationId: string,
+  transaction?: Transaction,
+): Promise<boolean> {
+  const reference = getStateReference(userId, conversationId);
+  const removedAt: unknown = (await (transaction ? transaction.get(reference) : reference.get())).get('removedAt');
+  if (!removedAt) return false;
+  const { docs } = await database.collection(getMessagesPath(conversationId)).where('serverAt', '==', removedAt).get();
+  return !docs.some((message) => message.get('systemEvent.type') === 'left' && message.get('senderId') === userId);
+}
+
 /** Skips a user without a state document, who has deleted their account. */
 async function updateExistingStates(userIds: string[], conversationId: string, fields: DocumentData): Promise<void> {
   const updateExistingState = limitAsync(async (userId: string) => {

@@ -8,6 +8,7 @@ import { FAN_OUT_OPTIONS, vapidPrivateKey } from '../push/webPush';
 import { refreshChatNotes } from '../sharedNotes/noteLifecycle';
 import { refreshPreview } from './conversationPreview';
 import { applyPinChange } from './messagePins';
+import { sampleMessageRate } from './messageRateLimit';
 import { applyRecall } from './messageRecall';
 import { aggregateReaction } from './reactionAggregate';
 
@@ -17,6 +18,8 @@ export const onMessageCreated = onDocumentCreated(
     if (data) await refreshPreview(params.conversationId, data.createTime);
     // Every change of a group's members has a system message.
     if (data?.get('kind') === 'system') await refreshChatNotes(params.conversationId);
+    // Precedes the push, which a retry after a failure would repeat.
+    if (data) await sampleMessageRate(data.get('senderId'));
     await sendMessagePush(params.conversationId, params.messageId);
   },
 );

@@ -7,6 +7,8 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { ActionButton } from '../common/ActionButton';
 import { BrandPanel } from '../common/BrandPanel';
 import { FormField } from '../common/FormField';
+import { OperatorLinkLine } from '../settings/OperatorLinks';
+import { InvitationNotice } from './InvitationNotice';
 import { SignOutNotice } from './SignOutNotice';
 
 export function EmailStep({
@@ -30,6 +32,7 @@ export function EmailStep({
   return (
     <BrandPanel title={t('auth.title')} helpText={t('auth.emailHelp')}>
       <SignOutNotice />
+      <InvitationNotice />
       <FormField
         autoFocus
         label={t('auth.emailLabel')}
@@ -52,6 +55,7 @@ export function EmailStep({
         isPending={isPending}
         onPress={submitEmail}
       />
+      <OperatorLinkLine />
     </BrandPanel>
   );
 }

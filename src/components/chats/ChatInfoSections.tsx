@@ -1,7 +1,5 @@
 // The parts that Contact Info and Group Info share.
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { LAYOUT } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { useDateFormat } from '../../context/DateFormatContext';
 import { useAppTranslation } from '../../context/TranslationContext';
@@ -10,24 +8,21 @@ import type { Chat } from '../../domain/conversation/conversation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOverlays } from '../../hooks/useOverlays';
 import { getChatTitle } from '../../i18n/profileText';
-import { ActionTile } from '../common/ActionTile';
-import { getChatAvatarSubject, ProfileAvatar } from '../common/ProfileAvatar';
+import { ActionTile, TileRow } from '../common/ActionTile';
+import { IdentityHeader } from '../common/IdentityHeader';
+import { getChatAvatarSubject } from '../common/ProfileAvatar';
 import { SettingsRow } from '../common/SettingsRow';
-import { ThemedText } from '../common/ThemedText';
 import { useMuteSheet } from './useChatMenuItems';
 
 export function ChatIdentity({ chat, subtitle }: { chat: Chat; subtitle: string }): ReactNode {
   const { t } = useAppTranslation();
   return (
-    <View style={styles.identity}>
-      <ProfileAvatar profile={getChatAvatarSubject(chat)} size={96} />
-      <ThemedText selectable variant="title" style={styles.title}>
-        {getChatTitle(chat, t)}
-      </ThemedText>
-      <ThemedText selectable variant="help" tone="secondary" style={styles.subtitle}>
-        {subtitle}
-      </ThemedText>
-    </View>
+    <IdentityHeader
+      subject={getChatAvatarSubject(chat)}
+      title={getChatTitle(chat, t)}
+      subtitle={subtitle}
+      description={chat.description}
+    />
   );
 }
 
@@ -41,7 +36,7 @@ export function ChatActionTiles({ chat, children }: PropsWithChildren<{ chat: Ch
   const canMute = chat.isMember && !isDeletedProfile(chat.peer);
   return (
     <>
-      <View style={styles.tiles}>
+      <TileRow>
         {children}
         {canMute && (
           <ActionTile
@@ -57,7 +52,7 @@ export function ChatActionTiles({ chat, children }: PropsWithChildren<{ chat: Ch
           label={t('common.search')}
           onPress={() => pushDetail('ChatSearch', { conversationId: chat.id })}
         />
-      </View>
+      </TileRow>
       {canMute && (
         <SettingsRow
           hasChevron
@@ -87,10 +82,3 @@ export function ClearHistoryRow({ conversationId }: { conversationId: string }):
     });
   return <SettingsRow isDestructive icon="trash-outline" label={t('chats.clearHistory')} onPress={confirmClearing} />;
 }
-
-const styles = StyleSheet.create({
-  identity: { alignItems: 'center', paddingVertical: 12 },
-  tiles: { flexDirection: 'row', justifyContent: 'center', gap: LAYOUT.rowGap },
-  title: { maxWidth: '100%', marginTop: 8, textAlign: 'center' },
-  subtitle: { textAlign: 'center' },
-});

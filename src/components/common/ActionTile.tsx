@@ -1,6 +1,7 @@
 // A card with an icon circle above its label, for the row of actions in a chat's info.
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LAYOUT } from '../../config/designTokens';
 import type { IconName } from '../../types/overlays';
 import { IconCircle } from './IconCircle';
 import { PressableCard } from './PressableCard';
@@ -11,6 +12,10 @@ interface ActionTileProps extends PressableSurfaceProps {
   icon: IconName;
   label: string;
   description?: string;
+}
+
+export function TileRow({ children }: PropsWithChildren): ReactNode {
+  return <View style={styles.row}>{children}</View>;
 }
 
 export function ActionTile({ icon, label, description, ...props }: ActionTileProps): ReactNode {
@@ -36,6 +41,7 @@ export function ActionTile({ icon, label, description, ...props }: ActionTilePro
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'center', gap: LAYOUT.rowGap },
   tile: { flex: 1, maxWidth: 150, alignItems: 'center', gap: 6, paddingHorizontal: 4, paddingVertical: 12 },
   text: { maxWidth: '100%', textAlign: 'center' },
 });

@@ -10,8 +10,8 @@ import { AvatarImage } from '../media/AvatarImage';
 
 export type AvatarSubject = Omit<PublicProfile, 'handle'>;
 
-export function getChatAvatarSubject({ id, title, peer }: Pick<Chat, 'id' | 'title' | 'peer'>): AvatarSubject {
-  return peer ?? { id, displayName: title, avatarKey: null };
+export function getChatAvatarSubject({ id, title, peer, photoKey }: Chat): AvatarSubject {
+  return peer ?? { id, displayName: title, avatarKey: photoKey };
 }
 
 export const ProfileAvatar = memo(function ProfileAvatar({

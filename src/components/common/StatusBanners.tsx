@@ -1,4 +1,4 @@
-// The offline and storage-full notices.
+// The offline, rate limit and storage notices.
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../../context/AccountContext';
@@ -10,11 +10,14 @@ import { InlineBanner } from './InlineBanner';
 export function StatusBanners(): ReactNode {
   const { t } = useAppTranslation();
   const isOnline = useIsOnline();
-  const { status } = useAccountClient().storage;
+  const { storage, messaging } = useAccountClient();
+  const { status } = storage;
+  const { isPaused } = useStore(messaging.sendPause);
   const { isWriteFailing, hasUnreadableWork } = useStore(status);
   return (
     <>
       {!isOnline && <InlineBanner icon="cloud-offline-outline" text={t('common.offlineBanner')} />}
+      {isOnline && isPaused && <InlineBanner icon="time-outline" text={t('safety.messageLimit')} />}
       {isWriteFailing && <InlineBanner isError icon="warning-outline" text={t('common.storageFullBanner')} />}
       {hasUnreadableWork && (
         <InlineBanner isError icon="warning-outline" text={t('common.unreadableWorkBanner')}>

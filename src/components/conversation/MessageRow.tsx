@@ -14,18 +14,17 @@ import { describeMessage, getMemberName } from '../../i18n/messageText';
 import type { MenuItem } from '../../types/overlays';
 import { createLazyComponent } from '../common/createLazyComponent';
 import { MenuTarget } from '../common/MenuTarget';
-import { ProfileAvatar } from '../common/ProfileAvatar';
 import { getColorStyle, ThemedText } from '../common/ThemedText';
 import { MessageBubble } from './MessageBubble';
 import { MessageRowFrame } from './MessageRowFrame';
 import { DateSeparator, UnreadDivider } from './MessageSeparators';
 import { RecalledTextButton } from './RecalledTextButton';
 import { SelectionTarget } from './SelectionTarget';
+import { SENDER_AVATAR_SIZE, SenderAvatar } from './SenderAvatar';
 import { SendFailureNotice } from './SendFailureNotice';
 
 const ReactionChips = createLazyComponent(async () => (await import('./ReactionChips')).ReactionChips);
 
-const AVATAR_SIZE = 32;
 const MENU_BUTTON_GUTTER = 40;
 const CHECK_MARK_GUTTER = 34;
 
@@ -85,7 +84,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
         >
           {showsSender && (
             <View style={styles.sender}>
-              <View style={styles.avatar}>{sender && <ProfileAvatar profile={sender} size={AVATAR_SIZE} />}</View>
+              {sender && <SenderAvatar conversationId={message.conversationId} sender={sender} />}
               <ThemedText
                 testID="sender-name"
                 variant="label"
@@ -144,11 +143,10 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', paddingHorizontal: LAYOUT.listGutter, paddingVertical: 4 },
   ownRow: { alignItems: 'flex-end' },
-  indentedRow: { paddingLeft: LAYOUT.listGutter + AVATAR_SIZE + 6 },
+  indentedRow: { paddingLeft: LAYOUT.listGutter + SENDER_AVATAR_SIZE + 6 },
   selectableRow: { paddingLeft: LAYOUT.listGutter + CHECK_MARK_GUTTER },
-  selectableIndentedRow: { paddingLeft: LAYOUT.listGutter + CHECK_MARK_GUTTER + AVATAR_SIZE + 6 },
+  selectableIndentedRow: { paddingLeft: LAYOUT.listGutter + CHECK_MARK_GUTTER + SENDER_AVATAR_SIZE + 6 },
   sender: { maxWidth: '80%', paddingLeft: 6, paddingBottom: 2 },
-  avatar: { position: 'absolute', top: 2, left: -(AVATAR_SIZE + 6) },
   target: { maxWidth: '92%', paddingRight: MENU_BUTTON_GUTTER },
   ownTarget: { maxWidth: '92%', paddingLeft: MENU_BUTTON_GUTTER },
   menuButton: { top: 4, right: 0 },

@@ -11,6 +11,7 @@ import { useOverlays } from '../../hooks/useOverlays';
 import { startEditing } from '../../stores/conversationStore';
 import type { MenuItem, SheetRequest } from '../../types/overlays';
 import { createLazyComponent } from '../common/createLazyComponent';
+import { ReportForm } from '../people/lazyPeopleViews';
 import { useMessageActions } from './useMessageActions';
 
 const MessageReaders = createLazyComponent(async () => (await import('../groups/MessageReaders')).MessageReaders);
@@ -114,6 +115,19 @@ export function useMessageMenuItems(): (message: Message) => MenuItem[] {
           icon: 'refresh-outline',
           onSelect: () => runWithProgressToast(t('navigation.recalling'), () => messaging.recallMessage(message)),
         },
+        message.senderId !== userId &&
+          hasUserContent(message) && {
+            label: t('safety.report'),
+            icon: 'flag-outline',
+            onSelect: () =>
+              openMessageSheet(t('safety.titles.message'), (closeSheet) => (
+                <ReportForm
+                  subject={{ kind: 'message', conversationId, messageId: id }}
+                  person={chat?.profiles[message.senderId]}
+                  onClose={closeSheet}
+                />
+              )),
+          },
         deleteAction,
       ]);
     },

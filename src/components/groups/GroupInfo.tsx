@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { Chat } from '../../domain/conversation/conversation';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMemberProfiles } from '../../hooks/useChat';
 import { useOverlays } from '../../hooks/useOverlays';
 import { ChatActionTiles, ChatIdentity, ClearHistoryRow } from '../chats/ChatInfoSections';
@@ -12,24 +11,19 @@ import { RowFrame, RowList } from '../common/RowList';
 import { SectionLabel } from '../common/SectionLabel';
 import { SettingsRow } from '../common/SettingsRow';
 import { SharedMediaSection } from '../media/SharedMediaSection';
+import { ReportRow } from '../people/ReportRow';
 import { MemberRow } from './MemberRow';
-import { RenameGroupForm } from './RenameGroupForm';
+import { OwnerRows } from './OwnerRows';
 
 export function GroupInfo({ chat }: { chat: Chat }): ReactNode {
   const { t } = useAppTranslation();
   const { messaging, userId } = useAccountClient();
-  const { pushDetail } = useAppNavigation();
-  const { openSheet, requestConfirmation } = useOverlays();
+  const { requestConfirmation } = useOverlays();
   const { ownerId, memberIds } = chat;
   const profiles = useMemberProfiles(chat.id);
   const canManage = chat.isMember && ownerId === userId;
   const memberCountText = t('groups.memberCount', { count: chat.memberCount });
 
-  const openRenameSheet = (): void =>
-    openSheet({
-      title: t('groups.renameTitle'),
-      renderContent: (closeSheet) => <RenameGroupForm chat={chat} onSaved={closeSheet} />,
-    });
   const confirmLeaving = (): void =>
     requestConfirmation({
       title: t('groups.leaveTitle'),
@@ -58,15 +52,7 @@ export function GroupInfo({ chat }: { chat: Chat }): ReactNode {
           <RowFrame>
             <ChatIdentity chat={chat} subtitle={chat.isMember ? memberCountText : t('groups.formerMember')} />
             <ChatActionTiles chat={chat} />
-            {canManage && <SettingsRow icon="create-outline" label={t('groups.rename')} onPress={openRenameSheet} />}
-            {canManage && (
-              <SettingsRow
-                hasChevron
-                icon="person-add-outline"
-                label={t('groups.addMembers')}
-                onPress={() => pushDetail('AddMembers', { conversationId: chat.id })}
-              />
-            )}
+            {canManage && <OwnerRows chat={chat} />}
             <SharedMediaSection conversationId={chat.id} />
             {chat.isMember && <SectionLabel text={memberCountText} />}
           </RowFrame>
@@ -77,6 +63,7 @@ export function GroupInfo({ chat }: { chat: Chat }): ReactNode {
             {chat.isMember && (
               <SettingsRow isDestructive icon="exit-outline" label={t('groups.leave')} onPress={confirmLeaving} />
             )}
+            {!canManage && !chat.isRemovedGroup && <ReportRow subject={{ kind: 'group', conversationId: chat.id }} />}
           </RowFrame>
         }
       />

@@ -1,7 +1,9 @@
-// Opens what a note links to: a web address, a message or an attachment.
+// Opens what a note links to: a web address, an invitation, a message or an attachment.
 import { Linking } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
+import { useAppServices } from '../../context/AppContext';
 import { parseNoteUrl } from '../../domain/favorite/noteReferences';
+import { parseInvitationToken } from '../../domain/invitation/invitationUrls';
 import { toMediaItem } from '../../domain/media/mediaItems';
 import type { Attachment } from '../../domain/message/message';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -10,6 +12,7 @@ import { isOpenableUrl } from '../../utils/links';
 
 export function useNoteLinks(attachments: Attachment[]): (url: string) => void {
   const { media } = useAccountClient();
+  const { adapters, pendingInvitation } = useAppServices();
   const { openMessage, pushDetail } = useAppNavigation();
   const { runWithErrorToast } = useOverlays();
 
@@ -24,6 +27,8 @@ export function useNoteLinks(attachments: Attachment[]): (url: string) => void {
 
   return (url) =>
     runWithErrorToast(() => {
+      const token = parseInvitationToken(url, adapters.operator.appUrl);
+      if (token) return pendingInvitation.setState({ token });
       const target = parseNoteUrl(url);
       if (target?.type === 'message') return openMessage(target.conversationId, target.id);
       const attachment = attachments.find(({ id }) => id === target?.id);

@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
+import { getSearchableName } from '../../domain/account/contactLinks';
 import { hasSearchFilter, matchesSearchFilters, type SearchFilters } from '../../domain/message/searchFilters';
 import { useContactEntries } from '../../hooks/useContactEntries';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
@@ -40,7 +41,7 @@ function MatchList({ query, conversationId, filters }: SearchResultsProps): Reac
     [listedChats, t],
   );
   const contacts = useMemo(
-    () => profiles.map((item) => ({ item, foldedText: foldSearchText(`${item.displayName} @${item.handle}`) })),
+    () => profiles.map((item) => ({ item, foldedText: foldSearchText(getSearchableName(item)) })),
     [profiles],
   );
   const matches = useMemo((): SearchMatches => {

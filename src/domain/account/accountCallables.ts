@@ -35,7 +35,7 @@ export type SignInRequest = z.infer<typeof signInRequestSchema>;
 export const verifyCodeContract = defineCallable<SignInResult>()('verifyCode', signInRequestSchema);
 
 /** For a device whose session has been deleted. */
-export const getSignOutReasonContract = defineCallable<'revoked' | 'accountDeleted'>()(
+export const getSignOutReasonContract = defineCallable<'revoked' | 'accountDeleted' | 'suspended'>()(
   'getSignOutReason',
   z.object({}),
 );

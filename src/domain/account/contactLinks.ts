@@ -32,6 +32,17 @@ export function getContactRelation(link: ContactLink | undefined, userId: string
   }
 }
 
+/** `nicknames` is by user id. */
+export function applyNickname(profile: PublicProfile, nicknames: Record<string, string>): PublicProfile {
+  const nickname = nicknames[profile.id];
+  if (!nickname || isDeletedProfile(profile)) return profile;
+  return { ...profile, displayName: nickname, publicName: profile.publicName ?? profile.displayName };
+}
+
+export function getSearchableName({ displayName, publicName = '', handle }: PublicProfile): string {
+  return `${displayName} ${publicName} @${handle}`;
+}
+
 export function filterProfiles(profiles: PublicProfile[], query: string): PublicProfile[] {
-  return filterByQuery(profiles, query, ({ displayName, handle }) => `${displayName} @${handle}`);
+  return filterByQuery(profiles, query, getSearchableName);
 }

@@ -6,6 +6,8 @@ export interface PublicProfile {
   handle: string;
   displayName: string;
   avatarKey: string | null;
+  /** Set on the device only, while `displayName` is the user's nickname for this person. */
+  publicName?: string;
 }
 
 export interface User extends PublicProfile {

@@ -14,6 +14,15 @@ function createTextSchema(limit: TextLimit): z.ZodType<string> {
     .refine((text) => validateText(text, limit) === 'valid', `must have 1 to ${limit.maxGraphemes} graphemes`);
 }
 
+/** Blank text becomes the empty string. */
+export function createOptionalTextSchema(limit: TextLimit): z.ZodType<string> {
+  return z
+    .string()
+    .trim()
+    .refine((text) => validateText(text, limit) !== 'tooLong', `must have at most ${limit.maxGraphemes} graphemes`)
+    .transform((text) => (validateText(text, limit) === 'blank' ? '' : text));
+}
+
 export const uuidSchema = z.string().uuid();
 export const documentIdSchema = z.string().regex(/^[\w-]{1,128}$/);
 export const emailSchema = z.string().transform(normalizeIdentifier).pipe(z.string().max(254).regex(EMAIL_PATTERN));

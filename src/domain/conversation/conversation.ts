@@ -13,6 +13,10 @@ export interface Conversation {
   ownerId: string | null;
   /** In joining order. */
   memberIds: string[];
+  photoKey?: string | null;
+  description?: string;
+  /** How many people wait for the owner's approval. Only the owner can learn who they are. */
+  joinRequestCount?: number;
   /** The newest message, with a truncated body. */
   lastMessage: ServerMessage | null;
   lastMessageAt: number;
@@ -75,6 +79,8 @@ export interface ConversationState {
   isArchived?: boolean;
   isMarkedUnread?: boolean;
   draft?: SyncedDraft;
+  /** The user's private name for the peer of a direct chat. Empty after its removal. */
+  nickname?: string;
   // Functions write the remaining fields, for groups only.
   removedAt?: number | null;
   /** The group's title at `removedAt`. */
@@ -132,6 +138,10 @@ export interface Chat {
   id: string;
   kind: ConversationKind;
   title: string;
+  photoKey: string | null;
+  description: string;
+  /** 0 unless the user owns the group. */
+  joinRequestCount: number;
   /** The other user of a direct chat. */
   peer: PublicProfile | null;
   /** By user id. A group's profiles include its former members. */

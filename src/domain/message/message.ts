@@ -18,8 +18,20 @@ export interface Attachment {
   waveform?: string;
 }
 
+export const SYSTEM_EVENT_TYPES = [
+  'created',
+  'renamed',
+  'added',
+  'removed',
+  'left',
+  'ownerChanged',
+  'photoChanged',
+  'descriptionChanged',
+] as const;
+
+/** A join by link is an `added` whose target is its sender. */
 export interface SystemEvent {
-  type: 'created' | 'renamed' | 'added' | 'removed' | 'left' | 'ownerChanged';
+  type: (typeof SYSTEM_EVENT_TYPES)[number];
   targetIds?: string[];
   title?: string;
 }

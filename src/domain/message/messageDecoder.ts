@@ -2,6 +2,7 @@
 import { z } from 'zod/v3';
 import {
   ATTACHMENT_KINDS,
+  SYSTEM_EVENT_TYPES,
   TEXT_STYLE_NAMES,
   type Attachment,
   type MessageEntity,
@@ -79,7 +80,7 @@ const contentSchema: z.ZodType<UserContent | ServerContent, z.ZodTypeDef, unknow
   z.object({
     kind: z.literal('system'),
     systemEvent: z.object({
-      type: z.enum(['created', 'renamed', 'added', 'removed', 'left', 'ownerChanged']),
+      type: z.enum(SYSTEM_EVENT_TYPES),
       targetIds: z.array(z.string()).optional(),
       title: z.string().optional(),
     }),

@@ -61,6 +61,7 @@ export const SYNCED_COLLECTIONS = {
     getQuery: (userId) => ({ path: 'conversations', filters: [['memberIds', 'array-contains', userId]] }),
     getSchema: () => conversationSchema,
     getKey: getRecordId,
+    getReferenceQueries: (objectKey) => [{ path: 'conversations', filters: [['photoKey', '==', objectKey]] }],
   }),
   memberships: declareCollection<Membership>({
     name: 'memberships',

@@ -1,15 +1,14 @@
 // Routes of conversations, groups, contacts and the account's data.
 import { createLazyComponent } from '../../components/common/createLazyComponent';
+import { ChatInfoScreen } from '../../screens/ChatInfoScreen';
 import { ConversationScreen } from '../../screens/ConversationScreen';
+import { InvitationScreen } from '../../screens/InvitationScreen';
 import type { AccountRouteParams, ChatRouteParams, DetailRoutes } from '../../types/routes';
 
 export const CHAT_ROUTES: DetailRoutes<keyof (ChatRouteParams & AccountRouteParams)> = {
   Conversation: { path: 'chats/:conversationId', tab: 'Chats', component: ConversationScreen },
-  ChatInfo: {
-    path: 'chats/:conversationId/info',
-    tab: 'Chats',
-    component: createLazyComponent(async () => (await import('../../screens/ChatInfoScreen')).ChatInfoScreen),
-  },
+  ChatInfo: { path: 'chats/:conversationId/info', tab: 'Chats', component: ChatInfoScreen },
+  Invitation: { path: 'invite', tab: 'Chats', component: InvitationScreen },
   ChatSearch: {
     path: 'chats/:conversationId/search',
     tab: 'Chats',

@@ -19,7 +19,7 @@ const REVOCATION_TIMEOUT_MS = 3_000;
 const REASON_TIMEOUT_MS = 15_000;
 
 /** Why a session ended, unless the user chose Sign out on this device. */
-export type SignOutReason = 'revoked' | 'accountDeleted' | 'credentialsLost' | 'unknown';
+export type SignOutReason = 'revoked' | 'accountDeleted' | 'suspended' | 'credentialsLost' | 'unknown';
 
 export type SessionState =
   | { status: 'loading' | 'openElsewhere'; client?: undefined }

@@ -1,5 +1,5 @@
 // What a call needs to know about its conversation and the people in it.
-import { getContactLinkId, getPeerProfile } from '../../domain/account/contactLinks';
+import { applyNickname, getContactLinkId, getPeerProfile } from '../../domain/account/contactLinks';
 import type { CallRecord } from '../../domain/call/call';
 import type { CallSubject } from '../../domain/call/localCall';
 import type { Unsubscribe } from '../../types/backend';
@@ -23,10 +23,12 @@ export function createCallDirectory(userId: string, { contacts: { links }, messa
     findSubject({ kind, conversationId }) {
       if (kind === 'direct') {
         const link = links.getRecord(conversationId);
-        return link?.state === 'accepted' ? getPeerProfile(link, userId) : undefined;
+        return link?.state === 'accepted'
+          ? applyNickname(getPeerProfile(link, userId), messaging.nicknames.getState())
+          : undefined;
       }
       const chat = messaging.chatList.getState().chats.get(conversationId);
-      return chat?.isMember ? { id: chat.id, displayName: chat.title, avatarKey: null } : undefined;
+      return chat?.isMember ? { id: chat.id, displayName: chat.title, avatarKey: chat.photoKey } : undefined;
     },
     isContact: (peerId) => links.getRecord(getContactLinkId(userId, peerId))?.state === 'accepted',
     subscribeToChanges(listener) {

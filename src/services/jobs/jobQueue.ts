@@ -15,6 +15,8 @@ export interface JobQueue {
   /** Must be called while the account client is being built. */
   registerHandler<Payload>(handler: JobHandler<Payload>): JobStore<Payload>;
   startRunning(): void;
+  /** For a handler whose `isReady` has changed. */
+  runReadyJobs(): void;
   /** The user's changes that exist only on this device. */
   countUnsyncedJobs(): Record<JobCategory, number>;
 }
@@ -238,6 +240,7 @@ export function createJobQueue({ createTable, connection, signal, reportError }:
 
   return {
     registerHandler,
+    runReadyJobs,
     startRunning() {
       isStarted = true;
       runReadyJobs();

@@ -14,6 +14,7 @@ import { createBatchedTask } from '../../utils/scheduling';
 import type { ContactService } from '../contacts/contactService';
 import { countUnreadMessages, getLastServerMessage, listUnreadMentions } from './history/chatSummary';
 import type { MessagingContext } from './messagingContext';
+import type { Nicknames } from './nicknames';
 
 /** These keep the list's render out of the frame that shows a new message or a typed character. */
 const MESSAGE_REBUILD_DELAY_MS = 40;
@@ -49,7 +50,7 @@ function isSameChat(left: Chat, right: Chat): boolean {
 const hasTableSynced = ({ syncStatus }: Pick<SyncedRecordView<unknown>, 'syncStatus'>): boolean =>
   syncStatus.getState().hasSynced;
 
-export function createChatList(context: MessagingContext, { links }: ContactService): ChatList {
+export function createChatList(context: MessagingContext, { links }: ContactService, nicknames: Nicknames): ChatList {
   const { core, tables, outbox, edits, pins } = context;
   const store = createStore<ChatListState>(() => ({
     chats: new Map(),
@@ -60,7 +61,7 @@ export function createChatList(context: MessagingContext, { links }: ContactServ
   const userTables = [tables.conversationStates, tables.hiddenMessages];
   const syncedTables = [links, tables.conversations, tables.memberships, ...userTables];
   const getProfiles = (id: string): Chat['profiles'] =>
-    (links.getRecord(id) ?? tables.rosters.getRecord(id))?.profiles ?? NO_PROFILES;
+    nicknames.applyNicknames((links.getRecord(id) ?? tables.rosters.getRecord(id))?.profiles ?? NO_PROFILES);
   let partialListIds: string[] = [];
   let muteTimer: ReturnType<typeof setTimeout> | undefined;
   core.addCleanup(() => clearTimeout(muteTimer));
@@ -83,7 +84,8 @@ export function createChatList(context: MessagingContext, { links }: ContactServ
   function buildChat(conversation: Conversation, unsentMessages: UnsentMessage[] = []): Chat {
     const { id, kind, ownerId, memberIds } = conversation;
     const link = links.getRecord(id);
-    const peer = link ? getPeerProfile(link, core.userId) : null;
+    const profiles = getProfiles(id);
+    const peer = link ? getPeerProfile({ ...link, profiles }, core.userId) : null;
     const prefs = tables.prefs.getRecord(id);
     const state = tables.conversationStates.getRecord(id);
     const draft = tables.drafts.getRecord(id);
@@ -98,8 +100,11 @@ export function createChatList(context: MessagingContext, { links }: ContactServ
       id,
       kind,
       title,
+      photoKey: conversation.photoKey ?? null,
+      description: conversation.description ?? '',
+      joinRequestCount: ownerId === core.userId && !state?.removedAt ? (conversation.joinRequestCount ?? 0) : 0,
       peer,
-      profiles: getProfiles(id),
+      profiles,
       ownerId,
       memberIds,
       memberCount: memberIds.length,

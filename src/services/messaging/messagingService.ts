@@ -13,6 +13,7 @@ import { createFormerGroupTracker } from './formerGroups';
 import { listUnreadMentions } from './history/chatSummary';
 import { createMessageDeletion, type MessageDeletion } from './messageDeletion';
 import { createMessageRepository, type MessageRepository } from './messageRepository';
+import { createNicknames, type Nicknames } from './nicknames';
 import { createOutbox, type Outbox } from './outbox';
 import { createPendingEdits } from './pendingEdits';
 import { createPendingReactions, type PendingReactions } from './pendingReactions';
@@ -20,6 +21,7 @@ import { createPinnedMessages, type PinnedMessages } from './pinnedMessages';
 import { createReadMarkers, type ReadMarkers } from './readMarkers';
 import { fetchRecentChats } from './recentChats';
 import { startRosterSync } from './rosterSync';
+import { createSendPause, type SendPause } from './sendPause';
 import { createTextMessages, type TextMessages } from './textMessages';
 import { createTypingStates, type TypingStates } from './typingStates';
 
@@ -39,6 +41,8 @@ export interface MessagingService
   repository: MessageRepository;
   chatList: Omit<ChatList, 'observeTables' | 'showPartialList' | 'getProfiles'>;
   drafts: RecordView<Draft>;
+  nicknames: Omit<Nicknames, 'observeTables' | 'applyNicknames'>;
+  sendPause: SendPause['store'];
   emojiPreferences: EmojiPreferenceStore;
   /** Oldest first. */
   listUnreadMentionIds(conversationId: string): string[];
@@ -48,7 +52,9 @@ export interface MessagingService
 
 export function createMessagingService(core: AccountCore, contacts: ContactService): MessagingService {
   const tables = createChatTables(core);
-  const outbox = createOutbox(core);
+  const nicknames = createNicknames(core.userId, tables);
+  const sendPause = createSendPause(core);
+  const outbox = createOutbox(core, sendPause);
   const reactions = createPendingReactions(core);
   const edits = createPendingEdits(core, outbox);
   const pins = createPinnedMessages(core, tables);
@@ -57,7 +63,7 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
   const readMarkers = createReadMarkers(context);
   const repositoryControls = createMessageRepository(context, readMarkers);
   const deletion = createMessageDeletion(context);
-  const chatList = createChatList(context, contacts);
+  const chatList = createChatList(context, contacts, nicknames);
   const trackFormerGroups = createFormerGroupTracker(context);
 
   return {
@@ -70,6 +76,8 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
     repository: repositoryControls.repository,
     chatList,
     drafts: tables.drafts,
+    nicknames,
+    sendPause: sendPause.store,
     emojiPreferences: createEmojiPreferences(core),
     listUnreadMentionIds: (conversationId) => listUnreadMentions(tables, conversationId).map(({ id }) => id),
     setMessagePinned: pins.setMessagePinned,
@@ -85,6 +93,7 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
     observeTables() {
       trackFormerGroups();
       repositoryControls.observeTables();
+      nicknames.observeTables();
       chatList.observeTables();
     },
     startSync() {

@@ -10,6 +10,7 @@ import { splitIntoPages } from '../../domain/message/messagePages';
 import type { AccountCore } from '../account/accountCore';
 import { isQueued, JobRejection, type Job, type JobStore } from '../jobs/job';
 import { deliverMessages } from './messageDelivery';
+import type { SendPause } from './sendPause';
 
 export interface OutboxEntry {
   message: OutgoingMessage;
@@ -47,7 +48,7 @@ function toUnsentMessage({ state, payload: { message, failure } }: Job<OutboxEnt
 
 const needsUpload = ({ message }: OutboxEntry): boolean => 'attachment' in message;
 
-export function createOutbox(core: AccountCore): Outbox {
+export function createOutbox(core: AccountCore, sendPause: SendPause): Outbox {
   const unsentMessages = new WeakMap<Job<OutboxEntry>, UnsentMessage>();
   const lastQueuedIds = new Map<string, string>();
   let uploadAttachment: AttachmentUploader;
@@ -57,6 +58,7 @@ export function createOutbox(core: AccountCore): Outbox {
     kind: 'sendMessage',
     retainsOutcome: true,
     getCategory: () => 'message',
+    isReady: () => !sendPause.store.getState().isPaused,
     getBatchSize(entries) {
       const nextUploadIndex = entries.findIndex(needsUpload);
       return splitIntoPages(nextUploadIndex < 0 ? entries : entries.slice(0, nextUploadIndex || 1))[0]!.length;
@@ -72,6 +74,7 @@ export function createOutbox(core: AccountCore): Outbox {
     runJobs: (entries) =>
       deliverMessages(
         core,
+        sendPause,
         entries.map(({ message }) => message),
       ),
   });

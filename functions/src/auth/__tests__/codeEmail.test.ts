@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { SMTPServer } from 'smtp-server';
-import { DELIVERY_TIMEOUT_MS, sendCodeEmail } from '../codeEmail';
+import { DELIVERY_TIMEOUT_MS } from '../../common/smtp';
+import { sendCodeEmail } from '../codeEmail';
 
 jest.spyOn(jest.requireActual('firebase-functions/logger'), 'error').mockImplementation();
 
