@@ -16,7 +16,11 @@ afterEach(stopApp);
 
 export async function renderApp(
   server = createTestServer(),
-  { isSignedIn = true, adapters: adapterOverrides = {} } = {},
+  {
+    isSignedIn = true,
+    adapters: adapterOverrides = {},
+    findFirstScreen = () => (isSignedIn ? screen.findAllByRole('tab') : screen.findByLabelText('E-mail address')),
+  } = {},
 ) {
   const instanceLock = {
     requestLock(onChange) {
@@ -31,6 +35,6 @@ export async function renderApp(
   }
   const App = createApp(adapters);
   render(<App />);
-  await (isSignedIn ? screen.findAllByRole('tab') : screen.findByLabelText('E-mail address'));
+  await findFirstScreen();
   return { adapters, user: userEvent.setup() };
 }

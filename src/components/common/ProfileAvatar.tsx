@@ -10,7 +10,12 @@ import { AvatarImage } from '../media/AvatarImage';
 
 export type AvatarSubject = Omit<PublicProfile, 'handle'>;
 
-export function getChatAvatarSubject({ id, title, peer, photoKey }: Chat): AvatarSubject {
+export function getChatAvatarSubject({
+  id,
+  title,
+  peer,
+  photoKey = null,
+}: Pick<Chat, 'id' | 'title' | 'peer'> & Partial<Chat>): AvatarSubject {
   return peer ?? { id, displayName: title, avatarKey: photoKey };
 }
 

@@ -8,7 +8,7 @@ import { createDeviceStatus } from './deviceStatus';
 import { reportError } from './errorReporter';
 import { createInstanceLock } from './instanceLock';
 
-export function createPlatformAdapters(): Omit<CoreAdapters, 'backend'> & CallAdapters {
+export function createPlatformAdapters(): Omit<CoreAdapters, 'backend' | 'operator'> & CallAdapters {
   return {
     keyValueStore: createKeyValueStore(),
     deviceStatus: createDeviceStatus(),
