@@ -74,9 +74,13 @@ service cloud.firestore {
       return value.matches('[0-9A-Za-z_-]{1,128}');
     }
 
+    function isVideoSize(video) {
+      return video.size() == 2 && isIntegerInRange(video.width, 1, 100000) && isIntegerInRange(video.height, 1, 100000);
+    }
+
     function isAttachment(attachment, kind) {
       return attachment.keys().hasOnly([
-          'id', 'objectKey', 'mime', 'bytes', 'fileName', 'width', 'height', 'durationMs', 'waveform'
+          'id', 'objectKey', 'mime', 'bytes', 'fileName', 'width', 'height', 'durationMs', 'waveform', 'video', 'preview'
         ])
         && isUuid(attachment.id)
         && attachment.objectKey.matches('[0-9a-f-]{36}/[0-9a-f-]{36}')
@@ -86,7 +90,9 @@ service cloud.firestore {
         && isIntegerInRange(attachment.get('width', 1), 1, 100000)
         && isIntegerInRange(attachment.get('height', 1), 1, 100000)
         && isIntegerInRange(attachment.get('durationMs', 0), 0, 86400000)
-        && attachment.get('waveform', '').matches('[0-9a-f]{0,32}');
+        && attachment.get('waveform', '').matches('[0-9a-f]{0,32}')
+        && (!('video' in attachment) || kind == 'file' && isVideoSize(attachment.video))
+        && isString(attachment.get('preview', ''), 24000);
     }
 
     match /users/{userId} {
@@ -238,7 +244,9 @@ service cloud.firestore {
           return message.keys().hasOnly([
               'conversationId', 'senderId', 'kind', 'state', 'createdAt', 'clientSequence', 'serverAt',
               'serverUpdatedAt', 'replyToMessageId', 'isForwarded', 'body'
-            ].concat(message.kind == 'sharedNote' ? [] : message.kind == 'text' ? ['entities'] : ['entities', 'attachment']))
+            ].concat(message.kind == 'sharedNote' ? [] : message.kind == 'text' ? ['entities']
+              : 'albumId' in message ? ['entities', 'attachment', 'albumId', 'albumSize'] : ['entities', 'attachment']))
+            && (!('albumId' in message) || isUuid(message.albumId) && isIntegerInRange(message.albumSize, 2, 30))
             && message.conversationId == conversationId
             && message.state == 'sent'
             && message.serverAt == request.time

@@ -8,7 +8,7 @@
     />
     <meta
       http-equiv="Content-Security-Policy"
-      content="img-src 'self' blob: data:; object-src 'none'; base-uri 'none'"
+      content="img-src 'self' blob: data:; object-src blob:; base-uri 'none'"
     />
     <title>Tern</title>
     <link rel="icon" href="/favicon.png" />

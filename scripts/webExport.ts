@@ -13,8 +13,11 @@ export async function buildWorkers(outputDirectory: string): Promise<void> {
     entryPoints: {
       'notification-worker': path.join(PROJECT_ROOT, 'src/serviceWorker/notificationWorker.ts'),
       'file-write-worker': path.join(PROJECT_ROOT, 'src/serviceWorker/fileWriteWorker.ts'),
+      'heic-worker': path.join(PROJECT_ROOT, 'src/serviceWorker/heicWorker.ts'),
     },
     outdir: outputDirectory,
+    // libheif-js requires these only under Node.
+    external: ['fs', 'path', 'crypto', 'node:*'],
     bundle: true,
     minify: true,
   });
@@ -36,8 +39,8 @@ export async function exportWebApp(projectDirectory: string, extraArguments: str
   const { manifestEntries } = await getManifest({
     globDirectory: outputDirectory,
     globPatterns: ['**/*'],
-    // The worker caches the emoji keywords of the one language in use.
-    globIgnores: ['**/*.{map,ttf}', 'metadata.json', 'notification-worker.js', '**/annotations-*.js'],
+    // The worker caches the emoji keywords of the one language in use, and the HEIC decoder once it is used.
+    globIgnores: ['**/*.{map,ttf}', 'metadata.json', 'notification-worker.js', 'heic-worker.js', '**/annotations-*.js'],
     // The page has just downloaded these, and their names contain a hash.
     dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,

@@ -1,4 +1,6 @@
-// Reports the left and right arrow keys while the caller's screen is visible, on desktop.
+// Reports the left and right arrow keys while the caller's screen is visible and uncovered, on desktop.
+import { useOverlayStore } from '../context/AccountContext';
+import { hasOpenModal } from '../stores/overlayStore';
 import { useIsScreenVisible } from './useIsScreenVisible';
 import { useWindowEvent } from './useWindowEvent';
 
@@ -6,6 +8,10 @@ const KEY_OFFSETS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 
 export function useArrowKeys(onMove: (offset: number) => void): void {
   const isVisible = useIsScreenVisible();
-  // Alt with an arrow key is the browser's Back or Forward.
-  useWindowEvent('keydown', ({ key, altKey }) => isVisible && !altKey && KEY_OFFSETS[key] && onMove(KEY_OFFSETS[key]));
+  const overlayStore = useOverlayStore();
+  useWindowEvent('keydown', ({ key, altKey, target }) => {
+    // Alt with an arrow key is the browser's Back or Forward, and a focused video seeks.
+    if (!isVisible || altKey || target instanceof HTMLVideoElement || hasOpenModal(overlayStore.getState())) return;
+    if (KEY_OFFSETS[key]) onMove(KEY_OFFSETS[key]);
+  });
 }

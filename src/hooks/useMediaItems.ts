@@ -1,4 +1,4 @@
-// The attachments of a conversation that this device knows, oldest first; without `conversationId`, those of Favorites.
+// What this device knows of a conversation, kept current.
 import { debounce } from 'es-toolkit/function';
 import { useEffect, useState } from 'react';
 import { useAccountClient } from '../context/AccountContext';
@@ -7,23 +7,30 @@ import { useMediaLibrary } from './useMediaLibrary';
 
 const REFRESH_DELAY_MS = 100;
 
-export function useMediaItems(conversationId: string | undefined): MediaItem[] | undefined {
+/** Repeats `readValue`, which must keep its identity, when the conversation's messages change. */
+export function useConversationQuery<Id extends string | undefined, Value>(
+  conversationId: Id,
+  readValue: ((conversationId: Id) => Promise<Value>) | undefined,
+): Value | undefined {
   const { messaging, runInBackground } = useAccountClient();
-  const library = useMediaLibrary();
-  const [items, setItems] = useState<MediaItem[]>();
+  const [value, setValue] = useState<Value>();
   useEffect(() => {
-    if (!library) return;
-    const loadItems = (): void =>
-      runInBackground('Listing media', library.listMediaItems(conversationId).then(setItems));
-    const scheduleLoad = debounce(loadItems, REFRESH_DELAY_MS);
+    if (!readValue) return;
+    const loadValue = (): void => runInBackground('Reading a conversation', readValue(conversationId).then(setValue));
+    const scheduleLoad = debounce(loadValue, REFRESH_DELAY_MS);
     const unsubscribe = messaging.repository.subscribeToMessages(
       (changedId) => changedId === conversationId && scheduleLoad(),
     );
-    loadItems();
+    loadValue();
     return () => {
       unsubscribe();
       scheduleLoad.cancel();
     };
-  }, [library, messaging, runInBackground, conversationId]);
-  return items;
+  }, [readValue, messaging, runInBackground, conversationId]);
+  return value;
+}
+
+/** Its attachments, oldest first; without `conversationId`, those of Favorites. */
+export function useMediaItems(conversationId: string | undefined): MediaItem[] | undefined {
+  return useConversationQuery(conversationId, useMediaLibrary()?.listMediaItems);
 }

@@ -2,6 +2,7 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import { useAccountClient } from '../context/AccountContext';
+import type { Message } from '../domain/message/message';
 import { useDeviceStatus } from './useDeviceStatus';
 import { useIsOnline } from './useIsOnline';
 import { useIsScreenVisible } from './useIsScreenVisible';
@@ -31,9 +32,10 @@ function getScrollRange<Item>(list: FlashListRef<Item>): number {
   return list.getChildContainerDimensions().height - list.getWindowSize().height;
 }
 
-/** An `initialIndex` of -1 starts at the end. */
+/** `rows` has the messages of each list item. An `initialIndex` of -1 starts at the end. */
 export function useMessageScroll<Item>(
   { messageWindow, state, jumpCount, jumpToAnchor, jumpToDivider }: ConversationWindow,
+  rows: Message[][],
   initialIndex: number,
   { restoredAnchor, saveAnchor }: ScrollMemory,
   onRowsSeen: (messageIds: string[]) => void,
@@ -58,7 +60,7 @@ export function useMessageScroll<Item>(
     // A list that cannot scroll gets no event that corrects the estimated offset of `initialScrollIndex`.
     const { startIndex, endIndex } =
       getScrollRange(listRef.current) <= 0
-        ? { startIndex: 0, endIndex: messages.length - 1 }
+        ? { startIndex: 0, endIndex: rows.length - 1 }
         : listRef.current.computeVisibleIndices();
     if (endIndex < 0) return;
     const { isAtEnd, offset } = positionRef.current;
@@ -67,14 +69,22 @@ export function useMessageScroll<Item>(
     const rowsOffset = offset - listRef.current.getFirstItemOffset();
     if (!restoredOffsetRef.current)
       saveAnchor(
-        topRow && !isAtEnd ? { messageId: messages[startIndex]!.id, offset: rowsOffset - topRow.y } : undefined,
+        topRow && !isAtEnd ? { messageId: rows[startIndex]![0]!.id, offset: rowsOffset - topRow.y } : undefined,
       );
     // A failed request is repeated at the next scroll or reconnection.
     if (hasOlder && startIndex < PRELOAD_ROW_COUNT) messageWindow.extendWindow('older').catch(() => undefined);
-    if (hasNewer && endIndex >= messages.length - PRELOAD_ROW_COUNT)
+    if (hasNewer && endIndex >= rows.length - PRELOAD_ROW_COUNT)
       messageWindow.extendWindow('newer').catch(() => undefined);
-    onRowsSeen(messages.slice(startIndex, endIndex + 1).map(({ id }) => id));
-    const newestVisible = messages.findLast((message, index) => index <= endIndex && message.serverAt !== null);
+    onRowsSeen(
+      rows
+        .slice(startIndex, endIndex + 1)
+        .flat()
+        .map(({ id }) => id),
+    );
+    const newestVisible = rows
+      .slice(0, endIndex + 1)
+      .flat()
+      .findLast((message) => message.serverAt !== null);
     if (isWindowFocused && newestVisible?.serverAt) messaging.markMessageRead(newestVisible);
   }
 

@@ -2,6 +2,7 @@
 import type { TFunction } from 'i18next';
 import type { PublicProfile } from '../domain/account/user';
 import type { Message } from '../domain/message/message';
+import { toPreviewMessage } from '../domain/message/messageRules';
 import { formatFileName } from '../utils/fileNames';
 import { getProfileName } from './profileText';
 
@@ -22,6 +23,7 @@ export function describeMessage(message: Message, profiles: Profiles, t: TFuncti
     case 'text':
       return message.body;
     case 'file':
+      if (message.attachment.video) return addCaption(t('media.video'), message.body);
       return addCaption(formatFileName(message.attachment.fileName, FILE_NAME_WIDTH), message.body);
     case 'image':
     case 'voice':
@@ -40,4 +42,11 @@ export function describeMessage(message: Message, profiles: Profiles, t: TFuncti
     case 'unsupported':
       return t(`chats.${message.kind}`);
   }
+}
+
+/** For a chat's row and a notification, where a message stands for its whole album. */
+export function describeArrival(message: Message, profiles: Profiles, t: TFunction): string {
+  const preview = toPreviewMessage(message);
+  if (!('attachment' in preview) || !preview.albumSize) return describeMessage(preview, profiles, t);
+  return addCaption(t('media.album', { total: preview.albumSize }), preview.body);
 }

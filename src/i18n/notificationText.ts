@@ -2,10 +2,10 @@
 import type { TFunction } from 'i18next';
 import type { ContactLink, PublicProfile } from '../domain/account/user';
 import type { CallRecord } from '../domain/call/call';
+import { getAlbumId } from '../domain/media/albums';
 import type { ServerMessage } from '../domain/message/message';
-import { toPreviewMessage } from '../domain/message/messageRules';
 import type { EventNotification } from '../types/notifications';
-import { describeMessage, getMemberName } from './messageText';
+import { describeArrival, getMemberName } from './messageText';
 
 export interface NotificationFormat {
   t: TFunction;
@@ -19,13 +19,13 @@ export function buildMessageNotification(
   { t, showsPreviews }: NotificationFormat,
 ): EventNotification {
   const { id: eventId, conversationId, serverAt: eventTime, senderId } = message;
-  const event = { kind: 'message', eventId, conversationId, eventTime } as const;
+  const event = { kind: 'message', eventId, albumId: getAlbumId(message), conversationId, eventTime } as const;
   if (!showsPreviews) {
     const body = t(message.kind === 'call' ? 'chats.callOutcomes.missed' : 'notifications.newMessage');
     return { ...event, title: t('common.appName'), body };
   }
   const name = getMemberName(profiles, senderId, t);
-  const text = describeMessage(toPreviewMessage(message), profiles, t);
+  const text = describeArrival(message, profiles, t);
   // A group's roster can arrive after its first message.
   const body = groupTitle && profiles[senderId] ? t('chats.senderPreview', { name, text }) : text;
   return { ...event, title: groupTitle ?? name, body };

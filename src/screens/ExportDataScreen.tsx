@@ -29,11 +29,11 @@ export function ExportDataScreen(): ReactNode {
       abortControllerRef.current = new AbortController();
       setResult(null);
       setPercent(0);
-      const [archive, { device }] = await Promise.all([
+      const [archive, library] = await Promise.all([
         buildExportArchive(client, { t, signal: abortControllerRef.current.signal, onProgress: setPercent }),
         client.media.loadLibrary(),
       ]);
-      setResult(archive && { archive, exporters: device.exporters });
+      setResult(archive && { archive, library });
     });
 
   return (

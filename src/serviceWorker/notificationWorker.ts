@@ -1,4 +1,5 @@
 // Receives Web Push messages and notification clicks, also while no window is open.
+import { claimNotification } from '../domain/notification/notificationTag';
 import {
   claimEvent,
   dismissNotifications,
@@ -50,7 +51,7 @@ function showSilentNotification(notification: EventNotification): Promise<void> 
 /** Shows a notification even if a window is focused, or has already presented or dismissed the event. */
 async function showRequiredNotification(notification: EventNotification): Promise<void> {
   const { eventId } = notification;
-  if (await claimEvent(eventId)) return showNotification(self.registration, notification);
+  if (await claimNotification(notification, claimEvent)) return showNotification(self.registration, notification);
   await closeNotification(eventId);
   const isDismissed = await isEventClaimed(getDismissalId(eventId));
   await showSilentNotification(isDismissed ? { ...notification, title: 'Tern', body: '' } : notification);
@@ -71,7 +72,7 @@ async function handlePush({ deviceId, requiresNotification, ...message }: PushPa
   const windows = await listWindows();
   if (windows.some(({ focused }) => focused))
     windows.forEach((client) => client.postMessage({ type: 'push', message }));
-  else if (await claimEvent(message.notification.eventId))
+  else if (await claimNotification(message.notification, claimEvent))
     await showNotification(self.registration, message.notification);
 }
 

@@ -20,6 +20,8 @@ cleanupOutdatedCaches();
 registerRoute(new NavigationRoute(createHandlerBoundToURL('/index.html')));
 // Emoji keywords, which are not precached: each language has about 50 kB.
 registerRoute(/\/annotations-\w+\.js$/, new StaleWhileRevalidate());
+// The HEIC decoder, which is not precached: it has 2 MB.
+registerRoute('/heic-worker.js', new StaleWhileRevalidate());
 
 // Sent when the user accepts the update prompt.
 self.addEventListener('message', ({ data }) => data?.type === 'SKIP_WAITING' && self.skipWaiting());

@@ -1,5 +1,5 @@
 // What the user is doing in an open conversation: editing one message, or selecting several.
-import { union, xor } from 'es-toolkit/array';
+import { difference, union } from 'es-toolkit/array';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { toMarkup } from '../domain/message/markupEditing';
 import type { Message } from '../domain/message/message';
@@ -23,14 +23,15 @@ export function startEditing(store: ConversationStore, message: Message): void {
   store.setState({ edit: { message, originalText: text, text } });
 }
 
-/** If `messages` has the message that was selected last, everything from that one to `messageId` is selected. */
-export function toggleSelection(store: ConversationStore, messageId: string, messages: Message[]): void {
+/** If `messages` has the message that was selected last, everything from that one to `toggledIds` is selected. */
+export function toggleSelection(store: ConversationStore, toggledIds: string[], messages: Message[]): void {
   const { selectedIds } = store.getState();
   const ids = messages.flatMap(({ id, kind }) => (kind === 'system' ? [] : id));
-  const edges = [selectedIds.at(-1)!, messageId].map((id) => ids.indexOf(id));
+  const edges = [selectedIds.at(-1)!, ...toggledIds].map((id) => ids.indexOf(id));
+  const isSelected = toggledIds.every((id) => selectedIds.includes(id));
   store.setState({
     selectedIds: edges.includes(-1)
-      ? xor(selectedIds, [messageId])
+      ? (isSelected ? difference : union)(selectedIds, toggledIds)
       : union(selectedIds, ids.slice(Math.min(...edges), Math.max(...edges) + 1)),
   });
 }

@@ -1,6 +1,7 @@
 // Media adapters, routes and storage figures. A file's content is a Blob that stays outside the JavaScript heap: the
 // browser's on desktop, and expo-file-system's File on phones.
 import type { StoreApi } from 'zustand/vanilla';
+import type { StoredMedia } from '../domain/media/storedMedia';
 import type { Attachment, AttachmentKind } from '../domain/message/message';
 import type { ImageHeader } from '../utils/imageHeader';
 
@@ -35,12 +36,20 @@ export type FileUploader = (
   options: TransferOptions & { headers: Record<string, string> },
 ) => Promise<number>;
 
+/** The caller may reuse the memory of `chunk` once this resolves. */
+export type ChunkConsumer = (chunk: Uint8Array<ArrayBuffer>) => Promise<void>;
+export type ChunkProducer = (consumeChunk: ChunkConsumer) => Promise<void>;
+
 /** Paths are relative and use `/`. Writes create missing directories, and a missing directory lists as empty. */
 export interface FileStore {
   listNames(directory: string): Promise<string[]>;
   listFiles(directory: string): Promise<{ name: string; size: number }[]>;
   openFile(path: string): Promise<Blob | null>;
   writeFile(path: string, content: Blob | Uint8Array<ArrayBuffer>): Promise<void>;
+  writeChunks(path: string, produceChunks: ChunkProducer): Promise<void>;
+  readChunks(content: Blob, consumeChunk: ChunkConsumer): Promise<void>;
+  /** Resolves to fewer than `length` bytes at the end of `content`. */
+  readRange(content: Blob, offset: number, length: number): Promise<Uint8Array>;
   downloadFile(path: string, url: string, options: TransferOptions): Promise<void>;
   moveFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Removes a file or a directory tree, if it exists. */
@@ -76,13 +85,19 @@ export interface ImageSize {
 }
 
 export interface ImageEncoding {
-  format: 'jpeg' | 'webp';
+  format: 'jpeg' | 'png' | 'webp';
   /** From 0 to 1. */
   quality: number;
   /** The part of the upright image to keep. */
   region: ImageSize & { originX: number; originY: number };
+  /** Before `transform`. */
   outputSize: ImageSize;
+  /** A clockwise rotation, then a horizontal flip. */
+  transform?: { degrees: number; isMirrored: boolean };
 }
+
+/** `media` is images and videos. */
+export type PickerSource = 'image' | 'media' | 'file' | 'camera';
 
 /** Hands a stored file to the system. `stagingPath` is where a platform that needs a named copy may write one. */
 export type FileExporter = (file: NamedFile, stagingPath: string) => Promise<void>;
@@ -91,17 +106,19 @@ export type FileExporter = (file: NamedFile, stagingPath: string) => Promise<voi
 export interface MediaDevice {
   networkStatus: StoreApi<{ isOnWifi: boolean }>;
   /** Resolves to an empty list if the user cancels. */
-  pickFiles(source: 'image' | 'file', allowsMultiple: boolean): Promise<NamedFile[]>;
+  pickFiles(source: PickerSource, allowsMultiple: boolean): Promise<NamedFile[]>;
   /** Deletes the temporary copy that a picker made. */
   releasePickedFile(content: Blob): void;
   /** The upright size. Rejects if the device cannot decode `content`. */
   measureImage(content: Blob): Promise<ImageSize>;
   encodeImage(content: Blob, encoding: ImageEncoding): Promise<Uint8Array<ArrayBuffer>>;
+  /** Rejects if the device cannot play `content`. `frame` is an upright image, for `releasePickedFile`. */
+  readVideo(content: Blob): Promise<{ durationMs: number; frame: Blob }>;
   /** The recorder's output at `uri`, in a format that every platform plays. */
   readRecording(uri: string): Promise<NamedFile>;
   releaseRecording(uri: string): void;
   putContent: FileUploader;
-  exporters: { save: FileExporter; share?: FileExporter };
+  exporters: { save: FileExporter; openPdf: FileExporter; share?: FileExporter };
 }
 
 export interface MediaAdapters {
@@ -141,7 +158,10 @@ export type StorageCategory = 'messages' | 'images' | 'files' | 'cache';
 
 export interface ChatUsage {
   conversationId: string;
+  /** Its messages, and the files that no other chat and no favorite has. */
   bytes: number;
+  /** The files that other chats also show. */
+  sharedBytes: number;
   clearableMediaBytes: number;
   clearableHistoryBytes: number;
 }
@@ -149,14 +169,19 @@ export interface ChatUsage {
 export interface StorageUsage {
   totalBytes: number;
   categoryBytes: Record<StorageCategory, number>;
-  /** Largest first. With `otherBytes`, they add up to `totalBytes`. */
+  /** Largest first. With `sharedBytes` and `otherBytes`, they add up to `totalBytes`. */
   chats: ChatUsage[];
+  sharedBytes: number;
   otherBytes: number;
+  media: StoredMedia[];
   clearableCacheBytes: number;
+  /** Running transfers, share copies and exports, which the size limit does not count. */
+  transientBytes: number;
 }
 
 export type MediaRouteParams = {
   Storage: undefined;
+  ChatMedia: { conversationId: string };
   /** `itemId` is a `MediaItem.id`. */
   ImageViewer: { itemId: string; conversationId?: string };
 };

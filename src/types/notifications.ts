@@ -6,6 +6,8 @@ export interface EventNotification {
   kind: 'message' | 'call' | 'contactRequest';
   /** The same whether sync or a push message reports the event. */
   eventId: string;
+  /** Of the messages of one album, only the first to arrive is presented. */
+  albumId?: string;
   /** Server time. */
   eventTime: number;
   /** For a contact request, the id of the link. */

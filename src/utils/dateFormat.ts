@@ -5,6 +5,7 @@ const FORMAT_OPTIONS = {
   time: { hour: 'numeric', minute: '2-digit' },
   weekday: { weekday: 'short' },
   shortDate: { year: '2-digit', month: 'numeric', day: 'numeric' },
+  month: { year: 'numeric', month: 'long' },
   longDate: { year: 'numeric', month: 'long', day: 'numeric' },
   dateTime: { year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -1,4 +1,5 @@
-// Reads the size that a decoder would allocate for a JPEG, PNG, GIF or WebP file, without decoding it.
+// Reads the size that a decoder would allocate for an image file, without decoding it.
+import { maxBy } from 'es-toolkit/array';
 import {
   concatenateBytes,
   detectImageMime,
@@ -7,6 +8,7 @@ import {
   GIF_BLOCKS,
   readAscii,
 } from './imageMetadata';
+import { findBox, listChildBoxes } from './isoBoxes';
 
 /** Only a file with a large color profile or metadata has its size further in. */
 const PREFIX_BYTE_COUNT = 16_384;
@@ -80,6 +82,29 @@ export function parseImageHeader(bytes: Uint8Array): ImageHeader | null {
   try {
     const size = SIZE_READERS[mime]!(bytes, new DataView(bytes.buffer, bytes.byteOffset, bytes.length));
     return size && { mime, width: size[0], height: size[1] };
+  } catch {
+    return null;
+  }
+}
+
+/** For HEIF, AVIF and BMP, which are converted before they are sent. `bytes` is the whole file. */
+export function parseConvertibleHeader(bytes: Uint8Array): ImageHeader | null {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  try {
+    if (readAscii(bytes, 0, 2) === 'BM') {
+      const hasShortSides = view.getUint32(14, true) === 12;
+      const readSide = (index: number): number =>
+        hasShortSides ? view.getUint16(18 + 2 * index, true) : Math.abs(view.getInt32(18 + 4 * index, true));
+      return { mime: 'image/bmp', width: readSide(0), height: readSide(1) };
+    }
+    const properties = findBox(bytes, { bodyStart: 0, end: bytes.length }, 'meta', 'iprp', 'ipco');
+    const boxes = properties ? listChildBoxes(bytes, properties) : [];
+    const mime = boxes.some(({ type }) => type === 'av1C') ? 'image/avif' : 'image/heic';
+    // Tiles and thumbnails have sizes of their own.
+    const headers = boxes
+      .filter(({ type }) => type === 'ispe')
+      .map(({ bodyStart }) => ({ mime, width: view.getUint32(bodyStart + 4), height: view.getUint32(bodyStart + 8) }));
+    return maxBy(headers, ({ width, height }) => width * height) ?? null;
   } catch {
     return null;
   }

@@ -4,10 +4,16 @@
 export interface StrippedImage {
   bytes: Uint8Array<ArrayBuffer>;
   mime: string;
+  /** The Exif orientation that a still PNG or WebP image had. Decoders disagree on it, so it is not kept. */
+  removedOrientation?: number;
 }
 
 /** Returns the parts of the output. A read past the end of `view` throws a RangeError. */
-type BlockFilter = (bytes: Uint8Array, view: DataView) => Uint8Array[];
+type BlockFilter = (
+  bytes: Uint8Array,
+  view: DataView,
+  onChunk: (type: string, payload: Uint8Array) => void,
+) => Uint8Array[];
 
 const ORIENTATION_TAG = 0x0112;
 const EXIF_HEADER = 'Exif\0\0';
@@ -83,11 +89,12 @@ const filterJpegSegments: BlockFilter = (bytes, view) => {
   return [...parts, bytes.subarray(offset, offset + 2)];
 };
 
-const filterPngChunks: BlockFilter = (bytes, view) => {
+const filterPngChunks: BlockFilter = (bytes, view, onChunk) => {
   const parts = [bytes.subarray(0, 8)];
   for (let offset = 8, chunkType = ''; chunkType !== 'IEND';) {
     const end = offset + 12 + view.getUint32(offset);
     chunkType = readAscii(bytes, offset + 4, 4);
+    onChunk(chunkType, bytes.subarray(offset + 8, end - 4));
     if (PNG_RENDERING_CHUNKS.test(chunkType)) parts.push(bytes.subarray(offset, end));
     offset = end;
   }
@@ -115,11 +122,12 @@ const filterGifBlocks: BlockFilter = (bytes, view) => {
   return [...parts, bytes.subarray(offset, offset + 1)];
 };
 
-const filterWebpChunks: BlockFilter = (bytes, view) => {
+const filterWebpChunks: BlockFilter = (bytes, view, onChunk) => {
   const parts = [bytes.subarray(0, 12)];
   for (let offset = 12; offset < 8 + view.getUint32(4, true);) {
     const length = view.getUint32(offset + 4, true);
     const end = offset + 8 + length + (length % 2);
+    onChunk(readAscii(bytes, offset, 4), bytes.subarray(offset + 8, end));
     if (WEBP_RENDERING_CHUNKS.test(readAscii(bytes, offset, 4))) parts.push(bytes.subarray(offset, end));
     offset = end;
   }
@@ -149,9 +157,17 @@ export function detectImageMime(bytes: Uint8Array): string | undefined {
 export function stripImageMetadata(bytes: Uint8Array): StrippedImage | null {
   const format = detectFormat(bytes);
   if (!format) return null;
+  let orientation = 1;
+  let isAnimated = false;
+  function inspectChunk(type: string, payload: Uint8Array): void {
+    isAnimated ||= /acTL|ANIM/.test(type);
+    if (!/eXIf|EXIF/.test(type)) return;
+    const hasHeader = readAscii(payload, 0, EXIF_HEADER.length) === EXIF_HEADER;
+    orientation = readOrientation(payload.subarray(hasHeader ? EXIF_HEADER.length : 0));
+  }
   try {
-    const parts = format.filterBlocks(bytes, new DataView(bytes.buffer, bytes.byteOffset, bytes.length));
-    return { bytes: concatenateBytes(parts), mime: format.mime };
+    const parts = format.filterBlocks(bytes, new DataView(bytes.buffer, bytes.byteOffset, bytes.length), inspectChunk);
+    return { bytes: concatenateBytes(parts), mime: format.mime, removedOrientation: isAnimated ? 1 : orientation };
   } catch {
     return null;
   }

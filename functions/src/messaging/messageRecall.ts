@@ -11,7 +11,17 @@ import { announceRecall } from '../groups/membershipHistory';
 import { releaseObject } from '../media/objectReleases';
 import { withdrawSharedNote } from '../sharedNotes/noteLifecycle';
 
-const CONTENT_FIELDS = ['body', 'entities', 'editedAt', 'attachment', 'replyToMessageId', 'isForwarded', 'reactions'];
+const CONTENT_FIELDS = [
+  'body',
+  'entities',
+  'editedAt',
+  'attachment',
+  'albumId',
+  'albumSize',
+  'replyToMessageId',
+  'isForwarded',
+  'reactions',
+];
 
 function buildRecallFields(fieldPrefix: string): Record<string, unknown> {
   return {

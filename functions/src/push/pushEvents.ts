@@ -11,6 +11,7 @@ import type {
   Roster,
 } from '../../../src/domain/conversation/conversation';
 import { isMutedAt } from '../../../src/domain/conversation/conversationRules';
+import { getAlbumId } from '../../../src/domain/media/albums';
 import type { ServerMessage } from '../../../src/domain/message/message';
 import { countsAsUnread, getMessagesPath, isAfterMarker } from '../../../src/domain/message/messageRules';
 import {
@@ -20,7 +21,7 @@ import {
   type NotificationFormat,
 } from '../../../src/i18n/notificationText';
 import type { EventNotification } from '../../../src/types/notifications';
-import { readDocument } from '../common/database';
+import { database, readDocument } from '../common/database';
 import { deliverToDevices, findSubscribedDevices, type SubscribedDevice } from './pushDelivery';
 import { requiresNotification } from './pushTarget';
 import { isWebPushEnabled } from './webPush';
@@ -35,6 +36,14 @@ export interface DocumentChange<T> {
 async function isMuted(userId: string, conversationId: string): Promise<boolean> {
   const state = await readDocument<ConversationState>(`users/${userId}/conversationStates/${conversationId}`);
   return isMutedAt(state, Date.now());
+}
+
+async function continuesAlbum(message: ServerMessage): Promise<boolean> {
+  const albumId = getAlbumId(message);
+  if (!albumId) return false;
+  const messages = database.collection(getMessagesPath(message.conversationId));
+  const { docs } = await messages.where('albumId', '==', albumId).orderBy('serverAt').limit(1).select().get();
+  return docs[0]?.id !== message.id;
 }
 
 function deliverNotification(
@@ -73,7 +82,7 @@ async function pushMessageEvent(
     readDocument<Conversation>(`conversations/${conversationId}`),
     readDocument<ServerMessage>(`${getMessagesPath(conversationId)}/${messageId}`),
   ]);
-  if (!conversation || !message) return;
+  if (!conversation || !message || (type === 'show' && (await continuesAlbum(message)))) return;
   const isRecalled = message.state === 'recalled';
   // A repeated recall request succeeds at any time, also from a sender who has since been blocked or removed.
   if (isRecalled && Date.now() - message.serverUpdatedAt > MAX_DISMISSAL_DELAY_MS) return;

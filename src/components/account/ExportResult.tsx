@@ -1,13 +1,11 @@
 // A finished export: its totals, what it may lack, and the platform's Save and Share actions.
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
-import type { ExportArchive, ExportGap } from '../../services/export/accountExport';
-import { deliverFile } from '../../services/export/fileDelivery';
-import type { FileExporter, MediaDevice } from '../../types/media';
+import { formatExportTotals, type ExportArchive } from '../../services/export/accountExport';
+import type { MediaLibrary } from '../../services/media/mediaLibrary';
 import { ActionButton } from '../common/ActionButton';
 import { ErrorText } from '../common/ErrorText';
 import { GlassCard } from '../common/GlassCard';
@@ -15,25 +13,30 @@ import { InlineBanner } from '../common/InlineBanner';
 import { useInitialFocus } from '../common/screenFocus';
 import { ThemedText } from '../common/ThemedText';
 
-const MAX_LISTED_CHAT_COUNT = 5;
+const MAX_LISTED_NAME_COUNT = 5;
 
 export interface ExportResultProps {
   archive: ExportArchive;
-  exporters: MediaDevice['exporters'];
+  library: MediaLibrary;
 }
 
-export function ExportResult({ archive, exporters: { save, share } }: ExportResultProps): ReactNode {
+export function ExportResult({ archive, library }: ExportResultProps): ReactNode {
   const { t } = useAppTranslation();
-  const client = useAccountClient();
   const { runAction, errorText } = useAsyncAction();
   const saveButtonRef = useInitialFocus(useIsScreenVisible());
-  const runExporter = (exportFile: FileExporter): Promise<void> =>
-    runAction(() => deliverFile(client, archive, exportFile));
+  const { save, share } = library.device.exporters;
+  const { fileNames, gaps, missingPaths } = archive;
 
-  function describeGap({ reason, chatTitles }: ExportGap): string {
-    const text = [t(`account.export.gaps.${reason}`), ...chatTitles.slice(0, MAX_LISTED_CHAT_COUNT)].join('\n• ');
-    const total = chatTitles.length - MAX_LISTED_CHAT_COUNT;
-    return total > 0 ? `${text}\n${t('account.export.moreChats', { total })}` : text;
+  function renderWarning(heading: string, names: string[]): ReactNode {
+    const list = [heading, ...names.slice(0, MAX_LISTED_NAME_COUNT)].join('\n• ');
+    const total = names.length - MAX_LISTED_NAME_COUNT;
+    const text = total > 0 ? `${list}\n${t('account.export.moreChats', { total })}` : list;
+    return <InlineBanner key={heading} isError hasMargin={false} icon="warning-outline" text={text} />;
+  }
+
+  function addPartNumber(label: string, index: number): string {
+    if (fileNames.length === 1) return label;
+    return `${label} · ${t('account.export.part', { position: index + 1, total: fileNames.length })}`;
   }
 
   return (
@@ -41,27 +44,30 @@ export function ExportResult({ archive, exporters: { save, share } }: ExportResu
       <View role="status" aria-live="polite">
         <ThemedText variant="strong">{t('account.export.ready')}</ThemedText>
         <ThemedText variant="help" tone="secondary">
-          {t('account.export.totals', archive.totals)}
+          {formatExportTotals(archive, t)}
         </ThemedText>
       </View>
-      {archive.gaps.map((gap) => (
-        <InlineBanner key={gap.reason} isError hasMargin={false} icon="warning-outline" text={describeGap(gap)} />
-      ))}
+      {gaps.map(({ reason, chatTitles }) => renderWarning(t(`account.export.gaps.${reason}`), chatTitles))}
+      {missingPaths.length > 0 && renderWarning(t('account.export.missingFiles'), missingPaths)}
       <ErrorText text={errorText} />
-      <ActionButton
-        ref={saveButtonRef}
-        icon="download-outline"
-        label={t('common.save')}
-        onPress={() => runExporter(save)}
-      />
-      {share && (
-        <ActionButton
-          variant="secondary"
-          icon="share-outline"
-          label={t('media.share')}
-          onPress={() => runExporter(share)}
-        />
-      )}
+      {fileNames.map((fileName, index) => (
+        <Fragment key={fileName}>
+          <ActionButton
+            ref={index === 0 ? saveButtonRef : undefined}
+            icon="download-outline"
+            label={addPartNumber(t('common.save'), index)}
+            onPress={() => runAction(() => library.exportArchive(fileName, save))}
+          />
+          {share && (
+            <ActionButton
+              variant="secondary"
+              icon="share-outline"
+              label={addPartNumber(t('media.share'), index)}
+              onPress={() => runAction(() => library.exportArchive(fileName, share))}
+            />
+          )}
+        </Fragment>
+      ))}
     </GlassCard>
   );
 }

@@ -7,9 +7,9 @@ import { useDateFormat } from '../../context/DateFormatContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { Chat } from '../../domain/conversation/conversation';
 import { isChatUnread } from '../../domain/conversation/conversationRules';
-import { hasUserContent, toPreviewMessage } from '../../domain/message/messageRules';
+import { hasUserContent } from '../../domain/message/messageRules';
 import { useChatOpener } from '../../hooks/useChatOpener';
-import { describeMessage, getMemberName } from '../../i18n/messageText';
+import { describeArrival, getMemberName } from '../../i18n/messageText';
 import { getChatTitle } from '../../i18n/profileText';
 import type { MenuItem } from '../../types/overlays';
 import { CountBadge, SymbolBadge } from '../common/CountBadge';
@@ -47,7 +47,7 @@ export const ChatRow = memo(function ChatRow({
   function getPreviewText(): string {
     if (showsDraft) return chat.draftText;
     if (!lastMessage) return chat.peer?.handle ? `@${chat.peer.handle}` : '';
-    const text = describeMessage(toPreviewMessage(lastMessage), profiles, t);
+    const text = describeArrival(lastMessage, profiles, t);
     const isOwn = lastMessage.senderId === userId;
     // A group's roster can arrive after its preview.
     const showsSender = isOwn || (chat.kind === 'group' && lastMessage.senderId in profiles);

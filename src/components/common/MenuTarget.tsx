@@ -33,7 +33,7 @@ interface MenuTargetProps {
 
 /** Returns a handler that opens the menu at the pointer or, for a key press, at the control. */
 export function useMenuHandler(
-  getItems: () => MenuItem[],
+  getItems: (event: GestureResponderEvent) => MenuItem[],
   subject?: Pick<MenuRequest, 'subjectMessages' | 'measureSubject'>,
 ): MenuHandler {
   const { openModal } = useOverlayStore();
@@ -42,7 +42,7 @@ export function useMenuHandler(
     event.preventDefault();
     const { pageX, pageY } = event.nativeEvent;
     const openMenuAt = (x: number, y: number): void =>
-      openModal('menu', { items: getItems(), anchor: { x, y }, ...subject }, screenId);
+      openModal('menu', { items: getItems(event), anchor: { x, y }, ...subject }, screenId);
     if (Platform.OS === 'web' ? pageX || pageY : pageX !== undefined) openMenuAt(pageX, pageY);
     else
       (event.target as unknown as View).measureInWindow((x, y, width, height) =>

@@ -2,10 +2,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { BOX_SHADOW, CORNER_RADIUS } from '../../config/designTokens';
+import { PILL_FILL } from '../../config/mediaTokens';
 import { useDateFormat } from '../../context/DateFormatContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import { hasAttachment } from '../../domain/media/mediaItems';
+import { hasAttachment, isVisualMedia } from '../../domain/media/mediaItems';
 import type { DeliveryState, Message } from '../../domain/message/message';
 import { getEditTime, getFormattedText } from '../../domain/message/messageEdits';
 import { getMessageTime, hasUserContent } from '../../domain/message/messageRules';
@@ -16,7 +17,9 @@ import { createLazyComponent } from '../common/createLazyComponent';
 import { GradientView } from '../common/GradientView';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
+import { AlbumGrid, type AlbumProps } from '../media/AlbumGrid';
 import { AttachmentContent } from '../media/AttachmentContent';
+import { PICTURE_WIDTH } from '../media/AttachmentFrame';
 import { FormattedBody } from './FormattedBody';
 
 const MessageQuote = createLazyComponent(async () => (await import('./conversationBars')).MessageQuote);
@@ -33,12 +36,14 @@ const STATE_ICONS = {
 
 interface MessageBubbleProps {
   message: Message;
+  /** `message` is its first. */
+  album?: AlbumProps;
   deliveryState: DeliveryState | undefined;
   /** For controls inside the bubble, which receive the touch instead of the row. */
   onLongPress(event: GestureResponderEvent): void;
 }
 
-export function MessageBubble({ message, deliveryState, onLongPress }: MessageBubbleProps): ReactNode {
+export function MessageBubble({ message, album, deliveryState, onLongPress }: MessageBubbleProps): ReactNode {
   const { t } = useAppTranslation();
   const { formatDate } = useDateFormat();
   const { incomingFill, outgoingFill, divider, isDark } = usePalette();
@@ -53,6 +58,10 @@ export function MessageBubble({ message, deliveryState, onLongPress }: MessageBu
   );
   const content = getFormattedText(message);
   const isLargeEmoji = !isStacked && !content.entities?.length && isEmojiOnly(content.body, MAX_LARGE_EMOJI_COUNT);
+  const isFrameless =
+    hasAttachment(message) &&
+    isVisualMedia(message) &&
+    !(content.body || message.replyToMessageId || message.isForwarded);
   const formattedBody = (
     <FormattedBody
       content={content}
@@ -77,7 +86,16 @@ export function MessageBubble({ message, deliveryState, onLongPress }: MessageBu
       case 'voice':
         return (
           <>
-            <AttachmentContent message={message} tone={tone} onLongPress={onLongPress} />
+            {album ? (
+              <AlbumGrid {...album} onOpenAlbumMenu={onLongPress} />
+            ) : (
+              <AttachmentContent
+                message={message}
+                layout={isFrameless ? undefined : 'wide'}
+                tone={tone}
+                onLongPress={onLongPress}
+              />
+            )}
             {content.body !== '' && <View style={styles.caption}>{formattedBody}</View>}
           </>
         );
@@ -100,6 +118,36 @@ export function MessageBubble({ message, deliveryState, onLongPress }: MessageBu
     }
   }
 
+  const footer = (
+    <View style={[styles.footer, isFrameless ? styles.pillFooter : isStacked && styles.stackedFooter]}>
+      <ThemedText
+        variant="caption"
+        tone={(isOwn && !isFrameless) || isLargeEmoji ? 'secondary' : 'inverse'}
+        style={styles.time}
+      >
+        {getEditTime(message) > 0 && `${t('messages.edited')} `}
+        {formatDate(getMessageTime(message), 'time')}
+      </ThemedText>
+      {isOwn && hasUserContent(message) && (
+        <ThemedIcon
+          {...STATE_ICONS[deliveryState]}
+          {...(isFrameless && { tone: 'inverse' })}
+          size={15}
+          testID="message-state"
+          label={t(`chats.states.${deliveryState}`)}
+        />
+      )}
+    </View>
+  );
+
+  if (isFrameless) {
+    return (
+      <View>
+        {renderContent()}
+        {footer}
+      </View>
+    );
+  }
   return (
     <GradientView
       colors={isLargeEmoji ? NO_FILL : isOwn ? [outgoingFill, outgoingFill] : incomingFill}
@@ -122,20 +170,7 @@ export function MessageBubble({ message, deliveryState, onLongPress }: MessageBu
         </View>
       )}
       {renderContent()}
-      <View style={[styles.footer, isStacked && styles.stackedFooter]}>
-        <ThemedText variant="caption" tone={isOwn || isLargeEmoji ? 'secondary' : 'inverse'} style={styles.time}>
-          {getEditTime(message) > 0 && `${t('messages.edited')} `}
-          {formatDate(getMessageTime(message), 'time')}
-        </ThemedText>
-        {isOwn && hasUserContent(message) && (
-          <ThemedIcon
-            {...STATE_ICONS[deliveryState]}
-            size={15}
-            testID="message-state"
-            label={t(`chats.states.${deliveryState}`)}
-          />
-        )}
-      </View>
+      {footer}
     </GradientView>
   );
 }
@@ -153,7 +188,7 @@ const styles = StyleSheet.create({
   raised: { boxShadow: BOX_SHADOW.low },
   emojiBubble: { borderWidth: 0, paddingHorizontal: 4, paddingVertical: 0 },
   largeEmoji: { fontSize: 44, lineHeight: 58 },
-  caption: { maxWidth: 240 },
+  caption: { maxWidth: PICTURE_WIDTH },
   stackedBubble: {
     flexDirection: 'column',
     flexWrap: 'nowrap',
@@ -165,6 +200,16 @@ const styles = StyleSheet.create({
   quoteFrame: { minHeight: 49 },
   stackedText: { paddingHorizontal: 9, paddingTop: 3 },
   stackedFooter: { paddingTop: 2, paddingRight: 8 },
+  pillFooter: {
+    position: 'absolute',
+    right: 6,
+    bottom: 6,
+    paddingHorizontal: 7,
+    paddingVertical: 1,
+    borderRadius: CORNER_RADIUS.small,
+    backgroundColor: PILL_FILL,
+    pointerEvents: 'none',
+  },
   incoming: { borderBottomLeftRadius: 4 },
   outgoing: { borderBottomRightRadius: 4, borderWidth: 1 },
   text: { flexShrink: 1, maxWidth: '100%' },

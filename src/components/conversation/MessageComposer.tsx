@@ -1,4 +1,4 @@
-// The message field with its Attach, Emoji, Record and Send buttons. It writes the chat's draft or edits a message.
+// The message field with its Attach, Emoji, Camera, Record and Send buttons. It writes the chat's draft or edits a message.
 import { memo, useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import {
   Keyboard,
@@ -30,7 +30,7 @@ import { findKeyCommand } from '../composer/composerKeys';
 import { useComposerText } from '../composer/useComposerText';
 import { useMentionSuggestions } from '../composer/useMentionSuggestions';
 import { useMessageEdit } from '../composer/useMessageEdit';
-import { AttachmentButton } from '../media/AttachmentButton';
+import { AttachmentButton, CameraButton } from '../media/AttachmentButton';
 
 const ComposerQuote = createLazyComponent(async () => (await import('./conversationBars')).ComposerQuote);
 const FormatBar = createLazyComponent(async () => (await import('./conversationBars')).FormatBar);
@@ -194,6 +194,7 @@ function Composer({ conversationId, isHidden }: MessageComposerProps): ReactNode
           boxStyle={styles.box}
           style={[styles.input, { lineHeight, maxHeight: lineHeight * MAX_LINE_COUNT + 2 * VERTICAL_PADDING }]}
         />
+        {!hasInput && <CameraButton conversationId={conversationId} />}
         <IconButton
           absorbsDoubleTap={hasInput}
           variant="primary"

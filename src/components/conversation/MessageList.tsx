@@ -6,6 +6,7 @@ import { BOX_SHADOW, LAYOUT } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { useConversationStore } from '../../context/ConversationContext';
 import { useAppTranslation } from '../../context/TranslationContext';
+import { groupIntoRows } from '../../domain/media/albums';
 import { getDeliveryState } from '../../domain/message/keyRanges';
 import type { Message } from '../../domain/message/message';
 import { getMessageTime } from '../../domain/message/messageRules';
@@ -26,21 +27,27 @@ import { MessageRow } from './MessageRow';
 import { useMessageMenuItems } from './useMessageMenuItems';
 
 const POSITION_ANCHOR = { startRenderingFromBottom: true };
+const hasMessage = (row: Message[], messageId?: string | null): boolean => row.some(({ id }) => id === messageId);
 const getMessageKey = ({ message }: ListItem): string => message.id;
-const getMessageKind = ({ message }: ListItem): string => message.kind;
+const getMessageKind = ({ message, row }: ListItem): string => (row.length > 1 ? 'album' : message.kind);
 
 interface ListItem {
+  /** One message, or an album. */
+  row: Message[];
+  /** The first of `row`. */
   message: Message;
   previous: Message | undefined;
 }
 
 /** An unchanged item keeps its identity, so a new message renders one cell. */
-function createItemMapper(): (message: Message, index: number, messages: Message[]) => ListItem {
+function createItemMapper(): (row: Message[], index: number, rows: Message[][]) => ListItem {
   const items = new WeakMap<Message, ListItem>();
-  return (message, index, messages) => {
-    const previous = messages[index - 1];
+  return (row, index, rows) => {
+    const [message, previous] = [row[0]!, rows[index - 1]?.[0]];
     const cachedItem = items.get(message);
-    if (!cachedItem || cachedItem.previous !== previous) items.set(message, { message, previous });
+    const hasSameRow =
+      cachedItem?.row.length === row.length && cachedItem.row.every((entry, tileIndex) => entry === row[tileIndex]);
+    if (!hasSameRow || cachedItem.previous !== previous) items.set(message, { row, message, previous });
     return items.get(message)!;
   };
 }
@@ -79,37 +86,40 @@ export function MessageList({
   const profiles = useMemberProfiles(conversationId);
   const getMenuItems = useMessageMenuItems();
   const initialId = anchor.kind === 'message' ? anchor.messageId : firstUnreadId;
-  const [initialIndex] = useState(() => messages.findIndex(({ id }) => id === initialId));
+  const rows = useMemo(() => groupIntoRows(messages), [messages]);
+  const [initialIndex] = useState(() => rows.findIndex((row) => hasMessage(row, initialId)));
   const { listRef, listProps, isFarFromEnd, scrollToNewest } = useMessageScroll<ListItem>(
     view,
+    rows,
     initialIndex,
     scrollMemory,
     unseenMentions.markSeen,
   );
   const store = useConversationStore();
   const handleToggle = useCallback(
-    (id: string, isRange: boolean) => toggleSelection(store, id, isRange ? messageWindow.getState().messages : []),
+    (ids: string[], isRange: boolean) => toggleSelection(store, ids, isRange ? messageWindow.getState().messages : []),
     [store, messageWindow],
   );
   const [nextMentionId] = unseenMentions.messageIds;
 
   const [toListItem] = useState(createItemMapper);
-  const items = useMemo(() => messages.map(toListItem), [messages, toListItem]);
+  const items = useMemo(() => rows.map(toListItem), [rows, toListItem]);
   const renderMessage = useCallback<ListRenderItem<ListItem>>(
-    ({ item: { message, previous } }) => {
+    ({ item: { row, message, previous } }) => {
       const isOwn = message.senderId === userId;
       const startsDay = previous
         ? getLocalDayIndex(getMessageTime(previous)) < getLocalDayIndex(getMessageTime(message))
         : !hasOlder;
-      const startsUnread = message.id === firstUnreadId;
+      const startsUnread = hasMessage(row, firstUnreadId);
+      const slowestMessage = row.find(({ state }) => state === 'failed') ?? row.at(-1)!;
       return (
         <MessageRow
-          message={message}
+          messages={row}
           profiles={profiles}
-          deliveryState={isOwn ? getDeliveryState(message, readRanges) : undefined}
+          deliveryState={isOwn ? getDeliveryState(slowestMessage, readRanges) : undefined}
           startsDay={startsDay}
           startsUnread={startsUnread}
-          isHighlighted={message.id === highlightedId}
+          isHighlighted={hasMessage(row, highlightedId)}
           hasAvatarColumn={isGroup && !isOwn}
           startsSenderRun={
             startsDay || startsUnread || previous?.senderId !== message.senderId || previous.kind === 'system'

@@ -1,4 +1,4 @@
-// One message with the separators above it and, in a group, its sender.
+// One message or album with the separators above it and, in a group, its sender.
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -8,9 +8,10 @@ import { useConversationStore } from '../../context/ConversationContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { PublicProfile } from '../../domain/account/user';
+import { hasAttachment } from '../../domain/media/mediaItems';
 import type { DeliveryState, Message } from '../../domain/message/message';
-import { getMessageTime, hasUserContent, toPreviewMessage } from '../../domain/message/messageRules';
-import { describeMessage, getMemberName } from '../../i18n/messageText';
+import { getMessageTime, hasUserContent } from '../../domain/message/messageRules';
+import { describeArrival, describeMessage, getMemberName } from '../../i18n/messageText';
 import type { MenuItem } from '../../types/overlays';
 import { createLazyComponent } from '../common/createLazyComponent';
 import { MenuTarget } from '../common/MenuTarget';
@@ -29,7 +30,8 @@ const MENU_BUTTON_GUTTER = 40;
 const CHECK_MARK_GUTTER = 34;
 
 interface MessageRowProps {
-  message: Message;
+  /** Several for an album. */
+  messages: Message[];
   profiles: Record<string, PublicProfile>;
   /** Set for the user's own messages only. */
   deliveryState: DeliveryState | undefined;
@@ -38,8 +40,8 @@ interface MessageRowProps {
   startsSenderRun: boolean;
   hasAvatarColumn: boolean;
   isHighlighted: boolean;
-  getMenuItems(message: Message): MenuItem[];
-  onToggleSelection(messageId: string, isRange: boolean): void;
+  getMenuItems(message: Message, subjects?: Message[]): MenuItem[];
+  onToggleSelection(messageIds: string[], isRange: boolean): void;
 }
 
 /** A screen reader treats such a bubble as one element. Any other has controls that it must reach. */
@@ -50,12 +52,16 @@ function isPlainText(message: Message): boolean {
 }
 
 export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactNode {
-  const { message, profiles, deliveryState, hasAvatarColumn, getMenuItems } = props;
+  const { messages, profiles, deliveryState, hasAvatarColumn, getMenuItems } = props;
+  const message = messages[0]!;
+  const album =
+    messages.length > 1 ? { messages: messages.filter(hasAttachment), getTileMenuItems: getMenuItems } : undefined;
+  const failedMessages = messages.filter((entry) => entry.state === 'failed');
   const { t } = useAppTranslation();
   const { selectedFill, overlay, text, isDark } = usePalette();
   // `undefined` outside selection mode.
   const isSelected = useStore(useConversationStore(), ({ selectedIds }) =>
-    selectedIds.length > 0 ? selectedIds.includes(message.id) : undefined,
+    selectedIds.length > 0 ? messages.every(({ id }) => selectedIds.includes(id)) : undefined,
   );
   const isSelecting = isSelected !== undefined;
   const isOwn = deliveryState !== undefined;
@@ -97,8 +103,8 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
           )}
           <MenuTarget
             subjectMessage={message}
-            getItems={() => getMenuItems(message)}
-            style={isOwn ? styles.ownTarget : styles.target}
+            getItems={() => getMenuItems(message, messages)}
+            style={[isOwn ? styles.ownTarget : styles.target, album && isSelecting && styles.selectableAlbum]}
             buttonStyle={isOwn ? styles.ownMenuButton : styles.menuButton}
           >
             {(triggerProps) => (
@@ -106,7 +112,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
                 {...triggerProps}
                 testID="message-bubble"
                 accessible={isPlainText(message)}
-                disabled={isSelecting}
+                disabled={isSelecting && !album}
                 style={[
                   styles.bubbleFrame,
                   props.isHighlighted && { boxShadow: `0px 0px 0px 1px ${overlay}, 0px 0px 0px 4px ${text.accent}` },
@@ -114,24 +120,34 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
               >
                 <MessageBubble
                   message={message}
+                  album={album}
                   deliveryState={deliveryState}
                   onLongPress={triggerProps.onContextMenu}
                 />
               </Pressable>
             )}
           </MenuTarget>
-          {hasUserContent(message) && message.reactions && (
-            <View style={styles.reactions}>
-              <ReactionChips message={message} />
-            </View>
+          {messages.map(
+            (entry) =>
+              hasUserContent(entry) &&
+              entry.reactions && (
+                <View key={entry.id} style={styles.reactions}>
+                  <ReactionChips message={entry} />
+                </View>
+              ),
           )}
-          {message.state === 'failed' && <SendFailureNotice message={message} />}
+          {failedMessages.length > 0 && <SendFailureNotice messages={failedMessages} />}
           {isOwn && message.kind === 'recalled' && <RecalledTextButton message={message} />}
           {isSelecting && (
             <SelectionTarget
-              label={describeMessage(toPreviewMessage(message), profiles, t)}
+              label={describeArrival(message, profiles, t)}
               isSelected={isSelected}
-              onToggle={(isRange) => props.onToggleSelection(message.id, isRange)}
+              onToggle={(isRange) =>
+                props.onToggleSelection(
+                  messages.map(({ id }) => id),
+                  isRange,
+                )
+              }
             />
           )}
         </MessageRowFrame>
@@ -149,6 +165,8 @@ const styles = StyleSheet.create({
   sender: { maxWidth: '80%', paddingLeft: 6, paddingBottom: 2 },
   target: { maxWidth: '92%', paddingRight: MENU_BUTTON_GUTTER },
   ownTarget: { maxWidth: '92%', paddingLeft: MENU_BUTTON_GUTTER },
+  /** Its tiles' checkboxes are above that of the row. */
+  selectableAlbum: { zIndex: 1, pointerEvents: 'box-none' },
   menuButton: { top: 4, right: 0 },
   ownMenuButton: { top: 4, left: 0 },
   bubbleFrame: { maxWidth: LAYOUT.maxBubbleWidth, borderRadius: CORNER_RADIUS.row, cursor: 'auto', outlineOffset: 2 },

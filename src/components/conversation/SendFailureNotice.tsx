@@ -1,4 +1,4 @@
-// Why a message failed, and its Retry button.
+// Why a message or a part of an album failed, and its Retry button.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
@@ -7,18 +7,18 @@ import type { UnsentMessage } from '../../domain/message/message';
 import { ActionButton } from '../common/ActionButton';
 import { ErrorText } from '../common/ErrorText';
 
-export function SendFailureNotice({ message }: { message: UnsentMessage & { state: 'failed' } }): ReactNode {
+export function SendFailureNotice({ messages }: { messages: (UnsentMessage & { state: 'failed' })[] }): ReactNode {
   const { t } = useAppTranslation();
   const { messaging } = useAccountClient();
   return (
     <View style={styles.notice}>
-      <ErrorText text={t(`chats.failures.${message.failure}`)} />
+      <ErrorText text={t(`chats.failures.${messages[0]!.failure}`)} />
       <ActionButton
         isCompact
         variant="text"
         icon="refresh"
         label={t('common.retry')}
-        onPress={() => messaging.retryMessage(message.id)}
+        onPress={() => messages.forEach(({ id }) => messaging.retryMessage(id))}
       />
     </View>
   );

@@ -1,4 +1,5 @@
 // What the user can do with one message from its menu, or with several from the selection bar.
+import { omit } from 'es-toolkit/object';
 import { useCallback } from 'react';
 import { useAccountClient } from '../../context/AccountContext';
 import { useDateFormat } from '../../context/DateFormatContext';
@@ -29,7 +30,8 @@ export type MessageActions = Record<'forward' | 'copy' | 'save' | 'addToNote' | 
 const getText = (message: Message): string => getFormattedText(message).body;
 
 function toMessageTodos(message: Message): MessageTodo[] {
-  const attachment = hasAttachment(message) && message.kind !== 'voice' ? message.attachment : undefined;
+  const attachment =
+    hasAttachment(message) && message.kind !== 'voice' ? omit(message.attachment, ['preview']) : undefined;
   const text = getText(message) || attachment?.fileName;
   return text ? [{ text, message, attachment }] : [];
 }

@@ -18,7 +18,8 @@ const MessageReaders = createLazyComponent(async () => (await import('../groups/
 const ReactionList = createLazyComponent(async () => (await import('./ReactionList')).ReactionList);
 const ReactionPicker = createLazyComponent(async () => (await import('../emoji/emojiPickers')).ReactionPicker);
 
-export function useMessageMenuItems(): (message: Message) => MenuItem[] {
+/** For an album, `subjects` are its messages and `message` is the first. */
+export function useMessageMenuItems(): (message: Message, subjects?: Message[]) => MenuItem[] {
   const { t } = useAppTranslation();
   const { messaging, clock, userId } = useAccountClient();
   const store = useConversationStore();
@@ -26,15 +27,20 @@ export function useMessageMenuItems(): (message: Message) => MenuItem[] {
   const getActions = useMessageActions();
 
   return useCallback(
-    (message) => {
+    (message, subjects = [message]) => {
       const { id, conversationId, serverAt } = message;
       const reactions = hasUserContent(message) ? message.reactions : undefined;
       const chat = messaging.chatList.getState().chats.get(conversationId);
       const canRespond = Boolean(chat?.isMember) && canReferenceMessage(message);
       const isPinned = chat?.pinnedMessageIds.includes(id);
-      const { delete: deleteAction, ...actions } = getActions([message]);
+      const { delete: deleteAction, ...actions } = getActions(subjects);
+      const recallableMessages = subjects.filter((subject) => canRecallMessage(subject, userId, clock.getServerTime()));
       const openMessageSheet = (title: string, renderContent: SheetRequest['renderContent']): void =>
         openSheet({ subjectMessages: [message], title, renderContent });
+
+      async function recallMessages(): Promise<void> {
+        for (const subject of recallableMessages) await messaging.recallMessage(subject);
+      }
 
       function requestEdit(): void {
         const { edit } = store.getState();
@@ -91,7 +97,7 @@ export function useMessageMenuItems(): (message: Message) => MenuItem[] {
         {
           label: t('messages.select'),
           icon: 'checkmark-circle-outline',
-          onSelect: () => store.setState({ selectedIds: [id] }),
+          onSelect: () => store.setState({ selectedIds: subjects.map((subject) => subject.id) }),
         },
         reactions &&
           chat?.kind === 'group' && {
@@ -110,10 +116,10 @@ export function useMessageMenuItems(): (message: Message) => MenuItem[] {
             icon: 'information-circle-outline',
             onSelect: () => openMessageSheet(t('groups.readBy'), () => <MessageReaders message={message} />),
           },
-        canRecallMessage(message, userId, clock.getServerTime()) && {
+        recallableMessages.length > 0 && {
           label: t('chats.recall'),
           icon: 'refresh-outline',
-          onSelect: () => runWithProgressToast(t('navigation.recalling'), () => messaging.recallMessage(message)),
+          onSelect: () => runWithProgressToast(t('navigation.recalling'), recallMessages),
         },
         message.senderId !== userId &&
           hasUserContent(message) && {

@@ -12,6 +12,18 @@ const CLEAR_ACTIONS = {
     title: 'media.storage.clearMediaTitle',
     body: 'media.storage.clearMediaBody',
   },
+  shared: {
+    icon: 'copy-outline',
+    label: 'media.storage.clearShared',
+    title: 'media.storage.clearMediaTitle',
+    body: 'media.storage.clearSharedBody',
+  },
+  selection: {
+    icon: 'images-outline',
+    label: 'media.storage.clearMedia',
+    title: 'media.storage.clearSelectedTitle',
+    body: 'media.storage.clearMediaBody',
+  },
   history: {
     icon: 'trash-outline',
     label: 'chats.clearHistory',
@@ -32,9 +44,10 @@ interface ClearActionRowProps {
   onConfirm(): Promise<void>;
   /** Runs before the confirmation opens. */
   onPress?(): void;
+  disabled?: boolean;
 }
 
-export function ClearActionRow({ action, bytes, onConfirm, onPress }: ClearActionRowProps): ReactNode {
+export function ClearActionRow({ action, bytes, onConfirm, onPress, disabled }: ClearActionRowProps): ReactNode {
   const { t } = useAppTranslation();
   const { requestConfirmation } = useOverlays();
   const { icon, label, title, body } = CLEAR_ACTIONS[action];
@@ -51,6 +64,7 @@ export function ClearActionRow({ action, bytes, onConfirm, onPress }: ClearActio
       label={t(label)}
       description={t('media.storage.frees', { size })}
       isDestructive={action === 'history'}
+      disabled={disabled}
       onPress={confirmAction}
     />
   );

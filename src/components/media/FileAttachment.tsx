@@ -1,8 +1,9 @@
-// A file's name and size. A tap downloads it, then saves or shares it.
+// A file's name and size. A tap downloads it, then opens a PDF and saves or shares anything else.
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
+import { useOverlays } from '../../hooks/useOverlays';
 import { formatFileName } from '../../utils/fileNames';
 import { IconButton } from '../common/IconButton';
 import { PressableSurface } from '../common/PressableSurface';
@@ -19,10 +20,13 @@ export function FileAttachment(props: LoadedAttachmentProps): ReactNode {
   const { bevel } = usePalette();
   const { isStored, transfer, detailText, downloadHint } = useAttachmentStatus(props);
   const handleExport = useExportHandler(props);
+  const { runWithErrorToast } = useOverlays();
+  const canOpen = isStored && !transfer && /\.pdf$/i.test(item.attachment.fileName);
   const accentTone = tone === 'inverse' ? tone : 'accent';
 
   function handlePress(event: GestureResponderEvent): void {
     if (downloadHint) void library.downloadAttachment(item);
+    else if (canOpen) void runWithErrorToast(() => library.exportAttachment(item, library.device.exporters.openPdf));
     else if (isStored) handleExport(event);
   }
 
@@ -47,12 +51,15 @@ export function FileAttachment(props: LoadedAttachmentProps): ReactNode {
               </ThemedText>
               {!transfer && (
                 <ThemedText variant="captionStrong" tone={accentTone}>
-                  {isStored ? t('common.save') : downloadHint}
+                  {isStored ? t(canOpen ? 'media.open' : 'common.save') : downloadHint}
                 </ThemedText>
               )}
             </View>
           </View>
         </PressableSurface>
+        {canOpen && (
+          <IconButton icon="download-outline" tone={accentTone} label={t('common.save')} onPress={handleExport} />
+        )}
         {transfer && (
           <IconButton
             icon="close"

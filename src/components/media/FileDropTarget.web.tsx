@@ -30,7 +30,7 @@ export function FileDropTarget(): ReactNode {
   const navigationStore = useNavigationStore();
   const overlayStore = useOverlayStore();
   const { openDetail } = useAppNavigation();
-  const openAttachmentSheet = useAttachmentSheet();
+  const { openAttachmentSheet } = useAttachmentSheet();
   const [frame, setFrame] = useState<ZoneFrame>();
 
   function findRecipientId(event: Event): string | undefined {
@@ -52,7 +52,7 @@ export function FileDropTarget(): ReactNode {
     const files = [...dataTransfer.files].map((file) => ({ content: file, fileName: file.name, mime: file.type }));
     const isVisible = getVisibleConversationId(navigationStore.getState()) === conversationId;
     if (!isVisible) openDetail('Conversation', { conversationId });
-    openAttachmentSheet(conversationId, files);
+    openAttachmentSheet(conversationId, { files });
   }
 
   function highlightZone(event: DragEvent): void {

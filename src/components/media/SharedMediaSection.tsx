@@ -1,17 +1,18 @@
-// The shared media of Contact Info and Group Info.
+// The row of Contact Info and Group Info that opens the chat's media, files and links.
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { createLazyComponent } from '../common/createLazyComponent';
-
-/** Reserved during loading, so that an empty result does not move the rows below it during a press. */
-const EMPTY_SECTION_HEIGHT = 86;
-
-const SharedMediaList = createLazyComponent(async () => (await import('./SharedMediaList')).SharedMediaList);
+import { useAppTranslation } from '../../context/TranslationContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { SettingsRow } from '../common/SettingsRow';
 
 export function SharedMediaSection({ conversationId }: { conversationId: string }): ReactNode {
+  const { t } = useAppTranslation();
+  const { pushDetail } = useAppNavigation();
   return (
-    <View style={{ minHeight: EMPTY_SECTION_HEIGHT }}>
-      <SharedMediaList conversationId={conversationId} />
-    </View>
+    <SettingsRow
+      hasChevron
+      icon="images-outline"
+      label={t('media.browser.title')}
+      onPress={() => pushDetail('ChatMedia', { conversationId })}
+    />
   );
 }

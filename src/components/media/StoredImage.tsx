@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { StoredImageProps } from './mediaProps';
 
-export function StoredImage({ uri, fit, label, onError }: StoredImageProps): ReactNode {
+export function StoredImage({ uri, fit, label, isTopAligned, onError }: StoredImageProps): ReactNode {
   // A disk cache would keep copies that Storage neither counts nor clears.
   return (
     <Image
@@ -12,6 +12,7 @@ export function StoredImage({ uri, fit, label, onError }: StoredImageProps): Rea
       recyclingKey={uri}
       cachePolicy="memory"
       contentFit={fit}
+      contentPosition={isTopAligned ? 'top' : 'center'}
       accessible={Boolean(label)}
       alt={label}
       onError={onError}

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import type { StoredImageProps } from './mediaProps';
 
-export function StoredImage({ uri, fit, label = '', onError }: StoredImageProps): ReactNode {
+export function StoredImage({ uri, fit, label = '', isTopAligned, onError }: StoredImageProps): ReactNode {
   return (
     <img
       src={uri}
@@ -10,7 +10,14 @@ export function StoredImage({ uri, fit, label = '', onError }: StoredImageProps)
       decoding="async"
       draggable={false}
       onError={onError}
-      style={{ position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: fit }}
+      style={{
+        position: 'absolute',
+        inset: 0,
+        width: '100%',
+        height: '100%',
+        objectFit: fit,
+        objectPosition: isTopAligned ? 'top' : 'center',
+      }}
     />
   );
 }

@@ -1,79 +1,92 @@
-// One image of the viewer: its name, Save and Share, and the zoomable picture or its download.
-import { useState, type ReactNode } from 'react';
+// One page of the viewer: a zoomable photo, a playing video, or the download of either.
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
-import type { Attachment } from '../../domain/message/message';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { getVisualSize, isPreviewCropped } from '../../domain/media/mediaItems';
 import { useAttachmentState } from '../../hooks/useAttachmentState';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import type { ImageSize } from '../../types/media';
 import { formatFileName } from '../../utils/fileNames';
-import { IconButton } from '../common/IconButton';
 import { ThemedText } from '../common/ThemedText';
 import { AttachmentFrame } from './AttachmentFrame';
-import { getExportActions } from './exportActions';
-import type { LoadedAttachmentProps } from './mediaProps';
+import type { LoadedAttachmentProps, ZoomFrameProps } from './mediaProps';
+import { PicturePreview } from './PicturePreview';
 import { StoredImage } from './StoredImage';
+import { canUseVideoPlayer } from './videoAvailability';
+import { VideoSurface } from './VideoSurface';
 import { ZoomFrame } from './ZoomFrame';
 
 const MIN_ZOOM_RANGE = 4;
+/** Fits the download's text. */
+const MIN_PLACEHOLDER_SIDE = 200;
 
-function FittedImage({ uri, attachment, frame }: { uri: string; attachment: Attachment; frame: ImageSize }): ReactNode {
-  const { width = frame.width, height = frame.height, fileName } = attachment;
-  const scale = Math.min(1, frame.width / width, frame.height / height);
-  return (
-    <ZoomFrame key={`${frame.width}x${frame.height}`} maxScale={Math.max(MIN_ZOOM_RANGE, 2 / scale)}>
-      <View style={{ width: width * scale, height: height * scale }}>
-        <StoredImage uri={uri} fit="contain" label={formatFileName(fileName)} />
-      </View>
-    </ZoomFrame>
-  );
+interface ViewerPageProps extends LoadedAttachmentProps, Pick<ZoomFrameProps, 'isCurrent' | 'onZoomChange'> {
+  frame: ImageSize;
 }
 
-export function ViewerPage({ library, item, onClose }: LoadedAttachmentProps & { onClose(): void }): ReactNode {
+function VideoPage({ library, item: { attachment }, uri }: LoadedAttachmentProps & { uri: string }): ReactNode {
   const { t } = useAppTranslation();
-  const { runAction, errorText } = useAsyncAction();
-  const state = useAttachmentState(library, item);
-  const [frame, setFrame] = useState<ImageSize>();
+  const isVisible = useIsScreenVisible();
+  const canPlay = useStore(useAccountClient().calls.store, canUseVideoPlayer);
+  const [hasFailed, setHasFailed] = useState(false);
+  useEffect(() => library.preferences.holdInUse(attachment.objectKey), [library, attachment.objectKey]);
+  if (canPlay && !hasFailed)
+    return (
+      <VideoSurface
+        uri={uri}
+        label={formatFileName(attachment.fileName)}
+        isVisible={isVisible}
+        onError={() => setHasFailed(true)}
+      />
+    );
   return (
-    <>
-      <View style={styles.header}>
-        <IconButton icon="close" tone="inverse" label={t('common.close')} onPress={onClose} />
-        <ThemedText role="heading" variant="label" tone="inverse" style={styles.fill}>
-          {formatFileName(item.attachment.fileName)}
-        </ThemedText>
-        {getExportActions(library, item, t).map(({ label, icon, onSelect }) => (
-          <IconButton
-            key={icon}
-            icon={icon}
-            tone="inverse"
-            label={label}
-            disabled={state?.status !== 'stored'}
-            onPress={() => runAction(onSelect)}
-          />
-        ))}
-      </View>
-      {errorText !== undefined && (
-        <ThemedText role="alert" variant="help" tone="inverse" style={styles.error}>
-          {errorText}
-        </ThemedText>
-      )}
-      <View testID="viewer-frame" style={styles.frame} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-        {state?.status === 'stored' && state.imageHeader ? (
-          frame && <FittedImage uri={state.uri} attachment={item.attachment} frame={frame} />
-        ) : (
-          <View style={styles.download}>
-            <AttachmentFrame item={item} />
-          </View>
-        )}
-      </View>
-    </>
+    <ThemedText role="alert" tone="inverse" style={styles.error}>
+      {t(canPlay ? 'media.errors.unplayable' : 'media.errors.videoInCall')}
+    </ThemedText>
   );
 }
+
+export const ViewerPage = memo(function ViewerPage({ library, item, frame, ...zoomProps }: ViewerPageProps): ReactNode {
+  const state = useAttachmentState(library, item);
+  const { attachment } = item;
+  const { width, height } = getVisualSize(attachment);
+  const scale = Math.min(item.kind === 'image' ? 1 : Infinity, frame.width / width, frame.height / height);
+  const size = { width: width * scale, height: height * scale };
+
+  if (state?.status === 'stored' && state.imageHeader) {
+    return (
+      <ZoomFrame key={`${frame.width}x${frame.height}`} {...zoomProps} maxScale={Math.max(MIN_ZOOM_RANGE, 2 / scale)}>
+        <View style={size}>
+          {/* A thumbnail shows at once, while a large photo decodes. */}
+          {attachment.mime === 'image/jpeg' && !isPreviewCropped(attachment) && (
+            <PicturePreview library={library} item={item} />
+          )}
+          <StoredImage uri={state.uri} fit="contain" label={formatFileName(attachment.fileName)} />
+        </View>
+      </ZoomFrame>
+    );
+  }
+  return (
+    <View style={styles.page}>
+      {state?.status === 'stored' && item.kind !== 'image' && zoomProps.isCurrent ? (
+        <VideoPage library={library} item={item} uri={state.uri} />
+      ) : (
+        <View style={[size, styles.placeholder]}>
+          {zoomProps.isCurrent ? (
+            <AttachmentFrame isInViewer item={item} layout="tile" />
+          ) : (
+            <PicturePreview library={library} item={item} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 4, padding: 8 },
-  fill: { flex: 1 },
-  frame: { flex: 1, overflow: 'hidden' },
-  error: { textAlign: 'center', padding: 8 },
-  download: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  page: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  placeholder: { minWidth: MIN_PLACEHOLDER_SIDE, minHeight: MIN_PLACEHOLDER_SIDE },
+  error: { textAlign: 'center', padding: 20 },
 });

@@ -30,7 +30,7 @@ export function useAttachmentAppearances(attachments: Attachment[]): Record<stri
     if (state?.status === 'failed') detail = getErrorText(state.error, t);
     return [
       id,
-      { name: formatFileName(fileName), detail, width, height, uri: library?.getPreviewUri(toMediaItem(attachment)) },
+      { name: formatFileName(fileName), detail, width, height, uri: library?.getUncroppedUri(toMediaItem(attachment)) },
     ];
   }
 

@@ -1,4 +1,4 @@
-// States that older messages were not searched, and downloads them on request.
+// States that older messages are not on this device, and downloads them on request.
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
@@ -11,8 +11,9 @@ import { ErrorText } from '../common/ErrorText';
 import { InlineBanner } from '../common/InlineBanner';
 import { RowFrame } from '../common/RowList';
 
-export function OlderHistoryNotice({ conversationIds }: { conversationIds: string[] }): ReactNode {
+export function OlderHistoryNotice({ conversationIds, text }: { conversationIds: string[]; text?: string }): ReactNode {
   const { t } = useAppTranslation();
+  const missingText = text ?? t('search.olderMissing');
   const client = useAccountClient();
   const isOnline = useIsOnline();
   const { runAction, isPending, errorText } = useAsyncAction();
@@ -33,7 +34,7 @@ export function OlderHistoryNotice({ conversationIds }: { conversationIds: strin
         <InlineBanner
           hasMargin={false}
           icon="cloud-download-outline"
-          text={t(isPending ? 'search.loadingOlder' : 'search.olderMissing')}
+          text={isPending ? t('search.loadingOlder') : missingText}
         >
           <ActionButton
             isCompact
@@ -48,7 +49,7 @@ export function OlderHistoryNotice({ conversationIds }: { conversationIds: strin
         <InlineBanner
           hasMargin={false}
           icon="cloud-offline-outline"
-          text={`${t('search.olderMissing')}\n${t('chats.olderOffline')}`}
+          text={`${missingText}\n${t('chats.olderOffline')}`}
         />
       )}
       {isOnline && <ErrorText text={errorText} />}

@@ -5,6 +5,10 @@ import { AppError, type ErrorReason } from '../common/errors';
 
 export const MEGABYTE = 1_048_576;
 
+export const MAX_ALBUM_SIZE = 30;
+/** Of `Attachment.preview`, in Base64 characters. */
+export const MAX_INLINE_PREVIEW_LENGTH = 24_000;
+
 const FILE_LIMIT = { maxBytes: 100 * MEGABYTE, reason: 'media.errors.fileTooLarge' } as const;
 
 export const MEDIA_LIMITS: Record<MediaKind, { maxBytes: number; reason: ErrorReason }> = {

@@ -16,6 +16,10 @@ export interface Attachment {
   durationMs?: number;
   /** The amplitude of a voice message over time, one hexadecimal digit per bar. */
   waveform?: string;
+  /** The upright size of a video that was sent as media. Its message has kind `file`. */
+  video?: { width: number; height: number };
+  /** A small image in Base64: the placeholder of a photo, or the poster of a video. */
+  preview?: string;
 }
 
 export const SYSTEM_EVENT_TYPES = [
@@ -85,6 +89,10 @@ export interface TextContent extends EditableContent, FormattedText {
 export interface AttachedContent extends EditableContent, Partial<FormattedText> {
   kind: AttachmentKind;
   attachment: Attachment;
+  /** Consecutive messages of one sender with one `albumId` are shown as a grid. */
+  albumId?: string;
+  /** How many messages were sent with `albumId`. */
+  albumSize?: number;
 }
 
 /** The card of the shared note that has the message's id. `body` is the note's first title, or empty. */

@@ -37,6 +37,8 @@ export const attachmentSchema: z.ZodType<Attachment> = z
     height: z.number().positive().optional(),
     durationMs: z.number().nonnegative().optional(),
     waveform: z.string().optional(),
+    video: z.object({ width: z.number().positive(), height: z.number().positive() }).optional(),
+    preview: z.string().optional(),
   })
   .passthrough();
 
@@ -67,6 +69,8 @@ const contentSchema: z.ZodType<UserContent | ServerContent, z.ZodTypeDef, unknow
     kind: z.enum(ATTACHMENT_KINDS),
     attachment: attachmentSchema,
     body: z.string().optional(),
+    albumId: z.string().optional(),
+    albumSize: z.number().optional(),
   }),
   userContentSchema.extend({ kind: z.literal('sharedNote'), body: z.string() }),
   z.object({

@@ -36,7 +36,11 @@ export function getMessagesPath(conversationId: string): string {
 
 /** Also accepts an undecoded document. */
 export function toPreviewMessage<T extends object>(message: T): T {
-  const { reactions, entities, ...preview } = message as { body?: string; reactions?: unknown; entities?: unknown };
+  const { reactions, entities, ...preview } = message as Partial<AttachedContent> & { reactions?: unknown };
+  if (preview.attachment?.video) {
+    const { preview: poster, ...attachment } = preview.attachment;
+    preview.attachment = attachment;
+  }
   return (preview.body ? { ...preview, body: toPreviewText(preview.body) } : preview) as T;
 }
 
@@ -46,6 +50,7 @@ export function toPreviewText(text: string): string {
 
 /** Whether `toPreviewMessage` cannot have truncated the message. */
 export function isPreviewComplete(preview: Message): boolean {
+  if ('attachment' in preview && preview.attachment.video) return false;
   return (getMessageBody(preview) ?? '').length < PREVIEW_GRAPHEME_COUNT;
 }
 
@@ -76,7 +81,7 @@ export function toForwardedContent(content: TextContent | AttachedContent): Mess
   const fields = { entities: content.entities?.filter(({ type }) => type !== 'mention'), isForwarded: true };
   return content.kind === 'text'
     ? { ...fields, kind: 'text', body: content.body }
-    : { ...fields, kind: content.kind, attachment: content.attachment, body: content.body };
+    : { ...fields, kind: content.kind, attachment: content.attachment, body: content.body, albumId: content.albumId };
 }
 
 /** Whether a reply or a reaction can refer to the message. */

@@ -1,6 +1,7 @@
 // Narrows a search of messages by chat, sender, date and kind.
 import { getLocalDayIndex } from '../../utils/dateFormat';
 import { findLinks } from '../../utils/links';
+import { hasAttachment, isVisualMedia } from '../media/mediaItems';
 import type { Message } from './message';
 import { getMessageBody, getMessageTime, hasUserContent } from './messageRules';
 
@@ -21,7 +22,7 @@ export interface SearchFilters {
 }
 
 const KIND_PREDICATES: Record<SearchKind, (message: Message) => boolean> = {
-  photos: ({ kind }) => kind === 'image',
+  photos: (message) => hasAttachment(message) && isVisualMedia(message),
   files: ({ kind }) => kind === 'file',
   links: (message) => findLinks(getMessageBody(message) ?? '').length > 0,
 };

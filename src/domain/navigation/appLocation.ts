@@ -12,6 +12,7 @@ export const PREFERRED_PLACEMENTS: Partial<Record<DetailRoute['name'], Placement
   ChatInfo: 'panel',
   ChatSearch: 'panel',
   AddMembers: 'panel',
+  ChatMedia: 'panel',
   ChatNotes: 'panel',
   SharedNote: 'panel',
   SharedNoteHistory: 'panel',

@@ -9,6 +9,11 @@ export const MEDIA_ROUTES: DetailRoutes<keyof MediaRouteParams> = {
     tab: 'Me',
     component: createLazyComponent(async () => (await import('../../screens/StorageScreen')).StorageScreen),
   },
+  ChatMedia: {
+    path: 'chats/:conversationId/media',
+    tab: 'Chats',
+    component: createLazyComponent(async () => (await import('../../screens/ChatMediaScreen')).ChatMediaScreen),
+  },
   ImageViewer: {
     path: 'images/:itemId',
     tab: 'Chats',

@@ -1,10 +1,12 @@
-// Builds the ZIP archive of an account's chats and favorites, and hands it to the system.
+// Writes an account's chats, favorites and attachments into ZIP archives in the device's file store.
 import type { TFunction } from 'i18next';
 import type { Chat } from '../../domain/conversation/conversation';
 import type { Favorite } from '../../domain/favorite/favorite';
+import { formatByteSize } from '../../i18n/byteSizeText';
 import { getChatTitle } from '../../i18n/profileText';
 import type { AccountClient } from '../account/accountClient';
 import { UNREADABLE_KEY_PREFIX } from '../storage/accountStorage';
+import { createArchiveAttachments, type ArchiveAttachments, type ArchiveCapacity } from './archiveAttachments';
 import { readWholeHistory, type HistoryGap } from './chatHistory';
 import { createNameAllocator } from './entryNames';
 import {
@@ -19,6 +21,10 @@ import type { ZipWriter } from './zipArchive';
 
 const FORMAT_VERSION = 1;
 const CHAT_BATCH_SIZE = 8;
+/** The part of the progress that precedes the attachments. */
+const TEXT_PERCENT = 20;
+/** For attachments. fflate writes no ZIP64, so with its text an archive must stay below 4 GB and 65,535 files. */
+const ARCHIVE_CAPACITY: ArchiveCapacity = { maxBytes: 2 ** 31, maxFileCount: 20_000 };
 
 /** Data that the archive may lack. `chatTitles` is empty for `notSynced`. */
 export interface ExportGap {
@@ -27,8 +33,11 @@ export interface ExportGap {
 }
 
 export interface ExportArchive {
-  fileName: string;
-  bytes: Uint8Array<ArrayBuffer>;
+  /** For `exportArchive`. The first archive has all the text, and each extracts on its own. */
+  fileNames: string[];
+  attachmentTotals: ArchiveAttachments['totals'];
+  /** The attachments that could not be downloaded. */
+  missingPaths: string[];
   totals: { chatCount: number; messageCount: number; favoriteCount: number };
   gaps: ExportGap[];
 }
@@ -37,14 +46,16 @@ export interface ExportOptions {
   t: TFunction;
   signal: AbortSignal;
   onProgress(percent: number): void;
+  capacity?: ArchiveCapacity;
 }
 
-async function writeChats(
-  client: AccountClient,
-  zip: ZipWriter,
-  chats: Chat[],
-  { t, signal, onProgress }: ExportOptions,
-) {
+interface ExportContext extends ExportOptions, Pick<ArchiveAttachments, 'createLinker'> {
+  client: AccountClient;
+  zip: ZipWriter;
+}
+
+async function writeChats({ client, zip, createLinker, t, signal, onProgress }: ExportContext) {
+  const chats = [...client.messaging.chatList.getState().chats.values()];
   const allocateName = createNameAllocator();
   const gapTitles: Record<HistoryGap, string[]> = { unreachable: [], removedGroup: [], cleared: [] };
   const totals = { chatCount: 0, messageCount: 0 };
@@ -53,14 +64,18 @@ async function writeChats(
   async function writeChat(chat: Chat): Promise<void> {
     const { id, kind } = chat;
     const title = getChatTitle(chat, t);
-    const path = `chats/${allocateName(title)}`;
+    const name = allocateName(title);
+    const path = `chats/${name}`;
+    const linkAttachment = createLinker('chats/', `files/${name}/`);
     const history = await readWholeHistory(client, chat, signal);
     history.gaps.forEach((gap) => gapTitles[gap].push(title));
     if (history.messages.length === 0 || signal.aborted) return;
-    const messages = history.messages.map((message) => toExportedMessage(message, client.messaging.getProfiles(id), t));
+    const messages = history.messages.map((message) =>
+      toExportedMessage(message, client.messaging.getProfiles(id), t, linkAttachment),
+    );
     const isComplete = history.gaps.length === 0;
-    await zip.addFile(`${path}.txt`, formatTranscript(messages, t));
-    await zip.addFile(
+    await zip.addText(`${path}.txt`, formatTranscript(messages, t));
+    await zip.addText(
       `${path}.json`,
       formatJson({ formatVersion: FORMAT_VERSION, id, kind, title, isComplete, messages }),
     );
@@ -69,7 +84,7 @@ async function writeChats(
   }
 
   // Favorites count as one more step.
-  const reportStep = (): void => onProgress(Math.floor((100 * ++completedCount) / (chats.length + 1)));
+  const reportStep = (): void => onProgress(Math.floor((TEXT_PERCENT * ++completedCount) / (chats.length + 1)));
   for (let index = 0; index < chats.length && !signal.aborted; index += CHAT_BATCH_SIZE) {
     await Promise.all(chats.slice(index, index + CHAT_BATCH_SIZE).map((chat) => writeChat(chat).then(reportStep)));
   }
@@ -77,70 +92,131 @@ async function writeChats(
   return { totals, gaps: gaps.filter(({ chatTitles }) => chatTitles.length > 0) };
 }
 
-async function writeFavorites(zip: ZipWriter, favorites: Favorite[], t: TFunction, directory = ''): Promise<void> {
+async function writeFavorites(
+  { zip, createLinker, t }: ExportContext,
+  favorites: Favorite[],
+  directory = '',
+): Promise<void> {
+  const linkNoteFile = createLinker(`${directory}notes/`, 'files/');
+  const linkSavedFile = createLinker(directory, 'saved-files/');
   const allocateName = createNameAllocator();
   for (const note of favorites.filter((favorite) => favorite.kind === 'note')) {
     const title = note.title.trim() || t('favorites.untitled');
     const name = allocateName(note.isConflictedCopy ? t('favorites.conflictedTitle', { title }) : title);
-    await zip.addFile(`${directory}notes/${name}.md`, formatNote(note));
+    await zip.addText(`${directory}notes/${name}.md`, formatNote(note, linkNoteFile));
   }
-  const messages = favorites.filter((favorite) => favorite.kind !== 'note').map((item) => toExportedSavedItem(item, t));
+  const messages = favorites
+    .filter((favorite) => favorite.kind !== 'note')
+    .map((item) => toExportedSavedItem(item, t, linkSavedFile));
   if (messages.length === 0) return;
-  await zip.addFile(`${directory}saved-messages.txt`, formatTranscript(messages, t));
-  await zip.addFile(`${directory}saved-messages.json`, formatJson({ formatVersion: FORMAT_VERSION, messages }));
+  await zip.addText(`${directory}saved-messages.txt`, formatTranscript(messages, t));
+  await zip.addText(`${directory}saved-messages.json`, formatJson({ formatVersion: FORMAT_VERSION, messages }));
 }
 
-async function writeSharedNotes(
-  { sharedNotes, messaging }: AccountClient,
-  zip: ZipWriter,
-  t: TFunction,
-): Promise<void> {
+async function writeSharedNotes({
+  client: { sharedNotes, messaging },
+  zip,
+  createLinker,
+  t,
+}: ExportContext): Promise<void> {
+  const linkAttachment = createLinker('shared-notes/', 'files/');
   const allocateName = createNameAllocator();
   await sharedNotes.loadNotes();
   for (const note of sharedNotes.listNotes().filter(({ deletedAt, canDelete }) => deletedAt === null || canDelete)) {
     const chat = messaging.chatList.getState().chats.get(note.conversationId);
     const name = `${note.title.trim() || t('favorites.untitled')}${chat ? ` (${getChatTitle(chat, t)})` : ''}`;
-    await zip.addFile(`shared-notes/${allocateName(name)}.md`, formatNote(note));
+    await zip.addText(`shared-notes/${allocateName(name)}.md`, formatNote(note, linkAttachment));
   }
 }
 
 /** What remains of local rows that could not be read, so that their text can be recovered by hand. */
-async function writeUnreadableRows({ storage }: AccountClient, zip: ZipWriter): Promise<void> {
+async function writeUnreadableRows({ client: { storage }, zip }: ExportContext): Promise<void> {
   const allocateName = createNameAllocator();
   for (const [key, json] of await storage.readRows(UNREADABLE_KEY_PREFIX))
-    await zip.addFile(`unreadable/${allocateName(key)}.txt`, storage.parseRow<string>(key, json) ?? json);
+    await zip.addText(`unreadable/${allocateName(key)}.txt`, storage.parseRow<string>(key, json) ?? json);
 }
 
-/** Resolves to `null` if `options.signal` is aborted. */
-export async function buildExportArchive(client: AccountClient, options: ExportOptions): Promise<ExportArchive | null> {
-  const { t, signal, onProgress } = options;
-  const zip = (await import('./zipArchive')).createZipWriter();
+async function writeTextFiles(context: ExportContext): Promise<Pick<ExportArchive, 'totals' | 'gaps'>> {
+  const { client } = context;
   await client.favorites.loadFavorites();
   client.messaging.chatList.rebuildList();
   const syncGaps: ExportGap[] =
     client.isCurrent() && client.sharedNotes.isCurrent() ? [] : [{ reason: 'notSynced', chatTitles: [] }];
   const favorites = client.favorites.listFavorites();
-  const chatResult = await writeChats(client, zip, [...client.messaging.chatList.getState().chats.values()], options);
-  if (!signal.aborted) await writeFavorites(zip, favorites, t);
+  // Notes come first, so that their directory has all their files and can be imported alone.
+  await writeFavorites(context, favorites);
+  await writeSharedNotes(context);
+  const { totals, gaps } = await writeChats(context);
   const deletedFavorites = client.favorites
     .listDeletedFavorites()
     .map((item): Favorite => ({ ...item, deleted: false }));
-  if (!signal.aborted) await writeFavorites(zip, deletedFavorites, t, 'recently-deleted/');
-  if (!signal.aborted) await writeSharedNotes(client, zip, t);
-  await writeUnreadableRows(client, zip);
-  if (signal.aborted) return null;
+  await writeFavorites(context, deletedFavorites, 'recently-deleted/');
+  await writeUnreadableRows(context);
+  return { totals: { ...totals, favoriteCount: favorites.length }, gaps: [...syncGaps, ...gaps] };
+}
 
-  const totals = { ...chatResult.totals, favoriteCount: favorites.length };
-  const gaps = [...syncGaps, ...chatResult.gaps];
-  const title = `Tern ${formatLocalTimestamp(new Date(client.clock.getServerTime()))}`;
+export function formatExportTotals(
+  { totals, attachmentTotals: { fileCount, bytes } }: ExportArchive,
+  t: TFunction,
+): string {
+  return `${t('account.export.totals', totals)}\n${t('account.export.fileTotals', { fileCount, size: formatByteSize(bytes, t) })}`;
+}
+
+function formatReadme(title: string, archive: ExportArchive, t: TFunction): string {
+  const { gaps, missingPaths } = archive;
   const paragraphs = [
     title,
-    t('account.export.totals', totals),
+    formatExportTotals(archive, t),
     ...gaps.map(({ reason, chatTitles }) => [t(`account.export.gaps.${reason}`), ...chatTitles].join('\n- ')),
-    t('account.export.attachments'),
+    ...(missingPaths.length > 0 ? [[t('account.export.missingFiles'), ...missingPaths].join('\n- ')] : []),
     t('account.export.exclusions'),
   ];
-  await zip.addFile('README.txt', `${paragraphs.join('\n\n')}\n`);
+  return `${paragraphs.join('\n\n')}\n`;
+}
+
+/** Resolves to `null` if `options.signal` is aborted. An export that does not finish leaves no file. */
+export async function buildExportArchive(client: AccountClient, options: ExportOptions): Promise<ExportArchive | null> {
+  const { t, signal, onProgress, capacity = ARCHIVE_CAPACITY } = options;
+  const [{ createZipWriter }, library] = await Promise.all([import('./zipArchive'), client.media.loadLibrary()]);
+  const attachments = createArchiveAttachments(client, library, signal, (fraction) =>
+    onProgress(Math.floor(TEXT_PERCENT + (100 - TEXT_PERCENT) * fraction)),
+  );
+  const { createLinker, missingPaths, totals: attachmentTotals } = attachments;
+  const title = `Tern ${formatLocalTimestamp(new Date(client.clock.getServerTime()))}`;
+  const fileNames: string[] = [];
+  const isAborted = (): boolean => signal.aborted || client.signal.aborted;
+  let archive: ExportArchive | undefined;
+
+  async function writeEntries(zip: ZipWriter): Promise<void> {
+    archive ??= {
+      fileNames,
+      missingPaths,
+      attachmentTotals,
+      ...(await writeTextFiles({ ...options, client, zip, createLinker })),
+    };
+    await attachments.writePendingFiles(zip, capacity);
+    if (!attachments.hasPendingFiles()) await zip.addText('README.txt', formatReadme(title, archive, t));
+    await zip.finishArchive();
+  }
+
+  await library.removeArchives();
+  try {
+    do {
+      const suffix = fileNames.length > 0 ? `-part-${fileNames.length + 1}` : '';
+      fileNames.push(`${title.replace(/[ :]/g, '-')}${suffix}.zip`);
+      await library.writeArchive(fileNames.at(-1)!, (writeChunk) =>
+        writeEntries(
+          createZipWriter((chunk) =>
+            isAborted() ? Promise.reject(new Error('The export was aborted')) : writeChunk(chunk),
+          ),
+        ),
+      );
+    } while (attachments.hasPendingFiles());
+  } catch (error) {
+    await library.removeArchives();
+    if (isAborted()) return null;
+    throw error;
+  }
   onProgress(100);
-  return { fileName: `${title.replace(/[ :]/g, '-')}.zip`, bytes: zip.finishArchive(), totals, gaps };
+  return archive!;
 }

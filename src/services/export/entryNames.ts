@@ -22,3 +22,9 @@ export function createNameAllocator(): (title: string) => string {
     return name;
   };
 }
+
+/** Like `allocateName(fileName)`, but the extension stays last. */
+export function allocateFileName(allocateName: (title: string) => string, fileName: string): string {
+  const extension = /\.\w{1,10}$/.exec(fileName)?.[0] ?? '';
+  return allocateName(fileName.slice(0, fileName.length - extension.length)) + extension;
+}

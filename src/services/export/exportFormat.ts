@@ -1,8 +1,9 @@
 // The text, JSON and Markdown forms of exported data. docs/account.md describes them.
 import type { TFunction } from 'i18next';
 import type { PublicProfile } from '../../domain/account/user';
-import type { NoteText, SavedItem } from '../../domain/favorite/favorite';
-import { hasAttachment } from '../../domain/media/mediaItems';
+import type { NoteContent, SavedItem } from '../../domain/favorite/favorite';
+import { listReferencedAttachments } from '../../domain/favorite/noteReferences';
+import { hasAttachment, toMediaItem } from '../../domain/media/mediaItems';
 import type {
   Attachment,
   AttachmentKind,
@@ -15,7 +16,10 @@ import { getEditTime, getFormattedText } from '../../domain/message/messageEdits
 import { getMessageTime, hasUserContent } from '../../domain/message/messageRules';
 import { describeMessage, getMemberName } from '../../i18n/messageText';
 import { translateSourceNames } from '../../i18n/savedItemText';
-import { sanitizeFileName } from '../../utils/fileNames';
+import type { MediaItem } from '../../types/media';
+
+/** Adds an attachment to the archive, and returns its path from the file that refers to it. */
+export type AttachmentLinker = (item: MediaItem) => string;
 
 export interface ExportedMessage extends Pick<Message, 'id' | 'kind' | 'state'>, ContentOptions {
   call?: CallSummary;
@@ -28,18 +32,20 @@ export interface ExportedMessage extends Pick<Message, 'id' | 'kind' | 'state'>,
   text?: string;
   entities?: MessageEntity[];
   isEdited?: true;
-  attachment?: Omit<Attachment, 'id' | 'objectKey'>;
+  attachment?: Omit<Attachment, 'id' | 'objectKey' | 'preview'> & { path: string };
 }
 
 /** Omits `objectKey`, which grants any signed-in user the download. */
-function toExportedAttachment({ id, objectKey, ...fields }: Attachment): ExportedMessage['attachment'] {
-  return fields;
+function toExportedAttachment(item: MediaItem, linkAttachment: AttachmentLinker): ExportedMessage['attachment'] {
+  const { id, objectKey, preview, ...fields } = item.attachment;
+  return { ...fields, path: linkAttachment(item) };
 }
 
 export function toExportedMessage(
   message: Message,
   profiles: Record<string, PublicProfile>,
   t: TFunction,
+  linkAttachment: AttachmentLinker,
 ): ExportedMessage {
   const { id, kind, state, senderId } = message;
   const { replyToMessageId, isForwarded }: ContentOptions = hasUserContent(message) ? message : {};
@@ -49,12 +55,12 @@ export function toExportedMessage(
   const { body, entities } = getFormattedText(message);
   const options = { entities, isEdited: getEditTime(message) > 0 || undefined, replyToMessageId, isForwarded };
   const content = hasAttachment(message)
-    ? { attachment: toExportedAttachment(message.attachment), text: body || undefined }
+    ? { attachment: toExportedAttachment(message, linkAttachment), text: body || undefined }
     : { text: describeMessage(message, profiles, t) };
   return { id, kind, state, sentAt, senderId, senderName, ...content, ...options, call };
 }
 
-export function toExportedSavedItem(item: SavedItem, t: TFunction): ExportedMessage {
+export function toExportedSavedItem(item: SavedItem, t: TFunction, linkAttachment: AttachmentLinker): ExportedMessage {
   const { senderName, chatTitle } = translateSourceNames(item.source, t);
   const fields = {
     id: item.sourceMessageId,
@@ -64,7 +70,11 @@ export function toExportedSavedItem(item: SavedItem, t: TFunction): ExportedMess
     chatTitle,
   };
   return item.kind === 'file'
-    ? { ...fields, kind: item.attachmentKind, attachment: toExportedAttachment(item.attachment) }
+    ? {
+        ...fields,
+        kind: item.attachmentKind,
+        attachment: toExportedAttachment({ ...item, kind: item.attachmentKind }, linkAttachment),
+      }
     : { ...fields, kind: 'text', text: item.bodyMarkdown };
 }
 
@@ -77,7 +87,7 @@ export function formatTranscript(messages: ExportedMessage[], t: TFunction): str
   const lines = messages.map(({ kind, state, sentAt, senderName, chatTitle, text, attachment }) => {
     const author = kind === 'system' ? '' : `${senderName}${chatTitle ? ` (${chatTitle})` : ''}: `;
     const content = attachment
-      ? `<${t(`chats.kinds.${kind as AttachmentKind}`)}> ${sanitizeFileName(attachment.fileName)}${text ? `\n${text}` : ''}`
+      ? `<${t(attachment.video ? 'media.video' : `chats.kinds.${kind as AttachmentKind}`)}> ${attachment.path}${text ? `\n${text}` : ''}`
       : text;
     const status = state === 'sending' || state === 'failed' ? ` <${t(`chats.states.${state}`)}>` : '';
     // The indent keeps a line of one message from reading as another message.
@@ -87,7 +97,14 @@ export function formatTranscript(messages: ExportedMessage[], t: TFunction): str
   return lines.join('');
 }
 
-export function formatNote({ title, bodyMarkdown }: NoteText): string {
+export function formatNote(note: NoteContent, linkAttachment: AttachmentLinker): string {
+  const { title } = note;
+  let { bodyMarkdown } = note;
+  for (const attachment of listReferencedAttachments(note)) {
+    const path = linkAttachment(toMediaItem(attachment));
+    const url = path.replace(/[ ()%#]/g, (character) => `%${character.charCodeAt(0).toString(16)}`);
+    bodyMarkdown = bodyMarkdown.replaceAll(`attachment:${attachment.id}`, () => url);
+  }
   if (title.trim() === '') return bodyMarkdown;
   // A title is plain text.
   return `# ${title.replace(/[\\`*_[\]<>#&~]/g, '\\$&').replace(/\s+/g, ' ')}\n\n${bodyMarkdown}`;

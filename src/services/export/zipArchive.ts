@@ -1,16 +1,18 @@
-// Reads and writes ZIP archives in memory. Load it with `import()`, or fflate would be in the start-up bundle.
-import { strToU8, unzipSync, Zip, ZipDeflate } from 'fflate';
-import { AppError } from '../../domain/common/errors';
+// Reads and writes ZIP archives. Load it with `import()`, or fflate would be in the start-up bundle.
+import { delay } from 'es-toolkit/promise';
+import { strToU8, unzipSync, Zip, ZipDeflate, ZipPassThrough, zipSync } from 'fflate';
+import type { ChunkConsumer, ChunkProducer } from '../../types/media';
+import { createSerialQueue } from '../../utils/scheduling';
 
 const SLICE_BYTES = 131_072;
 const MAX_BLOCKING_MS = 40;
-/** The limit of the format without ZIP64, which fflate does not write. */
-const MAX_FILE_COUNT = 65_535;
 
 export interface ZipWriter {
   /** Compresses in slices that leave the interface responsive. */
-  addFile(path: string, content: string | Uint8Array): Promise<void>;
-  finishArchive(): Uint8Array<ArrayBuffer>;
+  addText(path: string, text: string): Promise<void>;
+  /** Without compression, which most attachments already have. */
+  addStream(path: string, produceChunks: ChunkProducer): Promise<void>;
+  finishArchive(): Promise<void>;
 }
 
 /** `selectEntry` sees every entry, with its uncompressed size, which also bounds the memory that extracting it takes. */
@@ -21,37 +23,52 @@ export function extractZipEntries(
   return unzipSync(archive, { filter: ({ name, originalSize }) => selectEntry(name, originalSize) });
 }
 
-export function createZipWriter(): ZipWriter {
-  const chunks: { offset: number; bytes: Uint8Array }[] = [];
-  let byteCount = 0;
-  let fileCount = 0;
+/** In memory and without compression. */
+export function packZipEntries(entries: Record<string, Uint8Array>): Uint8Array<ArrayBuffer> {
+  return zipSync(entries, { level: 0 });
+}
+
+/** Holds one chunk at a time. Concurrent calls are written in order. */
+export function createZipWriter(writeChunk: ChunkConsumer): ZipWriter {
+  const runSerially = createSerialQueue();
+  const pendingChunks: Uint8Array<ArrayBuffer>[] = [];
   let lastYieldTime = performance.now();
-  const zip = new Zip((error, bytes) => {
+  const zip = new Zip((error, chunk) => {
     if (error) throw error;
-    chunks.push({ offset: byteCount, bytes });
-    byteCount += bytes.length;
+    if (chunk.length > 0) pendingChunks.push(chunk);
   });
 
+  async function flushChunks(): Promise<void> {
+    for (const chunk of pendingChunks.splice(0)) await writeChunk(chunk);
+    if (performance.now() - lastYieldTime < MAX_BLOCKING_MS) return;
+    await delay(0);
+    lastYieldTime = performance.now();
+  }
+
+  async function writeEntry(entry: ZipDeflate | ZipPassThrough, produceChunks: ChunkProducer): Promise<void> {
+    zip.add(entry);
+    await produceChunks((chunk) => {
+      entry.push(chunk);
+      return flushChunks();
+    });
+    entry.push(new Uint8Array(), true);
+    await flushChunks();
+  }
+
   return {
-    async addFile(path, content) {
-      if (++fileCount > MAX_FILE_COUNT) {
-        throw new AppError('account.errors.exportTooLarge', `fileCount exceeds ${MAX_FILE_COUNT}`);
-      }
-      const entry = new ZipDeflate(path, { level: 3 });
-      const bytes = typeof content === 'string' ? strToU8(content) : content;
-      zip.add(entry);
-      for (let offset = 0; offset <= bytes.length; offset += SLICE_BYTES) {
-        entry.push(bytes.subarray(offset, offset + SLICE_BYTES), offset + SLICE_BYTES > bytes.length);
-        if (performance.now() - lastYieldTime < MAX_BLOCKING_MS) continue;
-        await new Promise((resolve) => setTimeout(resolve));
-        lastYieldTime = performance.now();
-      }
-    },
-    finishArchive() {
-      zip.end();
-      const archive = new Uint8Array(byteCount);
-      for (const { offset, bytes } of chunks) archive.set(bytes, offset);
-      return archive;
-    },
+    addStream: (path, produceChunks) => runSerially(() => writeEntry(new ZipPassThrough(path), produceChunks)),
+    addText: (path, text) =>
+      runSerially(() =>
+        writeEntry(new ZipDeflate(path, { level: 3 }), async (consumeChunk) => {
+          const bytes = strToU8(text);
+          for (let offset = 0; offset < bytes.length; offset += SLICE_BYTES)
+            await consumeChunk(bytes.subarray(offset, offset + SLICE_BYTES));
+        }),
+      ),
+    finishArchive: () =>
+      runSerially(() => {
+        zip.end();
+        return flushChunks();
+      }),
   };
 }

@@ -1,25 +1,27 @@
 // Copies outgoing files into the account's directory, queues their messages, and uploads them for the outbox.
 import type { AppError, ErrorReason } from '../../domain/common/errors';
 import { assertMediaSize, isObjectOwner } from '../../domain/media/mediaLimits';
-import type { Attachment, AttachmentKind, MessageContent } from '../../domain/message/message';
+import type { Attachment, MessageContent } from '../../domain/message/message';
 import { applyRecordChanges, createRecordStore, type RecordState } from '../../stores/recordStore';
 import type { ReadonlyStore } from '../../types/adapters';
 import type { NamedFile } from '../../types/media';
 import type { AttachmentUploader } from '../messaging/outbox';
 import { getAttachmentPath } from './filePaths';
 import type { MediaContext } from './mediaContext';
-import { storeOutgoingFile } from './outgoingFiles';
+import { storeOutgoingFile, type OutgoingKind } from './outgoingFiles';
 import { createPercentListener, superviseTransfer, toAppError } from './transfers';
 
-const IMAGE_ONLY_REASONS: ErrorReason[] = [
+const MEDIA_ONLY_REASONS: ErrorReason[] = [
   'media.errors.imageTooLarge',
   'media.errors.tooManyPixels',
   'media.errors.undecodable',
+  'media.errors.unplayable',
+  'media.errors.videoInCall',
 ];
 
 export interface OutgoingFile
   extends NamedFile, Pick<Attachment, 'durationMs' | 'waveform'>, Pick<MessageContent, 'replyToMessageId'> {
-  kind: AttachmentKind;
+  kind: OutgoingKind;
 }
 
 export interface RefusedFile {
@@ -41,6 +43,11 @@ export interface AttachmentSender {
   uploadAttachment: AttachmentUploader;
 }
 
+export function describeRefusal(file: OutgoingFile, cause: unknown): RefusedFile {
+  const error = toAppError(cause, 'media.errors.unreadable');
+  return { file, error, canSendAsFile: MEDIA_ONLY_REASONS.includes(error.reason) };
+}
+
 export function createAttachmentSender(context: MediaContext): AttachmentSender {
   const { core, device, files, messaging, runExclusively } = context;
   const uploadPercents = createRecordStore<number>();
@@ -52,12 +59,7 @@ export function createAttachmentSender(context: MediaContext): AttachmentSender 
       durationMs: durationMs && Math.round(durationMs),
       waveform,
     };
-    messaging.enqueueMessage(conversationId, { kind, attachment, replyToMessageId });
-  }
-
-  function describeRefusal(file: OutgoingFile, cause: unknown): RefusedFile {
-    const error = toAppError(cause, 'media.errors.unreadable');
-    return { file, error, canSendAsFile: IMAGE_ONLY_REASONS.includes(error.reason) };
+    messaging.enqueueMessage(conversationId, { kind: kind === 'video' ? 'file' : kind, attachment, replyToMessageId });
   }
 
   function releaseFiles(pickedFiles: NamedFile[]): Promise<void> {

@@ -1,4 +1,5 @@
 // The layout of an account's directory. Stored files are named by object key, never by a sender's file name.
+import { isPreviewCropped } from '../../domain/media/mediaItems';
 import type { MediaItem, StorageCategory } from '../../types/media';
 
 export const DIRECTORY_CATEGORIES = {
@@ -8,6 +9,7 @@ export const DIRECTORY_CATEGORIES = {
   avatars: 'cache',
   partial: 'cache',
   exports: 'cache',
+  archives: 'cache',
 } as const satisfies Record<string, StorageCategory>;
 
 export type DirectoryName = keyof typeof DIRECTORY_CATEGORIES;
@@ -21,6 +23,12 @@ const EXTENSIONS = new Map([
   ['audio/mp4', '.m4a'],
   ['audio/wav', '.wav'],
   ['audio/webm', '.webm'],
+]);
+/** Only for a video sent as media. One sent as a file has the path that format 1 gave it. */
+const VIDEO_EXTENSIONS = new Map([
+  ['video/mp4', '.mp4'],
+  ['video/quicktime', '.mov'],
+  ['video/webm', '.webm'],
 ]);
 /** File systems allow 255 bytes. The rest is for `addCopyNumber`. */
 const MAX_NAME_BYTES = 245;
@@ -39,11 +47,13 @@ export function parseObjectName(path: string): string {
 }
 
 export function getAttachmentPath({ kind, attachment }: Pick<MediaItem, 'kind' | 'attachment'>): string {
-  return `${kind === 'image' ? 'images' : 'files'}/${getObjectName(attachment.objectKey)}${getExtension(attachment.mime)}`;
+  const extension = (attachment.video && VIDEO_EXTENSIONS.get(attachment.mime)) ?? getExtension(attachment.mime);
+  return `${kind === 'image' ? 'images' : 'files'}/${getObjectName(attachment.objectKey)}${extension}`;
 }
 
-export function getThumbnailPath({ attachment }: MediaItem): string {
-  return `thumbnails/${getObjectName(attachment.objectKey)}.jpg`;
+export function getThumbnailPath({ attachment }: Pick<MediaItem, 'attachment'>): string {
+  const name = `${getObjectName(attachment.objectKey)}${isPreviewCropped(attachment) ? '.cropped' : ''}`;
+  return `thumbnails/${name}${attachment.mime === 'image/jpeg' ? '.jpg' : '.webp'}`;
 }
 
 /** Whether `path` is an attachment or its thumbnail. */

@@ -2,11 +2,12 @@
 import { AppError } from '../../domain/common/errors';
 import { applyRecordChanges, createRecordStore, type RecordState } from '../../stores/recordStore';
 import type { ReadonlyStore } from '../../types/adapters';
+import type { Unsubscribe } from '../../types/backend';
 import type { FileState } from '../../types/media';
 import { isQuotaError } from '../../utils/storageErrors';
 import type { AccountCore } from '../account/accountCore';
 import { trackFileOperation } from './fileOperations';
-import type { DirectoryName } from './filePaths';
+import { getExtension, type DirectoryName } from './filePaths';
 import { readDecodableHeader } from './imageProcessing';
 
 export interface StoredFile {
@@ -25,6 +26,13 @@ export interface LocalFiles {
   /** `writeContent` fills a partial file, which becomes `path` only if it resolves. */
   createFile(path: string, writeContent: (storePath: string) => Promise<void>): Promise<void>;
   writeFile(path: string, content: Blob | Uint8Array<ArrayBuffer>): Promise<void>;
+  /** For a phone's codecs, which read only files. Must run under `runExclusively`. */
+  withTemporaryFile<T>(
+    file: { bytes: Uint8Array<ArrayBuffer>; mime: string },
+    task: (content: Blob) => Promise<T>,
+  ): Promise<T>;
+  /** Reports the paths that were written or removed. */
+  subscribeToChanges(listener: (paths: string[]) => void): Unsubscribe;
   isBeingWritten(path: string): boolean;
   listFiles(directories: DirectoryName[]): Promise<StoredFile[]>;
   removeFiles(paths: string[]): Promise<void>;
@@ -34,6 +42,8 @@ export function createLocalFiles(core: AccountCore): LocalFiles {
   const { fileStore, generateId } = core.adapters;
   const states = createRecordStore<FileState>();
   const partialPaths = new Set<string>();
+  const changeListeners = new Set<(paths: string[]) => void>();
+  const emitChange = (paths: string[]): void => changeListeners.forEach((listener) => listener(paths));
   const toStorePath = (path: string): string => `${core.userId}/${path}`;
   const getFileState = (path: string): FileState | undefined => states.getState().records.get(path);
 
@@ -58,7 +68,8 @@ export function createLocalFiles(core: AccountCore): LocalFiles {
     const needsHeader = content && previousState?.status !== 'stored' && /^(images|avatars)\//.test(path);
     const imageHeader = needsHeader ? await readDecodableHeader(content) : undefined;
     const isCurrent = getFileState(path) === previousState && !core.signal.aborted;
-    if (isCurrent && Boolean(content) !== (previousState?.status === 'stored')) {
+    const isShown = !/^(partial|archives)\//.test(path);
+    if (isShown && isCurrent && Boolean(content) !== (previousState?.status === 'stored')) {
       setFileStates(
         [path],
         content ? { status: 'stored', uri: fileStore.createUri(content), imageHeader } : { status: 'missing' },
@@ -85,10 +96,22 @@ export function createLocalFiles(core: AccountCore): LocalFiles {
       partialPaths.delete(partialPath);
     }
     await openFile(path);
+    emitChange([path]);
   }
 
   const createFile: LocalFiles['createFile'] = (path, writeContent) =>
     trackFileOperation(fileStore, writeAtomically(path, writeContent));
+
+  const writeFile: LocalFiles['writeFile'] = (path, content) =>
+    createFile(path, (storePath) => fileStore.writeFile(storePath, content));
+
+  async function removeFiles(paths: string[]): Promise<void> {
+    // After disposal, another window may own the directory.
+    if (core.signal.aborted || paths.length === 0) return;
+    await trackFileOperation(fileStore, Promise.all(paths.map((path) => fileStore.removeEntry(toStorePath(path)))));
+    setFileStates(paths.filter(getFileState), { status: 'cleared' });
+    emitChange(paths);
+  }
 
   core.addCleanup(() => states.getState().records.forEach(revokeFileUri));
 
@@ -99,7 +122,17 @@ export function createLocalFiles(core: AccountCore): LocalFiles {
     openFile,
     createFile,
     setFileState: (path, state) => setFileStates([path], state),
-    writeFile: (path, content) => createFile(path, (storePath) => fileStore.writeFile(storePath, content)),
+    writeFile,
+    removeFiles,
+    async withTemporaryFile({ bytes, mime }, task) {
+      const path = `partial/${generateId()}${getExtension(mime)}`;
+      await writeFile(path, bytes);
+      return task((await openFile(path))!).finally(() => removeFiles([path]));
+    },
+    subscribeToChanges(listener) {
+      changeListeners.add(listener);
+      return () => changeListeners.delete(listener);
+    },
     // Chromium writes through a sibling file whose name has a suffix.
     isBeingWritten: (path) => partialPaths.has(path.split('.')[0]!),
     async listFiles(directories) {
@@ -110,12 +143,6 @@ export function createLocalFiles(core: AccountCore): LocalFiles {
           bytes: size,
         }));
       return (await Promise.all(directories.map(listDirectory))).flat();
-    },
-    async removeFiles(paths) {
-      // After disposal, another window may own the directory.
-      if (core.signal.aborted) return;
-      await trackFileOperation(fileStore, Promise.all(paths.map((path) => fileStore.removeEntry(toStorePath(path)))));
-      setFileStates(paths.filter(getFileState), { status: 'cleared' });
     },
   };
 }

@@ -7,6 +7,7 @@ import type { ContactService } from '../contacts/contactService';
 import type { FavoriteService } from '../favorites/favoriteService';
 import type { MessagingService } from '../messaging/messagingService';
 import type { LocalFiles } from './localFiles';
+import type { MediaPreferences } from './mediaPreferences';
 
 export interface MediaDependencies {
   profile: ProfileService;
@@ -19,6 +20,7 @@ export interface MediaContext extends MediaDependencies {
   core: AccountCore;
   device: MediaDevice;
   files: LocalFiles;
+  preferences: MediaPreferences;
   attachmentSources: AttachmentSource[];
   /** Rejects at once while offline. */
   connectToStore(): Promise<MediaStore>;

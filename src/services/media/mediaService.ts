@@ -41,7 +41,7 @@ export function createMediaService(core: AccountCore, dependencies: MediaDepende
       import('./mediaLibrary'),
       core.adapters.loadMediaDevice(),
     ]);
-    const library = createMediaLibrary(core, { ...dependencies, attachmentSources }, device);
+    const library = await createMediaLibrary(core, { ...dependencies, attachmentSources }, device);
     store.setState({ library });
     return library;
   }

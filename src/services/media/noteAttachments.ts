@@ -4,9 +4,9 @@ import { toMediaItem } from '../../domain/media/mediaItems';
 import { isObjectOwner } from '../../domain/media/mediaLimits';
 import type { Attachment } from '../../domain/message/message';
 import type { AttachmentListUploader, IncomingFile } from '../../types/media';
-import { getAttachmentPath, getExtension } from './filePaths';
+import { getAttachmentPath } from './filePaths';
 import type { MediaContext } from './mediaContext';
-import { storeOutgoingFile } from './outgoingFiles';
+import { detectOutgoingKind, storeOutgoingFile } from './outgoingFiles';
 import { toAppError } from './transfers';
 
 /** Covers the time until a note refers to a new file, and a cut and paste of it. */
@@ -27,9 +27,9 @@ export function createNoteAttachments(context: MediaContext): NoteAttachments {
   );
 
   async function storeBlob(file: IncomingFile & { content: Blob }): Promise<Attachment> {
-    // SVG is a document format that can hold scripts.
-    const kind = /^image\/(?!svg)/.test(file.mime) ? 'image' : 'file';
-    const attachment = await storeOutgoingFile(context, { ...file, kind }).catch((error: unknown) => {
+    const kind = detectOutgoingKind(file) === 'image' ? 'image' : 'file';
+    // Every save of a note writes all its attachments, so they carry no preview.
+    const { preview, ...attachment } = await storeOutgoingFile(context, { ...file, kind }).catch((error: unknown) => {
       const isRefusedImage =
         hasErrorReason(error, 'media.errors.imageTooLarge') || hasErrorReason(error, 'media.errors.undecodable');
       if (isRefusedImage && file.acceptsOriginal) return storeOutgoingFile(context, { ...file, kind: 'file' });
@@ -43,10 +43,9 @@ export function createNoteAttachments(context: MediaContext): NoteAttachments {
     storeAttachment: ({ content, ...file }) =>
       runExclusively(async () => {
         if ('size' in content) return storeBlob({ ...file, content }).finally(() => device.releasePickedFile(content));
-        // A phone decodes only files.
-        const path = `partial/${core.adapters.generateId()}${getExtension(file.mime)}`;
-        await files.writeFile(path, content);
-        return storeBlob({ ...file, content: (await files.openFile(path))! }).finally(() => files.removeFiles([path]));
+        return files.withTemporaryFile({ bytes: content, mime: file.mime }, (copy) =>
+          storeBlob({ ...file, content: copy }),
+        );
       }),
     async uploadAttachments(attachments, signal) {
       for (const item of attachments.map(toMediaItem)) {

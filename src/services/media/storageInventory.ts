@@ -1,18 +1,14 @@
 // Measures what an account stores on the device, and finds which chats and favorites use each file.
 import { partition } from 'es-toolkit/array';
 import { hasAttachment } from '../../domain/media/mediaItems';
+import type { StoredMedia } from '../../domain/media/storedMedia';
 import { isPageRow } from '../messaging/history/pageRows';
 import { measureRowBytes } from '../storage/accountStorage';
 import { DIRECTORY_CATEGORIES, getObjectName, type DirectoryName } from './filePaths';
 import type { StoredFile } from './localFiles';
 import { listRetainedAttachments, type MediaContext } from './mediaContext';
 
-export interface ObjectReferences {
-  /** The chats that show the object. It counts towards the first, unless it is a favorite. */
-  conversationIds: Set<string>;
-  isUnsent?: boolean;
-  isFavorite?: boolean;
-}
+export type ObjectReferences = Omit<StoredMedia, 'bytes'>;
 
 export interface StorageInventory {
   files: StoredFile[];
@@ -25,7 +21,7 @@ export interface StorageInventory {
 /** Must run under `runExclusively`. */
 export async function readInventory({
   files,
-  messaging: { repository },
+  messaging: { repository, chatList },
   attachmentSources,
 }: MediaContext): Promise<StorageInventory> {
   const references = new Map<string, ObjectReferences>();
@@ -33,25 +29,31 @@ export async function readInventory({
 
   function addReference(objectKey: string, conversationId?: string): ObjectReferences {
     const objectName = getObjectName(objectKey);
-    const entry = references.get(objectName) ?? { conversationIds: new Set() };
+    const entry = references.get(objectName) ?? { objectKey, conversationIds: [] };
     references.set(objectName, entry);
-    if (conversationId) entry.conversationIds.add(conversationId);
+    if (conversationId && !entry.conversationIds.includes(conversationId)) entry.conversationIds.push(conversationId);
     return entry;
   }
 
   // A reference moves from the outbox to a page to a favorite. Reading in that order cannot miss one that is moving.
   for (const { attachment, conversationId, state } of repository.listUnsentMessages().filter(hasAttachment))
-    addReference(attachment.objectKey, conversationId).isUnsent ||= state !== 'sent';
+    addReference(attachment.objectKey, conversationId).retentionReason ??= state === 'sent' ? undefined : 'unsent';
   const [storedFiles, pages] = await Promise.all([
     files.listFiles(Object.keys(DIRECTORY_CATEGORIES) as DirectoryName[]),
     repository.readStatistics(),
   ]);
+  chatList.rebuildList();
+  const { chats } = chatList.getState();
   for (const { conversationId, bytes, attachments } of pages) {
     pageBytes.set(conversationId, (pageBytes.get(conversationId) ?? 0) + bytes);
-    for (const { objectKey } of attachments) addReference(objectKey, conversationId);
+    for (const { objectKey, id, serverAt } of attachments) {
+      const entry = addReference(objectKey, conversationId);
+      if (!entry.message || serverAt > entry.message.serverAt) entry.message = { conversationId, id, serverAt };
+      if (chats.get(conversationId)?.isRemovedGroup) entry.retentionReason ??= 'onlyCopy';
+    }
   }
   for (const { objectKey } of await listRetainedAttachments({ attachmentSources }))
-    addReference(objectKey).isFavorite = true;
+    addReference(objectKey).retentionReason = 'favorite';
   return { files: storedFiles, references, pageBytes };
 }
 

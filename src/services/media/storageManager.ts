@@ -2,18 +2,27 @@
 import { partition } from 'es-toolkit/array';
 import { hasAttachment } from '../../domain/media/mediaItems';
 import { isObjectOwner } from '../../domain/media/mediaLimits';
+import { isClearedWithChats } from '../../domain/media/storedMedia';
+import type { Unsubscribe } from '../../types/backend';
 import type { StorageUsage } from '../../types/media';
 import type { Downloads } from './downloads';
 import { getMediaClearedKey, getObjectName, isAttachmentPath, parseObjectName } from './filePaths';
 import type { StoredFile } from './localFiles';
 import type { MediaContext } from './mediaContext';
-import { measureOtherRows, readInventory, type StorageInventory } from './storageInventory';
-import { getFileReferences, isClearableCache, isClearableMedia, summarizeUsage } from './storageUsage';
+import { measureOtherRows, readInventory, type ObjectReferences, type StorageInventory } from './storageInventory';
+import { getFileReferences, isClearableCache, summarizeUsage } from './storageUsage';
 
 export interface StorageManager {
   /** Sums the stored rows and files; nothing is cached between calls. */
   measureUsage(): Promise<StorageUsage>;
-  clearMedia(conversationId: string): Promise<void>;
+  /** Reports that the result of `measureUsage` may have changed. */
+  subscribeToUsage(listener: () => void): Unsubscribe;
+  /** `isClearedWithChats` selects the files. */
+  clearMedia(conversationIds: string[], includesShared?: boolean): Promise<void>;
+  /** The images among them no longer download automatically. */
+  clearObjects(objectKeys: string[]): Promise<void>;
+  /** Every removal of a referenced file goes through this, which skips those with a `retentionReason`. Resolves to the matching keys. */
+  removeDownloads(matchesObject: (references: ObjectReferences) => boolean): Promise<string[]>;
   clearCacheFiles(): Promise<void>;
   removeUnreferencedFiles(): Promise<unknown>;
   /** Withdraws an unsent message, and removes its file and its object. */
@@ -21,7 +30,7 @@ export interface StorageManager {
 }
 
 export function createStorageManager(context: MediaContext, downloads: Downloads): StorageManager {
-  const { core, files, messaging, runExclusively } = context;
+  const { core, files, messaging, favorites, preferences, runExclusively } = context;
 
   /** Resolves to the inventory of what remains. */
   async function removeMatchingFiles(
@@ -54,7 +63,27 @@ export function createStorageManager(context: MediaContext, downloads: Downloads
     });
   }
 
+  const removeDownloads: StorageManager['removeDownloads'] = (matchesObject) =>
+    withInventory(async (inventory) => {
+      const matches = new Set(
+        [...inventory.references.values()].filter((entry) => !entry.retentionReason && matchesObject(entry)),
+      );
+      const matchesPath = (path: string): boolean => matches.has(getFileReferences(inventory, { path })!);
+      downloads.cancelDownloads(matchesPath);
+      await removeMatchingFiles(inventory, ({ path }) => matchesPath(path));
+      return [...matches].map(({ objectKey }) => objectKey);
+    });
+
   return {
+    removeDownloads,
+    subscribeToUsage(listener) {
+      const subscriptions = [
+        files.subscribeToChanges(listener),
+        messaging.repository.subscribeToMessages(listener),
+        favorites.documents.subscribe(listener),
+      ];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
     async measureUsage() {
       const [inventory, otherRowBytes] = await Promise.all([
         withInventory((currentInventory) => currentInventory),
@@ -62,21 +91,25 @@ export function createStorageManager(context: MediaContext, downloads: Downloads
       ]);
       return summarizeUsage(inventory, otherRowBytes);
     },
-    removeUnreferencedFiles: () => withInventory(() => undefined),
+    removeUnreferencedFiles: () =>
+      withInventory(({ references }) =>
+        preferences.removeUseRecords((objectKey) => !references.has(getObjectName(objectKey))),
+      ),
     async clearCacheFiles() {
       await withInventory((inventory) => removeMatchingFiles(inventory, isClearableCache));
     },
-    clearMedia: (conversationId) =>
-      withInventory(async (inventory) => {
-        const newestServerAt = messaging.getNewestMessage(conversationId)?.serverAt ?? 0;
-        void core.storage.writeValue(getMediaClearedKey(conversationId), newestServerAt);
-        downloads.cancelDownloads((path) =>
-          isClearableMedia(inventory.references.get(parseObjectName(path)), conversationId),
-        );
-        await removeMatchingFiles(inventory, (file) =>
-          isClearableMedia(getFileReferences(inventory, file), conversationId),
-        );
-      }),
+    async clearMedia(conversationIds, includesShared) {
+      void core.storage.writeRows(
+        conversationIds.map((id) => [getMediaClearedKey(id), messaging.getNewestMessage(id)?.serverAt ?? 0]),
+      );
+      preferences.recordClearing(
+        await removeDownloads((entry) => isClearedWithChats(entry, conversationIds, includesShared)),
+      );
+    },
+    async clearObjects(objectKeys) {
+      const clearedKeys = new Set(objectKeys);
+      preferences.recordClearing(await removeDownloads(({ objectKey }) => clearedKeys.has(objectKey)));
+    },
     async cancelUpload(messageId) {
       const message = messaging.repository.listUnsentMessages().find(({ id }) => id === messageId);
       if (!message || message.state === 'sent' || !hasAttachment(message)) return;

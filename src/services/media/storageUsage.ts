@@ -1,20 +1,25 @@
-// Sums an inventory by category and by chat, and selects the files that each clearing action removes.
-import { sum, sumBy } from 'es-toolkit/math';
+// Sums an inventory by category and by chat.
+import { sum } from 'es-toolkit/math';
+import { sumBytes, type StoredMedia } from '../../domain/media/storedMedia';
 import type { ChatUsage, StorageUsage } from '../../types/media';
 import { DIRECTORY_CATEGORIES, isAttachmentPath, parseObjectName } from './filePaths';
 import type { StoredFile } from './localFiles';
 import type { ObjectReferences, StorageInventory } from './storageInventory';
 
-export function getFileReferences({ references }: StorageInventory, file: StoredFile): ObjectReferences | undefined {
+export function getFileReferences(
+  { references }: StorageInventory,
+  file: { path: string },
+): ObjectReferences | undefined {
   return isAttachmentPath(file.path) ? references.get(parseObjectName(file.path)) : undefined;
 }
 
-function getOwningChatId(references: ObjectReferences | undefined): string | undefined {
-  return references && !references.isFavorite ? [...references.conversationIds][0] : undefined;
-}
-
-export function isClearableMedia(references: ObjectReferences | undefined, conversationId: string): boolean {
-  return getOwningChatId(references) === conversationId && !references!.isUnsent;
+function listStoredMedia(inventory: StorageInventory): StoredMedia[] {
+  const sizes = new Map<ObjectReferences, number>();
+  for (const file of inventory.files) {
+    const references = getFileReferences(inventory, file);
+    if (references) sizes.set(references, (sizes.get(references) ?? 0) + file.bytes);
+  }
+  return [...sizes].map(([references, bytes]) => ({ ...references, bytes }));
 }
 
 /** Every cleanup removes the abandoned partial files, so those that remain belong to running transfers. */
@@ -30,31 +35,46 @@ export function summarizeUsage(inventory: StorageInventory, otherRowBytes: numbe
   function getChatUsage(conversationId: string): ChatUsage {
     if (!chats.has(conversationId)) {
       const bytes = inventory.pageBytes.get(conversationId) ?? 0;
-      chats.set(conversationId, { conversationId, bytes, clearableHistoryBytes: bytes, clearableMediaBytes: 0 });
+      chats.set(conversationId, {
+        conversationId,
+        bytes,
+        sharedBytes: 0,
+        clearableHistoryBytes: bytes,
+        clearableMediaBytes: 0,
+      });
     }
     return chats.get(conversationId)!;
   }
 
   for (const conversationId of inventory.pageBytes.keys()) getChatUsage(conversationId);
-  for (const file of inventory.files) {
-    categoryBytes[DIRECTORY_CATEGORIES[file.directory]] += file.bytes;
-    const references = getFileReferences(inventory, file);
-    const conversationId = getOwningChatId(references);
-    if (!conversationId) continue;
-    const chat = getChatUsage(conversationId);
-    chat.bytes += file.bytes;
-    if (!isClearableMedia(references, conversationId)) continue;
-    chat.clearableMediaBytes += file.bytes;
-    if (references!.conversationIds.size === 1) chat.clearableHistoryBytes += file.bytes;
+  for (const { directory, bytes } of inventory.files) categoryBytes[DIRECTORY_CATEGORIES[directory]] += bytes;
+  const media = listStoredMedia(inventory);
+  let sharedBytes = 0;
+  for (const { conversationIds, retentionReason, bytes } of media) {
+    if (retentionReason === 'favorite') continue;
+    if (conversationIds.length > 1) {
+      sharedBytes += bytes;
+      for (const conversationId of conversationIds) getChatUsage(conversationId).sharedBytes += bytes;
+      continue;
+    }
+    const chat = getChatUsage(conversationIds[0]!);
+    chat.bytes += bytes;
+    if (!retentionReason) chat.clearableMediaBytes += bytes;
+    if (retentionReason !== 'unsent') chat.clearableHistoryBytes += bytes;
   }
 
   const totalBytes = sum(Object.values(categoryBytes));
-  const chatList = [...chats.values()].sort((left, right) => right.bytes - left.bytes);
+  const chatList = [...chats.values()].sort(
+    (left, right) => right.bytes + right.sharedBytes - left.bytes - left.sharedBytes,
+  );
   return {
     totalBytes,
     categoryBytes,
     chats: chatList,
-    otherBytes: totalBytes - sumBy(chatList, ({ bytes }) => bytes),
-    clearableCacheBytes: sumBy(inventory.files.filter(isClearableCache), ({ bytes }) => bytes),
+    sharedBytes,
+    otherBytes: totalBytes - sumBytes(chatList) - sharedBytes,
+    media,
+    clearableCacheBytes: sumBytes(inventory.files.filter(isClearableCache)),
+    transientBytes: sumBytes(inventory.files.filter(({ directory }) => /partial|exports|archives/.test(directory))),
   };
 }

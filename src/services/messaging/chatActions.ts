@@ -1,6 +1,7 @@
 // What a user can do to a chat or a message.
 import type { LocalChatPrefs } from '../../domain/conversation/conversation';
 import { updateGroupContract, type GroupChange } from '../../domain/conversation/groupCallables';
+import { renewAlbums } from '../../domain/media/albums';
 import type { MessageContent } from '../../domain/message/message';
 import type { DraftActions } from './draftSync';
 import type { MessageDeletion } from './messageDeletion';
@@ -54,7 +55,8 @@ export function createChatActions(
     clearHistory,
     sendToChats(conversationIds, contents) {
       for (const conversationId of conversationIds) {
-        for (const content of contents) outbox.enqueueMessage(conversationId, content);
+        for (const content of renewAlbums(contents, core.adapters.generateId))
+          outbox.enqueueMessage(conversationId, content);
       }
     },
     updateGroup: (conversationId, change) => core.callFunction(updateGroupContract, { conversationId, change }),

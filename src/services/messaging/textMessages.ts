@@ -13,6 +13,8 @@ import { getCurrentMembership } from './chatTables';
 import type { MessagingContext } from './messagingContext';
 
 export interface TextMessages {
+  /** Parses the formatting and the mentions of typed text. */
+  composeText(conversationId: string, text: string): FormattedText;
   sendText(conversationId: string, text: string, options?: ContentOptions): UnsentMessage;
   /** Sends a text of any length as several messages. Only the first has `options`. */
   sendLongText(conversationId: string, text: string, options?: ContentOptions): void;
@@ -41,6 +43,7 @@ export function createTextMessages({ core, tables, outbox, edits }: MessagingCon
   }
 
   return {
+    composeText,
     sendText(conversationId, text, options) {
       const content = composeText(conversationId, text);
       assertValidBody(content);

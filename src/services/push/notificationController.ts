@@ -1,7 +1,7 @@
 // Presents each event once, as a toast in the focused app and otherwise as a system notification, and sets the badge.
 import type { StoreApi } from 'zustand/vanilla';
 import type { ServerMessage } from '../../domain/message/message';
-import { isOutdatedBy } from '../../domain/notification/notificationTag';
+import { claimNotification, isOutdatedBy } from '../../domain/notification/notificationTag';
 import type { EventNotification, PushMessage } from '../../types/notifications';
 import { createBatchedTask, createSerialQueue } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
@@ -60,7 +60,7 @@ export async function startNotificationController(
   }
 
   async function presentNotification(notification: EventNotification): Promise<void> {
-    const isFirstReport = await notifier.claimEvent(notification.eventId);
+    const isFirstReport = await claimNotification(notification, notifier.claimEvent);
     if (!isFirstReport || core.signal.aborted || events.isObsolete(notification)) return;
     if (deviceStatus.getState().isFocused) {
       if (store.getState().settings.isEnabled && !isOnScreen(notification)) store.setState({ toast: notification });

@@ -1,9 +1,11 @@
 // FileStore on expo-file-system, for phones.
-import { Directory, File, Paths } from 'expo-file-system';
+import { delay } from 'es-toolkit/promise';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileStore } from '../../../types/media';
 import { removeTemporaryFiles } from './temporaryFiles';
 
 const ROOT_NAME = 'media';
+const CHUNK_BYTES = 524_288;
 
 /** `Paths.join` leaves these characters unescaped, and Android's `URI.create` rejects them. */
 const getUri = (path: string): string =>
@@ -23,8 +25,34 @@ function listEntries(path: string): (Directory | File)[] {
   return directory.exists ? directory.list() : [];
 }
 
+/** `File.slice` would read the whole file, and `File.stream` reads 1 kB at a time. */
+async function readRange(content: Blob, offset: number, length: number): Promise<Uint8Array<ArrayBuffer>> {
+  const handle = (content as File).open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(Math.min(length, content.size - offset));
+  } finally {
+    handle.close();
+  }
+}
+
 export function createFileStore(): FileStore {
   return {
+    readRange,
+    async readChunks(content, consumeChunk) {
+      const { size } = content;
+      for (let offset = 0; offset < size; offset += CHUNK_BYTES) {
+        await consumeChunk(await readRange(content, offset, CHUNK_BYTES));
+        // Reads and writes are synchronous, so the interface runs only here.
+        await delay(0);
+      }
+    },
+    async writeChunks(path, produceChunks) {
+      const file = prepareTargetFile(path);
+      file.create({ overwrite: true });
+      const handle = file.open(FileMode.WriteOnly);
+      await produceChunks(async (chunk) => handle.writeBytes(chunk)).finally(() => handle.close());
+    },
     listNames: async (directory) => listEntries(directory).map(({ name }) => name),
     listFiles: async (directory) => listEntries(directory).map(({ name, size }) => ({ name, size: size ?? 0 })),
     async openFile(path) {

@@ -1,9 +1,11 @@
 // FileStore on the origin private file system, for desktop.
+import { attempt } from 'es-toolkit/util';
 import { AppError } from '../../../domain/common/errors';
-import type { FileStore } from '../../../types/media';
+import type { ChunkConsumer, ChunkProducer, FileStore } from '../../../types/media';
 import { createWorkerWritable } from './workerWritable';
 
 const ROOT_NAME = 'media';
+const CHUNK_BYTES = 524_288;
 
 /** Every browser with this file system has `move`; TypeScript's DOM types lack it. */
 type MovableHandle = FileSystemFileHandle & { move(directory: FileSystemDirectoryHandle, name: string): Promise<void> };
@@ -44,8 +46,42 @@ async function listHandles(path: string): Promise<FileSystemHandle[]> {
   return directory ? Array.fromAsync(directory.values()) : [];
 }
 
+const idleBuffers: ArrayBuffer[] = [];
+
+/** Reads into a reused buffer: the garbage collector lets tens of megabytes of discarded chunks accumulate. */
+async function consumeStream(
+  stream: ReadableStream<Uint8Array<ArrayBuffer>>,
+  consumeChunk: ChunkConsumer,
+): Promise<void> {
+  // Safari has no such reader, and allocates each chunk.
+  const [, bufferReader] = attempt(() => stream.getReader({ mode: 'byob' }));
+  const reader = bufferReader ?? stream.getReader();
+  let buffer = idleBuffers.pop() ?? new ArrayBuffer(CHUNK_BYTES);
+  for (;;) {
+    const { value, done } = await reader.read(new Uint8Array(buffer));
+    if (bufferReader) buffer = value!.buffer;
+    if (done) return void idleBuffers.push(buffer);
+    await consumeChunk(value).catch((error: unknown) => reader.cancel().then(() => Promise.reject(error)));
+  }
+}
+
+async function writeChunks(path: string, produceChunks: ChunkProducer): Promise<void> {
+  const writer = (await openWritable(path)).getWriter();
+  try {
+    await produceChunks((chunk) => writer.write(chunk));
+  } catch (error) {
+    await writer.abort();
+    throw error;
+  }
+  await writer.close();
+}
+
 export function createFileStore(): FileStore {
   return {
+    writeChunks,
+    readChunks: (content, consumeChunk) => consumeStream(content.stream(), consumeChunk),
+    readRange: async (content, offset, length) =>
+      new Uint8Array(await content.slice(offset, offset + length).arrayBuffer()),
     listNames: async (directory) => (await listHandles(directory)).map(({ name }) => name),
     async listFiles(directory) {
       const handles = (await listHandles(directory)) as FileSystemFileHandle[];
@@ -65,13 +101,12 @@ export function createFileStore(): FileStore {
       const response = await fetch(url, { signal });
       if (!response.ok) throw new Error(`GET for ${path} returned status ${response.status}`);
       let receivedBytes = 0;
-      const counter = new TransformStream<Uint8Array, Uint8Array>({
-        transform(chunk, controller) {
+      await writeChunks(path, (writeChunk) =>
+        consumeStream(response.body!, (chunk) => {
           onProgress((receivedBytes += chunk.length));
-          controller.enqueue(chunk);
-        },
-      });
-      await response.body!.pipeThrough(counter).pipeTo(await openWritable(path), { signal });
+          return writeChunk(chunk);
+        }),
+      );
     },
     async moveFile(sourcePath, targetPath) {
       const handle = (await openHandle(sourcePath, false)) as MovableHandle;

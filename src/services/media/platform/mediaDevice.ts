@@ -1,33 +1,39 @@
 // MediaDevice on native modules, for phones.
 import NetInfo from '@react-native-community/netinfo';
+import { viewDocument } from '@react-native-documents/viewer';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext, type ImageRef } from 'expo-image-manipulator';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { launchImageLibrary } from 'react-native-image-picker';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../../domain/common/errors';
-import type { FileExporter, MediaDevice, NamedFile } from '../../../types/media';
+import type { FileExporter, MediaDevice, NamedFile, PickerSource } from '../../../types/media';
 import { addCopyNumber } from '../filePaths';
 import { prepareTargetFile } from './fileStore';
 import { listImageCopyNames, removeImageCopies, removePickerCopies } from './temporaryFiles';
+import { readFirstFrame } from './videoFrames';
 
-const SAVE_FORMATS = { jpeg: SaveFormat.JPEG, webp: SaveFormat.WEBP };
+const SAVE_FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG, webp: SaveFormat.WEBP };
 
-async function pickImages(allowsMultiple: boolean): Promise<NamedFile[]> {
+async function pickMedia(source: PickerSource, allowsMultiple: boolean): Promise<NamedFile[]> {
   const earlierCopyNames = listImageCopyNames();
   const {
     assets = [],
     errorCode,
     errorMessage,
-  } = await launchImageLibrary({
-    mediaType: 'photo',
-    selectionLimit: allowsMultiple ? 0 : 1,
-    assetRepresentationMode: 'compatible',
-  });
+  } = await (source === 'camera'
+    ? launchCamera({ mediaType: 'photo' })
+    : launchImageLibrary({
+        mediaType: source === 'media' ? 'mixed' : 'photo',
+        selectionLimit: allowsMultiple ? 0 : 1,
+        assetRepresentationMode: 'compatible',
+      }));
   // On Android, the picker copies each image twice and returns one copy.
   removeImageCopies([...earlierCopyNames, ...assets.map(({ uri }) => Paths.basename(uri!))]);
+  if (errorCode && source === 'camera')
+    throw new AppError('media.errors.cameraUnavailable', `launchCamera failed with ${errorCode}: ${errorMessage}`);
   if (errorCode) {
     const reason = errorCode === 'permission' ? 'media.errors.photosDenied' : 'common.errors.unexpected';
     throw new AppError(reason, `launchImageLibrary failed with ${errorCode}: ${errorMessage}`);
@@ -73,6 +79,14 @@ async function stageCopy(content: Blob, stagingPath: string): Promise<File> {
 const shareFile: FileExporter = async ({ content, mime }, stagingPath) =>
   shareAsync((await stageCopy(content, stagingPath)).uri, { mimeType: mime });
 
+const openPdf: FileExporter = async ({ content, fileName }, stagingPath) => {
+  // Quick Look chooses its renderer by extension.
+  const { uri } = await stageCopy(content, stagingPath.replace(/(\.pdf)?$/i, '.pdf'));
+  await viewDocument({ uri, mimeType: 'application/pdf', headerTitle: fileName }).catch((error: Error) => {
+    throw new AppError('media.errors.openFailed', `viewDocument failed: ${error.message}`);
+  });
+};
+
 /** Never replaces a file in `directory`. */
 async function saveCopy(content: Blob, stagingPath: string, directory: Directory): Promise<void> {
   const existingNames = new Set(directory.list().map(({ name }) => foldFileName(name)));
@@ -108,8 +122,9 @@ export function createMediaDevice(): MediaDevice {
 
   return {
     networkStatus,
-    exporters: { share: shareFile, save: saveFile },
-    pickFiles: (source, allowsMultiple) => (source === 'image' ? pickImages : pickDocuments)(allowsMultiple),
+    exporters: { share: shareFile, save: saveFile, openPdf },
+    pickFiles: (source, allowsMultiple) =>
+      source === 'file' ? pickDocuments(allowsMultiple) : pickMedia(source, allowsMultiple),
     releasePickedFile(content) {
       const file = content as File;
       // iOS pickers always copy. An Android gallery may return the path of the user's original.
@@ -117,12 +132,22 @@ export function createMediaDevice(): MediaDevice {
       if (isCopy && file.exists) file.delete();
     },
     measureImage: async (content) => renderImage(openImage(content), ({ width, height }) => ({ width, height })),
-    async encodeImage(content, { format, quality, region, outputSize }) {
-      const { uri } = await renderImage(openImage(content).crop(region).resize(outputSize), (image) =>
+    async encodeImage(content, { format, quality, region, outputSize, transform }) {
+      const context = openImage(content).crop(region).resize(outputSize);
+      if (transform) context.rotate(transform.degrees);
+      if (transform?.isMirrored) context.flip('horizontal');
+      const { uri } = await renderImage(context, (image) =>
         image.saveAsync({ format: SAVE_FORMATS[format], compress: quality }),
       );
       const file = new File(uri);
       return file.bytes().finally(() => file.delete());
+    },
+    async readVideo(content) {
+      const { durationMs, thumbnail } = await readFirstFrame((content as File).uri);
+      const { uri } = await renderImage(ImageManipulator.manipulate(thumbnail), (image) =>
+        image.saveAsync({ format: SaveFormat.JPEG }),
+      ).finally(() => thumbnail.release());
+      return { durationMs, frame: new File(uri) };
     },
     readRecording: async (uri) => ({ content: new File(uri), fileName: 'voice.m4a', mime: 'audio/mp4' }),
     releaseRecording(uri) {

@@ -1,10 +1,14 @@
 // MediaDevice on browser APIs, for desktop.
 import { getDocumentAsync } from 'expo-document-picker';
 import { createStore } from 'zustand/vanilla';
-import type { FileExporter, FileUploader, MediaDevice } from '../../../types/media';
+import { AppError } from '../../../domain/common/errors';
+import type { FileExporter, FileUploader, MediaDevice, NamedFile } from '../../../types/media';
 import { encodeWav } from '../../../utils/wavEncoding';
+import { browserCodecs } from './browserCodecs';
 
 const VOICE_SAMPLE_RATE = 16_000;
+/** Windows has no media type for HEIC unless its codec is installed. */
+const ACCEPTED_TYPES = { image: 'image/*,.heic,.heif', media: 'image/*,.heic,.heif,video/*', file: '*/*' };
 
 type NetworkInformation = EventTarget & { type?: string; saveData?: boolean };
 
@@ -38,14 +42,35 @@ const saveFile: FileExporter = async ({ content, fileName }) => {
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
 };
 
+/** The type is fixed, so the browser hands the content to its PDF viewer and never renders it as a page. */
+const openPdf: FileExporter = async ({ content }) => {
+  // The URL stays valid, since the viewer reads it again to reload or save.
+  const viewerWindow = window.open(URL.createObjectURL(content.slice(0, content.size, 'application/pdf')));
+  if (!viewerWindow) throw new AppError('media.errors.openFailed', 'window.open was blocked');
+  viewerWindow.opener = null;
+};
+
+/** expo-document-picker cannot set `capture`. */
+function capturePhoto(): Promise<NamedFile[]> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*', hidden: true });
+  input.setAttribute('capture', 'environment');
+  return new Promise<NamedFile[]>((resolve) => {
+    input.onchange = input.oncancel = () =>
+      resolve([...input.files!].map((file) => ({ content: file, fileName: file.name, mime: file.type })));
+    document.body.appendChild(input).click();
+  }).finally(() => input.remove());
+}
+
 export function createMediaDevice(): MediaDevice {
   return {
+    ...browserCodecs,
     networkStatus: createNetworkStatus(),
     putContent,
-    exporters: { save: saveFile },
+    exporters: { save: saveFile, openPdf },
     async pickFiles(source, multiple) {
+      if (source === 'camera') return capturePhoto();
       const { assets } = await getDocumentAsync({
-        type: source === 'image' ? 'image/*' : '*/*',
+        type: ACCEPTED_TYPES[source],
         multiple,
         base64: false,
       });
@@ -68,21 +93,5 @@ export function createMediaDevice(): MediaDevice {
       };
     },
     releaseRecording: (uri) => URL.revokeObjectURL(uri),
-    async measureImage(content) {
-      const bitmap = await createImageBitmap(content);
-      const { width, height } = bitmap;
-      bitmap.close();
-      return { width, height };
-    },
-    async encodeImage(content, { format, quality, region, outputSize: { width, height } }) {
-      const bitmap = await createImageBitmap(content);
-      const canvas = new OffscreenCanvas(width, height);
-      const context = canvas.getContext('2d')!;
-      context.imageSmoothingQuality = 'high';
-      context.drawImage(bitmap, region.originX, region.originY, region.width, region.height, 0, 0, width, height);
-      bitmap.close();
-      const blob = await canvas.convertToBlob({ type: `image/${format}`, quality });
-      return new Uint8Array(await blob.arrayBuffer());
-    },
   };
 }
