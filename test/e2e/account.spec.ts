@@ -14,7 +14,8 @@ import {
   setOnline,
   waitForServiceWorker,
 } from '../support/browser';
-import { readArchive, seedHistory } from '../support/messageHistory';
+import { readArchive } from '../support/archives';
+import { seedHistory } from '../support/messageHistory';
 import { expect, test } from './fixtures';
 
 const getResults = (page) => page.getByTestId('search-result').filter({ visible: true });

@@ -3,7 +3,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { createAccount, createContactPair } from '../support/accounts';
 import { getButton, getMessageRow, openDirectChat, openTab, sendText } from '../support/browser';
-import { attachFiles } from '../support/mediaBrowser';
+import { attachFiles, pickFiles } from '../support/mediaBrowser';
 import { expect, test } from './fixtures';
 
 test('files work without createWritable, and a window without a file system says so', async ({ openDevice }) => {
@@ -15,13 +15,13 @@ test('files work without createWritable, and a window without a file system says
   await attachFiles(alicePage, 'File', [file]);
   const row = getMessageRow(bobPage, 'scan.pdf');
   await row.getByText('Tap to download').click();
-  const [download] = await Promise.all([bobPage.waitForEvent('download'), row.getByText('Save').click()]);
+  const [download] = await Promise.all([bobPage.waitForEvent('download'), getButton(row, 'Save').click()]);
   expect(file.buffer.equals(await readFile(await download.path()))).toBe(true);
 
   await alicePage.evaluate(() => {
     navigator.storage.getDirectory = () => Promise.reject(new DOMException('Private window', 'SecurityError'));
   });
-  await attachFiles(alicePage, 'File', [{ ...file, buffer: randomBytes(10) }]);
+  await pickFiles(alicePage, 'File', [{ ...file, buffer: randomBytes(10) }]);
   await expect(alicePage.getByText('This window can’t store photos or files.')).toBeVisible();
   await alicePage.keyboard.press('Escape');
   await sendText(alicePage, 'Text still works');

@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { readFile, rm, truncate, writeFile } from 'node:fs/promises';
+import { rm, truncate, writeFile } from 'node:fs/promises';
 import { MEGABYTE } from '../../src/domain/media/mediaLimits';
 import { createAccount, createContactPair, database, generateEmail, generateHandle } from '../support/accounts';
 import {
@@ -13,7 +13,7 @@ import {
   waitForServiceWorker,
 } from '../support/browser';
 import { addJpegMetadata, generateAnimatedGif, generatePng, LOCATION_MARKER } from '../support/generatedImages';
-import { attachFiles, chooseFiles } from '../support/mediaBrowser';
+import { attachFiles, chooseFiles, pickFiles, saveDownload } from '../support/mediaBrowser';
 import { expect, test } from './fixtures';
 
 const computeHash = (bytes) => createHash('sha256').update(bytes).digest('hex');
@@ -25,11 +25,6 @@ async function openChatOnBothSides(openDevice) {
   const [alicePage, bobPage] = await Promise.all([openDevice(alice), openDevice(bob)]);
   await Promise.all([openDirectChat(alicePage, bob.displayName), openDirectChat(bobPage, alice.displayName)]);
   return { alicePage, bobPage, conversationId };
-}
-
-async function saveDownload(button) {
-  const [download] = await Promise.all([button.page().waitForEvent('download'), button.click()]);
-  return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
 
 async function generateRotatedJpeg(page, width, height) {
@@ -71,7 +66,8 @@ test('acceptance 10: Clear media drops the Images total and keeps the messages',
 
   await openDirectChat(bobPage, 'Alice Moreau');
   await bobPage.reload();
-  await expect(getMessageRow(bobPage, 'Tap to download')).toHaveCount(3);
+  await expect(bobPage.getByText('Tap to download')).toHaveCount(3);
+  await expect(bobPage.getByTestId('inline-preview')).toHaveCount(3);
   expect(await countStoredFiles(bobPage)).toBe(0);
   await bobPage.getByText('Tap to download').last().click();
   await expect(getBubbleImages(bobPage)).toHaveCount(1);
@@ -88,7 +84,7 @@ test('acceptance 12: a file over 100 MB is rejected before any upload', async ({
 
   for (const byteCount of [120 * MEGABYTE, 100 * MEGABYTE + 1]) {
     await truncate(path, byteCount);
-    await attachFiles(page, 'File', path);
+    await pickFiles(page, 'File', path);
     await expect(page.getByText('Files up to 100 MB.')).toBeVisible();
     await page.keyboard.press('Escape');
   }
@@ -119,7 +115,7 @@ test('a 100 MB file queued offline survives a restart and arrives with the same 
     ['empty.txt', ''],
   ]) {
     await getMessageRow(bobPage, name).getByText('Tap to download').click();
-    const saved = await saveDownload(getMessageRow(bobPage, name).getByText('Save'));
+    const saved = await saveDownload(getMessageRow(bobPage, name).getByRole('button', { name: 'Save' }));
     expect([saved.fileName, computeHash(saved.bytes)]).toEqual([name, computeHash(expectedBytes)]);
   }
 });
@@ -127,19 +123,21 @@ test('a 100 MB file queued offline survives a restart and arrives with the same 
 test('images arrive upright and without a location, and keep transparency and animation', async ({ openDevice }) => {
   const { alicePage, bobPage, conversationId } = await openChatOnBothSides(openDevice);
   const png = generatePng();
-  await attachFiles(alicePage, 'Image', [
+  await pickFiles(alicePage, 'Image', [
     await generateRotatedJpeg(alicePage, 400, 300),
     { name: 'clear.png', mimeType: 'image/png', buffer: png },
     { name: 'blink.gif', mimeType: 'image/gif', buffer: generateAnimatedGif({ hasLocation: true }) },
     { name: 'raw.heic', mimeType: 'image/heic', buffer: randomBytes(500) },
   ]);
   await expect(alicePage.getByRole('dialog')).toContainText(/raw\.heic.*may contain the location/);
-  await alicePage.keyboard.press('Escape');
+  await getButton(alicePage.getByRole('dialog'), 'Send').click();
   await expect(getBubbleImages(bobPage)).toHaveCount(3);
+  await expect(alicePage.getByRole('dialog')).toContainText('raw.heic');
   const stored = await database.collection(`conversations/${conversationId}/messages`).orderBy('serverAt').get();
   expect(stored.docs.map((message) => message.get('attachment'))).toMatchObject([{ width: 300, height: 400 }, {}, {}]);
 
   await bobPage.getByRole('button', { name: /Contact info/i }).click();
+  await getButton(bobPage, 'Media, files and links').click();
   const sharedImages = bobPage.getByTestId('shared-media').locator('img');
   await expect(sharedImages).toHaveCount(3);
   await sharedImages.first().click();
@@ -181,7 +179,7 @@ test('pasted and dropped files are previewed, and a large photo gets a thumbnail
 
   await dispatchFile('paste', 'photo.jpg', 'image/jpeg', [...buffer]);
   await expect(page.getByRole('dialog').locator('img')).toBeVisible();
-  await expect(getButton(page.getByRole('dialog'), 'Send')).toBeFocused();
+  await expect(getTextbox(page, 'Add a caption')).toBeFocused();
   await dispatchFile('drop', 'kept.txt', 'text/plain', [1]);
   await expect(page.getByRole('dialog')).toContainText('kept.txt');
   await dispatchFile('drop', 'removed.txt', 'text/plain', [2]);

@@ -12,7 +12,7 @@ import {
   setOnline,
 } from '../support/browser';
 import { generatePng } from '../support/generatedImages';
-import { attachFiles } from '../support/mediaBrowser';
+import { attachFiles, pickFiles } from '../support/mediaBrowser';
 import { dropFile, isMessageRead, ringDevice } from '../support/navigationActions';
 import { expect, test } from './fixtures';
 
@@ -126,8 +126,9 @@ test('Forward closes with a recall, and a refused attachment keeps the reply', a
   const { page, bob } = await openChat(openDevice);
   const bobPage = await openDevice(bob);
   await chooseMenuItem(getMessageRow(page, 'Saturday?'), 'Reply');
-  await attachFiles(page, 'Image', { name: 'broken.png', mimeType: 'image/png', buffer: Buffer.from('no image') });
-  await getButton(page.getByRole('dialog', { name: 'Not sent' }), 'Close').click();
+  await pickFiles(page, 'Image', { name: 'broken.png', mimeType: 'image/png', buffer: Buffer.from('no image') });
+  await expect(getButton(page.getByRole('dialog'), 'Send')).toBeDisabled();
+  await getButton(page.getByRole('dialog'), 'Close').click();
   await sendText(page, 'Yes');
   await expect(getMessageRow(page, 'Yes')).toContainText('Saturday?');
 

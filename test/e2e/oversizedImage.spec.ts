@@ -5,7 +5,7 @@ import { buildImageAttachment } from '../support/attachmentFixture';
 import { getButton, getChatRow, getMessageRow } from '../support/browser';
 import { addresses } from '../support/emulatorEnvironment';
 import { generateBlankPng } from '../support/generatedImages';
-import { attachFiles } from '../support/mediaBrowser';
+import { pickFiles } from '../support/mediaBrowser';
 import { expect, test } from './fixtures';
 
 test('an image past the pixel limit is never decoded, whatever its message declares', async ({ openDevice }) => {
@@ -36,8 +36,9 @@ test('an image past the pixel limit is never decoded, whatever its message decla
   expect(download.suggestedFilename()).toBe('pier.jpg');
   await expect(page.locator('img[src^="blob:"]')).toHaveCount(0);
 
-  await attachFiles(page, 'Image', [{ name: 'map.png', mimeType: 'image/png', buffer }]);
+  await pickFiles(page, 'Image', [{ name: 'map.png', mimeType: 'image/png', buffer }]);
   await expect(page.getByText('Photos up to 120 megapixels, other images up to 50.')).toBeVisible();
   await getButton(page, 'Send as file').click();
+  await getButton(page.getByRole('dialog'), 'Send').click();
   await expect(getMessageRow(page, 'map.png')).toBeVisible();
 });

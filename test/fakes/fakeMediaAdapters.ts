@@ -33,11 +33,12 @@ function createFakeMediaDevice(): MediaDevice {
       return { width: header.readUInt32BE(16), height: header.readUInt32BE(20) };
     },
     encodeImage: async (_, { outputSize }) => generatePng(outputSize),
+    readVideo: async () => ({ durationMs: 65_000, frame: new Blob([generatePng()]) }),
     readRecording: async (uri) => ({ content: new Blob([uri]), fileName: 'voice.m4a', mime: 'audio/mp4' }),
     releaseRecording: () => undefined,
     putContent: async (url, body, { headers, signal }) =>
       (await fetch(url, { method: 'PUT', body, headers, signal })).status,
-    exporters: { save: async () => undefined, share: async () => undefined },
+    exporters: { save: async () => undefined, openPdf: async () => undefined, share: async () => undefined },
   };
 }
 

@@ -1,6 +1,8 @@
 // FileStore in memory, with a disk-full fault and a hook that holds a download.
 import type { FileStore } from '../../src/types/media';
 
+const CHUNK_BYTES = 700;
+
 export function createMemoryFileStore(fetchContent: (url: string, signal: AbortSignal) => Promise<Blob>) {
   const files = new Map<string, Blob>();
   /** `holdDownload` runs when half of a download is on disk. */
@@ -21,6 +23,18 @@ export function createMemoryFileStore(fetchContent: (url: string, signal: AbortS
       if (faults.isFull) throw new Error('QuotaExceededError');
       files.set(path, new Blob([content]));
     },
+    async writeChunks(path, produceChunks) {
+      const chunks = [];
+      await store.writeFile(path, new Blob());
+      await produceChunks(async (chunk) => void chunks.push(chunk.slice()));
+      await store.writeFile(path, new Blob(chunks));
+    },
+    async readChunks(content, consumeChunk) {
+      for (let offset = 0; offset < content.size; offset += CHUNK_BYTES)
+        await consumeChunk(await store.readRange(content, offset, CHUNK_BYTES));
+    },
+    readRange: async (content, offset, length) =>
+      new Uint8Array(await content.slice(offset, offset + length).arrayBuffer()),
     async downloadFile(path, url, { onProgress, signal }) {
       const content = await fetchContent(url, signal);
       await store.writeFile(path, content.slice(0, content.size >> 1));

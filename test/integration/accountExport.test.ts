@@ -3,7 +3,7 @@ import { applyRecall } from '../../functions/src/messaging/messageRecall';
 import { createTranslator } from '../../src/i18n/translator';
 import { buildExportArchive } from '../../src/services/export/accountExport';
 import { createFile, startMediaPair } from '../support/mediaDevices';
-import { readArchive } from '../support/messageHistory';
+import { readExport } from '../support/archives';
 import { startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 import { BOB, createTestServer } from '../support/memoryServer';
@@ -16,7 +16,7 @@ afterEach(stopAllDevices);
 async function exportAccount(client, options = {}) {
   const defaults = { t: createTranslator().t, signal: new AbortController().signal, onProgress: () => undefined };
   const archive = await buildExportArchive(client, { ...defaults, ...options });
-  return archive && { ...archive, files: readArchive(archive.bytes) };
+  return archive && { ...archive, files: await readExport(client, archive) };
 }
 const listTexts = (json) => JSON.parse(json).messages.map(({ text, attachment }) => text ?? attachment.fileName);
 
@@ -38,10 +38,10 @@ test('exports chats, notes and saved copies, without recalled, hidden and cleare
     expect(result).toMatchObject({ gaps: [], totals: { messageCount: 2 } });
     return result;
   });
-  expect(onProgress.mock.calls).toEqual([[50], [100]]);
+  expect(onProgress.mock.calls.flat()).toEqual([10, 75, 99, 100]);
   expect(totals).toEqual({ chatCount: 1, messageCount: 2, favoriteCount: 2 });
   expect(files['chats/Alice Moreau.txt'].replace(/^\[[\d-]{10} [\d:]{8}\] /gm, '')).toBe(
-    'Alice Moreau: 渋谷\n    line two\nAlice Moreau: <File> scan.pdf\n',
+    'Alice Moreau: 渋谷\n    line two\nAlice Moreau: <File> files/Alice Moreau/scan.pdf\n',
   );
   expect(listTexts(files['chats/Alice Moreau.json'])).toEqual(['渋谷\nline two', 'scan.pdf']);
   expect(files['notes/a_b _.md']).toBe('# a/b \\*\n\n- [x] Milk');

@@ -12,7 +12,7 @@ import { getDeliveryState, MAX_KEY, MIN_KEY } from '../../src/domain/message/key
 import { getReactionPath } from '../../src/domain/message/reactions';
 import { createTranslator } from '../../src/i18n/translator';
 import { buildExportArchive } from '../../src/services/export/accountExport';
-import { readArchive } from '../support/messageHistory';
+import { readExport } from '../support/archives';
 import { startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 
@@ -51,7 +51,7 @@ test('every device of a user shows the messages of each of their periods, and no
   );
   const { client } = newDevice;
   const archive = await buildExportArchive(client, { t: createTranslator().t, signal: client.signal, onProgress() {} });
-  expect(readArchive(archive.bytes)['chats/Hiking.txt'].match(/Alice Moreau: .*/g)).toEqual([
+  expect((await readExport(client, archive))['chats/Hiking.txt'].match(/Alice Moreau: .*/g)).toEqual([
     'Alice Moreau: first period',
     'Alice Moreau: second period',
   ]);

@@ -1,4 +1,5 @@
 // Notifications, push tokens and the sign-in e-mail's language, with the real services on the emulators.
+import { randomUUID } from 'node:crypto';
 import {
   createAccount,
   createContactPair,
@@ -15,6 +16,7 @@ import { applyRecall } from '../../functions/src/messaging/messageRecall';
 import { sendCodeRequest } from '../../src/services/auth/codeRequests';
 import thai from '../../src/i18n/locales/th/strings';
 import { createTranslator } from '../../src/i18n/translator';
+import { buildImageAttachment } from '../support/attachmentFixture';
 import { createNodeBackend, startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 
@@ -108,4 +110,15 @@ test('removes the push token at sign-out, and sends the next code in the request
   await sendCodeRequest({ ...device.adapters, backend: createNodeBackend() }, { purpose: 'signIn', email }, 'th');
   const expectedSubject = thai.auth.emailSubject.replace('{{code}}', await fetchSignInCode(email));
   expect(await fetchInbox(email)).toMatchObject([{ subject: expectedSubject }]);
+});
+
+test('an album raises one notification, however slowly it arrives', async () => {
+  const { alice, bob, conversationId } = await createContactPair();
+  const { notifier } = await startUnfocusedDevice(bob);
+  const fields = { kind: 'image', albumId: randomUUID(), albumSize: 3 };
+  for (const expectedCount of [1, 2, 3]) {
+    await seedMessage(conversationId, alice, undefined, { ...fields, attachment: buildImageAttachment(alice.id) });
+    await waitUntil(() => expect(notifier.badgeCount).toBe(expectedCount));
+  }
+  expect(notifier.history.map(({ body }) => body)).toEqual(['Album of 3']);
 });

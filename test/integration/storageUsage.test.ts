@@ -63,7 +63,7 @@ test('Clear media frees the stated bytes, and only newer images download automat
   expect((await library.measureUsage()).chats).toMatchObject([
     { conversationId, clearableMediaBytes: attachment.bytes },
   ]);
-  await library.clearMedia(conversationId);
+  await library.clearMedia([conversationId]);
   await sendFiles(createImage());
   const messages = await waitForMessages(2);
 
@@ -89,7 +89,7 @@ test("no clearing action removes a pending upload, a favorite's file or another 
     { conversationId, clearableMediaBytes: 1_000 },
   ]);
 
-  await library.clearMedia(conversationId);
+  await library.clearMedia([conversationId]);
   await sender.client.messaging.clearHistory(conversationId);
   await library.clearCacheFiles();
   expect(listFilePaths(sender)).toHaveLength(3);

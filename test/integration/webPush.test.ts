@@ -5,6 +5,7 @@ import { applyRecall } from '../../functions/src/messaging/messageRecall';
 import { sendCallPush, sendEditPush, sendMessagePush, sendRequestPush } from '../../functions/src/push/pushEvents';
 import { loadPushAgent, MAX_SOCKET_COUNT, postPayload } from '../../functions/src/push/webPush';
 import spanish from '../../src/i18n/locales/es/strings';
+import { buildImageAttachment } from '../support/attachmentFixture';
 import { startPushServer } from '../support/pushServer';
 import { sendCallRequest } from '../support/calls';
 import { randomUUID } from 'node:crypto';
@@ -193,4 +194,18 @@ test('a push for Safari always has a notification to show', async () => {
     { requiresNotification: true, notification: { body: 'Wrong chat' } },
     { type: 'dismiss', replacement: { conversationId, title: 'Tern', body: 'Message recalled' } },
   ]);
+});
+
+test('pushes only the first message of an album', async () => {
+  const { alice, bob, conversationId } = await createContactPair();
+  await subscribeDevice(bob);
+  const fields = { kind: 'image', albumId: randomUUID(), albumSize: 3 };
+  for (const caption of ['The pier', undefined, undefined]) {
+    const messageId = await seedMessage(conversationId, alice, caption, {
+      ...fields,
+      attachment: buildImageAttachment(alice.id),
+    });
+    await sendMessagePush(conversationId, messageId, server.agent);
+  }
+  expect(server.requests.map(({ payload }) => payload.notification.body)).toEqual(['Album of 3 · The pier']);
 });

@@ -77,13 +77,18 @@ export function encodeJpegSegment(marker: number, payload: Buffer | string) {
   return joinParts([0xff, marker], encodeUint32(payload.length + 2).subarray(2), payload);
 }
 
-/** Adds little-endian Exif, XMP, a comment and a trailer, as a phone's motion photo has. */
-export function addJpegMetadata(jpeg: Buffer, orientation: number) {
-  const exif = joinParts(
-    'Exif\0\0II*\0',
+/** Little-endian, without the header that JPEG adds. */
+export function encodeExif(orientation: number) {
+  return joinParts(
+    'II*\0',
     [8, 0, 0, 0, 1, 0, 0x12, 1, 3, 0, 1, 0, 0, 0, orientation, 0, 0, 0, 0, 0, 0, 0],
     LOCATION_MARKER,
   );
+}
+
+/** Adds Exif, XMP, a comment and a trailer, as a phone's motion photo has. */
+export function addJpegMetadata(jpeg: Buffer, orientation: number) {
+  const exif = joinParts('Exif\0\0', encodeExif(orientation));
   return joinParts(
     jpeg.subarray(0, 2),
     encodeJpegSegment(0xe1, exif),
@@ -97,4 +102,51 @@ export function addJpegMetadata(jpeg: Buffer, orientation: number) {
 export function encodeRiffChunk(chunkType: string, ...parts) {
   const payload = joinParts(...parts);
   return joinParts(chunkType, encodeUint32(payload.length).reverse(), payload, payload.length % 2 ? '\0' : '');
+}
+
+/** A 64×96 gradient from red to blue. Neither Node nor Chromium has an encoder, so it was made once with heif-enc. */
+export const GRADIENT_HEIC = Buffer.from(
+  'AAAAHGZ0eXBoZWljAAAAAG1pZjFoZWljbWlhZgAAAUJtZXRhAAAAAAAAACFoZGxyAAAAAAAAAABwaWN0AAAAAAAAAAAAAAAAAAAAAA5waXRt' +
+    'AAAAAAABAAAAImlsb2MAAAAAREAAAQABAAAAAAFmAAEAAAAAAAAALQAAACNpaW5mAAAAAAABAAAAFWluZmUCAAAAAAEAAGh2YzEAAAAAwmlw' +
+    'cnAAAACkaXBjbwAAAHhodmNDAQNwAAAAAAAAAAAAHvAA/P34+AAADwMgAAEAGEABDAH//wNwAAADAJAAAAMAAAMAHroCQCEAAQArQgEBA3AA' +
+    'AAMAkAAAAwAAAwAeoCCBhZbqSSmubgQEDAgAAAMACAAAAwAIQCIAAQAHRAHBcrAiQAAAABRpc3BlAAAAAAAAAEAAAABgAAAAEHBpeGkAAAAA' +
+    'AwgICAAAABZpcG1hAAAAAAAAAAEAAQOBAoMAAAA1bWRhdAAAACkoAa8LYPrJNsezyNl3UwvP5zDbJxk5IcqFhxaI5/nIG2gi8JPVBbc14A==',
+  'base64',
+);
+
+/** A number is written as 32 bits. */
+export function encodeIsoBox(boxType: string, ...parts) {
+  const payload = joinParts(...parts.map((part) => (typeof part === 'number' ? encodeUint32(part) : part)));
+  return joinParts(encodeUint32(payload.length + 8), boxType, payload);
+}
+
+/** The structure of a camera's MP4 file, with a location everywhere that cameras write one. It has no real frames. */
+export function generateLocatedMp4() {
+  const fileType = encodeIsoBox('ftyp', 'isom', 0);
+  const encodeTrack = (handler, ...tables) =>
+    encodeIsoBox(
+      'trak',
+      encodeIsoBox('mdia', encodeIsoBox('hdlr', 0, 0, handler), encodeIsoBox('minf', encodeIsoBox('stbl', ...tables))),
+      encodeIsoBox('udta', LOCATION_MARKER),
+    );
+  const [markerLength, firstOffset] = [LOCATION_MARKER.length, fileType.length + 8 + 'frame1'.length];
+  return joinParts(
+    fileType,
+    encodeIsoBox('mdat', 'frame1', LOCATION_MARKER, 'frame2', LOCATION_MARKER, LOCATION_MARKER, 'frame3'),
+    encodeIsoBox(
+      'moov',
+      encodeTrack('vide', encodeIsoBox('stsd', 'codec settings')),
+      encodeTrack(
+        'meta',
+        encodeIsoBox('stsz', 0, 0, 3, markerLength, markerLength, markerLength),
+        encodeIsoBox('stsc', 0, 2, 1, 1, 1, 2, 2, 1),
+        encodeIsoBox('stco', 0, 2, firstOffset, firstOffset + markerLength + 'frame2'.length),
+      ),
+      encodeIsoBox('udta', encodeIsoBox('\xa9xyz', LOCATION_MARKER)),
+      encodeIsoBox('meta', LOCATION_MARKER),
+    ),
+    encodeIsoBox('uuid', LOCATION_MARKER),
+    encodeIsoBox('free', LOCATION_MARKER),
+    LOCATION_MARKER,
+  );
 }

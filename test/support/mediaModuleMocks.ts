@@ -29,3 +29,21 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),
   deactivateKeepAwake: jest.fn(async () => undefined),
 }));
+
+jest.mock('@react-native-documents/viewer', () => ({ viewDocument: jest.fn(async () => null) }));
+
+jest.mock('expo-video', () => {
+  const player = {
+    status: 'readyToPlay',
+    duration: 2.5,
+    addListener: jest.fn(() => ({ remove: jest.fn() })),
+    generateThumbnailsAsync: jest.fn(async () => [{ release: jest.fn() }]),
+    pause: jest.fn(),
+    release: jest.fn(),
+  };
+  return {
+    createVideoPlayer: () => player,
+    useVideoPlayer: () => player,
+    VideoView: jest.requireActual('react-native').View,
+  };
+});

@@ -1,8 +1,6 @@
-// Long histories, and the content of an exported archive.
+// Long histories.
 import { database } from './accounts';
 import { randomUUID } from 'node:crypto';
-import { mapValues } from 'es-toolkit/object';
-import { strFromU8, unzipSync } from 'fflate';
 import { SERVER_TIME } from '../../functions/src/common/database';
 import { refreshPreview } from '../../functions/src/messaging/conversationPreview';
 
@@ -23,6 +21,3 @@ export async function seedHistory(conversationId: string, sender: { id: string }
   const [{ writeTime }] = await batch.commit();
   await refreshPreview(conversationId, writeTime);
 }
-
-/** Text by path. */
-export const readArchive = (bytes: Uint8Array) => mapValues(unzipSync(bytes), (content) => strFromU8(content));

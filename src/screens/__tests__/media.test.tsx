@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createFakeMediaAdapters, memoryObjects } from '../../../test/fakes/fakeMediaAdapters';
-import { generatePng } from '../../../test/support/generatedImages';
+import { generateLocatedMp4, generatePng } from '../../../test/support/generatedImages';
 import { BOB, createTestServer, renderApp } from '../../../test/support/renderApp';
 
 async function openChatWithImage() {
@@ -56,9 +57,35 @@ test('an undecodable image is sent only as a file, after the location warning', 
     .mockResolvedValue([{ content: new Blob(['raw']), fileName: 'a.dng', mime: 'image/dng' }]);
   await screen.findByText('Tap to download');
   await pressButton('Attach');
-  await pressButton('Image');
+  await pressButton('Image or video');
   expect(await screen.findByText(/may contain the location/)).toBeOnTheScreen();
   await pressButton('Send as file');
+  await pressButton('Send');
   expect(await screen.findByLabelText('Sent')).toBeOnTheScreen();
   expect(screen.getByText('3 B')).toBeOnTheScreen();
+});
+
+test('a camera photo and a video go as one album, and swipes step through the viewer and close it', async () => {
+  const { user, pressButton, device } = await openChatWithImage();
+  const pickFiles = jest
+    .spyOn(device, 'pickFiles')
+    .mockResolvedValueOnce([{ content: new Blob([generatePng()]), fileName: 'shot.png', mime: 'image/png' }])
+    .mockResolvedValueOnce([{ content: new Blob([generateLocatedMp4()]), fileName: 'waves.mp4', mime: 'video/mp4' }]);
+  for (const name of ['Take a photo', 'Add more']) await pressButton(name);
+  await user.paste(screen.getByLabelText('Add a caption'), 'Low tide');
+  await pressButton('Send');
+  expect(await screen.findAllByTestId('album-tile')).toHaveLength(2);
+  expect(pickFiles.mock.calls.map(([source]) => source)).toEqual(['camera', 'media']);
+
+  await pressButton('Image');
+  fireEvent(await screen.findByTestId('viewer-frame'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 700 } },
+  });
+  const swipeViewer = (translation) =>
+    act(async () => fireGestureHandler(getByGestureTestId('viewer-swipe'), [translation]));
+  await swipeViewer({ translationX: -90, translationY: 4 });
+  expect(await screen.findByLabelText('waves.mp4')).toBeOnTheScreen();
+  expect(screen.getByText('Low tide')).toBeOnTheScreen();
+  await swipeViewer({ translationX: 4, translationY: 150 });
+  await waitFor(() => expect(screen.queryByTestId('viewer-frame')).toBeNull());
 });

@@ -29,8 +29,10 @@ test('a name is one path segment that fits 255 bytes with its extension', () => 
 });
 
 test.each([0, 1, 131_071, 131_072, 131_073, 400_000])('a file of %d bytes survives compression', async (byteCount) => {
-  const zip = createZipWriter();
+  const chunks = [];
+  const zip = createZipWriter(async (chunk) => void chunks.push(chunk.slice()));
   const text = ''.padEnd(byteCount, 'tern 123');
-  await zip.addFile('notes/渋谷.md', text);
-  expect(strFromU8(unzipSync(zip.finishArchive())['notes/渋谷.md'])).toBe(text);
+  await zip.addText('notes/渋谷.md', text);
+  await zip.finishArchive();
+  expect(strFromU8(unzipSync(Buffer.concat(chunks))['notes/渋谷.md'])).toBe(text);
 });

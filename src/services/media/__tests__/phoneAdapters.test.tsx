@@ -1,15 +1,16 @@
 // The phone adapters on expo-file-system's own in-memory mock.
+import { viewDocument } from '@react-native-documents/viewer';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { launchImageLibrary } from 'react-native-image-picker';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { wipeAccountFiles } from '../mediaService';
 import { createFileStore } from '../platform/fileStore';
 import { createMediaDevice } from '../platform/mediaDevice';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({ SaveFormat: {} }));
-jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
+jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
 
 function createFile(directory, name) {
   const file = new File(directory, name);
@@ -84,4 +85,28 @@ test('treats cancellation as no choice and names a denied photo permission', asy
   launchImageLibrary.mockResolvedValueOnce({ didCancel: true }).mockResolvedValueOnce({ errorCode: 'permission' });
   expect(await pickFiles('image', true)).toEqual([]);
   await expect(pickFiles('image', true)).rejects.toMatchObject({ reason: 'media.errors.photosDenied' });
+});
+
+test('copies a file in chunks and reads a range of it', async () => {
+  const fileStore = createFileStore();
+  const bytes = Uint8Array.from({ length: 600_000 }, (_, index) => index % 251);
+  await fileStore.writeFile('user/source', bytes);
+  const source = await fileStore.openFile('user/source');
+  await fileStore.writeChunks('user/partial/copy', (writeChunk) => fileStore.readChunks(source, writeChunk));
+  const copy = await fileStore.openFile('user/partial/copy');
+  expect([copy.size, ...(await fileStore.readRange(copy, 599_998, 16))]).toEqual([600_000, ...bytes.slice(-2)]);
+});
+
+test('opens a PDF in the system’s viewer, and names a camera that is unavailable', async () => {
+  const { exporters, pickFiles } = createMediaDevice();
+  await exporters.openPdf(
+    { content: createFile(Paths.cache, 'stored'), fileName: 'scan.PDF' },
+    'user/exports/scan.PDF',
+  );
+  expect(viewDocument.mock.lastCall[0]).toMatchObject({
+    uri: expect.stringMatching(/\/scan\.pdf$/),
+    mimeType: 'application/pdf',
+  });
+  launchCamera.mockResolvedValueOnce({ errorCode: 'camera_unavailable' });
+  await expect(pickFiles('camera', true)).rejects.toMatchObject({ reason: 'media.errors.cameraUnavailable' });
 });

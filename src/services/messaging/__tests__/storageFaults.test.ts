@@ -4,7 +4,7 @@ import { ALICE, BOB, createTestServer } from '../../../../test/support/memorySer
 import { waitUntil } from '../../../../test/support/waitUntil';
 import { createTranslator } from '../../../i18n/translator';
 import { buildExportArchive } from '../../export/accountExport';
-import { strFromU8, unzipSync } from 'fflate';
+import { readExport } from '../../../../test/support/archives';
 
 const countStored = async (device, chatId) =>
   (await device.client.messaging.repository.readStoredMessages(chatId)).length;
@@ -106,10 +106,10 @@ describe('a truncated row', () => {
     await waitUntil(() => expect(device.getChat(chatId).lastMessage).toMatchObject({ body: 'intact', state: 'sent' }));
     expect(device.client.storage.status.getState().hasUnreadableWork).toBe(true);
     expect(device.adapters.reportedErrors).toMatchObject([{ operation: `Reading row jobs/sendMessage/${id}` }]);
-    const files = unzipSync((await exportAccount(device)).bytes, {
-      filter: ({ name }) => name.startsWith('unreadable/'),
-    });
-    expect(Object.values(files).map((bytes) => strFromU8(bytes))).toEqual([expect.stringContaining('damaged')]);
+    const files = Object.entries(await readExport(device.client, await exportAccount(device)));
+    expect(files.flatMap(([path, text]) => (path.startsWith('unreadable/') ? text : []))).toEqual([
+      expect.stringContaining('damaged'),
+    ]);
   });
 });
 
