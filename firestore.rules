@@ -370,7 +370,8 @@ service cloud.firestore {
           && (item.kind == 'message'
             ? hasFields(item, ['sourceMessageId', 'source', 'bodyMarkdown'], [])
               && isNonBlankString(item.bodyMarkdown, 16000)
-            : hasFields(item, ['sourceMessageId', 'source', 'attachment', 'attachmentKind'], [])
+            : hasFields(item, ['sourceMessageId', 'source', 'attachment', 'attachmentKind'], ['caption'])
+              && isString(item.get('caption', ''), 16000)
               && item.attachmentKind in ['image', 'file', 'voice']
               && isAttachment(item.attachment, item.attachmentKind));
       }

@@ -32,6 +32,7 @@ function SavedItemDetails({ item }: { item: SavedItem }): ReactNode {
   const requestDeletion = useDeleteConfirmation();
   const sendToChat = useSendToChat();
   useVoicePlaybackScope();
+  const text = item.kind === 'file' ? item.caption : item.bodyMarkdown;
   return (
     <DetailScreenLayout
       title={t(`favorites.savedTitles.${item.kind}`)}
@@ -47,11 +48,10 @@ function SavedItemDetails({ item }: { item: SavedItem }): ReactNode {
       <ScrollColumn>
         <GlassCard testID="saved-item" style={styles.card}>
           <SavedItemSource item={item} />
-          {item.kind === 'file' ? (
-            <SavedAttachment attachment={item.attachment} kind={item.attachmentKind} />
-          ) : (
+          {item.kind === 'file' && <SavedAttachment attachment={item.attachment} kind={item.attachmentKind} />}
+          {text !== undefined && (
             <ThemedText selectable>
-              <LinkedText text={item.bodyMarkdown} />
+              <LinkedText text={text} />
             </ThemedText>
           )}
           <ThemedText variant="caption" tone="secondary">

@@ -6,7 +6,6 @@ import { EmptyState, LoadingState } from '../components/common/EmptyState';
 import { ClearActionRow } from '../components/media/ClearActionRow';
 import { StorageBrowser } from '../components/media/StorageBrowser';
 import { StorageLimitRows } from '../components/media/StorageLimitRows';
-import { StorageSummary } from '../components/media/StorageSummary';
 import { useAppTranslation } from '../context/TranslationContext';
 import { useMediaLibrary } from '../hooks/useMediaLibrary';
 import { useStorageUsage } from '../hooks/useStorageUsage';
@@ -27,7 +26,6 @@ function StorageDetails(): ReactNode {
   if (!usage || !library) return <LoadingState />;
   return (
     <StorageBrowser library={library} usage={usage}>
-      <StorageSummary usage={usage} />
       <ClearActionRow action="cache" bytes={usage.clearableCacheBytes} onConfirm={library.clearCacheFiles} />
       <StorageLimitRows preferences={library.preferences} />
     </StorageBrowser>

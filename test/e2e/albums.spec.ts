@@ -162,7 +162,8 @@ test('photos are reviewed, sent as an album, viewed, forwarded, cleared and expo
     const imageTotal = await page.getByTestId('storage-images').textContent();
     for (const name of ['Clear media', 'Clear']) await getButton(page, name).click();
     await expect(page.getByTestId('storage-images')).not.toHaveText(imageTotal);
-    for (const name of ['Chats', 'Select', 'Select all', 'Clear media', 'Clear']) await getButton(page, name).click();
+    for (const name of ['Overview', 'Select', 'Select all', 'Clear media', 'Clear'])
+      await getButton(page, name).click();
     await expect(page.getByTestId('storage-images')).toHaveText('0 B');
 
     const messageTotal = await page.getByTestId('storage-messages').textContent();

@@ -1,7 +1,6 @@
-// A small image on a card. An icon holds its place until the file is on the device.
-import { useEffect, useMemo, type ReactNode } from 'react';
+// A small picture of a photo or a video on a card.
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { CORNER_RADIUS } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { toMediaItem } from '../../domain/media/mediaItems';
@@ -10,13 +9,11 @@ import { useAttachmentState } from '../../hooks/useAttachmentState';
 import { useMediaLibrary } from '../../hooks/useMediaLibrary';
 import type { LoadedAttachmentProps } from '../media/mediaProps';
 import { ThemedIcon } from '../common/ThemedIcon';
-import { StoredImage } from '../media/StoredImage';
+import { PicturePreview } from '../media/PicturePreview';
 
 function ThumbnailImage({ library, item }: LoadedAttachmentProps): ReactNode {
-  const isStored = useAttachmentState(library, item)?.status === 'stored';
-  const uri = useStore(library.fileStates, () => library.getPreviewUri(item));
-  useEffect(() => void (isStored && library.loadPreview(item)), [library, item, isStored]);
-  return uri !== undefined && <StoredImage uri={uri} fit="cover" />;
+  useAttachmentState(library, item);
+  return <PicturePreview library={library} item={item} />;
 }
 
 export function AttachmentThumbnail({ attachment }: { attachment: Attachment }): ReactNode {

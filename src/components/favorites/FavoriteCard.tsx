@@ -51,7 +51,9 @@ export function FavoriteCardContent({ favorite: item }: { favorite: Favorite | D
           {excerpt}
         </ThemedText>
       </View>
-      {item.kind === 'file' && item.attachmentKind === 'image' && <AttachmentThumbnail attachment={item.attachment} />}
+      {item.kind === 'file' && (item.attachmentKind === 'image' || item.attachment.video) && (
+        <AttachmentThumbnail attachment={item.attachment} />
+      )}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 // The photos and videos of an album. Each tile is a message, with its own menu and checkbox.
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useStore } from 'zustand';
 import { CORNER_RADIUS } from '../../config/designTokens';
@@ -42,13 +42,22 @@ function AlbumTile({
   const isSelected = useStore(store, ({ selectedIds }) =>
     selectedIds.length > 0 ? selectedIds.includes(message.id) : undefined,
   );
-  const openTileMenu = useMenuHandler(
-    (event) => [
-      ...getTileMenuItems(message),
-      { label: t('media.wholeAlbum'), icon: 'albums-outline', onSelect: () => onOpenAlbumMenu(event) },
-    ],
-    { subjectMessages: [message] },
-  );
+  const tileRef = useRef<View & Partial<Pick<Element, 'getBoundingClientRect'>>>(null);
+
+  function listMenuItems(event: GestureResponderEvent): MenuItem[] {
+    const items = getTileMenuItems(message);
+    const albumItem: MenuItem = {
+      label: t('media.wholeAlbum'),
+      icon: 'albums-outline',
+      onSelect: () => onOpenAlbumMenu(event),
+    };
+    // The destructive item stays last.
+    return [...items.slice(0, -1), albumItem, ...items.slice(-1)];
+  }
+  const openTileMenu = useMenuHandler(listMenuItems, {
+    subjectMessages: [message],
+    measureSubject: () => tileRef.current?.getBoundingClientRect?.(),
+  });
 
   function handleMenuEvent(event: GestureResponderEvent): void {
     event.stopPropagation();
@@ -57,7 +66,7 @@ function AlbumTile({
   }
 
   return (
-    <View testID="album-tile" {...{ onContextMenu: handleMenuEvent }} style={styles.tile}>
+    <View ref={tileRef} testID="album-tile" {...{ onContextMenu: handleMenuEvent }} style={styles.tile}>
       <AttachmentContent message={message} layout="tile" tone="primary" onLongPress={handleMenuEvent} />
       {isSelected !== undefined && (
         <PressableSurface

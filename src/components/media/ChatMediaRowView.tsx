@@ -35,7 +35,7 @@ function MessageCard({ message, children }: PropsWithChildren<{ message: Message
   const { openMessage } = useAppNavigation();
   return (
     <GlassCard style={styles.card}>
-      <View style={styles.column}>
+      <View style={styles.cardContent}>
         {children}
         <MessageOrigin message={message} />
       </View>
@@ -43,6 +43,7 @@ function MessageCard({ message, children }: PropsWithChildren<{ message: Message
         icon="chatbubble-outline"
         label={t('media.showInChat')}
         onPress={() => openMessage(message.conversationId, message.id)}
+        style={styles.cardButton}
       />
     </GlassCard>
   );
@@ -91,6 +92,8 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: 6 },
   column: { flex: 1 },
   picture: { aspectRatio: 1, marginBottom: 3, borderRadius: CORNER_RADIUS.small, overflow: 'hidden' },
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 8, paddingLeft: 10, paddingRight: 4 },
+  card: { flexDirection: 'row', alignItems: 'flex-start', paddingVertical: 8, paddingLeft: 10, paddingRight: 4 },
+  cardContent: { flex: 1, alignSelf: 'center' },
+  cardButton: { marginVertical: 6 },
   inset: { paddingHorizontal: 4 },
 });

@@ -18,10 +18,11 @@ import { PillRow, TogglePill } from '../common/TogglePill';
 import { ChatStorageActions } from './ChatStorageActions';
 import { ChatStorageRow, OtherStorageRow } from './ChatStorageRow';
 import { ClearActionRow } from './ClearActionRow';
+import { StorageSummary } from './StorageSummary';
 import { StoredFileRow } from './StoredFileRow';
 
 const VIEW_LABELS = {
-  chats: 'common.tabs.Chats',
+  chats: 'media.storage.overview',
   largest: 'media.storage.largest',
   oldest: 'media.storage.oldest',
 } as const;
@@ -39,7 +40,7 @@ function listRows({ chats, media }: StorageUsage, view: ViewName): Row[] {
 interface StorageBrowserProps {
   library: MediaLibrary;
   usage: StorageUsage;
-  /** Scrolls with the list, above it. */
+  /** Shown in the overview, between the totals and the chats. */
   children: ReactNode;
 }
 
@@ -62,6 +63,11 @@ export function StorageBrowser({ library, usage, children }: StorageBrowserProps
   async function clearSelection(): Promise<void> {
     await (view === 'chats' ? library.clearMedia(selectedIds) : library.clearObjects(selectedIds));
     setChosenIds(undefined);
+  }
+
+  function changeView(name: ViewName): void {
+    if ((name === 'chats') !== (view === 'chats')) setChosenIds(undefined);
+    setView(name);
   }
 
   function renderRow(row: Row): ReactNode {
@@ -87,33 +93,19 @@ export function StorageBrowser({ library, usage, children }: StorageBrowserProps
 
   const header = (
     <RowFrame>
-      {children}
-      <View style={styles.pills}>
-        <PillRow>
-          {(Object.keys(VIEW_LABELS) as ViewName[]).map((name) => (
-            <TogglePill
-              key={name}
-              label={t(VIEW_LABELS[name])}
-              isSelected={name === view}
-              onPress={() => {
-                if ((name === 'chats') !== (view === 'chats')) setChosenIds(undefined);
-                setView(name);
-              }}
-            />
-          ))}
-        </PillRow>
-        <View style={[styles.line, styles.heading]}>
-          <View style={styles.fill}>
-            <SectionLabel text={t(view === 'chats' ? 'media.storage.chatsBySize' : 'media.storage.allFiles')} />
-          </View>
-          <ActionButton
-            isCompact
-            variant="text"
-            label={t(chosenIds || view !== 'chats' ? 'favorites.selectAll' : 'favorites.select')}
-            disabled={selectableIds.length === 0}
-            onPress={() => setChosenIds(chosenIds || view !== 'chats' ? selectableIds : [])}
-          />
+      <StorageSummary usage={usage} />
+      {view === 'chats' && !chosenIds && children}
+      <View style={[styles.line, styles.heading]}>
+        <View style={styles.fill}>
+          <SectionLabel text={t(view === 'chats' ? 'media.storage.chatsBySize' : 'media.storage.allFiles')} />
         </View>
+        <ActionButton
+          isCompact
+          variant="text"
+          label={t(chosenIds || view !== 'chats' ? 'favorites.selectAll' : 'favorites.select')}
+          disabled={selectableIds.length === 0}
+          onPress={() => setChosenIds(chosenIds || view !== 'chats' ? selectableIds : [])}
+        />
       </View>
     </RowFrame>
   );
@@ -135,7 +127,20 @@ export function StorageBrowser({ library, usage, children }: StorageBrowserProps
 
   return (
     <>
+      <View style={styles.pills}>
+        <PillRow>
+          {(Object.keys(VIEW_LABELS) as ViewName[]).map((name) => (
+            <TogglePill
+              key={name}
+              label={t(VIEW_LABELS[name])}
+              isSelected={name === view}
+              onPress={() => changeView(name)}
+            />
+          ))}
+        </PillRow>
+      </View>
       <RowList
+        key={view}
         data={rows}
         keyExtractor={getRowId}
         getItemType={(row) => ('objectKey' in row ? 'file' : 'chat')}
@@ -166,9 +171,9 @@ export function StorageBrowser({ library, usage, children }: StorageBrowserProps
 }
 
 const styles = StyleSheet.create({
-  pills: { marginHorizontal: -LAYOUT.listGutter, marginBottom: -LAYOUT.rowGap },
+  pills: { width: '100%', maxWidth: LAYOUT.maxContentWidth, alignSelf: 'center', paddingTop: 6 },
   line: { flexDirection: 'row', alignItems: 'center' },
-  heading: { paddingLeft: LAYOUT.listGutter, paddingRight: 4 },
+  heading: { marginVertical: -6 },
   fill: { flex: 1, paddingBottom: 8 },
   emptyText: { textAlign: 'center', padding: 12 },
   bar: { borderTopWidth: 1, paddingBottom: 6 },

@@ -46,7 +46,7 @@ export function StorageSummary({ usage }: { usage: StorageUsage }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 8, padding: 18, marginTop: 9 },
+  card: { gap: 6, paddingHorizontal: 18 },
   bar: {
     height: 14,
     flexDirection: 'row',

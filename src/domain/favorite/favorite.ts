@@ -65,6 +65,7 @@ export interface SavedFile extends BaseFavorite<'file'> {
   source: MessageSource;
   attachment: Attachment;
   attachmentKind: AttachmentKind;
+  caption?: string;
 }
 
 export type SavedItem = SavedMessage | SavedFile;

@@ -67,7 +67,9 @@ function formatNoteText({ title, bodyMarkdown }: NoteContent): FormattedText {
 /** A note over the message limit yields several messages, and a blank one yields none. Its attachments follow its text. */
 export function toMessageContents(favorite: SendableFavorite): MessageContent[] {
   if (favorite.kind === 'file')
-    return [{ kind: favorite.attachmentKind, attachment: favorite.attachment, isForwarded: true }];
+    return [
+      { kind: favorite.attachmentKind, attachment: favorite.attachment, body: favorite.caption, isForwarded: true },
+    ];
   if (favorite.kind === 'message') return [{ kind: 'text', body: favorite.bodyMarkdown, isForwarded: true }];
   const texts = splitIntoMessages(formatNoteText(favorite)).map(({ body, entities }): MessageContent => ({
     kind: 'text',

@@ -60,5 +60,11 @@ export function toSavedItem(
   const fields = { id: `${ownerId}_${id}`, sourceMessageId: id, source, updatedAt, deleted: false as const };
   return message.kind === 'text'
     ? { ...fields, kind: 'message', bodyMarkdown: message.body }
-    : { ...fields, kind: 'file', attachment: message.attachment, attachmentKind: message.kind };
+    : {
+        ...fields,
+        kind: 'file',
+        attachment: message.attachment,
+        attachmentKind: message.kind,
+        ...(message.body && { caption: message.body }),
+      };
 }

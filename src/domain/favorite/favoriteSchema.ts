@@ -48,6 +48,7 @@ export const favoriteSchema: DocumentSchema<FavoriteDocument> = z.union([
     attachment: attachmentSchema,
     // Any attachment can be shown as a file.
     attachmentKind: z.enum(ATTACHMENT_KINDS).catch('file'),
+    caption: z.string().optional(),
   }),
   versionSchema.extend({
     kind: z.enum(['note', 'message', 'file']),

@@ -73,6 +73,7 @@ export function toExportedSavedItem(item: SavedItem, t: TFunction, linkAttachmen
     ? {
         ...fields,
         kind: item.attachmentKind,
+        text: item.caption,
         attachment: toExportedAttachment({ ...item, kind: item.attachmentKind }, linkAttachment),
       }
     : { ...fields, kind: 'text', text: item.bodyMarkdown };

@@ -27,7 +27,8 @@ export function getMessageSearchText(message: Message, formatName: (fileName: st
 
 /** Excludes a note's title. */
 export function getFavoriteSearchText(favorite: SearchableFavorite): string {
-  if (favorite.kind === 'file') return favorite.attachment.fileName;
+  if (favorite.kind === 'file')
+    return `${favorite.attachment.fileName}${favorite.caption ? ` · ${favorite.caption}` : ''}`;
   return favorite.kind === 'note'
     ? toReadableText(favorite.bodyMarkdown).replace(NOTE_MARKUP_PATTERN, '').trim()
     : favorite.bodyMarkdown;
