@@ -103,9 +103,17 @@ test.each([
   ['the id prefix of another user', MESSAGE_FIELDS, USER_IDS.member],
   ['another sourceMessageId', { ...MESSAGE_FIELDS, sourceMessageId: randomUUID() }, USER_IDS.owner],
   ['an unknown source field', { ...MESSAGE_FIELDS, source: { ...SOURCE, extra: 1 } }, USER_IDS.owner],
+  ['a long caption', { ...FILE_FIELDS, caption: 'a'.repeat(16_001) }, USER_IDS.owner],
+  ['a caption without a file', { ...MESSAGE_FIELDS, caption: 'a' }, USER_IDS.owner],
   ['a malformed attachment', { ...FILE_FIELDS, attachment: { objectKey: 'key' } }, USER_IDS.owner],
 ])('denies a saved item with %s', async (_description, fields, idPrefix) => {
   expect(await isAllowed('owner', createSavedItemWrite(fields, idPrefix))).toBe(false);
+});
+
+test('only the owner saves a video with its poster and caption', async () => {
+  const attachment = { ...FILE_FIELDS.attachment, video: { width: 16, height: 9 }, durationMs: 5, preview: 'AAAA' };
+  const fields = { ...FILE_FIELDS, attachment, attachmentKind: 'file', caption: 'Waves', deleted: true, purgeAt: 1 };
+  expect(await getAllowedRoles(createSavedItemWrite(fields))).toEqual(['owner']);
 });
 
 const buildAttachmentFields = (count) => ({
