@@ -19,6 +19,8 @@ interface Alignment {
 
 /** A to-do's box, a word, or any other character. Scripts without spaces thus merge by character. */
 const WORD_PATTERN = /\[[ xX]\]|[\w\u00c0-\u0dff]+(?:[.,:]\d+)*|[^]\p{M}*/gu;
+/** A word with its punctuation. Split further, `$5` and `$7` would combine to `$5 7`. */
+const PUNCTUATED_WORD_PATTERN = /\[[ xX]\]|[!-~\u00a1-\u0dff\u2010-\u20bf]+|[^]\p{M}*/gu;
 const LIST_MARKER_PATTERN = /^\s*(?:[-*+]|\d+[.)]) (?:\[.\] )?/;
 /** How many lines ahead an edited line is looked for. */
 const MAX_SEARCH_DISTANCE = 50;
@@ -98,7 +100,8 @@ export function keepAllWords(line: MergedLine): string {
   if (typeof line === 'string') return line;
   const { base, left, right } = line;
   if (left === null || right === null) return (left ?? right)!;
-  return diff3Merge(splitWords(left), splitWords(base), splitWords(right))
+  const splitLine = (text: string): string[] => text.match(PUNCTUATED_WORD_PATTERN) ?? [];
+  return diff3Merge(splitLine(left), splitLine(base), splitLine(right))
     .map(({ ok, conflict }) => {
       if (ok) return ok.join('');
       const parts = [

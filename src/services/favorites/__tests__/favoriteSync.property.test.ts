@@ -49,7 +49,7 @@ async function runSteps(steps) {
   for (const [stepIndex, [action, deviceIndex]] of steps.entries()) {
     const device = devices[deviceIndex];
     await {
-      type: () => typeWord(device, `word${stepIndex}`),
+      type: () => typeWord(device, `(word${stepIndex})`),
       pause: () => jest.advanceTimersByTime(AUTOSAVE_DELAY_MS),
       autosave: () => drafts.get(device.favorites)?.flushAutosave(),
       deliverAll: network.deliverAll,
