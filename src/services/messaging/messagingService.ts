@@ -62,6 +62,7 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
   const draftSync = createDraftSync(context);
   const readMarkers = createReadMarkers(context);
   const repositoryControls = createMessageRepository(context, readMarkers);
+  repositoryControls.repository.subscribeToMessages(readMarkers.recordStoredMessages);
   const deletion = createMessageDeletion(context);
   const chatList = createChatList(context, contacts, nicknames);
   const trackFormerGroups = createFormerGroupTracker(context);

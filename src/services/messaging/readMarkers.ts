@@ -5,7 +5,7 @@ import type { Membership } from '../../domain/conversation/conversation';
 import { MAX_GROUP_MEMBER_COUNT } from '../../domain/conversation/conversationLimits';
 import { addRange, getMarkerKey, isKeyBefore, MIN_KEY, toTimeKey } from '../../domain/message/keyRanges';
 import type { ServerMessage } from '../../domain/message/message';
-import { isAfterMarker } from '../../domain/message/messageRules';
+import { countsAsUnread, isAfterMarker } from '../../domain/message/messageRules';
 import { membershipSchema } from '../../domain/sync/documentSchemas';
 import type { RemoteDocument, Unsubscribe } from '../../types/backend';
 import { createDocumentWrites } from '../jobs/documentWrites';
@@ -23,6 +23,8 @@ const SUBSCRIPTION_DELAY_MS = 150;
 export interface ReadMarkers {
   /** Moves the read marker forward to `message`. */
   markMessageRead(message: ServerMessage): void;
+  /** Ends the long delay of a marker that turns out to pass another member's message. */
+  recordStoredMessages(conversationId: string, messages: ServerMessage[]): void;
   /** Moves it to the newest message, and removes the unread mark. */
   markChatRead(conversationId: string): void;
   /** Keeps the chat's read ranges current. */
@@ -37,6 +39,7 @@ const decodeMemberships = (documents: RemoteDocument<object>[]): Membership[] =>
 
 export function createReadMarkers({ core, tables }: MessagingContext): ReadMarkers {
   const markerWrites = createDocumentWrites(core.jobs, core.backend, { kind: 'moveReadMarker' });
+  const getMarkerPath = (conversationId: string): string => `${getMembersPath(conversationId)}/${core.userId}`;
 
   /** A member's marker says nothing about the messages from before they joined. */
   function storeReadRange(member: Membership): void {
@@ -74,11 +77,14 @@ export function createReadMarkers({ core, tables }: MessagingContext): ReadMarke
     const { id, conversationId, serverAt, clientSequence } = message;
     const membership = getCurrentMembership(tables, conversationId);
     if (!membership || serverAt < membership.joinedAt || !isAfterMarker(message, membership)) return;
-    const isOwnOnly = message.senderId === core.userId && countUnreadMessages(tables, conversationId) === 0;
+    const lastCountedMessage = tables.summaries.getRecord(conversationId)?.lastMessage;
+    const isSummaryCurrent = lastCountedMessage && !isKeyBefore(lastCountedMessage, message);
+    const isOwnOnly =
+      message.senderId === core.userId && isSummaryCurrent && countUnreadMessages(tables, conversationId) === 0;
     const marker = { lastReadMessageId: id, lastReadAt: serverAt, lastReadSequence: clientSequence };
     void tables.memberships.putRecords([{ ...membership, ...marker }]);
     markerWrites.enqueueWrite(
-      `${getMembersPath(conversationId)}/${core.userId}`,
+      getMarkerPath(conversationId),
       { ...marker, lastReadAt: toTimestampValue(serverAt) },
       isOwnOnly ? OWN_MESSAGE_MARKER_DELAY_MS : MARKER_DELAY_MS[membership.conversationKind],
     );
@@ -86,6 +92,13 @@ export function createReadMarkers({ core, tables }: MessagingContext): ReadMarke
 
   return {
     markMessageRead,
+    recordStoredMessages(conversationId, messages) {
+      const membership = getCurrentMembership(tables, conversationId);
+      const path = getMarkerPath(conversationId);
+      if (!membership || !markerWrites.getPendingFields(path)) return;
+      if (messages.some((message) => countsAsUnread(message, core.userId) && !isAfterMarker(message, membership)))
+        markerWrites.enqueueWrite(path, {}, MARKER_DELAY_MS[membership.conversationKind]);
+    },
     markChatRead(conversationId) {
       const message = getLastServerMessage(tables, conversationId);
       if (message) markMessageRead(message);

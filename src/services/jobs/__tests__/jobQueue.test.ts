@@ -155,3 +155,22 @@ test('a deleted unsent message that was delivered too long ago to recall is show
   await advanceTime(1_000);
   expect(await repository.readStoredMessages(chatId)).toMatchObject([{ body: 'delivered', state: 'sent' }]);
 });
+
+test('a marker on the user’s own message is sent at once when an earlier message of the peer commits late', async () => {
+  const { server, chatId, sendText, repository, markMessageRead, listDelivered } = await startClient();
+  const readServerMarkerId = () =>
+    server.documents.get(`conversations/${chatId}/members/${SESSION.userId}`).lastReadMessageId;
+  const unsubscribe = repository.openWindow(chatId, { kind: 'newest' }).subscribe(() => undefined);
+  await advanceTime(1_000);
+  sendText(chatId, 'own');
+  await advanceTime(1_000);
+  const [ownMessage] = listDelivered();
+  markMessageRead(ownMessage);
+  await advanceTime(5_000);
+  expect(readServerMarkerId()).not.toBe(ownMessage.id);
+
+  server.seedMessage(chatId, BOB, { body: 'late', serverAt: ownMessage.serverAt - 1 });
+  await advanceTime(1_000);
+  expect(readServerMarkerId()).toBe(ownMessage.id);
+  unsubscribe();
+});
