@@ -4,6 +4,7 @@ import { rm } from 'node:fs/promises';
 import { createServer, type RequestListener } from 'node:http';
 import path from 'node:path';
 import sirv from 'sirv';
+import { formatInvitationUrl } from '../../src/domain/invitation/invitationUrls';
 import { startInbox } from '../inbox/inboxServer';
 import type { ServiceAddresses } from '../ports';
 import { DEMO_ACCOUNTS } from '../seed/demoAccounts';
@@ -55,12 +56,13 @@ export async function serveExportedApp({ host, ports }: ServiceAddresses): Promi
 
 export async function seedAndPrintLogins({ ports }: ServiceAddresses): Promise<void> {
   // Imported here because the Admin SDK reads the emulator addresses when it loads.
-  const { seedDemoData } = await import('../seed/seedDemoData');
+  const { readDemoInvitationToken, seedDemoData } = await import('../seed/seedDemoData');
   await seedDemoData();
   const hostname = process.env.DEV_HOST ?? 'localhost';
+  const token = await readDemoInvitationToken();
   console.log(`
 Tern     http://${hostname}:${ports.app}
 Inbox    http://${hostname}:${ports.inbox}  (sign-in codes arrive here)
 Logins   ${DEMO_ACCOUNTS.map(({ email }) => email).join(', ')}, or any new address
-`);
+${token ? `Group    ${formatInvitationUrl(`http://${hostname}:${ports.app}/`, token)}\n` : ''}`);
 }

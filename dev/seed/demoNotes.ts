@@ -13,6 +13,11 @@ export const DEMO_NOTES: Record<string, NoteContent[]> = {
       bodyMarkdown:
         'Train at **8:40** from platform 2\n- [x] Buy tickets\n- [ ] Pack the thermos\n- [ ] Check the tide table\n\n# Lunch\n- Fish stall by the harbour\n- おにぎり from home',
     },
+    {
+      title: 'Dad’s gyoza',
+      bodyMarkdown:
+        '# Filling\n- Half a cabbage, salted and squeezed\n- 300 g pork\n- Ginger, garlic, sesame oil\n\n# Pan\n1. Fry until golden\n2. Add water and cover for **4 minutes**\n\n#recipes',
+    },
   ],
   arjun: [
     {

@@ -11,7 +11,15 @@ export function buildNote(content: NoteContent, updatedAt = Date.now()): Note {
 export function buildFavoriteFields(ownerId: string, { id, updatedAt, ...fields }: Favorite): object {
   const time = Timestamp.fromMillis(updatedAt);
   const versionFields = { writeId: randomUUID(), baseWriteId: null, revision: 1, writeLog: [] };
-  return { ...fields, ...versionFields, ownerId, updatedAt: time, serverUpdatedAt: time };
+  const objectKeys = 'attachments' in fields && fields.attachments?.map(({ objectKey }) => objectKey);
+  return {
+    ...fields,
+    ...(objectKeys && { objectKeys }),
+    ...versionFields,
+    ownerId,
+    updatedAt: time,
+    serverUpdatedAt: time,
+  };
 }
 
 /** Resolves to the favorite's id. */
