@@ -7,6 +7,7 @@ import { readServiceAddresses } from '../launcher/settings';
 import { drawLandscape, type LandscapeName } from './landscapeImages';
 
 const PHOTO_SIZE = { width: 960, height: 720 };
+const PREVIEW_SIZE = { width: 128, height: 96 };
 const AVATAR_SIDE = 256;
 
 async function seedObject(owner: User, kind: UploadRequest['kind'], content: Buffer): Promise<string> {
@@ -37,6 +38,7 @@ export async function seedPhoto(owner: User, landscape: LandscapeName): Promise<
     mime: 'image/jpeg',
     bytes: content.length,
     fileName: `${landscape}.jpg`,
+    preview: drawLandscape(landscape, PREVIEW_SIZE.width, PREVIEW_SIZE.height).toString('base64'),
     ...PHOTO_SIZE,
   };
 }

@@ -41,6 +41,7 @@ async function seedNotes(users: Record<DemoHandle, User>): Promise<void> {
 
 export async function seedDemoData(): Promise<void> {
   if (await readDocument(getEmailIndexPath(DEMO_ACCOUNTS[0].email))) return;
+  console.log('Creating the demo data…');
   const users = await seedUsers();
   await seedDirectChats(users);
   await seedFamilyGroup(users);

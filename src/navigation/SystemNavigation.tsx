@@ -2,6 +2,7 @@
 import { useEffect } from 'react';
 import { BackHandler, Linking } from 'react-native';
 import { useNavigationStore } from '../context/AccountContext';
+import { useAppServices } from '../context/AppContext';
 import { parseInvitationToken } from '../domain/invitation/invitationUrls';
 import { getCurrentStack, ROOT_LOCATION } from '../domain/navigation/appLocation';
 import { useAppNavigation } from '../hooks/useAppNavigation';
@@ -15,12 +16,15 @@ export const readInitialLocation: (deviceId: string) => AppLocation = () => ROOT
 
 export function SystemNavigation(): null {
   const store = useNavigationStore();
+  const { pendingInvitation } = useAppServices();
   const { openTab, goBack } = useAppNavigation();
 
   useEffect(() => {
     function openLink(url: string | null): void {
-      // InvitationRouter opens invitations.
-      const location = url && !parseInvitationToken(url) && parsePath(url.replace(LINK_PREFIX, ''));
+      // On Android, a link can start a new activity in a running app, which raises no `url` event.
+      const token = url && parseInvitationToken(url);
+      if (token) return pendingInvitation.setState({ token });
+      const location = url && parsePath(url.replace(LINK_PREFIX, ''));
       if (location) openTab(location.tab, getCurrentStack(location));
     }
     function handleBackPress(): boolean {
@@ -37,7 +41,7 @@ export function SystemNavigation(): null {
       BackHandler.addEventListener('hardwareBackPress', handleBackPress),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, [store, openTab, goBack]);
+  }, [store, pendingInvitation, openTab, goBack]);
 
   return null;
 }

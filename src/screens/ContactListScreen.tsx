@@ -57,7 +57,6 @@ export function ContactListScreen(): ReactNode {
   }
 
   const items: ListItem[] = [
-    ...(foundProfile ? [t('contacts.searchSection'), foundProfile] : []),
     ...buildSection(t('contacts.incomingSection'), entries.incoming),
     ...buildSection(t('contacts.outgoingSection'), entries.outgoing),
     ...buildSection(
@@ -65,6 +64,8 @@ export function ContactListScreen(): ReactNode {
       entries.contact,
     ),
     ...(matchingGroups.length > 0 ? [t('navigation.groupsSection'), ...matchingGroups] : []),
+    // Last, because it arrives late, and a stranger's handle can equal a contact's name.
+    ...(foundProfile ? [t('contacts.searchSection'), foundProfile] : []),
   ];
 
   const inviteRow = query.trim() === '' && (
@@ -79,7 +80,7 @@ export function ContactListScreen(): ReactNode {
   );
 
   function renderEmptyList(): ReactNode {
-    if (search.status !== 'idle') return <HandleSearchStatus search={search} />;
+    if (search.status !== 'idle') return <HandleSearchStatus search={search} query={query.trim()} />;
     return hasSynced ? (
       <EmptyState icon="people-outline" text={t('contacts.empty', { handle: ownHandle })} />
     ) : (

@@ -102,3 +102,13 @@ test('names a chat that was deleted locally', async () => {
   expect(Object.keys(files)).toEqual(['README.txt']);
   expect(files['README.txt']).toContain('earlier messages are left out:\n- Bob Tanaka');
 });
+
+test('exports each nickname with the contact’s own name', async () => {
+  const server = createTestServer();
+  server.seedContact(BOB);
+  const { client } = await startMemoryDevice(server);
+  client.messaging.nicknames.setNickname(BOB.id, 'Dad');
+  expect(JSON.parse((await exportAccount(client)).files['nicknames.json']).nicknames).toEqual([
+    { id: BOB.id, handle: 'bob', displayName: 'Bob Tanaka', nickname: 'Dad' },
+  ]);
+});

@@ -5,11 +5,16 @@ import type { HandleSearch } from '../../hooks/useHandleSearch';
 import { getErrorText } from '../../i18n/translator';
 import { EmptyState, LoadingState } from '../common/EmptyState';
 
-export function HandleSearchStatus({ search }: { search: HandleSearch }): ReactNode {
+export function HandleSearchStatus({ search, query }: { search: HandleSearch; query: string }): ReactNode {
   const { t } = useAppTranslation();
   switch (search.status) {
     case 'invalid':
-      return <EmptyState icon="at-outline" text={t('profile.errors.handleInvalid')} />;
+      return (
+        <EmptyState
+          icon="at-outline"
+          text={`${t('search.noMatch', { query })}\n${t('profile.errors.handleInvalid')}`}
+        />
+      );
     case 'failed':
       return <EmptyState icon="cloud-offline-outline" text={getErrorText(search.error, t)} />;
     case 'done':

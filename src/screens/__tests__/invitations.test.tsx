@@ -1,7 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { Linking, Share } from 'react-native';
-import { ALICE, BOB, CAROL, createTestServer, renderApp, stopApp } from '../../../test/support/renderApp';
+import { ALICE, BOB, CAROL, createTestServer, renderApp, SESSION, stopApp } from '../../../test/support/renderApp';
 
 const TOKEN = '0123456789abcdef0123456789abcdef';
 const LINK_URL = `https://tern.test/invite#${TOKEN}`;
@@ -60,4 +60,24 @@ test('a personal link inside a message opens the profile with Add', async () => 
     expect(server.callables.updateContactLink).toHaveBeenCalledWith({ peerId: CAROL.id, action: 'request' }),
   );
   expect(Linking.openURL).not.toHaveBeenCalled();
+});
+
+test('past the message limit, a banner shows until the waiting message has been sent', async () => {
+  const server = createTestServer();
+  server.seedMessage(server.seedContact(BOB), BOB, { body: 'Hello' });
+  const sessionPath = `deviceSessions/${SESSION.deviceId}`;
+  const isDelivered = () => [...server.documents.values()].some(({ body }) => body === 'One more');
+  const commitWrites = async (writes) => {
+    if (!writes[0].path.includes('/messages/') || server.documents.get(sessionPath).sendPausedUntil)
+      return server.commitWrites(writes);
+    server.setDocument(sessionPath, { sendPausedUntil: Date.now() + 3_000 });
+    throw Object.assign(new Error('Denied'), { code: 'permission-denied' });
+  };
+  const { user } = await renderApp({ ...server, commitWrites });
+  await user.press(await screen.findByTestId('chat-row'));
+  await user.paste(await screen.findByLabelText('Message'), 'One more');
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }), { nativeEvent: {} });
+  await screen.findByText(/limit of 2,000 messages in 10 minutes/);
+  await waitFor(() => expect(isDelivered()).toBe(true));
+  expect(screen.queryByText(/limit of 2,000 messages/)).toBeNull();
 });

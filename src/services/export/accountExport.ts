@@ -1,5 +1,6 @@
 // Writes an account's chats, favorites and attachments into ZIP archives in the device's file store.
 import type { TFunction } from 'i18next';
+import { getContactLinkId } from '../../domain/account/contactLinks';
 import type { Chat } from '../../domain/conversation/conversation';
 import type { Favorite } from '../../domain/favorite/favorite';
 import { formatByteSize } from '../../i18n/byteSizeText';
@@ -129,6 +130,15 @@ async function writeSharedNotes({
   }
 }
 
+async function writeNicknames({ client: { contacts, messaging, userId }, zip }: ExportContext): Promise<void> {
+  const nicknames = Object.entries(messaging.nicknames.getState()).map(([id, nickname]) => {
+    const { handle, displayName } = contacts.links.getRecord(getContactLinkId(userId, id))?.profiles[id] ?? {};
+    return { id, handle, displayName, nickname };
+  });
+  if (nicknames.length > 0)
+    await zip.addText('nicknames.json', formatJson({ formatVersion: FORMAT_VERSION, nicknames }));
+}
+
 /** What remains of local rows that could not be read, so that their text can be recovered by hand. */
 async function writeUnreadableRows({ client: { storage }, zip }: ExportContext): Promise<void> {
   const allocateName = createNameAllocator();
@@ -151,6 +161,7 @@ async function writeTextFiles(context: ExportContext): Promise<Pick<ExportArchiv
     .listDeletedFavorites()
     .map((item): Favorite => ({ ...item, deleted: false }));
   await writeFavorites(context, deletedFavorites, 'recently-deleted/');
+  await writeNicknames(context);
   await writeUnreadableRows(context);
   return { totals: { ...totals, favoriteCount: favorites.length }, gaps: [...syncGaps, ...gaps] };
 }
