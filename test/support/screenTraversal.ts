@@ -135,6 +135,7 @@ export async function walkScreens(page, inspectScreen) {
     await goBack();
     await expect(getButton(page, name)).toBeFocused();
   }
+  await visitDialog('My link and QR code');
   await visitDialog('Keyboard shortcuts');
   await getButton(page, 'Edit').press('Enter');
   await inspectWhenVisible('Edit profile', getTextbox(page, 'Handle'));
