@@ -114,10 +114,10 @@ test('the file of a recalled or hidden message is removed, in a closed chat too'
 test('a cleanup keeps a file whose message arrives while it runs', async () => {
   const { receiver, sendFiles, waitForMessages } = await startMediaPair();
   const library = await loadLibrary(receiver);
-  jest.spyOn(receiver.adapters.fileStore, 'listFiles').mockImplementationOnce(async (directory) => {
+  jest.spyOn(receiver.adapters.fileStore, 'listNames').mockImplementationOnce(async (directory) => {
     await sendFiles(createImage());
     await library.downloadAttachment((await waitForMessages(1))[0]);
-    return receiver.adapters.fileStore.listFiles(directory);
+    return receiver.adapters.fileStore.listNames(directory);
   });
   await library.removeUnreferencedFiles();
   expect(listFilePaths(receiver)).toHaveLength(1);

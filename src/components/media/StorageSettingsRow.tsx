@@ -9,7 +9,7 @@ export function StorageSettingsRow(): ReactNode {
   const { t } = useAppTranslation();
   const { openDetail } = useAppNavigation();
   // Loads the code that measures storage before the row is pressed.
-  useMediaLibrary();
+  const library = useMediaLibrary();
   return (
     <SettingsRow
       hasChevron
@@ -17,7 +17,10 @@ export function StorageSettingsRow(): ReactNode {
       label={t('media.storage.title')}
       description={t('media.storage.description')}
       isSelected={useOpenDetail()?.name === 'Storage'}
-      onPress={() => openDetail('Storage')}
+      onPress={() => {
+        library?.preloadUsage();
+        openDetail('Storage');
+      }}
     />
   );
 }

@@ -40,6 +40,10 @@ export function createZipWriter(writeChunk: ChunkConsumer): ZipWriter {
 
   async function flushChunks(): Promise<void> {
     for (const chunk of pendingChunks.splice(0)) await writeChunk(chunk);
+  }
+
+  /** Only for text: a hidden tab runs one timer a second, and reading a file already yields. */
+  async function yieldPeriodically(): Promise<void> {
     if (performance.now() - lastYieldTime < MAX_BLOCKING_MS) return;
     await delay(0);
     lastYieldTime = performance.now();
@@ -61,8 +65,10 @@ export function createZipWriter(writeChunk: ChunkConsumer): ZipWriter {
       runSerially(() =>
         writeEntry(new ZipDeflate(path, { level: 3 }), async (consumeChunk) => {
           const bytes = strToU8(text);
-          for (let offset = 0; offset < bytes.length; offset += SLICE_BYTES)
+          for (let offset = 0; offset < bytes.length; offset += SLICE_BYTES) {
             await consumeChunk(bytes.subarray(offset, offset + SLICE_BYTES));
+            await yieldPeriodically();
+          }
         }),
       ),
     finishArchive: () =>

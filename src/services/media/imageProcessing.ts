@@ -41,6 +41,7 @@ export interface TranscodedImage extends StrippedImage {
 }
 
 function rejectAsUndecodable(cause: unknown): never {
+  if (cause instanceof AppError) throw cause;
   throw new AppError('media.errors.undecodable', `Image decoding failed: ${cause}`);
 }
 

@@ -8,13 +8,8 @@ import { isQuotaError } from '../../utils/storageErrors';
 import type { AccountCore } from '../account/accountCore';
 import { trackFileOperation } from './fileOperations';
 import { getExtension, type DirectoryName } from './filePaths';
+import { createFileSizes, type StoredFile } from './fileSizes';
 import { readDecodableHeader } from './imageProcessing';
-
-export interface StoredFile {
-  directory: DirectoryName;
-  path: string;
-  bytes: number;
-}
 
 export interface LocalFiles {
   states: ReadonlyStore<RecordState<FileState>>;
@@ -45,6 +40,8 @@ export function createLocalFiles(core: AccountCore): LocalFiles {
   const changeListeners = new Set<(paths: string[]) => void>();
   const emitChange = (paths: string[]): void => changeListeners.forEach((listener) => listener(paths));
   const toStorePath = (path: string): string => `${core.userId}/${path}`;
+  const { listFiles, invalidateSizes } = createFileSizes(core, toStorePath);
+  changeListeners.add(invalidateSizes);
   const getFileState = (path: string): FileState | undefined => states.getState().records.get(path);
 
   function revokeFileUri(state: FileState | undefined): void {
@@ -135,14 +132,6 @@ export function createLocalFiles(core: AccountCore): LocalFiles {
     },
     // Chromium writes through a sibling file whose name has a suffix.
     isBeingWritten: (path) => partialPaths.has(path.split('.')[0]!),
-    async listFiles(directories) {
-      const listDirectory = async (directory: DirectoryName): Promise<StoredFile[]> =>
-        (await fileStore.listFiles(toStorePath(directory))).map(({ name, size }) => ({
-          directory,
-          path: `${directory}/${name}`,
-          bytes: size,
-        }));
-      return (await Promise.all(directories.map(listDirectory))).flat();
-    },
+    listFiles,
   };
 }

@@ -4,9 +4,9 @@ import type { StorageSettings } from '../../domain/media/storedMedia';
 import type { ReadonlyStore } from '../../types/adapters';
 import type { Unsubscribe } from '../../types/backend';
 import type { AccountCore } from '../account/accountCore';
+import { createRecordTable } from '../storage/recordTable';
 
 const SETTINGS_KEY = 'storageSettings';
-const USE_KEY_PREFIX = 'mediaUsedAt/';
 const USE_RESOLUTION_MS = 60_000;
 const USE_WRITE_DELAY_MS = 1_000;
 /** The time of a file that the user has cleared. */
@@ -26,9 +26,15 @@ export interface MediaPreferences {
 }
 
 export async function loadMediaPreferences({ storage, clock }: AccountCore): Promise<MediaPreferences> {
-  const [storedSettings, rows] = await Promise.all([
+  const uses = createRecordTable<{ objectKey: string; usedAt: number }>(storage, {
+    name: 'mediaUses',
+    getKey: ({ objectKey }) => objectKey,
+    isBucketed: true,
+    isRestorable: true,
+  });
+  const [storedSettings] = await Promise.all([
     storage.readValue<Partial<StorageSettings>>(SETTINGS_KEY),
-    storage.readRows(USE_KEY_PREFIX),
+    uses.loadRecords(),
   ]);
   const storageSettings = createStore<StorageSettings>(() => ({
     maxBytes: null,
@@ -36,26 +42,12 @@ export async function loadMediaPreferences({ storage, clock }: AccountCore): Pro
     downloadsAutomatically: true,
     ...storedSettings,
   }));
-  // Sixteen rows, by the last digit of the object key: one row would outgrow Android's limit.
-  const shards = new Map(
-    [...rows].map(([key, json]) => [key, storage.parseRow<Record<string, number>>(key, json) ?? {}]),
-  );
-  const getRowKey = (objectKey: string): string => USE_KEY_PREFIX + objectKey.slice(-1);
-  const getLastUseTime = (objectKey: string): number | undefined => shards.get(getRowKey(objectKey))?.[objectKey];
-
-  function writeTimes(objectKeys: string[], time: number | null, delayMs?: number): void {
-    for (const objectKey of objectKeys) {
-      const shard = shards.get(getRowKey(objectKey)) ?? {};
-      shards.set(getRowKey(objectKey), shard);
-      if (time === null) delete shard[objectKey];
-      else shard[objectKey] = time;
-    }
-    for (const key of new Set(objectKeys.map(getRowKey))) void storage.writeRows([[key, shards.get(key)]], delayMs);
-  }
+  const getLastUseTime = (objectKey: string): number | undefined => uses.getRecord(objectKey)?.usedAt;
 
   function recordUse(objectKey: string): void {
     const time = Math.round(clock.getServerTime());
-    if (time - (getLastUseTime(objectKey) ?? 0) >= USE_RESOLUTION_MS) writeTimes([objectKey], time, USE_WRITE_DELAY_MS);
+    if (time - (getLastUseTime(objectKey) ?? 0) >= USE_RESOLUTION_MS)
+      void uses.putRecords([{ objectKey, usedAt: time }], USE_WRITE_DELAY_MS);
   }
 
   return {
@@ -72,7 +64,8 @@ export async function loadMediaPreferences({ storage, clock }: AccountCore): Pro
       return () => clearInterval(timer);
     },
     wasCleared: (objectKey) => getLastUseTime(objectKey) === CLEARED_TIME,
-    recordClearing: (objectKeys) => writeTimes(objectKeys, CLEARED_TIME),
-    removeUseRecords: (matchesKey) => writeTimes([...shards.values()].flatMap(Object.keys).filter(matchesKey), null),
+    recordClearing: (objectKeys) =>
+      void uses.putRecords(objectKeys.map((objectKey) => ({ objectKey, usedAt: CLEARED_TIME }))),
+    removeUseRecords: (matchesKey) => void uses.removeRecords([...uses.getState().records.keys()].filter(matchesKey)),
   };
 }

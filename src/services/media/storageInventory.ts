@@ -5,7 +5,7 @@ import type { StoredMedia } from '../../domain/media/storedMedia';
 import { isPageRow } from '../messaging/history/pageRows';
 import { measureRowBytes } from '../storage/accountStorage';
 import { DIRECTORY_CATEGORIES, getObjectName, type DirectoryName } from './filePaths';
-import type { StoredFile } from './localFiles';
+import type { StoredFile } from './fileSizes';
 import { listRetainedAttachments, type MediaContext } from './mediaContext';
 
 export type ObjectReferences = Omit<StoredMedia, 'bytes'>;
@@ -42,14 +42,14 @@ export async function readInventory({
     files.listFiles(Object.keys(DIRECTORY_CATEGORIES) as DirectoryName[]),
     repository.readStatistics(),
   ]);
-  chatList.rebuildList();
   const { chats } = chatList.getState();
   for (const { conversationId, bytes, attachments } of pages) {
     pageBytes.set(conversationId, (pageBytes.get(conversationId) ?? 0) + bytes);
     for (const { objectKey, id, serverAt } of attachments) {
       const entry = addReference(objectKey, conversationId);
       if (!entry.message || serverAt > entry.message.serverAt) entry.message = { conversationId, id, serverAt };
-      if (chats.get(conversationId)?.isRemovedGroup) entry.retentionReason ??= 'onlyCopy';
+      // The list lacks a chat until its tables have synced.
+      if (chats.get(conversationId)?.isRemovedGroup ?? true) entry.retentionReason ??= 'onlyCopy';
     }
   }
   for (const { objectKey } of await listRetainedAttachments({ attachmentSources }))

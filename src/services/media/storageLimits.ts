@@ -41,6 +41,13 @@ export function startStorageLimits(
     const settings = storageSettings.getState();
     const { maxBytes, maxUnusedDays } = settings;
     if ((maxBytes === null && maxUnusedDays === null) || !core.connection.isOnline()) return;
+    // A group may have been removed while the device was away.
+    if (
+      core.tables.some(
+        ({ table, isLoadedOnDemand }) => !isLoadedOnDemand && table.syncStatus?.getState().isCurrent === false,
+      )
+    )
+      return scheduleRun();
     schedulePeriodicRun();
     const { media, totalBytes, transientBytes } = await measureUsage();
     const now = core.clock.getServerTime();

@@ -7,14 +7,16 @@ import type { Unsubscribe } from '../../types/backend';
 import type { StorageUsage } from '../../types/media';
 import type { Downloads } from './downloads';
 import { getMediaClearedKey, getObjectName, isAttachmentPath, parseObjectName } from './filePaths';
-import type { StoredFile } from './localFiles';
+import type { StoredFile } from './fileSizes';
 import type { MediaContext } from './mediaContext';
 import { measureOtherRows, readInventory, type ObjectReferences, type StorageInventory } from './storageInventory';
 import { getFileReferences, isClearableCache, summarizeUsage } from './storageUsage';
 
 export interface StorageManager {
-  /** Sums the stored rows and files; nothing is cached between calls. */
+  /** Sums the stored rows and files. */
   measureUsage(): Promise<StorageUsage>;
+  /** Starts the next `measureUsage` early, while its screen loads. A change meanwhile discards the result. */
+  preloadUsage(): void;
   /** Reports that the result of `measureUsage` may have changed. */
   subscribeToUsage(listener: () => void): Unsubscribe;
   /** `isClearedWithChats` selects the files. */
@@ -74,22 +76,36 @@ export function createStorageManager(context: MediaContext, downloads: Downloads
       return [...matches].map(({ objectKey }) => objectKey);
     });
 
+  function subscribeToUsage(listener: () => void): Unsubscribe {
+    const subscriptions = [
+      files.subscribeToChanges(listener),
+      messaging.repository.subscribeToMessages(listener),
+      favorites.documents.subscribe(listener),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  let preload: { usage: Promise<StorageUsage>; unsubscribe: Unsubscribe } | undefined;
+
+  function takePreloadedUsage(): Promise<StorageUsage> | undefined {
+    const usage = preload?.usage;
+    preload?.unsubscribe();
+    preload = undefined;
+    return usage;
+  }
+
+  async function computeUsage(): Promise<StorageUsage> {
+    return summarizeUsage(...(await Promise.all([withInventory((inventory) => inventory), measureOtherRows(context)])));
+  }
+
   return {
     removeDownloads,
-    subscribeToUsage(listener) {
-      const subscriptions = [
-        files.subscribeToChanges(listener),
-        messaging.repository.subscribeToMessages(listener),
-        favorites.documents.subscribe(listener),
-      ];
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-    },
-    async measureUsage() {
-      const [inventory, otherRowBytes] = await Promise.all([
-        withInventory((currentInventory) => currentInventory),
-        measureOtherRows(context),
-      ]);
-      return summarizeUsage(inventory, otherRowBytes);
+    subscribeToUsage,
+    measureUsage: () => takePreloadedUsage() ?? computeUsage(),
+    preloadUsage() {
+      void takePreloadedUsage();
+      preload = { usage: computeUsage(), unsubscribe: subscribeToUsage(takePreloadedUsage) };
+      core.runInBackground('Measuring storage', preload.usage);
     },
     removeUnreferencedFiles: () =>
       withInventory(({ references }) =>

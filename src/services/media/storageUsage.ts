@@ -3,7 +3,7 @@ import { sum } from 'es-toolkit/math';
 import { sumBytes, type StoredMedia } from '../../domain/media/storedMedia';
 import type { ChatUsage, StorageUsage } from '../../types/media';
 import { DIRECTORY_CATEGORIES, isAttachmentPath, parseObjectName } from './filePaths';
-import type { StoredFile } from './localFiles';
+import type { StoredFile } from './fileSizes';
 import type { ObjectReferences, StorageInventory } from './storageInventory';
 
 export function getFileReferences(

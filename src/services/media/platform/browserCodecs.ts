@@ -1,4 +1,5 @@
 // Decodes and encodes images, and reads a video's first frame, with the browser's codecs.
+import { AppError } from '../../../domain/common/errors';
 import type { MediaDevice } from '../../../types/media';
 
 const VIDEO_EVENT_TIMEOUT_MS = 15_000;
@@ -13,7 +14,7 @@ function decodeHeic(content: Blob): Promise<ImageBitmap> {
     worker.onmessage = ({ data }) => (data instanceof ImageBitmap ? resolve(data) : reject(new Error(data)));
     worker.onerror = (event) => {
       event.preventDefault();
-      reject(new Error('heic-worker.js failed to load'));
+      reject(new AppError('common.errors.offline', 'heic-worker.js failed to load'));
     };
     worker.postMessage(content);
   }).finally(() => worker.terminate());
