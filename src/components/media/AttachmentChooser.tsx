@@ -49,7 +49,7 @@ export function AttachmentChooser({ batch, hasCamera, ...props }: AttachmentChoo
           <View style={[styles.tile, { backgroundColor: selectedFill }]}>
             <ThemedIcon name={icon} size={24} tone="accent" />
           </View>
-          <ThemedText variant="label" style={styles.label}>
+          <ThemedText variant={hasCamera ? 'captionStrong' : 'label'} style={styles.label}>
             {label}
           </ThemedText>
         </PressableCard>

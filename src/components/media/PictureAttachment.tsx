@@ -22,9 +22,10 @@ import { useExportHandler } from './useExportHandler';
 /** Fits the narrowest frame. */
 const FILE_NAME_WIDTH = 14;
 
-function TextPill({ text }: { text: string }): ReactNode {
+/** `isAtEdge` leaves the middle of a small picture visible. */
+function TextPill({ text, isAtEdge }: { text: string; isAtEdge?: boolean }): ReactNode {
   return (
-    <ThemedText variant="caption" tone="inverse" style={styles.pill}>
+    <ThemedText variant="caption" tone="inverse" style={[styles.pill, isAtEdge && styles.edgePill]}>
       {text}
     </ThemedText>
   );
@@ -74,7 +75,7 @@ export function PictureAttachment(props: LoadedAttachmentProps): ReactNode {
           </View>
         )}
         {isFile && <TextPill text={formatFileName(fileName, FILE_NAME_WIDTH)} />}
-        {hint !== undefined && !(isVideo && isCompact) && <TextPill text={hint} />}
+        {hint !== undefined && !(isVideo && isCompact) && <TextPill text={hint} isAtEdge={isCompact} />}
         {hint !== undefined && !isCompact && <TextPill text={detailText} />}
         {isVideo && (
           <View style={styles.duration}>
@@ -92,7 +93,7 @@ export function PictureAttachment(props: LoadedAttachmentProps): ReactNode {
             style={styles.circle}
           />
           {!isCompact && <TextPill text={detailText} />}
-          <View style={styles.progress}>
+          <View style={[styles.progress, isCompact && transfer.percent === 0 && styles.hidden]}>
             <TransferProgress transfer={transfer} tone="inverse" />
           </View>
         </View>
@@ -129,6 +130,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: PILL_FILL,
   },
+  edgePill: { position: 'absolute', top: 0, left: 0, right: 0, paddingHorizontal: 1, borderRadius: 0 },
   duration: { position: 'absolute', top: 6, left: 6 },
   transfer: {
     position: 'absolute',
@@ -138,5 +140,6 @@ const styles = StyleSheet.create({
     gap: 4,
     pointerEvents: 'box-none',
   },
+  hidden: { opacity: 0 },
   progress: { width: 60, padding: 2, borderRadius: CORNER_RADIUS.pill, backgroundColor: PILL_FILL },
 });
