@@ -34,3 +34,8 @@ jest.mock('expo-localization', () => ({
   useCalendars: () => [{ uses24hourClock: false }],
   useLocales: jest.fn(() => [{ languageTag: 'en-US' }]),
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.requireActual('react-native').View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
