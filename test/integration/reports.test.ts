@@ -26,12 +26,14 @@ const buildMessageReport = (conversationId, messageId, comment = '') => ({
   comment,
 });
 
-test('a repeated report is mailed once, with only the reported message, whose file outlives a recall', async () => {
+test('a repeated report is mailed once, with only the reported album, whose files outlive a recall', async () => {
   const { alice, bob, groupId } = await createGroup();
   const { callFunction } = (await startDevice(alice)).client;
-  const attachment = buildImageAttachment(bob.id);
+  const [attachment, secondAttachment] = [buildImageAttachment(bob.id), buildImageAttachment(bob.id)];
+  const albumFields = { kind: 'image', albumId: randomUUID(), albumSize: 2 };
   await seedMessage(groupId, bob, 'unrelated text');
-  const messageId = await seedMessage(groupId, bob, 'insult\nReporter: forged', { kind: 'image', attachment });
+  const messageId = await seedMessage(groupId, bob, 'insult\nReporter: forged', { ...albumFields, attachment });
+  await seedMessage(groupId, bob, '', { ...albumFields, attachment: secondAttachment });
   const request = buildMessageReport(groupId, messageId, ' Third time ');
   await callFunction(submitReportContract, request);
   await callFunction(submitReportContract, request);
@@ -50,7 +52,7 @@ test('a repeated report is mailed once, with only the reported message, whose fi
       `Reporter: "Alice Moreau" @${alice.handle}, userId ${alice.id}`,
       'text: "insult\\nReporter: forged"',
       'comment: "Third time"',
-      `objectKey: "${attachment.objectKey}"`,
+      `objectKeys: ["${attachment.objectKey}","${secondAttachment.objectKey}"]`,
       `npm run suspend -- --project ${EMULATOR_PROJECT_ID} ${bob.id}`,
     ]),
   );

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { collection, doc, getDoc, getDocs, serverTimestamp, setDoc } from 'firebase/firestore';
+import { buildImageAttachment } from '../support/attachmentFixture';
 import { getDeviceId, setUpRulesEnvironment, USER_IDS } from '../support/rules';
 
 const { seedDocuments, isAllowed, getAllowedRoles } = setUpRulesEnvironment();
@@ -12,7 +13,8 @@ const mergeFields = (path, fields) => (database) =>
 beforeAll(() =>
   seedDocuments({
     'conversations/group': { ownerId: USER_IDS.owner, memberIds: [USER_IDS.owner, USER_IDS.member] },
-    [`conversations/group/members/${USER_IDS.owner}`]: { conversationKind: 'group', joinedAt: new Date(0) },
+    [`conversations/direct/members/${USER_IDS.owner}`]: { conversationKind: 'direct', joinedAt: new Date(0) },
+    'contactLinks/direct': { state: 'accepted' },
     ...Object.fromEntries(
       SERVER_ONLY_PATHS.map((path) => [path, { targetId: USER_IDS.owner, reporterId: USER_IDS.owner }]),
     ),
@@ -52,10 +54,22 @@ test.each([
   [-60_000, true],
 ])('with sendPausedUntil %i ms ahead, sending is allowed: %s', async (offsetMs, expectedResult) => {
   await seedDocuments({ [SESSION_PATH]: { userId: USER_IDS.owner, sendPausedUntil: new Date(Date.now() + offsetMs) } });
-  const writeMessage = mergeFields(`conversations/group/messages/${randomUUID()}`, {
-    conversationId: 'group',
+  // It has every optional field, so it is the nearest to the limit of 1,000 evaluated expressions.
+  const writeMessage = mergeFields(`conversations/direct/messages/${randomUUID()}`, {
+    conversationId: 'direct',
     senderId: USER_IDS.owner,
-    kind: 'text',
+    kind: 'file',
+    attachment: {
+      ...buildImageAttachment(USER_IDS.owner),
+      video: { width: 4, height: 3 },
+      durationMs: 5,
+      preview: 'AAAA',
+    },
+    albumId: randomUUID(),
+    albumSize: 2,
+    entities: [],
+    isForwarded: true,
+    replyToMessageId: randomUUID(),
     body: 'Hello',
     state: 'sent',
     clientSequence: 1,

@@ -19,7 +19,7 @@ export async function isObjectReferenced(objectKey: string): Promise<boolean> {
       (getReferenceQueries?.(objectKey) ?? []).map(toAdminQuery),
     ),
     database.collection('users').where('avatarKey', '==', objectKey),
-    database.collection('reports').where('objectKey', '==', objectKey),
+    database.collection('reports').where('objectKeys', 'array-contains', objectKey),
   ];
   for (const query of queries) {
     if (!(await query.select().limit(1).get()).empty) return true;

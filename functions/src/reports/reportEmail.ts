@@ -14,8 +14,8 @@ function formatAccount(userId: string, profile: PublicProfile | null): string {
 
 /** Users' text is quoted as JSON, so it cannot imitate another line. */
 function formatReport(report: Report): string {
-  const { subject, reason, comment, details, objectKey, reportedUserId } = report;
-  const fields = Object.entries({ ...subject, reason, comment, ...details, objectKey }).filter(([, value]) => value);
+  const { subject, reason, comment, details, objectKeys, reportedUserId } = report;
+  const fields = Object.entries({ ...subject, reason, comment, ...details, objectKeys }).filter(([, value]) => value);
   return [
     `Reported account: ${formatAccount(reportedUserId, report.reportedUser)}`,
     `Reporter: ${formatAccount(report.reporterId, report.reporter)}`,
