@@ -24,6 +24,19 @@ export function createSerialQueue(): <T>(task: () => Promise<T> | T) => Promise<
       .finally(() => mutex.release());
 }
 
+/** Like `createSerialQueue`, with one queue for each key that has tasks. */
+export function createKeyedSerialQueue(): <T>(key: string, task: () => Promise<T>) => Promise<T> {
+  const tails = new Map<string, Promise<unknown>>();
+  return (key, task) => {
+    const result = Promise.resolve(tails.get(key)).then(task);
+    const tail: Promise<unknown> = result
+      .catch(() => undefined)
+      .then(() => tails.get(key) === tail && tails.delete(key));
+    tails.set(key, tail);
+    return result;
+  };
+}
+
 /** Settles like `operation`, or rejects as soon as `signal` aborts, for operations that cannot be aborted themselves. */
 export function rejectOnAbort<T>(operation: Promise<T> | T, signal: AbortSignal): Promise<T> {
   return new Promise((resolve, reject) => {
