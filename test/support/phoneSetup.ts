@@ -36,6 +36,6 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
-  default: jest.requireActual('react-native').View,
+  default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));

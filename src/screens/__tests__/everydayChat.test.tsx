@@ -6,11 +6,6 @@ import { ALICE, BOB, CAROL, createTestServer, renderApp } from '../../../test/su
 import { FONT_FAMILY } from '../../config/designTokens';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
 
 const GROUP_ID = '7e0f7a53-51b5-4a0e-9d0b-0c2f5f6a8b11';
 const findChatRow = (title) => screen.findByRole('button', { name: new RegExp(title) });
