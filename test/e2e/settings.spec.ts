@@ -78,6 +78,6 @@ test('the appearance overrides the system and survives a reload, and the setting
   await page.getByRole('radio', { name: 'Mint' }).click();
   await expect(titleBarColor).toHaveAttribute('content', '#94DDC0');
   await page.reload();
-  await expect(page.getByRole('radio', { checked: true })).toHaveText([/Light/, /Mint/]);
+  await expect(page.getByRole('radio', { checked: true })).toHaveText([/Light/, /Standard/, /Mint/]);
   await expect(page.locator('#root > div').first()).toHaveCSS('background-image', /rgb\(148, 221, 192\)/);
 });
