@@ -1,4 +1,4 @@
-// Colors, type, radii, shadows and layout measures. LOOK.md explains them.
+// Colors, type, radii, shadows and layout measures. docs/LOOK.md explains them.
 import { Platform, type TextStyle } from 'react-native';
 import type { BackgroundName, TextSize } from '../domain/account/appearance';
 
