@@ -40,7 +40,7 @@ export function createKeyedSerialQueue(): <T>(key: string, task: () => Promise<T
 /** Settles like `operation`, or rejects as soon as `signal` aborts, for operations that cannot be aborted themselves. */
 export function rejectOnAbort<T>(operation: Promise<T> | T, signal: AbortSignal): Promise<T> {
   return new Promise((resolve, reject) => {
-    const rejectAsAborted = (): void => reject(new Error('signal was aborted'));
+    const rejectAsAborted = (): void => reject(Object.assign(new Error('signal was aborted'), { name: 'AbortError' }));
     if (signal.aborted) rejectAsAborted();
     signal.addEventListener('abort', rejectAsAborted);
     void Promise.resolve(operation)
