@@ -25,8 +25,6 @@
       body {
         overflow: hidden;
         line-break: strict;
-        /* Firefox would embolden the bold faces again, because they declare no weight. */
-        font-synthesis: style;
         background: linear-gradient(#87ceeb, #c5e8f7, #e8f6ff);
       }
       @media (prefers-color-scheme: dark) {
