@@ -139,6 +139,13 @@ const styles = StyleSheet.create({
   kind: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   done: { textDecorationLine: 'line-through' },
   fill: { flex: 1 },
-  todo: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: LAYOUT.touchTarget, paddingHorizontal: 12 },
+  todo: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: LAYOUT.touchTarget,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+  },
   remainingCount: { paddingHorizontal: 12, paddingBottom: 10 },
 });
