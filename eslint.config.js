@@ -47,6 +47,11 @@ const phoneRuntimeRules = {
   ],
 };
 
+const TOOLKIT_BARREL_PATTERN = {
+  regex: '^es-toolkit(/\\w+)?$',
+  message: 'Metro bundles a whole barrel. Import one function, as in es-toolkit/array/chunk.',
+};
+
 module.exports = defineConfig([
   { ignores: ['**/dist', 'dist-phone', '**/.expo', 'functions/lib', 'dev/data', 'dev/public', 'test-results'] },
   expoConfig,
@@ -82,6 +87,11 @@ module.exports = defineConfig([
     files: ['src/**/*.{ts,tsx}'],
     ignores: ['**/__tests__/**', 'src/services/platform/errorReporter.ts'],
     rules: { 'no-console': 'error' },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['**/__tests__/**'],
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: [TOOLKIT_BARREL_PATTERN] }] },
   },
   {
     files: ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}'],

@@ -1,5 +1,5 @@
 // The colors that tell people apart. Each has a fixed luminance, so its contrast does not depend on its hue.
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 
 const AVATAR_HUE_COUNT = 36;
 /** White initials reach 4.5:1 on each. */

@@ -1,5 +1,5 @@
 // What this device knows of a conversation, kept current.
-import { debounce } from 'es-toolkit/function';
+import { debounce } from 'es-toolkit/function/debounce';
 import { useEffect, useState } from 'react';
 import { useAccountClient } from '../context/AccountContext';
 import type { MediaItem } from '../types/media';

@@ -1,5 +1,5 @@
 // The mentions of the user that have not been on screen since the chat opened, even if the read marker has passed them.
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 import { useCallback, useState } from 'react';
 import { shallow } from 'zustand/vanilla/shallow';
 import { useAccountClient } from '../context/AccountContext';

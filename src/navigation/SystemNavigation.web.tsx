@@ -1,5 +1,5 @@
 // Synchronizes the browser's history with the location, and guards unsaved work when the window is left.
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useAccountClient, useNavigationStore, useOverlayStore } from '../context/AccountContext';

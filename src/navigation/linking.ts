@@ -1,6 +1,6 @@
 // The screens above the tabs, and the URL of every location.
 import { getPathFromState, getStateFromPath } from '@react-navigation/native';
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { formatInvitationUrl, parseInvitationToken } from '../domain/invitation/invitationUrls';
 import { getCurrentStack, PREFERRED_PLACEMENTS, ROOT_LOCATION, selectStack } from '../domain/navigation/appLocation';
 import type { AppLocation, DetailRoute, DetailRouteParams, DetailRoutes, TabName } from '../types/routes';

@@ -1,5 +1,5 @@
 // The Favorites tab.
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import {
   useCallback,
   useDeferredValue,

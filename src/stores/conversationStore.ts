@@ -1,5 +1,6 @@
 // What the user is doing in an open conversation: editing one message, or selecting several.
-import { difference, union } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { toMarkup } from '../domain/message/markupEditing';
 import type { Message } from '../domain/message/message';

@@ -1,5 +1,5 @@
 // Dates and times with the interface language's words, and the device's date order and clock.
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 
 const FORMAT_OPTIONS = {
   time: { hour: 'numeric', minute: '2-digit' },

@@ -1,5 +1,5 @@
 // Reads the size that a decoder would allocate for an image file, without decoding it.
-import { maxBy } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import {
   concatenateBytes,
   detectImageMime,

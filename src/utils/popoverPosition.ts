@@ -1,5 +1,5 @@
 // Positions a popover inside its bounds, clear of the element that it belongs to.
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 
 export interface Rectangle {
   x: number;

@@ -1,5 +1,5 @@
 // Timers that end with an AbortSignal.
-import { Mutex } from 'es-toolkit/promise';
+import { Mutex } from 'es-toolkit/promise/mutex';
 
 /** Returns a trigger. All calls within `delayMs` of the first result in one run of `task`. */
 export function createBatchedTask(task: () => void, delayMs: number, signal: AbortSignal): () => void {

@@ -1,5 +1,5 @@
 // Splits a query into terms that must all occur in a text, in any order.
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import { foldSearchText } from './text';
 
 /** Punctuation, except in `3.14`, `#tag` and `@handle`. */

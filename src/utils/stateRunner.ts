@@ -1,5 +1,5 @@
 // Runs a pure state machine, and the effects that follow from its state.
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 export interface StateRunner<State, Event> {
   getState(): State;

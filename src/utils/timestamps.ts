@@ -1,5 +1,5 @@
 // Converts Firestore documents, from the client SDK or the Admin SDK, to the app's plain types.
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 function decodeValue(value: unknown): unknown {
   if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;

@@ -1,5 +1,5 @@
 // Chooses the members whom a group call rings.
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { LAYOUT } from '../../config/designTokens';

@@ -1,5 +1,5 @@
 // The menu of a chat, and the sheet that mutes it for a chosen time.
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useCallback } from 'react';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';

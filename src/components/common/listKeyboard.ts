@@ -1,5 +1,5 @@
 // Makes a list one Tab stop on desktop: the arrow keys move between its rows, and between it and its search field.
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 export const SEARCH_FIELD_SELECTOR = 'input[enterkeyhint=search]';
 const LIST_SELECTOR = '[data-row-list]';

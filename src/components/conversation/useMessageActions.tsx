@@ -1,5 +1,5 @@
 // What the user can do with one message from its menu, or with several from the selection bar.
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 import { useCallback } from 'react';
 import { useAccountClient } from '../../context/AccountContext';
 import { useDateFormat } from '../../context/DateFormatContext';

@@ -1,5 +1,5 @@
 // The menu of a message.
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useCallback } from 'react';
 import { useAccountClient } from '../../context/AccountContext';
 import { useConversationStore } from '../../context/ConversationContext';

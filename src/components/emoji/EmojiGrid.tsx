@@ -1,6 +1,6 @@
 // The virtualized rows of emoji, with a bar that jumps to each category.
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';

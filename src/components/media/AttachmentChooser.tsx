@@ -1,5 +1,5 @@
 // The attachment sheet: its sources or, once there are files, their review.
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';

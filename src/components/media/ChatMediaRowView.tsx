@@ -1,5 +1,5 @@
 // One row of a chat's Media, Files or Links. Each item has its sender and date.
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS } from '../../config/designTokens';

@@ -1,5 +1,5 @@
 // One chat's sheet on the Storage screen: what it shares with other chats, what stays, and what each action frees.
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { ReactNode } from 'react';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';

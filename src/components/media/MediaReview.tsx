@@ -1,5 +1,5 @@
 // The review of picked, pasted and dropped files before they are sent, with their caption.
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type TextInputKeyPressEvent, type TextStyle } from 'react-native';
 import { useStore } from 'zustand';

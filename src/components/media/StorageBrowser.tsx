@@ -1,5 +1,5 @@
 // The Storage screen's list: chats by size, or the files of all chats by size or age. Many can be cleared at once.
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LAYOUT } from '../../config/designTokens';

@@ -1,5 +1,5 @@
 // One stored attachment on the Storage screen, with its thumbnail, chat, date and size.
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS } from '../../config/designTokens';

@@ -1,5 +1,5 @@
 // Where a menu opens: at the pointer or, for a message, as near to it as leaves the message visible.
-import { maxBy } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import { useEffect, useState } from 'react';
 import { Keyboard, useWindowDimensions, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

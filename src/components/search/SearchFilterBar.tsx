@@ -1,5 +1,5 @@
 // The pills that narrow a search by kind, chat, sender and date. Pressing one that is set removes its filter.
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { memo, type ReactNode } from 'react';
 import { useAccountClient } from '../../context/AccountContext';
 import { useDateFormat } from '../../context/DateFormatContext';

@@ -1,5 +1,5 @@
 // A list of shared notes, followed by the deleted ones that the user can restore.
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDateFormat } from '../../context/DateFormatContext';

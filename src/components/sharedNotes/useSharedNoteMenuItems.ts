@@ -1,5 +1,5 @@
 // What a member can do with a shared note, besides editing it.
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { SharedNoteView } from '../../domain/sharedNote/sharedNote';

@@ -1,5 +1,5 @@
 // The rules that span calls: an account is in one call at a time, and a conversation has one live call.
-import { difference } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
 import { getContactLinkId } from '../account/contactLinks';
 import { AppError } from '../common/errors';
 import { createParticipant, isCallLive, toCallRecord, type CallActor, type CallRecord } from './call';

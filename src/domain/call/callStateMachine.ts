@@ -1,6 +1,7 @@
 // The state machine of one call, shared by the app and the functions. An event with no effect returns the same object.
-import { clamp } from 'es-toolkit/math';
-import { mapValues, omit } from 'es-toolkit/object';
+import { clamp } from 'es-toolkit/math/clamp';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { omit } from 'es-toolkit/object/omit';
 import { AppError } from '../common/errors';
 import {
   createParticipant,

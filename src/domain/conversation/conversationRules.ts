@@ -1,5 +1,5 @@
 // Rules about a chat's mute, the list's filters and pinned messages.
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import type { Chat, ConversationState, PinnedMessage } from './conversation';
 
 export function isMutedAt(state: Omit<ConversationState, 'id'> | null | undefined, serverTime: number): boolean {

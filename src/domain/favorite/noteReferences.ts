@@ -1,5 +1,5 @@
 // The links by which a note's body refers to its attachments and to messages.
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { sanitizeFileName } from '../../utils/fileNames';
 import type { Attachment, MessageReference } from '../message/message';
 import type { NoteContent } from './favorite';

@@ -1,5 +1,5 @@
 // Albums: photos and videos that are sent together, as one message each.
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 import type { Message, MessageContent } from '../message/message';
 import { hasAttachment, isVisualMedia } from './mediaItems';
 import { MAX_ALBUM_SIZE } from './mediaLimits';

@@ -1,5 +1,7 @@
 // Lays out a chat's media, files or links as list rows under month headings, newest first.
-import { chunk, groupBy, uniq } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import { findLinks, isOpenableUrl } from '../../utils/links';
 import type { Message } from '../message/message';
 import { getMessageBody, getMessageTime } from '../message/messageRules';

@@ -1,5 +1,5 @@
 // The attachments on a device, and which of them each clearing action may remove.
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { MessageReference } from '../message/message';
 
 /** Why no clearing action removes a file. `onlyCopy`: the server no longer has its message. */

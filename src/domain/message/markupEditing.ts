@@ -1,5 +1,5 @@
 // Writes markup: for a message that returns to the composer, and around a selection.
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { FormattedText, MessageEntity, TextStyleName } from './message';
 import { parseMarkup } from './messageMarkup';
 

@@ -1,5 +1,5 @@
 // Turns typed markup into plain text with entities. Whatever could be arithmetic, code or a kaomoji stays as typed.
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { findLinks } from '../../utils/links';
 import type { FormattedText, MessageEntity, TextStyleName } from './message';
 import { MAX_ENTITY_COUNT } from './messageLimits';

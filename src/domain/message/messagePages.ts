@@ -1,6 +1,6 @@
 // Pure operations on sorted lists of messages.
-import { partition } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { partition } from 'es-toolkit/array/partition';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Message, ServerMessage, UnsentMessage } from './message';
 import { getEditTime } from './messageEdits';
 import { compareMessages, getMessageTime } from './messageRules';

@@ -1,5 +1,6 @@
 // The reaction emoji and pure operations on reactions, shared by the app and the functions.
-import { countBy, union } from 'es-toolkit/array';
+import { countBy } from 'es-toolkit/array/countBy';
+import { union } from 'es-toolkit/array/union';
 import type { ReactionsByUser } from './message';
 import { getMessagesPath } from './messageRules';
 

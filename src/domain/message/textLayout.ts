@@ -1,5 +1,6 @@
 // Arranges a message's text for display. Another user's entities may overlap or lie outside the text.
-import { sortBy, uniq } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import { findLinks } from '../../utils/links';
 import type { FormattedText, MessageEntity } from './message';
 import { sliceFormattedText } from './messageSplitting';

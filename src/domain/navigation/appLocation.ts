@@ -1,5 +1,5 @@
 // Where the user is: the selected tab and each tab's stack of screens, and which of those screens a window shows.
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import type { AppLocation, DetailRoute, PaneCount, Placement, TabName } from '../../types/routes';
 
 export const TAB_NAMES: TabName[] = ['Chats', 'Contacts', 'Favorites', 'Me'];

@@ -1,6 +1,6 @@
 // Converts between an AppLocation and React Navigation's state: the tabs, then every tab's screens, the selected tab's last.
 import type { InitialState, NavigationState } from '@react-navigation/native';
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import type { AppLocation, DetailRoute, TabName } from '../../types/routes';
 import { getScreenId, ROOT_LOCATION, TAB_NAMES } from './appLocation';
 

@@ -1,5 +1,5 @@
 // Ticks a to-do that was chosen in an earlier state of the body.
-import { minBy } from 'es-toolkit/array';
+import { minBy } from 'es-toolkit/array/minBy';
 import { createTickEdit, parseLines, type NoteLine } from '../favorite/noteLines';
 import type { BodyEdit } from '../favorite/noteSource';
 

@@ -1,6 +1,6 @@
 // What the server derives from a note's snapshot and updates: its content, the updates to drop and the versions to save.
-import { isEqual } from 'es-toolkit/predicate';
-import { attempt } from 'es-toolkit/util';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { attempt } from 'es-toolkit/util/attempt';
 import * as Y from 'yjs';
 import { getBodyText, readNoteContent } from './noteDocument';
 import {

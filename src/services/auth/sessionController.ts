@@ -1,5 +1,5 @@
 // Sign-in, session restoration and sign-out. Owns the lifetime of the AccountClient.
-import { withTimeout } from 'es-toolkit/promise';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { createStore } from 'zustand/vanilla';
 import {
   getSignOutReasonContract,

@@ -1,5 +1,5 @@
 // Backend on the Firebase JavaScript SDK.
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { deleteApp } from 'firebase/app';
 import { signInWithCustomToken } from 'firebase/auth';
 import {

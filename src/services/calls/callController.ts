@@ -1,5 +1,5 @@
 // Decides which call this device is in: enters one, rings for one, offers to take one over, or closes one that it has left.
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { isCallExpired, listEndpoints, type CallRecord } from '../../domain/call/call';
 import { createCallRecord } from '../../domain/call/callAdmission';
 import {

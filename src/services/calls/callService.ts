@@ -1,5 +1,5 @@
 // Voice calls. Only one listener runs at start-up; the controller and the audio stack load with the first call.
-import { once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function/once';
 import type { CallRecord } from '../../domain/call/call';
 import type { CallNoteLink } from '../../domain/call/localCall';
 import { SYNCED_COLLECTIONS } from '../../domain/sync/syncedCollections';

@@ -1,5 +1,6 @@
 // The ringtone and the ringback tone on phones.
-import { range, sum } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
+import { sum } from 'es-toolkit/math/sum';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Platform, Vibration } from 'react-native';
 import InCallManager from 'react-native-incall-manager';

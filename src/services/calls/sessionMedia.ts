@@ -1,5 +1,5 @@
 // A session's effects on its media: it starts, configures, mutes and ends it.
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { createStore } from 'zustand/vanilla';
 import {
   holdsMicrophone,

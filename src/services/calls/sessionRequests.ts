@@ -1,5 +1,5 @@
 // A session's effects on the server: it follows the call document, renews its lease and reports expiries.
-import { withTimeout } from 'es-toolkit/promise';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { transitionCallContract, type CallRequest } from '../../domain/call/callCallables';
 import { isFollowingCall, type SessionState } from '../../domain/call/sessionState';
 import { startTimeout } from '../../utils/stateRunner';

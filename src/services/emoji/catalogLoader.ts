@@ -1,5 +1,5 @@
 // Loads the emoji names and keywords of a language. On desktop, each language has its own chunks.
-import { once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function/once';
 import { createEmojiCatalog, type EmojiCatalog, type EmojiNames } from '../../domain/emoji/emojiCatalog';
 import type { LanguageCode } from '../../i18n/languages';
 

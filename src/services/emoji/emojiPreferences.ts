@@ -1,6 +1,6 @@
 // The recent emoji and the skin tone of an account on this device. They load when a picker first opens.
-import { union } from 'es-toolkit/array';
-import { once } from 'es-toolkit/function';
+import { union } from 'es-toolkit/array/union';
+import { once } from 'es-toolkit/function/once';
 import { createStore } from 'zustand/vanilla';
 import type { ReadonlyStore } from '../../types/adapters';
 import type { AccountCore } from '../account/accountCore';

@@ -1,5 +1,5 @@
 // Reads and writes ZIP archives. Load it with `import()`, or fflate would be in the start-up bundle.
-import { delay } from 'es-toolkit/promise';
+import { delay } from 'es-toolkit/promise/delay';
 import { strToU8, unzipSync, Zip, ZipDeflate, ZipPassThrough, zipSync } from 'fflate';
 import type { ChunkConsumer, ChunkProducer } from '../../types/media';
 import { createSerialQueue } from '../../utils/scheduling';

@@ -1,5 +1,5 @@
 // Filters the list of favorites by text and by tag. What it derives from a favorite is cached until that changes.
-import { countBy } from 'es-toolkit/array';
+import { countBy } from 'es-toolkit/array/countBy';
 import type { Favorite } from '../../domain/favorite/favorite';
 import { listNoteTags } from '../../domain/favorite/noteText';
 import { parseSearchTerms } from '../../utils/searchTerms';

@@ -1,5 +1,5 @@
 // The content of an open private note: autosave, versions, and changes that arrive from elsewhere.
-import { unionBy } from 'es-toolkit/array';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { AppError } from '../../domain/common/errors';
 import { hasSameContent, isBlankNote } from '../../domain/favorite/favoriteRules';
 import { diffBodies } from '../../domain/favorite/noteDiff';

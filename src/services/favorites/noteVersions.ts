@@ -1,5 +1,5 @@
 // The earlier versions of notes. They are written through the job queue and read from the server on demand.
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { toTimestampValue } from '../../domain/common/timestampValue';
 import type { NoteContent, NoteVersion } from '../../domain/favorite/favorite';
 import { RETENTION_MS } from '../../domain/favorite/favoriteLimits';

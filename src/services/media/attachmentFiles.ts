@@ -1,5 +1,5 @@
 // The local copies of attachments: automatic and requested downloads, thumbnails, Save and Share.
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { AppError } from '../../domain/common/errors';
 import { hasAttachment, isPreviewCropped, toMediaItem } from '../../domain/media/mediaItems';
 import type { RecordState } from '../../stores/recordStore';

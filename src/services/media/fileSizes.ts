@@ -1,6 +1,6 @@
 // Lists an account's files with their sizes. An attachment never changes, and asking a browser for its size costs three
 // times as much as listing its name, so each is measured once.
-import { once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function/once';
 import type { AccountCore } from '../account/accountCore';
 import { createRecordTable } from '../storage/recordTable';
 import { isAttachmentPath, type DirectoryName } from './filePaths';

@@ -1,5 +1,5 @@
 // The files of the review step. Each is prepared while the user looks at it, so Send has only to queue the messages.
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../domain/common/errors';
 import { isVisualMedia, toMediaItem } from '../../domain/media/mediaItems';

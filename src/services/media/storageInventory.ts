@@ -1,5 +1,5 @@
 // Measures what an account stores on the device, and finds which chats and favorites use each file.
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import { hasAttachment } from '../../domain/media/mediaItems';
 import type { StoredMedia } from '../../domain/media/storedMedia';
 import { isPageRow } from '../messaging/history/pageRows';

@@ -1,5 +1,5 @@
 // Measures local storage and removes files: on request, and when nothing references them any more.
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import { hasAttachment } from '../../domain/media/mediaItems';
 import { isObjectOwner } from '../../domain/media/mediaLimits';
 import { isClearedWithChats } from '../../domain/media/storedMedia';

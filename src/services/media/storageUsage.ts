@@ -1,5 +1,5 @@
 // Sums an inventory by category and by chat.
-import { sum } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math/sum';
 import { sumBytes, type StoredMedia } from '../../domain/media/storedMedia';
 import type { ChatUsage, StorageUsage } from '../../types/media';
 import { DIRECTORY_CATEGORIES, isAttachmentPath, parseObjectName } from './filePaths';

@@ -1,5 +1,5 @@
 // The progress, stall detection and errors that uploads and downloads share.
-import { debounce } from 'es-toolkit/function';
+import { debounce } from 'es-toolkit/function/debounce';
 import { AppError, type ErrorReason } from '../../domain/common/errors';
 import type { ProgressListener, TransferOptions } from '../../types/media';
 import { rejectOnAbort } from '../../utils/scheduling';

@@ -1,5 +1,5 @@
 // Joins the chat tables into the sorted list of chats. An unchanged chat keeps its identity, so its row does not render.
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { getContactRelation, getPeerProfile } from '../../domain/account/contactLinks';

@@ -1,5 +1,5 @@
 // The user's private names for contacts. Each is a field of the direct chat's state, so they need no listener.
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { applyNickname, getContactLinkId } from '../../domain/account/contactLinks';

@@ -1,5 +1,5 @@
 // The user's own read marker, and the other members' markers behind the "read" state.
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { toTimestampValue } from '../../domain/common/timestampValue';
 import type { Membership } from '../../domain/conversation/conversation';
 import { MAX_GROUP_MEMBER_COUNT } from '../../domain/conversation/conversationLimits';

@@ -1,5 +1,5 @@
 // The files of an import, whether picked one by one or inside a ZIP archive.
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 import { AppError } from '../../domain/common/errors';
 import { assertMediaSize, MEGABYTE } from '../../domain/media/mediaLimits';
 import type { NamedFile } from '../../types/media';

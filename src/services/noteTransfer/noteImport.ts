@@ -1,5 +1,5 @@
 // Imports notes and the files that they link to, and records why each other file was skipped.
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import { AppError, type ErrorReason } from '../../domain/common/errors';
 import type { NoteText } from '../../domain/favorite/favorite';
 import { getNoteLimitError, isBlankNote, isLiveNote } from '../../domain/favorite/favoriteRules';

@@ -1,5 +1,5 @@
 // A Web Lock that lets one window of a browser profile own the local store, and its handover between windows.
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import type { InstanceLock } from '../../types/adapters';
 
 const LOCK_NAME = 'tern-local-store';

@@ -1,5 +1,5 @@
 // Downloads the history that the server has and this device lacks.
-import { limitAsync } from 'es-toolkit/promise';
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 import type { AccountClient } from '../account/accountClient';
 
 const MAX_CONCURRENT_CHATS = 4;

@@ -1,5 +1,5 @@
 // The folded text of this device's messages and favorites. It exists only in memory, while a search is open.
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 import { createStore } from 'zustand/vanilla';
 import type { Message } from '../../domain/message/message';
 import { getMessageTime } from '../../domain/message/messageRules';

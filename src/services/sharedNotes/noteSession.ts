@@ -1,5 +1,5 @@
 // A shared note in memory: local edits go to its replica and the job queue, and remote updates to its subscribers.
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import * as Y from 'yjs';
 import { AppError } from '../../domain/common/errors';
 import { getNoteLimitError } from '../../domain/favorite/favoriteRules';

@@ -1,5 +1,5 @@
 // Holds the sessions of the notes in use, and feeds them the server's updates: live while open, otherwise once.
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { toTimestampValue } from '../../domain/common/timestampValue';
 import { getUpdatesPath, type UpdateDocument } from '../../domain/sharedNote/sharedNote';
 import { updateDocumentSchema } from '../../domain/sharedNote/sharedNoteSchemas';

@@ -1,5 +1,5 @@
 // Shared notes of one account. Yjs loads only once the account has one.
-import { debounce } from 'es-toolkit/function';
+import { debounce } from 'es-toolkit/function/debounce';
 import { AppError } from '../../domain/common/errors';
 import { getNoteLimitError } from '../../domain/favorite/favoriteRules';
 import type { BodyEdit, NoteSource } from '../../domain/favorite/noteSource';

@@ -1,5 +1,5 @@
 // KeyValueStore on IndexedDB, for desktop. AsyncStorage in a browser holds only 5 MB.
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 import { createStore, get, keys, promisifyRequest } from 'idb-keyval';
 import type { KeyValueStore, StoreEntry } from '../../types/adapters';
 

@@ -1,6 +1,6 @@
 // A RecordTable that mirrors a declared collection.
-import { omit } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
+import { omit } from 'es-toolkit/object/omit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { createStore } from 'zustand/vanilla';
 import type { SyncedCollection } from '../../domain/sync/syncedCollections';
 import type { SyncedRecordView } from '../../stores/recordStore';

@@ -2,8 +2,8 @@
 import { redo, standardKeymap, undo } from '@codemirror/commands';
 import { Compartment, EditorState, Transaction, type Extension } from '@codemirror/state';
 import { EditorView, keymap, placeholder, type ViewUpdate } from '@codemirror/view';
-import { debounce } from 'es-toolkit/function';
-import { isEqual } from 'es-toolkit/predicate';
+import { debounce } from 'es-toolkit/function/debounce';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { createChangeChannel } from '../changeChannel';
 import type { EditorCommand, EditorStatus, HostMessage, PageEvent, PageSettings } from '../editorProtocol';
 import { findNoteCommand } from '../noteShortcuts';

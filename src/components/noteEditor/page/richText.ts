@@ -1,5 +1,5 @@
 // Converts pasted HTML to a note's Markdown. The HTML is parsed in an inert document, so it loads and runs nothing.
-import { difference } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
 import TurndownService from 'turndown';
 import { escapeInlineSyntax } from '../../../domain/favorite/noteText';
 import { isOpenableUrl } from '../../../utils/links';

@@ -1,6 +1,6 @@
 // What the editor draws in place of markup: list markers, rules, attachments and links to messages.
 import { WidgetType, type EditorView } from '@codemirror/view';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { createTickEdit } from '../../../domain/favorite/noteLines';
 import type { AttachmentAppearance } from '../editorProtocol';
 import { dispatchEdit } from './editorState';

@@ -1,5 +1,5 @@
 // FileStore on expo-file-system, for phones.
-import { delay } from 'es-toolkit/promise';
+import { delay } from 'es-toolkit/promise/delay';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileStore } from '../../../types/media';
 import { removeTemporaryFiles } from './temporaryFiles';

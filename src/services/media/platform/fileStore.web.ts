@@ -1,5 +1,5 @@
 // FileStore on the origin private file system, for desktop.
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 import { AppError } from '../../../domain/common/errors';
 import type { ChunkConsumer, ChunkProducer, FileStore } from '../../../types/media';
 import { createWorkerWritable } from './workerWritable';

@@ -1,5 +1,5 @@
 // Reads a video's duration and first frame, on phones.
-import { withTimeout } from 'es-toolkit/promise';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
 
 const LOAD_TIMEOUT_MS = 15_000;

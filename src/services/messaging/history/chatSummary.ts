@@ -1,6 +1,6 @@
 // Derives a chat's unread messages and its preview from its newest messages.
-import { uniqBy } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { MAX_BADGE_COUNT } from '../../../domain/conversation/conversationLimits';
 import { canAdvance, getMarkerKey, isKeyBefore, MAX_KEY, toTimeKey } from '../../../domain/message/keyRanges';
 import { mentionsUser } from '../../../domain/message/mentions';

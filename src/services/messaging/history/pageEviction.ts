@@ -1,5 +1,5 @@
 // Chooses the stored messages to discard when the device is out of space.
-import { maxBy } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import { getCurrentMembership, type ChatTables } from '../chatTables';
 import type { ChatHistory } from './chatHistory';
 import type { PageReference } from './pageRows';
