@@ -1,5 +1,5 @@
 // Loads a component's code at its first render. React.lazy would add Suspense's 300 ms reveal delay.
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentType, type FunctionComponent, type ReactNode } from 'react';
 import { useAppServices } from '../../context/AppContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { ActionButton } from './ActionButton';
@@ -26,13 +26,18 @@ function LoadFailure({ onRetry }: { onRetry(): Promise<void> }): ReactNode {
   );
 }
 
+type LazyComponent<Props> = FunctionComponent<Props> & {
+  /** Once it has resolved, the first render has the content. */
+  preloadCode(): Promise<void>;
+};
+
 export function createLazyComponent<Props extends object>(
   loadComponent: () => Promise<ComponentType<Props>>,
-): ComponentType<Props> {
+): LazyComponent<Props> {
   const cache: { Component?: ComponentType<Props> } = {};
   const fillCache = async (): Promise<void> => void (cache.Component = await loadComponent());
 
-  return function LazyComponent(props) {
+  function LazyComponent(props: Props): ReactNode {
     const { reportError } = useAppServices().adapters;
     const [status, setStatus] = useState(cache.Component ? 'loaded' : 'loading');
     useEffect(() => {
@@ -47,5 +52,6 @@ export function createLazyComponent<Props extends object>(
     }, [status, reportError]);
     if (cache.Component) return <cache.Component {...props} />;
     return status === 'failed' && <LoadFailure onRetry={() => fillCache().then(() => setStatus('loaded'))} />;
-  };
+  }
+  return Object.assign(LazyComponent, { preloadCode: fillCache });
 }
