@@ -12,7 +12,7 @@ const OPERATORS = {
   'array-contains': (left, right) => left.includes(right),
 };
 
-function decodeValue(value) {
+export function decodeValue(value) {
   if (value?.$timestamp === undefined) return value;
   return value.$timestamp === 'server' ? Date.now() : value.$timestamp;
 }
@@ -20,6 +20,22 @@ function decodeValue(value) {
 function comparePositions(left, right) {
   const index = left.findIndex((value, valueIndex) => value !== right[valueIndex]);
   return Number(left[index] > right[index]) - Number(left[index] < right[index]);
+}
+
+/** Applies a query's filters, order, cursor and limit to the documents of its collection. */
+export function selectDocuments(collection, { filters = [], order, limit }: QuerySpec) {
+  const matches = collection.filter(({ value }) =>
+    filters.every(([field, operator, operand]) => OPERATORS[operator](get(value, field), decodeValue(operand))),
+  );
+  if (!order) return matches.slice(0, limit);
+  const sign = order.direction === 'asc' ? 1 : -1;
+  const getPosition = ({ value }) => [...order.fields.map((field) => value[field]), value.id];
+  matches.sort((left, right) => sign * comparePositions(getPosition(left), getPosition(right)));
+  const cursor = order.cursor && [...order.cursor.values.map(decodeValue), order.cursor.documentId];
+  const minComparison = order.cursor?.isInclusive ? 0 : 1;
+  return matches
+    .filter((match) => !cursor || sign * comparePositions(getPosition(match), cursor) >= minComparison)
+    .slice(0, limit);
 }
 
 export function createMemoryBackend(userId: string) {
@@ -32,25 +48,12 @@ export function createMemoryBackend(userId: string) {
     listeners.forEach((listener) => listener());
   }
 
-  function runQuery({ path, isCollectionGroup, filters = [], order, limit }: QuerySpec) {
-    const matches = [...documents]
-      .filter(([documentPath]) => {
-        const segments = documentPath.split('/').slice(0, -1);
-        return (isCollectionGroup ? segments.at(-1) : segments.join('/')) === path;
-      })
-      .filter(([, value]) =>
-        filters.every(([field, operator, operand]) => OPERATORS[operator](get(value, field), decodeValue(operand))),
-      )
-      .map(([documentPath, value]) => ({ path: documentPath, value }));
-    if (!order) return matches.slice(0, limit);
-    const sign = order.direction === 'asc' ? 1 : -1;
-    const getPosition = ({ value }) => [...order.fields.map((field) => value[field]), value.id];
-    matches.sort((left, right) => sign * comparePositions(getPosition(left), getPosition(right)));
-    const cursor = order.cursor && [...order.cursor.values.map(decodeValue), order.cursor.documentId];
-    const minComparison = order.cursor?.isInclusive ? 0 : 1;
-    return matches
-      .filter((match) => !cursor || sign * comparePositions(getPosition(match), cursor) >= minComparison)
-      .slice(0, limit);
+  function runQuery(query: QuerySpec) {
+    const collection = [...documents].flatMap(([path, value]) => {
+      const segments = path.split('/').slice(0, -1);
+      return (query.isCollectionGroup ? segments.at(-1) : segments.join('/')) === query.path ? { path, value } : [];
+    });
+    return selectDocuments(collection, query);
   }
 
   function addListener(listener: () => void) {
