@@ -35,7 +35,7 @@ export const LIGHT_PALETTE = {
 export type Palette = typeof LIGHT_PALETTE;
 export type TextTone = keyof Palette['text'];
 
-export const DARK_PALETTE: Palette = {
+const DARK_PALETTE: Palette = {
   isDark: true,
   textScale: 1,
   background: ['#0F2027', '#203A43', '#2C5364'],

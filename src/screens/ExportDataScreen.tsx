@@ -1,15 +1,12 @@
 // Creates a ZIP archive of the account's chats and favorites.
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { ExplanationCard } from '../components/account/ExplanationCard';
 import { ExportResult, type ExportResultProps } from '../components/account/ExportResult';
+import { ProgressCard } from '../components/account/ProgressCard';
 import { ActionButton } from '../components/common/ActionButton';
 import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
 import { ErrorText } from '../components/common/ErrorText';
-import { GlassCard } from '../components/common/GlassCard';
 import { ScrollColumn } from '../components/common/ScrollColumn';
-import { ThemedText } from '../components/common/ThemedText';
-import { TransferProgress } from '../components/media/TransferProgress';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import { useAsyncAction } from '../hooks/useAsyncAction';
@@ -49,16 +46,12 @@ export function ExportDataScreen(): ReactNode {
         <ErrorText text={errorText} />
         {result && <ExportResult {...result} />}
         {isPending ? (
-          <GlassCard style={styles.progress}>
-            <ThemedText variant="strong">{t('account.export.progress')}</ThemedText>
-            <TransferProgress tone="accent" transfer={{ label: t('account.export.progress'), percent }} />
-            <ActionButton
-              isCompact
-              variant="text"
-              label={t('common.cancel')}
-              onPress={() => abortControllerRef.current?.abort()}
-            />
-          </GlassCard>
+          <ProgressCard
+            label={t('account.export.progress')}
+            percent={percent}
+            cancelLabel={t('common.cancel')}
+            onCancel={() => abortControllerRef.current?.abort()}
+          />
         ) : (
           <ActionButton
             variant={result ? 'text' : 'primary'}
@@ -70,5 +63,3 @@ export function ExportDataScreen(): ReactNode {
     </DetailScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({ progress: { gap: 12 } });

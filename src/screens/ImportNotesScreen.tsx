@@ -1,6 +1,7 @@
 // Imports notes from files, and lists what was skipped and why.
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ProgressCard } from '../components/account/ProgressCard';
 import { ActionButton } from '../components/common/ActionButton';
 import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
 import { ErrorText } from '../components/common/ErrorText';
@@ -9,7 +10,6 @@ import { InlineBanner } from '../components/common/InlineBanner';
 import { RowFrame, RowList } from '../components/common/RowList';
 import { ThemedText } from '../components/common/ThemedText';
 import { ExplanationCard } from '../components/account/ExplanationCard';
-import { TransferProgress } from '../components/media/TransferProgress';
 import { FileDropArea } from '../components/noteEditor/FileDropArea';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
@@ -64,16 +64,12 @@ export function ImportNotesScreen(): ReactNode {
         />
         <ErrorText text={errorText} />
         {isPending ? (
-          <GlassCard style={styles.header}>
-            <ThemedText variant="strong">{t('favorites.import.progress')}</ThemedText>
-            <TransferProgress tone="accent" transfer={{ label: t('favorites.import.progress'), percent }} />
-            <ActionButton
-              isCompact
-              variant="text"
-              label={t('favorites.import.stop')}
-              onPress={() => abortControllerRef.current?.abort()}
-            />
-          </GlassCard>
+          <ProgressCard
+            label={t('favorites.import.progress')}
+            percent={percent}
+            cancelLabel={t('favorites.import.stop')}
+            onCancel={() => abortControllerRef.current?.abort()}
+          />
         ) : (
           <ActionButton
             icon="folder-open-outline"

@@ -1,39 +1,34 @@
-// Timers that end with an AbortSignal.
+// Batches, serializes and aborts asynchronous tasks.
 import { Mutex } from 'es-toolkit/promise/mutex';
+import { throttle } from 'es-toolkit/function/throttle';
 
-/** Returns a trigger. All calls within `delayMs` of the first result in one run of `task`. */
+/** Returns a trigger. `task` runs at most once per `delayMs`, and at most `delayMs` after a call. */
 export function createBatchedTask(task: () => void, delayMs: number, signal: AbortSignal): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  signal.addEventListener('abort', () => clearTimeout(timer));
-  return () => {
-    if (timer !== undefined || signal.aborted) return;
-    timer = setTimeout(() => {
-      timer = undefined;
-      task();
-    }, delayMs);
-  };
+  return throttle(() => task(), delayMs, { signal, edges: ['trailing'] });
+}
+
+function runWithMutex<T>(mutex: Mutex, task: () => Promise<T> | T): Promise<T> {
+  return mutex
+    .acquire()
+    .then(task)
+    .finally(() => mutex.release());
 }
 
 /** Returns a function that runs asynchronous tasks one at a time, in call order. */
 export function createSerialQueue(): <T>(task: () => Promise<T> | T) => Promise<T> {
   const mutex = new Mutex();
-  return (task) =>
-    mutex
-      .acquire()
-      .then(task)
-      .finally(() => mutex.release());
+  return (task) => runWithMutex(mutex, task);
 }
 
 /** Like `createSerialQueue`, with one queue for each key that has tasks. */
 export function createKeyedSerialQueue(): <T>(key: string, task: () => Promise<T>) => Promise<T> {
-  const tails = new Map<string, Promise<unknown>>();
+  const mutexes = new Map<string, Mutex>();
   return (key, task) => {
-    const result = Promise.resolve(tails.get(key)).then(task);
-    const tail: Promise<unknown> = result
-      .catch(() => undefined)
-      .then(() => tails.get(key) === tail && tails.delete(key));
-    tails.set(key, tail);
-    return result;
+    const mutex = mutexes.get(key) ?? new Mutex();
+    mutexes.set(key, mutex);
+    return runWithMutex(mutex, task).finally(
+      () => !mutex.isLocked && mutexes.get(key) === mutex && mutexes.delete(key),
+    );
   };
 }
 

@@ -47,7 +47,7 @@ export async function writeRosterProfile(group: DocumentReference, profile: Publ
     .commit();
 }
 
-export async function writeProfileCopies(profile: PublicProfile): Promise<void> {
+async function writeProfileCopies(profile: PublicProfile): Promise<void> {
   const [links, groups] = await Promise.all([
     database.collection('contactLinks').where('userIds', 'array-contains', profile.id).select().get(),
     database

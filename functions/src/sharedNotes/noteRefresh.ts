@@ -24,7 +24,7 @@ import { database, readDocument, SERVER_TIME } from '../common/database';
 import { retryOnConflict } from '../common/writeConflicts';
 
 /** Each compaction makes every device download the snapshot again, so it is rare. */
-export const MIN_COMPACTED_UPDATE_COUNT = 60;
+const MIN_COMPACTED_UPDATE_COUNT = 60;
 const MAX_MERGED_UPDATE_COUNT = 300;
 const MAX_DROPPED_CLIENT_COUNT = 100;
 

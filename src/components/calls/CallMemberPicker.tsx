@@ -10,9 +10,8 @@ import type { PublicProfile } from '../../domain/account/user';
 import { MAX_CALL_SIZE } from '../../domain/call/callLimits';
 import { useChat } from '../../hooks/useChat';
 import { ActionButton } from '../common/ActionButton';
-import { CheckMark } from '../common/CheckMark';
 import { EmptyState } from '../common/EmptyState';
-import { PressableCard } from '../common/PressableCard';
+import { CheckboxCard } from '../common/OptionCards';
 import { ProfileSummary } from '../common/ProfileSummary';
 import { SearchField } from '../common/SearchField';
 import { ThemedText } from '../common/ThemedText';
@@ -40,18 +39,14 @@ export function CallMemberPicker({ conversationId, onStart }: CallMemberPickerPr
   function renderMember({ item: profile }: { item: PublicProfile }) {
     const isChecked = selectedIds.includes(profile.id);
     return (
-      <PressableCard
+      <CheckboxCard
         testID="call-member"
-        role="checkbox"
-        aria-checked={isChecked}
-        isSelected={isChecked}
+        isChecked={isChecked}
         disabled={!isChecked && selectedIds.length >= MAX_CALLEE_COUNT}
         onPress={() => setPickedIds(xor(selectedIds, [profile.id]))}
       >
-        <ProfileSummary profile={profile}>
-          <CheckMark isChecked={isChecked} />
-        </ProfileSummary>
-      </PressableCard>
+        <ProfileSummary profile={profile} />
+      </CheckboxCard>
     );
   }
 

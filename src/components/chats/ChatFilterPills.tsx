@@ -7,7 +7,7 @@ import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { isChatUnread, type ChatFilter } from '../../domain/conversation/conversationRules';
 import { CountBadge } from '../common/CountBadge';
-import { PillRow, TogglePill } from '../common/TogglePill';
+import { BADGE_OVERFLOW, PillRow, TogglePill } from '../common/TogglePill';
 
 const CHAT_FILTERS: ChatFilter[] = ['all', 'unread', 'groups', 'archived'];
 
@@ -51,4 +51,4 @@ export function ChatFilterPills({
   );
 }
 
-const styles = StyleSheet.create({ badge: { position: 'absolute', top: -5, right: -3 } });
+const styles = StyleSheet.create({ badge: { position: 'absolute', top: -BADGE_OVERFLOW, right: -3 } });

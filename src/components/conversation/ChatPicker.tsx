@@ -1,4 +1,5 @@
 // The content of the Forward and Send to chat sheets: a searchable list of chats with checkboxes.
+import { xor } from 'es-toolkit/array/xor';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
@@ -13,10 +14,9 @@ import { useOverlays } from '../../hooks/useOverlays';
 import type { AccountClient } from '../../services/account/accountClient';
 import { filterByQuery } from '../../utils/searchTerms';
 import { ActionButton } from '../common/ActionButton';
-import { CheckMark } from '../common/CheckMark';
 import { EmptyState } from '../common/EmptyState';
 import { InlineBanner } from '../common/InlineBanner';
-import { PressableCard } from '../common/PressableCard';
+import { CheckboxCard } from '../common/OptionCards';
 import { getChatAvatarSubject, ProfileAvatar } from '../common/ProfileAvatar';
 import { RowFrame, RowList } from '../common/RowList';
 import { SearchField } from '../common/SearchField';
@@ -36,24 +36,20 @@ function ChatOption({ chat, isChecked, onToggle }: { chat: Chat; isChecked: bool
   const { t } = useAppTranslation();
   return (
     <RowFrame>
-      <PressableCard
-        role="checkbox"
-        aria-checked={isChecked}
-        isSelected={isChecked}
-        onPress={onToggle}
-        style={styles.option}
-      >
-        <ProfileAvatar profile={getChatAvatarSubject(chat)} size={44} />
-        <View style={styles.fill}>
-          <ThemedText variant="strong" numberOfLines={1}>
-            {chat.title}
-          </ThemedText>
-          <ThemedText variant="detail" tone="secondary" numberOfLines={1}>
-            {chat.peer ? `@${chat.peer.handle}` : t('groups.memberCount', { count: chat.memberCount })}
-          </ThemedText>
+      <CheckboxCard isChecked={isChecked} onPress={onToggle}>
+        <View style={styles.option}>
+          {' '}
+          <ProfileAvatar profile={getChatAvatarSubject(chat)} size={44} />
+          <View style={styles.fill}>
+            <ThemedText variant="strong" numberOfLines={1}>
+              {chat.title}
+            </ThemedText>
+            <ThemedText variant="detail" tone="secondary" numberOfLines={1}>
+              {chat.peer ? `@${chat.peer.handle}` : t('groups.memberCount', { count: chat.memberCount })}
+            </ThemedText>
+          </View>
         </View>
-        <CheckMark isChecked={isChecked} />
-      </PressableCard>
+      </CheckboxCard>
     </RowFrame>
   );
 }
@@ -82,7 +78,7 @@ export function ChatPicker({ contents, note, onSent, onClose }: ChatPickerProps)
   const matches = filterByQuery(chats, query, ({ title, peer }) => (peer ? `${title} @${peer.handle}` : title));
 
   function toggleChat(chatId: string): void {
-    setSelectedIds((ids) => (ids.includes(chatId) ? ids.filter((id) => id !== chatId) : [...ids, chatId]));
+    setSelectedIds((ids) => xor(ids, [chatId]));
   }
 
   /** After a refusal, only the chats that have no note yet stay selected. */

@@ -4,24 +4,16 @@ import { StyleSheet } from 'react-native';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { PublicProfile } from '../../domain/account/user';
-import { useOverlays } from '../../hooks/useOverlays';
 import { getProfileName } from '../../i18n/profileText';
 import { PressableSurface } from '../common/PressableSurface';
 import { ProfileAvatar } from '../common/ProfileAvatar';
-import { MemberProfile } from '../people/lazyPeopleViews';
+import { useMemberProfileSheet } from '../people/useMemberProfileSheet';
 
 export const SENDER_AVATAR_SIZE = 32;
 
 export function SenderAvatar({ conversationId, sender }: { conversationId: string; sender: PublicProfile }): ReactNode {
   const { t } = useAppTranslation();
-  const { openSheet } = useOverlays();
-  const openProfile = (): void =>
-    openSheet({
-      title: t('contacts.profileTitle'),
-      renderContent: (closeSheet) => (
-        <MemberProfile conversationId={conversationId} memberId={sender.id} onClose={closeSheet} />
-      ),
-    });
+  const openProfile = useMemberProfileSheet(conversationId, sender.id);
   return (
     <PressableSurface
       aria-label={t('contacts.profileOf', { name: getProfileName(sender, t) })}

@@ -5,7 +5,7 @@ import { CORNER_RADIUS, LAYOUT, PRIMARY_GRADIENT } from '../../config/designToke
 import { usePalette } from '../../context/PaletteContext';
 import { PressableSurface } from '../common/PressableSurface';
 import { ThemedText } from '../common/ThemedText';
-import { getToggleProps } from './toggleProps';
+import { getToggleProps } from '../common/toggleProps';
 
 interface TagFilterProps {
   tags: string[];

@@ -1,14 +1,14 @@
 // A searchable list of contacts with checkboxes.
 import { unionBy } from 'es-toolkit/array/unionBy';
+import { xor } from 'es-toolkit/array/xor';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { filterProfiles } from '../../domain/account/contactLinks';
 import { useContactEntries } from '../../hooks/useContactEntries';
 import { useRefusedMembers } from '../../hooks/useRefusedMembers';
-import { CheckMark } from '../common/CheckMark';
 import { EmptyState } from '../common/EmptyState';
-import { PressableCard } from '../common/PressableCard';
+import { CheckboxCard } from '../common/OptionCards';
 import { ProfileSummary } from '../common/ProfileSummary';
 import { RowFrame, RowList } from '../common/RowList';
 import { SearchField } from '../common/SearchField';
@@ -24,7 +24,7 @@ interface ContactPickerProps {
 export function ContactPicker({ selectedIds, excludedIds = [], onChangeSelection }: ContactPickerProps): ReactNode {
   const { t } = useAppTranslation();
   const [query, setQuery] = useState('');
-  // A refused member stays listed, so that the user can unpick them.
+  // A refused member stays listed, so that the user can deselect them.
   const profiles = unionBy(useRefusedMembers(selectedIds).profiles, useContactEntries().contact, ({ id }) => id);
   const candidates = profiles.filter(({ id }) => !excludedIds.includes(id));
   if (candidates.length === 0) return <EmptyState icon="people-outline" text={t('groups.noCandidates')} />;
@@ -43,27 +43,16 @@ export function ContactPicker({ selectedIds, excludedIds = [], onChangeSelection
         data={filterProfiles(candidates, query)}
         keyExtractor={({ id }) => id}
         ListEmptyComponent={<EmptyState icon="search-outline" text={t('search.noMatch', { query: query.trim() })} />}
-        renderItem={({ item: profile }) => {
-          const isChecked = selectedIds.includes(profile.id);
-          return (
-            <RowFrame>
-              <PressableCard
-                role="checkbox"
-                aria-checked={isChecked}
-                isSelected={isChecked}
-                onPress={() =>
-                  onChangeSelection(
-                    isChecked ? selectedIds.filter((id) => id !== profile.id) : [...selectedIds, profile.id],
-                  )
-                }
-              >
-                <ProfileSummary profile={profile}>
-                  <CheckMark isChecked={isChecked} />
-                </ProfileSummary>
-              </PressableCard>
-            </RowFrame>
-          );
-        }}
+        renderItem={({ item: profile }) => (
+          <RowFrame>
+            <CheckboxCard
+              isChecked={selectedIds.includes(profile.id)}
+              onPress={() => onChangeSelection(xor(selectedIds, [profile.id]))}
+            >
+              <ProfileSummary profile={profile} />
+            </CheckboxCard>
+          </RowFrame>
+        )}
       />
     </>
   );

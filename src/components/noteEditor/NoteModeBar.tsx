@@ -8,7 +8,7 @@ import { IconButton } from '../common/IconButton';
 import { PressableSurface } from '../common/PressableSurface';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
-import { getToggleProps } from '../favorites/toggleProps';
+import { getToggleProps } from '../common/toggleProps';
 import type { EditorStatus } from './editorProtocol';
 import { KEEP_FOCUS_PROPS } from './NoteToolbar';
 

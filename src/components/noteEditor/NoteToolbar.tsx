@@ -9,7 +9,7 @@ import { IconButton } from '../common/IconButton';
 import { PressableSurface } from '../common/PressableSurface';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
-import { getToggleProps } from '../favorites/toggleProps';
+import { getToggleProps } from '../common/toggleProps';
 import type { NoteFormat } from './editorProtocol';
 
 /** In a browser, pressing a button would take the focus from the text field and close an on-screen keyboard. */

@@ -1,5 +1,5 @@
 // A menu at the pointer, kept inside the window.
-import { useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
+import { Fragment, useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BOX_SHADOW, CORNER_RADIUS } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
@@ -24,6 +24,7 @@ export function ContextMenu({ onClose, ...request }: MenuRequest & { onClose(): 
   const { frame, subject, hasTwoColumns, onContentSizeChange } = useMenuFrame(request);
   const [activeIndex, setActiveIndex] = useState(-1);
   const itemRefs = useRef<(View | null)[]>([]);
+  const dividerIndex = hasTwoColumns ? -1 : items.findIndex(({ isDestructive }) => isDestructive);
   const keyboardProps = {
     onKeyDown({ key }: KeyboardEvent) {
       if (FOCUS_STEPS[key]) itemRefs.current.at((activeIndex + FOCUS_STEPS[key]) % items.length)?.focus();
@@ -36,41 +37,45 @@ export function ContextMenu({ onClose, ...request }: MenuRequest & { onClose(): 
       <View {...keyboardProps} style={[styles.menu, palette.bevel, frame, { backgroundColor: palette.overlay }]}>
         <ScrollView role="menu" contentContainerStyle={styles.items} onContentSizeChange={onContentSizeChange}>
           {items.map(({ label, icon, emoji, isCompact, isSelected, isDestructive, onSelect }, index) => (
-            <PressableSurface
-              key={label}
-              ref={(view) => void (itemRefs.current[index] = view)}
-              role="menuitem"
-              aria-label={label}
-              onFocus={() => setActiveIndex(index)}
-              onHoverIn={() => setActiveIndex(index)}
-              onPress={() => {
-                onClose();
-                void runWithErrorToast(onSelect);
-              }}
-              style={[
-                styles.item,
-                hasTwoColumns && styles.halfItem,
-                isCompact && [
-                  styles.compactItem,
-                  { width: `${99.9 / items.filter((item) => item.isCompact).length}%` },
-                ],
-                isSelected && { borderWidth: 1.5, borderColor: palette.text.accent },
-                index === activeIndex && { backgroundColor: palette.selectedFill },
-              ]}
-            >
-              {emoji ? (
-                <ThemedText variant="title" allowFontScaling={false}>
-                  {emoji}
-                </ThemedText>
-              ) : (
-                <ThemedIcon name={icon} tone={isDestructive ? 'destructive' : 'accent'} />
+            <Fragment key={label}>
+              {index === dividerIndex && index > 0 && (
+                <View role="separator" style={[styles.divider, { backgroundColor: palette.divider }]} />
               )}
-              {!isCompact && (
-                <ThemedText variant="label" tone={isDestructive ? 'destructive' : 'primary'} style={styles.label}>
-                  {label}
-                </ThemedText>
-              )}
-            </PressableSurface>
+              <PressableSurface
+                ref={(view) => void (itemRefs.current[index] = view)}
+                role="menuitem"
+                aria-label={label}
+                onFocus={() => setActiveIndex(index)}
+                onHoverIn={() => setActiveIndex(index)}
+                onPress={() => {
+                  onClose();
+                  void runWithErrorToast(onSelect);
+                }}
+                style={[
+                  styles.item,
+                  hasTwoColumns && styles.halfItem,
+                  isCompact && [
+                    styles.compactItem,
+                    { width: `${99.9 / items.filter((item) => item.isCompact).length}%` },
+                  ],
+                  isSelected && { borderWidth: 1.5, borderColor: palette.text.accent },
+                  index === activeIndex && { backgroundColor: palette.selectedFill },
+                ]}
+              >
+                {emoji ? (
+                  <ThemedText variant="title" allowFontScaling={false}>
+                    {emoji}
+                  </ThemedText>
+                ) : (
+                  <ThemedIcon name={icon} tone={isDestructive ? 'destructive' : 'accent'} />
+                )}
+                {!isCompact && (
+                  <ThemedText variant="label" tone={isDestructive ? 'destructive' : 'primary'} style={styles.label}>
+                    {label}
+                  </ThemedText>
+                )}
+              </PressableSurface>
+            </Fragment>
           ))}
         </ScrollView>
       </View>
@@ -90,6 +95,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     borderRadius: 12,
   },
+  // It adds no height, so the menu's estimated frame stays exact.
+  divider: { width: '100%', height: 1, marginTop: -1 },
   halfItem: { width: '50%', gap: 8, paddingHorizontal: 8 },
   compactItem: { justifyContent: 'center', paddingHorizontal: 0 },
   label: { flex: 1 },

@@ -1,7 +1,6 @@
 // The content of the Report sheet: a reason, a comment, what the operator receives, and the offer to block or leave.
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { LAYOUT } from '../../config/designTokens';
+import { StyleSheet } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { isDeletedProfile } from '../../domain/account/contactLinks';
@@ -23,11 +22,9 @@ import { ActionButton } from '../common/ActionButton';
 import { ErrorText } from '../common/ErrorText';
 import { FormField } from '../common/FormField';
 import { InlineBanner } from '../common/InlineBanner';
-import { PressableCard } from '../common/PressableCard';
+import { RadioCards } from '../common/OptionCards';
 import { ScrollColumn } from '../common/ScrollColumn';
 import { SettingsRow } from '../common/SettingsRow';
-import { ThemedIcon } from '../common/ThemedIcon';
-import { ThemedText } from '../common/ThemedText';
 
 export interface ReportFormProps {
   subject: ReportSubject;
@@ -64,24 +61,13 @@ export function ReportForm({ subject, person, onClose }: ReportFormProps): React
 
   return (
     <ScrollColumn>
-      <View role="radiogroup" aria-label={t('safety.reason')} style={styles.reasons}>
-        {REPORT_REASONS.map((option) => (
-          <PressableCard
-            key={option}
-            role="radio"
-            aria-label={t(`safety.reasons.${option}`)}
-            aria-checked={option === reason}
-            isSelected={option === reason}
-            onPress={() => setReason(option)}
-            style={styles.reason}
-          >
-            <ThemedIcon name={option === reason ? 'radio-button-on' : 'radio-button-off'} tone="accent" />
-            <ThemedText variant="label" style={styles.reasonText}>
-              {t(`safety.reasons.${option}`)}
-            </ThemedText>
-          </PressableCard>
-        ))}
-      </View>
+      <RadioCards
+        label={t('safety.reason')}
+        values={REPORT_REASONS}
+        selectedValue={reason}
+        getLabel={(value) => t(`safety.reasons.${value}`)}
+        onSelect={setReason}
+      />
       <FormField
         multiline
         label={t('safety.comment')}
@@ -124,15 +110,5 @@ export function ReportForm({ subject, person, onClose }: ReportFormProps): React
 }
 
 const styles = StyleSheet.create({
-  reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  reason: {
-    flexGrow: 1,
-    flexBasis: '45%',
-    minHeight: LAYOUT.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-  },
-  reasonText: { flex: 1 },
   comment: { height: 68, paddingVertical: 10, textAlignVertical: 'top' },
 });

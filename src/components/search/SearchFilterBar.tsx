@@ -89,7 +89,7 @@ export const SearchFilterBar = memo(function SearchFilterBar({
 
   return (
     <>
-      <PillRow>
+      <PillRow wraps>
         {SEARCH_KINDS.map((kind) => (
           <TogglePill
             key={kind}
@@ -99,7 +99,7 @@ export const SearchFilterBar = memo(function SearchFilterBar({
           />
         ))}
       </PillRow>
-      <PillRow>
+      <PillRow wraps>
         {!scopeId &&
           renderChoice(
             'conversationId',

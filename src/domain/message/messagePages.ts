@@ -6,7 +6,7 @@ import { getEditTime } from './messageEdits';
 import { compareMessages, getMessageTime } from './messageRules';
 
 /** In UTF-16 units of JSON. A page stays far below the 2 MB row limit of Android's SQLite cursor. */
-export const MAX_PAGE_SIZE = 40_000;
+const MAX_PAGE_SIZE = 40_000;
 
 /** An older copy never replaces a newer one, and a recall is final. */
 export function isNewerCopy(message: ServerMessage, stored: ServerMessage): boolean {

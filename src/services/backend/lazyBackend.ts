@@ -1,4 +1,5 @@
 // Defers loading a Backend until its first use, keeping the order of calls.
+import { delay } from 'es-toolkit/promise/delay';
 import type { ErrorReporter } from '../../types/adapters';
 import type { Backend, Unsubscribe } from '../../types/backend';
 
@@ -13,7 +14,7 @@ export function createLazyBackend(loadBackend: () => Promise<Backend>, reportErr
       return await loadBackend();
     } catch (error) {
       reportError('loadBackend', error);
-      await new Promise((resolve) => setTimeout(resolve, LOAD_RETRY_DELAY_MS));
+      await delay(LOAD_RETRY_DELAY_MS);
       return loadWithRetry();
     }
   }

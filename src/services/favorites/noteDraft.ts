@@ -1,5 +1,6 @@
 // The content of an open private note: autosave, versions, and changes that arrive from elsewhere.
 import { unionBy } from 'es-toolkit/array/unionBy';
+import { debounce } from 'es-toolkit/function/debounce';
 import { AppError } from '../../domain/common/errors';
 import { hasSameContent, isBlankNote } from '../../domain/favorite/favoriteRules';
 import { diffBodies } from '../../domain/favorite/noteDiff';
@@ -40,7 +41,8 @@ export function createNoteDraft(favorites: FavoriteService, noteId: string): Not
   /** What a note that is left blank can be restored to. */
   let lastVersion = state;
   let nextVersionTime = isBlankNote(state) ? performance.now() + VERSION_INTERVAL_MS : 0;
-  let autosaveTimer: ReturnType<typeof setTimeout> | undefined;
+  const scheduleAutosave = debounce(flushAutosave, AUTOSAVE_DELAY_MS);
+  let isAutosavePending = false;
   let localSaveTimer: ReturnType<typeof setInterval> | undefined;
   let hasChanged = false;
   const storeContent = (): void => favorites.storeNote(noteId, state);
@@ -51,10 +53,10 @@ export function createNoteDraft(favorites: FavoriteService, noteId: string): Not
   }
 
   function flushAutosave(): void {
-    if (autosaveTimer === undefined) return;
-    clearTimeout(autosaveTimer);
+    if (!isAutosavePending) return;
+    scheduleAutosave.cancel();
     clearInterval(localSaveTimer);
-    autosaveTimer = undefined;
+    isAutosavePending = false;
     pendingAutosaves.delete(noteId);
     storeContent();
   }
@@ -66,7 +68,7 @@ export function createNoteDraft(favorites: FavoriteService, noteId: string): Not
     if (length > MAX_DRAFT_CODE_UNITS) {
       throw new AppError('favorites.errors.pasteTooLong', `length ${length} exceeds ${MAX_DRAFT_CODE_UNITS}`);
     }
-    const wasIdle = autosaveTimer === undefined;
+    const wasIdle = !isAutosavePending;
     if (needsVersion || performance.now() >= nextVersionTime) {
       favorites.history.saveVersion(noteId, state, wasIdle ? favorites.getNote(noteId)?.updatedAt : undefined);
       if (state.bodyMarkdown.length >= lastVersion.bodyMarkdown.length)
@@ -74,8 +76,8 @@ export function createNoteDraft(favorites: FavoriteService, noteId: string): Not
       nextVersionTime = performance.now() + VERSION_INTERVAL_MS;
     }
     hasChanged = true;
-    clearTimeout(autosaveTimer);
-    autosaveTimer = setTimeout(flushAutosave, AUTOSAVE_DELAY_MS);
+    isAutosavePending = true;
+    scheduleAutosave();
     setState(changes);
     if (!wasIdle) return;
     pendingAutosaves.set(noteId, flushAutosave);
@@ -86,7 +88,7 @@ export function createNoteDraft(favorites: FavoriteService, noteId: string): Not
 
   function applyStoredNote(): void {
     const note = favorites.getNote(noteId);
-    if (autosaveTimer !== undefined || !note) return;
+    if (isAutosavePending || !note) return;
     const allAttachments = unionBy(state.attachments, note.attachments ?? [], getRecordId);
     if (allAttachments.length > state.attachments.length) setState({ attachments: allAttachments });
     if (hasSameContent(note, state)) return;

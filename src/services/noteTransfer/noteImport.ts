@@ -1,5 +1,6 @@
 // Imports notes and the files that they link to, and records why each other file was skipped.
 import { partition } from 'es-toolkit/array/partition';
+import { delay } from 'es-toolkit/promise/delay';
 import { AppError, type ErrorReason } from '../../domain/common/errors';
 import type { NoteText } from '../../domain/favorite/favorite';
 import { getNoteLimitError, isBlankNote, isLiveNote } from '../../domain/favorite/favoriteRules';
@@ -147,7 +148,7 @@ export async function importNotes(
       if (performance.now() - lastYieldTime < MAX_BLOCKING_MS) continue;
       await favorites.createNotes(unstoredNotes.splice(0));
       reportFraction((index + 1) / noteEntries.length);
-      await new Promise((resolve) => setTimeout(resolve));
+      await delay(0);
       lastYieldTime = performance.now();
     }
     // Takeout also has each note as a web page.
@@ -156,8 +157,8 @@ export async function importNotes(
       result.skippedFiles.push({ path, reason: 'favorites.errors.notNote' });
   }
 
-  const [archives, looseFiles] = partition(files, (file) => isArchive(file));
-  const groupCount = archives.length + Math.sign(looseFiles.length);
+  const [archives, standaloneFiles] = partition(files, (file) => isArchive(file));
+  const groupCount = archives.length + Math.sign(standaloneFiles.length);
   const createReporter = (groupIndex: number) => (fraction: number) =>
     onProgress(Math.floor((100 * (groupIndex + fraction)) / groupCount));
   for (const [index, archive] of archives.entries()) {
@@ -165,7 +166,7 @@ export async function importNotes(
     const entries = await listArchiveEntries(archive).catch((error) => skipFile(archive.fileName, error));
     await importEntries(entries ?? [], createReporter(index));
   }
-  await importEntries(looseFiles.map(toImportEntry), createReporter(archives.length));
+  await importEntries(standaloneFiles.map(toImportEntry), createReporter(archives.length));
   await favorites.createNotes(unstoredNotes);
   return result;
 }

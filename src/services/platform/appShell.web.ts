@@ -1,4 +1,5 @@
 // Installation, offline caching and updates of the desktop app.
+import { delay } from 'es-toolkit/promise/delay';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppShellState, CreateAppShell } from '../../types/adapters';
 import { reportError } from './errorReporter';
@@ -8,8 +9,7 @@ const FIRST_UPDATE_CHECK_DELAY_MS = 500;
 const UPDATE_CHECK_INTERVAL_MS = 60 * 60_000;
 
 async function registerServiceWorker(store: StoreApi<AppShellState>, restartApp: () => unknown): Promise<void> {
-  if (navigator.serviceWorker.controller)
-    await new Promise((resolve) => setTimeout(resolve, FIRST_UPDATE_CHECK_DELAY_MS));
+  if (navigator.serviceWorker.controller) await delay(FIRST_UPDATE_CHECK_DELAY_MS);
   const { Workbox } = await import('workbox-window');
   const workbox = new Workbox('/service-worker.js');
   workbox.addEventListener('waiting', () => {

@@ -1,5 +1,6 @@
 // A Web Lock that lets one window of a browser profile own the local store, and its handover between windows.
 import { noop } from 'es-toolkit/function/noop';
+import { delay } from 'es-toolkit/promise/delay';
 import type { InstanceLock } from '../../types/adapters';
 
 const LOCK_NAME = 'tern-local-store';
@@ -63,7 +64,7 @@ export function createInstanceLock(): InstanceLock {
     const { signal } = (waitController = new AbortController());
     while (!signal.aborted) {
       await navigator.locks.request(LOCK_NAME, { signal }, noop).catch(noop);
-      await new Promise((resolve) => setTimeout(resolve, RELOAD_GRACE_PERIOD_MS));
+      await delay(RELOAD_GRACE_PERIOD_MS);
       if (!signal.aborted) await acquireLock({ ifAvailable: true });
     }
   }

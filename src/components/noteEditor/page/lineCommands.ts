@@ -27,7 +27,7 @@ export function listItemLines(state: EditorState, item: NoteLine): NoteLine[] {
   return lines.slice(item.index, endIndex);
 }
 
-export function findSibling(state: EditorState, item: NoteLine, direction: 1 | -1): NoteLine | undefined {
+function findSibling(state: EditorState, item: NoteLine, direction: 1 | -1): NoteLine | undefined {
   const lines = state.field(linesField);
   let line = lines[item.index + direction];
   while (line && (line.depth > item.depth || line.kind === 'blank')) line = lines[line.index + direction];
