@@ -2,6 +2,7 @@
 import type { TFunction } from 'i18next';
 import type { ContactLink, PublicProfile } from '../domain/account/user';
 import type { CallRecord } from '../domain/call/call';
+import type { Chat } from '../domain/conversation/conversation';
 import { getAlbumId } from '../domain/media/albums';
 import type { ServerMessage } from '../domain/message/message';
 import type { EventNotification } from '../types/notifications';
@@ -57,5 +58,19 @@ export function buildRequestNotification(
     eventTime: link.serverUpdatedAt,
     title: showsPreviews ? getMemberName(link.profiles, link.requesterId, t) : t('common.appName'),
     body: t('notifications.contactRequest'),
+  };
+}
+
+export function buildJoinRequestNotification(
+  { id, title, joinRequestCount, joinRequestedAt }: Pick<Chat, 'id' | 'title' | 'joinRequestCount' | 'joinRequestedAt'>,
+  { t, showsPreviews }: NotificationFormat,
+): EventNotification {
+  return {
+    kind: 'joinRequest',
+    eventId: `${id}/${joinRequestedAt}`,
+    conversationId: id,
+    eventTime: joinRequestedAt,
+    title: showsPreviews ? title : t('common.appName'),
+    body: t('invitations.requestCount', { count: joinRequestCount }),
   };
 }

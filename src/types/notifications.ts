@@ -3,7 +3,7 @@ import type { Unsubscribe } from './backend';
 import type { SetForegroundService } from './foregroundService';
 
 export interface EventNotification {
-  kind: 'message' | 'call' | 'contactRequest';
+  kind: 'message' | 'call' | 'contactRequest' | 'joinRequest';
   /** The same whether sync or a push message reports the event. */
   eventId: string;
   /** Of the messages of one album, only the first to arrive is presented. */

@@ -1,6 +1,7 @@
 // Installation, offline start, updates and keyboard shortcuts.
 import { createAccount, createContactPair, createGroup, seedMessage } from '../support/accounts';
 import {
+  chooseMenuItem,
   getButton,
   getChatRow,
   getMessageRow,
@@ -14,24 +15,38 @@ import {
 import { getFavoriteRow, getNoteBody, waitUntilSaved } from '../support/noteActions';
 import { expect, test } from './fixtures';
 
-test('an offline reload shows chats and notes and queues a message @serviceWorker', async ({ openDevice }) => {
+/** "Pepperoni" is a keyword of the pizza emoji, and not part of its name. */
+async function findEmojiByKeyword(page) {
+  await getButton(page, 'Emoji').click();
+  await getTextbox(page, 'Search emoji').fill('pepperoni');
+  await expect(page.getByTestId('emoji-row').filter({ hasText: '🍕' })).toBeVisible();
+  await getButton(page.getByRole('dialog'), 'Close').click();
+}
+
+test('an offline reload shows chats, notes and emoji keywords, and queues a message @serviceWorker', async ({
+  openDevice,
+}) => {
   const { alice, bob, conversationId } = await createContactPair();
   await seedMessage(conversationId, bob, 'See you at the pier');
   const page = await openDevice(alice);
   await getChatRow(page, 'Bob Tanaka').click();
-  await getMessageRow(page, 'See you at the pier').waitFor();
+  await chooseMenuItem(getMessageRow(page, 'See you at the pier'), 'Add to Favorites');
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await findEmojiByKeyword(page);
   await openTab(page, 'Favorites');
   await getButton(page, 'New note').first().click();
   await getNoteBody(page).fill('Ferry at 8');
   await waitUntilSaved(page);
-  await waitForServiceWorker(page);
+  // Leaves the service worker's caches as the only source.
+  await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
 
   await setOnline(page, false);
   await page.reload();
   await expect(getFavoriteRow(page, 'Ferry at 8')).toBeVisible();
-  await openTab(page, 'Chats');
-  await getChatRow(page, 'Bob Tanaka').click();
+  await getFavoriteRow(page, 'See you at the pier').click();
+  await getButton(page, 'Open chat').click();
   await expect(getMessageRow(page, 'See you at the pier')).toBeVisible();
+  await findEmojiByKeyword(page);
   await sendText(page, 'On my way');
   const messageState = getMessageRow(page, 'On my way').getByTestId('message-state');
   await expect(messageState).toHaveAccessibleName('Sending');

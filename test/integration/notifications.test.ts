@@ -12,11 +12,13 @@ import {
 } from '../support/accounts';
 import { database, SERVER_TIME } from '../../functions/src/common/database';
 import { applyContactAction } from '../../functions/src/contacts/contactLinks';
+import { applyInvitationAction } from '../../functions/src/invitations/invitationAccess';
 import { applyRecall } from '../../functions/src/messaging/messageRecall';
 import { sendCodeRequest } from '../../src/services/auth/codeRequests';
 import thai from '../../src/i18n/locales/th/strings';
 import { createTranslator } from '../../src/i18n/translator';
 import { buildImageAttachment } from '../support/attachmentFixture';
+import { createInvitationToken } from '../support/invitations';
 import { createNodeBackend, startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 
@@ -60,6 +62,16 @@ test('notifies once for a message, not for a mention in a muted chat, follows an
   await waitForDisplayed([]);
   await waitUntil(() => expect(notifier.badgeCount).toBe(0));
   expect(notifier.history.map(({ body }) => body)).toEqual(['secret', 'New message']);
+});
+
+test('notifies a group’s owner of a join request until it is withdrawn', async () => {
+  const [{ alice, groupId }, dana] = await Promise.all([createGroup(), createAccount('Dana')]);
+  const token = await createInvitationToken(alice, groupId, { requiresApproval: true });
+  const { waitForDisplayed } = await startUnfocusedDevice(alice);
+  await applyInvitationAction(dana.id, token, 'join');
+  await waitForDisplayed(['Hiking | 1 person wants to join']);
+  await applyInvitationAction(dana.id, token, 'withdraw');
+  await waitForDisplayed([]);
 });
 
 test('notifies of a contact request until it is withdrawn, and of a call until it is missed', async () => {

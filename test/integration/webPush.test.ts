@@ -1,11 +1,25 @@
 // The push functions against a mock push service. They run in this process, since the emulator has no VAPID keys.
-import { createContactPair, createGroup, database, readDocument, seedMessage } from '../support/accounts';
+import {
+  createAccount,
+  createContactPair,
+  createGroup,
+  database,
+  readDocument,
+  seedMessage,
+} from '../support/accounts';
 import { createDeviceSession } from '../../functions/src/auth/deviceSessions';
 import { applyRecall } from '../../functions/src/messaging/messageRecall';
-import { sendCallPush, sendEditPush, sendMessagePush, sendRequestPush } from '../../functions/src/push/pushEvents';
+import {
+  sendCallPush,
+  sendEditPush,
+  sendJoinRequestPush,
+  sendMessagePush,
+  sendRequestPush,
+} from '../../functions/src/push/pushEvents';
 import { loadPushAgent, MAX_SOCKET_COUNT, postPayload } from '../../functions/src/push/webPush';
 import spanish from '../../src/i18n/locales/es/strings';
 import { buildImageAttachment } from '../support/attachmentFixture';
+import { createInvitationToken, joinWithToken } from '../support/invitations';
 import { startPushServer } from '../support/pushServer';
 import { sendCallRequest } from '../support/calls';
 import { randomUUID } from 'node:crypto';
@@ -122,6 +136,30 @@ test('pushes a call until it stops ringing, and a contact request once', async (
     { headers: { ttl: '45' }, payload: { notification: { title: 'Alice Moreau', body: 'Incoming voice call' } } },
     { payload: { type: 'dismiss', eventId: callId } },
     { payload: { notification: { title: 'Alice Moreau', body: 'New contact request' } } },
+  ]);
+});
+
+test('names a sender and a caller by the recipient’s nickname, and pushes a join request to the owner', async () => {
+  const [{ alice, bob, carol, groupId, directId }, dana] = await Promise.all([createGroup(), createAccount('Dana')]);
+  await joinWithToken(dana, await createInvitationToken(alice, groupId, { requiresApproval: true }));
+  const [aliceDeviceId, bobDeviceId, carolDeviceId] = await Promise.all(
+    [alice, bob, carol].map((account) => subscribeDevice(account)),
+  );
+  await database.doc(`users/${bob.id}/conversationStates/${directId}`).set({ nickname: 'Ali' }, { merge: true });
+
+  await sendMessagePush(groupId, await seedMessage(groupId, alice, 'hi'), server.agent);
+  expect(takePayloads()).toMatchObject({
+    [bobDeviceId]: { notification: { body: 'Ali: hi' } },
+    [carolDeviceId]: { notification: { body: 'Alice Moreau: hi' } },
+  });
+  await sendCallPush(
+    { before: null, after: await sendCallRequest(alice, { action: 'start', calleeId: bob.id }) },
+    server.agent,
+  );
+  expect(takePayloads()[bobDeviceId].notification.title).toBe('Ali');
+  await sendJoinRequestPush(groupId, server.agent);
+  expect(server.requests).toMatchObject([
+    { payload: { deviceId: aliceDeviceId, notification: { title: 'Hiking', body: '1 person wants to join' } } },
   ]);
 });
 

@@ -15,6 +15,7 @@ import { database, readDocument } from '../common/database';
 import { writeGroupChange } from '../groups/groupDocuments';
 import { updateState, wasRemovedByOwner } from '../groups/membershipHistory';
 import { readPublicProfile } from '../profiles/profiles';
+import { sendJoinRequestPush } from '../push/pushEvents';
 import {
   findInvitation,
   getInvitationReference,
@@ -61,7 +62,11 @@ async function readGroupAccess(foundInvitation: Invitation, userId: string, tran
   return { group, invitation, preview };
 }
 
-async function joinGroup(transaction: Transaction, foundInvitation: Invitation, userId: string): Promise<GroupPreview> {
+async function joinGroup(
+  transaction: Transaction,
+  foundInvitation: Invitation,
+  userId: string,
+): Promise<GroupPreview & { isNewRequest?: true }> {
   const { group, invitation, preview } = await readGroupAccess(foundInvitation, userId, transaction);
   if (preview.status === 'open') {
     await writeGroupChange(transaction, group, {
@@ -79,7 +84,7 @@ async function joinGroup(transaction: Transaction, foundInvitation: Invitation, 
     throw new AppError('contacts.errors.accountMissing', `userId ${userId} has no profile`);
   writeInvitation(transaction, invitation, { ...invitation, requesterIds: [...invitation.requesterIds, userId] });
   updateState(transaction, group.ownerId!, group.id, { isMarkedUnread: true });
-  return { ...preview, status: 'requested' };
+  return { ...preview, status: 'requested', isNewRequest: true };
 }
 
 export async function applyInvitationAction(
@@ -95,8 +100,14 @@ export async function applyInvitationAction(
     if (!profile || isTargetSuspended) throw createInvalidLinkError();
     return { kind, profile };
   }
-  if (action === 'join')
-    return database.runTransaction((transaction) => joinGroup(transaction, invitation, userId), JOIN_OPTIONS);
+  if (action === 'join') {
+    const { isNewRequest, ...preview } = await database.runTransaction(
+      (transaction) => joinGroup(transaction, invitation, userId),
+      JOIN_OPTIONS,
+    );
+    if (isNewRequest) await sendJoinRequestPush(targetId);
+    return preview;
+  }
   if (action === 'withdraw') await withdrawJoinRequest(getInvitationReference(invitation), userId);
   return (await readGroupAccess(action === 'withdraw' ? removeRequesters(invitation, [userId]) : invitation, userId))
     .preview;

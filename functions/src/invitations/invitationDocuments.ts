@@ -51,9 +51,11 @@ export function writeInvitation(
   if (invitation) transaction.set(getInvitationReference(target), { ...invitation, id: undefined });
   else transaction.delete(getInvitationReference(target));
   const joinRequestCount = invitation?.requesterIds.length ?? 0;
-  if (joinRequestCount === (storedInvitation?.requesterIds.length ?? 0)) return;
+  const storedCount = storedInvitation?.requesterIds.length ?? 0;
+  if (joinRequestCount === storedCount) return;
   transaction.update(database.doc(`conversations/${target.targetId}`), {
     joinRequestCount,
+    ...(joinRequestCount > storedCount && { joinRequestedAt: SERVER_TIME }),
     serverUpdatedAt: SERVER_TIME,
   });
 }

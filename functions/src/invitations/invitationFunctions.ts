@@ -3,6 +3,7 @@ import { openInvitationContract, updateInvitationContract } from '../../../src/d
 import { createKeyedSerialQueue } from '../../../src/utils/scheduling';
 import { createSessionCallable } from '../common/callable';
 import { consumeAccountLimit } from '../common/rateLimit';
+import { vapidPrivateKey } from '../push/webPush';
 import { applyInvitationAction } from './invitationAccess';
 import { applyInvitationChange } from './invitationManagement';
 
@@ -14,8 +15,12 @@ export const updateInvitation = createSessionCallable(
   ({ conversationId, change }, { userId }) => applyInvitationChange(userId, conversationId, change),
 );
 
-export const openInvitation = createSessionCallable(openInvitationContract, async ({ token, action }, { userId }) => {
-  await consumeAccountLimit('openInvitation', userId);
-  const applyAction = () => applyInvitationAction(userId, token, action);
-  return action === 'view' ? applyAction() : runSerially(token, applyAction);
-});
+export const openInvitation = createSessionCallable(
+  openInvitationContract,
+  async ({ token, action }, { userId }) => {
+    await consumeAccountLimit('openInvitation', userId);
+    const applyAction = () => applyInvitationAction(userId, token, action);
+    return action === 'view' ? applyAction() : runSerially(token, applyAction);
+  },
+  { secrets: [vapidPrivateKey] },
+);

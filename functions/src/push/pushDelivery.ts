@@ -55,14 +55,14 @@ function buildPayload(device: SubscribedDevice, message: PushMessage): PushPaylo
 /** A failed request is logged and does not affect the other devices. */
 export async function deliverToDevices(
   devices: SubscribedDevice[],
-  buildMessage: (format: NotificationFormat) => PushMessage,
+  buildMessage: (format: NotificationFormat, userId: string) => PushMessage | Promise<PushMessage>,
   agent?: Agent,
 ): Promise<void> {
   const translator = createTranslator();
   await Promise.all(
     devices.map(async (device) => {
       const t = await loadLocale(translator, matchLanguage([device.language]));
-      const message = buildMessage({ t, showsPreviews: device.showsPreviews });
+      const message = await buildMessage({ t, showsPreviews: device.showsPreviews }, device.userId);
       try {
         await postPayload(device.subscription, buildPayload(device, message), agent);
       } catch (error) {

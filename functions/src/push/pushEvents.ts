@@ -4,18 +4,13 @@ import type { Agent } from 'node:https';
 import type { ContactLink } from '../../../src/domain/account/user';
 import { listUserIds, type CallRecord } from '../../../src/domain/call/call';
 import { callSchema } from '../../../src/domain/call/callSchema';
-import type {
-  Conversation,
-  ConversationState,
-  Membership,
-  Roster,
-} from '../../../src/domain/conversation/conversation';
-import { isMutedAt } from '../../../src/domain/conversation/conversationRules';
+import type { Conversation, Membership, Roster } from '../../../src/domain/conversation/conversation';
 import { getAlbumId } from '../../../src/domain/media/albums';
 import type { ServerMessage } from '../../../src/domain/message/message';
 import { countsAsUnread, getMessagesPath, isAfterMarker } from '../../../src/domain/message/messageRules';
 import {
   buildCallNotification,
+  buildJoinRequestNotification,
   buildMessageNotification,
   buildRequestNotification,
   type NotificationFormat,
@@ -24,6 +19,7 @@ import type { EventNotification } from '../../../src/types/notifications';
 import { database, readDocument } from '../common/database';
 import { deliverToDevices, findSubscribedDevices, type SubscribedDevice } from './pushDelivery';
 import { requiresNotification } from './pushTarget';
+import { createRecipientSettings } from './recipientSettings';
 import { isWebPushEnabled } from './webPush';
 
 const MAX_DISMISSAL_DELAY_MS = 60_000;
@@ -31,11 +27,6 @@ const MAX_DISMISSAL_DELAY_MS = 60_000;
 export interface DocumentChange<T> {
   before: T | null;
   after: T | null;
-}
-
-async function isMuted(userId: string, conversationId: string): Promise<boolean> {
-  const state = await readDocument<ConversationState>(`users/${userId}/conversationStates/${conversationId}`);
-  return isMutedAt(state, Date.now());
 }
 
 async function continuesAlbum(message: ServerMessage): Promise<boolean> {
@@ -48,10 +39,14 @@ async function continuesAlbum(message: ServerMessage): Promise<boolean> {
 
 function deliverNotification(
   devices: SubscribedDevice[],
-  buildNotification: (format: NotificationFormat) => EventNotification,
+  buildNotification: (format: NotificationFormat, userId: string) => EventNotification | Promise<EventNotification>,
   agent?: Agent,
 ): Promise<void> {
-  return deliverToDevices(devices, (format) => ({ type: 'show', notification: buildNotification(format) }), agent);
+  return deliverToDevices(
+    devices,
+    async (format, userId) => ({ type: 'show', notification: await buildNotification(format, userId) }),
+    agent,
+  );
 }
 
 function deliverDismissal(
@@ -89,6 +84,7 @@ async function pushMessageEvent(
   const userIds = conversation.memberIds.filter((userId) =>
     isRecalled ? userId !== message.senderId : countsAsUnread(message, userId),
   );
+  const { isMuted, personalizeProfile } = createRecipientSettings();
   const devices = await findSubscribedDevices(userIds, async (userId) => {
     const membership = await readDocument<Membership>(`conversations/${conversationId}/members/${userId}`);
     if (!membership || membership.joinedAt > message.serverAt || (await isMuted(userId, conversationId))) return false;
@@ -105,12 +101,16 @@ async function pushMessageEvent(
       ? `conversations/${conversationId}/rosters/current`
       : `contactLinks/${conversationId}`;
   const profiles = (await readDocument<Roster | ContactLink>(profilesPath))?.profiles ?? {};
-  const chat = { groupTitle: conversation.title, profiles };
+  const sender = profiles[message.senderId];
   // Where every push must show a notification, an edit would alert a second time.
   const targets = devices.filter((device) => type === 'show' || !requiresNotification(device));
   await deliverToDevices(
     targets,
-    (format) => ({ type, notification: buildMessageNotification(message, chat, format) }),
+    async (format, userId) => {
+      const senderEntry = sender && format.showsPreviews && { [sender.id]: await personalizeProfile(userId, sender) };
+      const chat = { groupTitle: conversation.title, profiles: { ...profiles, ...senderEntry } };
+      return { type, notification: buildMessageNotification(message, chat, format) };
+    },
     agent,
   );
 }
@@ -125,11 +125,6 @@ export function sendEditPush(conversationId: string, messageId: string, agent?: 
   return pushMessageEvent('update', conversationId, messageId, agent);
 }
 
-async function readCallTitle({ kind, conversationId, callerId }: CallRecord): Promise<string | null | undefined> {
-  if (kind === 'group') return (await readDocument<Conversation>(`conversations/${conversationId}`))?.title;
-  return (await readDocument<ContactLink>(`contactLinks/${conversationId}`))?.profiles[callerId]?.displayName;
-}
-
 /** Notifies each callee when a call starts, and dismisses their notification when it stops ringing for them. */
 export async function sendCallPush({ before, after }: DocumentChange<object>, agent?: Agent): Promise<void> {
   if (!isWebPushEnabled() || !after) return;
@@ -137,11 +132,34 @@ export async function sendCallPush({ before, after }: DocumentChange<object>, ag
   const { id: eventId, conversationId, startedAt: eventTime } = call;
   const invitedIds = listUserIds(call, 'invited');
   const userIds = before ? difference(listUserIds(callSchema.parse(before), 'invited'), invitedIds) : invitedIds;
+  const { isMuted, personalizeProfile } = createRecipientSettings();
   const devices = await findSubscribedDevices(userIds, async (userId) => !(await isMuted(userId, conversationId)));
   if (devices.length === 0) return;
   if (before) return deliverDismissal(devices, { kind: 'call', eventId, conversationId, eventTime }, agent);
-  const title = await readCallTitle(call);
-  if (title) await deliverNotification(devices, (format) => buildCallNotification(call, title, format), agent);
+  const groupTitle =
+    call.kind === 'group' && (await readDocument<Conversation>(`conversations/${conversationId}`))?.title;
+  if (groupTitle)
+    return deliverNotification(devices, (format) => buildCallNotification(call, groupTitle, format), agent);
+  const caller = (await readDocument<ContactLink>(`contactLinks/${conversationId}`))?.profiles[call.callerId];
+  if (!caller) return;
+  await deliverNotification(
+    devices,
+    async (format, userId) =>
+      buildCallNotification(call, (await personalizeProfile(userId, caller)).displayName, format),
+    agent,
+  );
+}
+
+/** Notifies a group's owner of its pending join requests. */
+export async function sendJoinRequestPush(conversationId: string, agent?: Agent): Promise<void> {
+  if (!isWebPushEnabled()) return;
+  const { ownerId, title, joinRequestCount, joinRequestedAt } =
+    (await readDocument<Conversation>(`conversations/${conversationId}`)) ?? {};
+  if (!ownerId || !title || !joinRequestCount || !joinRequestedAt) return;
+  const { isMuted } = createRecipientSettings();
+  const devices = await findSubscribedDevices([ownerId], async (userId) => !(await isMuted(userId, conversationId)));
+  const group = { id: conversationId, title, joinRequestCount, joinRequestedAt };
+  await deliverNotification(devices, (format) => buildJoinRequestNotification(group, format), agent);
 }
 
 export async function sendRequestPush(

@@ -1,8 +1,8 @@
 // Renders a line's content or a table with react-native-markdown-display.
 import { Fragment, type PropsWithChildren, type ReactNode } from 'react';
-import { Platform, StyleSheet, Text, View, type TextStyle } from 'react-native';
+import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 import { AstRenderer, parser, type RenderFunction } from 'react-native-markdown-display';
-import { FONT_FAMILY } from '../../config/designTokens';
+import { CODE_FONT_FAMILY, FONT_STYLES } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { noteParser } from '../../domain/favorite/noteMarkdown';
@@ -14,10 +14,10 @@ import { ThemedText } from '../common/ThemedText';
 
 /** By node type. */
 export const EMPHASIS_STYLES = StyleSheet.create({
-  strong: { fontFamily: FONT_FAMILY.bold, fontWeight: '700' },
+  strong: FONT_STYLES.bold,
   em: { fontStyle: 'italic' },
   s: { textDecorationLine: 'line-through' },
-  code: { fontSize: 14, fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
+  code: { fontSize: 14, fontFamily: CODE_FONT_FAMILY },
 });
 
 function MessageLink({ conversationId, id }: MessageReference): ReactNode {

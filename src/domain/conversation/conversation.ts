@@ -15,8 +15,10 @@ export interface Conversation {
   memberIds: string[];
   photoKey?: string | null;
   description?: string;
-  /** How many people wait for the owner's approval. Only the owner can learn who they are. */
+  /** The number of pending join requests. Only the owner can read the requesters. */
   joinRequestCount?: number;
+  /** The time of the newest join request. */
+  joinRequestedAt?: number;
   /** The newest message, with a truncated body. */
   lastMessage: ServerMessage | null;
   lastMessageAt: number;
@@ -115,7 +117,7 @@ export interface ConversationSummary {
   /** `serverAt` of the newest unread messages. */
   unreadTimes: number[];
   /** Their `clientSequence`, at the same indexes. */
-  unreadSequences?: number[];
+  unreadSequences: number[];
   /** The unread messages that mention the user, oldest first. */
   unreadMentions?: MessageOrderKey[];
 }
@@ -142,6 +144,7 @@ export interface Chat {
   description: string;
   /** 0 unless the user owns the group. */
   joinRequestCount: number;
+  joinRequestedAt: number;
   /** The other user of a direct chat. */
   peer: PublicProfile | null;
   /** By user id. A group's profiles include its former members. */

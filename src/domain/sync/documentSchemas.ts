@@ -27,6 +27,7 @@ export const conversationSchema: DocumentSchema<Conversation> = documentSchema.e
   photoKey: z.string().nullish(),
   description: z.string().optional(),
   joinRequestCount: z.number().optional(),
+  joinRequestedAt: z.number().optional(),
   activeCallId: z.string().nullish(),
   pinnedMessages: z.array(z.object({ id: z.string(), serverAt: z.number() })).optional(),
   createdAt: z.number(),

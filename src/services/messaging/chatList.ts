@@ -103,6 +103,7 @@ export function createChatList(context: MessagingContext, { links }: ContactServ
       photoKey: conversation.photoKey ?? null,
       description: conversation.description ?? '',
       joinRequestCount: ownerId === core.userId && !state?.removedAt ? (conversation.joinRequestCount ?? 0) : 0,
+      joinRequestedAt: conversation.joinRequestedAt ?? 0,
       peer,
       profiles,
       ownerId,

@@ -54,7 +54,7 @@ export async function startNotificationController(
 
   function isOnScreen({ kind, conversationId }: EventNotification): boolean {
     const { view } = store.getState();
-    if (kind === 'message') return view?.openConversationId === conversationId;
+    if (kind === 'message' || kind === 'joinRequest') return view?.openConversationId === conversationId;
     // An incoming call has its own full-screen prompt.
     return kind === 'call' || Boolean(view?.isContactListOpen);
   }
@@ -74,7 +74,7 @@ export async function startNotificationController(
     return notifier.updateNotification(notification);
   }
 
-  function followEdits(messages: ServerMessage[]): void {
+  function applyMessageEdits(messages: ServerMessage[]): void {
     const { view, settings } = store.getState();
     for (const notification of view ? events.describeEdits(messages, { t: view.t, ...settings }) : [])
       enqueueTask(() => updateNotification(notification));
@@ -135,7 +135,7 @@ export async function startNotificationController(
   store.subscribe(({ toast }) => toast && isOnScreen(toast) && store.setState({ toast: null }));
   // The user may have changed the permission in the system's settings.
   core.addCleanup(deviceStatus.subscribe(({ isForeground }) => isForeground && enqueueTask(refreshPermission)));
-  core.addCleanup(sources.messaging.repository.subscribeToMessages((_, messages) => followEdits(messages)));
+  core.addCleanup(sources.messaging.repository.subscribeToMessages((_, messages) => applyMessageEdits(messages)));
   core.addCleanup(pushService.onMessage((message) => enqueueTask(() => handlePushMessage(message))));
   core.addCleanup(notifier.onOpen((openedNotification) => store.setState({ openedNotification })));
   startPushRegistration(core, store, pushService).catch(logNotificationError);

@@ -8,6 +8,7 @@ import { getEditTime } from '../../domain/message/messageEdits';
 import { countsAsUnread } from '../../domain/message/messageRules';
 import {
   buildCallNotification,
+  buildJoinRequestNotification,
   buildMessageNotification,
   buildRequestNotification,
   type NotificationFormat,
@@ -40,6 +41,7 @@ export function createNotificationEvents(
   startTime: number,
 ): NotificationEvents {
   const newestMessageTimes = new Map<string, number>();
+  const newestJoinRequestTimes = new Map<string, number>();
   const collectedCallIds = new Set<string>();
   let pendingLinkIds = new Set<string>();
 
@@ -57,6 +59,12 @@ export function createNotificationEvents(
     if (!message || message.serverAt <= (newestMessageTimes.get(chat.id) ?? startTime)) return [];
     newestMessageTimes.set(chat.id, message.serverAt);
     return describeMessage(message, format);
+  }
+
+  function collectJoinRequest(chat: Chat, format: NotificationFormat): EventNotification[] {
+    if (chat.joinRequestedAt <= (newestJoinRequestTimes.get(chat.id) ?? startTime)) return [];
+    newestJoinRequestTimes.set(chat.id, chat.joinRequestedAt);
+    return chat.joinRequestCount > 0 ? [buildJoinRequestNotification(chat, format)] : [];
   }
 
   function collectRequests(format: NotificationFormat): EventNotification[] {
@@ -77,7 +85,7 @@ export function createNotificationEvents(
     collectNotifications: (format) => [
       ...messaging.chatList
         .getState()
-        .listedChats.flatMap((chat) => collectMessage(chat, format))
+        .listedChats.flatMap((chat) => [...collectJoinRequest(chat, format), ...collectMessage(chat, format)])
         .reverse(),
       ...collectRequests(format),
       ...collectCall(format),
@@ -92,6 +100,10 @@ export function createNotificationEvents(
       }
       if (messaging.isChatSilenced(conversationId, eventTime)) return true;
       if (kind === 'message') return messaging.isMessageDismissed({ id: eventId, conversationId, serverAt: eventTime });
+      if (kind === 'joinRequest') {
+        const chat = messaging.chatList.getState().chats.get(conversationId);
+        return chat !== undefined && chat.joinRequestedAt >= eventTime && chat.joinRequestCount === 0;
+      }
       const { call } = calls.store.getState();
       if (call?.id === eventId) return call.phase !== 'incoming';
       return collectedCallIds.has(eventId) || clock.getServerTime() > eventTime + RING_TIMEOUT_MS;

@@ -27,7 +27,7 @@ type Format1OutboxMessage = OutgoingMessage & {
 
 interface Format1Index extends Pick<ChatIndex, 'pages'> {
   checkpoint: number | null;
-  olderCursor: Partial<MessageOrderKey> | null;
+  olderCursor: MessageOrderKey | null;
 }
 
 /** Removes the table's format 1 rows in the transaction of the writes that `storeRecords` starts. */
@@ -111,10 +111,9 @@ async function migrateHistory(storage: AccountStorage, conversationId: string, j
   }
   if (!format1Index) return;
   const { pages, checkpoint, olderCursor } = format1Index;
-  const end = { serverAt: 0, clientSequence: Number.MAX_SAFE_INTEGER, id: '~', ...olderCursor };
   await storage.writeValue(getIndexKey(conversationId), {
     pages,
-    gaps: olderCursor ? [{ start: MIN_KEY, end }] : [],
+    gaps: olderCursor ? [{ start: MIN_KEY, end: olderCursor }] : [],
     checkpoints: checkpoint === null || joinedAt === undefined ? {} : { [joinedAt]: checkpoint },
   } satisfies ChatIndex);
 }

@@ -94,8 +94,7 @@ export function countUnreadMessages(tables: ChatTables, conversationId: string):
   if (!summary?.unreadTimes.length) return 0;
   const startKey = getUnreadStartKey(tables, conversationId);
   return summary.unreadTimes.filter(
-    (serverAt, index) =>
-      !isKeyBefore({ serverAt, clientSequence: summary.unreadSequences?.[index] ?? 0, id: '0' }, startKey),
+    (serverAt, index) => !isKeyBefore({ serverAt, clientSequence: summary.unreadSequences[index]!, id: '0' }, startKey),
   ).length;
 }
 
