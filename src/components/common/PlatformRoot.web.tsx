@@ -2,10 +2,13 @@
 import { loadAsync } from 'expo-font';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { FONT_SOURCES } from '../../config/fonts';
+import { FONT_SOURCES } from '../../config/fonts.web';
+import { registerFontFaces } from '../../utils/fontFaces';
 
-// Registers the font faces. The browser swaps them in, so a slow download must not delay or fail the start.
-loadAsync(FONT_SOURCES).catch(() => undefined);
+const { ionicons, ...textFontUrls } = FONT_SOURCES;
+// Neither is awaited, so a slow download does not delay or fail the start.
+registerFontFaces(textFontUrls);
+loadAsync({ ionicons: ionicons! }).catch(() => undefined);
 
 const INITIAL_METRICS = {
   insets: { top: 0, right: 0, bottom: 0, left: 0 },

@@ -4,9 +4,10 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { fromByteArray } from 'base64-js';
-import { loadAsync } from 'expo-font';
+import { Asset } from 'expo-asset';
 import { IS_DOM, useDOMImperativeHandle, type DOMImperativeFactory, type DOMProps } from 'expo/dom';
 import { useEffect, useEffectEvent, useRef, type ReactNode, type Ref } from 'react';
+import { registerFontFaces } from '../../../utils/fontFaces';
 import type { HostMessage, PageEvent, PageSettings } from '../editorProtocol';
 import { createEditorController, type EditorController } from './editorController';
 
@@ -17,8 +18,10 @@ const CONTENT_SECURITY_POLICY =
 if (IS_DOM) {
   const policy = { httpEquiv: 'Content-Security-Policy', content: CONTENT_SECURITY_POLICY };
   document.head.append(Object.assign(document.createElement('meta'), policy));
-  // Without the fonts, the page uses the system's.
-  loadAsync({ Inter_400Regular, Inter_700Bold }).catch(() => undefined);
+  registerFontFaces({
+    Inter_400Regular: Asset.fromModule(Inter_400Regular).uri,
+    Inter_700Bold: Asset.fromModule(Inter_700Bold).uri,
+  });
 }
 
 export interface NoteBodyPageHandle {
