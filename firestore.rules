@@ -316,7 +316,7 @@ service cloud.firestore {
       }
     }
 
-    // Rules cannot loop, so a note's attachments are only counted. Nobody but its owner reads them.
+    // Rules cannot loop, so a note's attachments are only counted. Only its owner reads them.
     function isNoteContent(note) {
       return isString(note.title, 1600)
         && isString(note.bodyMarkdown, 80000)

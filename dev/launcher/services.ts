@@ -43,7 +43,7 @@ export function createExportHandler(directory: string): RequestListener {
     dev: true,
     etag: true,
     gzip: true,
-    // The caching that docs/deployment.md asks of a host.
+    // The caching that docs/deployment.md requires of a host.
     setHeaders(response, pathname) {
       if (HASHED_FILE_PATTERN.test(pathname)) response.setHeader('Cache-Control', 'max-age=31536000, immutable');
     },

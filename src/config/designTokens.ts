@@ -169,7 +169,7 @@ export const FONT_STYLES = {
   bold: { fontFamily: FONT_FAMILY.bold, fontWeight: Platform.select({ web: '700' as const }) },
 } satisfies Record<string, TextStyle>;
 
-/** A line height of 1.5 leaves room for Thai and Devanagari marks. */
+/** A line height of 1.5 does not clip Thai and Devanagari marks. */
 function createTextStyle(fontSize: number, weight: keyof typeof FONT_FAMILY): TextStyle {
   return { fontSize, lineHeight: Math.round(fontSize * 1.5), ...FONT_STYLES[weight] };
 }

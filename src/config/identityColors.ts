@@ -1,4 +1,4 @@
-// The colors that tell people apart. Each has a fixed luminance, so its contrast does not depend on its hue.
+// The colors that distinguish users. Each has a fixed luminance, so its contrast does not depend on its hue.
 import { memoize } from 'es-toolkit/function/memoize';
 
 const AVATAR_HUE_COUNT = 36;

@@ -1,4 +1,4 @@
-// Every change of location. Each one asks first if it would lose unsaved work.
+// Every change of location. Each one requests confirmation if it would lose unsaved work.
 import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useMemo } from 'react';
 import { useStore } from 'zustand';

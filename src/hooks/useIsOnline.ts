@@ -1,4 +1,4 @@
-// Whether the server can be reached, as far as the app knows. Before sign-in, it knows only whether there is a network.
+// Whether the server is reachable or, before sign-in, whether there is a network.
 import { useSyncExternalStore } from 'react';
 import { useAppServices } from '../context/AppContext';
 

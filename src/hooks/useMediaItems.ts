@@ -1,4 +1,4 @@
-// What this device knows of a conversation, kept current.
+// A conversation's locally stored media items, kept current.
 import { debounce } from 'es-toolkit/function/debounce';
 import { useEffect, useState } from 'react';
 import { useAccountClient } from '../context/AccountContext';

@@ -1,4 +1,4 @@
-// Asks before the calling screen's work is lost by navigation, a reload, closing the window or "Use here".
+// Requests confirmation before navigation, a reload, closing the window or "Use here" discards a screen's work.
 import { useEffect, useEffectEvent } from 'react';
 import { useNavigationStore } from '../context/AccountContext';
 import { useScreenId } from '../context/ScreenContext';

@@ -44,7 +44,7 @@ export function describeMessage(message: Message, profiles: Profiles, t: TFuncti
   }
 }
 
-/** For a chat's row and a notification, where a message stands for its whole album. */
+/** For a chat's row and a notification, where a message represents its whole album. */
 export function describeArrival(message: Message, profiles: Profiles, t: TFunction): string {
   const preview = toPreviewMessage(message);
   if (!('attachment' in preview) || !preview.albumSize) return describeMessage(preview, profiles, t);

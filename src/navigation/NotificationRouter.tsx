@@ -1,4 +1,4 @@
-// Tells the notification service what is on screen, shows its toasts, and opens the target of a notification.
+// Reports the visible screens to the notification service, shows its toasts, and opens the target of a notification.
 import { useEffect } from 'react';
 import { useAccountClient, useNavigationStore, useOverlayStore } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
@@ -43,7 +43,7 @@ export function NotificationRouter(): null {
     return notifications.store.subscribe(({ toast }, previousState) => {
       openPendingTarget();
       if (toast === previousState.toast) return;
-      // An edit changes a toast that is showing, and does not bring back one that has closed.
+      // An edit changes a toast that is showing, and does not reopen one that has closed.
       if (toast?.eventId === previousState.toast?.eventId && overlayStore.getState().toast !== toastRequest) return;
       if (toast) {
         const icon = toast.kind === 'message' ? 'chatbubble' : 'person-add';

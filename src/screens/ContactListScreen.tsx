@@ -64,7 +64,7 @@ export function ContactListScreen(): ReactNode {
       entries.contact,
     ),
     ...(matchingGroups.length > 0 ? [t('navigation.groupsSection'), ...matchingGroups] : []),
-    // Last, because it arrives late, and a stranger's handle can equal a contact's name.
+    // Last, because it arrives late, and a non-contact's handle can equal a contact's name.
     ...(foundProfile ? [t('contacts.searchSection'), foundProfile] : []),
   ];
 

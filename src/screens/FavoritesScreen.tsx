@@ -25,7 +25,7 @@ import { FilterPills, type FavoriteFilter } from '../components/favorites/Filter
 import { SelectionActions } from '../components/favorites/SelectionActions';
 import { TagFilter } from '../components/favorites/TagFilter';
 import { FileDropArea } from '../components/noteEditor/FileDropArea';
-import { useFileIntake } from '../components/noteEditor/useFileIntake';
+import { useFileImport } from '../components/noteEditor/useFileImport';
 import { SharedNoteList } from '../components/sharedNotes/SharedNoteList';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
@@ -154,7 +154,7 @@ export function FavoritesScreen(): ReactNode {
     openDetail('NoteEditor', { favoriteId: adapters.generateId(), isNew: true });
   }
 
-  const { addFiles, pickFiles } = useFileIntake((attachment) => {
+  const { addFiles, pickFiles } = useFileImport((attachment) => {
     revealKind('file');
     return favorites.saveFile(attachment, profile.store.getState().user!.displayName);
   });

@@ -26,14 +26,14 @@ export function GroupCreateScreen(): ReactNode {
   const [userIds, setUserIds] = useState<string[]>([]);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { runAction, isPending, errorText } = useAsyncAction();
-  const hasEnoughMembers = userIds.length + 1 >= MIN_GROUP_MEMBER_COUNT;
+  const hasMinMemberCount = userIds.length + 1 >= MIN_GROUP_MEMBER_COUNT;
   const { refusalText } = useRefusedMembers(userIds);
   useUnsavedWork(titleInput.trim() !== '' || userIds.length > 0);
 
   function submitGroup(): void {
     setHasSubmitted(true);
     const title = groupTitleSchema.safeParse(titleInput).data;
-    if (!title || !hasEnoughMembers) return;
+    if (!title || !hasMinMemberCount) return;
     void runAction(async () => {
       await messaging.updateGroup(conversationId, { action: 'create', title, userIds });
       finishScreen('Conversation', { conversationId });
@@ -58,7 +58,7 @@ export function GroupCreateScreen(): ReactNode {
           <GroupNameField autoFocus hasSubmitted={hasSubmitted} value={titleInput} onChangeText={setTitleInput} />
         </View>
         <ErrorText
-          text={hasSubmitted && !hasEnoughMembers ? t('groups.errors.selectTwo') : (refusalText ?? errorText)}
+          text={hasSubmitted && !hasMinMemberCount ? t('groups.errors.selectTwo') : (refusalText ?? errorText)}
         />
       </RowFrame>
       <ContactPicker selectedIds={userIds} onChangeSelection={setUserIds} />

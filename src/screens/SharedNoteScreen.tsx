@@ -29,7 +29,7 @@ function LiveEditor({ source, conversationId }: { source: NoteSource; conversati
   const profiles = useMemberProfiles(conversationId);
   const isReadOnly = useNoteSource(source, (state) => state.isReadOnly);
   const [isInitiallyEmpty] = useState(() => source.getState().title + source.getState().bodyMarkdown === '');
-  const getTickerName = useCallback((userId: string) => getMemberName(profiles, userId, t), [profiles, t]);
+  const getTickAuthorName = useCallback((userId: string) => getMemberName(profiles, userId, t), [profiles, t]);
   return (
     <>
       {isReadOnly && (
@@ -37,7 +37,7 @@ function LiveEditor({ source, conversationId }: { source: NoteSource; conversati
           <InlineBanner icon="lock-closed-outline" text={t('sharedNotes.errors.readOnly')} />
         </View>
       )}
-      <NoteEditor source={source} autoFocus={isInitiallyEmpty && !isReadOnly} getTickerName={getTickerName} />
+      <NoteEditor source={source} autoFocus={isInitiallyEmpty && !isReadOnly} getTickAuthorName={getTickAuthorName} />
     </>
   );
 }

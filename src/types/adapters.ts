@@ -30,7 +30,7 @@ export interface KeyValueStore {
 export type ErrorReporter = (operation: string, cause: unknown) => void;
 
 export interface DeviceStatus {
-  /** Whether there is a network. Only an account's `ConnectionState` knows whether the server answers. */
+  /** Whether there is a network. Only an account's `ConnectionState` tracks whether the server answers. */
   isOnline: boolean;
   isForeground: boolean;
   /** In the foreground and, on desktop, the focused window. */

@@ -61,7 +61,7 @@ export interface CallMediaOptions {
   subscribeToConfiguration(listener: () => void): Unsubscribe;
   subscribeToNetworkChange(listener: () => void): Unsubscribe;
   openChannel(peer: CallPeer): SignalChannel;
-  /** With a TURN server, only a contact learns this device's addresses. */
+  /** With a TURN server, only a contact receives this device's addresses. */
   isContact(userId: string): boolean;
   onEvent(event: CallMediaEvent): void;
   onActivity(activity: Partial<AudioActivity>): void;

@@ -99,7 +99,7 @@ export interface ImageEncoding {
 /** `media` is images and videos. */
 export type PickerSource = 'image' | 'media' | 'file' | 'camera';
 
-/** Hands a stored file to the system. `stagingPath` is where a platform that needs a named copy may write one. */
+/** Passes a stored file to the system. `stagingPath` is where a platform that needs a named copy may write one. */
 export type FileExporter = (file: NamedFile, stagingPath: string) => Promise<void>;
 
 /** The platform's pickers, image and audio codecs, upload transport and network type. */

@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { walkScreens } from '../support/screenTraversal';
+import { traverseScreens } from '../support/screenTraversal';
 import { expect, test } from './fixtures';
 
 async function listSeriousViolations(page) {
@@ -21,7 +21,9 @@ test('the screens keep the focus and have no serious axe finding or console erro
     reducedMotion: 'reduce',
   });
 
-  await walkScreens(page, async (screenName) => expect.soft(await listSeriousViolations(page), screenName).toEqual([]));
+  await traverseScreens(page, async (screenName) =>
+    expect.soft(await listSeriousViolations(page), screenName).toEqual([]),
+  );
 
   const consoleErrors = (await page.consoleMessages()).filter((message) => message.type() === 'error');
   expect(consoleErrors.map((message) => message.text())).toEqual([]);

@@ -42,7 +42,7 @@ function inspectImage(image) {
 }
 
 /** 400×200, red on the left, with the orientation that turns the left to the top. */
-async function generateSidewaysPng(page) {
+async function generateRotatedPng(page) {
   const dataUrl = await page.evaluate(() => {
     const canvas = Object.assign(document.createElement('canvas'), { width: 400, height: 200 });
     for (const [index, fillStyle] of ['red', 'blue'].entries())
@@ -203,7 +203,7 @@ test('a video, a PDF, a HEIC photo, a rotated PNG and a long screenshot are sent
   await test.step('unusual images', async () => {
     const screenshot = await generatePhoto(page, 1, { width: 1_080, height: 12_000 });
     const heic = { name: 'IMG_1.HEIC', mimeType: 'application/octet-stream', buffer: GRADIENT_HEIC };
-    await pickFiles(page, 'Image', [await generateSidewaysPng(page), heic, screenshot]);
+    await pickFiles(page, 'Image', [await generateRotatedPng(page), heic, screenshot]);
     const images = await dialog.getByRole('radio').locator('img').all();
     expect(await Promise.all(images.map(inspectImage))).toEqual([
       [200, 400, 'red', 'blue'],

@@ -6,7 +6,7 @@ import { getButton, getMessageRow, openDirectChat, openTab, sendText } from '../
 import { attachFiles, pickFiles } from '../support/mediaBrowser';
 import { expect, test } from './fixtures';
 
-test('files work without createWritable, and a window without a file system says so', async ({ openDevice }) => {
+test('files work without createWritable, and a window without a file system shows an error', async ({ openDevice }) => {
   const { alice, bob } = await createContactPair();
   const [alicePage, bobPage] = await Promise.all([openDevice(alice), openDevice(bob)]);
   for (const page of [alicePage, bobPage]) await page.evaluate('delete FileSystemFileHandle.prototype.createWritable');

@@ -157,7 +157,9 @@ test('an image is forwarded offline without an upload, and its favorite outlives
   await expect(alicePage.locator('img[src^="blob:"]:visible')).not.toHaveJSProperty('naturalWidth', 0);
 });
 
-test('a voice message is cancelled, recorded offline, played and sought @serviceWorker', async ({ openDevice }) => {
+test('a voice message is cancelled, recorded offline, played and repositioned @serviceWorker', async ({
+  openDevice,
+}) => {
   const { alicePage, bobPage, directId } = await openChatOnBothSides(openDevice, { permissions: ['microphone'] });
   await bobPage.context().grantPermissions([]);
   await getButton(bobPage, 'Record voice message').click();

@@ -57,7 +57,7 @@ test('history retraces the steps, and drafts keep their caret', async ({ openDev
   await expect(composer).toHaveValue('');
 });
 
-test('each tab keeps its screen, and every way out of a recording asks first', async ({ openDevice }) => {
+test('each tab keeps its screen, and every exit from a recording requests confirmation', async ({ openDevice }) => {
   const { alice } = await createGroup();
   const page = await openDevice(alice, { permissions: ['microphone'] });
   await openTab(page, 'Favorites');
@@ -92,7 +92,7 @@ test('each tab keeps its screen, and every way out of a recording asks first', a
   await expect(getTextbox(page, 'Message')).toBeVisible();
 });
 
-test('a window keeps Tern across a reload, hands over all text, and cannot block while it hangs', async ({
+test('a window keeps Tern across a reload, transfers all text, and cannot block while it hangs', async ({
   openDevice,
 }) => {
   const page = await openDevice(await createAccount());

@@ -111,7 +111,9 @@ test('a reload keeps text that was typed during an unfinished local write', asyn
   expect(await page.evaluate(() => localStorage.length)).toBe(0);
 });
 
-test('shortcuts format, undo and preview; switching notes saves; Delete asks first', async ({ openDevice }) => {
+test('shortcuts format, undo and preview; switching notes saves; Delete requests confirmation', async ({
+  openDevice,
+}) => {
   const account = await createAccount();
   const otherBody = '![map](https://example.test/map.png) [call](tel:123)\n(c) -- "x"';
   await seedFavorite(account.id, buildNote({ title: 'Other', bodyMarkdown: otherBody }));

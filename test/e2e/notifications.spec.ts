@@ -42,7 +42,7 @@ async function connectToWorker(page) {
     });
 }
 
-test('with the permission denied, Me says so and a toast still opens its chat @serviceWorker', async ({
+test('with the permission denied, Me shows the status and a toast still opens its chat @serviceWorker', async ({
   openDevice,
 }) => {
   const { alice, bob, conversationId } = await createContactPair();

@@ -25,7 +25,7 @@ async function openChat(openDevice, options = {}) {
   return { ...group, page, messageId, composer: getTextbox(page, 'Message') };
 }
 
-test('a dropped file goes to the chat under the pointer, and nowhere else', async ({ openDevice }) => {
+test('a dropped file is sent only to the chat under the pointer', async ({ openDevice }) => {
   const { page, alice, carol, groupId } = await openChat(openDevice);
   const sheet = page.getByRole('dialog', { name: /^Send to/, includeHidden: true });
   expect(await dropFile(page.getByRole('tablist'))).toBe(true);
@@ -49,7 +49,7 @@ test('a dropped file goes to the chat under the pointer, and nowhere else', asyn
   await expect(sheet).toHaveCount(0);
 });
 
-test('a call covers the chat, ignores a second tap, and takes its menu with it', async ({ openDevice }) => {
+test('a call covers the chat, ignores a second tap, and closes its menu when it ends', async ({ openDevice }) => {
   const { page, composer, alice, bob, carol, directId } = await openChat(openDevice);
   await composer.fill('Once');
   await getButton(page, 'Send').dblclick();

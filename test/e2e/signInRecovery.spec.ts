@@ -20,7 +20,7 @@ test('sign-in resumes after a restart and a lost response, and leaves one device
   expect(devices.size).toBe(1);
 });
 
-test('an address whose daily codes are used up signs in with a long code', async ({ openDevice }) => {
+test('an address whose daily codes are exhausted signs in with a long code', async ({ openDevice }) => {
   const email = `r&d.${generateEmail()}`;
   const issueTimes = Array(10).fill(Date.now() - 60_000);
   await database.doc(getSignInCodePath({ email, purpose: 'signIn' })).set({ issueTimes, attemptCount: 5 });

@@ -17,7 +17,7 @@ const measureText = (locator, text) =>
     return { left, isUnclipped: right <= frame.right + 1 && bottom <= frame.bottom + 1 };
   }, text);
 
-test('a received text or file name cannot freeze, reorder or mislead', async ({ openDevice }) => {
+test('a received text or file name cannot block rendering, reorder text or spoof a name', async ({ openDevice }) => {
   const { alice, bob, conversationId } = await createContactPair();
   const texts = [
     ...Array(10).fill(STACKED_MARKS),

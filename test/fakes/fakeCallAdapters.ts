@@ -51,7 +51,7 @@ function createFakeCallMedia(connectDelayMs: number) {
         if (departure) sendDeparture?.(departure);
       }
     },
-    /** As when the process is killed: the peers learn nothing. */
+    /** As when the process is killed: the peers receive no signal. */
     dropConnections: () => connections.forEach((connection) => delete connection.sendDeparture),
   };
   return media;

@@ -77,7 +77,7 @@ test('refuses a sign-in code, a wrong code, another account’s code and a direc
   expect(await listExistingPaths(userPaths)).toEqual(userPaths);
 });
 
-test('deletes the account’s data, signs out its devices, hands over its group and keeps contacts’ chats', async () => {
+test('deletes the account’s data, signs out its devices, transfers its group and keeps contacts’ chats', async () => {
   const [{ alice, bob, carol, groupId, directId }, requester] = await Promise.all([createGroup(), createAccount()]);
   const formerGroupId = randomUUID();
   await applyGroupChange(alice.id, formerGroupId, { action: 'create', title: 'Old', userIds: [bob.id, carol.id] });

@@ -176,7 +176,7 @@ test('a hang-up reaches the other side without the server, and the server withou
   await Promise.all([waitForOutcomes(conversationId, ['ended', 'ended']), waitForAudioRelease(callee)]);
 });
 
-test('signing out or handing over a ringing device leaves the others ringing, and a revoked one hangs up', async () => {
+test('signing out or transferring a ringing device leaves the others ringing, and a revoked one hangs up', async () => {
   const { bob, caller, callee, conversationId } = await startPair();
   const [phone, tablet] = await Promise.all([startDevice(bob), startDevice(bob)]);
   await ringDevice(caller, callee);

@@ -20,7 +20,7 @@ const readGroup = (groupId) => readDocument(`conversations/${groupId}`);
 const expectRefusal = (request, reason) => expect(request).rejects.toMatchObject({ reason });
 const INVALID_LINK = 'invitations.errors.invalidLink';
 
-test('a stranger joins once, and gets the roster, the shared notes and only later messages', async () => {
+test('a non-contact joins once, and gets the roster, the shared notes and only later messages', async () => {
   const [{ alice, groupId }, dana] = await Promise.all([createGroup(), createAccount('Dana')]);
   const noteId = await seedSharedNote(groupId, alice, { title: 'Packing', bodyMarkdown: '- [ ] Tent' });
   const token = await createInvitationToken(alice, groupId);
@@ -96,7 +96,7 @@ test('a member who left can return with the link, and a removed one only through
 });
 
 test('of three concurrent joins at 199 members, one succeeds', async () => {
-  const [{ alice, groupId }, ...guests] = await Promise.all([
+  const [{ alice, groupId }, ...invitees] = await Promise.all([
     createGroup(),
     createAccount(),
     createAccount(),
@@ -105,7 +105,7 @@ test('of three concurrent joins at 199 members, one succeeds', async () => {
   const memberIds = FieldValue.arrayUnion(...Array.from({ length: 196 }, () => randomUUID()));
   await database.doc(`conversations/${groupId}`).update({ memberIds });
   const token = await createInvitationToken(alice, groupId);
-  const previews = await Promise.all(guests.map((guest) => joinWithToken(guest, token)));
+  const previews = await Promise.all(invitees.map((invitee) => joinWithToken(invitee, token)));
   expect(previews.map(({ status }) => status).sort()).toEqual(['full', 'full', 'member']);
   expect((await readGroup(groupId)).memberIds).toHaveLength(200);
 });
@@ -117,8 +117,8 @@ test('with approval, only a current request that the owner approves leads to mem
   ]);
   const token = await createInvitationToken(alice, groupId, { requiresApproval: true });
   const answerRequest = (owner, action, { id }) => applyInvitationChange(owner.id, groupId, { action, userId: id });
-  for (const guest of [dana, dana, erin, frank])
-    expect(await joinWithToken(guest, token)).toMatchObject({ status: 'requested' });
+  for (const invitee of [dana, dana, erin, frank])
+    expect(await joinWithToken(invitee, token)).toMatchObject({ status: 'requested' });
   expect(await readGroup(groupId)).toMatchObject({ joinRequestCount: 3, memberIds: { length: 3 } });
   expect(await readDocument(`users/${alice.id}/conversationStates/${groupId}`)).toMatchObject({ isMarkedUnread: true });
 
@@ -157,7 +157,7 @@ test('only the owner sets the photo and description, and a handover moves every 
   await waitUntil(async () => expect(await readDocument(`invitations/group_${groupId}`)).toBeNull());
 });
 
-test('a nickname that is set offline reaches the user’s other device, in every chat, and nobody else', async () => {
+test('a nickname that is set offline reaches the user’s other device, in every chat, and no other user', async () => {
   const { alice, bob, groupId, directId } = await createGroup();
   const [device, secondDevice, bobDevice] = await Promise.all(
     [alice, alice, bob].map((account) => startDevice(account)),

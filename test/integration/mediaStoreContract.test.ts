@@ -78,7 +78,7 @@ describe.each(Object.entries(STORE_FACTORIES))('the %s store', (storeName, creat
     expect(await (await fetchObject(objectKey)).text()).toBe('first');
   });
 
-  test('an upload that another attempt overtakes succeeds and keeps the earlier content', async () => {
+  test('an upload that another attempt precedes succeeds and keeps the earlier content', async () => {
     const objectKey = generateKey();
     owner.uploader.mockImplementationOnce(async (...request) => {
       await uploadObject('first', { objectKey });

@@ -53,7 +53,7 @@ test('a clock that is 3 h fast changes neither the order nor the recall window',
   expect(canRecallMessage(getMessages()[0], alice.id, serverTime + 130_000)).toBe(false);
 });
 
-test('Delete for me is queued offline, reaches the user’s other device and spares the peer', async () => {
+test('Delete for me is queued offline, reaches the user’s other device and does not affect the peer', async () => {
   const { alice, bob, conversationId } = await createContactPair();
   await seedMessage(conversationId, bob, 'kept');
   const id = await seedMessage(conversationId, bob, 'hidden');

@@ -20,7 +20,7 @@ async function syncDevice(device) {
   });
 }
 
-const survivesCleanup = ({ objectKey }) => isObjectReferenced(objectKey);
+const isRetainedByCleanup = ({ objectKey }) => isObjectReferenced(objectKey);
 
 async function createOfflineNote() {
   const account = await createAccount();
@@ -42,7 +42,7 @@ test("a note's file and a file added to Favorites outlast a restart offline and 
   await syncDevice(device);
   const otherLibrary = await loadLibrary(await startDevice(account));
   for (const item of [attachment, ownFile].map(toMediaItem)) {
-    expect(await survivesCleanup(item.attachment)).toBe(true);
+    expect(await isRetainedByCleanup(item.attachment)).toBe(true);
     await otherLibrary.downloadAttachment(item);
     expect(otherLibrary.getAttachmentState(item).status).toBe('stored');
   }
@@ -54,7 +54,7 @@ test('a version keeps a removed file, and the purge erases a deleted note and it
   await favorites.replaceNote(noteId, { title: 'Soup', bodyMarkdown: 'No file' });
   await favorites.deleteFavorite(noteId);
   await syncDevice(device);
-  // As a device whose clock is far behind would write it.
+  // As a device whose clock has a large negative skew would write it.
   await database.doc(`favorites/${noteId}`).update({ purgeAt: 1 });
   await purgeExpiredFavorites(1);
   expect(await favorites.history.listVersions(noteId)).toMatchObject({
@@ -62,13 +62,13 @@ test('a version keeps a removed file, and the purge erases a deleted note and it
     isComplete: true,
   });
   expect((await database.doc(`favorites/${noteId}`).get()).get('bodyMarkdown')).toBe('No file');
-  expect(await survivesCleanup(attachment)).toBe(true);
+  expect(await isRetainedByCleanup(attachment)).toBe(true);
 
   await database.doc(`favorites/${noteId}`).update({ serverUpdatedAt: new Date(0) });
   await purgeExpiredFavorites(RETENTION_MS);
   await waitUntil(() => expect(favorites.listDeletedFavorites()).toEqual([]));
   expect((await favorites.history.listVersions(noteId)).versions).toEqual([]);
-  expect(await survivesCleanup(attachment)).toBe(false);
+  expect(await isRetainedByCleanup(attachment)).toBe(false);
 });
 
 test('a note that version 1.0.0 rewrites keeps its attachments and its writeId', async () => {
@@ -85,5 +85,5 @@ test('a note that version 1.0.0 rewrites keeps its attachments and its writeId',
       attachments: [attachment],
     }),
   );
-  expect(await survivesCleanup(attachment)).toBe(true);
+  expect(await isRetainedByCleanup(attachment)).toBe(true);
 });

@@ -134,7 +134,7 @@ test('reports a store that rejects writes, and persists the queue once it accept
   expect(device.getChat(conversationId).draftText).toBe('typed');
 });
 
-test('a denied message whose read-back fails is not overtaken, after a restart too', async () => {
+test('a denied message whose read-back fails keeps its queue position, after a restart too', async () => {
   const { alice, conversationId } = await createContactPair();
   const faults = { isActive: true, deniedWriteCount: 0 };
   function denyWrite() {

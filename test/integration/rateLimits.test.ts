@@ -57,7 +57,7 @@ test('at the message limit, only that account is paused, and its next message wa
   expect(device.listUnsentMessages()).toMatchObject([{ body: 'One more', state: 'sending' }]);
 });
 
-test('a backlog of 500 offline messages waits out a pause, and arrives whole and in order', async () => {
+test('a backlog of 500 offline messages stays queued during a pause, and arrives whole and in order', async () => {
   const { alice, conversationId } = await createContactPair();
   const device = await startDevice(alice);
   const { messaging, deviceId } = device.client;

@@ -60,7 +60,7 @@ test('a repeated report is mailed once, with only the reported album, whose file
   expect(await isObjectReferenced(attachment.objectKey)).toBe(true);
 });
 
-test('a message can be reported only by someone who was a member when it was sent', async () => {
+test('a message can be reported only by a user who was a member when it was sent', async () => {
   const [{ alice, bob, groupId }, dana] = await Promise.all([createGroup(), createAccount()]);
   const request = buildMessageReport(groupId, await seedMessage(groupId, alice, 'earlier'));
   const refusal = { reason: 'safety.errors.subjectMissing' };

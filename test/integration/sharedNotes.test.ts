@@ -60,7 +60,7 @@ test('offline edits survive a restart and merge across concurrent compactions, a
 
   await waitForBody('- [x] Tent and pegs\nGate code 4711');
   expect(editorText).toBe(getNote(reader).bodyMarkdown);
-  expect([alice.id, bob.id]).toContain(getNote(reader).tickerIds[3]);
+  expect([alice.id, bob.id]).toContain(getNote(reader).tickAuthorIds[3]);
   await waitUntil(() =>
     expect([author, reader].map((device) => getNote(device).hasUnseenChanges)).toEqual([true, false]),
   );
@@ -118,7 +118,7 @@ test.each(['left', 'blocked'])(
   },
 );
 
-test('a malformed update is dropped and reported, and editing goes on', async () => {
+test('a malformed update is dropped and reported, and editing continues', async () => {
   const { alice, bob, conversationId } = await createContactPair();
   const { devices, noteId, waitForBody, replaceText } = await shareNote(conversationId, [alice, bob]);
   devices[0].client.sharedNotes.openNote(noteId, jest.fn(), jest.fn());

@@ -53,7 +53,7 @@ async function issueCode(email) {
   return issuedCode;
 }
 
-async function ageCodes(email, ageMs) {
+async function backdateCodes(email, ageMs) {
   const path = getSignInCodePath(toScope(email));
   await database.doc(path).update({ issueTimes: (await readDocument(path)).issueTimes.map((time) => time - ageMs) });
 }
@@ -87,7 +87,7 @@ test('a code allows five attempts', async () => {
 test('a code expires after 10 minutes, and a new code cancels the old one', async () => {
   const email = generateEmail();
   const oldCode = await issueCode(email);
-  await ageCodes(email, 601_000);
+  await backdateCodes(email, 601_000);
   await expect(checkCode(email, oldCode)).rejects.toMatchObject({ reason: 'auth.errors.codeExpired' });
   const newCode = await issueCode(email);
   await expect(checkCode(email, oldCode)).rejects.toMatchObject({ reason: 'auth.errors.codeWrong' });
@@ -98,7 +98,7 @@ async function exhaustDailyCodes(email) {
   for (let codeCount = 0; codeCount < 10; codeCount++) {
     expect(await issueCode(email)).toMatch(/^\d{6}$/);
     expect(await issueCode(email)).toBeUndefined();
-    await ageCodes(email, 31_000);
+    await backdateCodes(email, 31_000);
   }
 }
 
@@ -109,7 +109,7 @@ test('past the daily limit, the owner gets a long code that no request or guess 
   for (let attempt = 0; attempt < 8; attempt++) {
     await expect(checkCode(email, '000000')).rejects.toMatchObject({ reason: 'auth.errors.codeWrong' });
   }
-  await ageCodes(email, DAY_MS);
+  await backdateCodes(email, DAY_MS);
   expect(await requestCode(email)).toMatchObject({ codeLength: 20 });
   expect(await fetchInbox(email)).toHaveLength(1);
   expect((await verifyCode(email, await fetchSignInCode(email))).user.id).toBe(id);
@@ -205,7 +205,7 @@ describe('a code whose delivery fails', () => {
     await expect(issueSignInCode(toScope(email), deliverCode)).rejects.toThrow('SMTP timeout');
   }
 
-  test('is void and starts no cooldown', async () => {
+  test('is invalid and starts no cooldown', async () => {
     const email = generateEmail();
     let undeliveredCode;
     await issueUndeliveredCode(email, (code) => (undeliveredCode = code));
@@ -225,7 +225,7 @@ describe('a code whose delivery fails', () => {
     const email = generateEmail();
     let resentCode;
     await issueUndeliveredCode(email, async () => {
-      await ageCodes(email, 31_000);
+      await backdateCodes(email, 31_000);
       resentCode = await issueCode(email);
     });
     await expect(checkCode(email, resentCode)).resolves.toBeUndefined();

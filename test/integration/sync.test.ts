@@ -84,23 +84,25 @@ test('a write that precedes the start of sync does not break the connection', as
 
 test('a stream that does not deliver the previewed message is replaced', async () => {
   const { alice, bob, conversationId } = await createContactPair();
-  let heldUpdates;
+  let deferredUpdates;
   const device = await startDevice(alice, {
     wrapBackend: (backend) => ({
       ...backend,
       subscribeToQuery: (query, onUpdate) =>
         backend.subscribeToQuery(query, (update) =>
-          heldUpdates && query.path.endsWith('/messages') ? heldUpdates.push(() => onUpdate(update)) : onUpdate(update),
+          deferredUpdates && query.path.endsWith('/messages')
+            ? deferredUpdates.push(() => onUpdate(update))
+            : onUpdate(update),
         ),
       setNetworkEnabled(isEnabled) {
-        heldUpdates?.splice(0).forEach((deliverUpdate) => deliverUpdate());
+        deferredUpdates?.splice(0).forEach((deliverUpdate) => deliverUpdate());
         return backend.setNetworkEnabled(isEnabled);
       },
     }),
   });
   const messageWindow = device.openWindow(conversationId);
   await messageWindow.loadAnchor();
-  heldUpdates = [];
+  deferredUpdates = [];
   await seedMessage(conversationId, bob, 'undelivered');
   await waitUntil(() => expect(getBodies(messageWindow.getState().messages)).toEqual(['undelivered']));
 });

@@ -1,4 +1,4 @@
-// The real SDK behind a proxy that swallows its traffic, while the device reports a network.
+// The real SDK behind a proxy that drops its traffic, while the device reports a network.
 import { createContactPair, database } from '../support/accounts';
 import { addresses } from '../support/emulatorEnvironment';
 import { startNetworkProxy } from '../support/networkProxy';
@@ -33,12 +33,12 @@ test('goes offline, and sends the messages from before and after a restart in or
 
 test('Delete for me withdraws a queued message, and recalls one that the SDK already holds', async () => {
   const { device, proxy, readDelivered, sendText } = await startBehindProxy();
-  const heldMessage = sendText('held by the SDK');
+  const queuedMessage = sendText('held by the SDK');
   await waitUntil(() => expect(device.client.connection.getState()).toBe('offline'));
   const [queuedMessage] = ['queued', 'kept'].map(sendText);
-  [heldMessage, queuedMessage].forEach(device.client.messaging.hideMessage);
+  [queuedMessage, queuedMessage].forEach(device.client.messaging.hideMessage);
   proxy.setReachable(true);
   await waitUntil(async () => expect(await readDelivered()).toEqual(['recalled', 'kept']));
-  const getMessages = device.openConversation(heldMessage.conversationId);
+  const getMessages = device.openConversation(queuedMessage.conversationId);
   await waitUntil(() => expect(getMessages()).toMatchObject([{ body: 'kept' }]));
 });

@@ -50,7 +50,7 @@ test('a missing document does not reveal which messages another user has saved',
   expect(await getAllowedRoles(createRead(randomUUID()))).toEqual(['owner', 'member', 'nonMember']);
 });
 
-test('only the owner creates and updates, and nobody deletes a document', async () => {
+test('only the owner creates and updates, and no client deletes a document', async () => {
   const { id, nextVersion } = await seedNote();
   expect(await getAllowedRoles(createWrite(randomUUID(), buildNote()))).toEqual(['owner']);
   expect(await getAllowedRoles(createSavedItemWrite(MESSAGE_FIELDS))).toEqual(['owner']);

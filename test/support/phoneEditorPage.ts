@@ -48,12 +48,12 @@ async function bundlePage() {
 export async function openPhoneEditor(page: Page, bodyMarkdown: string) {
   let traffic = Promise.resolve();
   /** The bridge is asynchronous and keeps the order of its messages. */
-  const crossBridge = (deliverMessage) => {
+  const sendOverBridge = (deliverMessage) => {
     const arrival = new Promise((resolve) => setTimeout(resolve, BRIDGE_DELAY_MS));
     traffic = traffic.then(() => arrival).then(() => page.isClosed() || deliverMessage());
   };
   const postMessage = (message) =>
-    crossBridge(() => page.evaluate(`window._domRefProxy.receiveMessage(${JSON.stringify(message)})`));
+    sendOverBridge(() => page.evaluate(`window._domRefProxy.receiveMessage(${JSON.stringify(message)})`));
   const state = { title: '', bodyMarkdown, attachments: [] };
   const applyEdits = (edits, externalEdits) => {
     state.bodyMarkdown = applyBodyEdits(state.bodyMarkdown, edits);
@@ -62,7 +62,7 @@ export async function openPhoneEditor(page: Page, bodyMarkdown: string) {
   const host = createEditorHost({ getState: () => state, editBody: (edits) => applyEdits(edits, []) }, { postMessage });
 
   await page.exposeFunction('postToApp', (json) =>
-    crossBridge(() => {
+    sendOverBridge(() => {
       const event = JSON.parse(json).data?.args?.[0];
       if (event?.type === 'ready') host.connectPage();
       if (event?.type === 'changes') host.receiveChanges(event.packet);

@@ -46,7 +46,7 @@ async function seedAccountContent(handle) {
 }
 
 /** Starts signed out, and awaits `inspectScreen(name)` after each screen has rendered. */
-export async function walkScreens(page, inspectScreen) {
+export async function traverseScreens(page, inspectScreen) {
   const dialog = page.getByRole('dialog');
   const getHeading = (name) => page.getByRole('heading', { name, exact: true });
   async function inspectWhenVisible(name, locator) {

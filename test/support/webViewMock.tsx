@@ -1,4 +1,4 @@
-// The WebView of DOM components under the phone presets, and a page that speaks Expo's bridge protocol through it.
+// The WebView of DOM components under the phone presets, and a page that implements Expo's bridge protocol through it.
 import { ChangeSet, Text } from '@codemirror/state';
 import { act, screen } from '@testing-library/react-native';
 import { createChangeChannel } from '../../src/components/noteEditor/changeChannel';

@@ -61,7 +61,7 @@ function createExpiryError(): AppError {
  * Voids an undelivered code, unless a newer one has replaced it. A short code counts toward the cooldown and the daily
  * limit if it had an attempt: otherwise a failing SMTP server would allow unlimited attempts.
  */
-function voidSignInCode(path: string, codeHash: string): Promise<void> {
+function invalidateSignInCode(path: string, codeHash: string): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const stored = await readDocument<SignInCode>(path, transaction);
     if (stored?.codeHash !== codeHash) return;
@@ -109,7 +109,7 @@ export async function issueSignInCode(
   try {
     await deliverCode(result.code);
   } catch (error) {
-    await voidSignInCode(path, computeCodeHash(scope.email, result.code));
+    await invalidateSignInCode(path, computeCodeHash(scope.email, result.code));
     throw error;
   }
   return { codeLength: result.code.length, ageMs: 0 };

@@ -33,7 +33,7 @@ export function consumeAccountLimit(name: Exclude<keyof typeof RATE_LIMITS, 'mes
   return consumeRateLimit(`${name}_${userId}`, maxCount, windowMs, reason);
 }
 
-/** For the whole deployment. Each kind has its own count, so a flood of one does not stop the other. */
+/** For the whole deployment. Each kind has its own count, so exhausting one does not block the other. */
 export function consumeMailLimit(kind: 'code' | 'report'): Promise<void> {
   return consumeRateLimit(`mail_${kind}`, mailsPerHour.value(), HOUR_MS, 'safety.errors.mailLimit');
 }

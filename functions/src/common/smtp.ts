@@ -3,7 +3,7 @@ import { withTimeout } from 'es-toolkit/promise';
 import { defineSecret, defineString } from 'firebase-functions/params';
 
 const SMTP_STEP_TIMEOUT_MS = 10_000;
-/** Below the app's 30 s and the function's 60 s, so that a code is voided and the caller learns the cause. */
+/** Below the app's 30 s and the function's 60 s, so that a code is invalidated and the caller receives the cause. */
 export const DELIVERY_TIMEOUT_MS = 20_000;
 
 export const smtpUrl = defineSecret('SMTP_URL');

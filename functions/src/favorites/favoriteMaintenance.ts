@@ -1,4 +1,4 @@
-// Erases deleted favorites, and keeps a note's attachments when a client that does not know them rewrites it.
+// Erases deleted favorites, and keeps a note's attachments when a client without that field rewrites it.
 import { randomUUID } from 'node:crypto';
 import { pick } from 'es-toolkit/object';
 import type { DocumentReference } from 'firebase-admin/firestore';

@@ -13,7 +13,7 @@ import { decodeDocument } from '../../../src/utils/timestamps';
 import { database, readDocument } from '../common/database';
 import { toAdminQuery } from '../common/queries';
 
-/** The client decodes the rest, so a kind that this function does not know passes through. */
+/** The client decodes the rest, so an unknown kind passes through. */
 type MessageDocument = ServerEnvelope & { reactions?: ReactionsByUser; systemEvent?: SystemEvent };
 
 async function selectDocuments(

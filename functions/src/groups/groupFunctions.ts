@@ -11,7 +11,7 @@ import { getInvitationReference } from '../invitations/invitationDocuments';
 import { deleteChatNotes } from '../sharedNotes/noteLifecycle';
 import { readPastPeriodMessages } from './formerMessages';
 import { applyGroupChange } from './groupDocuments';
-import { announceGroupRemoval, restorePeriods } from './membershipHistory';
+import { propagateGroupRemoval, restorePeriods } from './membershipHistory';
 
 export const updateGroup = createSessionCallable(
   updateGroupContract,
@@ -34,7 +34,7 @@ export const restoreMembershipPeriods = createSessionCallable(
 export const onConversationDeleted = onDocumentDeleted(
   { document: 'conversations/{conversationId}', retry: true, timeoutSeconds: 540 },
   async ({ data, params }) => {
-    await announceGroupRemoval(params.conversationId);
+    await propagateGroupRemoval(params.conversationId);
     await getInvitationReference({ kind: 'group', targetId: params.conversationId }).delete();
     await deleteChatNotes(params.conversationId);
     await data?.ref.firestore.recursiveDelete(data.ref);

@@ -85,7 +85,7 @@ async function updateExistingStates(userIds: string[], conversationId: string, f
 }
 
 /** A former member no longer sees the group's revision, so a recall reaches them through their own state. */
-export async function announceRecall(
+export async function propagateRecall(
   transaction: Transaction,
   { id, recentDepartures = {} }: Conversation,
   serverAt: number,
@@ -99,7 +99,7 @@ export async function announceRecall(
 }
 
 /** The roster lists everyone who was ever a member. */
-export async function announceGroupRemoval(conversationId: string): Promise<void> {
+export async function propagateGroupRemoval(conversationId: string): Promise<void> {
   const roster = await readDocument<Roster>(`conversations/${conversationId}/rosters/current`);
   await updateExistingStates(Object.keys(roster?.profiles ?? {}), conversationId, { isGroupRemoved: true });
 }

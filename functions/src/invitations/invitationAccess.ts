@@ -25,7 +25,7 @@ import {
   type Invitation,
 } from './invitationDocuments';
 
-/** Every join writes the group's document, and a room of people can scan one QR code at once. */
+/** Every join writes the group's document, and many users can scan one QR code at once. */
 const JOIN_OPTIONS = { maxAttempts: 10 };
 
 const createInvalidLinkError = (): AppError =>
@@ -33,7 +33,7 @@ const createInvalidLinkError = (): AppError =>
 
 function getJoinStatus({ memberIds }: Conversation, invitation: Invitation, userId: string): JoinStatus {
   if (memberIds.includes(userId)) return 'member';
-  // The owner cannot reduce a group below the minimum, so could not remove a stranger from a smaller one.
+  // The owner cannot reduce a group below the minimum, so could not remove an unapproved member from a smaller one.
   const needsApproval = invitation.requiresApproval || memberIds.length < MIN_GROUP_MEMBER_COUNT;
   if (needsApproval && invitation.requesterIds.includes(userId)) return 'requested';
   if (memberIds.length >= MAX_GROUP_MEMBER_COUNT) return 'full';

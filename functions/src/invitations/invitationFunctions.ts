@@ -7,7 +7,7 @@ import { vapidPrivateKey } from '../push/webPush';
 import { applyInvitationAction } from './invitationAccess';
 import { applyInvitationChange } from './invitationManagement';
 
-/** Concurrent joins of one group abort each other's transactions, so an instance runs them in turn. */
+/** Concurrent joins of one group abort each other's transactions, so an instance runs them serially. */
 const runSerially = createKeyedSerialQueue();
 
 export const updateInvitation = createSessionCallable(

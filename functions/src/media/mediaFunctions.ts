@@ -28,7 +28,7 @@ export const signMediaUpload = createSessionCallable(
   BUCKET_OPTIONS,
 );
 
-/** A key is unguessable and appears only in documents that its audience can read, so knowing it grants the read. */
+/** A key is unguessable and appears only in documents that its audience can read, so possessing it grants the read. */
 export const signMediaDownload = createSessionCallable(
   signMediaDownloadContract,
   async ({ objectKey }) => {

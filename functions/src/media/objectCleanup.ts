@@ -6,7 +6,7 @@ import { DAY_MS } from '../common/rateLimit';
 import type { ObjectPage } from './bucket';
 import { isObjectReferenced } from './objectPolicy';
 
-/** A message that is queued on an offline device may still need a younger object. */
+/** A message that is queued on an offline device may still need a newer object. */
 export const MIN_OBJECT_AGE_MS = 30 * DAY_MS;
 const CURSOR_PATH = 'maintenance/mediaCleanup';
 const MAX_CONCURRENT_CHECKS = 25;

@@ -7,7 +7,7 @@ import type { ServerMessage } from '../../../src/domain/message/message';
 import { RECALL_WINDOW_MS } from '../../../src/domain/message/messageLimits';
 import { canRecallMessage, getMessagesPath } from '../../../src/domain/message/messageRules';
 import { database, readDocument, SERVER_TIME } from '../common/database';
-import { announceRecall } from '../groups/membershipHistory';
+import { propagateRecall } from '../groups/membershipHistory';
 import { releaseObject } from '../media/objectReleases';
 import { withdrawSharedNote } from '../sharedNotes/noteLifecycle';
 
@@ -49,7 +49,7 @@ export async function applyRecall(userId: string, conversationId: string, messag
     }
     // First, and idempotent: once the card is recalled, a repeated request no longer reaches this line.
     if (message.kind === 'sharedNote') await withdrawSharedNote(messageId, userId, conversation);
-    await announceRecall(transaction, conversation, message.serverAt);
+    await propagateRecall(transaction, conversation, message.serverAt);
     if (hasAttachment(message)) releaseObject(transaction, message.attachment.objectKey);
     transaction.update(messageReference, { ...buildRecallFields(''), serverUpdatedAt: SERVER_TIME });
     transaction.update(conversationReference, {

@@ -53,7 +53,7 @@ export async function postPayload(
 ): Promise<void> {
   const { sendNotification } = await import('web-push');
   const { eventId } = payload.type === 'dismiss' ? payload : payload.notification;
-  // An update shows nothing by itself, so it must not replace a notification that is still on its way.
+  // An update shows nothing by itself, so it must not replace a notification that is still undelivered.
   const topic = payload.type === 'update' ? `${eventId}/update` : eventId;
   const isCall = payload.type === 'show' && payload.notification.kind === 'call';
   const options = {

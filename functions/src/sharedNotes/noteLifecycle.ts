@@ -86,7 +86,7 @@ async function createNote(
   );
 }
 
-/** The document stays as a tombstone: it tells devices to remove their copy, and makes a late `create` do nothing. */
+/** The document stays as a tombstone: devices then remove their copy, and a late `create` is a no-op. */
 async function purgeNote(noteId: string, origin?: NoteOrigin): Promise<void> {
   const reference = database.doc(getSharedNotePath(noteId));
   const isPurged = await database.runTransaction(async (transaction) => {

@@ -39,7 +39,7 @@ async function mergeUpdates(noteId: string, minCompactedCount: number): Promise<
   const noteSnapshot = await noteReference.get();
   const note = decodeDocument<SharedNote & { stateHash?: string; versionCount?: number }>(noteSnapshot);
   if (!note || note.isPurged) return false;
-  // Versions take their slots in turn, so the newest replaces the oldest.
+  // The version slots are a ring buffer, so the newest replaces the oldest.
   let versionCount = note.versionCount ?? 0;
   const getVersionId = (): string => String(versionCount % MAX_VERSION_COUNT);
   const [conversation, snapshot, lastVersion, { docs }] = await Promise.all([
@@ -60,7 +60,7 @@ async function mergeUpdates(noteId: string, minCompactedCount: number): Promise<
   const memberIds = difference(conversation?.memberIds ?? [], hasMoreUpdates ? addedIds : []);
 
   for (const {
-    content: { tickerIds, ...version },
+    content: { tickAuthorIds, ...version },
     updateDocument,
     stateVector,
   } of merge.versions.slice(-MAX_VERSION_COUNT)) {

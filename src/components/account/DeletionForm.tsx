@@ -15,7 +15,7 @@ import { ErrorText } from '../common/ErrorText';
 import { GlassCard } from '../common/GlassCard';
 import { ThemedText } from '../common/ThemedText';
 
-/** `children` are shown until a code is sent, which then leaves room for the keyboard. */
+/** `children` are shown until a code is sent, which then leaves space for the keyboard. */
 export function DeletionForm({ children }: { children: ReactNode }): ReactNode {
   const { t } = useAppTranslation();
   const { session } = useAppServices();

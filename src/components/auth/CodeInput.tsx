@@ -16,7 +16,7 @@ interface CodeInputProps {
   onChangeCode(code: string): void;
 }
 
-/** Someone else's request can replace a short code with a long one, which the user then pastes. */
+/** Another client's request can replace a short code with a long one, which the user then pastes. */
 export function getExpectedLength(code: string, sentLength: number): number {
   return code.length > sentLength ? LONG_CODE_LENGTH : sentLength;
 }

@@ -1,4 +1,4 @@
-// The first step of sign-in: asks for a code.
+// The first step of sign-in: requests a code.
 import { useState, type ReactNode } from 'react';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { AppError, isTransientFailure } from '../../domain/common/errors';

@@ -1,4 +1,4 @@
-// Says that an invitation waits behind sign-in. A phone's browser also offers the installed app.
+// The sign-in screen's notice of a pending invitation. A phone's browser also offers the installed app.
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';

@@ -33,7 +33,7 @@ export function CallControlButton({
   const toggleProps = { [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: isOn };
   return (
     <PressableSurface
-      absorbsDoubleTap={variant !== 'control'}
+      suppressesDoubleTap={variant !== 'control'}
       aria-label={label}
       {...toggleProps}
       {...props}

@@ -66,7 +66,7 @@ export function CallMemberPicker({ conversationId, onStart }: CallMemberPickerPr
         contentContainerStyle={styles.list}
       />
       <ActionButton
-        absorbsDoubleTap
+        suppressesDoubleTap
         icon="call"
         label={t('calls.start')}
         disabled={selectedIds.length === 0}

@@ -84,7 +84,7 @@ function RemoteCallCard({ id, subject, connectedAt }: RemoteCall): ReactNode {
       <CardSummary subject={subject} details={[useCallTimer(connectedAt), t('calls.onOtherDevice')]} />
       <ActionButton
         isCompact
-        absorbsDoubleTap
+        suppressesDoubleTap
         label={t('calls.moveHere')}
         onPress={() => enterCall((calls) => calls.joinCall(id))}
         style={styles.move}

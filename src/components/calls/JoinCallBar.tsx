@@ -9,7 +9,7 @@ import { subscribeToClock } from '../../hooks/useCallTimer';
 import { ActionButton } from '../common/ActionButton';
 import { InlineBanner } from '../common/InlineBanner';
 
-/** Nobody reports the expiry of the last participant's lease until the scheduled function runs. */
+/** No device reports the expiry of the last participant's lease until the scheduled function runs. */
 function countPresentUsers(call: CallRecord, serverTime: number): number {
   return listUserIds(call, 'joined').filter((userId) => !isLeaseExpired(call.participants[userId]!, serverTime)).length;
 }
@@ -30,7 +30,7 @@ export function JoinCallBar({ callId }: { callId: string }): ReactNode {
       <InlineBanner icon="call" text={t('calls.joinedCount', { count })}>
         <ActionButton
           isCompact
-          absorbsDoubleTap
+          suppressesDoubleTap
           label={t('calls.join')}
           onPress={() => enterCall(() => calls.joinCall(callId))}
           style={styles.button}

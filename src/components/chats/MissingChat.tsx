@@ -1,4 +1,4 @@
-// Stands in for a screen whose chat is not on this device. A chat that was just created arrives within the wait.
+// The fallback of a screen whose chat is not on this device. A newly created chat syncs before the timeout.
 import { useEffect, useState, type ReactNode } from 'react';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { DetailScreenLayout } from '../common/DetailScreenLayout';

@@ -10,13 +10,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
-import { isStraySecondTap, recordFirstTap } from './doubleTap';
+import { isSuppressedSecondTap, recordFirstTap } from './doubleTap';
 
 export interface PressableSurfaceProps extends Omit<PressableProps, 'style'> {
   ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
   /** For a button whose press puts another control in its position, which then ignores the second tap. */
-  absorbsDoubleTap?: boolean;
+  suppressesDoubleTap?: boolean;
 }
 
 /** react-native-web activates only the `button` role with the space bar. */
@@ -28,12 +28,12 @@ const SPACE_KEY_PROPS = {
   },
 };
 
-export function PressableSurface({ style, absorbsDoubleTap, onPress, ...props }: PressableSurfaceProps): ReactNode {
+export function PressableSurface({ style, suppressesDoubleTap, onPress, ...props }: PressableSurfaceProps): ReactNode {
   const { hoverFill } = usePalette();
 
   function handlePress(event: GestureResponderEvent): void {
-    if (isStraySecondTap(event, props['aria-label'])) return;
-    if (absorbsDoubleTap) recordFirstTap(event, props['aria-label']);
+    if (isSuppressedSecondTap(event, props['aria-label'])) return;
+    if (suppressesDoubleTap) recordFirstTap(event, props['aria-label']);
     onPress?.(event);
   }
 

@@ -12,7 +12,7 @@ export function recordFirstTap(event: GestureResponderEvent, label: string | und
   if (pageX || pageY) firstTap = { x: pageX, y: pageY, timeMs: event.timeStamp, control: event.currentTarget, label };
 }
 
-export function isStraySecondTap(event: GestureResponderEvent, label: string | undefined): boolean {
+export function isSuppressedSecondTap(event: GestureResponderEvent, label: string | undefined): boolean {
   if (!firstTap || (firstTap.control === event.currentTarget && firstTap.label === label)) return false;
   const distance = Math.hypot(event.nativeEvent.pageX - firstTap.x, event.nativeEvent.pageY - firstTap.y);
   return distance < DOUBLE_TAP_DISTANCE && event.timeStamp - firstTap.timeMs < DOUBLE_TAP_INTERVAL_MS;

@@ -8,7 +8,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { ActionButton } from '../common/ActionButton';
 import { InlineBanner } from '../common/InlineBanner';
 
-/** About 25 messages. A longer text goes only as a file. */
+/** About 25 messages. A longer text can be sent only as a file. */
 const MAX_SPLIT_LENGTH = 100_000;
 
 interface LongTextNoticeProps {

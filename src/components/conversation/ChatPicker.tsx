@@ -120,7 +120,7 @@ export function ChatPicker({ contents, note, onSent, onClose }: ChatPickerProps)
       <RowFrame>
         <SectionLabel text={t('groups.selectedCount', { count: selectedIds.length })} />
         <ActionButton
-          absorbsDoubleTap
+          suppressesDoubleTap
           icon="send"
           label={t('chats.send')}
           disabled={selectedIds.length === 0}

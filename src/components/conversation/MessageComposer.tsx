@@ -196,7 +196,7 @@ function Composer({ conversationId, isHidden }: MessageComposerProps): ReactNode
         />
         {!hasInput && <CameraButton conversationId={conversationId} />}
         <IconButton
-          absorbsDoubleTap={hasInput}
+          suppressesDoubleTap={hasInput}
           variant="primary"
           icon={editedMessage ? 'checkmark' : hasInput ? 'send' : 'mic'}
           label={t(editedMessage ? 'common.save' : hasInput ? 'chats.send' : 'messages.voice.record')}

@@ -20,7 +20,7 @@ export interface DeletedItem {
   /** Lets it be read in full. */
   note?: NoteContent;
   onRestore(): unknown;
-  /** Must ask for confirmation. */
+  /** Must request confirmation. */
   onErase?(): void;
 }
 

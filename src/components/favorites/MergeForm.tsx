@@ -1,4 +1,4 @@
-// Asks, for each line that both versions changed, which to keep. Both are kept unless the user unchecks one.
+// The form that resolves each line that both versions changed. Both are kept unless the user unchecks one.
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';

@@ -19,10 +19,14 @@ function ExcerptRow({ marker, segments }: ExcerptLine): ReactNode {
       )}
       <ThemedText variant="help" numberOfLines={1} style={styles.text}>
         {typeof marker === 'string' && `${marker} `}
-        {segments.map(({ text, isBold, isItalic, isStruck }, index) => (
+        {segments.map(({ text, isBold, isItalic, hasStrikethrough }, index) => (
           <Text
             key={index}
-            style={[isBold && EMPHASIS_STYLES.strong, isItalic && EMPHASIS_STYLES.em, isStruck && EMPHASIS_STYLES.s]}
+            style={[
+              isBold && EMPHASIS_STYLES.strong,
+              isItalic && EMPHASIS_STYLES.em,
+              hasStrikethrough && EMPHASIS_STYLES.s,
+            ]}
           >
             {text}
           </Text>

@@ -123,7 +123,7 @@ export function MediaReview({
         />
         <ActionButton
           isCompact
-          absorbsDoubleTap
+          suppressesDoubleTap
           label={t('chats.send')}
           disabled={!canSend}
           isPending={isPending}

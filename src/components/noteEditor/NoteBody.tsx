@@ -44,7 +44,7 @@ interface NoteBodyProps {
   ref: Ref<NoteBodyHandle>;
   source: NoteSource;
   autoFocus?: boolean;
-  getTickerName?(userId: string): string | undefined;
+  getTickAuthorName?(userId: string): string | undefined;
   onReady(): void;
   onStatusChange(status: EditorStatus): void;
   onFiles(files: IncomingFile[]): void;
@@ -63,7 +63,7 @@ export function NoteBody({
   ref,
   source,
   autoFocus,
-  getTickerName,
+  getTickAuthorName,
   onReady,
   onStatusChange,
   onFiles,
@@ -80,20 +80,20 @@ export function NoteBody({
   const pageRef = useRef<NoteBodyPageHandle>(null);
   const hostRef = useRef<EditorHost>(null);
   const postMessage = (message: HostMessage): void => pageRef.current?.receiveMessage?.(message);
-  const findTickerName = useEffectEvent((userId: string) => getTickerName?.(userId));
+  const findTickAuthorName = useEffectEvent((userId: string) => getTickAuthorName?.(userId));
   const showRefusal = useEffectEvent((error: unknown) => showToast({ title: getErrorText(error, t), isError: true }));
 
   useLayoutEffect(() => {
     const host = createEditorHost(source, {
       postMessage,
-      getTickerName: (userId) => findTickerName(userId),
+      getTickAuthorName: (userId) => findTickAuthorName(userId),
       onRefusal: (error) => showRefusal(error),
     });
     if (hostRef.current) host.connectPage();
     hostRef.current = host;
     return source.subscribe(host.forwardEdits);
   }, [source]);
-  useEffect(() => hostRef.current!.forwardEdits([]), [getTickerName]);
+  useEffect(() => hostRef.current!.forwardEdits([]), [getTickAuthorName]);
   useImperativeHandle(ref, () => ({ postMessage, editBody: (edits) => hostRef.current!.editBody(edits) }));
 
   function handleEvent(event: PageEvent): void {

@@ -17,13 +17,13 @@ import type { NoteCommand } from './noteShortcuts';
 import { NoteTitleField } from './NoteTitleField';
 import { NoteToolbar } from './NoteToolbar';
 import { TodoProgressBar } from './TodoProgressBar';
-import { useFileIntake } from './useFileIntake';
+import { useFileImport } from './useFileImport';
 import { useNoteShortcuts } from './useNoteShortcuts';
 import { useNoteSource } from './useNoteSource';
 
 const INITIAL_STATUS: EditorStatus = { canUndo: false, canRedo: false, formats: [] };
 
-interface NoteEditorProps extends Pick<NotePreviewProps, 'getTickerName'> {
+interface NoteEditorProps extends Pick<NotePreviewProps, 'getTickAuthorName'> {
   source: NoteSource;
   autoFocus?: boolean;
   /** For the Save shortcut, and after a tick in Preview. */
@@ -36,13 +36,13 @@ function SourcePreview({ source, ...props }: Omit<NotePreviewProps, 'note'> & { 
   return <NotePreview {...props} note={useNoteSource(source, (state) => state)} />;
 }
 
-export function NoteEditor({ source, autoFocus, getTickerName, onSave, onDelete }: NoteEditorProps): ReactNode {
+export function NoteEditor({ source, autoFocus, getTickAuthorName, onSave, onDelete }: NoteEditorProps): ReactNode {
   const editorRef = useRef<View>(null);
   const bodyRef = useRef<NoteBodyHandle>(null);
   const isReadOnly = useNoteSource(source, (state) => state.isReadOnly ?? false);
   const isVisible = useIsScreenVisible();
   const [status, setStatus] = useState(INITIAL_STATUS);
-  /** A phone's WebView takes a moment to start, and Preview stands in for it. */
+  /** A phone's WebView starts asynchronously, and Preview is its placeholder. */
   const [isPageReady, setIsPageReady] = useState(Platform.OS === 'web');
   /** A new object for every choice, so that choosing Edit always focuses the body. */
   const [modeChoice, setModeChoice] = useState<{ mode: NoteMode }>();
@@ -83,7 +83,7 @@ export function NoteEditor({ source, autoFocus, getTickerName, onSave, onDelete 
     source.editBody([{ from: body.length, to: body.length, insert: appendLine(body, text).slice(body.length) }]);
   }
 
-  const { addFiles, pickFiles } = useFileIntake(insertAttachment);
+  const { addFiles, pickFiles } = useFileImport(insertAttachment);
   useNoteShortcuts(editorRef, runCommand);
 
   return (
@@ -103,7 +103,7 @@ export function NoteEditor({ source, autoFocus, getTickerName, onSave, onDelete 
               ref={bodyRef}
               source={source}
               autoFocus={autoFocus && mode === 'edit' && isVisible}
-              getTickerName={getTickerName}
+              getTickAuthorName={getTickAuthorName}
               onReady={() => setIsPageReady(true)}
               onStatusChange={setStatus}
               onFiles={addFiles}
@@ -112,7 +112,7 @@ export function NoteEditor({ source, autoFocus, getTickerName, onSave, onDelete 
           {showsPreview && (
             <SourcePreview
               source={source}
-              getTickerName={getTickerName}
+              getTickAuthorName={getTickAuthorName}
               onToggleTodo={isReadOnly ? undefined : (lineIndex) => toggleTodos(({ index }) => index === lineIndex)}
             />
           )}

@@ -12,7 +12,7 @@ import { getToggleProps } from '../common/toggleProps';
 import type { EditorStatus } from './editorProtocol';
 import { KEEP_FOCUS_PROPS } from './NoteToolbar';
 
-/** In a narrower window, the longest labels need the room of the icons. */
+/** In a narrower window, the longest labels need the width of the icons. */
 const MIN_ICON_WINDOW_WIDTH = 375;
 const MODE_ICONS = { edit: 'create-outline', preview: 'eye-outline' } as const;
 export type NoteMode = keyof typeof MODE_ICONS;

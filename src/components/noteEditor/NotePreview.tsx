@@ -14,12 +14,12 @@ const MOUNTED_SCREEN_COUNT = 7;
 
 export interface NotePreviewProps extends Pick<PreviewBlockProps, 'onToggleTodo'> {
   note: Pick<NoteSourceState, 'bodyMarkdown'> & Partial<NoteSourceState>;
-  getTickerName?(userId: string): string | undefined;
+  getTickAuthorName?(userId: string): string | undefined;
 }
 
-export function NotePreview({ note, getTickerName, onToggleTodo }: NotePreviewProps): ReactNode {
+export function NotePreview({ note, getTickAuthorName, onToggleTodo }: NotePreviewProps): ReactNode {
   const { t } = useAppTranslation();
-  const { bodyMarkdown, attachments = [], tickerIds } = note;
+  const { bodyMarkdown, attachments = [], tickAuthorIds } = note;
   const blocks = useMemo(() => parseNoteBlocks(bodyMarkdown), [bodyMarkdown]);
   if (bodyMarkdown.trim() === '') return <EmptyState icon="document-text-outline" text={t('favorites.emptyPreview')} />;
   return (
@@ -28,10 +28,15 @@ export function NotePreview({ note, getTickerName, onToggleTodo }: NotePreviewPr
       tabIndex={0}
       data={blocks}
       renderItem={({ item: block }) => {
-        const tickerId = block.lines[0].isChecked ? tickerIds?.[getTickOffset(block.lines[0])] : undefined;
-        const tickerName = tickerId && getTickerName?.(tickerId);
+        const tickAuthorId = block.lines[0].isChecked ? tickAuthorIds?.[getTickOffset(block.lines[0])] : undefined;
+        const tickAuthorName = tickAuthorId && getTickAuthorName?.(tickAuthorId);
         return (
-          <PreviewBlock block={block} attachments={attachments} tickerName={tickerName} onToggleTodo={onToggleTodo} />
+          <PreviewBlock
+            block={block}
+            attachments={attachments}
+            tickAuthorName={tickAuthorName}
+            onToggleTodo={onToggleTodo}
+          />
         );
       }}
       initialNumToRender={BATCH_BLOCK_COUNT}

@@ -57,7 +57,7 @@ interface NoteToolbarProps {
 export function NoteToolbar({ canFormat, activeFormats, onFormat, onAttach, onDelete }: NoteToolbarProps): ReactNode {
   const { t } = useAppTranslation();
   const { divider } = usePalette();
-  // A mouse cannot scroll sideways, and a wide window has room for a second row.
+  // A mouse cannot scroll horizontally, and a wide window has space for a second row.
   const wrapsTools = useIsSplitView();
   return (
     <View style={[styles.bar, { borderTopColor: divider }]}>

@@ -22,12 +22,12 @@ const HEADING_VARIANTS = ['title', 'header'] as const;
 export interface PreviewBlockProps {
   block: NoteBlock;
   attachments: Attachment[];
-  tickerName?: string;
+  tickAuthorName?: string;
   /** Without it, to-dos are read-only. */
   onToggleTodo?(lineIndex: number): void;
 }
 
-function PreviewLine({ block, attachments, tickerName, onToggleTodo }: PreviewBlockProps): ReactNode {
+function PreviewLine({ block, attachments, tickAuthorName, onToggleTodo }: PreviewBlockProps): ReactNode {
   const { t } = useAppTranslation();
   const { kind, index, marker, label, isChecked } = block.lines[0];
   const source = getBlockSource(block);
@@ -77,7 +77,7 @@ function PreviewLine({ block, attachments, tickerName, onToggleTodo }: PreviewBl
             style={kind === 'todo' && styles.todoLabel}
           >
             {isChecked ? <Text style={EMPHASIS_STYLES.s}>{content}</Text> : content}
-            {tickerName && <ThemedText variant="detail" tone="secondary">{`  ${tickerName}`}</ThemedText>}
+            {tickAuthorName && <ThemedText variant="detail" tone="secondary">{`  ${tickAuthorName}`}</ThemedText>}
           </ThemedText>
         )}
         {attachmentSpans.map(({ url, from, contentFrom, contentTo }) => {

@@ -3,11 +3,11 @@ import { ChangeSet } from '@codemirror/state';
 import { diffBodies } from '../../domain/favorite/noteDiff';
 import { applyBodyEdits, type BodyEdit, type NoteSource } from '../../domain/favorite/noteSource';
 import { createChangeChannel, type ChangeChannel, type ChangePacket } from './changeChannel';
-import type { HostMessage, TickerName } from './editorProtocol';
+import type { HostMessage, TickAuthorName } from './editorProtocol';
 
 interface EditorHostOptions {
   postMessage(message: HostMessage): void;
-  getTickerName(userId: string): string | undefined;
+  getTickAuthorName(userId: string): string | undefined;
   /** The source refused an edit, which has been reverted on the page. */
   onRefusal(error: unknown): void;
 }
@@ -25,22 +25,22 @@ export interface EditorHost {
 
 export function createEditorHost(
   source: NoteSource,
-  { postMessage, getTickerName, onRefusal }: EditorHostOptions,
+  { postMessage, getTickAuthorName, onRefusal }: EditorHostOptions,
 ): EditorHost {
   let channel: ChangeChannel | undefined;
   /** The body after every change that has passed through `channel`. */
   let body = source.getState().bodyMarkdown;
-  let sentTickers = '[]';
+  let sentTickAuthors = '[]';
 
-  function listTickerNames(): TickerName[] {
-    return Object.entries(source.getState().tickerIds ?? {}).map(([offset, userId]) => [
+  function listTickAuthorNames(): TickAuthorName[] {
+    return Object.entries(source.getState().tickAuthorIds ?? {}).map(([offset, userId]) => [
       Number(offset),
-      getTickerName(userId) ?? '',
+      getTickAuthorName(userId) ?? '',
     ]);
   }
 
-  function sendEdits(edits: BodyEdit[], options?: { tickerNames?: TickerName[]; isUndoable?: boolean }): void {
-    if (edits.length === 0 && !options?.tickerNames) return;
+  function sendEdits(edits: BodyEdit[], options?: { tickAuthorNames?: TickAuthorName[]; isUndoable?: boolean }): void {
+    if (edits.length === 0 && !options?.tickAuthorNames) return;
     const changes = ChangeSet.of(edits, body.length, '\n');
     body = applyBodyEdits(body, edits);
     if (channel) postMessage({ type: 'changes', packet: channel.encodeChanges(changes), ...options });
@@ -50,10 +50,10 @@ export function createEditorHost(
     const { bodyMarkdown } = source.getState();
     // A refused edit, and a change from before the subscription, have no `externalEdits`.
     sendEdits(applyBodyEdits(body, externalEdits) === bodyMarkdown ? externalEdits : diffBodies(body, bodyMarkdown));
-    const tickerNames = listTickerNames();
-    if (JSON.stringify(tickerNames) === sentTickers) return;
-    sentTickers = JSON.stringify(tickerNames);
-    sendEdits([], { tickerNames });
+    const tickAuthorNames = listTickAuthorNames();
+    if (JSON.stringify(tickAuthorNames) === sentTickAuthors) return;
+    sentTickAuthors = JSON.stringify(tickAuthorNames);
+    sendEdits([], { tickAuthorNames });
   }
 
   function editSource(edits: BodyEdit[]): void {
@@ -68,11 +68,11 @@ export function createEditorHost(
   return {
     forwardEdits,
     connectPage() {
-      const tickerNames = listTickerNames();
+      const tickAuthorNames = listTickAuthorNames();
       channel = createChangeChannel(false);
       body = source.getState().bodyMarkdown;
-      sentTickers = JSON.stringify(tickerNames);
-      postMessage({ type: 'load', body, tickerNames });
+      sentTickAuthors = JSON.stringify(tickAuthorNames);
+      postMessage({ type: 'load', body, tickAuthorNames });
     },
     receiveChanges(packet) {
       const edits: BodyEdit[] = [];

@@ -6,7 +6,7 @@ export type LineFormat = 'heading' | 'bulletList' | 'numberedList' | 'todo';
 export type NoteFormat = LineFormat | InlineFormat | 'quote' | 'rule' | 'indent' | 'outdent';
 export type EditorCommand = NoteFormat | 'undo' | 'redo' | 'focus' | 'blur';
 /** The offset of a done to-do's `x`, and who ticked it. */
-export type TickerName = [offset: number, name: string];
+export type TickAuthorName = [offset: number, name: string];
 
 export interface EditorStatus {
   canUndo: boolean;
@@ -16,8 +16,8 @@ export interface EditorStatus {
 }
 
 export type HostMessage =
-  | { type: 'load'; body: string; tickerNames: TickerName[] }
-  | { type: 'changes'; packet: ChangePacket; tickerNames?: TickerName[]; isUndoable?: boolean }
+  | { type: 'load'; body: string; tickAuthorNames: TickAuthorName[] }
+  | { type: 'changes'; packet: ChangePacket; tickAuthorNames?: TickAuthorName[]; isUndoable?: boolean }
   | { type: 'command'; command: EditorCommand }
   | { type: 'insertAttachment'; text: string };
 

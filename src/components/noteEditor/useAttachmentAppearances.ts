@@ -11,13 +11,13 @@ import type { Unsubscribe } from '../../types/backend';
 import { formatFileName } from '../../utils/fileNames';
 import type { AttachmentAppearance } from './editorProtocol';
 
-const subscribeToNothing = (): Unsubscribe => () => undefined;
+const subscribeNoop = (): Unsubscribe => () => undefined;
 
 export function useAttachmentAppearances(attachments: Attachment[]): Record<string, AttachmentAppearance> {
   const { t } = useAppTranslation();
   const library = useMediaLibrary();
   const isOnline = useIsOnline();
-  const subscribe = library?.fileStates.subscribe ?? subscribeToNothing;
+  const subscribe = library?.fileStates.subscribe ?? subscribeNoop;
   const items = attachments.map(toMediaItem);
 
   function describeAttachment(attachment: Attachment): [string, AttachmentAppearance] {

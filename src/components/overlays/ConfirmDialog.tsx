@@ -1,4 +1,4 @@
-// Asks before an action.
+// The confirmation dialog of an action.
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BOX_SHADOW, CORNER_RADIUS } from '../../config/designTokens';

@@ -12,7 +12,7 @@ const MENU_WIDTHS = { plain: 240, compactRow: 280, twoColumns: 362 };
 const BORDER_HEIGHT = 3;
 const PADDING_HEIGHT = 10;
 const SUBJECT_MARGIN = 4;
-/** With less room beside its message, the menu covers a part of the message instead. */
+/** With less height beside its message, the menu covers a part of the message instead. */
 const MIN_SCROLLING_HEIGHT = 4.5 * MENU_ITEM_HEIGHT;
 
 interface MenuFrame {

@@ -1,4 +1,4 @@
-// The bar in a group's chat that tells its owner of join requests.
+// The bar in a group's chat that shows its owner the join request count.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccountClient } from '../../context/AccountContext';

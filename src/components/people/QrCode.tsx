@@ -8,7 +8,7 @@ const MAX_SIDE = 230;
 const QUIET_ZONE_MODULE_COUNT = 4;
 
 /** One rectangle for each horizontal run of dark modules. */
-function layOutCode(text: string) {
+function computeCodeLayout(text: string) {
   const { data, size } = encode(text, { ecc: 'M', border: QUIET_ZONE_MODULE_COUNT });
   const moduleSide = Math.floor(MAX_SIDE / size);
   const rectangles = data.flatMap((modules, rowIndex) =>
@@ -23,7 +23,7 @@ function layOutCode(text: string) {
 }
 
 export function QrCode({ text, label }: { text: string; label: string }): ReactNode {
-  const { rectangles, side } = useMemo(() => layOutCode(text), [text]);
+  const { rectangles, side } = useMemo(() => computeCodeLayout(text), [text]);
   return (
     <View accessible role="img" aria-label={label} style={[styles.code, { width: side, height: side }]}>
       {rectangles.map((rectangle, index) => (

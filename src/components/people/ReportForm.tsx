@@ -61,7 +61,7 @@ export function ReportForm({ subject, person, onClose }: ReportFormProps): React
 
   return (
     <ScrollColumn>
-      <RadioCards
+      <RadioCards<ReportReason>
         label={t('safety.reason')}
         values={REPORT_REASONS}
         selectedValue={reason}

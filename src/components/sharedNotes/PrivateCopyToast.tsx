@@ -1,4 +1,4 @@
-// Tells the user when edits that a shared note refused have become a private note.
+// Shows a toast when a shared note's rejected edits are saved as a private note.
 import { useEffect } from 'react';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';

@@ -1,4 +1,4 @@
-// Chooses whether a private note goes to a chat as a live note or as a formatted copy.
+// Chooses whether a private note is sent to a chat as a live note or as a formatted copy.
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppTranslation } from '../../context/TranslationContext';

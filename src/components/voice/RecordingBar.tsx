@@ -101,7 +101,7 @@ export function RecordingBar({ conversationId, onOpenChange }: RecordingBarProps
           </ThemedText>
         </View>
         <IconButton
-          absorbsDoubleTap
+          suppressesDoubleTap
           variant="primary"
           icon="send"
           label={t('chats.send')}

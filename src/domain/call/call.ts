@@ -70,7 +70,7 @@ export interface CallRecord extends CallFields {
   expiresAt: number;
 }
 
-/** How and when a device left. It tells the server and, over each peer connection, the other devices. */
+/** How and when a device left. It is sent to the server and, over each peer connection, to the other devices. */
 export interface CallDeparture {
   action: 'hangUp' | 'fail';
   leftAt: number;

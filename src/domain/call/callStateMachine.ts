@@ -143,7 +143,7 @@ function applyToLiveCall(call: CallRecord, request: ActionRequest, actor: CallAc
     case 'fail':
       if (nextEndpoint?.id === request.endpointId) return updateParticipant(call, userId, { nextEndpoint: null });
       if (endpoint?.id !== request.endpointId) return call;
-      // The user may close the old device as soon as they have asked the new one for the call.
+      // The user may close the old device immediately after requesting the transfer.
       if (nextEndpoint) return completeTransfer(call, userId);
       return releaseParticipant(recordAudioStart(call, request.connectedAt, time), userId, request.action, time);
   }

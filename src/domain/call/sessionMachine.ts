@@ -83,7 +83,12 @@ function getReportedMute({ call, actor }: SessionState): boolean {
 }
 
 /** `isEntryAnswered`: the server has processed the entry request, so a device that is not in the call was refused. */
-function followCall(previous: SessionState, update: CallRecord, time: number, isEntryAnswered = false): SessionState {
+function applyCallUpdate(
+  previous: SessionState,
+  update: CallRecord,
+  time: number,
+  isEntryAnswered = false,
+): SessionState {
   const { stage, actor, endpointId } = previous;
   const call = update.id === previous.call.id && update.revision < previous.call.revision ? previous.call : update;
   const own = call.participants[actor.userId];
@@ -164,17 +169,21 @@ function applyToActiveSession(state: SessionState, event: SessionEvent, time: nu
     case 'entryRejected': {
       if (stage.name !== 'entering') return state;
       if (!stage.wasRinging) return endSession(state, 'dismissed', time);
-      return followCall({ ...changeSettings(state, { isMinimized: false }), stage: { name: 'ringing' } }, call, time);
+      return applyCallUpdate(
+        { ...changeSettings(state, { isMinimized: false }), stage: { name: 'ringing' } },
+        call,
+        time,
+      );
     }
     case 'responseReceived': {
       const { request } = event;
       // Only an endpoint's own requests are answered with ICE servers.
       const isOwnRequest = 'endpointId' in request && request.endpointId === state.endpointId;
       const iceServers = isOwnRequest ? event.iceServers : state.iceServers;
-      return followCall({ ...state, iceServers }, event.call, time, isOwnRequest);
+      return applyCallUpdate({ ...state, iceServers }, event.call, time, isOwnRequest);
     }
     case 'callUpdated':
-      return followCall(state, event.call, time);
+      return applyCallUpdate(state, event.call, time);
     case 'settingsChanged':
       return changeSettings(state, event.settings);
     case 'leaveRequested':
@@ -194,7 +203,7 @@ function applyToActiveSession(state: SessionState, event: SessionEvent, time: nu
     case 'expiryUnconfirmed': {
       // Other members of a group may have renewed their leases unseen.
       const expiredCall = expireCall(call, time);
-      return expiredCall.busyUserIds.includes(actor.userId) ? state : followCall(state, expiredCall, time);
+      return expiredCall.busyUserIds.includes(actor.userId) ? state : applyCallUpdate(state, expiredCall, time);
     }
     case 'dismissed':
     case 'transferTargetNamed':

@@ -72,7 +72,7 @@ export function isTransferTarget({ stage }: SessionState): boolean {
   return stage.name === 'transferring' || (stage.name === 'entering' && stage.request.action === 'transfer');
 }
 
-/** The target of a transfer sends nothing until it knows that the user was not muted. */
+/** The target of a transfer sends nothing until it has confirmed that the user was not muted. */
 export function isMicrophoneMuted(state: SessionState): boolean {
   const { stage, settings } = state;
   return settings.isMuted || (stage.name === 'transferring' ? !stage.isMuteKnown : isTransferTarget(state));
@@ -86,7 +86,7 @@ export function isFollowingCall(state: SessionState): boolean {
     : stage.name === 'ringing' || holdsMicrophone(state);
 }
 
-/** A device that is not admitted yet will be later than every endpoint that it knows, so it can offer at once. */
+/** A device that is not admitted yet will be later than every listed endpoint, so it can offer at once. */
 export function listPeers({ call, actor, endpointId, connections }: SessionState): CallPeer[] {
   const endpoints = listEndpoints(call);
   const ownRevision = endpoints.find(({ id }) => id === endpointId)?.revision ?? Infinity;
@@ -109,9 +109,9 @@ export function getAudioDeadline(state: SessionState): number | null {
   const { stage, call, audioStartedAt, audioLostAt } = state;
   if (stage.name === 'transferring') return stage.deadline;
   if (stage.name !== 'joined' || audioLostAt === null) return null;
-  // In a group, only a newcomer times out. Anyone else may have lost just the members whose apps were killed.
-  const isNewcomer = audioStartedAt === null && listPeers(state).every(({ isOfferer }) => isOfferer);
-  return call.kind === 'direct' || isNewcomer ? audioLostAt + MEDIA_TIMEOUT_MS : null;
+  // In a group, only an initial join times out. Later, the only lost peers may be those whose apps were killed.
+  const isInitialJoin = audioStartedAt === null && listPeers(state).every(({ isOfferer }) => isOfferer);
+  return call.kind === 'direct' || isInitialJoin ? audioLostAt + MEDIA_TIMEOUT_MS : null;
 }
 
 function getAudioPhase({ connections }: SessionState, peers: CallPeer[]): ParticipantView['phase'] {

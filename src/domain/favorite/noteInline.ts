@@ -20,7 +20,7 @@ export interface TextSegment {
   text: string;
   isBold: boolean;
   isItalic: boolean;
-  isStruck: boolean;
+  hasStrikethrough: boolean;
 }
 
 export interface InlineContent {
@@ -88,14 +88,19 @@ function toSegments(tokens: Token[]): TextSegment[] {
     const { tag, nesting, content: text } = token;
     depths[tag] = (depths[tag] ?? 0) + nesting;
     if (tag === 'a') isHidden = parseNoteUrl(token.attrGet('href'))?.type === 'message';
-    return text && !isHidden ? { text, isBold: !!depths.strong, isItalic: !!depths.em, isStruck: !!depths.s } : [];
+    return text && !isHidden
+      ? { text, isBold: !!depths.strong, isItalic: !!depths.em, hasStrikethrough: !!depths.s }
+      : [];
   });
 }
 
 /** Offsets refer to `content`. */
 export function parseInline(content: string): InlineContent {
   if (!SYNTAX_PATTERN.test(content)) {
-    return { spans: [], segments: content ? [{ text: content, isBold: false, isItalic: false, isStruck: false }] : [] };
+    return {
+      spans: [],
+      segments: content ? [{ text: content, isBold: false, isItalic: false, hasStrikethrough: false }] : [],
+    };
   }
   const spans: InlineSpan[] = [];
   const [token] = noteParser.parseInline(content.replaceAll('\r', ' '), { spans });

@@ -53,7 +53,7 @@ export function isDelimiterRow(row: string): boolean {
   return row.includes('|') && splitTableCells(row).every((cell) => /^:?-+:?$/.test(cell));
 }
 
-/** A list counts up if it starts at 1 and no number skips or goes back. Any other list shows the typed numbers. */
+/** A list counts up if it starts at 1 and no number skips or decreases. Any other list shows the typed numbers. */
 function countItems(items: NoteLine[]): void {
   const numbers = items.map(({ marker }) => parseInt(marker, 10));
   if (numbers[0] !== 1 || numbers.some((number, index) => ![0, 1].includes(number - (numbers[index - 1] ?? 1)))) return;

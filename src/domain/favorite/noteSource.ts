@@ -15,7 +15,7 @@ export interface NoteSourceState {
   /** The body refers to them as `attachment:{id}`. */
   attachments: Attachment[];
   /** Who ticked each done to-do, by the offset of its `x`. */
-  tickerIds?: Record<number, string>;
+  tickAuthorIds?: Record<number, string>;
   isReadOnly?: boolean;
 }
 

@@ -29,7 +29,7 @@ const toTodoItem = ({ index, isChecked }: NoteLine): TodoItem => ({ lineIndex: i
 
 function listSegments({ kind, content }: NoteLine): TextSegment[] {
   if (kind === 'rule' || kind === 'fence' || content.trim() === '' || IMAGE_LINE_PATTERN.test(content)) return [];
-  if (kind === 'code') return [{ text: content, isBold: false, isItalic: false, isStruck: false }];
+  if (kind === 'code') return [{ text: content, isBold: false, isItalic: false, hasStrikethrough: false }];
   if (kind !== 'table') return parseInline(content.trim()).segments;
   return isDelimiterRow(content) ? [] : parseInline(splitTableCells(content).filter(Boolean).join(' · ')).segments;
 }

@@ -96,7 +96,7 @@ export function mergeTitles(base: string, left: string, right: string): MergedLi
 }
 
 /** Resolves a conflict without asking, by keeping the words of both sides. */
-export function keepAllWords(line: MergedLine): string {
+export function joinAllWords(line: MergedLine): string {
   if (typeof line === 'string') return line;
   const { base, left, right } = line;
   if (left === null || right === null) return (left ?? right)!;

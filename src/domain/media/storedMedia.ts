@@ -26,7 +26,7 @@ export function sumBytes(items: { bytes: number }[]): number {
   return sumBy(items, ({ bytes }) => bytes);
 }
 
-/** A file that another chat also shows goes only with `includesShared`. */
+/** A file that another chat also shows is removed only with `includesShared`. */
 export function isClearedWithChats(
   { conversationIds, retentionReason }: Pick<StoredMedia, 'conversationIds' | 'retentionReason'>,
   clearedIds: string[],

@@ -44,7 +44,7 @@ export interface SystemEvent {
 export interface CallSummary {
   outcome: 'ended' | 'missed' | 'declined' | 'busy' | 'failed';
   durationSec: number;
-  /** The members who were rung, for a group call that nobody answered. */
+  /** The members who were rung, for a group call that no member answered. */
   missedUserIds?: string[];
 }
 

@@ -77,7 +77,7 @@ export function hasUserContent<T extends Message>(message: T): message is T & Us
 }
 
 export function toForwardedContent(content: TextContent | AttachedContent): MessageContent {
-  // A forwarded mention calls for nobody's attention.
+  // A forwarded mention notifies no user.
   const fields = { entities: content.entities?.filter(({ type }) => type !== 'mention'), isForwarded: true };
   return content.kind === 'text'
     ? { ...fields, kind: 'text', body: content.body }
@@ -102,11 +102,11 @@ export function canRecallMessage(message: Message, userId: string, serverTime: n
 }
 
 /** The messages of one commit share a `serverAt`, so the sequence decides among them. */
-export function isMarkerAhead(marker: ReadMarker, otherMarker: ReadMarker): boolean {
+export function isMarkerNewer(marker: ReadMarker, otherMarker: ReadMarker): boolean {
   if (marker.lastReadAt !== otherMarker.lastReadAt) return marker.lastReadAt > otherMarker.lastReadAt;
   return (marker.lastReadSequence ?? Infinity) > (otherMarker.lastReadSequence ?? Infinity);
 }
 
 export function isAfterMarker({ serverAt, clientSequence }: Omit<MessageOrderKey, 'id'>, marker: ReadMarker): boolean {
-  return isMarkerAhead({ lastReadAt: serverAt, lastReadSequence: clientSequence }, marker);
+  return isMarkerNewer({ lastReadAt: serverAt, lastReadSequence: clientSequence }, marker);
 }

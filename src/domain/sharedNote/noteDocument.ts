@@ -22,15 +22,15 @@ export const isAttachmentReferenced = (text: string, { id }: { id: string }): bo
 
 export function readNoteContent(document: Y.Doc): SharedNoteContent {
   const todos = getTodoMap(document);
-  const tickerIds: Record<number, string> = {};
+  const tickAuthorIds: Record<number, string> = {};
   let bodyMarkdown = '';
   for (const { deleted, content, id } of Y.getTypeChildren(getBodyText(document))) {
     if (deleted || !(content instanceof Y.ContentString)) continue;
     const itemOffset = bodyMarkdown.length;
     bodyMarkdown += content.str.replace(TODO_STATE_PATTERN, (character, index: number) => {
-      const tickerId = todos.get(getTodoKey(id.client, id.clock + index));
-      if (typeof tickerId !== 'string') return tickerId === undefined ? character : ' ';
-      tickerIds[itemOffset + index] = tickerId;
+      const tickAuthorId = todos.get(getTodoKey(id.client, id.clock + index));
+      if (typeof tickAuthorId !== 'string') return tickAuthorId === undefined ? character : ' ';
+      tickAuthorIds[itemOffset + index] = tickAuthorId;
       return 'x';
     });
   }
@@ -41,7 +41,7 @@ export function readNoteContent(document: Y.Doc): SharedNoteContent {
         objectKeySchema.safeParse(attachment.objectKey).success && isAttachmentReferenced(bodyMarkdown, attachment),
     )
     .sort((left, right) => (left.id < right.id ? -1 : 1));
-  return { title: getTitleText(document).toString(), bodyMarkdown, attachments, tickerIds };
+  return { title: getTitleText(document).toString(), bodyMarkdown, attachments, tickAuthorIds };
 }
 
 /** Narrows the replacement to what differs, without splitting a surrogate pair. */

@@ -13,7 +13,7 @@ import {
 } from './noteReplica';
 import { MAX_SNAPSHOT_LENGTH, type SharedNoteContent, type UpdateDocument } from './sharedNote';
 
-/** Deleting less of one's own new text is a correction, which is not worth a version. */
+/** Deleting less of one's own new text is a correction, which saves no version. */
 const MIN_ERASURE_LENGTH = 20;
 
 export interface VersionCandidate {
@@ -46,7 +46,7 @@ function erasesUnsavedText(document: Y.Doc, updateDocument: UpdateDocument, save
 }
 
 /** An update can name impossible neighbors, which makes the text depend on the order in which it is applied. */
-function isSnapshotFaithful(document: Y.Doc): boolean {
+function isSnapshotEquivalent(document: Y.Doc): boolean {
   const [, restoredContent] = attempt(() => readNoteContent(createNoteDocument([Y.encodeStateAsUpdateV2(document)])));
   return isEqual(restoredContent, readNoteContent(document));
 }
@@ -62,7 +62,7 @@ function applyInOrder(
   let maxSnapshotLength = 0;
 
   function assertStorable(result: Y.Doc): void {
-    if (checksEachSnapshot && !isSnapshotFaithful(result)) throw new Error('The snapshot would have other content');
+    if (checksEachSnapshot && !isSnapshotEquivalent(result)) throw new Error('The snapshot would have other content');
     // Encoding is slow, so it starts only near the limit.
     if (2 * maxSnapshotLength > MAX_SNAPSHOT_LENGTH && encodeSnapshot(result).length > MAX_SNAPSHOT_LENGTH)
       throw new Error(`The snapshot would exceed ${MAX_SNAPSHOT_LENGTH} characters`);
@@ -88,5 +88,5 @@ function applyInOrder(
 /** `savedStateVector` is that of the newest version. */
 export function mergeNoteUpdates(updateDocuments: UpdateDocument[], savedStateVector?: Uint8Array): NoteMerge {
   const merge = applyInOrder(updateDocuments, false, savedStateVector);
-  return isSnapshotFaithful(merge.document) ? merge : applyInOrder(updateDocuments, true, savedStateVector);
+  return isSnapshotEquivalent(merge.document) ? merge : applyInOrder(updateDocuments, true, savedStateVector);
 }

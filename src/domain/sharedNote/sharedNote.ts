@@ -7,7 +7,7 @@ export const SHARED_NOTE_RETENTION_MS = 30 * 24 * 3_600_000;
 export const MAX_UPDATE_LENGTH = 400_000;
 /** Below Firestore's 1 MiB. */
 export const MAX_SNAPSHOT_LENGTH = 1_000_000;
-/** Devices refuse growth from here, which leaves room for what the others have typed offline. */
+/** Devices refuse growth from here, which leaves capacity for other members' offline edits. */
 export const MAX_EDITABLE_SNAPSHOT_LENGTH = 800_000;
 /** A merge may exceed the limit of a note, up to this many UTF-16 units. */
 export const MAX_MERGED_BODY_LENGTH = 200_000;
@@ -30,7 +30,7 @@ export interface SharedNote {
   /** The Yjs clients of the updates that were dropped, oldest first. */
   droppedClientIds: number[];
   deletedAt: number | null;
-  /** Withdrawn, or deleted for longer than the retention. The content is gone. */
+  /** Withdrawn, or deleted for longer than the retention. The content is deleted. */
   isPurged: boolean;
 }
 
@@ -46,7 +46,7 @@ export interface UpdateDocument {
 
 export type SharedNoteContent = Omit<NoteSourceState, 'isReadOnly'>;
 
-export interface SharedNoteVersion extends Omit<SharedNoteContent, 'tickerIds'> {
+export interface SharedNoteVersion extends Omit<SharedNoteContent, 'tickAuthorIds'> {
   id: string;
   /** When the update that erased text from this version arrived, and who wrote it. */
   savedAt: number;

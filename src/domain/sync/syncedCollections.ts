@@ -5,7 +5,7 @@ import type { Conversation, ConversationState, Membership } from '../conversatio
 import type { FavoriteDocument } from '../favorite/favorite';
 import { favoriteSchema } from '../favorite/favoriteSchema';
 import type { MessageReference } from '../message/message';
-import { isMarkerAhead } from '../message/messageRules';
+import { isMarkerNewer } from '../message/messageRules';
 import type { SharedNote } from '../sharedNote/sharedNote';
 import { sharedNoteSchema } from '../sharedNote/sharedNoteSchemas';
 import {
@@ -71,7 +71,7 @@ export const SYNCED_COLLECTIONS = {
     // The local read marker is ahead of the server's while its write is queued.
     mergeRecord(remote, { lastReadAt, lastReadSequence, lastReadMessageId }) {
       const localMarker = { lastReadAt, lastReadSequence, lastReadMessageId };
-      return isMarkerAhead(localMarker, remote) ? { ...remote, ...localMarker } : remote;
+      return isMarkerNewer(localMarker, remote) ? { ...remote, ...localMarker } : remote;
     },
   }),
   sharedNotes: declareCollection<SharedNote>({
@@ -79,7 +79,7 @@ export const SYNCED_COLLECTIONS = {
     getQuery: (userId) => ({ path: 'sharedNotes', filters: [['memberIds', 'array-contains', userId]] }),
     getSchema: () => sharedNoteSchema,
     getKey: getRecordId,
-    // A device learns of a withdrawal from the card's recall too, possibly before an older copy of the document.
+    // A device detects a withdrawal from the card's recall too, possibly before an older copy of the document.
     mergeRecord: (remote, local) => (local.isPurged ? local : remote),
     hasLargeRecords: true,
     getReferenceQueries: (objectKey) =>

@@ -9,7 +9,7 @@ const resizeWindow = (size) => act(() => Dimensions.set({ window: size, screen: 
 beforeEach(() => jest.clearAllMocks());
 afterEach(() => resizeWindow(PORTRAIT_SIZE));
 
-test('a form survives rotation, and the back swipe asks before discarding it', async () => {
+test('a form survives rotation, and the back swipe requests confirmation before discarding it', async () => {
   const { user } = await renderApp();
   await user.press(screen.getByRole('tab', { name: 'Me' }));
   await user.press(await screen.findByRole('button', { name: 'Edit' }));

@@ -70,7 +70,7 @@ test('lists a saved image under Files and opens it after the user has left its g
   expect(await screen.findByTestId('saved-item')).toHaveTextContent(/Bob Tanaka.*Trip/);
 });
 
-test('says that a note is saved on this device when the server does not answer', async () => {
+test('shows that a note is saved on this device when the server does not answer', async () => {
   const { adapters, page } = await openNewNote({ commitWrites: () => new Promise(() => undefined) });
   page.insertText('Milk');
   act(() => adapters.deviceStatus.setState({ isFocused: false }));

@@ -23,7 +23,7 @@ test('starts in the system language and syncs an override', async () => {
   expect(server.documents.get(`users/${ALICE.id}`).language).toBe('es');
 });
 
-test('asks for the permission once, links to the settings after a denial, and still shows toasts', async () => {
+test('requests the permission once, links to the settings after a denial, and still shows toasts', async () => {
   const adapters = createFakeNotificationAdapters('undetermined');
   const requestPermission = jest.fn(async () => void (adapters.notifier.permission = 'denied'));
   Object.assign(adapters.notifier, { requiresUserGesture: false, requestPermission });

@@ -30,7 +30,7 @@ test('starts a shared note from the attachment sheet, and ticks its to-do on the
     const updates = [...server.documents.values()].filter(({ update }) => update);
     expect(readNoteContent(mergeNoteUpdates(updates).document)).toMatchObject({
       bodyMarkdown: '- [x] **Tent**\n- [ ] Map',
-      tickerIds: { 3: ALICE.id },
+      tickAuthorIds: { 3: ALICE.id },
     });
   });
 });

@@ -26,7 +26,7 @@ export interface AccountClient extends AccountCore {
   sharedNotes: SharedNoteService;
   calls: CallService;
   notifications: NotificationService;
-  /** Whether every synced collection has caught up with the server. */
+  /** Whether every synced collection is synchronized with the server. */
   isCurrent(): boolean;
   startSync(): void;
   disposeClient(): Promise<void>;

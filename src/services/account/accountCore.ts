@@ -43,7 +43,7 @@ export interface AccountCore extends DeviceSession {
 }
 
 export interface AccountService {
-  /** Runs once the tables are loaded, before the client is handed out. */
+  /** Runs once the tables are loaded, before the client is returned. */
   observeTables?(): void;
   /** Attaches listeners. Runs after the first paint, offline too. */
   startSync?(): void;

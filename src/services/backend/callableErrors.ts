@@ -1,4 +1,4 @@
-// Tells a callable's refusal, a fault of the server and a failed connection apart.
+// Classifies a callable's error as a refusal, a server fault or a connection failure.
 import type { FunctionsError } from 'firebase/functions';
 import type { ErrorReason } from '../../domain/common/errors';
 

@@ -54,7 +54,7 @@ export async function createCallController(
     return session?.getState().stage.name === 'ended' ? undefined : session?.getState();
   }
 
-  /** The last session can know a newer version than the listener. */
+  /** The last session can have a newer version than the listener. */
   function getLeasedCall(): CallRecord | undefined {
     const call = session?.getState().call;
     return call && call.id === leasedCall?.id && call.revision > leasedCall.revision ? call : leasedCall;
@@ -99,7 +99,7 @@ export async function createCallController(
     const endpoint = listEndpoints(call).find((entry) => entry.deviceId === deviceId);
     if (endpoint) {
       if (exitRequest && 'endpointId' in exitRequest && exitRequest.endpointId === endpoint.id) return exitRequest;
-      // The app restarted during the call, or gave up on an entry that the server then applied.
+      // The app restarted during the call, or timed out on an entry that the server then applied.
       const leftAt = participant!.confirmedAt;
       return { action: 'hangUp', callId: call.id, endpointId: endpoint.id, leftAt, connectedAt: null };
     }

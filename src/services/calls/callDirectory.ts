@@ -1,4 +1,4 @@
-// What a call needs to know about its conversation and the people in it.
+// Resolves a call's conversation and the profiles of its participants.
 import { applyNickname, getContactLinkId, getPeerProfile } from '../../domain/account/contactLinks';
 import type { CallRecord } from '../../domain/call/call';
 import type { CallSubject } from '../../domain/call/localCall';

@@ -37,7 +37,7 @@ const DISMISS_DELAYS_MS: Record<CallEndReason, number | null> = {
 };
 
 export interface CallSession extends Pick<SessionContext, 'getState' | 'dispatchEvent'> {
-  /** Takes over `media`. Sends `request` after `previousExit`, which releases the lease of this device's previous call. */
+  /** Takes ownership of `media`. Sends `request` after `previousExit`, which releases the previous call's lease. */
   enterCall(media: CallMedia, request: EntryRequest, previousExit?: Promise<unknown>): Promise<void>;
 }
 

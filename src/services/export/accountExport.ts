@@ -139,7 +139,7 @@ async function writeNicknames({ client: { contacts, messaging, userId }, zip }: 
     await zip.addText('nicknames.json', formatJson({ formatVersion: FORMAT_VERSION, nicknames }));
 }
 
-/** What remains of local rows that could not be read, so that their text can be recovered by hand. */
+/** What remains of local rows that could not be read, so that their text can be recovered manually. */
 async function writeUnreadableRows({ client: { storage }, zip }: ExportContext): Promise<void> {
   const allocateName = createNameAllocator();
   for (const [key, json] of await storage.readRows(UNREADABLE_KEY_PREFIX))

@@ -1,6 +1,6 @@
 // File names, derived from titles, that extract on Windows, macOS and Linux.
 
-/** At four bytes each, this leaves room for a counter and an extension within 255 bytes. */
+/** At four bytes each, this leaves space for a counter and an extension within 255 bytes. */
 const MAX_CODE_POINT_COUNT = 56;
 const FORBIDDEN_PATTERN = /[\0-\x1f\x7f/\\:*?"<>|\u202a-\u202e\u2066-\u2069\ud800-\udfff]/gu;
 const WINDOWS_DEVICE_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(?= *(\.|$))/i;

@@ -1,4 +1,4 @@
-// Hands a file that the app has generated to the system.
+// Passes a file that the app has generated to the system.
 import { AppError } from '../../domain/common/errors';
 import type { FileExporter } from '../../types/media';
 import type { AccountCore } from '../account/accountCore';

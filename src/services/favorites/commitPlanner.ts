@@ -9,7 +9,7 @@ import type {
 } from '../../domain/favorite/favorite';
 import { getNoteLimitError, hasSameContent, isLiveNote, isRestorable } from '../../domain/favorite/favoriteRules';
 import { toStoredContent } from '../../domain/favorite/noteReferences';
-import { keepAllWords, mergeTexts, mergeTitles } from '../../domain/favorite/threeWayMerge';
+import { joinAllWords, mergeTexts, mergeTitles } from '../../domain/favorite/threeWayMerge';
 
 /** firestore.rules mirrors this. */
 const MAX_WRITE_LOG_LENGTH = 10;
@@ -44,41 +44,51 @@ function buildDocument(version: FavoriteVersion, identity: WriteIdentity, base?:
   };
 }
 
-/** Adds the changes from `base` to `loser` to `copy`, without dropping a word that only one of them has. */
-function extendCopy(copy: Note, loser: Note, base: NoteText): Note {
+/** Adds the changes from `base` to `supersededNote` to `copy`, without dropping a word that only one of them has. */
+function extendCopy(copy: Note, supersededNote: Note, base: NoteText): Note {
   const content = toStoredContent({
-    title: keepAllWords(mergeTitles(base.title, copy.title, loser.title)),
-    bodyMarkdown: mergeTexts(base.bodyMarkdown, copy.bodyMarkdown, loser.bodyMarkdown).map(keepAllWords).join('\n'),
-    attachments: [copy, loser].flatMap(({ attachments = [] }) => attachments),
+    title: joinAllWords(mergeTitles(base.title, copy.title, supersededNote.title)),
+    bodyMarkdown: mergeTexts(base.bodyMarkdown, copy.bodyMarkdown, supersededNote.bodyMarkdown)
+      .map(joinAllWords)
+      .join('\n'),
+    attachments: [copy, supersededNote].flatMap(({ attachments = [] }) => attachments),
   });
-  return { ...copy, ...content, updatedAt: Math.max(copy.updatedAt, loser.updatedAt) };
+  return { ...copy, ...content, updatedAt: Math.max(copy.updatedAt, supersededNote.updatedAt) };
 }
 
 /** A new copy takes its id from the losing version, so resolving the same conflict twice cannot create two. */
 function planCopy(
-  loser: Note,
+  supersededNote: Note,
   { id, deviceId }: { id: string; deviceId: string },
   base: Note | undefined,
   { copies, createIdentity }: PlanContext,
 ): FavoriteDocument {
   const recentCopy = copies.find(
     ({ conflict, updatedAt }) =>
-      conflict?.deviceId === deviceId && Math.abs(loser.updatedAt - updatedAt) < COPY_REUSE_MS,
+      conflict?.deviceId === deviceId && Math.abs(supersededNote.updatedAt - updatedAt) < COPY_REUSE_MS,
   );
-  const extendedCopy = recentCopy && base && extendCopy(recentCopy, loser, base);
+  const extendedCopy = recentCopy && base && extendCopy(recentCopy, supersededNote, base);
   if (extendedCopy && !getNoteLimitError(extendedCopy))
     return buildDocument(extendedCopy, createIdentity(), recentCopy);
   // If `base` has itself lost a conflict, the other text does not descend from it, but both descend from that conflict's base.
   const earlierConflict = copies.find(({ updatedAt }) => base && updatedAt >= Math.floor(base.updatedAt))?.conflict;
   const ancestor = earlierConflict?.base ?? base;
   const conflict = {
-    noteId: loser.id,
+    noteId: supersededNote.id,
     deviceId,
     base: { title: ancestor?.title ?? '', bodyMarkdown: ancestor?.bodyMarkdown ?? '' },
   };
-  const { updatedAt } = loser;
+  const { updatedAt } = supersededNote;
   return buildDocument(
-    { id, kind: 'note', ...toStoredContent(loser), updatedAt, isConflictedCopy: true, conflict, deleted: false },
+    {
+      id,
+      kind: 'note',
+      ...toStoredContent(supersededNote),
+      updatedAt,
+      isConflictedCopy: true,
+      conflict,
+      deleted: false,
+    },
     createIdentity(),
   );
 }

@@ -42,7 +42,7 @@ export function planMerge(favorites: FavoriteService, copyId: string): MergePlan
   return { note, copy, title, lines, conflicts: [title, ...lines].filter((line) => typeof line !== 'string') };
 }
 
-/** `choices` parallels `plan.conflicts`. The note keeps its text as a version, and the copy goes to Recently deleted. */
+/** `choices` parallels `plan.conflicts`. The note's text becomes a version, and the copy is deleted. */
 export async function applyMerge(favorites: FavoriteService, plan: MergePlan, choices: MergeChoice[]): Promise<void> {
   const { note, copy, conflicts } = plan;
   if (![note, copy].every((input) => hasSameContent(input, readCurrentNote(favorites, input.id))))

@@ -36,7 +36,7 @@ export function createNoteDraft(favorites: FavoriteService, noteId: string): Not
   const { pendingAutosaves } = favorites;
   const listeners = new Set<(externalEdits: BodyEdit[]) => void>();
   const { title = '', bodyMarkdown = '', attachments = [] } = favorites.getNote(noteId) ?? {};
-  /** Its attachments include those that the body no longer refers to, since Undo can bring them back. */
+  /** Its attachments include those that the body no longer refers to, since Undo can restore them. */
   let state: NoteSourceState = { title, bodyMarkdown, attachments };
   /** What a note that is left blank can be restored to. */
   let lastVersion = state;

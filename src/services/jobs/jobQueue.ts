@@ -28,7 +28,7 @@ interface JobQueueOptions {
   reportError: ErrorReporter;
 }
 
-/** What the queue knows about a job in this process only. */
+/** A job's in-memory state, which is not persisted. */
 interface JobProgress {
   unpersistedCount: number;
   failureCount: number;
@@ -36,7 +36,7 @@ interface JobProgress {
   isPreparing?: boolean;
   /** Its payload was replaced during `attempt`. */
   isSuperseded?: boolean;
-  runsAlone?: boolean;
+  isUnbatched?: boolean;
   attempt?: Attempt;
   /** Set while the job waits for its delay or its backoff. */
   delay?: { timer: ReturnType<typeof setTimeout>; durationMs: number };
@@ -97,7 +97,7 @@ export function createJobQueue({ createTable, connection, signal, reportError }:
 
   function applyOutcome(entry: KindEntry, ids: string[], outcome: AttemptOutcome, isBatch: boolean): void {
     if (outcome.type === 'cancelled') return;
-    if (outcome.type === 'rejected' && isBatch) return ids.forEach((id) => (getProgress(entry, id).runsAlone = true));
+    if (outcome.type === 'rejected' && isBatch) return ids.forEach((id) => (getProgress(entry, id).isUnbatched = true));
     if ('error' in outcome && connection.isOnline()) reportError(`Running job ${entry.handler.kind}`, outcome.error);
     if (outcome.type === 'acknowledged' || outcome.type === 'rejected') {
       ids.forEach((id) => (getProgress(entry, id).failureCount = 0));
@@ -110,7 +110,7 @@ export function createJobQueue({ createTable, connection, signal, reportError }:
     const progress = getProgress(entry, ids[0]!);
     startDelay(progress, Math.min(MIN_BACKOFF_MS * 2 ** progress.failureCount++, MAX_BACKOFF_MS));
     if (outcome.type === 'failed' && progress.failureCount < TIMED_OUT_FAILURE_COUNT) return;
-    // The jobs behind them have had no acknowledgement either.
+    // The subsequent jobs have had no acknowledgement either.
     setJobState(entry, listBlockedIds(entry, ids[0]!), 'timedOut');
   }
 
@@ -160,7 +160,7 @@ export function createJobQueue({ createTable, connection, signal, reportError }:
       visitedKeys.add(job.orderingKey);
       if (!isReady(entry, job)) continue;
       const batch = [job];
-      for (const next of entry.handler.getBatchSize && !getProgress(entry, job.id).runsAlone ? queuedJobs : []) {
+      for (const next of entry.handler.getBatchSize && !getProgress(entry, job.id).isUnbatched ? queuedJobs : []) {
         if (next.job === job || next.job.orderingKey !== job.orderingKey) continue;
         if (next.entry !== entry || !isReady(entry, next.job)) break;
         batch.push(next.job);

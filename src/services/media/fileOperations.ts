@@ -1,4 +1,4 @@
-// The running writes of each FileStore. A wipe waits for them, since one that ended later would leave a file behind.
+// The running writes of each FileStore. A wipe waits for them, since one that ended later would leave an orphaned file.
 import type { FileStore } from '../../types/media';
 
 const pendingOperations = new WeakMap<FileStore, Promise<unknown>>();

@@ -16,7 +16,7 @@ export interface LocalFiles {
   getFileState(path: string): FileState | undefined;
   setFileState(path: string, state: FileState): void;
   toStorePath(path: string): string;
-  /** Also brings the file's state in line with the disk. */
+  /** Also reconciles the file's state with the disk. */
   openFile(path: string): Promise<Blob | null>;
   /** `writeContent` fills a partial file, which becomes `path` only if it resolves. */
   createFile(path: string, writeContent: (storePath: string) => Promise<void>): Promise<void>;
@@ -83,7 +83,7 @@ export function createLocalFiles(core: AccountCore): LocalFiles {
       await writeContent(toStorePath(partialPath));
       await fileStore.moveFile(toStorePath(partialPath), toStorePath(path));
     } catch (error) {
-      // A partial file that cannot be removed now goes in the next cleanup.
+      // A partial file that cannot be removed now is removed by the next cleanup.
       await fileStore
         .removeEntry(toStorePath(partialPath))
         .catch((cause: unknown) => core.reportError('Removing a partial file', cause));

@@ -1,4 +1,4 @@
-// What this device remembers about its media: the storage settings, and when each file was last used.
+// This device's persisted media state: the storage settings, and when each file was last used.
 import { createStore } from 'zustand/vanilla';
 import type { StorageSettings } from '../../domain/media/storedMedia';
 import type { ReadonlyStore } from '../../types/adapters';

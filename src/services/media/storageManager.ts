@@ -39,7 +39,7 @@ export function createStorageManager(context: MediaContext, downloads: Downloads
     inventory: StorageInventory,
     matchesFile: (file: StoredFile) => boolean,
   ): Promise<StorageInventory> {
-    // An export copy does not name its source, so it goes whenever any file does.
+    // An export copy does not name its source, so it is removed with any file.
     const hasMatch = inventory.files.some(matchesFile);
     const [removedFiles, remainingFiles] = partition(
       inventory.files,

@@ -1,4 +1,4 @@
-// What notifications need to know about chats.
+// The chat state that notifications depend on.
 import { isMutedAt } from '../../domain/conversation/conversationRules';
 import type { MessageReference, ServerMessage } from '../../domain/message/message';
 import { isMessageVisible } from './chatTables';

@@ -1,4 +1,4 @@
-// The synced and device-only tables behind chats.
+// The synced and device-only tables of chats.
 import type {
   Conversation,
   ConversationState,

@@ -27,7 +27,7 @@ const BATCH_PAGE_COUNT = 12;
 export interface MessageRepository extends MessageLookup {
   /** Has no side effects, so it can be called during a render. */
   openWindow(conversationId: string, anchor: WindowAnchor): MessageWindow;
-  /** Brings the chat's newest stored messages into memory, so that its next window starts `ready`. */
+  /** Loads the chat's newest stored messages into memory, so that its next window starts `ready`. */
   preloadChat(conversationId: string): Promise<void>;
   /** What this device has, oldest first, with the unsent messages. */
   readStoredMessages(conversationId: string): Promise<Message[]>;

@@ -1,4 +1,4 @@
-// The user's own read marker, and the other members' markers behind the "read" state.
+// The user's own read marker, and the other members' markers that determine the "read" state.
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { toTimestampValue } from '../../domain/common/timestampValue';
 import type { Membership } from '../../domain/conversation/conversation';

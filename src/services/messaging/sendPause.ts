@@ -5,7 +5,7 @@ import { RATE_LIMITS } from '../../domain/common/rateLimits';
 import type { ReadonlyStore } from '../../types/adapters';
 import type { AccountCore } from '../account/accountCore';
 
-/** A write that was denied this soon after the end may still have met the pause: the server time is an estimate. */
+/** A denial within this duration after the end may be due to the pause: the server time is an estimate. */
 const END_TOLERANCE_MS = 30_000;
 
 export interface SendPause {

@@ -11,7 +11,7 @@ import { canShowSystemNotifications, type NotificationState } from './notificati
 function selectRequest(state: NotificationState, callPhase: CallPhase = 'ended'): ForegroundServiceRequest | null {
   if (!state.view) return null;
   const { t } = state.view;
-  // A ringing phone needs the service too, or it would not learn in the background that the caller has hung up.
+  // A ringing phone needs the service too, or it would not detect in the background that the caller has hung up.
   // Every other phase holds the microphone, also in a group call that is waiting for others.
   if (callPhase !== 'ended') {
     return { title: t('calls.title'), description: t('calls.restore'), usesMicrophone: callPhase !== 'incoming' };

@@ -1,4 +1,4 @@
-// Finds the events that need a notification in the synced state, and tells when a notification is obsolete.
+// Finds the events that need a notification in the synced state, and determines whether a notification is obsolete.
 import { getContactRelation } from '../../domain/account/contactLinks';
 import type { ContactLink } from '../../domain/account/user';
 import { RING_TIMEOUT_MS } from '../../domain/call/callLimits';

@@ -23,7 +23,7 @@ export interface NoteCatalog extends Omit<SharedNoteContext, 'core' | 'jobs'> {
   /** Most recently edited first, with the deleted ones. The array keeps its identity until a note changes. */
   listNotes(): SharedNoteView[];
   listStaleIds(): string[];
-  /** Whether the list and every copy have caught up with the server. */
+  /** Whether the list and every copy are synchronized with the server. */
   isCurrent(): boolean;
   canWriteInChat(conversationId: string): boolean;
   getCopy(noteId: string): SharedNoteCopy | undefined;

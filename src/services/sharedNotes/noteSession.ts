@@ -60,10 +60,10 @@ export async function openNoteSession(context: SharedNoteContext, noteId: string
   const getReplica = (): NoteReplica => (replica ??= createNoteReplica(store.decodeDocument()));
   if (!context.getNote(noteId)?.isDownloaded && !store.isEmpty())
     context.updateCopy(noteId, readNoteContent(getReplica().document));
-  const { title = '', bodyMarkdown = '', attachments = [], tickerIds } = context.getNote(noteId) ?? {};
-  /** Includes those that the body no longer refers to, which Undo can bring back. */
+  const { title = '', bodyMarkdown = '', attachments = [], tickAuthorIds } = context.getNote(noteId) ?? {};
+  /** Includes those that the body no longer refers to, which Undo can restore. */
   const knownAttachments = new Map(attachments.map((attachment) => [attachment.id, attachment]));
-  let state: NoteSourceState = { title, bodyMarkdown, attachments, tickerIds, isReadOnly: isReadOnly() };
+  let state: NoteSourceState = { title, bodyMarkdown, attachments, tickAuthorIds, isReadOnly: isReadOnly() };
   let buildCount = 0;
 
   function emitState(changes: Partial<NoteSourceState>, externalEdits: BodyEdit[] = []): void {

@@ -15,7 +15,7 @@ export interface NoteSync {
   /** The session stays in memory until `releaseSession`. */
   retainSession(noteId: string): { session: Promise<NoteSession>; releaseSession(): void };
   withSession<T>(noteId: string, operation: (session: NoteSession) => T | Promise<T>): Promise<T>;
-  /** Brings the device's copy up to the note's revision. */
+  /** Updates the device's copy to the note's revision. */
   downloadChanges(noteId: string): Promise<void>;
   subscribeToUpdates(noteId: string, session: NoteSession): Unsubscribe;
 }

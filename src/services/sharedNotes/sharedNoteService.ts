@@ -20,13 +20,13 @@ import { createNoteCatalog, type CatalogDependencies, type NoteCatalog } from '.
 import { createNoteJobs } from './noteJobs';
 import type { NoteSync } from './noteSync';
 
-/** Devices that have the note closed see a change this long after typing stops, or after the maximum while it goes on. */
+/** Devices that have the note closed receive a change after this idle time, or after the maximum delay. */
 const REFRESH_IDLE_DELAY_MS = 1_500;
 const MAX_REFRESH_DELAY_MS = 30_000;
 const MAX_CONCURRENT_DOWNLOADS = 8;
 const MAX_DOWNLOAD_RETRY_DELAY_MS = 60_000;
 
-/** The synchronous methods know no content until `loadNotes` has resolved; the asynchronous ones call it. */
+/** The synchronous methods return no content until `loadNotes` has resolved; the asynchronous ones call it. */
 export interface SharedNoteService
   extends
     AccountService,
@@ -74,7 +74,7 @@ export function createSharedNoteService(core: AccountCore, dependencies: SharedN
     onCreationRefused: (noteId) => catalog.removeOrphanedCopy(noteId),
     onRefusal: keepRefusedEdits,
     onUpdateSent(noteId) {
-      // The first of a run goes at once, so that a single tick reaches the cards quickly.
+      // The first of a burst is sent immediately, so that a single tick reaches the cards quickly.
       requestRefresh(noteId, sentNoteIds.has(noteId) ? MAX_REFRESH_DELAY_MS : 0);
       sentNoteIds.add(noteId);
       scheduleRefresh();

@@ -1,4 +1,4 @@
-// The one listener implementation behind every synced collection: resumes from a checkpoint and pages through backlogs.
+// The one listener implementation of every synced collection: resumes from a checkpoint and pages through backlogs.
 import { toTimestampValue } from '../../domain/common/timestampValue';
 import type { Backend, QuerySpec, SyncQuery, Unsubscribe } from '../../types/backend';
 
@@ -10,7 +10,7 @@ export interface SyncBatch {
   documents: object[];
   /** Must be persisted with or after `documents`. */
   checkpoint: number;
-  /** Whether the listener has caught up with the server. */
+  /** Whether the listener is synchronized with the server. */
   isCurrent: boolean;
 }
 

@@ -64,7 +64,7 @@ export function createRecordingSession(
 
   async function startCapture(): Promise<void> {
     media.store.getState().library?.voicePlayback.getState().controls?.stopPlayer();
-    // A browser asks in prepareToRecordAsync, whose error also distinguishes a denial from a missing microphone.
+    // A browser prompts in prepareToRecordAsync, whose error also distinguishes a denial from a missing microphone.
     if (Platform.OS !== 'web' && !(await requestRecordingPermissionsAsync()).granted) {
       throw new AppError('messages.errors.microphoneDenied', 'The recording permission is not granted');
     }

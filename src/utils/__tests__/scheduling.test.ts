@@ -1,6 +1,6 @@
 import { createKeyedSerialQueue } from '../scheduling';
 
-test('tasks with one key run in turn, also after a failure, and do not delay another key', async () => {
+test('tasks with one key run serially, also after a failure, and do not delay another key', async () => {
   const runSerially = createKeyedSerialQueue();
   const secondTask = jest.fn(async () => 'second');
   let rejectFirstTask;

@@ -8,7 +8,7 @@ import { applyBodyEdits } from '../../../domain/favorite/noteSource';
 import { createChangeChannel } from '../changeChannel';
 import { createEditorHost } from '../editorHost';
 import { buildDecorations } from '../page/decorations';
-import { planHostChanges, tickerNamesField } from '../page/editorState';
+import { planHostChanges, tickAuthorNamesField } from '../page/editorState';
 import { linesField } from '../page/lineState';
 
 const PREFIXES = [
@@ -107,7 +107,7 @@ function connectEditor(body, maxLength = Infinity) {
   };
   const host = createEditorHost(source, {
     postMessage: (message) => toPage.push(JSON.parse(JSON.stringify(message))),
-    getTickerName: (userId) => userId.toUpperCase(),
+    getTickAuthorName: (userId) => userId.toUpperCase(),
     onRefusal: () => undefined,
   });
   host.connectPage();
@@ -220,7 +220,7 @@ test('the page and the source converge after any interleaving of typing, externa
   );
 });
 
-test('an external edit that crosses typing keeps the caret, the typed word and ticker names, and Undo skips it', () => {
+test('an external edit that crosses typing keeps the caret, the typed word and tick author names, and Undo skips it', () => {
   const { source, editor, deliverAll } = connectEditor('\n- [ ] tent');
   editor.perform('mi');
   source.applyEdits(
@@ -229,12 +229,12 @@ test('an external edit that crosses typing keeps the caret, the typed word and t
       { from: 4, to: 5, insert: 'x' },
     ],
     undefined,
-    { tickerIds: { 11: 'bob' } },
+    { tickAuthorIds: { 11: 'bob' } },
   );
   deliverAll();
   editor.perform('ne');
   expect(editor.getMarkedText()).toBe('mine| theirs\n- [x] tent');
-  expect(editor.state.field(tickerNamesField)).toEqual([[15, 'BOB']]);
+  expect(editor.state.field(tickAuthorNamesField)).toEqual([[15, 'BOB']]);
   editor.perform('{undo}{undo}{undo}');
   deliverAll();
   expect(source.state.bodyMarkdown).toBe(' theirs\n- [x] tent');

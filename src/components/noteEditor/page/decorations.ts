@@ -14,7 +14,7 @@ import { parseNoteUrl } from '../../../domain/favorite/noteReferences';
 import { findTags, removeEscapes } from '../../../domain/favorite/noteText';
 import { isOpenableUrl } from '../../../utils/links';
 import { limitClusters } from '../../../utils/text';
-import { settingsFacet, tickerNamesField } from './editorState';
+import { settingsFacet, tickAuthorNamesField } from './editorState';
 import { getInlineContent, getLineAt, hasInlineContent, linesField, listSpans } from './lineState';
 import { AttachmentWidget, CheckboxWidget, LabelWidget, TextWidget } from './widgets';
 
@@ -68,7 +68,7 @@ export function buildDecorations(state: EditorState, lines: NoteLine[], hasFocus
   const { anchor, head } = state.selection.main;
   const isEdited = (from: number, to: number): boolean =>
     hasFocus && !state.readOnly && anchor >= from && anchor <= to && head >= from && head <= to;
-  const tickerNames = new Map(state.field(tickerNamesField));
+  const tickAuthorNames = new Map(state.field(tickAuthorNamesField));
 
   function addRange(decoration: Decoration, from: number, to: number): void {
     if (from < to) ranges.push(decoration.range(from, to));
@@ -110,9 +110,9 @@ export function buildDecorations(state: EditorState, lines: NoteLine[], hasFocus
       if (text !== run)
         addAtom(new TextWidget({ className: '', text }), contentFrom + index, contentFrom + index + run.length);
     }
-    const tickerName = line.isChecked && tickerNames.get(getTickOffset(line));
-    if (tickerName) {
-      const widget = new TextWidget({ className: 'note-detail note-ticker', text: limitClusters(tickerName) });
+    const tickAuthorName = line.isChecked && tickAuthorNames.get(getTickOffset(line));
+    if (tickAuthorName) {
+      const widget = new TextWidget({ className: 'note-detail note-tick-author', text: limitClusters(tickAuthorName) });
       ranges.push(Decoration.widget({ widget, side: 1 }).range(to));
     }
   }

@@ -79,7 +79,7 @@ const findUrl = ({ target }: Event): string | undefined =>
 
 export function createEditorController({ parent, settings, postEvent, onFiles }: ControllerOptions): EditorController {
   const settingsCompartment = new Compartment();
-  const heldMessages: (HostMessage & { type: 'changes' })[] = [];
+  const deferredMessages: (HostMessage & { type: 'changes' })[] = [];
   const scheduleCompositionEnd = debounce(finishComposition, COMPOSITION_END_DELAY_MS);
   let channel = createChangeChannel(true);
   let view: EditorView | undefined;
@@ -92,11 +92,11 @@ export function createEditorController({ parent, settings, postEvent, onFiles }:
     if (!view || view.composing) return;
     if (hasComposedText) view.dispatch({ ...settleTypingRun(view.state), userEvent: 'input.type' });
     hasComposedText = false;
-    applyHeldMessages(view);
+    applyDeferredMessages(view);
   }
 
-  function applyHeldMessages(target: EditorView): void {
-    while (heldMessages.length > 0) target.dispatch(planHostChanges(channel, heldMessages.shift()!));
+  function applyDeferredMessages(target: EditorView): void {
+    while (deferredMessages.length > 0) target.dispatch(planHostChanges(channel, deferredMessages.shift()!));
   }
 
   function runPlanner(target: EditorView, planEdit: EditPlanner): boolean {
@@ -151,7 +151,7 @@ export function createEditorController({ parent, settings, postEvent, onFiles }:
   return {
     receiveMessage(message) {
       if (message.type === 'load') {
-        const state = createEditorState(message.body, message.tickerNames, [
+        const state = createEditorState(message.body, message.tickAuthorNames, [
           settingsCompartment.of(toSettingsExtension(settings)),
           eventHandlers,
           eventObservers,
@@ -164,13 +164,13 @@ export function createEditorController({ parent, settings, postEvent, onFiles }:
           EditorView.updateListener.of(reportUpdate),
         ]);
         channel = createChangeChannel(true);
-        heldMessages.length = 0;
+        deferredMessages.length = 0;
         view?.destroy();
         view = new EditorView({ parent, state });
       } else if (!view) return;
       else if (message.type === 'changes') {
-        heldMessages.push(message);
-        if (!view.composing && !hasComposedText) applyHeldMessages(view);
+        deferredMessages.push(message);
+        if (!view.composing && !hasComposedText) applyDeferredMessages(view);
         else scheduleCompositionEnd();
       } else if (message.type === 'command') runCommand(view, message.command);
       else {

@@ -11,7 +11,14 @@ import {
 } from '@codemirror/state';
 import { parseLines } from '../../../domain/favorite/noteLines';
 import type { ChangeChannel } from '../changeChannel';
-import type { EditorStatus, HostMessage, LineFormat, NoteFormat, PageSettings, TickerName } from '../editorProtocol';
+import type {
+  EditorStatus,
+  HostMessage,
+  LineFormat,
+  NoteFormat,
+  PageSettings,
+  TickAuthorName,
+} from '../editorProtocol';
 import { listInlineFormats, toggleInlineFormat } from './inlineCommands';
 import { LINE_FORMATS, shiftItems, toggleLineFormat, toggleQuote, toggleRule } from './lineCommands';
 import { caretFilter, getLineAt, linesField } from './lineState';
@@ -19,16 +26,16 @@ import { typingRunField, typingRunFilter } from './typingRun';
 
 export const settingsFacet = Facet.define<PageSettings, PageSettings>({ combine: ([settings]) => settings! });
 
-const setTickerNames = StateEffect.define<TickerName[]>();
+const setTickAuthorNames = StateEffect.define<TickAuthorName[]>();
 
-export const tickerNamesField = StateField.define<TickerName[]>({
+export const tickAuthorNamesField = StateField.define<TickAuthorName[]>({
   create: () => [],
   update: (names, { effects, changes }) =>
-    effects.find((effect) => effect.is(setTickerNames))?.value ??
+    effects.find((effect) => effect.is(setTickAuthorNames))?.value ??
     names.map(([offset, name]) => [changes.mapPos(offset), name]),
 });
 
-export function createEditorState(body: string, tickerNames: TickerName[], extensions: Extension): EditorState {
+export function createEditorState(body: string, tickAuthorNames: TickAuthorName[], extensions: Extension): EditorState {
   return EditorState.create({
     doc: body,
     selection: { anchor: parseLines(body.split('\n', 1)[0]!)[0]!.contentFrom },
@@ -38,7 +45,7 @@ export function createEditorState(body: string, tickerNames: TickerName[], exten
       history(),
       linesField,
       typingRunField,
-      tickerNamesField.init(() => tickerNames),
+      tickAuthorNamesField.init(() => tickAuthorNames),
       // Filters run in reverse order.
       caretFilter,
       typingRunFilter,
@@ -78,13 +85,14 @@ export function dispatchEdit(
 
 export function planHostChanges(
   channel: ChangeChannel,
-  { packet, tickerNames, isUndoable }: HostMessage & { type: 'changes' },
+  { packet, tickAuthorNames, isUndoable }: HostMessage & { type: 'changes' },
 ): TransactionSpec {
   const changes = channel.decodeChanges(packet);
   return {
     changes,
     effects:
-      tickerNames && setTickerNames.of(tickerNames.map(([offset, name]) => [channel.mapRemoteOffset(offset), name])),
+      tickAuthorNames &&
+      setTickAuthorNames.of(tickAuthorNames.map(([offset, name]) => [channel.mapRemoteOffset(offset), name])),
     annotations: [
       Transaction.remote.of(true),
       isUndoable ? isolateHistory.of('full') : Transaction.addToHistory.of(false),

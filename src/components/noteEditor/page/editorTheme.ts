@@ -49,7 +49,7 @@ export const editorTheme = EditorView.theme({
   '.note-tag': { color: 'var(--accent)' },
   '.note-syntax': { color: 'var(--secondary)' },
   '.note-detail': { color: 'var(--secondary)', fontSize: '0.8em' },
-  '.note-ticker': { display: 'inline-block', marginInlineStart: '8px' },
+  '.note-tick-author': { display: 'inline-block', marginInlineStart: '8px' },
   '.note-rule': {
     display: 'inline-block',
     width: 'calc(100% - 2px)',

@@ -7,7 +7,7 @@ import { getLineAt, linesField } from './lineState';
 
 const MIN_DRAG_DISTANCE = 8;
 const MIN_SHIFT_DISTANCE = 24;
-/** A finger that moves vertically sooner than this scrolls, unless it is on the grip. */
+/** A touch that moves vertically within this duration scrolls, unless it is on the grip. */
 const HOLD_DURATION_MS = 250;
 const SCROLL_MARGIN = 48;
 const SCROLL_STEP = 10;
@@ -31,7 +31,7 @@ function trackDrag(view: EditorView, marker: HTMLElement, start: PointerEvent): 
     Object.assign(document.createElement('div'), { className }),
   ) as [HTMLDivElement, HTMLDivElement];
   const startsAtOnce = start.pointerType === 'mouse' || start.target === marker.firstChild;
-  const isHeld = ({ timeStamp }: Event): boolean => startsAtOnce || timeStamp - start.timeStamp > HOLD_DURATION_MS;
+  const isLongPress = ({ timeStamp }: Event): boolean => startsAtOnce || timeStamp - start.timeStamp > HOLD_DURATION_MS;
   let pointer: PointerEvent | undefined;
 
   function drawFrame(): void {
@@ -61,7 +61,7 @@ function trackDrag(view: EditorView, marker: HTMLElement, start: PointerEvent): 
   function handleMove(event: PointerEvent): void {
     const [distanceX, distanceY] = [Math.abs(event.clientX - start.clientX), Math.abs(event.clientY - start.clientY)];
     if (!pointer) {
-      if (Math.max(distanceX, distanceY) < MIN_DRAG_DISTANCE || !(isHeld(event) || distanceX > distanceY)) return;
+      if (Math.max(distanceX, distanceY) < MIN_DRAG_DISTANCE || !(isLongPress(event) || distanceX > distanceY)) return;
       preview.textContent = marker.parentElement!.textContent;
       view.dom.append(indicator, preview);
       requestAnimationFrame(drawFrame);
@@ -83,7 +83,7 @@ function trackDrag(view: EditorView, marker: HTMLElement, start: PointerEvent): 
   window.addEventListener('pointerup', handleRelease, options);
   window.addEventListener('pointercancel', endDrag, options);
   marker.addEventListener('contextmenu', (event) => event.preventDefault(), options);
-  marker.addEventListener('touchmove', (event) => (pointer || isHeld(event)) && event.preventDefault(), options);
+  marker.addEventListener('touchmove', (event) => (pointer || isLongPress(event)) && event.preventDefault(), options);
 }
 
 export function enableItemDrag(view: EditorView, marker: HTMLElement): void {

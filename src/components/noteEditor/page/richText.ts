@@ -16,8 +16,8 @@ function wrapLines(content: string, delimiter: string): string {
 function listDelimiters({ nodeName, style }: HTMLElement): string[] {
   const isBold = style.fontWeight ? /bold|[6-9]00/.test(style.fontWeight) : /^(B|STRONG|H\d)$/.test(nodeName);
   const isItalic = style.fontStyle === 'italic' || /^(I|EM)$/.test(nodeName);
-  const isStruck = style.textDecoration.includes('line-through') || /^(S|DEL)$/.test(nodeName);
-  return [isStruck ? '~~' : '', isBold ? '**' : '', isItalic ? '*' : ''];
+  const hasStrikethrough = style.textDecoration.includes('line-through') || /^(S|DEL)$/.test(nodeName);
+  return [hasStrikethrough ? '~~' : '', isBold ? '**' : '', isItalic ? '*' : ''];
 }
 
 /** Without the formats that an enclosing element already has. */

@@ -82,7 +82,7 @@ function createServerModel(observations) {
 
   function assertInvariants() {
     const liveCalls = listLiveCalls();
-    // `leases` has one entry for each user, so this also shows that nobody is in two calls.
+    // `leases` has one entry for each user, so this also shows that no user is in two calls.
     expect(liveCalls.flatMap(({ id, busyUserIds }) => busyUserIds.map((userId) => [userId, id])).sort()).toEqual(
       [...leases].sort(),
     );

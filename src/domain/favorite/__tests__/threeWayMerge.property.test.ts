@@ -34,7 +34,7 @@ test.each([
   expect(mergeTexts(base, left, right)).toEqual(expectedLines);
 });
 
-test('Merge loses no line, and asks only about lines that both sides changed', () => {
+test('Merge loses no line, and has conflicts only in lines that both sides changed', () => {
   const changeArbitrary = fc.record({
     action: fc.constantFrom('keep', 'keep', 'tick', 'edit', 'delete'),
     inserts: fc.boolean(),

@@ -28,8 +28,8 @@ const seed = createEdit([], 0, 0, '- [ ] Tent\n- [ ] 🔦 Torch');
 
 test('two people who tick one item at once leave it ticked', () => {
   const ticks = ['ana', 'ben'].map((userId) => createEdit([seed], 3, 4, 'x', userId));
-  const { bodyMarkdown, tickerIds } = readNoteContent(mergeNoteUpdates([seed, ...ticks]).document);
-  expect([bodyMarkdown, Object.keys(tickerIds)]).toEqual(['- [x] Tent\n- [ ] 🔦 Torch', ['3']]);
+  const { bodyMarkdown, tickAuthorIds } = readNoteContent(mergeNoteUpdates([seed, ...ticks]).document);
+  expect([bodyMarkdown, Object.keys(tickAuthorIds)]).toEqual(['- [x] Tent\n- [ ] 🔦 Torch', ['3']]);
 });
 
 test('replacing one emoji with another of the same high surrogate keeps both whole for a concurrent editor', () => {
@@ -69,7 +69,7 @@ test('a corrupted update either applies whole or changes nothing, and the snapsh
   );
 });
 
-test('erasing someone’s text saves one version, and the snapshot no longer has the text', () => {
+test('erasing another member’s text saves one version, and the snapshot no longer has the text', () => {
   const firstErasure = createEdit([seed], 6, 10, '', 'eraser');
   const history = [seed, firstErasure, createEdit([seed, firstErasure], 0, 6, '', 'eraser')];
   const { document, versions } = mergeNoteUpdates(history);

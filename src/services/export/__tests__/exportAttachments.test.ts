@@ -58,7 +58,7 @@ test('includes stored and downloaded files and note images, in parts, and lists 
   expect(listDirectories()).toEqual(['images', 'archives', 'archives']);
 });
 
-test('stops asking a failing server, and still includes the stored files', async () => {
+test('stops requesting from a failing server, and still includes the stored files', async () => {
   const { device, runExport } = await startExporter(Array(40).fill('a.png'));
   const downloadUrl = jest
     .spyOn(device.adapters.mediaStore, 'downloadUrl')
@@ -74,7 +74,9 @@ test('Cancel during the attachments, and a full disk, leave no file', async () =
   expect(
     await runExport({ signal: controller.signal, onProgress: (percent) => percent > 40 && controller.abort() }),
   ).toBeNull();
-  const fillDisk = (percent) => (device.adapters.fileStore.faults.isFull = percent > 40);
-  await expect(runExport({ onProgress: fillDisk })).rejects.toMatchObject({ reason: 'media.errors.storageFull' });
+  const exhaustDiskSpace = (percent) => (device.adapters.fileStore.faults.isFull = percent > 40);
+  await expect(runExport({ onProgress: exhaustDiskSpace })).rejects.toMatchObject({
+    reason: 'media.errors.storageFull',
+  });
   expect(listDirectories()).toEqual(['images']);
 });

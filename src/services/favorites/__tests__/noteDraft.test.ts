@@ -55,7 +55,7 @@ test('stores continuous typing on the device before the autosave', async () => {
   expect(getServerBodies()).toEqual(['base']);
 });
 
-test('saves at once when the app goes to the background', async () => {
+test('saves at once when the app enters the background', async () => {
   typeBody('typed');
   device.adapters.deviceStatus.setState({ isForeground: false, isFocused: false });
   await syncAfter(0);

@@ -9,7 +9,7 @@ import { TRANSFER_STALL_TIMEOUT_MS } from '../../media/transfers';
 jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
 
 const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
-const neverSettle = () => new Promise(() => {});
+const createPendingPromise = () => new Promise(() => {});
 const FILE = { kind: 'file', fileName: 'scan.pdf', mime: 'application/pdf', content: new Blob(['content']) };
 let client;
 afterEach(() => client.disposeClient());
@@ -37,7 +37,7 @@ async function startClient() {
 
 test('a message without an acknowledgement fails after 15 s, and is still sent before later ones', async () => {
   const { server, backend, chatId, sendText, listUnsent, listDelivered } = await startClient();
-  backend.commitWrites = neverSettle;
+  backend.commitWrites = createPendingPromise;
   sendText(chatId, 'first');
   await advanceTime(SEND_TIMEOUT_MS - 1);
   expect(listUnsent()).toMatchObject([{ state: 'sending' }]);
@@ -81,9 +81,9 @@ test('a read that a stream replacement interrupts is repeated', async () => {
   expect(await client.backend.getDocument('collection/document')).toEqual({ id: 'document' });
 });
 
-test('a stalled upload fails after 30 s without progress, and the text behind it goes', async () => {
+test('a stalled upload fails after 30 s without progress, and the text queued after it is sent', async () => {
   const { adapters, chatId, sendText, retryMessage, listUnsent, listDelivered } = await startClient();
-  const upload = jest.spyOn(adapters.mediaStore, 'upload').mockImplementationOnce(neverSettle);
+  const upload = jest.spyOn(adapters.mediaStore, 'upload').mockImplementationOnce(createPendingPromise);
   adapters.deviceStatus.setState({ isOnline: false });
   await (await client.media.loadLibrary()).sendFiles(chatId, [FILE]);
   sendText(chatId, 'text');
@@ -102,7 +102,7 @@ test('a stalled upload fails after 30 s without progress, and the text behind it
 
 test('Cancel frees the queue at once, whichever step of the upload hangs', async () => {
   const { adapters, chatId, sendText, listUnsent, listDelivered } = await startClient();
-  adapters.loadMediaStore = neverSettle;
+  adapters.loadMediaStore = createPendingPromise;
   adapters.deviceStatus.setState({ isOnline: false });
   const library = await client.media.loadLibrary();
   await library.sendFiles(chatId, [FILE]);
@@ -124,7 +124,7 @@ test('a failed avatar download is repeated, and a stalled avatar upload fails', 
   await advanceTime(2_100);
   expect(onUri).toHaveBeenCalledTimes(1);
 
-  adapters.mediaStore.upload = neverSettle;
+  adapters.mediaStore.upload = createPendingPromise;
   const result = library.uploadAvatarObject('user/avatar').catch((error) => error);
   await advanceTime(TRANSFER_STALL_TIMEOUT_MS + 1);
   expect(await result).toMatchObject({ reason: 'media.errors.uploadFailed' });
@@ -147,7 +147,7 @@ test('a rejected message keeps its position and marks its chat, which can then b
 test('a deleted unsent message that was delivered too long ago to recall is shown again', async () => {
   const { server, backend, chatId, sendText, hideMessage, repository } = await startClient();
   server.callables.recallMessage = () => Promise.reject(new AppError('chats.errors.recallExpired', 'expired'));
-  backend.commitWrites = neverSettle;
+  backend.commitWrites = createPendingPromise;
   const message = sendText(chatId, 'delivered');
   await advanceTime(100);
   server.seedMessage(chatId, { id: client.userId }, { id: message.id, body: 'delivered' });

@@ -9,7 +9,7 @@ const GROUP_ID = 'group';
 const chatIndexes = fc.subarray([0, 1, 2], { minLength: 1 });
 const fileArbitrary = fc.record({
   chatIndexes,
-  holder: fc.constantFrom('none', 'none', 'favorite', 'note', 'unsent'),
+  referrer: fc.constantFrom('none', 'none', 'favorite', 'note', 'unsent'),
   isLost: fc.boolean(),
 });
 const manualCleanup = fc.record({
@@ -51,16 +51,17 @@ test('no cleanup removes the only copy of a file, or one that a note, a favorite
           { kind: 'file', fileName: 'new.txt', mime: '', content: new Blob(['new']) },
         ]);
         const [{ attachment: newAttachment }] = device.listUnsentMessages();
-        for (const { holder, attachment, messages } of files) {
+        for (const { referrer, attachment, messages } of files) {
           await library.downloadAttachment(messages[0]);
-          if (holder === 'favorite') await favorites.saveMessage(messages[0], { chatTitle: 'Bob', senderName: 'Bob' });
-          if (holder === 'note')
+          if (referrer === 'favorite')
+            await favorites.saveMessage(messages[0], { chatTitle: 'Bob', senderName: 'Bob' });
+          if (referrer === 'note')
             await favorites.createNote({
               title: '',
               bodyMarkdown: formatAttachmentLink(attachment),
               attachments: [attachment],
             });
-          if (holder === 'unsent') messaging.enqueueMessage(chatIds[0], { kind: 'image', attachment });
+          if (referrer === 'unsent') messaging.enqueueMessage(chatIds[0], { kind: 'image', attachment });
         }
         server.setDocument(`users/${ALICE.id}/conversationStates/${GROUP_ID}`, {
           isGroupRemoved: true,
@@ -68,7 +69,7 @@ test('no cleanup removes the only copy of a file, or one that a note, a favorite
           title: 'Hiking',
         });
         await waitUntil(() => expect(device.getChat(GROUP_ID).isRemovedGroup).toBe(true));
-        const isNeeded = (file) => file.holder !== 'none' || file.chatIndexes.includes(2);
+        const isNeeded = (file) => file.referrer !== 'none' || file.chatIndexes.includes(2);
 
         for (const cleanup of cleanups) {
           const ids = cleanup.chatIndexes.map((index) => chatIds[index]);
@@ -80,7 +81,7 @@ test('no cleanup removes the only copy of a file, or one that a note, a favorite
           else if (cleanup.name === 'history') await messaging.clearHistory(chatIds[cleanup.chatIndexes[0] % 2]);
           else await library.clearMedia(ids, cleanup.name === 'shared');
         }
-        // Only the automatic cleanup asks the server, so only it can notice that the bucket has lost an object.
+        // Only the automatic cleanup queries the server, so only it can detect that the bucket has lost an object.
         const lostFiles = files.filter(({ isLost, attachment }) => isLost && hasFile(attachment));
         lostFiles.forEach(({ attachment }) => memoryObjects.delete(attachment.objectKey));
         setAgeInDays(device, 8);
@@ -131,7 +132,7 @@ test('the limits are off by default, then remove the least recently used files a
   }
 });
 
-test('a forwarded image counts as shared in both chats, and goes only with both', async () => {
+test('a forwarded image counts as shared in both chats, and is removed only with both', async () => {
   const { library, chatIds, messages, listPresence } = await startWithImages(2);
   await Promise.all(messages.map(library.downloadAttachment));
   expect(await library.measureUsage()).toMatchObject({

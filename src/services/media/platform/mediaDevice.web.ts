@@ -42,7 +42,7 @@ const saveFile: FileExporter = async ({ content, fileName }) => {
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
 };
 
-/** The type is fixed, so the browser hands the content to its PDF viewer and never renders it as a page. */
+/** The type is fixed, so the browser passes the content to its PDF viewer and never renders it as a page. */
 const openPdf: FileExporter = async ({ content }) => {
   // The URL stays valid, since the viewer reads it again to reload or save.
   const viewerWindow = window.open(URL.createObjectURL(content.slice(0, content.size, 'application/pdf')));

@@ -95,7 +95,7 @@ describe('a truncated row', () => {
     expect(device.client.storage.status.getState().hasUnreadableWork).toBe(false);
   });
 
-  test('of an unsent message is kept aside, reported and exported, and the other messages are sent', async () => {
+  test('of an unsent message is quarantined, reported and exported, and the other messages are sent', async () => {
     const { chatId, device, store } = await startWithStoredChat(1);
     device.setOnline(false);
     const { id } = device.client.messaging.sendText(chatId, `damaged ${'.'.repeat(2_000)}`);

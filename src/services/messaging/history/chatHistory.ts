@@ -177,7 +177,7 @@ export function createChatHistory(
       return messages && toSlice(messages, location.range);
     },
     loadSlice(cursor, direction, limit = HISTORY_PAGE_SIZE) {
-      // An open window and the chat's sync ask for the newest page at the same time.
+      // An open window and the chat's sync request the newest page at the same time.
       const loadKey = JSON.stringify([cursor, direction, getPeriods()]);
       const load =
         pendingLoads.get(loadKey) ??

@@ -1,4 +1,4 @@
-// Brings one chat's stored messages up to date, and keeps those of the current membership period so.
+// Synchronizes one chat's stored messages, and listens to those of the current membership period.
 import { toTimestampValue } from '../../../domain/common/timestampValue';
 import { intersectRanges, isKeyBefore, MAX_KEY, toTimeKey } from '../../../domain/message/keyRanges';
 import { decodeMessage } from '../../../domain/message/messageDecoder';

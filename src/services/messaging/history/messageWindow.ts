@@ -96,7 +96,7 @@ export function createMessageWindow(
 
   async function loadAroundMessage(message: ServerMessage): Promise<MessageSlice> {
     const range = { start: getOrderKey(message), end: getNextKey(message) };
-    // The message is worth showing even if its neighbors are unreachable.
+    // The message is shown even if its neighbors are unreachable.
     const loadSide = (direction: Direction): Promise<MessageSlice> =>
       loader
         .collectMessages(getRangeEdge(range, direction), direction, showWhileDownloading)

@@ -1,4 +1,4 @@
-// The rows of a chat's history. A small row beside each page spares storage totals and file cleanup the messages.
+// The rows of a chat's history. Storage totals and file cleanup read a small statistics row instead of each page.
 import { hasAttachment } from '../../../domain/media/mediaItems';
 import type { KeyRange } from '../../../domain/message/keyRanges';
 import type { MessageOrderKey, ServerMessage } from '../../../domain/message/message';

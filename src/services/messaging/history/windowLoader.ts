@@ -19,8 +19,8 @@ export interface WindowLoader {
   /** The newest messages, if memory has them and they reach back to `startKey`. */
   getCachedNewest(startKey: MessageOrderKey): MessageSlice | undefined;
   /**
-   * About a screenful beyond `cursor`. Stored messages never wait for the server: only if there are none does it call
-   * `onDownload` and ask the server. Without `onDownload`, it reads the device alone.
+   * About one viewport of messages beyond `cursor`. Only if none is stored does it call
+   * `onDownload` and query the server. Without `onDownload`, it reads the device alone.
    */
   collectMessages(cursor: MessageOrderKey, direction: Direction, onDownload?: () => void): Promise<MessageSlice>;
 }

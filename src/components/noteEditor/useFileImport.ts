@@ -13,7 +13,7 @@ interface FileIntake {
   pickFiles(source: 'image' | 'file'): void;
 }
 
-export function useFileIntake(onAttachment: (attachment: Attachment) => unknown): FileIntake {
+export function useFileImport(onAttachment: (attachment: Attachment) => unknown): FileIntake {
   const { t } = useAppTranslation();
   const { media } = useAccountClient();
   const { showToast, runWithErrorToast } = useOverlays();
