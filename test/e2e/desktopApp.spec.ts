@@ -20,7 +20,7 @@ async function findEmojiByKeyword(page) {
   await getButton(page, 'Emoji').click();
   await getTextbox(page, 'Search emoji').fill('pepperoni');
   await expect(page.getByTestId('emoji-row').filter({ hasText: '🍕' })).toBeVisible();
-  await getButton(page.getByRole('dialog'), 'Close').click();
+  await page.keyboard.press('Escape');
 }
 
 test('an offline reload shows chats, notes and emoji keywords, and queues a message @serviceWorker', async ({
