@@ -33,12 +33,12 @@ test('goes offline, and sends the messages from before and after a restart in or
 
 test('Delete for me withdraws a queued message, and recalls one that the SDK already holds', async () => {
   const { device, proxy, readDelivered, sendText } = await startBehindProxy();
-  const queuedMessage = sendText('held by the SDK');
+  const inFlightMessage = sendText('held by the SDK');
   await waitUntil(() => expect(device.client.connection.getState()).toBe('offline'));
   const [queuedMessage] = ['queued', 'kept'].map(sendText);
-  [queuedMessage, queuedMessage].forEach(device.client.messaging.hideMessage);
+  [inFlightMessage, queuedMessage].forEach(device.client.messaging.hideMessage);
   proxy.setReachable(true);
   await waitUntil(async () => expect(await readDelivered()).toEqual(['recalled', 'kept']));
-  const getMessages = device.openConversation(queuedMessage.conversationId);
+  const getMessages = device.openConversation(inFlightMessage.conversationId);
   await waitUntil(() => expect(getMessages()).toMatchObject([{ body: 'kept' }]));
 });

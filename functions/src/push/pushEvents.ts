@@ -2,7 +2,7 @@
 import { difference } from 'es-toolkit/array';
 import type { Agent } from 'node:https';
 import type { ContactLink } from '../../../src/domain/account/user';
-import { listUserIds, type CallRecord } from '../../../src/domain/call/call';
+import { listUserIds } from '../../../src/domain/call/call';
 import { callSchema } from '../../../src/domain/call/callSchema';
 import type { Conversation, Membership, Roster } from '../../../src/domain/conversation/conversation';
 import { getAlbumId } from '../../../src/domain/media/albums';

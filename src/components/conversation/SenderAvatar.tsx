@@ -4,16 +4,24 @@ import { StyleSheet } from 'react-native';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { PublicProfile } from '../../domain/account/user';
+import { useOverlays } from '../../hooks/useOverlays';
 import { getProfileName } from '../../i18n/profileText';
 import { PressableSurface } from '../common/PressableSurface';
 import { ProfileAvatar } from '../common/ProfileAvatar';
-import { useMemberProfileSheet } from '../people/useMemberProfileSheet';
+import { MemberProfile } from '../people/lazyPeopleViews';
 
 export const SENDER_AVATAR_SIZE = 32;
 
 export function SenderAvatar({ conversationId, sender }: { conversationId: string; sender: PublicProfile }): ReactNode {
   const { t } = useAppTranslation();
-  const openProfile = useMemberProfileSheet(conversationId, sender.id);
+  const { openSheet } = useOverlays();
+  const openProfile = (): void =>
+    openSheet({
+      title: t('contacts.profileTitle'),
+      renderContent: (closeSheet) => (
+        <MemberProfile conversationId={conversationId} memberId={sender.id} onClose={closeSheet} />
+      ),
+    });
   return (
     <PressableSurface
       aria-label={t('contacts.profileOf', { name: getProfileName(sender, t) })}

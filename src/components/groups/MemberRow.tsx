@@ -10,7 +10,7 @@ import { useOverlays } from '../../hooks/useOverlays';
 import { IconButton } from '../common/IconButton';
 import { PressableCard } from '../common/PressableCard';
 import { ProfileSummary } from '../common/ProfileSummary';
-import { useMemberProfileSheet } from '../people/useMemberProfileSheet';
+import { MemberProfile } from '../people/MemberProfile';
 
 interface MemberRowProps {
   conversationId: string;
@@ -22,7 +22,7 @@ interface MemberRowProps {
 export function MemberRow({ conversationId, profile, isOwner, isRemovable }: MemberRowProps): ReactNode {
   const { t } = useAppTranslation();
   const { messaging, userId } = useAccountClient();
-  const { requestConfirmation, showToast } = useOverlays();
+  const { openSheet, requestConfirmation, showToast } = useOverlays();
   const isAtMinimum = (useChat(conversationId)?.memberCount ?? 0) <= MIN_GROUP_MEMBER_COUNT;
   const name = profile.displayName;
   const detail = [profile.id === userId && t('chats.you'), isOwner && t('groups.owner')].filter(Boolean).join(' · ');
@@ -34,7 +34,13 @@ export function MemberRow({ conversationId, profile, isOwner, isRemovable }: Mem
       icon: 'person-remove-outline',
       onConfirm: () => messaging.updateGroup(conversationId, { action: 'remove', userId: profile.id }),
     });
-  const openProfile = useMemberProfileSheet(conversationId, profile.id);
+  const openProfile = (): void =>
+    openSheet({
+      title: t('contacts.profileTitle'),
+      renderContent: (closeSheet) => (
+        <MemberProfile conversationId={conversationId} memberId={profile.id} onClose={closeSheet} />
+      ),
+    });
   return (
     <View style={styles.row}>
       <PressableCard testID="member-row" onPress={openProfile} style={isRemovable && styles.removableCard}>
