@@ -9,7 +9,7 @@ import { PaletteProvider } from './src/context/PaletteContext';
 import { TranslationProvider } from './src/context/TranslationContext';
 import { createTranslator } from './src/i18n/translator';
 import { LanguageGate } from './src/navigation/LanguageGate';
-import { SessionGate } from './src/navigation/SessionGate';
+import { SessionGate, SignedInApp } from './src/navigation/SessionGate';
 import { CrashScreen } from './src/screens/CrashScreen';
 import { createSessionController } from './src/services/auth/sessionController';
 import { createAppShell } from './src/services/platform/appShell';
@@ -18,6 +18,7 @@ import { createAppearanceService } from './src/services/settings/appearanceServi
 import type { Adapters } from './src/types/adapters';
 
 export function createApp(adapters: Adapters): ComponentType {
+  SignedInApp.preloadCode().catch((error: unknown) => adapters.reportError('preloadCode', error));
   const services: AppServices = {
     adapters,
     session: createSessionController(adapters),

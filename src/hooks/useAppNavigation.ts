@@ -1,9 +1,9 @@
 // Every change of location. Each one requests confirmation if it would lose unsaved work.
-import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useNavigationStore, useOverlayStore } from '../context/AccountContext';
+import { NavigatorContext } from '../context/NavigatorContext';
 import { useScreenId } from '../context/ScreenContext';
 import {
   getCurrentStack,
@@ -14,7 +14,6 @@ import {
   ROOT_LOCATION,
   selectStack,
 } from '../domain/navigation/appLocation';
-import { applyLocation, readLocation } from '../domain/navigation/navigatorState';
 import { getVisibleConversationId, listLostWork } from '../stores/navigationStore';
 import type { AppLocation, DetailRoute, DetailRouteParams, TabName } from '../types/routes';
 import { HAS_PANES } from './useIsSplitView';
@@ -43,7 +42,7 @@ export interface AppNavigation {
 }
 
 export function useAppNavigation(): AppNavigation {
-  const root = use(NavigationContainerRefContext)!;
+  const resetNavigator = use(NavigatorContext)!;
   const store = useNavigationStore();
   const { confirmDiscard } = useOverlayStore();
   const screenId = useScreenId();
@@ -55,10 +54,8 @@ export function useAppNavigation(): AppNavigation {
       // The native stack shows its last screen, so it cannot hold the screens of other tabs.
       if (!HAS_PANES) target = selectStack(ROOT_LOCATION, target.tab, getCurrentStack(target));
       confirmDiscard(listLostWork(store.getState(), target), () => {
-        const state = root.getRootState()!;
-        root.dispatch({ ...CommonActions.reset(applyLocation(state, target)), target: state.key });
         // The navigator reports its state only after rendering it, which would cost a second render.
-        store.setState({ location: readLocation(root.getRootState()!), replacesEntry });
+        store.setState({ location: resetNavigator(target), replacesEntry });
       });
     }
 
@@ -98,7 +95,7 @@ export function useAppNavigation(): AppNavigation {
           mapStacks(location, (stack) => stack.filter(({ params }) => params?.conversationId !== conversationId)),
         ),
     };
-  }, [root, store, confirmDiscard, screenId]);
+  }, [resetNavigator, store, confirmDiscard, screenId]);
 }
 
 /** The route whose row a list marks as selected. */

@@ -1,7 +1,13 @@
 // The signed-in app: the tabs, the screens above them, and the call and overlays beside the navigator.
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  CommonActions,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, useLayoutEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { memo, useCallback, useLayoutEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { CallDock } from '../components/calls/CallDock';
 import { CallOverlay } from '../components/calls/CallOverlay';
 import { FileDropTarget } from '../components/media/FileDropTarget';
@@ -9,8 +15,9 @@ import { OverlayHost } from '../components/overlays/OverlayHost';
 import { UpdatePrompt } from '../components/settings/UpdatePrompt';
 import { PrivateCopyToast } from '../components/sharedNotes/PrivateCopyToast';
 import { useAccountClient, useNavigationStore } from '../context/AccountContext';
+import { NavigatorContext, type ResetNavigator } from '../context/NavigatorContext';
 import { useAppTranslation } from '../context/TranslationContext';
-import { buildInitialState, readLocation } from '../domain/navigation/navigatorState';
+import { applyLocation, buildInitialState, readLocation } from '../domain/navigation/navigatorState';
 import { getPaneCount, HAS_PANES, subscribeToWindowSize } from '../hooks/useIsSplitView';
 import type { AppRouteParams, DetailRouteParams } from '../types/routes';
 import { InvitationRouter } from './InvitationRouter';
@@ -54,6 +61,15 @@ export function RootNavigator(): ReactNode {
     store.setState({ location, paneCount: getPaneCount() });
     return buildInitialState(location);
   });
+  const root = useNavigationContainerRef();
+  const resetNavigator = useCallback<ResetNavigator>(
+    (target) => {
+      const state = root.getRootState()!;
+      root.dispatch({ ...CommonActions.reset(applyLocation(state, target)), target: state.key });
+      return readLocation(root.getRootState()!);
+    },
+    [root],
+  );
 
   useLayoutEffect(() => subscribeToWindowSize(() => store.setState({ paneCount: getPaneCount() })), [store]);
   useLayoutEffect(
@@ -62,27 +78,30 @@ export function RootNavigator(): ReactNode {
   );
 
   return (
-    <NavigationContainer
-      theme={NAVIGATION_THEME}
-      initialState={initialState}
-      documentTitle={{ enabled: false }}
-      onReady={() => setIsReady(true)}
-      onStateChange={(state) => state && store.setState({ location: readLocation(state) })}
-    >
-      <OverlayHost call={<CallOverlay />}>
-        <UpdatePrompt />
-        <CallDock>
-          <ScreenStack />
-        </CallDock>
-      </OverlayHost>
-      <WindowTitle appName={t('common.appName')} />
-      {isReady && <NotificationRouter />}
-      {isReady && <InvitationRouter />}
-      <PrivateCopyToast />
-      <KeyboardShortcuts />
-      <FileDropTarget />
-      {/* Mounted last, so that its back handler runs before the container's. */}
-      {isReady && <SystemNavigation />}
-    </NavigationContainer>
+    <NavigatorContext value={resetNavigator}>
+      <NavigationContainer
+        ref={root}
+        theme={NAVIGATION_THEME}
+        initialState={initialState}
+        documentTitle={{ enabled: false }}
+        onReady={() => setIsReady(true)}
+        onStateChange={(state) => state && store.setState({ location: readLocation(state) })}
+      >
+        <OverlayHost call={<CallOverlay />}>
+          <UpdatePrompt />
+          <CallDock>
+            <ScreenStack />
+          </CallDock>
+        </OverlayHost>
+        <WindowTitle appName={t('common.appName')} />
+        {isReady && <NotificationRouter />}
+        {isReady && <InvitationRouter />}
+        <PrivateCopyToast />
+        <KeyboardShortcuts />
+        <FileDropTarget />
+        {/* Mounted last, so that its back handler runs before the container's. */}
+        {isReady && <SystemNavigation />}
+      </NavigationContainer>
+    </NavigatorContext>
   );
 }

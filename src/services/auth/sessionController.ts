@@ -9,7 +9,7 @@ import {
 import type { DeviceSession } from '../../domain/account/user';
 import type { Adapters, ReadonlyStore } from '../../types/adapters';
 import { createSerialQueue } from '../../utils/scheduling';
-import { createAccountClient, type AccountClient } from '../account/accountClient';
+import type { AccountClient } from '../account/accountClient';
 import { stopNotifications } from '../push/notificationService';
 import { readStoredSession, removeStoredSession, wipeAccountData, writeStoredSession } from './sessionStorage';
 
@@ -38,6 +38,13 @@ export interface SessionController {
   completeAccountDeletion(): Promise<void>;
 }
 
+/** The sign-in form does not wait for its download. */
+const importAccountClient = () => import('../account/accountClient');
+
+async function loadAccountClient(adapters: Adapters, session: DeviceSession): Promise<AccountClient> {
+  return (await importAccountClient()).createAccountClient(adapters, session);
+}
+
 export function createSessionController(adapters: Adapters): SessionController {
   const { backend } = adapters;
   const store = createStore<SessionState>(() => ({ status: 'loading' }));
@@ -57,7 +64,7 @@ export function createSessionController(adapters: Adapters): SessionController {
     // The rows stay for the same user's next sign-in.
     if (session === 'unreadable') return replaceState({ status: 'signedOut', reason: 'credentialsLost' });
     if (session && session !== 'ending')
-      return replaceState({ status: 'signedIn', client: await createAccountClient(adapters, session) });
+      return replaceState({ status: 'signedIn', client: await loadAccountClient(adapters, session) });
     await replaceState({ status: 'signedOut' });
     // Completes a sign-out that was interrupted.
     await wipeAccountData(adapters, null);
@@ -96,13 +103,14 @@ export function createSessionController(adapters: Adapters): SessionController {
   function completeSignIn({ customToken, session, user }: SignInResult): Promise<void> {
     return runTransition(async () => {
       await Promise.all([backend.signIn(customToken), wipeAccountData(adapters, session.userId)]);
-      const client = await createAccountClient(adapters, session);
+      const client = await loadAccountClient(adapters, session);
       if (user) client.profile.storeUser(user);
       await writeStoredSession(adapters, session);
       await replaceState({ status: 'signedIn', client });
     });
   }
 
+  importAccountClient().catch((error: unknown) => adapters.reportError('importAccountClient', error));
   adapters.instanceLock.requestLock((isHeld) =>
     runTransition(() => (isHeld ? restoreSession() : replaceState({ status: 'openElsewhere' }))).catch(reportFailure),
   );

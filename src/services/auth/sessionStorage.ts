@@ -1,7 +1,7 @@
 // The stored device session, and removal of accounts' local data.
 import type { DeviceSession } from '../../domain/account/user';
 import type { Adapters } from '../../types/adapters';
-import { wipeAccountFiles } from '../media/mediaService';
+import { wipeAccountFiles } from '../media/fileOperations';
 import { ACCOUNTS_KEY_PREFIX, STORAGE_KEY_PREFIX } from '../storage/accountStorage';
 
 const SESSION_KEY = `${STORAGE_KEY_PREFIX}session`;

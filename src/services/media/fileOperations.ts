@@ -1,4 +1,5 @@
 // The running writes of each FileStore. A wipe waits for them, since one that ended later would leave an orphaned file.
+import type { Adapters } from '../../types/adapters';
 import type { FileStore } from '../../types/media';
 
 const pendingOperations = new WeakMap<FileStore, Promise<unknown>>();
@@ -12,6 +13,14 @@ export function trackFileOperation<T>(fileStore: FileStore, operation: Promise<T
   return operation;
 }
 
-export async function waitForFileOperations(fileStore: FileStore): Promise<void> {
-  await pendingOperations.get(fileStore);
+/** Private windows of Firefox and Safari deny the file system; they hold no files, and text chat must still work. */
+export function listEntryNames({ fileStore }: Adapters, directory: string): Promise<string[]> {
+  return fileStore.listNames(directory).catch(() => []);
+}
+
+export async function wipeAccountFiles(adapters: Adapters, retainedUserId: string | null): Promise<void> {
+  await pendingOperations.get(adapters.fileStore);
+  const userIds = (await listEntryNames(adapters, '')).filter((userId) => userId !== retainedUserId);
+  await Promise.all(userIds.map(adapters.fileStore.removeEntry));
+  adapters.fileStore.removeTemporaryFiles?.();
 }

@@ -2,11 +2,11 @@
 import { createStore } from 'zustand/vanilla';
 import type { ServerMessage } from '../../domain/message/message';
 import { getChangedRecords } from '../../stores/recordStore';
-import type { Adapters, ReadonlyStore } from '../../types/adapters';
+import type { ReadonlyStore } from '../../types/adapters';
 import type { AttachmentListUploader, AttachmentSource } from '../../types/media';
 import { createBatchedTask } from '../../utils/scheduling';
 import type { AccountCore, AccountService } from '../account/accountCore';
-import { waitForFileOperations } from './fileOperations';
+import { listEntryNames } from './fileOperations';
 import type { MediaDependencies } from './mediaContext';
 import type { MediaLibrary } from './mediaLibrary';
 
@@ -89,16 +89,4 @@ export function createMediaService(core: AccountCore, dependencies: MediaDepende
       createBatchedTask(scheduleFileCleanup, STARTUP_CLEANUP_DELAY_MS, core.signal)();
     },
   };
-}
-
-/** Private windows of Firefox and Safari deny the file system; they hold no files, and text chat must still work. */
-function listEntryNames({ fileStore }: Adapters, directory: string): Promise<string[]> {
-  return fileStore.listNames(directory).catch(() => []);
-}
-
-export async function wipeAccountFiles(adapters: Adapters, retainedUserId: string | null): Promise<void> {
-  await waitForFileOperations(adapters.fileStore);
-  const userIds = (await listEntryNames(adapters, '')).filter((userId) => userId !== retainedUserId);
-  await Promise.all(userIds.map(adapters.fileStore.removeEntry));
-  adapters.fileStore.removeTemporaryFiles?.();
 }

@@ -4,7 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { wipeAccountFiles } from '../mediaService';
+import { wipeAccountFiles } from '../fileOperations';
 import { createFileStore } from '../platform/fileStore';
 import { createMediaDevice } from '../platform/mediaDevice';
 

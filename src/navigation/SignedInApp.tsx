@@ -1,0 +1,52 @@
+// What a signed-in account shows: Profile Setup, then the navigator.
+import { useEffect, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { useStore } from 'zustand';
+import { OverlayHost } from '../components/overlays/OverlayHost';
+import { AccountProvider, useAccountClient } from '../context/AccountContext';
+import { useAppServices } from '../context/AppContext';
+import { DateFormatProvider } from '../context/DateFormatContext';
+import { formatInvitationUrl } from '../domain/invitation/invitationUrls';
+import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
+import type { AccountClient } from '../services/account/accountClient';
+import { RootNavigator } from './RootNavigator';
+
+/** Lets the first screen paint before the Firebase SDK is evaluated. A hidden window has no animation frames to wait for. */
+const CONNECT_DELAY_MS = 50;
+
+function ProfileGate(): ReactNode {
+  const { session, pendingInvitation } = useAppServices();
+  const hasProfile = useStore(useAccountClient().profile.store, (state) => state.user !== null);
+  useEffect(() => {
+    const timer = setTimeout(session.connectClient, CONNECT_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      // The URL can name one of this account's chats, so the next account must not inherit it.
+      const hasSessionEnded = ['loading', 'signedOut'].includes(session.store.getState().status);
+      const { token } = pendingInvitation.getState();
+      if (hasSessionEnded && Platform.OS === 'web')
+        window.history.replaceState(null, '', token ? formatInvitationUrl('/', token) : '/');
+    };
+  }, [session, pendingInvitation]);
+
+  if (hasProfile)
+    return (
+      <DateFormatProvider>
+        <RootNavigator />
+      </DateFormatProvider>
+    );
+  return (
+    <>
+      <ProfileSetupScreen />
+      <OverlayHost />
+    </>
+  );
+}
+
+export function SignedInApp({ client }: { client: AccountClient }): ReactNode {
+  return (
+    <AccountProvider client={client}>
+      <ProfileGate />
+    </AccountProvider>
+  );
+}
