@@ -39,8 +39,19 @@ export async function exportWebApp(projectDirectory: string, extraArguments: str
   const { manifestEntries } = await getManifest({
     globDirectory: outputDirectory,
     globPatterns: ['**/*'],
-    // The worker caches the emoji keywords of the one language in use, and the HEIC decoder once it is used.
-    globIgnores: ['**/*.{map,ttf}', 'metadata.json', 'notification-worker.js', 'heic-worker.js', '**/annotations-*.js'],
+    globIgnores: [
+      '**/*.{map,ttf}',
+      'metadata.json',
+      'notification-worker.js',
+      // The worker caches these at their first use: the HEIC decoder, and a language's emoji keywords and country names.
+      'heic-worker.js',
+      '**/{annotations,??}-*.js',
+      // A call and an installation need a connection.
+      '**/*.wav',
+      'icons/*-512.png',
+      // The icons of React Navigation's header, which no screen shows.
+      '**/@react-navigation/**',
+    ],
     // The page has just downloaded these, and their names contain a hash.
     dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,

@@ -16,6 +16,11 @@ const INTER_CODE_POINTS = [
   ...range(0x2000, 0x2045),
   ...range(0x20a0, 0x20c0),
 ];
+/** The features that browsers apply by default, and tabular figures. Inter's alternate glyphs are a third of its size. */
+const SUBSET_OPTIONS = {
+  targetFormat: 'woff2',
+  keepFeatures: ['calt', 'ccmp', 'kern', 'locl', 'mark', 'mkmk', 'tnum'],
+} as const;
 
 /** A name in quotes also selects its outline variant, which components derive from it. */
 async function listIconCodePoints(includesUnusedIcons: boolean): Promise<number[]> {
@@ -35,7 +40,7 @@ async function listIconCodePoints(includesUnusedIcons: boolean): Promise<number[
 export async function buildWebFonts(outputDirectory: string, { includesUnusedIcons = false } = {}): Promise<void> {
   async function writeSubset(name: string, moduleName: string, codePoints: number[]): Promise<void> {
     const font = await readFile(require.resolve(moduleName));
-    const subset = await subsetFont(font, String.fromCodePoint(...codePoints), { targetFormat: 'woff2' });
+    const subset = await subsetFont(font, String.fromCodePoint(...codePoints), SUBSET_OPTIONS);
     await writeFile(path.join(outputDirectory, `fonts/${name}.woff2`), subset);
   }
 

@@ -1,6 +1,7 @@
 // Precaches the desktop app, so that it starts with no network.
 import { clientsClaim } from 'workbox-core';
 import {
+  addPlugins,
   cleanupOutdatedCaches,
   createHandlerBoundToURL,
   precacheAndRoute,
@@ -15,11 +16,18 @@ declare const self: Pick<Worker, 'addEventListener'> & { skipWaiting(): Promise<
 
 // Serves lazy chunks offline during the first visit too.
 clientsClaim();
+// Workbox would download the fonts a second time, because their names have no hash. This revalidates them instead.
+addPlugins([
+  {
+    requestWillFetch: async ({ request }) =>
+      request.cache === 'reload' ? new Request(request, { cache: 'no-cache' }) : request,
+  },
+]);
 precacheAndRoute(PRECACHE_MANIFEST);
 cleanupOutdatedCaches();
 registerRoute(new NavigationRoute(createHandlerBoundToURL('/index.html')));
-// Emoji keywords, which are not precached: each language has about 50 kB.
-registerRoute(/\/annotations-\w+\.js$/, new StaleWhileRevalidate());
+// Emoji keywords and country names, which are not precached: each language has about 50 kB.
+registerRoute(/\/(annotations|[a-z]{2})-\w+\.js$/, new StaleWhileRevalidate());
 // The HEIC decoder, which is not precached: it has 2 MB.
 registerRoute('/heic-worker.js', new StaleWhileRevalidate());
 
