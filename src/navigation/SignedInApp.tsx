@@ -11,14 +11,12 @@ import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
 import type { AccountClient } from '../services/account/accountClient';
 import { RootNavigator } from './RootNavigator';
 
-/** Lets the first screen paint before the Firebase SDK is evaluated. A hidden window has no animation frames to wait for. */
-const CONNECT_DELAY_MS = 50;
-
 function ProfileGate(): ReactNode {
   const { session, pendingInvitation } = useAppServices();
   const hasProfile = useStore(useAccountClient().profile.store, (state) => state.user !== null);
   useEffect(() => {
-    const timer = setTimeout(session.connectClient, CONNECT_DELAY_MS);
+    // A later task, so that the first screen is mounted before the Firebase SDK is evaluated.
+    const timer = setTimeout(session.connectClient);
     return () => {
       clearTimeout(timer);
       // The URL can name one of this account's chats, so the next account must not inherit it.

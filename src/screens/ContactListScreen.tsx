@@ -23,6 +23,12 @@ import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useContactEntries } from '../hooks/useContactEntries';
 import { useHandleSearch } from '../hooks/useHandleSearch';
 import { foldSearchText } from '../utils/text';
+import { AddMembersScreen } from './AddMembersScreen';
+import { GroupCreateScreen } from './GroupCreateScreen';
+import { RecentCallsScreen } from './RecentCallsScreen';
+
+/** Loaded with this tab as one chunk: code that separate chunks share would move into the start-up bundle. */
+export const CONTACT_DETAIL_SCREENS = { AddMembersScreen, GroupCreateScreen, RecentCallsScreen };
 
 /** A string is a section label. */
 type ListItem = string | PublicProfile | Chat;

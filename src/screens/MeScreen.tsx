@@ -23,7 +23,11 @@ import { useSignOutConfirmation } from '../hooks/useSignOutConfirmation';
 import { LANGUAGE_NAMES } from '../i18n/languages';
 import { canShowSystemNotifications } from '../services/push/notificationState';
 import type { SettingsRouteParams } from '../types/routes';
+import { BlockedUsersScreen } from './BlockedUsersScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { DevicesScreen } from './DevicesScreen';
+import { EditProfileScreen } from './EditProfileScreen';
+import { ExportDataScreen } from './ExportDataScreen';
 import { LanguageScreen } from './LanguageScreen';
 import { NotificationOptionsScreen } from './NotificationOptionsScreen';
 import { ThemePickerScreen } from './ThemePickerScreen';
@@ -34,6 +38,10 @@ export const SETTINGS_VIEWS = {
   DevicesScreen,
   LanguageScreen,
   NotificationOptionsScreen,
+  BlockedUsersScreen,
+  DeleteAccountScreen,
+  EditProfileScreen,
+  ExportDataScreen,
   ShortcutList,
 };
 

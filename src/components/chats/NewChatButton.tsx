@@ -4,11 +4,9 @@ import { StyleSheet } from 'react-native';
 import { BOX_SHADOW, CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useOverlays } from '../../hooks/useOverlays';
-import { createLazyComponent } from '../common/createLazyComponent';
 import { IconCircle } from '../common/IconCircle';
 import { PressableSurface } from '../common/PressableSurface';
-
-const NewChatChoices = createLazyComponent(async () => (await import('./NewChatChoices')).NewChatChoices);
+import { NewChatChoices } from './NewChatChoices';
 
 export function NewChatButton({ isFloating }: { isFloating?: boolean }): ReactNode {
   const { t } = useAppTranslation();

@@ -8,9 +8,7 @@ import { isChatUnread } from '../../domain/conversation/conversationRules';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { MenuItem } from '../../types/overlays';
-import { createLazyComponent } from '../common/createLazyComponent';
-
-const MuteDurations = createLazyComponent(async () => (await import('./MuteDurations')).MuteDurations);
+import { MuteDurations } from './MuteDurations';
 
 export function useMuteSheet(): (conversationId: string) => void {
   const { t } = useAppTranslation();

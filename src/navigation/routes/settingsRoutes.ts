@@ -11,7 +11,7 @@ export const SETTINGS_ROUTES: DetailRoutes<keyof SettingsRouteParams> = {
   EditProfile: {
     path: 'me/profile',
     tab: 'Me',
-    component: createLazyComponent(async () => (await import('../../screens/EditProfileScreen')).EditProfileScreen),
+    component: createLazyComponent(async () => (await loadSettingsViews()).EditProfileScreen),
   },
   Language: {
     path: 'me/language',
@@ -36,6 +36,6 @@ export const SETTINGS_ROUTES: DetailRoutes<keyof SettingsRouteParams> = {
   BlockedUsers: {
     path: 'me/blocked',
     tab: 'Me',
-    component: createLazyComponent(async () => (await import('../../screens/BlockedUsersScreen')).BlockedUsersScreen),
+    component: createLazyComponent(async () => (await loadSettingsViews()).BlockedUsersScreen),
   },
 };

@@ -10,7 +10,7 @@ import type { DeviceSession } from '../../domain/account/user';
 import type { Adapters, ReadonlyStore } from '../../types/adapters';
 import { createSerialQueue } from '../../utils/scheduling';
 import type { AccountClient } from '../account/accountClient';
-import { stopNotifications } from '../push/notificationService';
+import { stopNotifications } from '../push/stopNotifications';
 import { readStoredSession, removeStoredSession, wipeAccountData, writeStoredSession } from './sessionStorage';
 
 /** The request continues on the server, so this only bounds how long the credentials stay. */

@@ -1,8 +1,8 @@
-// Notifications of one account. Only this store exists at start-up; the controller loads when sync starts.
+// Notifications of one account. Only this store exists at start-up; the controller starts with the sync.
 import { createStore } from 'zustand/vanilla';
-import type { Adapters, ReadonlyStore } from '../../types/adapters';
+import type { ReadonlyStore } from '../../types/adapters';
 import type { AccountCore, AccountService } from '../account/accountCore';
-import type { NotificationController } from './notificationController';
+import { startNotificationController, type NotificationController } from './notificationController';
 import type { EventSources } from './notificationEvents';
 import { logNotificationError, type NotificationState, type NotificationView } from './notificationState';
 
@@ -11,17 +11,6 @@ export interface NotificationService extends AccountService, NotificationControl
   setView(view: NotificationView): void;
   /** Removes `openedNotification` from the store and returns it. */
   takeOpenedNotification(): NotificationState['openedNotification'];
-}
-
-/** Needs no connection and never rejects, so it cannot prevent a sign-out. */
-export async function stopNotifications(adapters: Adapters): Promise<void> {
-  try {
-    const { pushService, notifier } = await adapters.loadNotificationAdapters();
-    pushService.unregister().catch(logNotificationError);
-    await notifier.endSession();
-  } catch (error) {
-    logNotificationError(error);
-  }
 }
 
 export function createNotificationService(core: AccountCore, sources: EventSources): NotificationService {
@@ -36,12 +25,12 @@ export function createNotificationService(core: AccountCore, sources: EventSourc
 
   function loadController(): Promise<NotificationController> {
     const startTime = core.clock.getServerTime();
-    return (controllerPromise ??= import('./notificationController')
-      .then(({ startNotificationController }) => startNotificationController(core, sources, store, startTime))
-      .catch((error: unknown) => {
+    return (controllerPromise ??= startNotificationController(core, sources, store, startTime).catch(
+      (error: unknown) => {
         controllerPromise = undefined;
         throw error;
-      }));
+      },
+    ));
   }
 
   return {
