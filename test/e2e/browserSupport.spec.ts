@@ -44,7 +44,7 @@ test('Try again recovers a screen whose script was answered with HTML', async ({
 
 test('every precached file has the integrity hash of its content', async ({ request }) => {
   const source = await (await request.get('/service-worker.js')).text();
-  const entries = [...source.matchAll(/\{[^{}]*revision:"\w+"[^{}]*\}/g)].map(([text]) => text);
+  const entries = [...source.matchAll(/\{[^{}]*revision:("\w+"|null)[^{}]*\}/g)].map(([text]) => text);
   expect(entries.length).toBeGreaterThan(10);
   for (const entry of entries) {
     const content = await (await request.get(/url:"([^"]+)"/.exec(entry)[1])).body();
