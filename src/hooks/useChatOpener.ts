@@ -1,15 +1,25 @@
-// Opens a conversation from its row. Its stored messages are read as the press begins, so that it renders once.
+// Opens a conversation from its row. A row in view reads the chat's stored messages, so that they render with the header.
+import { useCallback, useEffect } from 'react';
 import type { PressableProps } from 'react-native';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppNavigation } from './useAppNavigation';
 
-export function useChatOpener(conversationId: string): Pick<PressableProps, 'onHoverIn' | 'onPressIn' | 'onPress'> {
+/** A row that scrolls past within this time reads nothing. */
+const PRELOAD_DELAY_MS = 250;
+
+export function useChatOpener(conversationId: string): Pick<PressableProps, 'onPressIn' | 'onPress'> {
   const { messaging, runInBackground } = useAccountClient();
   const { openDetail } = useAppNavigation();
-  const { repository } = messaging;
-  const preloadChat = (): void => runInBackground('Preloading a chat', repository.preloadChat(conversationId));
+  const preloadChat = useCallback(
+    () => runInBackground('Preloading a chat', messaging.repository.preloadChat(conversationId)),
+    [messaging, runInBackground, conversationId],
+  );
+  useEffect(() => {
+    const timer = setTimeout(preloadChat, PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [preloadChat]);
   return {
-    onHoverIn: preloadChat,
+    // Other chats may have displaced the messages from memory.
     onPressIn: preloadChat,
     // Does not wait for the read: keys typed meanwhile would go to the previous chat.
     onPress: () => openDetail('Conversation', { conversationId }),

@@ -15,6 +15,7 @@ import { RowList } from '../components/common/RowList';
 import { focusTopScreen } from '../components/common/screenFocus';
 import { SearchField } from '../components/common/SearchField';
 import { TabScreenLayout } from '../components/common/TabScreenLayout';
+import { useConversationPreload } from '../components/conversation/useConversationPreload';
 import { FileDropZone } from '../components/media/FileDropZone';
 import { usePersonalLinkSheet } from '../components/people/usePersonalLinkSheet';
 import { useAccountClient, useNavigationStore } from '../context/AccountContext';
@@ -130,6 +131,7 @@ export function ChatListScreen(): ReactNode {
   const [searchFilters, setSearchFilters] = useState<SearchFilters>();
   const showsResults = query.trim() !== '' || hasSearchFilter(searchFilters);
   const isSearchIdle = searchFilters !== undefined && !showsResults;
+  useConversationPreload();
   const openSearch = (): void => setSearchFilters((filters) => filters ?? {});
   useEffect(() => {
     if (!isSearchIdle) return;

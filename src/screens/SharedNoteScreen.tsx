@@ -1,6 +1,7 @@
 // Edits one shared note, live.
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { createStore, useStore } from 'zustand';
 import { ActionButton } from '../components/common/ActionButton';
 import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
 import { EmptyState, LoadingState } from '../components/common/EmptyState';
@@ -45,11 +46,13 @@ function LiveEditor({ source, conversationId }: { source: NoteSource; conversati
 function OpenNote({ noteId, conversationId }: { noteId: string; conversationId: string }): ReactNode {
   const { t } = useAppTranslation();
   const { sharedNotes } = useAccountClient();
-  const [source, setSource] = useState<NoteSource>();
+  // A store, because its change mounts the editor within one frame. React state would first paint an empty editor.
+  const [sourceStore] = useState(() => createStore<{ source?: NoteSource }>(() => ({})));
+  const { source } = useStore(sourceStore);
   const [error, setError] = useState<unknown>();
   useEffect(
-    () => (error ? undefined : sharedNotes.openNote(noteId, setSource, setError)),
-    [sharedNotes, noteId, error],
+    () => (error ? undefined : sharedNotes.openNote(noteId, (source) => sourceStore.setState({ source }), setError)),
+    [sharedNotes, sourceStore, noteId, error],
   );
   if (!error) return source && <LiveEditor source={source} conversationId={conversationId} />;
   return (

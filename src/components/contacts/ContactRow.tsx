@@ -5,9 +5,9 @@ import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { getContactLinkId } from '../../domain/account/contactLinks';
 import type { PublicProfile } from '../../domain/account/user';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBlockConfirmation } from '../../hooks/useBlockConfirmation';
 import { useCallStarter } from '../../hooks/useCallStarter';
+import { useChatOpener } from '../../hooks/useChatOpener';
 import { useContactRelation } from '../../hooks/useContactEntries';
 import { GlassCard } from '../common/GlassCard';
 import { IconButton } from '../common/IconButton';
@@ -19,7 +19,7 @@ import { ContactActionButton } from './ContactActionButton';
 export function ContactRow({ profile }: { profile: PublicProfile }): ReactNode {
   const { t } = useAppTranslation();
   const { userId } = useAccountClient();
-  const { openDetail } = useAppNavigation();
+  const openerProps = useChatOpener(getContactLinkId(userId, profile.id));
   const confirmBlock = useBlockConfirmation();
   const startCall = useCallStarter();
   const relation = useContactRelation(profile.id);
@@ -35,12 +35,7 @@ export function ContactRow({ profile }: { profile: PublicProfile }): ReactNode {
   if (relation === 'contact') {
     return (
       <View style={styles.contact}>
-        <PressableCard
-          ref={rowRef}
-          testID="contact-row"
-          onPress={() => openDetail('Conversation', { conversationId: getContactLinkId(userId, profile.id) })}
-          style={styles.contactCard}
-        >
+        <PressableCard ref={rowRef} testID="contact-row" {...openerProps} style={styles.contactCard}>
           <ProfileSummary profile={profile} />
         </PressableCard>
         {/* A sibling, because a button cannot contain another. */}

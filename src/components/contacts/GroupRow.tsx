@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { Chat } from '../../domain/conversation/conversation';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useChatOpener } from '../../hooks/useChatOpener';
 import { PressableCard } from '../common/PressableCard';
 import { getChatAvatarSubject } from '../common/ProfileAvatar';
 import { ProfileSummary } from '../common/ProfileSummary';
@@ -10,9 +10,9 @@ import { ThemedIcon } from '../common/ThemedIcon';
 
 export function GroupRow({ chat }: { chat: Chat }): ReactNode {
   const { t } = useAppTranslation();
-  const { openDetail } = useAppNavigation();
+  const openerProps = useChatOpener(chat.id);
   return (
-    <PressableCard testID="group-row" onPress={() => openDetail('Conversation', { conversationId: chat.id })}>
+    <PressableCard {...openerProps} testID="group-row">
       <ProfileSummary
         profile={getChatAvatarSubject(chat)}
         detail={t('groups.memberCount', { count: chat.memberCount })}

@@ -13,6 +13,7 @@ import { getMessageTime, hasUserContent } from '../../domain/message/messageRule
 import { describeMessage } from '../../i18n/messageText';
 import { isEmojiOnly } from '../../utils/emoji';
 import { CallRecordContent } from '../calls/CallRecordContent';
+import { createStyleCache } from '../common/cachedStyle';
 import { createLazyComponent } from '../common/createLazyComponent';
 import { GradientView } from '../common/GradientView';
 import { ThemedIcon } from '../common/ThemedIcon';
@@ -27,6 +28,7 @@ const SharedNoteCard = createLazyComponent(async () => (await import('../sharedN
 
 const MAX_LARGE_EMOJI_COUNT = 3;
 const NO_FILL = ['transparent', 'transparent'] as const;
+const getBorderStyle = createStyleCache((borderColor) => ({ borderColor }));
 const STATE_ICONS = {
   sending: { name: 'time-outline', tone: 'secondary' },
   sent: { name: 'checkmark', tone: 'secondary' },
@@ -118,26 +120,30 @@ export function MessageBubble({ message, album, deliveryState, onLongPress }: Me
     }
   }
 
-  const footer = (
-    <View style={[styles.footer, isFrameless ? styles.pillFooter : isStacked && styles.stackedFooter]}>
-      <ThemedText
-        variant="caption"
-        tone={(isOwn && !isFrameless) || isLargeEmoji ? 'secondary' : 'inverse'}
-        style={styles.time}
-      >
-        {getEditTime(message) > 0 && `${t('messages.edited')} `}
-        {formatDate(getMessageTime(message), 'time')}
-      </ThemedText>
-      {isOwn && hasUserContent(message) && (
-        <ThemedIcon
-          {...STATE_ICONS[deliveryState]}
-          {...(isFrameless && { tone: 'inverse' })}
-          size={15}
-          testID="message-state"
-          label={t(`chats.states.${deliveryState}`)}
-        />
-      )}
+  const footerStyle = [styles.footer, isFrameless ? styles.pillFooter : isStacked && styles.stackedFooter];
+  const showsState = isOwn && hasUserContent(message);
+  const time = (
+    <ThemedText
+      variant="caption"
+      tone={(isOwn && !isFrameless) || isLargeEmoji ? 'secondary' : 'inverse'}
+      style={[styles.time, !showsState && footerStyle]}
+    >
+      {(getEditTime(message) > 0 ? `${t('messages.edited')} ` : '') + formatDate(getMessageTime(message), 'time')}
+    </ThemedText>
+  );
+  const footer = showsState ? (
+    <View style={[footerStyle, styles.stateFooter]}>
+      {time}
+      <ThemedIcon
+        {...STATE_ICONS[deliveryState]}
+        {...(isFrameless && { tone: 'inverse' })}
+        size={15}
+        testID="message-state"
+        label={t(`chats.states.${deliveryState}`)}
+      />
     </View>
+  ) : (
+    time
   );
 
   if (isFrameless) {
@@ -154,7 +160,7 @@ export function MessageBubble({ message, album, deliveryState, onLongPress }: Me
       style={[
         styles.bubble,
         isStacked && styles.stackedBubble,
-        isOwn ? [styles.outgoing, { borderColor: divider }] : styles.incoming,
+        isOwn ? [styles.outgoing, getBorderStyle(divider)] : styles.incoming,
         !isDark && !isLargeEmoji && styles.raised,
         isLargeEmoji && styles.emojiBubble,
       ]}
@@ -214,6 +220,7 @@ const styles = StyleSheet.create({
   outgoing: { borderBottomRightRadius: 4, borderWidth: 1 },
   text: { flexShrink: 1, maxWidth: '100%' },
   notice: { fontStyle: 'italic' },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: 3, marginLeft: 'auto' },
+  footer: { marginLeft: 'auto' },
+  stateFooter: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   time: { userSelect: 'none' },
 });

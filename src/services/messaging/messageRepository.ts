@@ -16,7 +16,7 @@ import { evictOnePage } from './history/pageEviction';
 import { listStoredConversationIds, readPageStatistics, type PageStatistics } from './history/pageRows';
 import type { PageCache } from './history/pageStore';
 import { createSyncScheduler } from './history/syncScheduler';
-import { createWindowLoader } from './history/windowLoader';
+import { createWindowLoader, getOpeningKey } from './history/windowLoader';
 import type { MessageChangeListener, MessagingContext } from './messagingContext';
 import type { ReadMarkers } from './readMarkers';
 
@@ -27,7 +27,7 @@ const BATCH_PAGE_COUNT = 12;
 export interface MessageRepository extends MessageLookup {
   /** Has no side effects, so it can be called during a render. */
   openWindow(conversationId: string, anchor: WindowAnchor): MessageWindow;
-  /** Loads the chat's newest stored messages into memory, so that its next window starts `ready`. */
+  /** Loads the stored messages with which the chat opens into memory, so that its next window starts `ready`. */
   preloadChat(conversationId: string): Promise<void>;
   /** What this device has, oldest first, with the unsent messages. */
   readStoredMessages(conversationId: string): Promise<Message[]>;
@@ -123,11 +123,13 @@ export function createMessageRepository(context: MessagingContext, readMarkers: 
     openWindow: (conversationId, anchor) =>
       createMessageWindow(context, conversationId, anchor, {
         history: getHistory(conversationId),
-        getMessage: (messageId) => lookup.getMessage(conversationId, messageId),
+        lookup,
         observeChat: (onChange) => observeChat(conversationId, onChange),
       }),
     async preloadChat(conversationId) {
-      await createWindowLoader(tables, getHistory(conversationId)).collectMessages(MAX_KEY, 'older');
+      const { collectMessages } = createWindowLoader(tables, getHistory(conversationId));
+      const openingKey = getOpeningKey(tables, conversationId);
+      await Promise.all([collectMessages(openingKey, 'older'), collectMessages(openingKey, 'newer')]);
     },
     async readStoredMessages(conversationId) {
       // A message moves from the outbox to the pages, so reading in that order cannot miss it.

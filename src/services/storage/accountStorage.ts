@@ -1,4 +1,5 @@
 // One account's rows in the KeyValueStore: namespaced, written in order, and retried while the store rejects writes.
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CoreAdapters, StoreEntry } from '../../types/adapters';
 import { createSerialQueue } from '../../utils/scheduling';
@@ -48,7 +49,8 @@ export interface AccountStorage {
 
 /** The UTF-8 size of the rows, without the account's key prefix. */
 export function measureRowBytes(rows: StoreEntry[]): number {
-  return new TextEncoder().encode(rows.flat().join('')).length;
+  const encoder = new TextEncoder();
+  return sumBy(rows, ([key, json]) => encoder.encode(key + (json ?? '')).length);
 }
 
 export function createAccountStorage(

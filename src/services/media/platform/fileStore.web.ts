@@ -41,9 +41,12 @@ async function openWritable(path: string): Promise<WritableStream> {
   return handle.createWritable?.() ?? createWorkerWritable([ROOT_NAME, ...path.split('/')]);
 }
 
-async function listHandles(path: string): Promise<FileSystemHandle[]> {
+async function listEntries<T>(
+  path: string,
+  iterateEntries: (directory: FileSystemDirectoryHandle) => AsyncIterable<T>,
+): Promise<T[]> {
   const directory = await openDirectory(path.split('/'), false).catch(ignoreMissingEntry);
-  return directory ? Array.fromAsync(directory.values()) : [];
+  return directory ? Array.fromAsync(iterateEntries(directory)) : [];
 }
 
 const idleBuffers: ArrayBuffer[] = [];
@@ -82,9 +85,9 @@ export function createFileStore(): FileStore {
     readChunks: (content, consumeChunk) => consumeStream(content.stream(), consumeChunk),
     readRange: async (content, offset, length) =>
       new Uint8Array(await content.slice(offset, offset + length).arrayBuffer()),
-    listNames: async (directory) => (await listHandles(directory)).map(({ name }) => name),
+    listNames: (directory) => listEntries(directory, (handle) => handle.keys()),
     async listFiles(directory) {
-      const handles = (await listHandles(directory)) as FileSystemFileHandle[];
+      const handles = (await listEntries(directory, (handle) => handle.values())) as FileSystemFileHandle[];
       const files = await Promise.all(handles.map((handle) => handle.getFile().catch(ignoreMissingEntry)));
       return files.filter((file) => file !== null);
     },

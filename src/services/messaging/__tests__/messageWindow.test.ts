@@ -67,12 +67,19 @@ test('a quote 10,000 messages back opens one window in under 150 reads', async (
   expect(device.counts.readCount).toBeLessThan(150);
 });
 
-test('a preloaded chat has its messages before any read', async () => {
-  const { chatId, history, device } = await startWithHistory(80);
+test.each([
+  ['its newest message', 0, () => ({ kind: 'unread' })],
+  ['its first unread message', 90, () => ({ kind: 'unread' })],
+  ['a restored scroll position', 0, (history) => ({ kind: 'message', messageId: history.at(-20).id })],
+])('a preloaded chat opens at %s before any read', async (_name, unreadCount, getAnchor) => {
+  const { chatId, history, device } = await startWithHistory(180, { unreadCount });
+  await device.scrollThroughHistory(chatId);
   await device.restartApp();
-  await device.client.messaging.repository.preloadChat(chatId);
-  const { status, messages } = device.client.messaging.repository.openWindow(chatId, { kind: 'unread' }).getState();
-  expect([status, messages.at(-1).id]).toEqual(['ready', history.at(-1).id]);
+  const { repository } = device.client.messaging;
+  await repository.preloadChat(chatId);
+  const { status, messages, firstUnreadId } = repository.openWindow(chatId, getAnchor(history)).getState();
+  expect([status, firstUnreadId]).toEqual(['ready', history[180 - unreadCount]?.id]);
+  expect(listIds(messages)).toContain(history.at(-(unreadCount || 1)).id);
 });
 
 test('a message of an unknown kind is one unsupported row, which keeps its fields for a later release', async () => {

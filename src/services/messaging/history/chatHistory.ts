@@ -24,13 +24,15 @@ import { openPageStore, type PageCache, type PageStore } from './pageStore';
 
 export const HISTORY_PAGE_SIZE = 50;
 
+type SliceOrGap = MessageSlice | { gap: ReadablePeriod };
+
 /** Slices include hidden messages. A cursor must have keys beyond it. */
 export interface ChatHistory {
   source: MessageSource;
-  /** The slice beyond `cursor`, if it is in memory. */
-  getCachedSlice(cursor: MessageOrderKey, direction: Direction): MessageSlice | undefined;
-  /** Resolves to the gap instead if one borders `cursor`. */
-  readSlice(cursor: MessageOrderKey, direction: Direction): Promise<MessageSlice | { gap: ReadablePeriod }>;
+  /** The slice beyond `cursor`. Resolves to the gap instead if one borders `cursor`. */
+  readSlice(cursor: MessageOrderKey, direction: Direction): Promise<SliceOrGap>;
+  /** Like `readSlice`, if the result is in memory. */
+  getCachedSlice(cursor: MessageOrderKey, direction: Direction): SliceOrGap | undefined;
   /** Like `readSlice`, but fetches and stores a page of the gap. */
   loadSlice(cursor: MessageOrderKey, direction: Direction, limit?: number): Promise<MessageSlice>;
   downloadSlice(period: ReadablePeriod, request: PageRequest): Promise<MessageSlice>;
@@ -172,7 +174,7 @@ export function createChatHistory(
       }),
     getCachedSlice(cursor, direction) {
       const location = openedPages && locateSlice(openedPages, cursor, direction);
-      if (!location || 'gap' in location) return undefined;
+      if (!location || 'gap' in location) return location;
       const messages = location.page ? openedPages?.getCachedPage(location.page) : [];
       return messages && toSlice(messages, location.range);
     },

@@ -17,9 +17,10 @@ import type { Unsubscribe } from '../../../types/backend';
 import { getReadablePeriods, isMessageVisible } from '../chatTables';
 import type { MessagingContext } from '../messagingContext';
 import type { ChatHistory } from './chatHistory';
-import { countUnreadMessages, getUnreadMessages, getUnreadStartKey, getUnsyncedPreview } from './chatSummary';
+import { getUnreadMessages, getUnsyncedPreview } from './chatSummary';
+import type { MessageLookup } from './messageLookup';
 import type { MessageSlice } from './messageSource';
-import { createEmptySlice, createWindowLoader, joinSlices } from './windowLoader';
+import { createEmptySlice, createWindowLoader, getOpeningKey, joinSlices } from './windowLoader';
 import { buildWindowState, trimSlice } from './windowState';
 
 /** More unread messages than this in one update would scroll past unseen, so they get the divider. */
@@ -27,7 +28,7 @@ const MAX_LIVE_ARRIVAL_COUNT = 5;
 
 export interface WindowDependencies {
   history: ChatHistory;
-  getMessage(messageId: string): Promise<ServerMessage | null>;
+  lookup: MessageLookup;
   /** Keeps the chat current, and reports its stored messages and any other change that a window shows. */
   observeChat(onChange: (storedMessages: ServerMessage[]) => void): Unsubscribe;
 }
@@ -36,7 +37,7 @@ export function createMessageWindow(
   context: MessagingContext,
   conversationId: string,
   anchor: WindowAnchor,
-  { history, getMessage, observeChat }: WindowDependencies,
+  { history, lookup, observeChat }: WindowDependencies,
 ): MessageWindow {
   const { core, tables } = context;
   const loader = createWindowLoader(tables, history);
@@ -56,12 +57,8 @@ export function createMessageWindow(
   const listUnread = (messages: ServerMessage[]): ServerMessage[] =>
     getUnreadMessages(tables, conversationId, messages).filter((message) => isMessageVisible(tables, message));
 
-  function getStartKey(): MessageOrderKey {
-    const preview = tables.summaries.getRecord(conversationId) ? undefined : getUnsyncedPreview(tables, conversationId);
-    const unreadStartKey = getUnreadStartKey(tables, conversationId);
-    const hasUnread = preview ? !isKeyBefore(preview, unreadStartKey) : countUnreadMessages(tables, conversationId) > 0;
-    return anchor.kind === 'unread' && hasUnread ? unreadStartKey : MAX_KEY;
-  }
+  const getStartKey = (): MessageOrderKey =>
+    anchor.kind === 'unread' ? getOpeningKey(tables, conversationId) : MAX_KEY;
 
   function acceptAnchorSlice(anchorSlice: MessageSlice, scope: string): void {
     [slice, status, loadedScope] = [anchorSlice, 'ready', scope];
@@ -74,7 +71,9 @@ export function createMessageWindow(
     if (messagesInRange.length > 0) slice = { ...slice, messages: mergeMessages(slice.messages, messagesInRange) };
   }
 
-  const cachedSlice = anchor.kind === 'message' ? undefined : loader.getCachedNewest(getStartKey());
+  const anchorKey =
+    anchor.kind === 'message' ? lookup.getCachedMessage(conversationId, anchor.messageId) : getStartKey();
+  const cachedSlice = anchorKey && loader.getCachedMessages(getOrderKey(anchorKey));
   if (cachedSlice) acceptAnchorSlice(cachedSlice, getScope());
   const buildState = (previousState?: WindowState): WindowState =>
     buildWindowState(context, conversationId, { slice, status, firstUnreadId: firstUnread?.id }, previousState);
@@ -108,7 +107,8 @@ export function createMessageWindow(
   }
 
   async function readAnchorSlice(): Promise<MessageSlice> {
-    const message = anchor.kind === 'message' && status !== 'ready' && (await getMessage(anchor.messageId));
+    const message =
+      anchor.kind === 'message' && status !== 'ready' && (await lookup.getMessage(conversationId, anchor.messageId));
     if (message) return loadAroundMessage(message);
     const startKey = getStartKey();
     const newerSlice = await loader.collectMessages(startKey, 'newer', showWhileDownloading);

@@ -14,7 +14,8 @@ import {
   type PageReference,
 } from './pageRows';
 
-const MAX_CACHED_PAGE_COUNT = 16;
+/** Enough for the chats whose rows are in view. */
+const MAX_CACHED_PAGE_COUNT = 32;
 
 /** By row key, least recently used first. All chats share one. */
 export type PageCache = Map<string, ServerMessage[]>;

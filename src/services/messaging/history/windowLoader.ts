@@ -11,18 +11,27 @@ import type { MessageOrderKey } from '../../../domain/message/message';
 import { mergeMessages } from '../../../domain/message/messagePages';
 import { isMessageVisible, type ChatTables } from '../chatTables';
 import type { ChatHistory } from './chatHistory';
+import { countUnreadMessages, getUnreadStartKey, getUnsyncedPreview } from './chatSummary';
 import type { MessageSlice } from './messageSource';
 
 const MIN_MESSAGE_COUNT = 30;
 
 export interface WindowLoader {
-  /** The newest messages, if memory has them and they reach back to `startKey`. */
-  getCachedNewest(startKey: MessageOrderKey): MessageSlice | undefined;
+  /** What `collectMessages` would give on both sides of `cursor`, if that needs neither a read nor a download. */
+  getCachedMessages(cursor: MessageOrderKey): MessageSlice | undefined;
   /**
    * About one viewport of messages beyond `cursor`. Only if none is stored does it call
    * `onDownload` and query the server. Without `onDownload`, it reads the device alone.
    */
   collectMessages(cursor: MessageOrderKey, direction: Direction, onDownload?: () => void): Promise<MessageSlice>;
+}
+
+/** Where the chat's unread messages start or, without any, its end. */
+export function getOpeningKey(tables: ChatTables, conversationId: string): MessageOrderKey {
+  const preview = tables.summaries.getRecord(conversationId) ? undefined : getUnsyncedPreview(tables, conversationId);
+  const unreadStartKey = getUnreadStartKey(tables, conversationId);
+  const hasUnread = preview ? !isKeyBefore(preview, unreadStartKey) : countUnreadMessages(tables, conversationId) > 0;
+  return hasUnread ? unreadStartKey : MAX_KEY;
 }
 
 export function createEmptySlice(cursor: MessageOrderKey): MessageSlice {
@@ -42,15 +51,21 @@ export function createWindowLoader(tables: ChatTables, history: ChatHistory): Wi
   const needsMore = (slice: MessageSlice, direction: Direction): boolean =>
     canAdvance(getRangeEdge(slice.range, direction), direction) && countVisible(slice) < MIN_MESSAGE_COUNT;
 
+  function getCachedSide(cursor: MessageOrderKey, direction: Direction): MessageSlice | undefined {
+    let slice = createEmptySlice(cursor);
+    while (needsMore(slice, direction)) {
+      const nextSlice = history.getCachedSlice(getRangeEdge(slice.range, direction), direction);
+      if (!nextSlice) return undefined;
+      if ('gap' in nextSlice) return countVisible(slice) > 0 ? slice : undefined;
+      slice = joinSlices(slice, nextSlice);
+    }
+    return slice;
+  }
+
   return {
-    getCachedNewest(startKey) {
-      let slice = createEmptySlice(MAX_KEY);
-      while (needsMore(slice, 'older')) {
-        const olderSlice = history.getCachedSlice(slice.range.start, 'older');
-        if (!olderSlice) return undefined;
-        slice = joinSlices(slice, olderSlice);
-      }
-      return isKeyBefore(startKey, slice.range.start) ? undefined : slice;
+    getCachedMessages(cursor) {
+      const [olderSlice, newerSlice] = [getCachedSide(cursor, 'older'), getCachedSide(cursor, 'newer')];
+      return olderSlice && newerSlice && joinSlices(olderSlice, newerSlice);
     },
     async collectMessages(cursor, direction, onDownload) {
       let slice = createEmptySlice(cursor);
