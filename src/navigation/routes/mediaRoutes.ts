@@ -1,14 +1,11 @@
 // Routes of attachments and storage.
 import { createLazyComponent } from '../../components/common/createLazyComponent';
+import { StorageScreen } from '../../components/media/lazyStorageScreen';
 import type { MediaRouteParams } from '../../types/media';
 import type { DetailRoutes } from '../../types/routes';
 
 export const MEDIA_ROUTES: DetailRoutes<keyof MediaRouteParams> = {
-  Storage: {
-    path: 'me/storage',
-    tab: 'Me',
-    component: createLazyComponent(async () => (await import('../../screens/StorageScreen')).StorageScreen),
-  },
+  Storage: { path: 'me/storage', tab: 'Me', component: StorageScreen },
   ChatMedia: {
     path: 'chats/:conversationId/media',
     tab: 'Chats',
