@@ -127,6 +127,15 @@ test('history opens at the unread divider, pages back, and keeps its position wh
   await expect(page).toHaveTitle('Tern');
 });
 
+/** Opens the chat, and counts its message rows before any other task has run. */
+function countRowsInFirstRender(chatRow) {
+  return chatRow.evaluate(async (row) => {
+    row.click();
+    await Promise.resolve();
+    return document.querySelectorAll('[data-testid=message-row]').length;
+  });
+}
+
 test('a closed chat reads nothing, and opens at its unread divider or where it was left', async ({ openDevice }) => {
   const { alice, bob, conversationId } = await createContactPair();
   await seedMessage(conversationId, bob, `first${'\nline'.repeat(60)}`);
@@ -163,7 +172,7 @@ test('a closed chat reads nothing, and opens at its unread divider or where it w
     .then((row) => row.waitForElementState('stable'));
   const expectedRowTop = await readRowTop();
   await closeScreen(page);
-  await chatRow.click();
+  expect(await countRowsInFirstRender(chatRow)).toBeGreaterThan(0);
   await expect.poll(readRowTop).toBeCloseTo(expectedRowTop, -1);
 
   await closeScreen(page);
