@@ -1,5 +1,5 @@
 // The Me tab: the profile, settings and sign-out.
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { AccountDataRows } from '../components/account/AccountDataRows';
@@ -29,6 +29,7 @@ import { DevicesScreen } from './DevicesScreen';
 import { EditProfileScreen } from './EditProfileScreen';
 import { ExportDataScreen } from './ExportDataScreen';
 import { LanguageScreen } from './LanguageScreen';
+import { StorageScreen } from './lazyStorageScreen';
 import { NotificationOptionsScreen } from './NotificationOptionsScreen';
 import { ThemePickerScreen } from './ThemePickerScreen';
 
@@ -46,6 +47,8 @@ export const SETTINGS_VIEWS = {
 };
 
 export function MeScreen(): ReactNode {
+  // The Storage screen reports a failed load when it opens.
+  useEffect(() => void StorageScreen.preloadCode().catch(() => undefined), []);
   const { t } = useAppTranslation();
   const { profile, notifications, email } = useAccountClient();
   const user = useStore(profile.store, (state) => state.user!);

@@ -1,17 +1,15 @@
 // The Storage row under Me.
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation, useOpenDetail } from '../../hooks/useAppNavigation';
 import { useMediaLibrary } from '../../hooks/useMediaLibrary';
 import { SettingsRow } from '../common/SettingsRow';
-import { StorageScreen } from './lazyStorageScreen';
 
 export function StorageSettingsRow(): ReactNode {
   const { t } = useAppTranslation();
   const { openDetail } = useAppNavigation();
-  // Loads the code that measures and shows storage before the row is pressed. The screen reports a failed load.
+  // Loads the code that measures storage before the row is pressed.
   const library = useMediaLibrary();
-  useEffect(() => void StorageScreen.preloadCode().catch(() => undefined), []);
   return (
     <SettingsRow
       hasChevron

@@ -1,6 +1,6 @@
 // Routes of attachments and storage.
 import { createLazyComponent } from '../../components/common/createLazyComponent';
-import { StorageScreen } from '../../components/media/lazyStorageScreen';
+import { StorageScreen } from '../../screens/lazyStorageScreen';
 import type { MediaRouteParams } from '../../types/media';
 import type { DetailRoutes } from '../../types/routes';
 

@@ -1,14 +1,7 @@
 // A bounded, live view of consecutive messages around an anchor. It holds its own copies, so eviction does not affect it.
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import {
-  getNextKey,
-  getRangeEdge,
-  isInRange,
-  isKeyBefore,
-  MAX_KEY,
-  type Direction,
-} from '../../../domain/message/keyRanges';
+import { getRangeEdge, isInRange, isKeyBefore, MAX_KEY, type Direction } from '../../../domain/message/keyRanges';
 import type { MessageOrderKey, ServerMessage } from '../../../domain/message/message';
 import { mergeMessages } from '../../../domain/message/messagePages';
 import { getOrderKey, isPreviewComplete } from '../../../domain/message/messageRules';
@@ -20,7 +13,7 @@ import type { ChatHistory } from './chatHistory';
 import { getUnreadMessages, getUnsyncedPreview } from './chatSummary';
 import type { MessageLookup } from './messageLookup';
 import type { MessageSlice } from './messageSource';
-import { createEmptySlice, createWindowLoader, getOpeningKey, joinSlices } from './windowLoader';
+import { createEmptySlice, createSingleSlice, createWindowLoader, getOpeningKey, joinSlices } from './windowLoader';
 import { buildWindowState, trimSlice } from './windowState';
 
 /** More unread messages than this in one update would scroll past unseen, so they get the divider. */
@@ -71,9 +64,13 @@ export function createMessageWindow(
     if (messagesInRange.length > 0) slice = { ...slice, messages: mergeMessages(slice.messages, messagesInRange) };
   }
 
-  const anchorKey =
-    anchor.kind === 'message' ? lookup.getCachedMessage(conversationId, anchor.messageId) : getStartKey();
-  const cachedSlice = anchorKey && loader.getCachedMessages(getOrderKey(anchorKey));
+  function getCachedAnchorSlice(): MessageSlice | undefined {
+    if (anchor.kind !== 'message') return loader.extendFromCache(createEmptySlice(getStartKey()));
+    const message = lookup.getCachedMessage(conversationId, anchor.messageId);
+    return message ? loader.extendFromCache(createSingleSlice(message)) : undefined;
+  }
+
+  const cachedSlice = getCachedAnchorSlice();
   if (cachedSlice) acceptAnchorSlice(cachedSlice, getScope());
   const buildState = (previousState?: WindowState): WindowState =>
     buildWindowState(context, conversationId, { slice, status, firstUnreadId: firstUnread?.id }, previousState);
@@ -94,16 +91,14 @@ export function createMessageWindow(
   }
 
   async function loadAroundMessage(message: ServerMessage): Promise<MessageSlice> {
-    const range = { start: getOrderKey(message), end: getNextKey(message) };
+    const anchorSlice = createSingleSlice(message);
+    const { range } = anchorSlice;
     // The message is shown even if its neighbors are unreachable.
     const loadSide = (direction: Direction): Promise<MessageSlice> =>
       loader
         .collectMessages(getRangeEdge(range, direction), direction, showWhileDownloading)
         .catch(() => loader.collectMessages(getRangeEdge(range, direction), direction));
-    return (await Promise.all([loadSide('older'), loadSide('newer')])).reduce(joinSlices, {
-      messages: [message],
-      range,
-    });
+    return (await Promise.all([loadSide('older'), loadSide('newer')])).reduce(joinSlices, anchorSlice);
   }
 
   async function readAnchorSlice(): Promise<MessageSlice> {

@@ -1,14 +1,16 @@
 // Reads the slice with which a window opens, and the slices that extend it.
 import {
   canAdvance,
+  getNextKey,
   getRangeEdge,
   isKeyBefore,
   joinRanges,
   MAX_KEY,
   type Direction,
 } from '../../../domain/message/keyRanges';
-import type { MessageOrderKey } from '../../../domain/message/message';
+import type { MessageOrderKey, ServerMessage } from '../../../domain/message/message';
 import { mergeMessages } from '../../../domain/message/messagePages';
+import { getOrderKey } from '../../../domain/message/messageRules';
 import { isMessageVisible, type ChatTables } from '../chatTables';
 import type { ChatHistory } from './chatHistory';
 import { countUnreadMessages, getUnreadStartKey, getUnsyncedPreview } from './chatSummary';
@@ -17,8 +19,8 @@ import type { MessageSlice } from './messageSource';
 const MIN_MESSAGE_COUNT = 30;
 
 export interface WindowLoader {
-  /** What `collectMessages` would give on both sides of `cursor`, if that needs neither a read nor a download. */
-  getCachedMessages(cursor: MessageOrderKey): MessageSlice | undefined;
+  /** Adds what `collectMessages` would give on both sides of `slice`, if that needs neither a read nor a download. */
+  extendFromCache(slice: MessageSlice): MessageSlice | undefined;
   /**
    * About one viewport of messages beyond `cursor`. Only if none is stored does it call
    * `onDownload` and query the server. Without `onDownload`, it reads the device alone.
@@ -36,6 +38,10 @@ export function getOpeningKey(tables: ChatTables, conversationId: string): Messa
 
 export function createEmptySlice(cursor: MessageOrderKey): MessageSlice {
   return { messages: [], range: { start: cursor, end: cursor } };
+}
+
+export function createSingleSlice(message: ServerMessage): MessageSlice {
+  return { messages: [message], range: { start: getOrderKey(message), end: getNextKey(message) } };
 }
 
 export function joinSlices(slice: MessageSlice, adjoiningSlice: MessageSlice): MessageSlice {
@@ -63,9 +69,10 @@ export function createWindowLoader(tables: ChatTables, history: ChatHistory): Wi
   }
 
   return {
-    getCachedMessages(cursor) {
-      const [olderSlice, newerSlice] = [getCachedSide(cursor, 'older'), getCachedSide(cursor, 'newer')];
-      return olderSlice && newerSlice && joinSlices(olderSlice, newerSlice);
+    extendFromCache(slice) {
+      const olderSlice = getCachedSide(slice.range.start, 'older');
+      const newerSlice = getCachedSide(slice.range.end, 'newer');
+      return olderSlice && newerSlice && [olderSlice, newerSlice].reduce(joinSlices, slice);
     },
     async collectMessages(cursor, direction, onDownload) {
       let slice = createEmptySlice(cursor);
