@@ -13,9 +13,14 @@ const EXPECTED_SOURCES = {
   'dist-phone/www.bundle': 'src/components/noteEditor/page/NoteBodyPage.tsx',
   'functions/lib': SHARED_SOURCE,
 };
-/** Metro moves a module that two lazy chunks share into `__common`. */
-const STARTUP_CHUNK_PATTERN = /^(index|__common)-/;
-const LAZY_PACKAGE_PATTERN = /node_modules\/(@codemirror|markdown-it|turndown|fflate)\//;
+/** Metro moves a module that two lazy chunks share into `__common`, which loads before the sign-in form. */
+const EXCLUDED_PACKAGES = [
+  { chunkPattern: /^(index|__common)-/, packagePattern: /node_modules\/@react-navigation\// },
+  {
+    chunkPattern: /^(index|__common|SignedInApp|accountClient)-/,
+    packagePattern: /node_modules\/(@firebase|@codemirror|markdown-it|turndown|fflate|yjs)\//,
+  },
+];
 const DEVELOPMENT_SOURCE_PATTERN = /(^|\/)(dev|test|bench|__tests__)\//;
 
 async function listSources(directory: string, namePattern = /./): Promise<string[]> {
@@ -39,10 +44,10 @@ async function checkBundles(): Promise<void> {
     if (developmentSources.length > 0) throw new Error(`${directory} contains ${developmentSources.join(', ')}`);
     console.log(`${directory}: ${sources.length} project sources, none from dev/, test/ or bench/`);
   }
-  const eagerSource = (await listSources(WEB_DIRECTORY, STARTUP_CHUNK_PATTERN)).find((source) =>
-    LAZY_PACKAGE_PATTERN.test(source),
-  );
-  if (eagerSource) throw new Error(`${eagerSource} is in a start-up chunk of ${WEB_DIRECTORY}`);
+  for (const { chunkPattern, packagePattern } of EXCLUDED_PACKAGES) {
+    const eagerSource = (await listSources(WEB_DIRECTORY, chunkPattern)).find((source) => packagePattern.test(source));
+    if (eagerSource) throw new Error(`${eagerSource} is in a chunk of ${WEB_DIRECTORY} that matches ${chunkPattern}`);
+  }
 }
 
 checkBundles().catch((error: Error) => {

@@ -3,7 +3,9 @@ import { getSignInCodePath } from '../../functions/src/auth/signInCodes';
 import { getButton, getTextbox, requestCode } from '../support/browser';
 import { expect, test } from './fixtures';
 
-test('sign-in resumes after a restart and a lost response, and leaves one device', async ({ openDevice }) => {
+test('sign-in resumes after a restart, a lost response and failed downloads, and leaves one device', async ({
+  openDevice,
+}) => {
   const { id, email } = await createAccount();
   const page = await openDevice();
   await requestCode(page, email);
@@ -12,7 +14,11 @@ test('sign-in resumes after a restart and a lost response, and leaves one device
   await getTextbox(page, 'Code').fill(await fetchSignInCode(email));
   await expect(getButton(page, 'Try again')).toBeVisible();
 
+  const abortedChunks = [];
+  for (const name of ['SignedInApp', 'accountClient'])
+    await page.route(`**/${name}-*.js`, (route) => route.abort().then(() => abortedChunks.push(name)), { times: 1 });
   await page.reload();
+  await expect.poll(() => abortedChunks).toHaveLength(2);
   await getTextbox(page, 'Code').fill(await fetchSignInCode(email));
   await expect(page.getByRole('tab').first()).toBeVisible();
   expect(await fetchInbox(email)).toHaveLength(1);
