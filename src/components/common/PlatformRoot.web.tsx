@@ -1,14 +1,10 @@
 // The desktop app's outermost view. It leaves the gesture, animation and keyboard libraries out of the start-up bundle.
-import { loadAsync } from 'expo-font';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FONT_SOURCES } from '../../config/fonts.web';
 import { registerFontFaces } from '../../utils/fontFaces';
 
-const { ionicons, ...textFontUrls } = FONT_SOURCES;
-// Neither is awaited, so a slow download does not delay or fail the start.
-registerFontFaces(textFontUrls);
-loadAsync({ ionicons: ionicons! }).catch(() => undefined);
+registerFontFaces(FONT_SOURCES);
 
 const INITIAL_METRICS = {
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
