@@ -140,6 +140,9 @@ export const LAYOUT = {
   sidePanelWidth: 340,
   tabletMinSide: 600,
   shortWindowHeight: 560,
+  narrowWindowWidth: 360,
+  /** Narrower only relative to enlarged text. Rows of labelled tiles then have two columns. */
+  tileRowMinWidth: 300,
   tabRailWidth: 96,
   listPaneWidth: 360,
   maxBubbleWidth: 560,

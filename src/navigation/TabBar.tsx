@@ -8,6 +8,8 @@ import { GradientView } from '../components/common/GradientView';
 import { PressableSurface } from '../components/common/PressableSurface';
 import { ThemedIcon } from '../components/common/ThemedIcon';
 import { ThemedText } from '../components/common/ThemedText';
+import { useIsShortWindow } from '../components/common/useIsShortWindow';
+import { useIsNarrowWindow } from '../components/common/useTextScale';
 import { BOX_SHADOW, CORNER_RADIUS, LAYOUT, PRIMARY_GRADIENT } from '../config/designTokens';
 import { useAccountClient } from '../context/AccountContext';
 import { usePalette } from '../context/PaletteContext';
@@ -16,6 +18,8 @@ import { getContactRelation } from '../domain/account/contactLinks';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import type { TabName } from '../types/routes';
 
+/** In a short window of this width, each label is beside its icon. */
+const INLINE_LABEL_MIN_WIDTH = 600;
 const TAB_ICONS = { Chats: 'chatbubble', Contacts: 'people', Favorites: 'bookmark', Me: 'person-circle' } as const;
 
 export function TabBar({ state, insets, isRail }: BottomTabBarProps & { isRail: boolean }): ReactNode {
@@ -29,9 +33,11 @@ export function TabBar({ state, insets, isRail }: BottomTabBarProps & { isRail: 
       ({ records }) => [...records.values()].filter((link) => getContactRelation(link, userId) === 'incoming').length,
     ),
   };
+  const [isShortWindow, isNarrowWindow] = [useIsShortWindow(), useIsNarrowWindow(INLINE_LABEL_MIN_WIDTH)];
+  const hasInlineLabels = !isRail && isShortWindow && !isNarrowWindow;
   const placement = isRail
     ? [styles.rail, { marginTop: insets.top + LAYOUT.listGutter, marginLeft: 10 }]
-    : [styles.pill, { marginBottom: Math.max(insets.bottom, 10) + 4 }];
+    : [styles.pill, { marginBottom: Math.max(insets.bottom, hasInlineLabels ? 0 : 10) + 4 }];
 
   return (
     <View role="tablist" style={[usePalette().bevel, placement]}>
@@ -46,7 +52,7 @@ export function TabBar({ state, insets, isRail }: BottomTabBarProps & { isRail: 
             aria-label={t(`common.tabs.${name}`)}
             aria-selected={isSelected}
             onPress={() => openTab(name)}
-            style={[styles.tab, !isRail && styles.pillTab]}
+            style={[styles.tab, !isRail && styles.pillTab, hasInlineLabels && styles.inlineTab]}
           >
             <View style={styles.tile}>
               {isSelected && (
@@ -92,6 +98,7 @@ const styles = StyleSheet.create({
   },
   tab: { alignItems: 'center', gap: 3, paddingVertical: 6, borderRadius: CORNER_RADIUS.card },
   pillTab: { flex: 1 },
+  inlineTab: { flexDirection: 'row', justifyContent: 'center', gap: 8, paddingVertical: 3 },
   tile: { width: 46, height: 38, alignItems: 'center', justifyContent: 'center' },
   selectedTile: { borderRadius: CORNER_RADIUS.control, boxShadow: BOX_SHADOW.medium },
   badge: { position: 'absolute', top: -5, right: -8 },

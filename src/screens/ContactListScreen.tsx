@@ -10,6 +10,7 @@ import { SearchField } from '../components/common/SearchField';
 import { SectionLabel } from '../components/common/SectionLabel';
 import { SettingsRow } from '../components/common/SettingsRow';
 import { TabScreenLayout } from '../components/common/TabScreenLayout';
+import { useIsNarrowWindow } from '../components/common/useTextScale';
 import { ContactRow } from '../components/contacts/ContactRow';
 import { GroupRow } from '../components/contacts/GroupRow';
 import { HandleSearchStatus } from '../components/contacts/HandleSearchStatus';
@@ -94,18 +95,24 @@ export function ContactListScreen(): ReactNode {
     );
   }
 
+  const isNarrowWindow = useIsNarrowWindow();
+  const newGroupProps = {
+    icon: 'people',
+    label: t('groups.newGroup'),
+    onPress: () => openDetail('GroupCreate'),
+  } as const;
+
   return (
     <TabScreenLayout
       title={t('common.tabs.Contacts')}
       actions={
         <>
           <IconButton icon="time-outline" label={t('calls.recent.title')} onPress={() => openDetail('RecentCalls')} />
-          <ActionButton
-            isCompact
-            icon="people"
-            label={t('groups.newGroup')}
-            onPress={() => openDetail('GroupCreate')}
-          />
+          {isNarrowWindow ? (
+            <IconButton variant="primary" {...newGroupProps} />
+          ) : (
+            <ActionButton isCompact {...newGroupProps} />
+          )}
         </>
       }
     >

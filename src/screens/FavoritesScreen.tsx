@@ -195,7 +195,12 @@ export function FavoritesScreen(): ReactNode {
       title={t('common.tabs.Favorites')}
       actions={
         <>
-          <IconButton icon="ellipsis-horizontal" label={t('favorites.listActions')} onPress={openMenu} />
+          <IconButton
+            icon="ellipsis-vertical"
+            aria-haspopup="menu"
+            label={t('favorites.listActions')}
+            onPress={openMenu}
+          />
           <IconButton variant="primary" icon="add" label={t('favorites.newNote')} onPress={openNewNote} />
         </>
       }

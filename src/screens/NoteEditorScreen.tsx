@@ -68,7 +68,8 @@ function OpenNote({ noteId, isStored }: { noteId: string; isStored: boolean }): 
             onPress={() => sendToChat({ ...draft.getState(), kind: 'note' })}
           />
           <IconButton
-            icon="ellipsis-horizontal"
+            icon="ellipsis-vertical"
+            aria-haspopup="menu"
             label={t('favorites.noteActions')}
             disabled={!isStored}
             onPress={openMenu}

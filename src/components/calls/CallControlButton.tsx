@@ -6,6 +6,8 @@ import type { IconName } from '../../types/overlays';
 import { PressableSurface, type PressableSurfaceProps } from '../common/PressableSurface';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
+import { getToggleProps } from '../common/toggleProps';
+import { useIsNarrowWindow } from '../common/useTextScale';
 
 const CONTROL_SIZE = 54;
 
@@ -28,16 +30,15 @@ export function CallControlButton({
   isLabelHidden,
   ...props
 }: CallControlButtonProps): ReactNode {
+  const isNarrowWindow = useIsNarrowWindow();
   const circleStyle = { width: size, height: size, backgroundColor: CALL_COLORS[isOn ? 'selectedControl' : variant] };
-  // React Native has no aria-pressed.
-  const toggleProps = { [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: isOn };
   return (
     <PressableSurface
       suppressesDoubleTap={variant !== 'control'}
       aria-label={label}
-      {...toggleProps}
+      {...(isOn !== undefined && getToggleProps(isOn))}
       {...props}
-      style={[styles.button, !isLabelHidden && styles.labelledButton]}
+      style={[styles.button, !isLabelHidden && [styles.labelledButton, isNarrowWindow && styles.narrowButton]]}
     >
       {({ hovered }: { pressed: boolean; hovered?: boolean }) => (
         <>
@@ -50,7 +51,12 @@ export function CallControlButton({
             />
           </View>
           {!isLabelHidden && (
-            <ThemedText variant={size > CONTROL_SIZE ? 'label' : 'detail'} tone="inverse" style={styles.label}>
+            <ThemedText
+              variant={size > CONTROL_SIZE ? 'label' : 'detail'}
+              tone="inverse"
+              maxFontSizeMultiplier={1.3}
+              style={styles.label}
+            >
               {label}
             </ThemedText>
           )}
@@ -63,6 +69,8 @@ export function CallControlButton({
 const styles = StyleSheet.create({
   button: { alignItems: 'center', gap: 6, borderRadius: CORNER_RADIUS.control, backgroundColor: 'transparent' },
   labelledButton: { flex: 1, maxWidth: 124 },
+  // Three a row, so that no label is wider than its button.
+  narrowButton: { minWidth: '30%' },
   circle: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -72,5 +80,5 @@ const styles = StyleSheet.create({
   },
   hoveredCircle: { borderWidth: 2, borderColor: 'white' },
   hangUpIcon: { transform: [{ rotate: '135deg' }] },
-  label: { textAlign: 'center' },
+  label: { maxWidth: '100%', textAlign: 'center' },
 });

@@ -52,7 +52,13 @@ export function CallScreenLayout({
           <View style={[styles.header, !isIncoming && styles.bar, { paddingTop: top + 8, paddingLeft: left + 8 }]}>
             {header}
           </View>
-          <ScrollView contentContainerStyle={[styles.content, isShortWindow && !tiles && styles.compactContent]}>
+          <ScrollView
+            tabIndex={tiles ? 0 : undefined}
+            contentContainerStyle={[
+              styles.content,
+              isShortWindow && (tiles ? styles.compactGroupContent : styles.compactContent),
+            ]}
+          >
             {!tiles && <CallAvatar profile={subject} isPulsing={isIncoming || phase === 'ringing'} />}
             <View style={styles.status}>
               <ThemedText role="heading" variant="display" tone="inverse" style={styles.text}>
@@ -99,6 +105,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 6, padding: 8 },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 4, padding: LAYOUT.formGutter },
   compactContent: { flexDirection: 'row', gap: 20, paddingVertical: 6 },
+  compactGroupContent: { paddingVertical: 0 },
   status: { maxWidth: '100%', flexShrink: 1, alignItems: 'center', gap: 4 },
   text: { maxWidth: '100%', textAlign: 'center' },
   details: { minHeight: 80, maxWidth: 340, alignItems: 'center', gap: 4 },
@@ -106,8 +113,10 @@ const styles = StyleSheet.create({
   timer: { fontVariant: ['tabular-nums'] },
   controls: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'center',
-    gap: 2,
+    columnGap: 2,
+    rowGap: 8,
     paddingHorizontal: 6,
     paddingTop: LAYOUT.formGutter,
   },

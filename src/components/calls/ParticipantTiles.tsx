@@ -12,6 +12,8 @@ import type { AudioActivity } from '../../types/calls';
 import { ProfileAvatar } from '../common/ProfileAvatar';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
+import { useIsShortWindow } from '../common/useIsShortWindow';
+import { useIsNarrowWindow } from '../common/useTextScale';
 import type { CallViewProps } from './callViewProps';
 
 const STATUS_ICONS = { muted: 'mic-off', weakConnection: 'cellular-outline', speaking: 'volume-high' } as const;
@@ -37,12 +39,13 @@ function ParticipantTile({ call, controls, participant }: CallViewProps & { part
   const isLocalUser = useAccountClient().userId === userId;
   const profiles = useMemberProfiles(call.conversationId);
   const status = useStore(controls.activity, (activity) => getAudioStatus(participant, activity, isLocalUser));
+  const [isShortWindow, isNarrowWindow] = [useIsShortWindow(), useIsNarrowWindow()];
   const displayName = getMemberName(profiles, userId, t);
   return (
     <View role="listitem" testID="call-tile" style={[styles.tile, status === 'speaking' && styles.speakingTile]}>
       <ProfileAvatar
         profile={profiles[userId] ?? { id: userId, displayName, avatarKey: null }}
-        size={call.participants.length > MAX_LARGE_TILE_COUNT ? 48 : 80}
+        size={isShortWindow || isNarrowWindow || call.participants.length > MAX_LARGE_TILE_COUNT ? 48 : 80}
       />
       <ThemedText variant="label" tone="inverse" numberOfLines={1} style={styles.name}>
         {isLocalUser ? t('calls.you') : displayName}

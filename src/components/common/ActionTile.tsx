@@ -7,6 +7,7 @@ import { IconCircle } from './IconCircle';
 import { PressableCard } from './PressableCard';
 import type { PressableSurfaceProps } from './PressableSurface';
 import { ThemedText } from './ThemedText';
+import { useIsNarrowWindow } from './useTextScale';
 
 interface ActionTileProps extends PressableSurfaceProps {
   icon: IconName;
@@ -25,7 +26,7 @@ export function ActionTile({ icon, label, description, ...props }: ActionTilePro
       accessibilityHint={description}
       isSelected={props['aria-checked'] === true}
       {...props}
-      style={styles.tile}
+      style={[styles.tile, useIsNarrowWindow(LAYOUT.tileRowMinWidth) && styles.wideTile]}
     >
       <IconCircle icon={icon} size={48} />
       <ThemedText variant="label" style={styles.text}>
@@ -41,7 +42,8 @@ export function ActionTile({ icon, label, description, ...props }: ActionTilePro
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'center', gap: LAYOUT.rowGap },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: LAYOUT.rowGap },
   tile: { flex: 1, maxWidth: 150, alignItems: 'center', gap: 6, paddingHorizontal: 4, paddingVertical: 12 },
+  wideTile: { minWidth: '40%', maxWidth: '100%' },
   text: { maxWidth: '100%', textAlign: 'center' },
 });

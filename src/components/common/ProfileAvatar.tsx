@@ -7,6 +7,7 @@ import type { PublicProfile } from '../../domain/account/user';
 import type { Chat } from '../../domain/conversation/conversation';
 import { getNameInitials } from '../../utils/text';
 import { AvatarImage } from '../media/AvatarImage';
+import { ThemedIcon } from './ThemedIcon';
 
 export type AvatarSubject = Omit<PublicProfile, 'handle'>;
 
@@ -28,11 +29,14 @@ export const ProfileAvatar = memo(function ProfileAvatar({
 }): ReactNode {
   const backgroundColor = getAvatarFill(profile.id);
   const { avatarKey } = profile;
-  const initials = (
-    <Text allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.36 }]}>
-      {getNameInitials(profile.displayName)}
-    </Text>
-  );
+  const initials =
+    profile.displayName.trim() === '' ? (
+      <ThemedIcon name="person" size={size / 2} tone="inverse" />
+    ) : (
+      <Text allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.36 }]}>
+        {getNameInitials(profile.displayName)}
+      </Text>
+    );
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, borderRadius: size / 2, backgroundColor }]}>
       {avatarKey ? <AvatarImage key={avatarKey} avatarKey={avatarKey} fallback={initials} /> : initials}

@@ -8,6 +8,7 @@ import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { focusTopScreen, isFocusLost, SCREEN_PROPS } from './screenFocus';
 import { StatusBanners } from './StatusBanners';
 import { ThemedText } from './ThemedText';
+import { useIsShortWindow } from './useIsShortWindow';
 
 export function TabScreenLayout({
   title,
@@ -27,11 +28,11 @@ export function TabScreenLayout({
   }, [isVisible]);
   return (
     <View {...SCREEN_PROPS} style={[styles.screen, { paddingTop: useSafeAreaInsets().top }]}>
-      <View tabIndex={-1} style={styles.header}>
-        <ThemedText role="heading" variant="display" style={styles.title}>
+      <View tabIndex={-1} style={[styles.header, useIsShortWindow() && styles.shortHeader]}>
+        <ThemedText role="heading" variant="display" maxFontSizeMultiplier={1.3} style={styles.title}>
           {title}
         </ThemedText>
-        {actions}
+        <View style={styles.actions}>{actions}</View>
       </View>
       {isVisible && <StatusBanners />}
       {children}
@@ -51,5 +52,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: LAYOUT.listGutter,
     paddingVertical: 12,
   },
+  shortHeader: { minHeight: 52, paddingVertical: 4 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: 8, marginLeft: 'auto' },
   title: { flexGrow: 1, paddingLeft: 4 },
 });

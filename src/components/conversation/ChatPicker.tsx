@@ -101,16 +101,23 @@ export function ChatPicker({ contents, note, onSent, onClose }: ChatPickerProps)
     });
   }
 
-  return (
-    <View style={[styles.picker, note && styles.pickerWithModes]}>
+  // It scrolls with the chats, so that a short window or the keyboard leaves them some height.
+  const listHeader = (
+    <>
       {note && <SendModeChoice isLive={isLive} onChange={setIsLive} />}
-      {errorText !== undefined && <InlineBanner isError icon="alert-circle-outline" text={errorText} />}
       {!isLive && contents.length > 1 && !contents[0]!.isForwarded && (
         <InlineBanner icon="information-circle-outline" text={t('messages.splitNotice', { count: contents.length })} />
       )}
+    </>
+  );
+
+  return (
+    <View style={[styles.picker, note && styles.pickerWithModes]}>
+      {errorText !== undefined && <InlineBanner isError icon="alert-circle-outline" text={errorText} />}
       <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />
       <RowList
         data={matches}
+        ListHeaderComponent={query ? null : listHeader}
         keyExtractor={({ id }) => id}
         ListEmptyComponent={<EmptyState icon="search-outline" text={t('chats.noMatch', { query })} />}
         renderItem={({ item: chat }) => (
@@ -118,7 +125,7 @@ export function ChatPicker({ contents, note, onSent, onClose }: ChatPickerProps)
         )}
       />
       <RowFrame>
-        <SectionLabel text={t('groups.selectedCount', { count: selectedIds.length })} />
+        <SectionLabel text={t('common.selectedCount', { total: selectedIds.length })} />
         <ActionButton
           suppressesDoubleTap
           icon="send"

@@ -26,6 +26,7 @@ import { IconButton } from '../common/IconButton';
 import { InputBox } from '../common/InputBox';
 import { LengthCounter } from '../common/LengthCounter';
 import { MAIN_FIELD_PROPS } from '../common/screenFocus';
+import { useIsShortWindow } from '../common/useIsShortWindow';
 import { findKeyCommand } from '../composer/composerKeys';
 import { useComposerText } from '../composer/useComposerText';
 import { useMentionSuggestions } from '../composer/useMentionSuggestions';
@@ -55,6 +56,7 @@ function Composer({ conversationId, isHidden }: MessageComposerProps): ReactNode
   const { t } = useAppTranslation();
   const { messaging } = useAccountClient();
   const lineHeight = Math.round(LINE_HEIGHT * usePalette().textScale);
+  const maxLineCount = useIsShortWindow() ? MAX_LINE_COUNT / 2 : MAX_LINE_COUNT;
   const isVisible = useIsScreenVisible();
   const inputRef = useRef<TextInput>(null);
   const [isRecorderOpen, setIsRecorderOpen] = useState(false);
@@ -150,7 +152,7 @@ function Composer({ conversationId, isHidden }: MessageComposerProps): ReactNode
     );
   }
   return (
-    <View style={isHidden && styles.hidden}>
+    <View style={isHidden ? styles.hidden : isEmojiPanelOpen && styles.shrinkable}>
       {selection.start < selection.end && <FormatBar onSelect={applyStyle} />}
       {mentions.members.length > 0 && (
         <MentionSuggestions
@@ -192,7 +194,7 @@ function Composer({ conversationId, isHidden }: MessageComposerProps): ReactNode
             />
           }
           boxStyle={styles.box}
-          style={[styles.input, { lineHeight, maxHeight: lineHeight * MAX_LINE_COUNT + 2 * VERTICAL_PADDING }]}
+          style={[styles.input, { lineHeight, maxHeight: lineHeight * maxLineCount + 2 * VERTICAL_PADDING }]}
         />
         {!hasInput && <CameraButton conversationId={conversationId} />}
         <IconButton
@@ -219,6 +221,7 @@ function Composer({ conversationId, isHidden }: MessageComposerProps): ReactNode
 export const MessageComposer = memo(Composer, shallow);
 
 const styles = StyleSheet.create({
+  shrinkable: { flexShrink: 1 },
   hidden: { display: 'none' },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, padding: 8 },
   recorder: { minHeight: 62, justifyContent: 'center', padding: 8 },

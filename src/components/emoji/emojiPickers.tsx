@@ -30,7 +30,7 @@ export function EmojiPanel({ onClose, ...props }: EmojiPanelProps): ReactNode {
     <View
       ref={panelRef}
       style={[
-        { height: Math.min(isFloating ? 400 : 340, height / 2), backgroundColor: overlay },
+        { height: Math.min(isFloating ? 400 : 340, height / 2), flexShrink: 1, backgroundColor: overlay },
         isFloating && [styles.popover, bevel],
       ]}
     >

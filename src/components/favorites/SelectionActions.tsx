@@ -25,7 +25,7 @@ export function SelectionActions({ items, onSelectAll, onClose }: SelectionActio
     <View style={styles.bar}>
       <IconButton icon="close" label={t('common.cancel')} onPress={onClose} />
       <ThemedText role="status" variant="strong" style={styles.count}>
-        {t('favorites.selectedCount', { total: items.length })}
+        {t('common.selectedCount', { total: items.length })}
       </ThemedText>
       <IconButton icon="checkmark-done" label={t('favorites.selectAll')} onPress={onSelectAll} />
       <IconButton

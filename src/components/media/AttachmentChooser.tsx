@@ -15,6 +15,7 @@ import { LoadingState } from '../common/EmptyState';
 import { PressableCard } from '../common/PressableCard';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
+import { useIsNarrowWindow } from '../common/useTextScale';
 import { MediaReview } from './MediaReview';
 
 interface AttachmentChooserProps {
@@ -31,6 +32,7 @@ export function AttachmentChooser({ batch, hasCamera, ...props }: AttachmentChoo
   const { selectedFill } = usePalette();
   const { runWithErrorToast } = useOverlays();
   const createSharedNote = useSharedNoteCreator(conversationId);
+  const hasTwoColumns = useIsNarrowWindow(LAYOUT.tileRowMinWidth);
   const library = useMediaLibrary();
   if (!library) return <LoadingState />;
   // A device with a camera has an on-screen keyboard.
@@ -45,7 +47,12 @@ export function AttachmentChooser({ batch, hasCamera, ...props }: AttachmentChoo
   return (
     <View style={styles.grid}>
       {sources.map(({ label, icon, onSelect }) => (
-        <PressableCard key={icon} aria-label={label} onPress={() => runWithErrorToast(onSelect)} style={styles.source}>
+        <PressableCard
+          key={icon}
+          aria-label={label}
+          onPress={() => runWithErrorToast(onSelect)}
+          style={[styles.source, hasTwoColumns && styles.wideSource]}
+        >
           <View style={[styles.tile, { backgroundColor: selectedFill }]}>
             <ThemedIcon name={icon} size={24} tone="accent" />
           </View>
@@ -59,8 +66,9 @@ export function AttachmentChooser({ batch, hasCamera, ...props }: AttachmentChoo
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', gap: 8, padding: LAYOUT.listGutter, paddingTop: 8 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, padding: LAYOUT.listGutter, paddingTop: 8 },
   source: { flex: 1, alignItems: 'center', gap: 8, paddingHorizontal: 2, paddingVertical: 14 },
-  label: { textAlign: 'center' },
+  wideSource: { minWidth: '40%' },
+  label: { maxWidth: '100%', textAlign: 'center' },
   tile: { width: 48, height: 48, borderRadius: CORNER_RADIUS.control, alignItems: 'center', justifyContent: 'center' },
 });

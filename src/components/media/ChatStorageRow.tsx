@@ -14,6 +14,7 @@ import { PressableCard } from '../common/PressableCard';
 import { getChatAvatarSubject, ProfileAvatar } from '../common/ProfileAvatar';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
+import { useIsNarrowWindow } from '../common/useTextScale';
 
 const AVATAR_SIZE = 40;
 
@@ -27,6 +28,12 @@ export function SizeLabel({
   bytes: number;
 }): ReactNode {
   const { t } = useAppTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
+  const size = (
+    <ThemedText variant="label" tone="secondary">
+      {formatByteSize(bytes, t)}
+    </ThemedText>
+  );
   return (
     <>
       <View style={styles.title}>
@@ -38,10 +45,9 @@ export function SizeLabel({
             {detail}
           </ThemedText>
         ))}
+        {isNarrowWindow && size}
       </View>
-      <ThemedText variant="label" tone="secondary">
-        {formatByteSize(bytes, t)}
-      </ThemedText>
+      {!isNarrowWindow && size}
     </>
   );
 }

@@ -154,7 +154,7 @@ export function StorageBrowser({ library, usage, children }: StorageBrowserProps
             <View style={[styles.line, styles.count]}>
               <IconButton icon="close" label={t('messages.cancelSelection')} onPress={() => setChosenIds(undefined)} />
               <ThemedText variant="label" aria-live="polite">
-                {t('messages.selectedCount', { total: selectedIds.length })}
+                {t('common.selectedCount', { total: selectedIds.length })}
               </ThemedText>
             </View>
             <ClearActionRow

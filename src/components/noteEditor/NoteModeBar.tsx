@@ -1,6 +1,6 @@
 // The Edit and Preview tabs, with Undo and Redo.
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
@@ -9,6 +9,7 @@ import { PressableSurface } from '../common/PressableSurface';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
 import { getToggleProps } from '../common/toggleProps';
+import { useIsNarrowWindow } from '../common/useTextScale';
 import type { EditorStatus } from './editorProtocol';
 import { KEEP_FOCUS_PROPS } from './NoteToolbar';
 
@@ -27,7 +28,7 @@ interface NoteModeBarProps {
 export function NoteModeBar({ status, selectedMode, onSelectMode, onCommand }: NoteModeBarProps): ReactNode {
   const { t } = useAppTranslation();
   const palette = usePalette();
-  const hasIcons = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
+  const hasIcons = !useIsNarrowWindow(MIN_ICON_WINDOW_WIDTH);
   const isAvailable = { undo: status.canUndo, redo: status.canRedo };
   return (
     <View style={[styles.bar, { borderBottomColor: palette.divider }]}>

@@ -30,6 +30,7 @@ export function TodoProgressBar({ source, onUncheckAll }: { source: NoteSource; 
             variant="text"
             label={t('favorites.uncheckAll')}
             onPress={onUncheckAll}
+            style={styles.button}
           />
         </View>
       ),
@@ -38,6 +39,13 @@ export function TodoProgressBar({ source, onUncheckAll }: { source: NoteSource; 
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', paddingLeft: LAYOUT.formGutter, paddingRight: 4 },
-  progress: { flex: 1 },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingLeft: LAYOUT.formGutter,
+    paddingRight: 4,
+  },
+  progress: { flexGrow: 1 },
+  button: { maxWidth: '100%', marginLeft: 'auto' },
 });

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LAYOUT } from '../../config/designTokens';
 import type { MenuRequest } from '../../types/overlays';
 import { listFreeAreas, moveInside, type Rectangle } from '../../utils/popoverPosition';
+import { useIsNarrowWindow, useTextScale } from '../common/useTextScale';
 
 export const MENU_ITEM_HEIGHT = 46;
 const MENU_WIDTHS = { plain: 240, compactRow: 280, twoColumns: 362 };
@@ -28,6 +29,8 @@ function addMargin({ x, y, width, height }: Rectangle): Rectangle {
 
 export function useMenuFrame({ items, anchor, measureSubject }: MenuRequest): MenuFrame {
   const windowSize = useWindowDimensions();
+  const textScale = Math.max(1, useTextScale());
+  const canHaveTwoColumns = !useIsNarrowWindow(LAYOUT.tileRowMinWidth);
   const insets = useSafeAreaInsets();
   const [contentHeight, setContentHeight] = useState<number>();
   const [subjectFrame, setSubjectFrame] = useState(measureSubject);
@@ -53,11 +56,12 @@ export function useMenuFrame({ items, anchor, measureSubject }: MenuRequest): Me
   const hasCompactRow = labelledCount < items.length;
   const estimateHeight = (columnCount: number): number =>
     (Math.ceil(labelledCount / columnCount) + Number(hasCompactRow)) * MENU_ITEM_HEIGHT + PADDING_HEIGHT;
-  const columnWidth = hasCompactRow ? MENU_WIDTHS.compactRow : MENU_WIDTHS.plain;
+  const scaleWidth = (width: number): number => Math.min(width * textScale, bounds.width);
+  const columnWidth = scaleWidth(hasCompactRow ? MENU_WIDTHS.compactRow : MENU_WIDTHS.plain);
   const columnHeight = estimateHeight(1) + BORDER_HEIGHT;
-  const hasTwoColumns = (findArea(columnWidth, columnHeight)?.height ?? Infinity) < columnHeight;
+  const hasTwoColumns = canHaveTwoColumns && (findArea(columnWidth, columnHeight)?.height ?? Infinity) < columnHeight;
 
-  const width = hasTwoColumns ? Math.min(MENU_WIDTHS.twoColumns, bounds.width) : columnWidth;
+  const width = hasTwoColumns ? scaleWidth(MENU_WIDTHS.twoColumns) : columnWidth;
   const height = (contentHeight ?? estimateHeight(hasTwoColumns ? 2 : 1)) + BORDER_HEIGHT;
   const freeArea = findArea(width, height);
   const area = freeArea && freeArea.height >= Math.min(height, MIN_SCROLLING_HEIGHT) ? freeArea : bounds;

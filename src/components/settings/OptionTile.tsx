@@ -7,6 +7,7 @@ import { IconCircle } from '../common/IconCircle';
 import { PressableSurface } from '../common/PressableSurface';
 import { SectionLabel } from '../common/SectionLabel';
 import { ThemedText } from '../common/ThemedText';
+import { useIsNarrowWindow } from '../common/useTextScale';
 
 type OptionTileProps = PropsWithChildren<{
   label: string;
@@ -28,9 +29,10 @@ export function OptionTileGroup({ label, children }: PropsWithChildren<{ label: 
 
 export function OptionTile({ label, isSelected, columnCount = 3, onSelect, children }: OptionTileProps): ReactNode {
   const { bevel, text, selectedFill } = usePalette();
+  const hasTwoColumns = useIsNarrowWindow(LAYOUT.tileRowMinWidth);
   const selectedStyle = { borderWidth: bevel.borderWidth, borderColor: text.accent, backgroundColor: selectedFill };
   return (
-    <View style={[styles.cell, { width: `${99.99 / columnCount}%` }]}>
+    <View style={[styles.cell, { width: `${99.99 / (hasTwoColumns ? 2 : columnCount)}%` }]}>
       <PressableSurface
         role="radio"
         aria-label={label}
@@ -64,6 +66,6 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     borderRadius: CORNER_RADIUS.control,
   },
-  label: { textAlign: 'center' },
-  badge: { position: 'absolute', top: 5, right: 5 },
+  label: { maxWidth: '100%', textAlign: 'center' },
+  badge: { position: 'absolute', top: -6, right: -6 },
 });
