@@ -1,6 +1,6 @@
 // A round call control with its label underneath.
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CALL_COLORS, CORNER_RADIUS } from '../../config/designTokens';
 import type { IconName } from '../../types/overlays';
 import { PressableSurface, type PressableSurfaceProps } from '../common/PressableSurface';

@@ -12,6 +12,7 @@ import { GradientView } from '../common/GradientView';
 import { ModalLayer } from '../common/ModalLayer';
 import { ThemedText } from '../common/ThemedText';
 import { useIsShortWindow } from '../common/useIsShortWindow';
+import { useIsNarrowWindow } from '../common/useTextScale';
 import { CallAvatar } from './CallAvatar';
 
 interface CallScreenLayoutProps {
@@ -42,6 +43,8 @@ export function CallScreenLayout({
   const { top, bottom, left } = useSafeAreaInsets();
   const timerText = useCallTimer(call.connectedAt, call.end?.endedAt);
   const isShortWindow = useIsShortWindow();
+  // The content has no control, so the keyboard can scroll it only if it is a Tab stop itself.
+  const canOverflow = useIsNarrowWindow() || Boolean(tiles);
   const { phase, subject, kind } = call;
   const isIncoming = phase === 'incoming';
   return (
@@ -53,7 +56,7 @@ export function CallScreenLayout({
             {header}
           </View>
           <ScrollView
-            tabIndex={tiles ? 0 : undefined}
+            tabIndex={canOverflow ? 0 : undefined}
             contentContainerStyle={[
               styles.content,
               isShortWindow && (tiles ? styles.compactGroupContent : styles.compactContent),

@@ -22,6 +22,7 @@ import { RowFrame, RowList } from '../common/RowList';
 import { SearchField } from '../common/SearchField';
 import { SectionLabel } from '../common/SectionLabel';
 import { ThemedText } from '../common/ThemedText';
+import { useIsShortWindow } from '../common/useIsShortWindow';
 import { SendModeChoice } from '../sharedNotes/SendModeChoice';
 
 /** In the order of the chat list, followed by the chats that were deleted locally. */
@@ -73,6 +74,7 @@ export function ChatPicker({ contents, note, onSent, onClose }: ChatPickerProps)
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [isLive, setIsLive] = useState(false);
   const { runAction, errorText } = useAsyncAction();
+  const isShortWindow = useIsShortWindow();
   if (chats.length === 0) return <EmptyState icon="chatbubbles-outline" text={t('chats.empty')} />;
 
   const matches = filterByQuery(chats, query, ({ title, peer }) => (peer ? `${title} @${peer.handle}` : title));
@@ -125,7 +127,7 @@ export function ChatPicker({ contents, note, onSent, onClose }: ChatPickerProps)
         )}
       />
       <RowFrame>
-        <SectionLabel text={t('common.selectedCount', { total: selectedIds.length })} />
+        {!isShortWindow && <SectionLabel text={t('common.selectedCount', { total: selectedIds.length })} />}
         <ActionButton
           suppressesDoubleTap
           icon="send"

@@ -152,7 +152,7 @@ function Composer({ conversationId, isHidden }: MessageComposerProps): ReactNode
     );
   }
   return (
-    <View style={isHidden ? styles.hidden : isEmojiPanelOpen && styles.shrinkable}>
+    <View style={isHidden ? styles.hidden : styles.composer}>
       {selection.start < selection.end && <FormatBar onSelect={applyStyle} />}
       {mentions.members.length > 0 && (
         <MentionSuggestions
@@ -221,7 +221,8 @@ function Composer({ conversationId, isHidden }: MessageComposerProps): ReactNode
 export const MessageComposer = memo(Composer, shallow);
 
 const styles = StyleSheet.create({
-  shrinkable: { flexShrink: 1 },
+  // In a short window, the suggestions and the emoji panel shrink, so that the field stays visible.
+  composer: { flexShrink: 1 },
   hidden: { display: 'none' },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, padding: 8 },
   recorder: { minHeight: 62, justifyContent: 'center', padding: 8 },

@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
     minHeight: LAYOUT.touchTarget,
     alignItems: 'center',
     gap: 2,
+    paddingHorizontal: 2,
     paddingVertical: 6,
     borderRadius: CORNER_RADIUS.small,
   },

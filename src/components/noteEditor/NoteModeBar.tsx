@@ -45,7 +45,7 @@ export function NoteModeBar({ status, selectedMode, onSelectMode, onCommand }: N
               style={[styles.mode, isSelected && { borderBottomColor: palette.text.accent }]}
             >
               {hasIcons && <ThemedIcon name={MODE_ICONS[mode]} size={16} tone={tone} />}
-              <ThemedText variant="label" tone={tone}>
+              <ThemedText variant="label" tone={tone} maxFontSizeMultiplier={1.3}>
                 {t(`favorites.modes.${mode}`)}
               </ThemedText>
             </PressableSurface>

@@ -38,7 +38,7 @@ export function ConfirmDialog({
         <GradientView colors={background} style={[styles.dialog, isDark && bevel]}>
           <ScrollView contentContainerStyle={styles.content}>
             <IconCircle icon={icon} size={60} isDestructive={isDestructive} />
-            <ThemedText role="heading" variant="title" style={styles.text}>
+            <ThemedText role="heading" variant="title" maxFontSizeMultiplier={1.6} style={styles.text}>
               {title}
             </ThemedText>
             <ThemedText style={styles.text}>{body}</ThemedText>

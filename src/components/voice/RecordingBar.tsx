@@ -96,7 +96,7 @@ export function RecordingBar({ conversationId, onOpenChange }: RecordingBarProps
           <ThemedText role="timer" variant="strong" style={styles.timer}>
             {formatCallDuration(Math.floor(durationMs / 1_000))}
           </ThemedText>
-          <ThemedText aria-live="polite" variant="help" tone="secondary" style={styles.label}>
+          <ThemedText aria-live="polite" variant="help" tone="secondary" numberOfLines={1} style={styles.label}>
             {t(durationMs >= MAX_VOICE_DURATION_MS ? 'messages.voice.limitReached' : PHASE_LABELS[phase])}
           </ThemedText>
         </View>
