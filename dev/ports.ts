@@ -17,7 +17,7 @@ export const BASE_PORTS = {
   media: 8090,
 };
 
-export type Ports = typeof BASE_PORTS;
+type Ports = typeof BASE_PORTS;
 
 export interface ServiceAddresses {
   host: string;

@@ -13,7 +13,7 @@ const POLICY_VARIABLES: Record<string, string> = {
   '/privacy': 'EXPO_PUBLIC_PRIVACY_URL',
 };
 
-export interface InboxMessage {
+interface InboxMessage {
   to: string;
   subject: string;
   text: string;

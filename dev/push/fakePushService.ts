@@ -1,7 +1,7 @@
 // PushService that records its calls and emits test messages.
 import type { PushMessage, PushService } from '../../src/types/notifications';
 
-export interface FakePushService extends PushService {
+interface FakePushService extends PushService {
   calls: ('register' | 'unregister')[];
   /** The default is a message notification with a new `eventId`. */
   emitMessage(message?: PushMessage): void;

@@ -24,7 +24,7 @@ type DetailArguments = {
     : [name: Name, params: DetailRouteParams[Name]];
 }[keyof DetailRouteParams];
 
-export interface AppNavigation {
+interface AppNavigation {
   /** Replaces the selected tab's screens. */
   openDetail(...args: DetailArguments): void;
   /** Adds a screen above the caller's. */

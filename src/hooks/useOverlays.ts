@@ -6,7 +6,7 @@ import { useAppTranslation } from '../context/TranslationContext';
 import { getErrorText } from '../i18n/translator';
 import type { ConfirmationRequest, MenuRequest, SheetRequest, ToastRequest } from '../types/overlays';
 
-export interface Overlays {
+interface Overlays {
   openMenu(menu: MenuRequest): void;
   openSheet(sheet: SheetRequest): void;
   requestConfirmation(confirmation: ConfirmationRequest): void;

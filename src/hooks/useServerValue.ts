@@ -2,7 +2,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useIsOnline } from './useIsOnline';
 
-export interface ServerValue<T> {
+interface ServerValue<T> {
   /** `undefined` until the first response. A later failure keeps it. */
   value?: T;
   error?: unknown;

@@ -14,7 +14,7 @@ const DAY_MS = 86_400_000;
 
 type FormatName = keyof typeof FORMAT_OPTIONS;
 
-export interface DateSettings {
+interface DateSettings {
   language: string;
   /** The device's first locale, as a BCP 47 tag. */
   deviceTag: string;

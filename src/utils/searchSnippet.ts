@@ -7,7 +7,7 @@ const TRAILING_GRAPHEME_COUNT = 60;
 const MAX_PARTIAL_WORD_LENGTH = 10;
 const ELLIPSIS: SnippetSegment = { text: '…', isMatch: false };
 
-export interface SnippetSegment {
+interface SnippetSegment {
   text: string;
   isMatch: boolean;
 }

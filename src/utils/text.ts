@@ -7,7 +7,7 @@ export interface TextLimit {
   maxCodeUnits: number;
 }
 
-export type TextValidity = 'valid' | 'blank' | 'tooLong';
+type TextValidity = 'valid' | 'blank' | 'tooLong';
 
 /** Above the longest emoji, which has 15 UTF-16 units, and any conjunct. */
 const MAX_CLUSTER_LENGTH = 32;

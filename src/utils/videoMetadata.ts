@@ -4,13 +4,13 @@ import { readAscii } from './imageMetadata';
 import { findBox, listChildBoxes, parseBox, type IsoBox } from './isoBoxes';
 
 /** Replaces a range with `prefix`, then zeros. */
-export interface BytePatch {
+interface BytePatch {
   start: number;
   end: number;
   prefix?: number[];
 }
 
-export interface VideoCleanupPlan {
+interface VideoCleanupPlan {
   mime: string;
   patches: BytePatch[];
 }

@@ -18,7 +18,7 @@ import { IconButton } from './IconButton';
 const LONG_PRESS_DELAY_MS = 300;
 
 type MenuHandler = (event: GestureResponderEvent) => void;
-export type MenuTriggerProps = Pick<PressableProps, 'onLongPress' | 'delayLongPress'> & { onContextMenu: MenuHandler };
+type MenuTriggerProps = Pick<PressableProps, 'onLongPress' | 'delayLongPress'> & { onContextMenu: MenuHandler };
 
 interface MenuTargetProps {
   /** The menu leaves this message visible, and closes when it is recalled or deleted. */

@@ -20,12 +20,12 @@ import { useChatPicker } from './useChatPicker';
 
 const NotePicker = createLazyComponent(async () => (await import('../favorites/NotePicker')).NotePicker);
 
-export interface MessageAction extends MenuItem {
+interface MessageAction extends MenuItem {
   /** False if it applies to none of the messages. */
   isAvailable: boolean;
 }
 
-export type MessageActions = Record<'forward' | 'copy' | 'save' | 'addToNote' | 'delete', MessageAction>;
+type MessageActions = Record<'forward' | 'copy' | 'save' | 'addToNote' | 'delete', MessageAction>;
 
 const getText = (message: Message): string => getFormattedText(message).body;
 

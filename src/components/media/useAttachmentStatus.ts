@@ -13,7 +13,7 @@ export interface Transfer {
   onCancel?(): void;
 }
 
-export interface AttachmentStatus {
+interface AttachmentStatus {
   isStored: boolean;
   transfer?: Transfer;
   /** The size, the progress or the error. */

@@ -1,7 +1,7 @@
 // Notes and saved messages, their stored forms and their routes. Times are milliseconds since the epoch.
 import type { Attachment, AttachmentKind } from '../message/message';
 
-export type FavoriteKind = 'note' | 'message' | 'file';
+type FavoriteKind = 'note' | 'message' | 'file';
 
 export interface NoteText {
   title: string;
@@ -20,7 +20,7 @@ export interface NoteVersion extends NoteContent {
 }
 
 /** Links a conflicted copy to its note. */
-export interface NoteConflict {
+interface NoteConflict {
   noteId: string;
   /** The device whose text the copy holds. */
   deviceId: string;
@@ -52,7 +52,7 @@ export interface Note extends BaseFavorite<'note'>, NoteContent {
   conflict?: NoteConflict;
 }
 
-export interface SavedMessage extends BaseFavorite<'message'> {
+interface SavedMessage extends BaseFavorite<'message'> {
   sourceMessageId: string;
   source: MessageSource;
   /** The message body, which is rendered as plain text. */
@@ -60,7 +60,7 @@ export interface SavedMessage extends BaseFavorite<'message'> {
 }
 
 /** A file that was added without a chat has its owner's id as `source.conversationId`. */
-export interface SavedFile extends BaseFavorite<'file'> {
+interface SavedFile extends BaseFavorite<'file'> {
   sourceMessageId: string;
   source: MessageSource;
   attachment: Attachment;

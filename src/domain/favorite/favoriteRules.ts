@@ -18,7 +18,7 @@ import { listReferencedAttachments } from './noteReferences';
 type SavableMessage = Message & (TextContent | AttachedContent);
 export type SourceNames = Pick<MessageSource, 'chatTitle' | 'senderName'>;
 
-export type NoteLimitError = `favorites.errors.${'titleTooLong' | 'bodyTooLong' | 'tooManyAttachments'}`;
+type NoteLimitError = `favorites.errors.${'titleTooLong' | 'bodyTooLong' | 'tooManyAttachments'}`;
 
 export function getNoteLimitError(content: NoteContent): NoteLimitError | null {
   if (listReferencedAttachments(content).length > MAX_NOTE_ATTACHMENT_COUNT)

@@ -4,7 +4,7 @@ import { sanitizeFileName } from '../../utils/fileNames';
 import type { Attachment, MessageReference } from '../message/message';
 import type { NoteContent } from './favorite';
 
-export type NoteUrl = { type: 'attachment'; id: string } | ({ type: 'message' } & MessageReference);
+type NoteUrl = { type: 'attachment'; id: string } | ({ type: 'message' } & MessageReference);
 
 export function parseNoteUrl(url: string | null | undefined): NoteUrl | undefined {
   const [, attachmentId, conversationId, id] =

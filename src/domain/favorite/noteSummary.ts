@@ -9,7 +9,7 @@ const MAX_SEGMENT_GRAPHEME_COUNT = 300;
 /** The card has a thumbnail instead. */
 const IMAGE_LINE_PATTERN = /^!\[(?:\\.|[^\\\]])*\]\(attachment:[\w-]+\)$/;
 
-export interface TodoItem {
+interface TodoItem {
   lineIndex: number;
   isChecked: boolean;
 }
@@ -20,7 +20,7 @@ export interface ExcerptLine {
   segments: TextSegment[];
 }
 
-export interface NoteSummary {
+interface NoteSummary {
   lines: ExcerptLine[];
   todos: TodoItem[];
 }

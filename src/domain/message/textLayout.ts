@@ -11,7 +11,7 @@ export interface TextRun {
   url?: string;
 }
 
-export type TextBlock = { type: 'paragraph'; runs: TextRun[] } | { type: 'codeBlock'; code: string; language?: string };
+type TextBlock = { type: 'paragraph'; runs: TextRun[] } | { type: 'codeBlock'; code: string; language?: string };
 
 function listRuns({ body, entities = [] }: FormattedText): TextRun[] {
   const links = findLinks(body);

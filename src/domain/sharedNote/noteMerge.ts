@@ -16,7 +16,7 @@ import { MAX_SNAPSHOT_LENGTH, type SharedNoteContent, type UpdateDocument } from
 /** Deleting less of one's own new text is a correction, which saves no version. */
 const MIN_ERASURE_LENGTH = 20;
 
-export interface VersionCandidate {
+interface VersionCandidate {
   content: SharedNoteContent;
   /** The update that erased text from `content`. */
   updateDocument: UpdateDocument;

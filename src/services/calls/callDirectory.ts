@@ -11,7 +11,7 @@ export interface CallSources {
   messaging: MessagingService;
 }
 
-export interface CallDirectory {
+interface CallDirectory {
   /** Returns `undefined` unless the user may call in the conversation. */
   findSubject(call: Pick<CallRecord, 'kind' | 'conversationId'>): CallSubject | undefined;
   isContact(peerId: string): boolean;

@@ -12,7 +12,7 @@ export interface SignalContent {
   candidates: RTCIceCandidateInit[];
 }
 
-export interface SignalBatcher {
+interface SignalBatcher {
   /** Sends what is pending, and starts the next signal. */
   startSignal(kind: CallSignal['kind'], sdp?: string): void;
   addCandidate(candidate: RTCIceCandidateInit): void;

@@ -15,7 +15,7 @@ interface SignalDocument extends CallSignal {
   sequence: number;
 }
 
-export interface SignalInbox {
+interface SignalInbox {
   openChannel(peer: CallPeer): SignalChannel;
   closeInbox: Unsubscribe;
 }

@@ -37,7 +37,7 @@ export interface ImportResult {
   skippedFiles: { path: string; reason: ErrorReason }[];
 }
 
-export interface ImportOptions {
+interface ImportOptions {
   favorites: Pick<FavoriteService, 'loadFavorites' | 'listFavorites' | 'createNotes'>;
   storeAttachment(file: IncomingFile): Promise<Attachment>;
   /** Ends the import early. The notes so far are kept. */

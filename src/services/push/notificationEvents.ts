@@ -25,7 +25,7 @@ export interface EventSources {
   calls: CallService;
 }
 
-export interface NotificationEvents {
+interface NotificationEvents {
   /** Notifications of the events since the previous call. */
   collectNotifications(format: NotificationFormat): EventNotification[];
   /** The current text of the notifications of those `messages` that were edited. */

@@ -26,14 +26,14 @@ export const VOICE_RECORDER_OPTIONS: RecordingOptions = {
   isMeteringEnabled: true,
 };
 
-export interface RecordingProgress {
+interface RecordingProgress {
   /** `stopped`: by the time limit, a call or the system. The audio so far can still be sent. */
   phase: 'starting' | 'recording' | 'stopped';
   durationMs: number;
 }
 
 /** The operations run one at a time, in call order. */
-export interface RecordingSession extends ReadonlyStore<RecordingProgress> {
+interface RecordingSession extends ReadonlyStore<RecordingProgress> {
   startCapture(): Promise<void>;
   stopCapture(): Promise<void>;
   /** Queues the voice message. After a rejection, the recording is kept for another attempt. */

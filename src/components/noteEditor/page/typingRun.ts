@@ -7,7 +7,7 @@ import { getLineAt, listSpans, type EditPlanner } from './lineState';
 export const DELIMITERS: Record<InlineFormat, string> = { bold: '**', italic: '*', strikethrough: '~~', code: '`' };
 
 /** The formatted text that the caret extends. */
-export interface TypingRun {
+interface TypingRun {
   /** Outermost first. */
   delimiters: string[];
   from: number;
