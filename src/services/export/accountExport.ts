@@ -1,4 +1,5 @@
 // Writes an account's chats, favorites and attachments into ZIP archives in the device's file store.
+import { chunk } from 'es-toolkit/array/chunk';
 import type { TFunction } from 'i18next';
 import { getContactLinkId } from '../../domain/account/contactLinks';
 import type { Chat } from '../../domain/conversation/conversation';
@@ -17,11 +18,13 @@ import {
   formatTranscript,
   toExportedMessage,
   toExportedSavedItem,
+  type ExportedMessage,
 } from './exportFormat';
 import type { ZipWriter } from './zipArchive';
 
 const FORMAT_VERSION = 1;
 const CHAT_BATCH_SIZE = 8;
+const MESSAGE_BATCH_SIZE = 1_000;
 /** The part of the progress that precedes the attachments. */
 const TEXT_PERCENT = 20;
 /** For attachments. fflate writes no ZIP64, so with its text an archive must stay below 4 GB and 65,535 files. */
@@ -71,11 +74,17 @@ async function writeChats({ client, zip, createLinker, t, signal, onProgress }: 
     const history = await readWholeHistory(client, chat, signal);
     history.gaps.forEach((gap) => gapTitles[gap].push(title));
     if (history.messages.length === 0 || signal.aborted) return;
-    const messages = history.messages.map((message) =>
-      toExportedMessage(message, client.messaging.getProfiles(id), t, linkAttachment),
-    );
+    const profiles = client.messaging.getProfiles(id);
+    const messages: ExportedMessage[] = [];
+    function* generateTranscript(): Generator<string> {
+      for (const batch of chunk(history.messages, MESSAGE_BATCH_SIZE)) {
+        const exportedBatch = batch.map((message) => toExportedMessage(message, profiles, t, linkAttachment));
+        messages.push(...exportedBatch);
+        yield formatTranscript(exportedBatch, t);
+      }
+    }
     const isComplete = history.gaps.length === 0;
-    await zip.addText(`${path}.txt`, formatTranscript(messages, t));
+    await zip.addText(`${path}.txt`, generateTranscript());
     await zip.addText(
       `${path}.json`,
       formatJson({ formatVersion: FORMAT_VERSION, id, kind, title, isComplete, messages }),
@@ -217,8 +226,8 @@ export async function buildExportArchive(client: AccountClient, options: ExportO
       fileNames.push(`${title.replace(/[ :]/g, '-')}${suffix}.zip`);
       await library.writeArchive(fileNames.at(-1)!, (writeChunk) =>
         writeEntries(
-          createZipWriter((chunk) =>
-            isAborted() ? Promise.reject(new Error('The export was aborted')) : writeChunk(chunk),
+          createZipWriter((bytes) =>
+            isAborted() ? Promise.reject(new Error('The export was aborted')) : writeChunk(bytes),
           ),
         ),
       );

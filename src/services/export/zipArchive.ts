@@ -4,12 +4,13 @@ import { strToU8, unzipSync, Zip, ZipDeflate, ZipPassThrough, zipSync } from 'ff
 import type { ChunkConsumer, ChunkProducer } from '../../types/media';
 import { createSerialQueue } from '../../utils/scheduling';
 
-const SLICE_BYTES = 131_072;
-const MAX_BLOCKING_MS = 40;
+/** An engine without a JIT compresses a slice in about 8 ms. */
+const SLICE_BYTES = 16_384;
+const MAX_BLOCKING_MS = 20;
 
 export interface ZipWriter {
-  /** Compresses in slices that leave the interface responsive. */
-  addText(path: string, text: string): Promise<void>;
+  /** Compresses in slices that leave the interface responsive. A long text can come in parts, from a generator. */
+  addText(path: string, text: string | Iterable<string>): Promise<void>;
   /** Without compression, which most attachments already have. */
   addStream(path: string, produceChunks: ChunkProducer): Promise<void>;
   finishArchive(): Promise<void>;
@@ -64,10 +65,12 @@ export function createZipWriter(writeChunk: ChunkConsumer): ZipWriter {
     addText: (path, text) =>
       runSerially(() =>
         writeEntry(new ZipDeflate(path, { level: 3 }), async (consumeChunk) => {
-          const bytes = strToU8(text);
-          for (let offset = 0; offset < bytes.length; offset += SLICE_BYTES) {
-            await consumeChunk(bytes.subarray(offset, offset + SLICE_BYTES));
-            await yieldPeriodically();
+          for (const part of typeof text === 'string' ? [text] : text) {
+            const bytes = strToU8(part);
+            for (let offset = 0; offset < bytes.length; offset += SLICE_BYTES) {
+              await yieldPeriodically();
+              await consumeChunk(bytes.subarray(offset, offset + SLICE_BYTES));
+            }
           }
         }),
       ),
