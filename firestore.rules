@@ -25,16 +25,20 @@ service cloud.firestore {
       return /databases/$(database)/documents/conversations/$(conversationId)/members/$(request.auth.uid);
     }
 
-    function isMember(conversationId) {
-      return hasDeviceSession() && exists(getMembershipPath(conversationId));
+    // A direct conversation has the id of its contact link, which joins its users' ids. Both are members from its
+    // creation until their account closes, which first deletes their sessions, so this needs no lookup.
+    function isDirectMember(conversationId) {
+      return conversationId.split('_').size() == 2 && request.auth.uid in conversationId.split('_');
     }
 
-    // A direct conversation has the id of its contact link. `||` ignores the error of a missing membership when its
-    // other operand is true, so membership is a condition of its own.
+    function isMember(conversationId) {
+      return hasDeviceSession() && (isDirectMember(conversationId) || exists(getMembershipPath(conversationId)));
+    }
+
     function canDeliver(conversationId) {
-      return exists(getMembershipPath(conversationId))
-        && (get(getMembershipPath(conversationId)).data.conversationKind == 'group'
-          || get(/databases/$(database)/documents/contactLinks/$(conversationId)).data.state == 'accepted');
+      return isDirectMember(conversationId)
+        ? get(/databases/$(database)/documents/contactLinks/$(conversationId)).data.state == 'accepted'
+        : get(getMembershipPath(conversationId)).data.conversationKind == 'group';
     }
 
     function changesOnly(fields) {
@@ -217,15 +221,10 @@ service cloud.firestore {
           && request.resource.data.lastReadAt <= request.time;
       }
 
-      // Only a direct conversation has its members' ids in its own.
       match /typingStates/{userId} {
-        function isDirectMember() {
-          return request.auth.uid in conversationId.split('_');
-        }
-
-        allow get: if hasDeviceSession() && isDirectMember();
+        allow get: if hasDeviceSession() && isDirectMember(conversationId);
         // The app writes at most once in 5 s; the other second allows for network jitter.
-        allow create, update: if isUser(userId) && isDirectMember() && hasServerUpdatedAt()
+        allow create, update: if isUser(userId) && isDirectMember(conversationId) && hasServerUpdatedAt()
           && request.resource.data.keys().hasOnly(['userId', 'serverUpdatedAt'])
           && request.resource.data.userId == userId
           && (resource == null || request.time >= resource.data.serverUpdatedAt + duration.value(4, 's'))
@@ -272,8 +271,8 @@ service cloud.firestore {
                 .get('lastDepartureAt', timestamp.value(0)));
         }
 
-        allow read: if hasDeviceSession()
-          && resource.data.serverAt >= get(getMembershipPath(conversationId)).data.joinedAt;
+        allow read: if hasDeviceSession() && (isDirectMember(conversationId)
+          || resource.data.serverAt >= get(getMembershipPath(conversationId)).data.joinedAt);
         // A sender reads an id back to distinguish a lost acknowledgement from a rejection.
         allow get: if hasDeviceSession() && (resource == null || resource.data.senderId == request.auth.uid);
         allow create: if isUser(request.resource.data.senderId) && isUuid(messageId) && hasServerUpdatedAt()

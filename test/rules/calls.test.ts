@@ -11,7 +11,7 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
-import { getDeviceId, setUpRulesEnvironment, USER_IDS } from '../support/rules';
+import { DIRECT_IDS, getDeviceId, setUpRulesEnvironment, USER_IDS } from '../support/rules';
 
 const { seedDocuments, isAllowed, getAllowedRoles } = setUpRulesEnvironment();
 const MEMBER_ROLES = ['owner', 'member'];
@@ -36,8 +36,8 @@ beforeAll(() =>
   seedDocuments({
     [`conversations/group/members/${USER_IDS.owner}`]: { conversationKind: 'group' },
     [`conversations/group/members/${USER_IDS.member}`]: { conversationKind: 'group' },
-    [`conversations/blocked/members/${USER_IDS.member}`]: { conversationKind: 'direct' },
-    'contactLinks/blocked': { state: 'blocked' },
+    [`conversations/${DIRECT_IDS.blocked}/members/${USER_IDS.member}`]: { conversationKind: 'direct' },
+    [`contactLinks/${DIRECT_IDS.blocked}`]: { state: 'blocked' },
   }),
 );
 
@@ -99,7 +99,12 @@ test.each([
   ['no candidate from a member who has not joined', buildCall(['owner']), {}, ['owner']],
   ['the first offer of a member who is joining', buildCall(['owner']), { kind: 'offer' }, MEMBER_ROLES],
   ['no later offer from that member', buildCall(['owner']), { kind: 'offer', sequence: 1 }, ['owner']],
-  ['no offer across a block', { ...buildCall(['owner']), conversationId: 'blocked' }, { kind: 'offer' }, ['owner']],
+  [
+    'no offer across a block',
+    { ...buildCall(['owner']), conversationId: DIRECT_IDS.blocked },
+    { kind: 'offer' },
+    ['owner'],
+  ],
   ['nothing from a revoked device', { deviceIds: ['owner', 'revoked'].map(getDeviceId) }, {}, ['owner']],
   ['nothing for a device that has left', buildCall(['member']), {}, []],
   ['nothing once it has ended', { deviceIds: [] }, { kind: 'offer' }, []],

@@ -14,7 +14,7 @@ import {
   where,
   writeBatch,
 } from 'firebase/firestore';
-import { setUpRulesEnvironment, USER_IDS } from '../support/rules';
+import { DIRECT_IDS, setUpRulesEnvironment, USER_IDS } from '../support/rules';
 
 const { seedDocuments, isAllowed, getAllowedRoles, commitRawFields } = setUpRulesEnvironment();
 const JOINED_AT = new Date(10_000);
@@ -65,10 +65,10 @@ beforeAll(() =>
   seedDocuments({
     ...buildConversation('group', 'group'),
     ...buildConversation('afterRemoval', 'group', ['owner']),
-    ...buildConversation('accepted', 'direct'),
-    ...buildConversation('blocked', 'direct'),
-    'contactLinks/accepted': { state: 'accepted' },
-    'contactLinks/blocked': { state: 'blocked' },
+    ...buildConversation(DIRECT_IDS.accepted, 'direct'),
+    ...buildConversation(DIRECT_IDS.blocked, 'direct'),
+    [`contactLinks/${DIRECT_IDS.accepted}`]: { state: 'accepted' },
+    [`contactLinks/${DIRECT_IDS.blocked}`]: { state: 'blocked' },
   }),
 );
 
@@ -91,7 +91,7 @@ describe('memberships', () => {
   });
 
   test('a marker moves to a later commit with a lower sequence', async () => {
-    const path = `conversations/accepted/members/${USER_IDS.owner}`;
+    const path = `conversations/${DIRECT_IDS.accepted}/members/${USER_IDS.owner}`;
     const laterMarker = { ...marker, lastReadAt: new Date(20_000), lastReadSequence: 1 };
     expect(await getAllowedRoles(mergeFields(path, laterMarker))).toEqual(['owner']);
   });
@@ -129,8 +129,8 @@ describe('memberships', () => {
 describe('messages', () => {
   test.each([
     ['group', MEMBERS],
-    ['accepted', MEMBERS],
-    ['blocked', []],
+    [DIRECT_IDS.accepted, MEMBERS],
+    [DIRECT_IDS.blocked, []],
     ['afterRemoval', ['owner']],
   ])('the senders in conversation %s are %j', async (conversationId, expectedRoles) => {
     expect(await getAllowedRoles(createOwnMessage(conversationId))).toEqual(expectedRoles);
@@ -149,7 +149,7 @@ describe('messages', () => {
     ['kind call', { kind: 'call' }],
     ['a systemEvent', { systemEvent: { type: 'left' } }],
     ['state read', { state: 'read' }],
-    ['another conversationId', { conversationId: 'accepted' }],
+    ['another conversationId', { conversationId: DIRECT_IDS.accepted }],
     ['a blank body', { body: ' \n' }],
     ['a body over the cap', { body: 'x'.repeat(16_001) }],
     ['a body that is not a string', { body: 7 }],
@@ -162,7 +162,7 @@ describe('messages', () => {
     const commitMessages = (senderIds) => (database) => {
       const batch = writeBatch(database);
       for (const senderId of senderIds)
-        batch.set(getMessageReference(database, 'accepted'), buildMessage('accepted', { senderId }));
+        batch.set(getMessageReference(database, DIRECT_IDS.accepted), buildMessage(DIRECT_IDS.accepted, { senderId }));
       return batch.commit();
     };
     expect(await getAllowedRoles(commitMessages([USER_IDS.owner, USER_IDS.owner]))).toEqual(['owner']);
@@ -177,6 +177,25 @@ describe('messages', () => {
     expect(await getAllowedRoles(readPath('conversations/group/messages/earlier'))).toEqual([]);
     expect(await getAllowedRoles(listMessages('group', new Date(9_999)))).toEqual([]);
     expect(await getAllowedRoles(listMessages('group', JOINED_AT))).toEqual(MEMBERS);
+  });
+
+  test('only its two users read a direct chat, across a block too', async () => {
+    const listMembers = (database) => getDocs(collection(database, `conversations/${DIRECT_IDS.blocked}/members`));
+    expect(await getAllowedRoles(listMessages(DIRECT_IDS.blocked, JOINED_AT))).toEqual(MEMBERS);
+    expect(await getAllowedRoles(listMembers)).toEqual(MEMBERS);
+  });
+
+  test('a group whose id is a user’s id gives that user no access', async () => {
+    await seedDocuments(buildConversation(USER_IDS.nonMember, 'group'));
+    expect(await getAllowedRoles(listMessages(USER_IDS.nonMember, JOINED_AT))).toEqual(MEMBERS);
+    expect(await getAllowedRoles(createOwnMessage(USER_IDS.nonMember))).toEqual(MEMBERS);
+  });
+
+  test('nobody sends in a direct chat that has no link, or a pending one', async () => {
+    const id = `${USER_IDS.owner}_${USER_IDS.nonMember}`;
+    expect(await getAllowedRoles(createOwnMessage(id))).toEqual([]);
+    await seedDocuments({ [`contactLinks/${id}`]: { state: 'pending' } });
+    expect(await getAllowedRoles(createOwnMessage(id))).toEqual([]);
   });
 
   test('a removed member reads nothing', async () => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { collection, doc, getDoc, getDocs, serverTimestamp, setDoc } from 'firebase/firestore';
 import { buildImageAttachment } from '../support/attachmentFixture';
-import { getDeviceId, setUpRulesEnvironment, USER_IDS } from '../support/rules';
+import { DIRECT_IDS, getDeviceId, setUpRulesEnvironment, USER_IDS } from '../support/rules';
 
 const { seedDocuments, isAllowed, getAllowedRoles } = setUpRulesEnvironment();
 const STATE_PATH = `users/${USER_IDS.owner}/conversationStates/direct`;
@@ -13,8 +13,11 @@ const mergeFields = (path, fields) => (database) =>
 beforeAll(() =>
   seedDocuments({
     'conversations/group': { ownerId: USER_IDS.owner, memberIds: [USER_IDS.owner, USER_IDS.member] },
-    [`conversations/direct/members/${USER_IDS.owner}`]: { conversationKind: 'direct', joinedAt: new Date(0) },
-    'contactLinks/direct': { state: 'accepted' },
+    [`conversations/${DIRECT_IDS.accepted}/members/${USER_IDS.owner}`]: {
+      conversationKind: 'direct',
+      joinedAt: new Date(0),
+    },
+    [`contactLinks/${DIRECT_IDS.accepted}`]: { state: 'accepted' },
     ...Object.fromEntries(
       SERVER_ONLY_PATHS.map((path) => [path, { targetId: USER_IDS.owner, reporterId: USER_IDS.owner }]),
     ),
@@ -55,8 +58,8 @@ test.each([
 ])('with sendPausedUntil %i ms ahead, sending is allowed: %s', async (offsetMs, expectedResult) => {
   await seedDocuments({ [SESSION_PATH]: { userId: USER_IDS.owner, sendPausedUntil: new Date(Date.now() + offsetMs) } });
   // It has every optional field, so it is the nearest to the limit of 1,000 evaluated expressions.
-  const writeMessage = mergeFields(`conversations/direct/messages/${randomUUID()}`, {
-    conversationId: 'direct',
+  const writeMessage = mergeFields(`conversations/${DIRECT_IDS.accepted}/messages/${randomUUID()}`, {
+    conversationId: DIRECT_IDS.accepted,
     senderId: USER_IDS.owner,
     kind: 'file',
     attachment: {

@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
-import { getContactLinkId } from '../../src/domain/account/contactLinks';
 import { MAX_ENTITY_COUNT } from '../../src/domain/message/messageLimits';
 import { buildImageAttachment } from '../support/attachmentFixture';
-import { setUpRulesEnvironment, USER_IDS } from '../support/rules';
+import { DIRECT_IDS, setUpRulesEnvironment, USER_IDS } from '../support/rules';
 
 const { seedDocuments, isAllowed, getAllowedRoles } = setUpRulesEnvironment();
-const DIRECT_ID = getContactLinkId(USER_IDS.owner, USER_IDS.member);
 const STATE_PATH = `users/${USER_IDS.owner}/conversationStates/group`;
 const ENTITY = { type: 'bold', offset: 0, length: 2 };
 const IMAGE = { kind: 'image', attachment: buildImageAttachment(USER_IDS.owner) };
@@ -36,16 +34,16 @@ beforeAll(() =>
   seedDocuments({
     ...buildConversation('group', 'group'),
     ...buildConversation('departure', 'group', { lastDepartureAt: getPastDate(2) }),
-    ...buildConversation(DIRECT_ID, 'direct'),
-    ...buildConversation('blocked', 'direct'),
-    [`contactLinks/${DIRECT_ID}`]: { state: 'accepted' },
-    'contactLinks/blocked': { state: 'blocked' },
+    ...buildConversation(DIRECT_IDS.accepted, 'direct'),
+    ...buildConversation(DIRECT_IDS.blocked, 'direct'),
+    [`contactLinks/${DIRECT_IDS.accepted}`]: { state: 'accepted' },
+    [`contactLinks/${DIRECT_IDS.blocked}`]: { state: 'blocked' },
   }),
 );
 
 test.each([
   ['a group message', 'group', {}, {}],
-  ['a direct message', DIRECT_ID, { editedAt: new Date(4_999) }, {}],
+  ['a direct message', DIRECT_IDS.accepted, { editedAt: new Date(4_999) }, {}],
   ['a message sent after the last departure', 'departure', { serverAt: getPastDate(1) }, {}],
   ['a caption', 'group', IMAGE, { body: '', entities: [] }],
 ])('only its sender edits %s', async (_, conversationId, messageFields, editFields) => {
@@ -53,7 +51,7 @@ test.each([
 });
 
 test.each([
-  ['across a block', 'blocked', {}, {}],
+  ['across a block', DIRECT_IDS.blocked, {}, {}],
   ['of a message that a former member can read', 'departure', {}, {}],
   ['by a former member', 'left', {}, {}],
   ['after 24 hours', 'group', { serverAt: getPastDate(24.1) }, {}],

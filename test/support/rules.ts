@@ -9,6 +9,12 @@ setLogLevel('silent');
 
 export const USER_IDS = { owner: randomUUID(), member: randomUUID(), nonMember: randomUUID() };
 
+/** Two direct conversations of `owner` and `member`, named after the state that tests give their link. */
+export const DIRECT_IDS = {
+  accepted: `${USER_IDS.owner}_${USER_IDS.member}`,
+  blocked: `${USER_IDS.member}_${USER_IDS.owner}`,
+};
+
 /** `revoked` is a device of `owner` that has no device session. */
 export const ROLES = ['owner', 'member', 'nonMember', 'signedOut', 'revoked'] as const;
 export type Role = (typeof ROLES)[number];
