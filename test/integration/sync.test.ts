@@ -57,6 +57,15 @@ test('a message that commits after a newer one is still synced after a restart',
   );
 });
 
+test('a profile change reaches a device that started without a profile listener', async () => {
+  const alice = await createAccount();
+  const [first, second] = await Promise.all([startDevice(alice), startDevice(alice)]);
+  await waitUntil(() => expect(second.adapters.keyValueStore.dumpRows()).toContain('profileRevision'));
+  await second.restartApp();
+  first.client.profile.updateProfile({ language: 'it' });
+  await waitUntil(() => expect(second.client.profile.store.getState().user.language).toBe('it'));
+});
+
 test('resuming replaces a stalled connection', async () => {
   const { alice, bob, conversationId } = await createContactPair();
   const device = await startDevice(alice);

@@ -3,7 +3,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { getAuth } from 'firebase-admin/auth';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { SignInResult } from '../../../src/domain/account/accountCallables';
-import type { Device, User } from '../../../src/domain/account/user';
+import type { Device, SessionDocument, User } from '../../../src/domain/account/user';
 import { AppError } from '../../../src/domain/common/errors';
 import { adminApp, database, readDocument, SERVER_TIME } from '../common/database';
 
@@ -70,6 +70,16 @@ export async function createDeviceSession(
       .set(database.doc(`devices/${deviceId}`), { ...device, userId, pushToken: null, lastSeenAt: SERVER_TIME });
   });
   return { customToken, user, session: { userId, deviceId, email, signedInAt: Date.now() } };
+}
+
+export function updateDeviceSessions(
+  userId: string,
+  fields: Partial<Record<keyof SessionDocument, unknown>>,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const sessions = await transaction.get(database.collection('deviceSessions').where('userId', '==', userId));
+    for (const { ref } of sessions.docs) transaction.update(ref, fields);
+  });
 }
 
 export async function revokeDeviceSession(userId: string, deviceId: string): Promise<void> {

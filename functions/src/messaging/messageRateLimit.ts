@@ -3,6 +3,7 @@
 import { randomInt } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 import { RATE_LIMITS, type RateLimit } from '../../../src/domain/common/rateLimits';
+import { updateDeviceSessions } from '../auth/deviceSessions';
 import { database } from '../common/database';
 
 const SAMPLE_INTERVAL = 50;
@@ -21,11 +22,7 @@ export async function enforceMessageLimit(
     .count()
     .get();
   if (result.data().count < maxCount) return;
-  const sendPausedUntil = Timestamp.fromMillis(windowStart + windowMs);
-  await database.runTransaction(async (transaction) => {
-    const sessions = await transaction.get(database.collection('deviceSessions').where('userId', '==', senderId));
-    for (const { ref } of sessions.docs) transaction.update(ref, { sendPausedUntil });
-  });
+  await updateDeviceSessions(senderId, { sendPausedUntil: Timestamp.fromMillis(windowStart + windowMs) });
 }
 
 /** The sample is random, because a sender chooses the ids of their messages. */

@@ -16,6 +16,12 @@ export interface User extends PublicProfile {
   createdAt: number;
 }
 
+/** What functions tell a device through `deviceSessions/{deviceId}`, which it listens to anyway. */
+export interface SessionDocument {
+  profileRevision?: number;
+  sendPausedUntil?: number;
+}
+
 export type DevicePlatform = 'ios' | 'android' | 'desktop';
 
 export interface Device {

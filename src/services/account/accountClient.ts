@@ -50,7 +50,7 @@ export async function createAccountClient(adapters: Adapters, session: DeviceSes
   const sharedNotes = createSharedNoteService(core, { contacts, messaging, favorites, media });
   const calls = createCallService(core, { contacts, messaging, favorites });
   const notifications = createNotificationService(core, { messaging, contacts, calls });
-  const services = { calls, messaging, profile, contacts, favorites, media, sharedNotes, notifications };
+  const services = { calls, messaging, contacts, favorites, media, sharedNotes, notifications };
   const serviceList: AccountService[] = Object.values(services);
   const tables = core.tables.flatMap(({ table, isLoadedOnDemand }) => (isLoadedOnDemand ? [] : table));
 
@@ -77,6 +77,7 @@ export async function createAccountClient(adapters: Adapters, session: DeviceSes
   return {
     ...core,
     ...services,
+    profile,
     disposeClient,
     isCurrent: () =>
       core.connection.isOnline() && core.tables.every(({ table }) => table.syncStatus?.getState().isCurrent ?? true),

@@ -78,7 +78,7 @@ export function createAccountCore(adapters: Adapters, session: DeviceSession, si
     signal,
     reportError,
     clock: createServerClock({ ...adapters, backend, reportError }, storage, session),
-    documentWrites: createDocumentWrites(jobs, backend, { kind: 'writeFields', getCategory: () => 'change' }),
+    documentWrites: createDocumentWrites(jobs, backend),
     addCleanup: (cleanup) => (signal.aborted ? cleanup() : signal.addEventListener('abort', () => cleanup())),
     runInBackground: (operation, task) => void task.catch((error: unknown) => reportError(operation, error)),
     async callFunction(contract, request) {

@@ -6,7 +6,7 @@ import {
   revokeDeviceContract,
   type SignInResult,
 } from '../../domain/account/accountCallables';
-import type { DeviceSession } from '../../domain/account/user';
+import type { DeviceSession, SessionDocument } from '../../domain/account/user';
 import type { Adapters, ReadonlyStore } from '../../types/adapters';
 import { createSerialQueue } from '../../utils/scheduling';
 import type { AccountClient } from '../account/accountClient';
@@ -130,9 +130,13 @@ export function createSessionController(adapters: Adapters): SessionController {
         await replaceState({ status: 'signedOut', reason: 'credentialsLost' });
         return stopNotifications(adapters);
       }
-      const unsubscribe = backend.subscribeToDocument(`deviceSessions/${client.deviceId}`, (deviceSession) => {
-        if (!deviceSession) void runTransition(() => endSession(client, 'unknown'));
-      });
+      const unsubscribe = backend.subscribeToDocument<SessionDocument>(
+        `deviceSessions/${client.deviceId}`,
+        (deviceSession) => {
+          if (deviceSession) client.profile.syncProfile(deviceSession.profileRevision ?? 0);
+          else void runTransition(() => endSession(client, 'unknown'));
+        },
+      );
       client.addCleanup(unsubscribe);
       client.startSync();
     },

@@ -1,7 +1,7 @@
 // Jobs that merge a few fields into a document that the user owns.
 import { SERVER_TIMESTAMP } from '../../domain/common/timestampValue';
 import type { Backend, DocumentWrite } from '../../types/backend';
-import { JobRejection, type JobHandler } from './job';
+import { JobRejection } from './job';
 import type { JobQueue } from './jobQueue';
 
 export interface DocumentWrites {
@@ -18,15 +18,16 @@ export async function commitOrReject(backend: Backend, writes: DocumentWrite[]):
   });
 }
 
-export function createDocumentWrites(
-  jobs: JobQueue,
-  backend: Backend,
-  options: Pick<JobHandler<DocumentWrite>, 'kind' | 'getCategory'>,
-): DocumentWrites {
+/** Merges the fields and a new `serverUpdatedAt` into the document. */
+export function commitFields(backend: Backend, { path, fields }: DocumentWrite): Promise<void> {
+  return commitOrReject(backend, [{ path, fields: { ...fields, serverUpdatedAt: SERVER_TIMESTAMP }, merge: true }]);
+}
+
+export function createDocumentWrites(jobs: JobQueue, backend: Backend): DocumentWrites {
   const store = jobs.registerHandler<DocumentWrite>({
-    ...options,
-    runJobs: ([{ path, fields }]) =>
-      commitOrReject(backend, [{ path, fields: { ...fields, serverUpdatedAt: SERVER_TIMESTAMP }, merge: true }]),
+    kind: 'writeFields',
+    getCategory: () => 'change',
+    runJobs: ([write]) => commitFields(backend, write),
   });
   const getPendingFields = (path: string): object | undefined => store.getRecord(path)?.payload.fields;
 

@@ -46,6 +46,8 @@ export interface JobStore<Payload> extends RecordView<Job<Payload>> {
   updatePayload(id: string, payload: Payload): Promise<boolean>;
   /** Also aborts their run. */
   removeJobs(ids: string[]): void;
+  /** Ends the job's `delayMs`. */
+  endDelay(id: string): void;
   /** Runs a timed-out job at once, on new streams. */
   retryJob(id: string): void;
   isPreparing(id: string): boolean;

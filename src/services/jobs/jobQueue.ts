@@ -204,6 +204,10 @@ export function createJobQueue({ createTable, connection, signal, reportError }:
         removeJobs(entry, existingIds);
         if (existingIds.length > 0) scheduleRun();
       },
+      endDelay(id) {
+        endDelay(getProgress(entry, id));
+        scheduleRun();
+      },
       retryJob(id) {
         const ids = listBlockedIds(entry, id);
         ids.forEach((blockedId) => endDelay(getProgress(entry, blockedId)));

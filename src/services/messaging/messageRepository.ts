@@ -18,7 +18,6 @@ import type { PageCache } from './history/pageStore';
 import { createSyncScheduler } from './history/syncScheduler';
 import { createWindowLoader, getOpeningKey } from './history/windowLoader';
 import type { MessageChangeListener, MessagingContext } from './messagingContext';
-import type { ReadMarkers } from './readMarkers';
 
 /** About 1,500 short messages. */
 const BATCH_PAGE_COUNT = 12;
@@ -60,7 +59,7 @@ export interface RepositoryControls {
   removeClearedMessages(conversationId: string): Promise<void>;
 }
 
-export function createMessageRepository(context: MessagingContext, readMarkers: ReadMarkers): RepositoryControls {
+export function createMessageRepository(context: MessagingContext): RepositoryControls {
   const { core, tables, outbox, reactions, edits } = context;
   const histories = new Map<string, ChatHistory>();
   const pageCache: PageCache = new Map();
@@ -87,7 +86,6 @@ export function createMessageRepository(context: MessagingContext, readMarkers: 
     const subscriptions = [
       subscribeToMessages((changedId, messages) => changedId === conversationId && onChange(messages)),
       scheduler.retainChat(conversationId),
-      readMarkers.subscribeToPeerMarkers(conversationId),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }

@@ -15,6 +15,7 @@ import { createMessageDeletion, type MessageDeletion } from './messageDeletion';
 import { createMessageRepository, type MessageRepository } from './messageRepository';
 import { createNicknames, type Nicknames } from './nicknames';
 import { createOutbox, type Outbox } from './outbox';
+import { followPeerMarkers } from './peerMarkers';
 import { createPendingEdits } from './pendingEdits';
 import { createPendingReactions, type PendingReactions } from './pendingReactions';
 import { createPinnedMessages, type PinnedMessages } from './pinnedMessages';
@@ -61,8 +62,8 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
   const context = { core, tables, outbox, reactions, edits, pins };
   const draftSync = createDraftSync(context);
   const readMarkers = createReadMarkers(context);
-  const repositoryControls = createMessageRepository(context, readMarkers);
-  repositoryControls.repository.subscribeToMessages(readMarkers.recordStoredMessages);
+  const { repository, ...repositoryControls } = createMessageRepository(context);
+  repository.subscribeToMessages(readMarkers.recordStoredMessages);
   const deletion = createMessageDeletion(context);
   const chatList = createChatList(context, contacts, nicknames);
   const trackFormerGroups = createFormerGroupTracker(context);
@@ -72,9 +73,12 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
     ...draftSync.actions,
     ...createTextMessages(context),
     ...deletion,
-    ...createTypingStates(core, tables),
+    ...createTypingStates(context),
     ...createAlertState(context),
-    repository: repositoryControls.repository,
+    repository: {
+      ...repository,
+      openWindow: (id, anchor) => followPeerMarkers(context, id, repository.openWindow(id, anchor)),
+    },
     chatList,
     drafts: tables.drafts,
     nicknames,
@@ -108,6 +112,7 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
       edits.jobs.startExpiry();
       pins.startSync();
       draftSync.startSync();
+      readMarkers.startSync();
       startRosterSync(core, tables);
     },
   };

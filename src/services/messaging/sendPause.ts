@@ -1,5 +1,6 @@
 // The pause of sending that the server imposes past the message rate limit.
 import { createStore } from 'zustand/vanilla';
+import type { SessionDocument } from '../../domain/account/user';
 import { AppError } from '../../domain/common/errors';
 import { RATE_LIMITS } from '../../domain/common/rateLimits';
 import type { ReadonlyStore } from '../../types/adapters';
@@ -27,7 +28,7 @@ export function createSendPause(core: AccountCore): SendPause {
   return {
     store,
     async assertNotPaused() {
-      const session = await core.backend.getDocument<{ sendPausedUntil?: number }>(`deviceSessions/${core.deviceId}`);
+      const session = await core.backend.getDocument<SessionDocument>(`deviceSessions/${core.deviceId}`);
       const remainingMs = (session?.sendPausedUntil ?? 0) - core.clock.getServerTime();
       if (remainingMs < -END_TOLERANCE_MS || core.signal.aborted) return;
       clearTimeout(timer);

@@ -2,11 +2,11 @@
 import { SERVER_TIMESTAMP } from '../../domain/common/timestampValue';
 import type { TypingState } from '../../domain/conversation/conversation';
 import type { Unsubscribe } from '../../types/backend';
-import type { AccountCore } from '../account/accountCore';
-import type { ChatTables } from './chatTables';
+import type { MessagingContext } from './messagingContext';
 
-const TYPING_WRITE_INTERVAL_MS = 5_000;
-const TYPING_EXPIRY_MS = 7_000;
+/** A sent message ends the status, so the next message needs its own sooner. */
+const WRITE_INTERVAL_MS = { sameMessage: 10_000, nextMessage: 5_000 };
+const TYPING_EXPIRY_MS = 12_000;
 
 export interface TypingStates {
   /** Call it for each keystroke. It does nothing in a group or while offline. */
@@ -15,19 +15,21 @@ export interface TypingStates {
   subscribeToPeerTyping(conversationId: string, peerId: string, onChange: (typedAt: number) => void): Unsubscribe;
 }
 
-export function createTypingStates(core: AccountCore, tables: Pick<ChatTables, 'conversations'>): TypingStates {
+export function createTypingStates({ core, tables, outbox }: MessagingContext): TypingStates {
   const { adapters, backend, userId } = core;
-  const writeTimes = new Map<string, number>();
+  const lastWrites = new Map<string, { time: number; lastMessageId?: string }>();
   const getStatePath = (conversationId: string, ownerId: string): string =>
     `conversations/${conversationId}/typingStates/${ownerId}`;
 
   return {
     reportTyping(conversationId) {
       const time = adapters.getDeviceTime();
-      if (Math.abs(time - (writeTimes.get(conversationId) ?? -Infinity)) < TYPING_WRITE_INTERVAL_MS) return;
+      const [lastWrite, lastMessageId] = [lastWrites.get(conversationId), outbox.lastQueuedIds.get(conversationId)];
+      const intervalMs = WRITE_INTERVAL_MS[lastMessageId === lastWrite?.lastMessageId ? 'sameMessage' : 'nextMessage'];
+      if (lastWrite && Math.abs(time - lastWrite.time) < intervalMs) return;
       if (tables.conversations.getRecord(conversationId)?.kind !== 'direct') return;
       if (!core.connection.isOnline()) return;
-      writeTimes.set(conversationId, time);
+      lastWrites.set(conversationId, { time, lastMessageId });
       const fields = { userId, serverUpdatedAt: SERVER_TIMESTAMP };
       // The rules deny the write across a blocked link, which needs no notice.
       backend.commitWrites([{ path: getStatePath(conversationId, userId), fields }]).catch(() => undefined);

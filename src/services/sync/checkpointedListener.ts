@@ -1,6 +1,7 @@
 // The one listener implementation of every synced collection: resumes from a checkpoint and pages through backlogs.
 import { toTimestampValue } from '../../domain/common/timestampValue';
-import type { Backend, QuerySpec, SyncQuery, Unsubscribe } from '../../types/backend';
+import type { QuerySpec, SyncQuery, Unsubscribe } from '../../types/backend';
+import type { AccountCore } from '../account/accountCore';
 
 /** A server timestamp is the request time, so a write can commit after another that has a later timestamp. */
 export const SYNC_OVERLAP_MS = 5 * 60_000;
@@ -15,20 +16,24 @@ export interface SyncBatch {
 }
 
 export interface CheckpointedListenerOptions {
-  backend: Backend;
   query: SyncQuery;
   checkpoint: number;
-  /** A timestamp that the server has already produced. */
-  confirmedServerTime: number;
   onBatch(batch: SyncBatch): void;
 }
 
-export function subscribeFromCheckpoint(options: CheckpointedListenerOptions): Unsubscribe {
-  const { backend, query, confirmedServerTime, onBatch } = options;
+export function subscribeFromCheckpoint(
+  { backend, clock, connection }: Pick<AccountCore, 'backend' | 'clock' | 'connection'>,
+  options: CheckpointedListenerOptions,
+): Unsubscribe {
+  const { query, onBatch } = options;
   /** `serverUpdatedAt` by document path, for the documents that the next listener will read again. */
   const updateTimes = new Map<string, number>();
   let { checkpoint } = options;
-  let detachListener: Unsubscribe;
+  let subscriptions: Unsubscribe[];
+  const detachListener = (): void => subscriptions.forEach((unsubscribe) => unsubscribe());
+  /** How many of the listener's documents a query from `time` would return. */
+  const countOverlap = (time: number): number =>
+    [...updateTimes.values()].filter((updateTime) => updateTime > time - SYNC_OVERLAP_MS).length;
 
   function attachListener(minLimit: number): void {
     const startTime = Math.max(0, checkpoint - SYNC_OVERLAP_MS);
@@ -44,23 +49,47 @@ export function subscribeFromCheckpoint(options: CheckpointedListenerOptions): U
       limit,
     };
 
-    detachListener = backend.subscribeToQuery<{ serverUpdatedAt: number }>(pageQuery, (update) => {
+    /** The server had reached this time before the query was sent. */
+    let requestTime = clock.getConfirmedTime();
+    let isCurrent = false;
+
+    function advanceRequestTime(serverTime: number): void {
+      requestTime = Math.max(requestTime, serverTime);
+      if (!isCurrent || countOverlap(requestTime) >= countOverlap(checkpoint)) return;
+      checkpoint = requestTime;
+      onBatch({ documents: [], checkpoint, isCurrent });
+    }
+
+    const unsubscribeFromClock = clock.subscribeToLowerBound(advanceRequestTime);
+    const unsubscribeFromQuery = backend.subscribeToQuery<{ serverUpdatedAt: number }>(pageQuery, (update) => {
       // A cached document that the server's page displaces lies beyond that page and must not advance the checkpoint.
       for (const path of update.removedPaths) updateTimes.delete(path);
       for (const { path, value } of update.changedDocuments) updateTimes.set(path, value.serverUpdatedAt);
       const isPageFull = update.size >= limit;
-      const isCurrent = update.isFromServer && !isPageFull;
-      if (update.isFromServer) {
-        checkpoint = Math.max(checkpoint, isCurrent ? confirmedServerTime : 0, ...updateTimes.values());
-      }
+      const newestTime = update.isFromServer ? Math.max(0, ...updateTimes.values()) : 0;
+      isCurrent = update.isFromServer && !isPageFull;
+      checkpoint = Math.max(checkpoint, newestTime, isCurrent ? requestTime : 0);
       onBatch({ documents: update.changedDocuments.map(({ value }) => value), checkpoint, isCurrent });
+      clock.recordTimestamp(newestTime);
       if (update.isFromServer && isPageFull) {
         detachListener();
         attachListener(checkpoint - SYNC_OVERLAP_MS > startTime ? 0 : 2 * limit);
       }
     });
+    subscriptions = [unsubscribeFromClock, unsubscribeFromQuery];
+  }
+
+  function dropSettledDocuments(): void {
+    if (countOverlap(checkpoint) === updateTimes.size) return;
+    detachListener();
+    attachListener(0);
+    onBatch({ documents: [], checkpoint, isCurrent: false });
   }
 
   attachListener(0);
-  return () => detachListener();
+  const unsubscribeFromConnection = connection.subscribeToReconnection(dropSettledDocuments);
+  return () => {
+    unsubscribeFromConnection();
+    detachListener();
+  };
 }

@@ -21,6 +21,10 @@ export interface ConnectionState extends ReadonlyStore<ConnectionStatus> {
   recoverConnection(): Promise<void>;
   /** Calls `listener` on each change to or from `offline`. */
   subscribeToOnline(listener: (isOnline: boolean) => void): () => void;
+  /** For a reconnection that the SDK is about to make by itself. */
+  announceReconnection(): void;
+  /** Calls `listener` before the SDK sends its queries on a new stream, which bills their whole results again. */
+  subscribeToReconnection(listener: () => void): () => void;
 }
 
 export function createConnectionState(
@@ -32,6 +36,8 @@ export function createConnectionState(
   const isOnline = (): boolean => store.getState() !== 'offline';
   const progressCounts: Record<Channel, number> = { read: 0, write: 0, callable: 0 };
   const answerTimers = new Set<ReturnType<typeof setTimeout>>();
+  const reconnectionCount = createStore(() => 0);
+  const announceReconnection = (): void => reconnectionCount.setState((count) => count + 1);
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
   let recovery: Promise<void> | undefined;
   let isStarted = false;
@@ -47,6 +53,7 @@ export function createConnectionState(
     progressCounts.read++;
     progressCounts.write++;
     setStreamsEnabled(false);
+    announceReconnection();
     setStreamsEnabled(true);
     store.setState('connecting');
   }
@@ -129,6 +136,8 @@ export function createConnectionState(
     isOnline,
     expectAnswer,
     recoverConnection,
+    announceReconnection,
+    subscribeToReconnection: reconnectionCount.subscribe,
     startMonitoring() {
       isStarted = true;
       setStreamsEnabled(isOnline());

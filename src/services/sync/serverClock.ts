@@ -1,13 +1,17 @@
 // Server time, measured by writing the device's lastSeenAt and reading it back.
+import { createStore } from 'zustand/vanilla';
 import type { Device, DeviceSession } from '../../domain/account/user';
 import { SERVER_TIMESTAMP } from '../../domain/common/timestampValue';
 import type { CoreAdapters } from '../../types/adapters';
+import type { Unsubscribe } from '../../types/backend';
 import type { AccountStorage } from '../storage/accountStorage';
 
 const STORAGE_KEY = 'serverClock';
 const MAX_ROUND_TRIP_MS = 5_000;
 /** A measurement costs a write and a read, so starts and resumptions within this time share one. */
-const MAX_MEASUREMENT_AGE_MS = 30 * 60_000;
+const MAX_MEASUREMENT_AGE_MS = 60 * 60_000;
+/** Over a longer time, the device's clocks could drift from the server's. */
+const MAX_ELAPSED_TIME_MS = 5 * 60_000;
 
 interface ClockMeasurement {
   offsetMs: number;
@@ -22,6 +26,10 @@ export interface ServerClock {
   getServerTime(): number;
   /** The newest timestamp that the server is known to have produced. */
   getConfirmedTime(): number;
+  /** `serverTime` is a timestamp that the server has produced. */
+  recordTimestamp(serverTime: number): void;
+  /** As timestamps arrive, reports times that the server had certainly reached at the moment of this call. */
+  subscribeToLowerBound(listener: (serverTime: number) => void): Unsubscribe;
 }
 
 export function createServerClock(
@@ -36,6 +44,8 @@ export function createServerClock(
     confirmedTime: session.signedInAt,
   };
   let isMeasuring = false;
+  const newestTimestamp = createStore(() => 0);
+  const recordTimestamp = (serverTime: number): void => newestTimestamp.setState((time) => Math.max(time, serverTime));
   const getServerTime = (): number => getDeviceTime() + measurement.offsetMs;
 
   async function measureOffset(): Promise<void> {
@@ -46,12 +56,22 @@ export function createServerClock(
     if (!device || Math.abs(endTime - startTime) > MAX_ROUND_TRIP_MS) return;
     // Connection set-up precedes the request, so the acknowledgement is nearer to the timestamp than the midpoint.
     measurement = { offsetMs: device.lastSeenAt - endTime, confirmedTime: device.lastSeenAt };
+    recordTimestamp(device.lastSeenAt);
     await storage.writeValue(STORAGE_KEY, measurement);
   }
 
   return {
     getServerTime,
-    getConfirmedTime: () => measurement.confirmedTime,
+    recordTimestamp,
+    getConfirmedTime: () => Math.max(measurement.confirmedTime, newestTimestamp.getState()),
+    subscribeToLowerBound(listener) {
+      const [deviceTime, monotonicTime] = [getDeviceTime(), performance.now()];
+      return newestTimestamp.subscribe((serverTime) => {
+        // The device clock can be set back, and the monotonic clock can pause during sleep.
+        const elapsedMs = Math.ceil(Math.max(getDeviceTime() - deviceTime, performance.now() - monotonicTime));
+        if (elapsedMs < MAX_ELAPSED_TIME_MS) listener(serverTime - elapsedMs);
+      });
+    },
     async loadMeasurement() {
       const storedMeasurement = await storage.readValue<ClockMeasurement>(STORAGE_KEY);
       if (storedMeasurement) measurement = storedMeasurement;

@@ -49,11 +49,9 @@ export function createSyncedTable<T>(core: AccountCore, collection: SyncedCollec
   const storeDocuments = (documents: object[]): void => void table.putRecords(documents.flatMap(decodeRecord));
 
   function attachListener(): () => void {
-    return subscribeFromCheckpoint({
-      backend: core.backend,
+    return subscribeFromCheckpoint(core, {
       query,
       checkpoint: storedCheckpoint,
-      confirmedServerTime: core.clock.getConfirmedTime(),
       onBatch({ documents, checkpoint, isCurrent }) {
         storeDocuments(documents);
         if (checkpoint !== storedCheckpoint) void storage.writeValue(getCheckpointKey(name), checkpoint);

@@ -89,15 +89,13 @@ export function startChatSync(
     if ((await readCheckpoint(period)) === undefined) await history.loadSlice(MAX_KEY, 'older');
     const initialCheckpoint = await readCheckpoint(period);
     if (!isActive) return;
-    detachListener = subscribeFromCheckpoint({
-      backend: core.backend,
+    detachListener = subscribeFromCheckpoint(core, {
       // The rules deny a query that lacks this filter.
       query: {
         path: getMessagesPath(conversationId),
         filters: [['serverAt', '>=', toTimestampValue(period.range.start.serverAt)]],
       },
       checkpoint: initialCheckpoint ?? 0,
-      confirmedServerTime,
       onBatch: ({ documents, checkpoint, isCurrent }) =>
         history
           .storeMessages(documents.map(decodeMessage), (index) => (index.checkpoints[period.joinedAt] = checkpoint))

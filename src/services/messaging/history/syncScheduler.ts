@@ -153,12 +153,19 @@ export function createSyncScheduler(
     idleIds.slice(0, -MAX_IDLE_SYNC_COUNT).forEach(stopSync);
   }
 
+  /** A closed chat's sync starts again if the chat has changed. */
+  function stopIdleSyncs(): void {
+    [...syncs.keys()].filter((id) => !retainedIds.includes(id) && isChatSynced(tables, id)).forEach(stopSync);
+    scheduleReconcile();
+  }
+
   return {
     startSync() {
       isStarted = true;
       const { conversations, memberships, conversationStates, prefs, summaries } = tables;
       const sources = [conversations, conversations.syncStatus, memberships, conversationStates, prefs, summaries];
       for (const source of [...sources, outbox.jobs, core.connection]) source.subscribe(scheduleReconcile);
+      core.connection.subscribeToReconnection(stopIdleSyncs);
       core.addCleanup(() => [...syncs.keys()].forEach(stopSync));
       reconcileSyncs();
     },
