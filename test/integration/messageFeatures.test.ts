@@ -3,7 +3,7 @@ import { applyContactAction } from '../../functions/src/contacts/contactLinks';
 import { applyRecall } from '../../functions/src/messaging/messageRecall';
 import { aggregateReaction } from '../../functions/src/messaging/reactionAggregate';
 import { getReactionPath } from '../../src/domain/message/reactions';
-import { createContactPair, database, readDocument, seedMessage } from '../support/accounts';
+import { createContactPair, createGroup, database, readDocument, seedMessage } from '../support/accounts';
 import { createOperationCounter } from '../support/operationCounter';
 import { startDevice, stopAllDevices } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
@@ -41,7 +41,7 @@ test('a reaction across a blocked link is reverted and reported', async () => {
 });
 
 test('a quote lookup reads stored pages, reads an old message from the server once, and respects joinedAt', async () => {
-  const { alice, bob, conversationId } = await createContactPair();
+  const { alice, bob, groupId: conversationId } = await createGroup();
   await database
     .doc(`conversations/${conversationId}/members/${alice.id}`)
     .update({ joinedAt: Timestamp.fromMillis(2_000) });

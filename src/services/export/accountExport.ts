@@ -24,7 +24,7 @@ import type { ZipWriter } from './zipArchive';
 
 const FORMAT_VERSION = 1;
 const CHAT_BATCH_SIZE = 8;
-const MESSAGE_BATCH_SIZE = 1_000;
+const MESSAGE_BATCH_SIZE = 250;
 /** The part of the progress that precedes the attachments. */
 const TEXT_PERCENT = 20;
 /** For attachments. fflate writes no ZIP64, so with its text an archive must stay below 4 GB and 65,535 files. */

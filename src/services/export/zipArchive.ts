@@ -6,7 +6,7 @@ import { createSerialQueue } from '../../utils/scheduling';
 
 /** An engine without a JIT compresses a slice in about 8 ms. */
 const SLICE_BYTES = 16_384;
-const MAX_BLOCKING_MS = 20;
+const MAX_BLOCKING_MS = 15;
 
 export interface ZipWriter {
   /** Compresses in slices that leave the interface responsive. A long text can come in parts, from a generator. */
@@ -68,8 +68,8 @@ export function createZipWriter(writeChunk: ChunkConsumer): ZipWriter {
           for (const part of typeof text === 'string' ? [text] : text) {
             const bytes = strToU8(part);
             for (let offset = 0; offset < bytes.length; offset += SLICE_BYTES) {
-              await yieldPeriodically();
               await consumeChunk(bytes.subarray(offset, offset + SLICE_BYTES));
+              await yieldPeriodically();
             }
           }
         }),
