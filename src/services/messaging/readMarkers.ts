@@ -8,7 +8,7 @@ import { countsAsUnread, isAfterMarker } from '../../domain/message/messageRules
 import { membershipSchema } from '../../domain/sync/documentSchemas';
 import type { DocumentWrite, RemoteDocument, TimestampValue } from '../../types/backend';
 import { commitFields } from '../jobs/documentWrites';
-import { getCurrentMembership, getReadablePeriods } from './chatTables';
+import { getCurrentMembership } from './chatTables';
 import { countUnreadMessages, getLastServerMessage } from './history/chatSummary';
 import type { MessagingContext } from './messagingContext';
 
