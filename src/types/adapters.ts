@@ -64,7 +64,7 @@ export type PendingInvitation = StoreApi<{ token?: string }>;
 
 export type CreatePendingInvitation = (adapters: CoreAdapters) => PendingInvitation;
 
-/** The addresses of whoever runs this deployment. */
+/** The addresses of this deployment's operator. */
 export interface OperatorSettings {
   /** The desktop app's URL, with a trailing slash. Invitation links start with it. */
   appUrl: string;

@@ -20,7 +20,7 @@ export type PushMessage =
   | { type: 'show'; notification: EventNotification }
   /** Changes the text of a notification that is still displayed. */
   | { type: 'update'; notification: EventNotification }
-  /** `replacement` says why, where every push must show a notification. It has no private text. */
+  /** `replacement` states the cause, where every push must show a notification. It has no private text. */
   | { type: 'dismiss'; eventId: string; replacement?: EventNotification };
 
 /** The decrypted body of a Web Push request. */

@@ -27,7 +27,7 @@ const COMPOSITIONS = [
 const COMPOSED_BODY = '- [ ] 牛乳**牛乳**\n- [ ] 鸡蛋**鸡蛋**\n- [ ] น้ำ**น้ำ**\n- [ ] दूध**दूध**\n- [ ] ';
 const getCheckbox = (page, name) => page.getByRole('checkbox', { name, exact: true });
 
-/** Each word goes into an empty to-do, and then again in bold. */
+/** Each word is typed into an empty to-do, and then again in bold. */
 async function composeWords(page, toggleBold) {
   for (const [index, steps] of COMPOSITIONS.entries()) {
     await (

@@ -1,4 +1,4 @@
-// What a user would see on an account client.
+// Reads an account client's user-visible state.
 import { uniqBy } from 'es-toolkit/array';
 import type { WindowAnchor } from '../../src/domain/message/messageWindow';
 import type { AccountClient } from '../../src/services/account/accountClient';

@@ -84,7 +84,7 @@ async function updateExistingStates(userIds: string[], conversationId: string, f
   await Promise.all(userIds.map((userId) => updateExistingState(userId)));
 }
 
-/** A former member no longer sees the group's revision, so a recall reaches them through their own state. */
+/** A former member can no longer read the group's revision, so a recall reaches them through their own state. */
 export async function propagateRecall(
   transaction: Transaction,
   { id, recentDepartures = {} }: Conversation,

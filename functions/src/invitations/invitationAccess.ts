@@ -1,4 +1,4 @@
-// What the holder of a token can do: see whom it leads to, join the group, and withdraw a join request.
+// The actions that a token authorizes: preview its target, join the group, and withdraw a join request.
 import type { Transaction } from 'firebase-admin/firestore';
 import { AppError } from '../../../src/domain/common/errors';
 import type { Conversation } from '../../../src/domain/conversation/conversation';

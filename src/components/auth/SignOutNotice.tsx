@@ -1,4 +1,4 @@
-// Says why the sign-in screen is shown, unless the user chose Sign out.
+// Shows why the sign-in screen is shown, unless the user chose Sign out.
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAppServices } from '../../context/AppContext';

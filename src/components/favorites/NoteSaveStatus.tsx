@@ -7,7 +7,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import type { FavoriteService } from '../../services/favorites/favoriteService';
 import { ThemedText } from '../common/ThemedText';
 
-/** After this long without the server's answer, the status says where the note is. */
+/** After this long without the server's answer, the status shows where the note is. */
 const SAVING_TIMEOUT_MS = 3_000;
 
 interface NoteSaveStatusProps {

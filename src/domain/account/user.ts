@@ -16,7 +16,7 @@ export interface User extends PublicProfile {
   createdAt: number;
 }
 
-/** What functions tell a device through `deviceSessions/{deviceId}`, which it listens to anyway. */
+/** The data that functions send to a device through `deviceSessions/{deviceId}`, which it listens to anyway. */
 export interface SessionDocument {
   profileRevision?: number;
   sendPausedUntil?: number;

@@ -52,7 +52,7 @@ function getTerminalState(call: CallRecord, cause: ReleaseCause): TerminalCallSt
   return isCallUnanswered(call) ? 'missed' : 'ended';
 }
 
-/** The last time at which anyone is known to have been in the call. */
+/** The last time at which a participant's presence was confirmed. */
 function getLastPresenceTime(call: CallRecord): number {
   return Math.max(...listUserIds(call, 'joined', 'left').map((userId) => call.participants[userId]!.confirmedAt));
 }

@@ -13,7 +13,7 @@ import {
 
 export const MEDIA_TIMEOUT_MS = 20_000;
 export const TRANSFER_TIMEOUT_MS = 10_000;
-/** After this, the old device counts as gone, and a transfer uses the mute state that it last reported. */
+/** After this, the old device counts as unreachable, and a transfer uses the mute state that it last reported. */
 export const CONFIRMATION_TIMEOUT_MS = 2_000;
 
 export type SessionStage =

@@ -18,7 +18,7 @@ export function getFormattedText(message: Message): FormattedText {
   return { body: message.body ?? '', entities: message.entities };
 }
 
-/** A former member can still read what precedes `lastDepartureAt`, and must learn nothing new from it. */
+/** A former member can still read what precedes `lastDepartureAt`, and must receive no new content through it. */
 export function canEditMessage(message: Message, userId: string, serverTime: number, lastDepartureAt = 0): boolean {
   if (message.kind !== 'text' && !hasAttachment(message)) return false;
   if (message.senderId !== userId || message.kind === 'voice' || message.isForwarded) return false;

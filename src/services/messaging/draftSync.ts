@@ -1,4 +1,5 @@
 // Drafts: a working copy on the device, and a copy in the user's conversation state for their other devices.
+import { debounce, type DebouncedFunction } from 'es-toolkit/function/debounce';
 import type { Draft, SyncedDraft } from '../../domain/conversation/conversation';
 import { MESSAGE_BODY_LIMIT } from '../../domain/message/messageLimits';
 import { getChangedRecords } from '../../stores/recordStore';
@@ -24,7 +25,7 @@ export interface DraftActions {
 export function createDraftSync({ core, tables }: MessagingContext): { actions: DraftActions; startSync(): void } {
   const { drafts, conversationStates } = tables;
   /** By conversation id, while the user is typing there. */
-  const idleTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  const pendingPublications = new Map<string, DebouncedFunction<typeof publishDraft>>();
   const getSyncedDraft = (id: string): SyncedDraft =>
     conversationStates.getRecord(id)?.draft ?? { text: '', replyToMessageId: null, updatedAt: 0 };
   const getNextTime = (id: string): number =>
@@ -45,17 +46,14 @@ export function createDraftSync({ core, tables }: MessagingContext): { actions: 
   }
 
   function publishDraft(id: string): void {
-    clearTimeout(idleTimers.get(id));
-    if (idleTimers.delete(id) && !core.signal.aborted) uploadDraft(id, getNextTime(id));
+    pendingPublications.get(id)?.cancel();
+    if (pendingPublications.delete(id) && !core.signal.aborted) uploadDraft(id, getNextTime(id));
   }
 
   function updateDraft(id: string, fields: Partial<Draft>): void {
     storeDraft({ id, text: '', ...drafts.getRecord(id), ...fields, updatedAt: getNextTime(id) });
-    clearTimeout(idleTimers.get(id));
-    idleTimers.set(
-      id,
-      setTimeout(() => publishDraft(id), TYPING_IDLE_TIMEOUT_MS),
-    );
+    if (!pendingPublications.has(id)) pendingPublications.set(id, debounce(publishDraft, TYPING_IDLE_TIMEOUT_MS));
+    pendingPublications.get(id)!(id);
     // A sent message must not stay on the other devices as a draft.
     if (!drafts.getRecord(id)) publishDraft(id);
   }
@@ -65,7 +63,7 @@ export function createDraftSync({ core, tables }: MessagingContext): { actions: 
     const synced = getSyncedDraft(id);
     // No other device has a draft of format 1, or one over the limit, so nothing may replace it.
     const isOnlyCopy = draft && (!draft.updatedAt || draft.text.length > MESSAGE_BODY_LIMIT.maxCodeUnits);
-    if (idleTimers.has(id) || isOnlyCopy) return;
+    if (pendingPublications.has(id) || isOnlyCopy) return;
     const updatedAt = draft?.updatedAt ?? 0;
     if (updatedAt > synced.updatedAt) uploadDraft(id, updatedAt);
     else if (updatedAt < synced.updatedAt)
@@ -86,7 +84,7 @@ export function createDraftSync({ core, tables }: MessagingContext): { actions: 
       },
     },
     startSync() {
-      const publishDrafts = (): void => [...idleTimers.keys()].forEach(publishDraft);
+      const publishDrafts = (): void => [...pendingPublications.keys()].forEach(publishDraft);
       core.addCleanup(publishDrafts);
       core.addCleanup(core.adapters.deviceStatus.subscribe(({ isFocused }) => isFocused || publishDrafts()));
       conversationStates.subscribe((state, previous) => getChangedRecords(state, previous).forEach(reconcileDraft));

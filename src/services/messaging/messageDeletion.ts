@@ -29,7 +29,7 @@ export function createMessageDeletion({ core, tables, outbox, edits }: Messaging
     getCategory: () => 'change',
     async runJobs([message]) {
       const showMessage = (): void => void tables.hiddenMessages.removeRecords([message.id]);
-      // A write of an earlier process could still land, and its sender must then be able to recall it.
+      // A write of an earlier process could still commit, and its sender must then be able to recall it.
       if (!(await isMessageDelivered(core, message))) return showMessage();
       try {
         await recallMessage(message);

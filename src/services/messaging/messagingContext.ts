@@ -1,4 +1,4 @@
-// What the parts of messaging share. Nothing outside this directory sees it.
+// The state that the messaging modules share. It is private to this directory.
 import type { ServerMessage } from '../../domain/message/message';
 import type { AccountCore } from '../account/accountCore';
 import type { ChatTables } from './chatTables';

@@ -15,7 +15,7 @@ import { decodeMemberships, getMembersPath } from './readMarkers';
 /** Keeps a listener's set-up out of the frame that opens the chat or shows a message. */
 const RECONCILE_DELAY_MS = 150;
 
-/** A member's marker says nothing about the messages from before they joined. */
+/** A member's marker does not apply to the messages from before they joined. */
 function storeReadRange({ core, tables }: MessagingContext, member: Membership): void {
   const { conversationId: id, conversationKind, joinedAt } = member;
   const range = { start: conversationKind === 'group' ? toTimeKey(joinedAt) : MIN_KEY, end: getMarkerKey(member) };

@@ -14,7 +14,7 @@ import type { MessagingContext } from './messagingContext';
 
 /** Every member of a group writes a marker, so each waits longer for more messages. */
 const MARKER_DELAY_MS = { direct: 300, group: 1_500 };
-/** A marker that passes only the user's own messages changes nothing that anyone sees, and the next one replaces it. */
+/** A marker that passes only the user's own messages has no visible effect, and the next one replaces it. */
 const OWN_MESSAGE_DEFERRAL_MS = 24 * 60 * 60_000;
 
 interface MarkerWrite extends DocumentWrite {

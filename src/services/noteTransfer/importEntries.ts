@@ -27,7 +27,7 @@ export const removeExtension = (path: string): string => path.replace(/\.[^./]*$
 const decodeUtf8 = (bytes: Uint8Array): string | null =>
   attempt(() => new TextDecoder('utf-8', { fatal: true }).decode(bytes))[1];
 
-/** macOS writes UTF-8 names without the flag that says so, and fflate then reads them as Latin-1. */
+/** macOS writes UTF-8 names without the UTF-8 flag, and fflate then reads them as Latin-1. */
 function normalizePath(name: string): string {
   const utf8Name = /[^\0-\xff]/.test(name)
     ? name

@@ -34,7 +34,7 @@ export function createInstanceLock(): InstanceLock {
     return onOwnershipChange(isHeld);
   }
 
-  /** Resolves, which releases the lock, once another window has asked for it and this one has stored everything. */
+  /** Resolves, which releases the lock, once another window has requested it and this one has stored everything. */
   async function holdLock(): Promise<void> {
     waitController.abort();
     void reportOwnership(true);

@@ -96,7 +96,7 @@ export function createNoteCatalog(
     notifyListeners();
   }
 
-  /** A former member does not see the note's tombstone, but does see the recall of its card. */
+  /** A former member cannot read the note's tombstone, but receives the recall of its card. */
   function withdrawNote(noteId: string): void {
     const note = notes.getRecord(noteId);
     if (note && !note.isPurged) void notes.putRecords([{ ...note, title: '', isPurged: true }]);

@@ -17,7 +17,7 @@ export interface ConnectionState extends ReadonlyStore<ConnectionStatus> {
   recordAnswer(channel: Channel): void;
   /** Checks the connection whenever `channel` stays silent, with a doubling timeout, until the result is called. */
   expectAnswer(channel: Channel, timeoutMs?: number): () => void;
-  /** Replaces the streams if the host answers, and goes offline otherwise. */
+  /** Replaces the streams if the host answers, and sets the state to `offline` otherwise. */
   recoverConnection(): Promise<void>;
   /** Calls `listener` on each change to or from `offline`. */
   subscribeToOnline(listener: (isOnline: boolean) => void): () => void;

@@ -12,7 +12,7 @@ const HOLD_DURATION_MS = 250;
 const SCROLL_MARGIN = 48;
 const SCROLL_STEP = 10;
 
-/** The item that `item` passes when it is dropped at `clientY`. It never lands among deeper items. */
+/** The item that `item` passes when it is dropped at `clientY`. It is never inserted among deeper items. */
 function findTarget(view: EditorView, item: NoteLine, clientY: number): NoteLine | undefined {
   const lines = view.state.field(linesField);
   const pointerIndex = getLineAt(view.state, view.lineBlockAtHeight(clientY - view.documentTop).from).index;

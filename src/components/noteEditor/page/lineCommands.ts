@@ -13,7 +13,7 @@ export const LINE_FORMATS: Record<LineFormat, { kind: LineKind; marker: string }
 /** In CommonMark, it nests an item under both `- ` and `10. `. */
 const INDENTATION = '    ';
 
-/** Text inserted at the caret goes before it. */
+/** Text inserted at the caret precedes it. */
 function planChanges(state: EditorState, specs: ChangeSpec): TransactionSpec {
   const changes = state.changes(specs);
   return { changes, selection: state.selection.map(changes, 1) };

@@ -18,7 +18,7 @@ const MAX_CONCURRENT_CATCH_UPS = 4;
 const CATCH_UP_SLOT_MS = 5_000;
 /** Listeners stay attached after catching up, so an active chat does not read the sync overlap for each message. */
 const MAX_IDLE_SYNC_COUNT = 8;
-/** A new device fetches this many recent chats without being asked, so they are readable offline. */
+/** A new device fetches this many recent chats eagerly, so they are readable offline. */
 const PREFETCHED_CHAT_COUNT = 15;
 
 interface ActiveSync {

@@ -51,7 +51,7 @@ test('a backlog that was older than the overlap at its sync is not read again, a
     await advanceTime(2 * SYNC_OVERLAP_MS);
   });
   await advanceTime();
-  // The marker's timestamp tells the device the server's time.
+  // The marker's timestamp gives the device the server time.
   device.client.messaging.markChatRead(id);
   await advanceTime();
   expect(takeDeliveredBodies()).toEqual(['backlog']);
