@@ -39,7 +39,37 @@
       [dir='auto'] {
         unicode-bidi: plaintext;
       }
-      div:has(> [data-list-cell]) {
+      /* The base styles of PlainView and PlainText. */
+      :where(.plain-view, .plain-text) {
+        position: relative;
+        box-sizing: border-box;
+        border: 0 solid;
+      }
+      :where(.plain-view) {
+        display: flex;
+        flex: none;
+        flex-direction: column;
+        align-content: flex-start;
+        min-width: 0;
+        min-height: 0;
+        z-index: 0;
+      }
+      :where(.plain-text) {
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where(.single-line) {
+        max-width: 100%;
+        overflow: hidden;
+        white-space: nowrap;
+        text-overflow: ellipsis;
+      }
+      [dir='auto'] .plain-text {
+        white-space: inherit;
+        unicode-bidi: normal;
+      }
+      [data-row-list] > div > div {
         reading-flow: source-order;
       }
       :where(:focus-visible) {

@@ -1,11 +1,28 @@
 // Colors, type, radii, shadows and layout measures. docs/LOOK.md explains them.
-import { Platform, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
 import type { BackgroundName, TextSize } from '../domain/account/appearance';
 
 export type Gradient = readonly [string, string, ...string[]];
 
 /** White text reaches 4.5:1 on it. */
 export const PRIMARY_GRADIENT: Gradient = ['#0D7BC5', '#085FA3'];
+
+const BEVELS = StyleSheet.create({
+  light: {
+    borderWidth: 1.5,
+    borderTopColor: 'rgba(255, 255, 255, 0.85)',
+    borderLeftColor: 'rgba(255, 255, 255, 0.55)',
+    borderBottomColor: 'rgba(10, 77, 122, 0.35)',
+    borderRightColor: 'rgba(10, 77, 122, 0.22)',
+  },
+  dark: {
+    borderWidth: 1.5,
+    borderTopColor: 'rgba(255, 255, 255, 0.45)',
+    borderLeftColor: 'rgba(255, 255, 255, 0.3)',
+    borderBottomColor: 'rgba(255, 255, 255, 0.14)',
+    borderRightColor: 'rgba(255, 255, 255, 0.2)',
+  },
+});
 
 export const LIGHT_PALETTE = {
   isDark: false,
@@ -23,13 +40,7 @@ export const LIGHT_PALETTE = {
   outgoingFill: 'rgba(255, 255, 255, 0.5)',
   incomingFill: PRIMARY_GRADIENT,
   divider: 'rgba(30, 156, 240, 0.25)',
-  bevel: {
-    borderWidth: 1.5,
-    borderTopColor: 'rgba(255, 255, 255, 0.85)',
-    borderLeftColor: 'rgba(255, 255, 255, 0.55)',
-    borderBottomColor: 'rgba(10, 77, 122, 0.35)',
-    borderRightColor: 'rgba(10, 77, 122, 0.22)',
-  },
+  bevel: BEVELS.light,
 };
 
 export type Palette = typeof LIGHT_PALETTE;
@@ -49,13 +60,7 @@ const DARK_PALETTE: Palette = {
   outgoingFill: 'rgba(255, 255, 255, 0.09)',
   incomingFill: ['#17456B', '#12385A'],
   divider: 'rgba(255, 255, 255, 0.16)',
-  bevel: {
-    borderWidth: 1.5,
-    borderTopColor: 'rgba(255, 255, 255, 0.45)',
-    borderLeftColor: 'rgba(255, 255, 255, 0.3)',
-    borderBottomColor: 'rgba(255, 255, 255, 0.14)',
-    borderRightColor: 'rgba(255, 255, 255, 0.2)',
-  },
+  bevel: BEVELS.dark,
 };
 
 type BackgroundColors = Partial<Pick<Palette, 'background' | 'overlay'>>;

@@ -39,7 +39,7 @@ export function LanguageScreen(): ReactNode {
             style={styles.option}
           >
             <View style={styles.names}>
-              <ThemedText variant="label" {...(language && { lang: language })}>
+              <ThemedText variant="label" lang={language ?? undefined}>
                 {label}
               </ThemedText>
               <ThemedText variant="detail" tone="secondary">

@@ -5,7 +5,7 @@ import { ActionButton } from '../components/common/ActionButton';
 import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
 import { GlassCard } from '../components/common/GlassCard';
 import { IconButton } from '../components/common/IconButton';
-import { LinkedText } from '../components/common/LinkedText';
+import { renderLinkedText } from '../components/common/renderLinkedText';
 import { ScrollColumn } from '../components/common/ScrollColumn';
 import { ThemedText } from '../components/common/ThemedText';
 import { MissingFavorite } from '../components/favorites/FavoritesLoader';
@@ -49,11 +49,7 @@ function SavedItemDetails({ item }: { item: SavedItem }): ReactNode {
         <GlassCard testID="saved-item" style={styles.card}>
           <SavedItemSource item={item} />
           {item.kind === 'file' && <SavedAttachment attachment={item.attachment} kind={item.attachmentKind} />}
-          {text !== undefined && (
-            <ThemedText selectable>
-              <LinkedText text={text} />
-            </ThemedText>
-          )}
+          {text !== undefined && <ThemedText selectable>{renderLinkedText(text)}</ThemedText>}
           <ThemedText variant="caption" tone="secondary">
             {t('favorites.sentAt', { time: formatDate(sentAt, 'dateTime') })}
           </ThemedText>

@@ -1,6 +1,6 @@
 // One chat in the list.
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { PRIMARY_GRADIENT, type TextTone } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { useDateFormat } from '../../context/DateFormatContext';
@@ -14,6 +14,7 @@ import { getChatTitle } from '../../i18n/profileText';
 import type { MenuItem } from '../../types/overlays';
 import { CountBadge, SymbolBadge } from '../common/CountBadge';
 import { MenuTarget } from '../common/MenuTarget';
+import { PlainView } from '../common/plainElements';
 import { PressableCard } from '../common/PressableCard';
 import { getChatAvatarSubject, ProfileAvatar } from '../common/ProfileAvatar';
 import { RowFrame } from '../common/RowList';
@@ -70,8 +71,8 @@ export const ChatRow = memo(function ChatRow({
             style={[styles.row, isSelected && styles.selectedRow]}
           >
             <ProfileAvatar profile={getChatAvatarSubject(chat)} size={50} />
-            <View style={styles.fill}>
-              <View style={[styles.line, isButtonShown && styles.lineBesideButton]}>
+            <PlainView style={styles.fill}>
+              <PlainView style={[styles.line, isButtonShown && styles.lineBesideButton]}>
                 <ThemedText
                   variant={isUnread ? 'strong' : 'body'}
                   tone={getTone('primary')}
@@ -83,8 +84,8 @@ export const ChatRow = memo(function ChatRow({
                 <ThemedText variant="caption" tone={getTone('secondary')}>
                   {formatListTime(chat.lastActivityAt)}
                 </ThemedText>
-              </View>
-              <View style={styles.line}>
+              </PlainView>
+              <PlainView style={styles.line}>
                 {chat.hasFailedMessage && (
                   <ThemedIcon
                     name="alert-circle"
@@ -116,8 +117,8 @@ export const ChatRow = memo(function ChatRow({
                 ) : (
                   chat.isMarkedUnread && <SymbolBadge symbol="" label={t('chats.markedUnread')} fill={badgeFill} />
                 )}
-              </View>
-            </View>
+              </PlainView>
+            </PlainView>
           </PressableCard>
         )}
       </MenuTarget>

@@ -1,9 +1,10 @@
 // An unread count, or another mark of that shape.
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { BADGE_FILLS, CORNER_RADIUS } from '../../config/designTokens';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { MAX_BADGE_COUNT } from '../../domain/conversation/conversationLimits';
+import { PlainView } from './plainElements';
 import { ThemedText } from './ThemedText';
 
 interface BadgeProps {
@@ -13,11 +14,11 @@ interface BadgeProps {
 
 export function SymbolBadge({ symbol, label, fill, style }: BadgeProps & { symbol: string; label: string }): ReactNode {
   return (
-    <View role="img" aria-label={label} style={[styles.badge, { backgroundColor: BADGE_FILLS[fill] }, style]}>
+    <PlainView role="img" aria-label={label} style={[styles.badge, { backgroundColor: BADGE_FILLS[fill] }, style]}>
       <ThemedText variant="captionStrong" tone="inverse" maxFontSizeMultiplier={1.3}>
         {symbol}
       </ThemedText>
-    </View>
+    </PlainView>
   );
 }
 

@@ -15,6 +15,7 @@ import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useIsSplitView } from '../../hooks/useIsSplitView';
 import type { NavigationState } from '../../stores/navigationStore';
 import { IconButton } from './IconButton';
+import { PlainView } from './plainElements';
 import { SCREEN_PROPS, useInitialFocus } from './screenFocus';
 import { StatusBanners } from './StatusBanners';
 import { ThemedText } from './ThemedText';
@@ -32,10 +33,10 @@ function HeaderFrame({ children }: PropsWithChildren): ReactNode {
   const isVisible = useIsScreenVisible();
   const headerRef = useInitialFocus(isVisible);
   return (
-    <View ref={headerRef} tabIndex={-1} style={[styles.divider, { borderBottomColor: usePalette().divider }]}>
+    <PlainView ref={headerRef} tabIndex={-1} style={[styles.divider, { borderBottomColor: usePalette().divider }]}>
       {children}
       {!isSplitView && isVisible && <StatusBanners />}
-    </View>
+    </PlainView>
   );
 }
 
@@ -56,7 +57,7 @@ function ExitButton(): ReactNode {
   const { goBack } = useAppNavigation();
   const screenId = useScreenId();
   const kind = useStore(useNavigationStore(), (state) => getExitKind(state, screenId));
-  if (!kind) return <View style={styles.gutter} />;
+  if (!kind) return <PlainView style={styles.gutter} />;
   return (
     <IconButton
       icon={kind === 'back' ? 'chevron-back' : 'close'}
@@ -74,7 +75,7 @@ export function DetailScreenLayout({ title, actions, children }: DetailScreenLay
       style={[styles.screen, { paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomInset() }]}
     >
       <HeaderFrame>
-        <View style={styles.header}>
+        <PlainView style={styles.header}>
           <ExitButton />
           {typeof title === 'string' ? (
             <ThemedText role="heading" variant="header" numberOfLines={2} style={styles.title}>
@@ -83,8 +84,8 @@ export function DetailScreenLayout({ title, actions, children }: DetailScreenLay
           ) : (
             title
           )}
-          <View style={styles.actions}>{actions}</View>
-        </View>
+          <PlainView style={styles.actions}>{actions}</PlainView>
+        </PlainView>
       </HeaderFrame>
       {children}
     </View>

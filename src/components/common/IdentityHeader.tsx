@@ -1,7 +1,7 @@
 // A large avatar above a name, a subtitle and a description: the top of a profile or a group's info.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LinkedText } from './LinkedText';
+import { renderLinkedText } from './renderLinkedText';
 import { ProfileAvatar, type AvatarSubject } from './ProfileAvatar';
 import { ThemedText } from './ThemedText';
 
@@ -30,7 +30,7 @@ export function IdentityHeader({
       </ThemedText>
       {description ? (
         <ThemedText selectable style={[styles.text, styles.spaced]}>
-          <LinkedText text={description} />
+          {renderLinkedText(description)}
         </ThemedText>
       ) : null}
     </View>

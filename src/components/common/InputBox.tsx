@@ -1,17 +1,10 @@
 // A bordered text input with an optional icon, a trailing control and a focus ring.
 import { useState, type ReactNode, type Ref } from 'react';
-import {
-  Platform,
-  StyleSheet,
-  TextInput,
-  View,
-  type StyleProp,
-  type TextInputProps,
-  type ViewStyle,
-} from 'react-native';
+import { Platform, StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { CORNER_RADIUS, FONT_FAMILY, LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import type { IconName } from '../../types/overlays';
+import { PlainView } from './plainElements';
 import { ThemedIcon } from './ThemedIcon';
 
 export interface InputBoxProps extends TextInputProps {
@@ -39,7 +32,7 @@ export function InputBox({
   const [isFocused, setIsFocused] = useState(false);
   const borderColor = isInvalid ? palette.text.destructive : isFocused ? palette.text.accent : palette.inputBorder;
   return (
-    <View
+    <PlainView
       style={[
         styles.box,
         { borderColor, backgroundColor: palette.inputFill },
@@ -66,7 +59,7 @@ export function InputBox({
         style={[styles.input, icon && styles.inputAfterIcon, { color: palette.text.primary, fontSize }, style]}
       />
       {trailing}
-    </View>
+    </PlainView>
   );
 }
 

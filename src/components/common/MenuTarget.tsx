@@ -14,6 +14,7 @@ import { useAppTranslation } from '../../context/TranslationContext';
 import type { Message } from '../../domain/message/message';
 import { type MenuItem, type MenuRequest } from '../../types/overlays';
 import { IconButton } from './IconButton';
+import { PlainView } from './plainElements';
 
 const LONG_PRESS_DELAY_MS = 300;
 
@@ -43,11 +44,9 @@ export function useMenuHandler(
     const { pageX, pageY } = event.nativeEvent;
     const openMenuAt = (x: number, y: number): void =>
       openModal('menu', { items: getItems(event), anchor: { x, y }, ...subject }, screenId);
-    if (Platform.OS === 'web' ? pageX || pageY : pageX !== undefined) openMenuAt(pageX, pageY);
-    else
-      (event.target as unknown as View).measureInWindow((x, y, width, height) =>
-        openMenuAt(x + width / 2, y + height / 2),
-      );
+    if (Platform.OS === 'web' ? pageX || pageY : pageX !== undefined) return openMenuAt(pageX, pageY);
+    const { x, y, width, height } = (event.target as unknown as Element).getBoundingClientRect();
+    openMenuAt(x + width / 2, y + height / 2);
   };
 }
 
@@ -79,7 +78,7 @@ export function MenuTarget({ getItems, subjectMessage, style, buttonStyle, child
     },
   );
   return (
-    <View
+    <PlainView
       ref={targetRef}
       style={style}
       onPointerEnter={({ nativeEvent }) => startTransition(() => setIsHovered(nativeEvent.pointerType === 'mouse'))}
@@ -99,6 +98,6 @@ export function MenuTarget({ getItems, subjectMessage, style, buttonStyle, child
         isHovered || hasFocus,
       )}
       {(isHovered || hasFocus) && <HoverButton style={buttonStyle} onPress={openMenu} />}
-    </View>
+    </PlainView>
   );
 }

@@ -1,12 +1,13 @@
 // A user's picture, or initials on a color that depends only on the id.
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { FONT_STYLES } from '../../config/designTokens';
 import { getAvatarFill } from '../../config/identityColors';
 import type { PublicProfile } from '../../domain/account/user';
 import type { Chat } from '../../domain/conversation/conversation';
 import { getNameInitials } from '../../utils/text';
 import { AvatarImage } from '../media/AvatarImage';
+import { PlainText, PlainView } from './plainElements';
 import { ThemedIcon } from './ThemedIcon';
 
 export type AvatarSubject = Omit<PublicProfile, 'handle'>;
@@ -33,14 +34,17 @@ export const ProfileAvatar = memo(function ProfileAvatar({
     profile.displayName.trim() === '' ? (
       <ThemedIcon name="person" size={size / 2} tone="inverse" />
     ) : (
-      <Text allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.36 }]}>
+      <PlainText allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.36 }]}>
         {getNameInitials(profile.displayName)}
-      </Text>
+      </PlainText>
     );
   return (
-    <View aria-hidden style={[styles.circle, { width: size, height: size, borderRadius: size / 2, backgroundColor }]}>
+    <PlainView
+      aria-hidden
+      style={[styles.circle, { width: size, height: size, borderRadius: size / 2, backgroundColor }]}
+    >
       {avatarKey ? <AvatarImage key={avatarKey} avatarKey={avatarKey} fallback={initials} /> : initials}
-    </View>
+    </PlainView>
   );
 });
 

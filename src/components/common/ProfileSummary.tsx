@@ -1,6 +1,7 @@
 // An avatar beside a name and a line of detail: the content of every row that shows a person.
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { PlainView } from './plainElements';
 import { ProfileAvatar, type AvatarSubject } from './ProfileAvatar';
 import { ThemedText } from './ThemedText';
 
@@ -14,18 +15,18 @@ interface ProfileSummaryProps {
 
 export function ProfileSummary({ profile, detail, avatarSize = 44, children }: ProfileSummaryProps): ReactNode {
   return (
-    <View style={styles.row}>
+    <PlainView style={styles.row}>
       <ProfileAvatar profile={profile} size={avatarSize} />
-      <View style={styles.text}>
+      <PlainView style={styles.text}>
         <ThemedText variant="strong" numberOfLines={2}>
           {profile.displayName}
         </ThemedText>
         <ThemedText variant="detail" tone="secondary" numberOfLines={2}>
           {[profile.handle && `@${profile.handle}`, detail].filter(Boolean).join(' · ')}
         </ThemedText>
-      </View>
+      </PlainView>
       {children}
-    </View>
+    </PlainView>
   );
 }
 

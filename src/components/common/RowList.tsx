@@ -1,10 +1,11 @@
 // A virtualized list of cards with the list gutter, centered in wide panes.
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { LAYOUT } from '../../config/designTokens';
 import { ListCell } from './ListCell';
 import { ROW_LIST_PROPS } from './listKeyboard';
+import { PlainView } from './plainElements';
 
 /** Without this, a row that moves to the top would be inserted above the viewport. */
 const NO_POSITION_ANCHOR = { disabled: true };
@@ -14,7 +15,7 @@ const SCROLLING_DRAW_DISTANCE = 200;
 
 /** Wraps each row, header and footer of a `RowList`. */
 export function RowFrame({ children }: PropsWithChildren): ReactNode {
-  return <View style={styles.frame}>{children}</View>;
+  return <PlainView style={styles.frame}>{children}</PlainView>;
 }
 
 export function RowList<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> }): ReactNode {

@@ -1,9 +1,10 @@
 // A card with an icon tile and a label that opens a screen, runs an action or toggles a setting.
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BADGE_FILLS, CORNER_RADIUS, PRIMARY_GRADIENT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import type { IconName } from '../../types/overlays';
+import { PlainView } from './plainElements';
 import { PressableSurface, type PressableSurfaceProps } from './PressableSurface';
 import { ThemedIcon } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
@@ -40,10 +41,10 @@ export function SettingsRow({
       {...props}
       style={[styles.row, bevel, isSelected && { backgroundColor: selectedFill }]}
     >
-      <View style={[styles.tile, bevel]}>
+      <PlainView style={[styles.tile, bevel]}>
         <ThemedIcon name={icon} tone={isDestructive ? 'destructive' : 'accent'} />
-      </View>
-      <View style={styles.text}>
+      </PlainView>
+      <PlainView style={styles.text}>
         <ThemedText variant="label" tone={isDestructive ? 'destructive' : 'primary'}>
           {label}
         </ThemedText>
@@ -52,11 +53,11 @@ export function SettingsRow({
             {description}
           </ThemedText>
         )}
-      </View>
+      </PlainView>
       {isSwitch && (
-        <View style={[styles.track, isChecked && styles.checkedTrack]}>
-          <View style={styles.thumb} />
-        </View>
+        <PlainView style={[styles.track, isChecked && styles.checkedTrack]}>
+          <PlainView style={styles.thumb} />
+        </PlainView>
       )}
       {hasChevron && <ThemedIcon name="chevron-forward" size={16} />}
     </PressableSurface>

@@ -1,11 +1,12 @@
 // An Ionicons glyph in one of the design's tones. Without `label` it is hidden from assistive technology.
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import type { TextProps } from 'react-native';
 import type { TextTone } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import type { IconName } from '../../types/overlays';
 import { createStyleCache } from './cachedStyle';
+import { PlainText } from './plainElements';
 import { getColorStyle } from './ThemedText';
 
 // `PlatformRoot` loads the font. The Ionicons component would check for it, and compile an inline style, for each icon.
@@ -34,13 +35,13 @@ export const ThemedIcon = memo(function ThemedIcon({
 }: ThemedIconProps): ReactNode {
   const accessibilityProps = label ? ({ role: 'img', 'aria-label': label } as const) : { 'aria-hidden': true };
   return (
-    <Text
+    <PlainText
       {...accessibilityProps}
       testID={testID}
       allowFontScaling={false}
       style={[getGlyphStyle(String(size)), getColorStyle(usePalette().text[tone]), style]}
     >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </Text>
+    </PlainText>
   );
 });

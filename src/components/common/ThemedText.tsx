@@ -1,15 +1,17 @@
 // Text in one of the design's styles and tones.
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { scaleTextSize, TEXT_STYLES, type TextTone } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { limitClusters } from '../../utils/text';
 import { createStyleCache } from './cachedStyle';
+import { PlainText } from './plainElements';
+import type { PlainTextProps } from './platformProps';
 
 export const getColorStyle = createStyleCache((color) => ({ color }));
 const getSizeStyle = createStyleCache((fontSize) => scaleTextSize(Number(fontSize), 1));
 
-interface ThemedTextProps extends TextProps {
+interface ThemedTextProps extends PlainTextProps {
   variant?: keyof typeof TEXT_STYLES;
   tone?: TextTone;
 }
@@ -30,9 +32,9 @@ export function ThemedText({
   const isScaled = textScale !== 1 && props.allowFontScaling !== false;
   const sizeStyle = isScaled && getSizeStyle(String(TEXT_STYLES[variant].fontSize! * textScale));
   return (
-    <Text {...props} style={[styles[variant], sizeStyle, getColorStyle(text[tone]), style]}>
+    <PlainText {...props} style={[styles[variant], sizeStyle, getColorStyle(text[tone]), style]}>
       {Array.isArray(children) ? Children.map(children, limitStrings) : limitStrings(children)}
-    </Text>
+    </PlainText>
   );
 }
 

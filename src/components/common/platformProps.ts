@@ -1,6 +1,6 @@
 // Props of the components that have a phone and a desktop implementation.
 import type { ReactNode, Ref } from 'react';
-import type { View, ViewProps } from 'react-native';
+import type { TextProps, View, ViewProps } from 'react-native';
 import type { Gradient } from '../../config/designTokens';
 
 export interface CoverableLayerProps extends Pick<ViewProps, 'style' | 'children'> {
@@ -9,7 +9,24 @@ export interface CoverableLayerProps extends Pick<ViewProps, 'style' | 'children
   keepsTyping?: boolean;
 }
 
-export interface GradientViewProps extends ViewProps {
+type SharedPropName = 'children' | 'style' | 'testID' | 'role' | 'aria-label' | 'aria-hidden';
+type EventPropName = 'onPointerEnter' | 'onPointerLeave' | 'onFocus' | 'onBlur';
+
+export interface PlainViewProps extends Pick<ViewProps, SharedPropName | EventPropName | 'tabIndex'> {
+  /** On desktop, the element has no `measure` methods. */
+  ref?: Ref<View>;
+}
+
+export interface PlainTextProps
+  extends
+    Pick<TextProps, SharedPropName | 'numberOfLines' | 'selectable' | 'onPress'>,
+    Pick<TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier'>,
+    Pick<ViewProps, 'aria-live'> {
+  /** Desktop only. */
+  lang?: string;
+}
+
+export interface GradientViewProps extends Omit<PlainViewProps, 'ref'> {
   colors: Gradient;
 }
 

@@ -1,6 +1,6 @@
 // A conversation's messages with their pin and selection bars, or its loading, offline or empty state.
 import { memo, useCallback, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccountClient } from '../../context/AccountContext';
 import { useConversationStore } from '../../context/ConversationContext';
@@ -11,6 +11,7 @@ import { useScrollMemory } from '../../hooks/useScrollMemory';
 import { useUnseenMentions } from '../../hooks/useUnseenMentions';
 import { createLazyComponent } from '../common/createLazyComponent';
 import { EmptyState, LoadingState } from '../common/EmptyState';
+import { PlainView } from '../common/plainElements';
 import { MessageList } from './MessageList';
 import { OpenMessageContext } from './openMessageContext';
 
@@ -73,11 +74,11 @@ export const ConversationHistory = memo(function ConversationHistory({
   return (
     <OpenMessageContext value={jumpToMessage}>
       {pinnedIds?.[0] !== undefined && (
-        <View style={styles.pinFrame}>
+        <PlainView style={styles.pinFrame}>
           <PinnedMessageBar conversationId={conversationId} pinnedIds={pinnedIds} isMember={isMember} />
-        </View>
+        </PlainView>
       )}
-      <View style={styles.history}>{renderContent()}</View>
+      <PlainView style={styles.history}>{renderContent()}</PlainView>
       {isSelecting && <SelectionBar messages={state.messages} />}
     </OpenMessageContext>
   );

@@ -1,6 +1,6 @@
 // The chat's avatar and name in the header.
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CORNER_RADIUS } from '../../config/designTokens';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { isDeletedProfile } from '../../domain/account/contactLinks';
@@ -8,6 +8,7 @@ import type { Chat } from '../../domain/conversation/conversation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePeerTyping } from '../../hooks/usePeerTyping';
 import { getChatTitle } from '../../i18n/profileText';
+import { PlainView } from '../common/plainElements';
 import { PressableSurface } from '../common/PressableSurface';
 import { getChatAvatarSubject, ProfileAvatar } from '../common/ProfileAvatar';
 import { ThemedText } from '../common/ThemedText';
@@ -34,12 +35,12 @@ export function ConversationTitle({ chat }: { chat: Chat }): ReactNode {
       style={styles.title}
     >
       <ProfileAvatar profile={getChatAvatarSubject(chat)} size={40} />
-      <View style={styles.text}>
+      <PlainView style={styles.text}>
         <ThemedText variant="strong" numberOfLines={1}>
           {getChatTitle(chat, t)}
         </ThemedText>
         {chat.isMember && !isDeletedProfile(chat.peer) && <Subtitle chat={chat} />}
-      </View>
+      </PlainView>
     </PressableSurface>
   );
 }

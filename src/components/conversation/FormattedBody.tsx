@@ -10,7 +10,7 @@ import { listTextBlocks, type TextRun } from '../../domain/message/textLayout';
 import { useCopyText } from '../../hooks/useCopyText';
 import { limitClusters } from '../../utils/text';
 import { IconButton } from '../common/IconButton';
-import { LinkedText } from '../common/LinkedText';
+import { renderLinkedText } from '../common/renderLinkedText';
 import { TextLink } from '../common/TextLink';
 import { ThemedText } from '../common/ThemedText';
 import type { BubbleContentProps } from './bubbleContentProps';
@@ -84,7 +84,7 @@ export function FormattedBody({ content, tone, style, onLongPress }: FormattedBo
   if (!content.entities?.length) {
     return (
       <ThemedText tone={tone} style={style}>
-        <LinkedText text={content.body} />
+        {renderLinkedText(content.body)}
       </ThemedText>
     );
   }

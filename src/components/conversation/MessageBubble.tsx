@@ -1,6 +1,6 @@
 // A message's content, time and delivery state. Incoming bubbles are blue, outgoing ones pale.
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, type GestureResponderEvent } from 'react-native';
 import { BOX_SHADOW, CORNER_RADIUS } from '../../config/designTokens';
 import { PILL_FILL } from '../../config/mediaTokens';
 import { useDateFormat } from '../../context/DateFormatContext';
@@ -16,6 +16,7 @@ import { CallRecordContent } from '../calls/CallRecordContent';
 import { createStyleCache } from '../common/cachedStyle';
 import { createLazyComponent } from '../common/createLazyComponent';
 import { GradientView } from '../common/GradientView';
+import { PlainView } from '../common/plainElements';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
 import { AlbumGrid, type AlbumProps } from '../media/AlbumGrid';
@@ -98,16 +99,16 @@ export function MessageBubble({ message, album, deliveryState, onLongPress }: Me
                 onLongPress={onLongPress}
               />
             )}
-            {content.body !== '' && <View style={styles.caption}>{formattedBody}</View>}
+            {content.body !== '' && <PlainView style={styles.caption}>{formattedBody}</PlainView>}
           </>
         );
       case 'call':
         return <CallRecordContent message={message} tone={tone} onLongPress={onLongPress} />;
       case 'sharedNote':
         return (
-          <View style={styles.noteFrame}>
+          <PlainView style={styles.noteFrame}>
             <SharedNoteCard message={message} tone={tone} onLongPress={onLongPress} />
-          </View>
+          </PlainView>
         );
       case 'system':
       case 'recalled':
@@ -132,7 +133,7 @@ export function MessageBubble({ message, album, deliveryState, onLongPress }: Me
     </ThemedText>
   );
   const footer = showsState ? (
-    <View style={[footerStyle, styles.stateFooter]}>
+    <PlainView style={[footerStyle, styles.stateFooter]}>
       {time}
       <ThemedIcon
         {...STATE_ICONS[deliveryState]}
@@ -141,17 +142,17 @@ export function MessageBubble({ message, album, deliveryState, onLongPress }: Me
         testID="message-state"
         label={t(`chats.states.${deliveryState}`)}
       />
-    </View>
+    </PlainView>
   ) : (
     time
   );
 
   if (isFrameless) {
     return (
-      <View>
+      <PlainView>
         {renderContent()}
         {footer}
-      </View>
+      </PlainView>
     );
   }
   return (
@@ -171,9 +172,9 @@ export function MessageBubble({ message, album, deliveryState, onLongPress }: Me
         </ThemedText>
       )}
       {userMessage?.replyToMessageId !== undefined && (
-        <View style={styles.quoteFrame}>
+        <PlainView style={styles.quoteFrame}>
           <MessageQuote message={userMessage} tone={tone} onLongPress={onLongPress} />
-        </View>
+        </PlainView>
       )}
       {renderContent()}
       {footer}

@@ -4,7 +4,6 @@ import {
   Keyboard,
   Platform,
   StyleSheet,
-  View,
   type TextInput,
   type TextInputKeyPressEvent,
   type TextStyle,
@@ -25,6 +24,7 @@ import { createLazyComponent } from '../common/createLazyComponent';
 import { IconButton } from '../common/IconButton';
 import { InputBox } from '../common/InputBox';
 import { LengthCounter } from '../common/LengthCounter';
+import { PlainView } from '../common/plainElements';
 import { MAIN_FIELD_PROPS } from '../common/screenFocus';
 import { useIsShortWindow } from '../common/useIsShortWindow';
 import { findKeyCommand } from '../composer/composerKeys';
@@ -143,16 +143,16 @@ function Composer({ conversationId, isHidden }: MessageComposerProps): ReactNode
   );
   if (isRecorderOpen) {
     return (
-      <View>
+      <PlainView>
         {quote}
-        <View style={styles.recorder}>
+        <PlainView style={styles.recorder}>
           <RecordingBar conversationId={conversationId} onOpenChange={setIsRecorderOpen} />
-        </View>
-      </View>
+        </PlainView>
+      </PlainView>
     );
   }
   return (
-    <View style={isHidden ? styles.hidden : styles.composer}>
+    <PlainView style={isHidden ? styles.hidden : styles.composer}>
       {selection.start < selection.end && <FormatBar onSelect={applyStyle} />}
       {mentions.members.length > 0 && (
         <MentionSuggestions
@@ -167,10 +167,10 @@ function Composer({ conversationId, isHidden }: MessageComposerProps): ReactNode
       {validity === 'tooLong' && (
         <LongTextNotice conversationId={conversationId} text={text} isEdit={Boolean(editedMessage)} />
       )}
-      <View style={styles.counter}>
+      <PlainView style={styles.counter}>
         <LengthCounter text={text} limit={MESSAGE_BODY_LIMIT} />
-      </View>
-      <View style={styles.row}>
+      </PlainView>
+      <PlainView style={styles.row}>
         <AttachmentButton conversationId={conversationId} />
         <InputBox
           ref={inputRef}
@@ -205,7 +205,7 @@ function Composer({ conversationId, isHidden }: MessageComposerProps): ReactNode
           disabled={hasInput && !canSubmit}
           onPress={hasInput ? submitText : () => setIsRecorderOpen(true)}
         />
-      </View>
+      </PlainView>
       {isEmojiPanelOpen && (
         <EmojiPanel
           focusesSearch={HAS_HARDWARE_KEYBOARD}
@@ -213,7 +213,7 @@ function Composer({ conversationId, isHidden }: MessageComposerProps): ReactNode
           onClose={() => setIsEmojiPanelOpen(false)}
         />
       )}
-    </View>
+    </PlainView>
   );
 }
 

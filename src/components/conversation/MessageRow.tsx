@@ -1,6 +1,6 @@
 // One message or album with the separators above it and, in a group, its sender.
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { getNameColor } from '../../config/identityColors';
@@ -15,6 +15,7 @@ import { describeArrival, describeMessage, getMemberName } from '../../i18n/mess
 import type { MenuItem } from '../../types/overlays';
 import { createLazyComponent } from '../common/createLazyComponent';
 import { MenuTarget } from '../common/MenuTarget';
+import { PlainView } from '../common/plainElements';
 import { getColorStyle, ThemedText } from '../common/ThemedText';
 import { MessageBubble } from './MessageBubble';
 import { MessageRowFrame } from './MessageRowFrame';
@@ -89,7 +90,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
           ]}
         >
           {showsSender && (
-            <View style={styles.sender}>
+            <PlainView style={styles.sender}>
               {sender && <SenderAvatar conversationId={message.conversationId} sender={sender} />}
               <ThemedText
                 testID="sender-name"
@@ -99,7 +100,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
               >
                 {getMemberName(profiles, message.senderId, t)}
               </ThemedText>
-            </View>
+            </PlainView>
           )}
           <MenuTarget
             subjectMessage={message}
@@ -131,9 +132,9 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
             (entry) =>
               hasUserContent(entry) &&
               entry.reactions && (
-                <View key={entry.id} style={styles.reactions}>
+                <PlainView key={entry.id} style={styles.reactions}>
                   <ReactionChips message={entry} />
-                </View>
+                </PlainView>
               ),
           )}
           {failedMessages.length > 0 && <SendFailureNotice messages={failedMessages} />}

@@ -1,12 +1,12 @@
 // A message's row on desktop: a plain view, without the swipe gesture.
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { PlainView } from '../common/plainElements';
 import type { MessageRowFrameProps } from './messageRowFrameProps';
 
 export function MessageRowFrame({ testID, style, children }: MessageRowFrameProps): ReactNode {
   return (
-    <View testID={testID} style={style}>
+    <PlainView testID={testID} style={style}>
       {children}
-    </View>
+    </PlainView>
   );
 }

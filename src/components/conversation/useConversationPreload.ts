@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { CallButton } from '../calls/CallButton';
 import { DetailScreenLayout } from '../common/DetailScreenLayout';
 import { LengthCounter } from '../common/LengthCounter';
-import { LinkedText } from '../common/LinkedText';
+import { renderLinkedText } from '../common/renderLinkedText';
 import { AttachmentButton } from '../media/AttachmentButton';
 import { ChatNotesButton } from '../sharedNotes/ChatNotesButton';
 import { ConversationActions } from './ConversationActions';
@@ -29,7 +29,7 @@ function evaluateModules(): unknown[] {
     MessageRow,
     MessageBubble,
     FormattedBody,
-    LinkedText,
+    renderLinkedText,
   ];
   return [header, history, [ConversationFooter, MessageComposer, LengthCounter, AttachmentButton]];
 }

@@ -1,6 +1,6 @@
 // A chat and its size on the Storage screen.
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useChat } from '../../hooks/useChat';
 import { formatByteSize } from '../../i18n/byteSizeText';
@@ -10,6 +10,7 @@ import type { IconName } from '../../types/overlays';
 import { CheckMark } from '../common/CheckMark';
 import { GlassCard } from '../common/GlassCard';
 import { IconCircle } from '../common/IconCircle';
+import { PlainView } from '../common/plainElements';
 import { PressableCard } from '../common/PressableCard';
 import { getChatAvatarSubject, ProfileAvatar } from '../common/ProfileAvatar';
 import { ThemedIcon } from '../common/ThemedIcon';
@@ -36,7 +37,7 @@ export function SizeLabel({
   );
   return (
     <>
-      <View style={styles.title}>
+      <PlainView style={styles.title}>
         <ThemedText variant="label" numberOfLines={2}>
           {title}
         </ThemedText>
@@ -46,7 +47,7 @@ export function SizeLabel({
           </ThemedText>
         ))}
         {isNarrowWindow && size}
-      </View>
+      </PlainView>
       {!isNarrowWindow && size}
     </>
   );

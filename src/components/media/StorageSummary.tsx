@@ -8,6 +8,7 @@ import { useAppTranslation } from '../../context/TranslationContext';
 import { formatByteSize } from '../../i18n/byteSizeText';
 import type { StorageCategory, StorageUsage } from '../../types/media';
 import { GlassCard } from '../common/GlassCard';
+import { PlainView } from '../common/plainElements';
 import { ThemedText } from '../common/ThemedText';
 
 export function StorageSummary({ usage }: { usage: StorageUsage }): ReactNode {
@@ -24,17 +25,17 @@ export function StorageSummary({ usage }: { usage: StorageUsage }): ReactNode {
           {formatByteSize(usage.totalBytes, t)}
         </ThemedText>
       </View>
-      <View aria-hidden style={styles.bar}>
+      <PlainView aria-hidden style={styles.bar}>
         {categories.map(
           ([category, bytes]) =>
             bytes > 0 && (
-              <View key={category} style={{ flexGrow: bytes, flexBasis: 6, backgroundColor: fills[category] }} />
+              <PlainView key={category} style={{ flexGrow: bytes, flexBasis: 6, backgroundColor: fills[category] }} />
             ),
         )}
-      </View>
+      </PlainView>
       {categories.map(([category, bytes]) => (
         <View accessible key={category} style={styles.row}>
-          <View style={[styles.swatch, { backgroundColor: fills[category] }]} />
+          <PlainView style={[styles.swatch, { backgroundColor: fills[category] }]} />
           <ThemedText style={styles.name}>{t(`media.storage.categories.${category}`)}</ThemedText>
           <ThemedText testID={`storage-${category}`} variant="label">
             {formatByteSize(bytes, t)}

@@ -1,10 +1,10 @@
-// User text with tappable links. Render it inside a Text.
+// The children of a Text that shows user text with tappable links.
 import type { ReactNode } from 'react';
 import { findLinks } from '../../utils/links';
 import { limitClusters } from '../../utils/text';
 import { TextLink } from './TextLink';
 
-export function LinkedText({ text: sourceText }: { text: string }): ReactNode {
+export function renderLinkedText(sourceText: string): ReactNode {
   const text = limitClusters(sourceText);
   const links = findLinks(text);
   if (links.length === 0) return text;
