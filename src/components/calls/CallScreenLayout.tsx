@@ -64,7 +64,13 @@ export function CallScreenLayout({
           >
             {!tiles && <CallAvatar profile={subject} isPulsing={isIncoming || phase === 'ringing'} />}
             <View style={styles.status}>
-              <ThemedText role="heading" variant="display" tone="inverse" style={styles.text}>
+              <ThemedText
+                role="heading"
+                variant="display"
+                maxFontSizeMultiplier={1.3}
+                tone="inverse"
+                style={styles.text}
+              >
                 {subject.displayName}
               </ThemedText>
               <ThemedText testID="call-phase" aria-live="polite" tone="inverse" style={styles.text}>

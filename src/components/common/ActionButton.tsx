@@ -56,6 +56,7 @@ export function ActionButton({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,6 +7,9 @@ import type { IconName } from '../../types/overlays';
 import { ThemedIcon } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
 
+/** A banner with its own margin is usually outside any scroll view, where its height reduces that of the content. */
+const MAX_FIXED_FONT_SCALE = 1.3;
+
 interface InlineBannerProps {
   icon: IconName;
   text: string;
@@ -26,7 +29,11 @@ export function InlineBanner({ icon, text, isError, hasMargin = true, children }
       style={[styles.banner, hasMargin && styles.margin, { borderColor, backgroundColor: palette.bannerFill }]}
     >
       <ThemedIcon name={icon} size={18} tone={isError ? 'destructive' : 'accent'} />
-      <ThemedText variant="help" style={styles.text}>
+      <ThemedText
+        variant="help"
+        maxFontSizeMultiplier={hasMargin ? MAX_FIXED_FONT_SCALE : undefined}
+        style={styles.text}
+      >
         {text}
       </ThemedText>
       {children}
@@ -44,5 +51,5 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADIUS.control,
   },
   margin: { marginHorizontal: LAYOUT.listGutter, marginBottom: 8 },
-  text: { flex: 1, paddingVertical: 10 },
+  text: { flex: 1, minWidth: 0, paddingVertical: 10 },
 });

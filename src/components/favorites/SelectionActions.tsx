@@ -24,7 +24,7 @@ export function SelectionActions({ items, onSelectAll, onClose }: SelectionActio
   return (
     <View style={styles.bar}>
       <IconButton icon="close" label={t('common.cancel')} onPress={onClose} />
-      <ThemedText role="status" variant="strong" style={styles.count}>
+      <ThemedText maxFontSizeMultiplier={1.3} role="status" variant="strong" style={styles.count}>
         {t('common.selectedCount', { total: items.length })}
       </ThemedText>
       <IconButton icon="checkmark-done" label={t('favorites.selectAll')} onPress={onSelectAll} />

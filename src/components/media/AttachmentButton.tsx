@@ -11,6 +11,7 @@ import type { PickerSource } from '../../types/media';
 import type { SheetRequest } from '../../types/overlays';
 import { createLazyComponent } from '../common/createLazyComponent';
 import { IconButton } from '../common/IconButton';
+import { useIsNarrowWindow } from '../common/useTextScale';
 
 const AttachmentChooser = createLazyComponent(async () => (await import('./AttachmentView')).AttachmentChooser);
 
@@ -75,11 +76,16 @@ export const AttachmentButton = memo(function AttachmentButton({
   );
 });
 
+/** In a narrower window, enlarged text needs the button's width. The attachment sheet also has the camera. */
+const CAMERA_MIN_WINDOW_WIDTH = 190;
+
 export function CameraButton({ conversationId }: { conversationId: string }): ReactNode {
   const { t } = useAppTranslation();
   const { pickAndReview } = useAttachmentSheet();
+  const isNarrowWindow = useIsNarrowWindow(CAMERA_MIN_WINDOW_WIDTH);
   return (
-    HAS_CAMERA && (
+    HAS_CAMERA &&
+    !isNarrowWindow && (
       <IconButton
         icon="camera-outline"
         iconSize={24}
