@@ -1,7 +1,10 @@
 import { createAccount, createGroup, database, fetchInbox, seedMessage } from '../support/accounts';
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { promisify } from 'node:util';
+import { FieldValue } from 'firebase-admin/firestore';
 import { EMULATOR_PROJECT_ID } from '../../dev/ports';
 import { createDeviceSession } from '../../functions/src/auth/deviceSessions';
 import { applyGroupChange } from '../../functions/src/groups/groupDocuments';
@@ -9,6 +12,8 @@ import { isObjectReferenced } from '../../functions/src/media/objectPolicy';
 import { applyRecall } from '../../functions/src/messaging/messageRecall';
 import { resolveUserId, restoreAccount } from '../../functions/src/reports/accountSuspension';
 import { storeReport } from '../../functions/src/reports/reportDocuments';
+import { mailReport } from '../../functions/src/reports/reportEmail';
+import { onReportCreated } from '../../functions/src/reports/reportFunctions';
 import { submitReportContract } from '../../src/domain/report/reportCallables';
 import { createSessionController } from '../../src/services/auth/sessionController';
 import { createFakeAdapters } from '../fakes/fakeAdapters';
@@ -58,6 +63,35 @@ test('a repeated report is mailed once, with only the reported album, whose file
   );
   expect(text).not.toContain('unrelated');
   expect(await isObjectReferenced(attachment.objectKey)).toBe(true);
+});
+
+test('a report that an SMTP failure or the mail limit has delayed is mailed once by the trigger’s retries', async () => {
+  const [alice, bob] = await Promise.all([createAccount(), createAccount()]);
+  const reportId = randomUUID();
+  const report = database.doc(`reports/${reportId}`);
+  const countMails = async () =>
+    (await fetchInbox(process.env.REPORT_EMAIL)).filter(({ subject }) => subject.includes(reportId)).length;
+  // The emulator does not retry a trigger, so the test undoes its run and makes the attempts itself.
+  await storeReport(alice.id, { reportId, subject: { kind: 'user', userId: bob.id }, reason: 'spam', comment: '' });
+  await waitUntil(async () => expect((await report.get()).get('mailedAt')).toBeDefined());
+  await report.update({ mailedAt: FieldValue.delete() });
+  const initialCount = await countMails();
+
+  const failingServer = createServer((socket) => socket.end('421 Unavailable\r\n'))
+    .listen(0, '127.0.0.1')
+    .unref();
+  await once(failingServer, 'listening');
+  for (const [name, value, expectedError] of [
+    ['SMTP_URL', `smtp://127.0.0.1:${failingServer.address().port}`, { responseCode: 421 }],
+    ['MAILS_PER_HOUR', '1', { reason: 'safety.errors.mailLimit' }],
+  ]) {
+    const setting = jest.replaceProperty(process.env, name, value);
+    await expect(mailReport(reportId).finally(() => setting.restore())).rejects.toMatchObject(expectedError);
+  }
+  failingServer.close();
+  await mailReport(reportId);
+  await mailReport(reportId);
+  expect([await countMails(), onReportCreated.__endpoint.eventTrigger.retry]).toEqual([initialCount + 1, true]);
 });
 
 test('a message can be reported only by a user who was a member when it was sent', async () => {
