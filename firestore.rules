@@ -12,8 +12,8 @@ service cloud.firestore {
       return request.auth != null && exists(getSessionPath());
     }
 
-    // A function sets `sendPausedUntil` past the message rate limit.
-    function isBelowMessageLimit() {
+    // A function sets `sendPausedUntil` past the limit of messages, or that of edits, reactions and note updates.
+    function isBelowRateLimit() {
       return request.time >= get(getSessionPath()).data.get('sendPausedUntil', request.time);
     }
 
@@ -186,7 +186,7 @@ service cloud.firestore {
           && request.resource.data.keys().hasOnly(['authorId', 'clientId', 'update', 'serverUpdatedAt'])
           && isSequence(request.resource.data.clientId)
           && isString(request.resource.data.update, 400000)
-          && isNoteMember() && getNote().deletedAt == null && canDeliver(getNote().conversationId);
+          && isNoteMember() && getNote().deletedAt == null && canDeliver(getNote().conversationId) && isBelowRateLimit();
       }
 
       match /sharedNoteVersions/{versionId} {
@@ -276,12 +276,13 @@ service cloud.firestore {
         // A sender reads an id back to distinguish a lost acknowledgement from a rejection.
         allow get: if hasDeviceSession() && (resource == null || resource.data.senderId == request.auth.uid);
         allow create: if isUser(request.resource.data.senderId) && isUuid(messageId) && hasServerUpdatedAt()
-          && isValidMessage(request.resource.data) && canDeliver(conversationId) && isBelowMessageLimit();
+          && isValidMessage(request.resource.data) && canDeliver(conversationId) && isBelowRateLimit();
         // An edit that waited on an offline device does not replace a later one.
         allow update: if isUser(resource.data.senderId) && hasServerUpdatedAt()
           && changesOnly(['body', 'entities', 'editedAt', 'serverUpdatedAt'])
           && request.resource.data.editedAt.toMillis() > resource.data.get('editedAt', timestamp.value(0)).toMillis()
-          && hasValidText(request.resource.data) && canDeliver(conversationId) && isEditable(resource.data);
+          && hasValidText(request.resource.data) && canDeliver(conversationId) && isEditable(resource.data)
+          && isBelowRateLimit();
 
         // Clients read reactions from the message's `reactions` field, which a function writes.
         match /reactions/{userId} {
@@ -307,7 +308,7 @@ service cloud.firestore {
           }
 
           allow create, update: if isUser(userId) && hasServerUpdatedAt()
-            && isValidReaction(request.resource.data) && canDeliver(conversationId)
+            && isValidReaction(request.resource.data) && canDeliver(conversationId) && isBelowRateLimit()
             && acceptsReactions(
               get(/databases/$(database)/documents/conversations/$(conversationId)/messages/$(messageId)).data
             );

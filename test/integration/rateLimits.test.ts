@@ -1,7 +1,7 @@
 import { createContactPair, createGroup, database, readDocument, seedMessage } from '../support/accounts';
 import { randomUUID } from 'node:crypto';
 import { consumeMailLimit, DAY_MS } from '../../functions/src/common/rateLimit';
-import { enforceMessageLimit } from '../../functions/src/messaging/messageRateLimit';
+import { enforceMessageLimit, recordChangeSample } from '../../functions/src/messaging/messageRateLimit';
 import { RATE_LIMITS } from '../../src/domain/common/rateLimits';
 import { openInvitationContract } from '../../src/domain/invitation/invitationCallables';
 import { submitReportContract } from '../../src/domain/report/reportCallables';
@@ -53,7 +53,7 @@ test('at the message limit, only that account is paused, and its next message wa
   expect(sessions.map(({ sendPausedUntil }) => sendPausedUntil)).toEqual([limit.windowMs, undefined]);
 
   device.client.messaging.sendText(conversationId, 'One more');
-  await waitUntil(() => expect(device.client.messaging.sendPause.getState().isPaused).toBe(true));
+  await waitUntil(() => expect(device.client.sendPause.store.getState().isPaused).toBe(true));
   expect(device.listUnsentMessages()).toMatchObject([{ body: 'One more', state: 'sending' }]);
 });
 
@@ -79,4 +79,40 @@ test('a backlog of 500 offline messages stays queued during a pause, and arrives
   expect(docs[0].get('serverAt').toMillis()).toBeGreaterThanOrEqual(pauseEndTime);
   await enforceMessageLimit(alice.id, Date.now());
   expect((await readDocument(session.path)).sendPausedUntil).toBe(pauseEndTime);
+});
+
+test('past the change limit, an edit, a reaction and a note update wait for the end of the pause', async () => {
+  const { alice, conversationId } = await createContactPair();
+  const messageId = await seedMessage(conversationId, alice, 'Helo');
+  const { messaging, sharedNotes, favorites, deviceId } = (await startDevice(alice)).client;
+  const noteId = await sharedNotes.createNote(conversationId, { title: '', bodyMarkdown: 'Tent', attachments: [] });
+  await waitUntil(() => expect(sharedNotes.hasUnsentEdits(noteId)).toBe(false));
+  const message = await messaging.repository.getMessage(conversationId, messageId);
+  // A window of this length started at the epoch.
+  const pauseEndTime = Date.now() + 4_000;
+  const pauseTimes = [];
+  for (let sampleIndex = 0; sampleIndex < 2; sampleIndex++) {
+    await recordChangeSample(alice.id, pauseEndTime - 1, { maxCount: 50, windowMs: pauseEndTime });
+    pauseTimes.push((await readDocument(`deviceSessions/${deviceId}`)).sendPausedUntil);
+  }
+  expect(pauseTimes).toEqual([undefined, pauseEndTime]);
+
+  const readWriteTime = async (path, isWritten) =>
+    waitUntil(async () => {
+      const { docs } = await database.collection(path).orderBy('serverUpdatedAt').get();
+      expect(isWritten(docs)).toBe(true);
+      return docs.at(-1).get('serverUpdatedAt').toMillis();
+    });
+  const updatesPath = `sharedNotes/${noteId}/updates`;
+  const updateCount = (await database.collection(updatesPath).get()).size;
+  messaging.saveEdit(message, 'Hello');
+  const [editTime, reactionTime, updateTime] = await Promise.all([
+    readWriteTime(`conversations/${conversationId}/messages`, (docs) => docs.at(-1).get('body') === 'Hello'),
+    readWriteTime(`conversations/${conversationId}/messages/${messageId}/reactions`, (docs) => docs.length > 0),
+    readWriteTime(updatesPath, (docs) => docs.length > updateCount),
+    messaging.setReaction(message, '👍'),
+    sharedNotes.editNote(noteId, () => [{ from: 4, to: 4, insert: 's' }]),
+  ]);
+  expect(Math.min(editTime, reactionTime, updateTime)).toBeGreaterThanOrEqual(pauseEndTime);
+  expect([sharedNotes.getNote(noteId).bodyMarkdown, favorites.listFavorites()]).toEqual(['Tents', []]);
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { MAX_ENTITY_COUNT } from '../../src/domain/message/messageLimits';
 import { buildImageAttachment } from '../support/attachmentFixture';
-import { DIRECT_IDS, setUpRulesEnvironment, USER_IDS } from '../support/rules';
+import { DIRECT_IDS, getDeviceId, setUpRulesEnvironment, USER_IDS } from '../support/rules';
 
 const { seedDocuments, isAllowed, getAllowedRoles } = setUpRulesEnvironment();
 const STATE_PATH = `users/${USER_IDS.owner}/conversationStates/group`;
@@ -107,3 +107,24 @@ test.each([
 ])('denies %s', async (_, fields) => {
   expect(await isAllowed('owner', mergeFields(STATE_PATH, fields))).toBe(false);
 });
+
+test.each([
+  [-1, false],
+  [1, true],
+])(
+  'with sendPausedUntil %i hours ago, edits, reactions and note updates are allowed: %s',
+  async (hourCount, expectedResult) => {
+    const { owner: userId } = USER_IDS;
+    await seedDocuments({
+      [`deviceSessions/${getDeviceId('owner')}`]: { userId, sendPausedUntil: getPastDate(hourCount) },
+      'conversations/group/messages/target': { kind: 'text', state: 'sent', serverAt: getPastDate(1) },
+      'sharedNotes/note': { conversationId: 'group', memberIds: [userId], deletedAt: null, isPurged: false },
+    });
+    for (const writeChange of [
+      await prepareEdit('group'),
+      mergeFields(`conversations/group/messages/target/reactions/${userId}`, { userId, emoji: '👍' }),
+      mergeFields(`sharedNotes/note/updates/${randomUUID()}`, { authorId: userId, clientId: 1, update: 'AAAA' }),
+    ])
+      expect(await isAllowed('owner', writeChange)).toBe(expectedResult);
+  },
+);

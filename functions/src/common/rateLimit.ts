@@ -28,7 +28,10 @@ export async function consumeRateLimit(
   });
 }
 
-export function consumeAccountLimit(name: Exclude<keyof typeof RATE_LIMITS, 'message'>, userId: string): Promise<void> {
+export function consumeAccountLimit(
+  name: Exclude<keyof typeof RATE_LIMITS, 'message' | 'change'>,
+  userId: string,
+): Promise<void> {
   const { maxCount, windowMs, reason }: RateLimit = RATE_LIMITS[name];
   return consumeRateLimit(`${name}_${userId}`, maxCount, windowMs, reason);
 }

@@ -8,7 +8,7 @@ import { FAN_OUT_OPTIONS, vapidPrivateKey } from '../push/webPush';
 import { refreshChatNotes } from '../sharedNotes/noteLifecycle';
 import { refreshPreview } from './conversationPreview';
 import { applyPinChange } from './messagePins';
-import { sampleMessageRate } from './messageRateLimit';
+import { sampleChangeRate, sampleMessageRate } from './messageRateLimit';
 import { applyRecall } from './messageRecall';
 import { aggregateReaction } from './reactionAggregate';
 
@@ -33,13 +33,18 @@ export const onMessageEdited = onDocumentUpdated(
     // Reactions and recalls also update a message.
     if (editTime <= previousTime) return;
     await refreshPreview(params.conversationId, data!.after.updateTime);
+    await sampleChangeRate(data!.after.get('senderId'));
     await sendEditPush(params.conversationId, params.messageId);
   },
 );
 
 export const onReactionWritten = onDocumentWritten(
   { document: 'conversations/{conversationId}/messages/{messageId}/reactions/{userId}', retry: true },
-  ({ params }) => aggregateReaction(params.conversationId, params.messageId, params.userId),
+  async ({ data, params }) => {
+    await aggregateReaction(params.conversationId, params.messageId, params.userId);
+    // Only functions delete a reaction.
+    if (data?.after.exists) await sampleChangeRate(params.userId);
+  },
 );
 
 export const recallMessage = createSessionCallable(

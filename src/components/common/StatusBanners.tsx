@@ -10,9 +10,9 @@ import { InlineBanner } from './InlineBanner';
 export function StatusBanners(): ReactNode {
   const { t } = useAppTranslation();
   const isOnline = useIsOnline();
-  const { storage, messaging } = useAccountClient();
+  const { storage, sendPause } = useAccountClient();
   const { status } = storage;
-  const { isPaused } = useStore(messaging.sendPause);
+  const { isPaused } = useStore(sendPause.store);
   const { isWriteFailing, hasUnreadableWork } = useStore(status);
   return (
     <>

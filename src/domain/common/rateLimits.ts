@@ -13,6 +13,8 @@ const HOUR_MS = 60 * MINUTE_MS;
 
 export const RATE_LIMITS = {
   message: { maxCount: 2_000, windowMs: 10 * MINUTE_MS },
+  /** Edits, reactions and updates of shared notes. */
+  change: { maxCount: 2_000, windowMs: 10 * MINUTE_MS },
   startCall: { maxCount: 200, windowMs: HOUR_MS, reason: 'safety.errors.callLimit' },
   createGroup: { maxCount: 50, windowMs: 24 * HOUR_MS, reason: 'safety.errors.groupLimit' },
   openInvitation: { maxCount: 120, windowMs: HOUR_MS },

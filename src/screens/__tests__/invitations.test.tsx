@@ -77,7 +77,7 @@ test('past the message limit, a banner shows until the waiting message has been 
   await user.press(await screen.findByTestId('chat-row'));
   await user.paste(await screen.findByLabelText('Message'), 'One more');
   fireEvent.press(screen.getByRole('button', { name: 'Send' }), { nativeEvent: {} });
-  await screen.findByText(/limit of 2,000 messages in 10 minutes/);
+  await screen.findByText(/limit of 2,000 messages or changes in 10 minutes/);
   await waitFor(() => expect(isDelivered()).toBe(true));
   expect(screen.queryByText(/limit of 2,000 messages/)).toBeNull();
 });

@@ -5,6 +5,7 @@ import type { Adapters, ErrorReporter } from '../../types/adapters';
 import type { Backend } from '../../types/backend';
 import { createDocumentWrites, type DocumentWrites } from '../jobs/documentWrites';
 import { createJobQueue, type JobQueue } from '../jobs/jobQueue';
+import { createSendPause, type SendPause } from '../jobs/sendPause';
 import { createAccountStorage, type AccountStorage } from '../storage/accountStorage';
 import { createRecordTable, type RecordTable, type TableOptions } from '../storage/recordTable';
 import { createConnectionState, type ConnectionState } from '../sync/connectionState';
@@ -31,6 +32,7 @@ export interface AccountCore extends DeviceSession {
   clock: ServerClock;
   jobs: JobQueue;
   documentWrites: DocumentWrites;
+  sendPause: SendPause;
   /** Aborted when the account client is disposed. */
   signal: AbortSignal;
   addCleanup(cleanup: () => void): void;
@@ -66,6 +68,7 @@ export function createAccountCore(adapters: Adapters, session: DeviceSession, si
   }
 
   const jobs = createJobQueue({ createTable, connection, signal, reportError });
+  const clock = createServerClock({ ...adapters, backend, reportError }, storage, session);
   return {
     ...session,
     adapters,
@@ -77,7 +80,8 @@ export function createAccountCore(adapters: Adapters, session: DeviceSession, si
     jobs,
     signal,
     reportError,
-    clock: createServerClock({ ...adapters, backend, reportError }, storage, session),
+    clock,
+    sendPause: createSendPause({ backend, clock, jobs, signal, deviceId: session.deviceId }),
     documentWrites: createDocumentWrites(jobs, backend),
     addCleanup: (cleanup) => (signal.aborted ? cleanup() : signal.addEventListener('abort', () => cleanup())),
     runInBackground: (operation, task) => void task.catch((error: unknown) => reportError(operation, error)),

@@ -14,7 +14,7 @@ export interface OptimisticJobs<Payload> extends JobStore<Payload> {
   submitJob(request: JobRequest<Payload>): Promise<boolean>;
 }
 
-interface OptimisticJobOptions<Payload> extends Pick<JobHandler<Payload>, 'kind' | 'runJobs'> {
+interface OptimisticJobOptions<Payload> extends Pick<JobHandler<Payload>, 'kind' | 'isReady' | 'runJobs'> {
   /** A rejected job holds the user's text, so it stays until `removeJobs`. */
   keepsRejections?: boolean;
 }

@@ -6,7 +6,6 @@ import { getMessagesPath } from '../../domain/message/messageRules';
 import type { DocumentWrite } from '../../types/backend';
 import type { AccountCore } from '../account/accountCore';
 import { commitOrReject } from '../jobs/documentWrites';
-import type { SendPause } from './sendPause';
 
 function toDocumentWrite({ id, ...message }: OutgoingMessage): DocumentWrite {
   return {
@@ -36,17 +35,13 @@ export async function isMessageDelivered(
 }
 
 /** `messages` belong to one conversation: the rules of one commit may look up only 20 documents. */
-export async function deliverMessages(
-  core: AccountCore,
-  sendPause: SendPause,
-  messages: OutgoingMessage[],
-): Promise<void> {
+export async function deliverMessages(core: AccountCore, messages: OutgoingMessage[]): Promise<void> {
   try {
     await commitOrReject(core.backend, messages.map(toDocumentWrite));
   } catch (error) {
     // The create-only rule also denies a resend after a lost acknowledgement, so only a read gives the outcome.
     if (messages.length === 1 && (await isMessageDelivered(core, messages[0]!))) return;
-    await sendPause.assertNotPaused();
+    await core.sendPause.assertNotPaused();
     throw error;
   }
 }

@@ -22,7 +22,6 @@ import { createPinnedMessages, type PinnedMessages } from './pinnedMessages';
 import { createReadMarkers, type ReadMarkers } from './readMarkers';
 import { fetchRecentChats } from './recentChats';
 import { startRosterSync } from './rosterSync';
-import { createSendPause, type SendPause } from './sendPause';
 import { createTextMessages, type TextMessages } from './textMessages';
 import { createTypingStates, type TypingStates } from './typingStates';
 
@@ -43,7 +42,6 @@ export interface MessagingService
   chatList: Omit<ChatList, 'observeTables' | 'showPartialList' | 'getProfiles'>;
   drafts: RecordView<Draft>;
   nicknames: Omit<Nicknames, 'observeTables' | 'applyNicknames'>;
-  sendPause: SendPause['store'];
   emojiPreferences: EmojiPreferenceStore;
   /** Oldest first. */
   listUnreadMentionIds(conversationId: string): string[];
@@ -54,8 +52,7 @@ export interface MessagingService
 export function createMessagingService(core: AccountCore, contacts: ContactService): MessagingService {
   const tables = createChatTables(core);
   const nicknames = createNicknames(core.userId, tables);
-  const sendPause = createSendPause(core);
-  const outbox = createOutbox(core, sendPause);
+  const outbox = createOutbox(core);
   const reactions = createPendingReactions(core);
   const edits = createPendingEdits(core, outbox);
   const pins = createPinnedMessages(core, tables);
@@ -82,7 +79,6 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
     chatList,
     drafts: tables.drafts,
     nicknames,
-    sendPause: sendPause.store,
     emojiPreferences: createEmojiPreferences(core),
     listUnreadMentionIds: (conversationId) => listUnreadMentions(tables, conversationId).map(({ id }) => id),
     setMessagePinned: pins.setMessagePinned,

@@ -10,7 +10,6 @@ import { splitIntoPages } from '../../domain/message/messagePages';
 import type { AccountCore } from '../account/accountCore';
 import { isQueued, JobRejection, type Job, type JobStore } from '../jobs/job';
 import { deliverMessages } from './messageDelivery';
-import type { SendPause } from './sendPause';
 
 export interface OutboxEntry {
   message: OutgoingMessage;
@@ -48,7 +47,7 @@ function toUnsentMessage({ state, payload: { message, failure } }: Job<OutboxEnt
 
 const needsUpload = ({ message }: OutboxEntry): boolean => 'attachment' in message;
 
-export function createOutbox(core: AccountCore, sendPause: SendPause): Outbox {
+export function createOutbox(core: AccountCore): Outbox {
   const unsentMessages = new WeakMap<Job<OutboxEntry>, UnsentMessage>();
   const lastQueuedIds = new Map<string, string>();
   let uploadAttachment: AttachmentUploader;
@@ -58,7 +57,7 @@ export function createOutbox(core: AccountCore, sendPause: SendPause): Outbox {
     kind: 'sendMessage',
     retainsOutcome: true,
     getCategory: () => 'message',
-    isReady: () => !sendPause.store.getState().isPaused,
+    isReady: core.sendPause.isReady,
     getBatchSize(entries) {
       const nextUploadIndex = entries.findIndex(needsUpload);
       return splitIntoPages(nextUploadIndex < 0 ? entries : entries.slice(0, nextUploadIndex || 1))[0]!.length;
@@ -74,7 +73,6 @@ export function createOutbox(core: AccountCore, sendPause: SendPause): Outbox {
     runJobs: (entries) =>
       deliverMessages(
         core,
-        sendPause,
         entries.map(({ message }) => message),
       ),
   });

@@ -15,7 +15,10 @@ export interface PendingEdits {
   applyPending<T extends Message>(message: T): T;
 }
 
-async function deliverEdit({ backend }: AccountCore, { id, conversationId, ...edit }: MessageEdit): Promise<void> {
+async function deliverEdit(
+  { backend, sendPause }: AccountCore,
+  { id, conversationId, ...edit }: MessageEdit,
+): Promise<void> {
   const path = `${getMessagesPath(conversationId)}/${id}`;
   const fields = { ...edit, editedAt: toTimestampValue(edit.editedAt), serverUpdatedAt: SERVER_TIMESTAMP };
   try {
@@ -23,7 +26,9 @@ async function deliverEdit({ backend }: AccountCore, { id, conversationId, ...ed
   } catch (error) {
     // The rules also deny a resend after a lost acknowledgement, and an edit that a later edit or a recall has superseded.
     const document = await backend.getDocument<{ state: string; editedAt?: number }>(path);
-    if (document?.state !== 'recalled' && (document?.editedAt ?? 0) < edit.editedAt) throw error;
+    if (document?.state === 'recalled' || (document?.editedAt ?? 0) >= edit.editedAt) return;
+    await sendPause.assertNotPaused();
+    throw error;
   }
 }
 
@@ -31,6 +36,7 @@ export function createPendingEdits(core: AccountCore, outbox: Outbox): PendingEd
   const jobs = createOptimisticJobs<MessageEdit>(core, {
     kind: 'editMessage',
     keepsRejections: true,
+    isReady: core.sendPause.isReady,
     runJobs: ([edit]) => deliverEdit(core, edit),
   });
 

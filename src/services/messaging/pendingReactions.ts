@@ -18,16 +18,19 @@ export interface PendingReactions {
 }
 
 export function createPendingReactions(core: AccountCore): PendingReactions {
-  const { backend, userId } = core;
+  const { backend, userId, sendPause } = core;
   const jobs = createOptimisticJobs<PendingReaction>(core, {
     kind: 'setReaction',
-    runJobs: ([{ id, conversationId, emoji }]) =>
-      commitOrReject(backend, [
-        {
-          path: getReactionPath(conversationId, id, userId),
-          fields: { userId, emoji, serverUpdatedAt: SERVER_TIMESTAMP },
-        },
-      ]),
+    isReady: sendPause.isReady,
+    async runJobs([{ id, conversationId, emoji }]) {
+      const fields = { userId, emoji, serverUpdatedAt: SERVER_TIMESTAMP };
+      try {
+        await commitOrReject(backend, [{ path: getReactionPath(conversationId, id, userId), fields }]);
+      } catch (error) {
+        await sendPause.assertNotPaused();
+        throw error;
+      }
+    },
   });
 
   return {

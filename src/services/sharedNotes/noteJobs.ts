@@ -70,12 +70,14 @@ export function createNoteJobs(core: AccountCore, options: NoteJobOptions): Note
   const updates = core.jobs.registerHandler<UnsentUpdate>({
     kind: 'sendNoteUpdate',
     getCategory: () => 'change',
+    isReady: core.sendPause.isReady,
     prepareJob: ({ attachments }, signal) => options.uploadAttachments(attachments, signal),
     async runJobs([update]) {
       try {
-        // Applying an update twice changes nothing, so a resend takes a new id and a denial is always a refusal.
+        // Applying an update twice changes nothing, so a resend takes a new id and is never denied as a duplicate.
         await writeUpdate(update, core.adapters.generateId());
       } catch (error) {
+        await core.sendPause.assertNotPaused();
         await options.onRefusal(update.noteId);
         throw error;
       }
