@@ -20,7 +20,7 @@ clientsClaim();
 addPlugins([
   {
     requestWillFetch: async ({ request }) =>
-      request.cache === 'reload' ? new Request(request, { cache: 'no-cache' }) : request,
+      request.url.endsWith('.woff2') ? new Request(request, { cache: 'no-cache' }) : request,
   },
 ]);
 precacheAndRoute(PRECACHE_MANIFEST);
