@@ -7,12 +7,10 @@ import { useAppTranslation } from '../../context/TranslationContext';
 import { isDeletedProfile } from '../../domain/account/contactLinks';
 import type { Chat } from '../../domain/conversation/conversation';
 import { useContactRelation } from '../../hooks/useContactEntries';
-import { createLazyComponent } from '../common/createLazyComponent';
 import { InlineBanner } from '../common/InlineBanner';
+import { RejectedEditNotice } from '../composer/RejectedEditNotice';
 import { ContactActionButton } from '../contacts/ContactActionButton';
 import { MessageComposer } from './MessageComposer';
-
-const RejectedEditNotice = createLazyComponent(async () => (await import('./conversationBars')).RejectedEditNotice);
 
 function ComposerOrReason({ chat: { id, peer, isMember } }: { chat: Chat }): ReactNode {
   const { t } = useAppTranslation();

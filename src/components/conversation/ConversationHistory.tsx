@@ -9,14 +9,12 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMessageWindow } from '../../hooks/useMessageWindow';
 import { useScrollMemory } from '../../hooks/useScrollMemory';
 import { useUnseenMentions } from '../../hooks/useUnseenMentions';
-import { createLazyComponent } from '../common/createLazyComponent';
 import { EmptyState, LoadingState } from '../common/EmptyState';
 import { PlainView } from '../common/plainElements';
 import { MessageList } from './MessageList';
 import { OpenMessageContext } from './openMessageContext';
-
-const PinnedMessageBar = createLazyComponent(async () => (await import('./conversationBars')).PinnedMessageBar);
-const SelectionBar = createLazyComponent(async () => (await import('./conversationBars')).SelectionBar);
+import { PinnedMessageBar } from './PinnedMessageBar';
+import { SelectionBar } from './SelectionBar';
 
 interface ConversationHistoryProps {
   conversationId: string;

@@ -14,7 +14,6 @@ import { describeMessage } from '../../i18n/messageText';
 import { isEmojiOnly } from '../../utils/emoji';
 import { CallRecordContent } from '../calls/CallRecordContent';
 import { createStyleCache } from '../common/cachedStyle';
-import { createLazyComponent } from '../common/createLazyComponent';
 import { GradientView } from '../common/GradientView';
 import { PlainView } from '../common/plainElements';
 import { ThemedIcon } from '../common/ThemedIcon';
@@ -22,10 +21,9 @@ import { ThemedText } from '../common/ThemedText';
 import { AlbumGrid, type AlbumProps } from '../media/AlbumGrid';
 import { AttachmentContent } from '../media/AttachmentContent';
 import { PICTURE_WIDTH } from '../media/AttachmentFrame';
+import { SharedNoteCard } from '../sharedNotes/SharedNoteCard';
 import { FormattedBody } from './FormattedBody';
-
-const MessageQuote = createLazyComponent(async () => (await import('./conversationBars')).MessageQuote);
-const SharedNoteCard = createLazyComponent(async () => (await import('../sharedNotes/SharedNoteCard')).SharedNoteCard);
+import { MessageQuote } from './MessageQuote';
 
 const MAX_LARGE_EMOJI_COUNT = 3;
 const NO_FILL = ['transparent', 'transparent'] as const;

@@ -28,15 +28,15 @@ import { PlainView } from '../common/plainElements';
 import { MAIN_FIELD_PROPS } from '../common/screenFocus';
 import { useIsShortWindow } from '../common/useIsShortWindow';
 import { findKeyCommand } from '../composer/composerKeys';
+import { FormatBar } from '../composer/FormatBar';
+import { LongTextNotice } from '../composer/LongTextNotice';
+import { MentionSuggestions } from '../composer/MentionSuggestions';
 import { useComposerText } from '../composer/useComposerText';
 import { useMentionSuggestions } from '../composer/useMentionSuggestions';
 import { useMessageEdit } from '../composer/useMessageEdit';
 import { AttachmentButton, CameraButton } from '../media/AttachmentButton';
+import { ComposerQuote } from './MessageQuote';
 
-const ComposerQuote = createLazyComponent(async () => (await import('./conversationBars')).ComposerQuote);
-const FormatBar = createLazyComponent(async () => (await import('./conversationBars')).FormatBar);
-const LongTextNotice = createLazyComponent(async () => (await import('./conversationBars')).LongTextNotice);
-const MentionSuggestions = createLazyComponent(async () => (await import('./conversationBars')).MentionSuggestions);
 const EmojiPanel = createLazyComponent(async () => (await import('../emoji/emojiPickers')).EmojiPanel);
 const RecordingBar = createLazyComponent(async () => (await import('../media/AttachmentView')).RecordingBar);
 

@@ -13,19 +13,17 @@ import type { DeliveryState, Message } from '../../domain/message/message';
 import { getMessageTime, hasUserContent } from '../../domain/message/messageRules';
 import { describeArrival, describeMessage, getMemberName } from '../../i18n/messageText';
 import type { MenuItem } from '../../types/overlays';
-import { createLazyComponent } from '../common/createLazyComponent';
 import { MenuTarget } from '../common/MenuTarget';
 import { PlainView } from '../common/plainElements';
 import { getColorStyle, ThemedText } from '../common/ThemedText';
 import { MessageBubble } from './MessageBubble';
 import { MessageRowFrame } from './MessageRowFrame';
 import { DateSeparator, UnreadDivider } from './MessageSeparators';
+import { ReactionChips } from './ReactionChips';
 import { RecalledTextButton } from './RecalledTextButton';
 import { SelectionTarget } from './SelectionTarget';
 import { SENDER_AVATAR_SIZE, SenderAvatar } from './SenderAvatar';
 import { SendFailureNotice } from './SendFailureNotice';
-
-const ReactionChips = createLazyComponent(async () => (await import('./ReactionChips')).ReactionChips);
 
 const MENU_BUTTON_GUTTER = 40;
 const CHECK_MARK_GUTTER = 34;

@@ -11,11 +11,11 @@ import { useOverlays } from '../../hooks/useOverlays';
 import { startEditing } from '../../stores/conversationStore';
 import type { MenuItem, SheetRequest } from '../../types/overlays';
 import { createLazyComponent } from '../common/createLazyComponent';
+import { MessageReaders } from '../groups/MessageReaders';
 import { ReportForm } from '../people/lazyPeopleViews';
+import { ReactionList } from './ReactionList';
 import { useMessageActions } from './useMessageActions';
 
-const MessageReaders = createLazyComponent(async () => (await import('../groups/MessageReaders')).MessageReaders);
-const ReactionList = createLazyComponent(async () => (await import('./ReactionList')).ReactionList);
 const ReactionPicker = createLazyComponent(async () => (await import('../emoji/emojiPickers')).ReactionPicker);
 
 /** For an album, `subjects` are its messages and `message` is the first. */
