@@ -14,6 +14,8 @@ export interface DroppedUpdate {
 
 export interface NoteReplica {
   document: Y.Doc;
+  /** Builds the scratch document now instead of in the next `applyUpdates`. */
+  prepareValidation(): void;
   /** Applies the valid updates in one transaction. `assertResult` can refuse more of them. */
   applyUpdates(updateDocuments: UpdateDocument[], assertResult?: (document: Y.Doc) => void): DroppedUpdate[];
 }
@@ -65,29 +67,39 @@ function assertValidDocument(document: Y.Doc): void {
     throw new Error(`The merged note exceeds a limit, with body.length ${body.length}`);
 }
 
-export function createNoteReplica(document: Y.Doc): NoteReplica {
+export function createNoteReplica(
+  document: Y.Doc,
+  cloneDocument = (): Y.Doc => createNoteDocument([Y.encodeStateAsUpdateV2(document)]),
+): NoteReplica {
   /** Equal to `document` between calls. */
   let scratchDocument: Y.Doc | undefined;
-  const replica: NoteReplica = { document, applyUpdates };
+  const prepareValidation = (): void => void (scratchDocument ??= cloneDocument());
+  const replica: NoteReplica = { document, applyUpdates, prepareValidation };
   const applyAll = (target: Y.Doc, updates: Uint8Array[]): void =>
     target.transact(() => updates.forEach((update) => Y.applyUpdateV2(target, update)), replica);
 
   function applyUpdates(updateDocuments: UpdateDocument[], assertResult?: (document: Y.Doc) => void): DroppedUpdate[] {
-    const sortedDocuments = sortUpdates(updateDocuments);
-    let updates: Uint8Array[];
-    try {
-      updates = sortedDocuments.map(decodeUpdate);
-      scratchDocument ??= createNoteDocument([Y.encodeStateAsUpdateV2(document)]);
-      applyAll(scratchDocument, updates);
-      assertValidDocument(scratchDocument);
-      assertResult?.(scratchDocument);
-    } catch (error) {
-      scratchDocument = undefined;
-      if (sortedDocuments.length === 1) return [{ updateDocument: sortedDocuments[0]!, error }];
-      return sortedDocuments.flatMap((updateDocument) => applyUpdates([updateDocument], assertResult));
+    const validUpdates: Uint8Array[] = [];
+
+    function validateBatch(batch: UpdateDocument[]): DroppedUpdate[] {
+      try {
+        const updates = batch.map(decodeUpdate);
+        if (!scratchDocument) applyAll((scratchDocument = cloneDocument()), validUpdates);
+        applyAll(scratchDocument, updates);
+        assertValidDocument(scratchDocument);
+        assertResult?.(scratchDocument);
+        validUpdates.push(...updates);
+        return [];
+      } catch (error) {
+        scratchDocument = undefined;
+        if (batch.length === 1) return [{ updateDocument: batch[0]!, error }];
+        return batch.flatMap((updateDocument) => validateBatch([updateDocument]));
+      }
     }
-    applyAll(document, updates);
-    return [];
+
+    const droppedUpdates = validateBatch(sortUpdates(updateDocuments));
+    applyAll(document, validUpdates);
+    return droppedUpdates;
   }
 
   document.on('updateV2', (update, origin) => {

@@ -1,5 +1,6 @@
 // A shared note in memory: local edits go to its replica and the job queue, and remote updates to its subscribers.
 import { uniq } from 'es-toolkit/array/uniq';
+import { delay } from 'es-toolkit/promise/delay';
 import * as Y from 'yjs';
 import { AppError } from '../../domain/common/errors';
 import { getNoteLimitError } from '../../domain/favorite/favoriteRules';
@@ -39,6 +40,8 @@ const MAX_OWN_CLIENT_COUNT = 50;
 
 export interface NoteSession extends NoteSource {
   store: ReplicaStore;
+  /** Decodes the history in two tasks, so that the first keystroke or remote update does not. */
+  prepareReplica(): Promise<void>;
   applyRemoteUpdates(updateDocuments: UpdateDocument[]): void;
   /** Replaces the replica with all of the server's documents and this device's newer updates. */
   rebuildReplica(updateDocuments: UpdateDocument[], localUpdates: UnsentUpdate[]): void;
@@ -55,9 +58,9 @@ export async function openNoteSession(context: SharedNoteContext, noteId: string
   const listeners = new Set<(externalEdits: BodyEdit[]) => void>();
   const isReadOnly = (): boolean =>
     store.isEmpty() || store.progress.isDiverged || context.getNote(noteId)?.isReadOnly !== false;
-  // Decoding a long history is slow, so it waits for the first change, unless the copy was unreadable.
+  // Decoding a long history is slow, so the note opens from its copy, unless that was unreadable.
   let replica: NoteReplica | undefined;
-  const getReplica = (): NoteReplica => (replica ??= createNoteReplica(store.decodeDocument()));
+  const getReplica = (): NoteReplica => (replica ??= createNoteReplica(store.decodeDocument(), store.decodeDocument));
   if (!context.getNote(noteId)?.isDownloaded && !store.isEmpty())
     context.updateCopy(noteId, readNoteContent(getReplica().document));
   const { title = '', bodyMarkdown = '', attachments = [], tickAuthorIds } = context.getNote(noteId) ?? {};
@@ -145,6 +148,11 @@ export async function openNoteSession(context: SharedNoteContext, noteId: string
 
   return {
     store,
+    async prepareReplica() {
+      getReplica();
+      await delay(0);
+      getReplica().prepareValidation();
+    },
     getState: () => state,
     subscribe(listener) {
       listeners.add(listener);

@@ -10,8 +10,8 @@ import type { SharedNoteContext } from './sharedNoteContext';
 
 /** Far above the count at which the server compacts. */
 const UPDATE_QUERY_LIMIT = 1_000;
-/** Keeps the listener's set-up out of the frame that opens the note. */
-const SUBSCRIPTION_DELAY_MS = 60;
+/** Keeps the listener's set-up and the decoding out of the frame that opens the note. */
+const SUBSCRIPTION_DELAY_MS = 150;
 
 export interface NoteSync {
   /** The session stays in memory until `releaseSession`. */
@@ -136,7 +136,10 @@ export function createNoteSync(
 
       const unsubscribe = context.subscribeToChanges(reconcileListener);
       openIds.push(noteId);
-      const timer = setTimeout(reconcileListener, SUBSCRIPTION_DELAY_MS);
+      const timer = setTimeout(() => {
+        reconcileListener();
+        core.runInBackground(`Decoding noteId ${noteId}`, session.prepareReplica());
+      }, SUBSCRIPTION_DELAY_MS);
       return () => {
         clearTimeout(timer);
         openIds.splice(openIds.indexOf(noteId), 1);

@@ -2,7 +2,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import fc from 'fast-check';
 import { applyEditsToDocument, getBodyText, readNoteContent } from '../noteDocument';
 import { mergeNoteUpdates } from '../noteMerge';
-import { createNoteDocument, decodeUpdate, encodeSnapshot, encodeUpdate } from '../noteReplica';
+import { createNoteDocument, createNoteReplica, decodeUpdate, encodeSnapshot, encodeUpdate } from '../noteReplica';
 
 const readBody = (document) => readNoteContent(document).bodyMarkdown;
 let lastTime = 0;
@@ -30,6 +30,18 @@ test('two people who tick one item at once leave it ticked', () => {
   const ticks = ['ana', 'ben'].map((userId) => createEdit([seed], 3, 4, 'x', userId));
   const { bodyMarkdown, tickAuthorIds } = readNoteContent(mergeNoteUpdates([seed, ...ticks]).document);
   expect([bodyMarkdown, Object.keys(tickAuthorIds)]).toEqual(['- [x] Tent\n- [ ] 🔦 Torch', ['3']]);
+});
+
+test('the valid updates around an invalid one reach the document as one change', () => {
+  const { document, applyUpdates } = createNoteReplica(createNoteDocument([decodeUpdate(seed)]));
+  const firstEdit = createEdit([seed], 0, 0, 'a');
+  const invalidEdit = createUpdate([seed], (target) => target.getArray('other').push([1]));
+  const changes = [];
+  document.on('updateV2', (change) => changes.push(change));
+  const droppedUpdates = applyUpdates([firstEdit, invalidEdit, createEdit([seed, firstEdit], 1, 1, 'b')]);
+  expect(droppedUpdates).toMatchObject([{ updateDocument: invalidEdit }]);
+  expect(changes).toHaveLength(1);
+  expect(readBody(createNoteDocument([decodeUpdate(seed), changes[0]]))).toMatch(/^ab- /);
 });
 
 test('replacing one emoji with another of the same high surrogate keeps both whole for a concurrent editor', () => {
