@@ -39,11 +39,11 @@ export function createStorageManager(context: MediaContext, downloads: Downloads
     inventory: StorageInventory,
     matchesFile: (file: StoredFile) => boolean,
   ): Promise<StorageInventory> {
-    // An export copy does not name its source, so it is removed with any file.
-    const hasMatch = inventory.files.some(matchesFile);
+    if (!inventory.files.some(matchesFile)) return inventory;
+    // An export copy does not name its source, so it is removed with any other file.
     const [removedFiles, remainingFiles] = partition(
       inventory.files,
-      (file) => matchesFile(file) || (hasMatch && file.directory === 'exports'),
+      (file) => matchesFile(file) || file.directory === 'exports',
     );
     await files.removeFiles(removedFiles.map(({ path }) => path));
     return { ...inventory, files: remainingFiles };
