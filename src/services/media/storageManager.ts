@@ -95,7 +95,11 @@ export function createStorageManager(context: MediaContext, downloads: Downloads
   }
 
   async function computeUsage(): Promise<StorageUsage> {
-    return summarizeUsage(...(await Promise.all([withInventory((inventory) => inventory), measureOtherRows(context)])));
+    const inventory = withInventory((result) => result);
+    // Opening a directory takes several round trips, and each would wait behind the parsing of rows. So the rows start
+    // once a small directory is listed, and are parsed while the system lists the large ones.
+    const otherRowBytes = files.listFiles(['partial']).then(() => measureOtherRows(context));
+    return summarizeUsage(...(await Promise.all([inventory, otherRowBytes])));
   }
 
   return {
