@@ -4,7 +4,7 @@ import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { hasAttachment } from '../../domain/media/mediaItems';
 import type { Message } from '../../domain/message/message';
-import { getMessageTime } from '../../domain/message/messageRules';
+import { getMessageTime, getOrderKey } from '../../domain/message/messageRules';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useChat, useMemberProfiles } from '../../hooks/useChat';
 import { describeMessage, getMemberName } from '../../i18n/messageText';
@@ -28,7 +28,8 @@ export function MessageResult({ message, terms, isSelected, isChatScoped }: Mess
   const { id: messageId, conversationId, senderId } = message;
   const { t } = useAppTranslation();
   const { openMessage } = useAppNavigation();
-  const isOwn = useAccountClient().userId === senderId;
+  const { userId, messaging, runInBackground } = useAccountClient();
+  const isOwn = userId === senderId;
   const chat = useChat(conversationId);
   const profiles = useMemberProfiles(conversationId);
   if (!chat) return null;
@@ -36,6 +37,7 @@ export function MessageResult({ message, terms, isSelected, isChatScoped }: Mess
   const sender = profiles[senderId] ?? { id: senderId, displayName: senderName, avatarKey: null };
   const searchText = getMessageSearchText(message, formatFileName) || describeMessage(message, profiles, t);
   const hasSenderPrefix = !isChatScoped && (isOwn || chat.kind === 'group');
+  const openingKey = message.serverAt === null ? undefined : getOrderKey(message);
 
   return (
     <ResultCard
@@ -43,6 +45,9 @@ export function MessageResult({ message, terms, isSelected, isChatScoped }: Mess
       title={isChatScoped ? senderName : getChatTitle(chat, t)}
       timeMs={getMessageTime(message)}
       isSelected={isSelected}
+      onPressIn={() =>
+        runInBackground('Preloading a chat', messaging.repository.preloadChat(conversationId, openingKey))
+      }
       onPress={() => openMessage(conversationId, messageId)}
     >
       {hasSenderPrefix && t('chats.senderPreview', { name: senderName, text: '' })}

@@ -12,6 +12,7 @@ interface ResultCardProps {
   title: ReactNode;
   timeMs: number;
   isSelected: boolean;
+  onPressIn?(): void;
   onPress(): void;
   children: ReactNode;
 }

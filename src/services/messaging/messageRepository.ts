@@ -1,6 +1,6 @@
 // The one way to read messages. Pages, ranges, unsent messages and unread state are private to it.
 import { canAdvance, isKeyBefore, MAX_KEY, MIN_KEY } from '../../domain/message/keyRanges';
-import type { Message, ServerMessage, UnsentMessage } from '../../domain/message/message';
+import type { Message, MessageOrderKey, ServerMessage, UnsentMessage } from '../../domain/message/message';
 import { joinUnsentMessages } from '../../domain/message/messagePages';
 import type { MessageWindow, WindowAnchor } from '../../domain/message/messageWindow';
 import { getRecordId } from '../../domain/sync/syncedCollections';
@@ -27,7 +27,7 @@ export interface MessageRepository extends MessageLookup {
   /** Has no side effects, so it can be called during a render. */
   openWindow(conversationId: string, anchor: WindowAnchor): MessageWindow;
   /** Loads the stored messages with which the chat opens into memory, so that its next window starts `ready`. */
-  preloadChat(conversationId: string): Promise<void>;
+  preloadChat(conversationId: string, openingKey?: MessageOrderKey): Promise<void>;
   /** What this device has, oldest first, with the unsent messages. */
   readStoredMessages(conversationId: string): Promise<Message[]>;
   /** Passes on the same messages in batches, newest first, so that a long history never blocks the interface. */
@@ -124,9 +124,8 @@ export function createMessageRepository(context: MessagingContext): RepositoryCo
         lookup,
         observeChat: (onChange) => observeChat(conversationId, onChange),
       }),
-    async preloadChat(conversationId) {
+    async preloadChat(conversationId, openingKey = getOpeningKey(tables, conversationId)) {
       const { collectMessages } = createWindowLoader(tables, getHistory(conversationId));
-      const openingKey = getOpeningKey(tables, conversationId);
       await Promise.all([collectMessages(openingKey, 'older'), collectMessages(openingKey, 'newer')]);
     },
     async readStoredMessages(conversationId) {
