@@ -1,4 +1,5 @@
 // Builds one account's services. Nothing is module-level, so no state outlives a sign-out.
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import type { DeviceSession } from '../../domain/account/user';
 import type { Adapters } from '../../types/adapters';
 import { createCallService, type CallService } from '../calls/callService';
@@ -16,6 +17,7 @@ import { createProfileService, type ProfileService } from './profileService';
 
 const FORMAT_VERSION_KEY = 'formatVersion';
 const FORMAT_VERSION = 2;
+const RECENT_CHATS_TIMEOUT_MS = 2_000;
 
 export interface AccountClient extends AccountCore {
   profile: ProfileService;
@@ -54,6 +56,16 @@ export async function createAccountClient(adapters: Adapters, session: DeviceSes
   const serviceList: AccountService[] = Object.values(services);
   const tables = core.tables.flatMap(({ table, isLoadedOnDemand }) => (isLoadedOnDemand ? [] : table));
 
+  async function syncTables(): Promise<void> {
+    // One stream delivers all results in order, so a new device's recent chats would wait behind whole collections.
+    if (!messaging.chatList.getState().hasSynced) {
+      const recentChats = messaging.showRecentChats();
+      core.runInBackground('Fetching the recent chats', recentChats);
+      await withTimeout(() => recentChats, RECENT_CHATS_TIMEOUT_MS).catch(() => undefined);
+    }
+    if (!core.signal.aborted) tables.forEach((table) => table.startSync?.());
+  }
+
   async function disposeClient(): Promise<void> {
     abortController.abort();
     await core.storage.closeStorage();
@@ -84,7 +96,8 @@ export async function createAccountClient(adapters: Adapters, session: DeviceSes
     startSync() {
       core.connection.startMonitoring();
       core.jobs.startRunning();
-      [...serviceList, ...tables].forEach((source) => source.startSync?.());
+      serviceList.forEach((service) => service.startSync?.());
+      core.runInBackground('Starting the sync of tables', syncTables());
       startHeartbeat(core);
     },
   };

@@ -38,6 +38,8 @@ export interface MessagingService
     Pick<ReadMarkers, 'markMessageRead' | 'markChatRead' | 'fetchReaderIds'>,
     Pick<PendingReactions, 'setReaction'>,
     Pick<Outbox, 'enqueueMessage' | 'retryMessage' | 'waitUntilSettled' | 'setAttachmentUploader'> {
+  /** Lists the top of the chat list on a device that has never synced. */
+  showRecentChats(): Promise<void>;
   repository: MessageRepository;
   chatList: Omit<ChatList, 'observeTables' | 'showPartialList' | 'getProfiles'>;
   drafts: RecordView<Draft>;
@@ -97,12 +99,12 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
       nicknames.observeTables();
       chatList.observeTables();
     },
+    async showRecentChats() {
+      tables.conversationStates.startSync();
+      tables.hiddenMessages.startSync();
+      chatList.showPartialList(await fetchRecentChats(context, contacts));
+    },
     startSync() {
-      if (!chatList.getState().hasSynced)
-        core.runInBackground(
-          'Fetching the recent chats',
-          fetchRecentChats(context, contacts).then(chatList.showPartialList),
-        );
       repositoryControls.startSync();
       reactions.jobs.startExpiry();
       edits.jobs.startExpiry();

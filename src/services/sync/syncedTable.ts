@@ -1,4 +1,5 @@
 // A RecordTable that mirrors a declared collection.
+import { once } from 'es-toolkit/function/once';
 import { omit } from 'es-toolkit/object/omit';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { createStore } from 'zustand/vanilla';
@@ -90,10 +91,10 @@ export function createSyncedTable<T>(core: AccountCore, collection: SyncedCollec
       const document = !table.getRecord(key) && (await core.backend.getDocument<object>(path));
       if (document && !table.getRecord(key)) storeDocuments([document]);
     },
-    startSync() {
+    startSync: once(() => {
       core.addCleanup(attachListener());
       core.runInBackground(`Decoding the stored documents of ${name}`, retryUndecodedDocuments());
-    },
+    }),
   };
   core.tables.push({
     table: collection.isSyncedOnDemand ? omit(syncedTable, ['startSync', 'syncStatus']) : syncedTable,
