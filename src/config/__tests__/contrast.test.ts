@@ -2,7 +2,10 @@ import fc from 'fast-check';
 import { BACKGROUND_NAMES } from '../../domain/account/appearance';
 import { getAvatarFill, getNameColor } from '../identityColors';
 
-jest.mock('react-native', () => ({ Platform: { select: (options) => options.default } }));
+jest.mock('react-native', () => ({
+  StyleSheet: { create: (styles) => styles },
+  Platform: { select: (options) => options.default },
+}));
 const { buildPalette } = jest.requireActual('../designTokens');
 
 function parseColor(color) {
