@@ -69,6 +69,9 @@
         white-space: inherit;
         unicode-bidi: normal;
       }
+      input {
+        text-overflow: ellipsis;
+      }
       [data-row-list] > div > div {
         reading-flow: source-order;
       }

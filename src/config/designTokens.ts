@@ -154,6 +154,9 @@ export const LAYOUT = {
   maxContentWidth: 640,
 };
 
+/** Caps the system's font scale for text that does not scroll, and so reduces the space of the content. */
+export const MAX_FONT_SCALE = { bar: 1.3, title: 1.6 };
+
 /** Phones fall back to a system font for scripts that Inter lacks; a browser needs the fallback named. */
 const withFallback = (fontFamily: string): string =>
   Platform.select({ web: `${fontFamily}, sans-serif`, default: fontFamily });

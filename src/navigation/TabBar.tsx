@@ -10,7 +10,7 @@ import { ThemedIcon } from '../components/common/ThemedIcon';
 import { ThemedText } from '../components/common/ThemedText';
 import { useIsShortWindow } from '../components/common/useIsShortWindow';
 import { useIsNarrowWindow } from '../components/common/useTextScale';
-import { BOX_SHADOW, CORNER_RADIUS, LAYOUT, PRIMARY_GRADIENT } from '../config/designTokens';
+import { BOX_SHADOW, CORNER_RADIUS, LAYOUT, MAX_FONT_SCALE, PRIMARY_GRADIENT } from '../config/designTokens';
 import { useAccountClient } from '../context/AccountContext';
 import { usePalette } from '../context/PaletteContext';
 import { useAppTranslation } from '../context/TranslationContext';
@@ -67,7 +67,7 @@ export function TabBar({ state, insets, isRail }: BottomTabBarProps & { isRail: 
             </View>
             <ThemedText
               variant={isSelected ? 'captionStrong' : 'caption'}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
               style={styles.label}
             >
               {t(`common.tabs.${name}`)}

@@ -6,10 +6,10 @@ import { DetailScreenLayout } from '../components/common/DetailScreenLayout';
 import { IconButton } from '../components/common/IconButton';
 import { InlineBanner } from '../components/common/InlineBanner';
 import { useMenuHandler } from '../components/common/MenuTarget';
-import { ThemedText } from '../components/common/ThemedText';
 import { ConflictNotice } from '../components/favorites/ConflictNotice';
 import { MissingFavorite } from '../components/favorites/FavoritesLoader';
 import { NoteSaveStatus } from '../components/favorites/NoteSaveStatus';
+import { NoteScreenTitle } from '../components/favorites/NoteScreenTitle';
 import { useFavoriteActions } from '../components/favorites/useFavoriteActions';
 import { useSendToChat } from '../components/favorites/useSendToChat';
 import { NoteEditor } from '../components/noteEditor/NoteEditor';
@@ -53,12 +53,9 @@ function OpenNote({ noteId, isStored }: { noteId: string; isStored: boolean }): 
   return (
     <DetailScreenLayout
       title={
-        <View style={styles.title}>
-          <ThemedText role="heading" variant="header">
-            {t(isNew ? 'favorites.newNote' : 'favorites.editNote')}
-          </ThemedText>
+        <NoteScreenTitle title={t(isNew ? 'favorites.newNote' : 'favorites.editNote')}>
           {isStored && <SaveStatus noteId={noteId} isOverLimit={limitError !== null} />}
-        </View>
+        </NoteScreenTitle>
       }
       actions={
         <>
@@ -106,4 +103,4 @@ export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'
   return canOpen ? <OpenNote key={noteId} noteId={noteId} isStored={isStored} /> : <MissingFavorite />;
 }
 
-const styles = StyleSheet.create({ title: { flex: 1, paddingLeft: 4 }, banner: { paddingTop: 8 } });
+const styles = StyleSheet.create({ banner: { paddingTop: 8 } });

@@ -8,8 +8,8 @@ import { EmptyState, LoadingState } from '../components/common/EmptyState';
 import { IconButton } from '../components/common/IconButton';
 import { InlineBanner } from '../components/common/InlineBanner';
 import { useMenuHandler } from '../components/common/MenuTarget';
-import { ThemedText } from '../components/common/ThemedText';
 import { NoteSaveStatus } from '../components/favorites/NoteSaveStatus';
+import { NoteScreenTitle } from '../components/favorites/NoteScreenTitle';
 import { NoteEditor } from '../components/noteEditor/NoteEditor';
 import { useNoteSource } from '../components/noteEditor/useNoteSource';
 import { useSharedNoteMenuItems } from '../components/sharedNotes/useSharedNoteMenuItems';
@@ -118,12 +118,7 @@ export function SharedNoteScreen({ route }: ScreenProps<'SharedNote'>): ReactNod
   return (
     <DetailScreenLayout
       title={
-        <View style={styles.title}>
-          <ThemedText role="heading" variant="header">
-            {t('sharedNotes.kind')}
-          </ThemedText>
-          {canOpen && <SaveStatus noteId={noteId} />}
-        </View>
+        <NoteScreenTitle title={t('sharedNotes.kind')}>{canOpen && <SaveStatus noteId={noteId} />}</NoteScreenTitle>
       }
       actions={canOpen && <NoteMenuButton noteId={noteId} />}
     >
@@ -132,4 +127,4 @@ export function SharedNoteScreen({ route }: ScreenProps<'SharedNote'>): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ title: { flex: 1, alignItems: 'center' }, banner: { paddingTop: 8 } });
+const styles = StyleSheet.create({ banner: { paddingTop: 8 } });

@@ -8,6 +8,7 @@ import {
   getTextbox,
   openTab,
   sendText,
+  setOnline,
 } from '../support/browser';
 import { expect, test } from './fixtures';
 
@@ -116,6 +117,15 @@ test('formatting, edits, emoji, pins and selections reach the other user @phone'
     await expect(getMessageRow(page, 'message.txt')).toBeVisible();
     await expect(getMessageRow(bobPage, 'ending')).not.toContainText('word');
     await expect(getMessageRow(bobPage, 'message.txt')).toBeVisible();
+  });
+
+  await test.step('a long paste offline in a small window', async () => {
+    await page.setViewportSize({ width: 320, height: 340 });
+    await setOnline(page, false);
+    await composer.fill('word '.repeat(900));
+    await page.getByRole('alert').getByRole('button', { name: 'More actions', expanded: false }).click();
+    await getButton(page, 'Send as a file').click({ trial: true });
+    await expect(composer).toBeInViewport({ ratio: 1 });
   });
 });
 

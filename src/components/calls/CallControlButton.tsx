@@ -1,7 +1,7 @@
 // A round call control with its label underneath.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CALL_COLORS, CORNER_RADIUS } from '../../config/designTokens';
+import { CALL_COLORS, CORNER_RADIUS, MAX_FONT_SCALE } from '../../config/designTokens';
 import type { IconName } from '../../types/overlays';
 import { PressableSurface, type PressableSurfaceProps } from '../common/PressableSurface';
 import { ThemedIcon } from '../common/ThemedIcon';
@@ -54,7 +54,7 @@ export function CallControlButton({
             <ThemedText
               variant={size > CONTROL_SIZE ? 'label' : 'detail'}
               tone="inverse"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
               style={styles.label}
             >
               {label}

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CALL_COLORS, LAYOUT } from '../../config/designTokens';
+import { CALL_COLORS, LAYOUT, MAX_FONT_SCALE } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { LocalCall } from '../../domain/call/localCall';
@@ -67,7 +67,7 @@ export function CallScreenLayout({
               <ThemedText
                 role="heading"
                 variant="display"
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
                 tone="inverse"
                 style={styles.text}
               >

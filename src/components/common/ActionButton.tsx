@@ -17,6 +17,7 @@ interface ActionButtonProps extends PressableSurfaceProps {
   icon?: IconName;
   isCompact?: boolean;
   isPending?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function ActionButton({
@@ -25,6 +26,7 @@ export function ActionButton({
   icon,
   isCompact,
   isPending,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: ActionButtonProps): ReactNode {
@@ -47,7 +49,12 @@ export function ActionButton({
       {gradient && <GradientView colors={gradient} style={[StyleSheet.absoluteFill, styles.fill]} />}
       {isPending && <ActivityIndicator aria-hidden size="small" color={palette.text[tone]} />}
       {icon && !isPending && <ThemedIcon name={icon} size={18} tone={tone} />}
-      <ThemedText variant={isCompact ? 'label' : 'strong'} tone={tone} style={styles.label}>
+      <ThemedText
+        variant={isCompact ? 'label' : 'strong'}
+        tone={tone}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </ThemedText>
     </PressableSurface>

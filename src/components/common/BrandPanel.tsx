@@ -7,7 +7,7 @@ import { useAppTranslation } from '../../context/TranslationContext';
 import { GlassCard } from './GlassCard';
 import { ScrollColumn } from './ScrollColumn';
 import { ThemedText } from './ThemedText';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useIsShortForText } from './useTextScale';
 
 export function BrandMark(): ReactNode {
   const { t } = useAppTranslation();
@@ -31,7 +31,7 @@ export function BrandPanel({
   children,
 }: PropsWithChildren<{ title: string; helpText: string; hasMark?: boolean }>): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
-  const isShortWindow = useIsShortWindow();
+  const isShortWindow = useIsShortForText();
   return (
     <ScrollColumn
       role="main"

@@ -1,7 +1,7 @@
 // An unread count, or another mark of that shape.
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { BADGE_FILLS, CORNER_RADIUS } from '../../config/designTokens';
+import { BADGE_FILLS, CORNER_RADIUS, MAX_FONT_SCALE } from '../../config/designTokens';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { MAX_BADGE_COUNT } from '../../domain/conversation/conversationLimits';
 import { PlainView } from './plainElements';
@@ -15,7 +15,7 @@ interface BadgeProps {
 export function SymbolBadge({ symbol, label, fill, style }: BadgeProps & { symbol: string; label: string }): ReactNode {
   return (
     <PlainView role="img" aria-label={label} style={[styles.badge, { backgroundColor: BADGE_FILLS[fill] }, style]}>
-      <ThemedText variant="captionStrong" tone="inverse" maxFontSizeMultiplier={1.3}>
+      <ThemedText variant="captionStrong" tone="inverse" maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
         {symbol}
       </ThemedText>
     </PlainView>

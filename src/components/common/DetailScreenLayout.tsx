@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { LAYOUT } from '../../config/designTokens';
+import { LAYOUT, MAX_FONT_SCALE } from '../../config/designTokens';
 import { useNavigationStore } from '../../context/AccountContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useScreenId } from '../../context/ScreenContext';
@@ -78,7 +78,13 @@ export function DetailScreenLayout({ title, actions, children }: DetailScreenLay
         <PlainView style={styles.header}>
           <ExitButton />
           {typeof title === 'string' ? (
-            <ThemedText role="heading" variant="header" numberOfLines={2} style={styles.title}>
+            <ThemedText
+              role="heading"
+              variant="header"
+              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+              numberOfLines={2}
+              style={styles.title}
+            >
               {title}
             </ThemedText>
           ) : (

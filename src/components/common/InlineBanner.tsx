@@ -1,25 +1,30 @@
 // A notice within a screen, with an optional action.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
+import { CORNER_RADIUS, LAYOUT, MAX_FONT_SCALE } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import type { IconName } from '../../types/overlays';
 import { ThemedIcon } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
 
-/** A banner with its own margin is usually outside any scroll view, where its height reduces that of the content. */
-const MAX_FIXED_FONT_SCALE = 1.3;
-
-interface InlineBannerProps {
+export interface InlineBannerProps {
   icon: IconName;
   text: string;
   isError?: boolean;
   /** False inside a container that has its own gutter. */
   hasMargin?: boolean;
+  maxLineCount?: number;
   children?: ReactNode;
 }
 
-export function InlineBanner({ icon, text, isError, hasMargin = true, children }: InlineBannerProps): ReactNode {
+export function InlineBanner({
+  icon,
+  text,
+  isError,
+  hasMargin = true,
+  maxLineCount,
+  children,
+}: InlineBannerProps): ReactNode {
   const palette = usePalette();
   const borderColor = isError ? palette.text.destructive : palette.divider;
   return (
@@ -31,7 +36,9 @@ export function InlineBanner({ icon, text, isError, hasMargin = true, children }
       <ThemedIcon name={icon} size={18} tone={isError ? 'destructive' : 'accent'} />
       <ThemedText
         variant="help"
-        maxFontSizeMultiplier={hasMargin ? MAX_FIXED_FONT_SCALE : undefined}
+        numberOfLines={maxLineCount}
+        // A banner with its own margin is outside the screen's scroll view.
+        maxFontSizeMultiplier={hasMargin ? MAX_FONT_SCALE.bar : undefined}
         style={styles.text}
       >
         {text}
@@ -51,5 +58,5 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADIUS.control,
   },
   margin: { marginHorizontal: LAYOUT.listGutter, marginBottom: 8 },
-  text: { flex: 1, minWidth: 0, paddingVertical: 10 },
+  text: { flex: 1, minWidth: 0, marginVertical: 10 },
 });

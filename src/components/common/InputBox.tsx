@@ -1,11 +1,12 @@
 // A bordered text input with an optional icon, a trailing control and a focus ring.
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
-import { CORNER_RADIUS, FONT_FAMILY, LAYOUT } from '../../config/designTokens';
+import { CORNER_RADIUS, FONT_FAMILY, LAYOUT, MAX_FONT_SCALE } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import type { IconName } from '../../types/overlays';
 import { PlainView } from './plainElements';
 import { ThemedIcon } from './ThemedIcon';
+import { ThemedText } from './ThemedText';
 
 export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -23,6 +24,7 @@ export function InputBox({
   trailing,
   boxStyle,
   style,
+  placeholder,
   onFocus,
   onBlur,
   ...props
@@ -41,8 +43,23 @@ export function InputBox({
       ]}
     >
       {icon && <ThemedIcon name={icon} size={18} style={styles.icon} />}
+      {/* A multiline input's own placeholder wraps, which makes the empty field taller. */}
+      {props.multiline && placeholder !== undefined && !props.value && (
+        <ThemedText
+          aria-hidden
+          tone="secondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.title}
+          style={[styles.placeholder, Boolean(trailing) && styles.placeholderBeforeControl]}
+        >
+          {placeholder}
+        </ThemedText>
+      )}
       <TextInput
         aria-label={label}
+        placeholder={props.multiline ? undefined : placeholder}
+        // Android otherwise wraps the placeholder of a single-line input.
+        numberOfLines={props.multiline ? undefined : 1}
         placeholderTextColor={palette.text.secondary}
         keyboardAppearance={palette.isDark ? 'dark' : 'light'}
         // On desktop, Enter would otherwise leave no element focused.
@@ -75,5 +92,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  placeholder: { position: 'absolute', left: 14, right: 14, alignSelf: 'center', pointerEvents: 'none' },
+  placeholderBeforeControl: { right: LAYOUT.touchTarget },
   inputAfterIcon: { paddingLeft: 10 },
 });

@@ -2,7 +2,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { LAYOUT } from '../../config/designTokens';
+import { LAYOUT, MAX_FONT_SCALE } from '../../config/designTokens';
 import { useScreenId } from '../../context/ScreenContext';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { focusTopScreen, isFocusLost, SCREEN_PROPS } from './screenFocus';
@@ -29,7 +29,7 @@ export function TabScreenLayout({
   return (
     <View {...SCREEN_PROPS} style={[styles.screen, { paddingTop: useSafeAreaInsets().top }]}>
       <View tabIndex={-1} style={[styles.header, useIsShortWindow() && styles.shortHeader]}>
-        <ThemedText role="heading" variant="display" maxFontSizeMultiplier={1.3} style={styles.title}>
+        <ThemedText role="heading" variant="display" maxFontSizeMultiplier={MAX_FONT_SCALE.bar} style={styles.title}>
           {title}
         </ThemedText>
         <View style={styles.actions}>{actions}</View>

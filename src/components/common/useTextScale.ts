@@ -1,4 +1,4 @@
-// The effective text scale, and whether the window is narrow for text of that size.
+// The effective text scale, and whether the window is narrow or short for text of that size.
 import { useWindowDimensions } from 'react-native';
 import { LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
@@ -11,4 +11,9 @@ export function useTextScale(): number {
 /** `minWidth` is the window width that a layout needs at a text scale of 1. */
 export function useIsNarrowWindow(minWidth = LAYOUT.narrowWindowWidth): boolean {
   return useWindowDimensions().width < minWidth * useTextScale();
+}
+
+/** `minHeight` is the window height that a layout needs at a text scale of 1. */
+export function useIsShortForText(minHeight = LAYOUT.shortWindowHeight): boolean {
+  return useWindowDimensions().height < minHeight * useTextScale();
 }

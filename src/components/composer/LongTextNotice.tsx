@@ -1,12 +1,12 @@
 // Offers to send a text that is over the message limit as several messages or as a file.
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { LAYOUT } from '../../config/designTokens';
+import { StyleSheet } from 'react-native';
+import { MAX_FONT_SCALE } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { ActionButton } from '../common/ActionButton';
-import { InlineBanner } from '../common/InlineBanner';
+import { ActionNotice } from '../common/ActionNotice';
 
 /** About 25 messages. A longer text can be sent only as a file. */
 const MAX_SPLIT_LENGTH = 100_000;
@@ -36,34 +36,30 @@ export function LongTextNotice({ conversationId, text, isEdit }: LongTextNoticeP
   }
 
   return (
-    <>
-      <InlineBanner isError icon="alert-circle-outline" text={errorText ?? t('chats.errors.tooLong')} />
-      {!isEdit && (
-        <View style={styles.buttons}>
-          {text.length <= MAX_SPLIT_LENGTH && (
-            <ActionButton
-              isCompact
-              disabled={isPending}
-              label={t('messages.sendAsMessages')}
-              onPress={sendAsMessages}
-              style={styles.button}
-            />
-          )}
-          <ActionButton
-            isCompact
-            variant="secondary"
-            isPending={isPending}
-            label={t('messages.sendAsFile')}
-            onPress={() => runAction(sendAsFile)}
-            style={styles.button}
-          />
-        </View>
+    <ActionNotice isError icon="alert-circle-outline" text={errorText ?? t('chats.errors.tooLong')}>
+      {!isEdit && text.length <= MAX_SPLIT_LENGTH && (
+        <ActionButton
+          isCompact
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+          disabled={isPending}
+          label={t('messages.sendAsMessages')}
+          onPress={sendAsMessages}
+          style={styles.button}
+        />
       )}
-    </>
+      {!isEdit && (
+        <ActionButton
+          isCompact
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+          variant="secondary"
+          isPending={isPending}
+          label={t('messages.sendAsFile')}
+          onPress={() => runAction(sendAsFile)}
+          style={styles.button}
+        />
+      )}
+    </ActionNotice>
   );
 }
 
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: LAYOUT.listGutter, paddingBottom: 4 },
-  button: { flexGrow: 1 },
-});
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

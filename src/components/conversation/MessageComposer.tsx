@@ -27,6 +27,7 @@ import { LengthCounter } from '../common/LengthCounter';
 import { PlainView } from '../common/plainElements';
 import { MAIN_FIELD_PROPS } from '../common/screenFocus';
 import { useIsShortWindow } from '../common/useIsShortWindow';
+import { useTextScale } from '../common/useTextScale';
 import { findKeyCommand } from '../composer/composerKeys';
 import { FormatBar } from '../composer/FormatBar';
 import { LongTextNotice } from '../composer/LongTextNotice';
@@ -43,6 +44,7 @@ const RecordingBar = createLazyComponent(async () => (await import('../media/Att
 const LINE_HEIGHT = 22;
 const MAX_LINE_COUNT = 6;
 const VERTICAL_PADDING = 11;
+const ROW_PADDING = 8;
 /** An on-screen keyboard has no Shift+Enter, so there Enter adds a line. */
 const HAS_HARDWARE_KEYBOARD = Platform.OS === 'web' && !window.matchMedia('(pointer: coarse)').matches;
 
@@ -56,6 +58,7 @@ function Composer({ conversationId, isHidden }: MessageComposerProps): ReactNode
   const { t } = useAppTranslation();
   const { messaging } = useAccountClient();
   const lineHeight = Math.round(LINE_HEIGHT * usePalette().textScale);
+  const minRowHeight = LINE_HEIGHT * useTextScale() + 2 * (VERTICAL_PADDING + ROW_PADDING);
   const maxLineCount = useIsShortWindow() ? MAX_LINE_COUNT / 2 : MAX_LINE_COUNT;
   const isVisible = useIsScreenVisible();
   const inputRef = useRef<TextInput>(null);
@@ -170,7 +173,7 @@ function Composer({ conversationId, isHidden }: MessageComposerProps): ReactNode
       <PlainView style={styles.counter}>
         <LengthCounter text={text} limit={MESSAGE_BODY_LIMIT} />
       </PlainView>
-      <PlainView style={styles.row}>
+      <PlainView style={[styles.row, { minHeight: minRowHeight }]}>
         <AttachmentButton conversationId={conversationId} />
         <InputBox
           ref={inputRef}
@@ -221,13 +224,13 @@ function Composer({ conversationId, isHidden }: MessageComposerProps): ReactNode
 export const MessageComposer = memo(Composer, shallow);
 
 const styles = StyleSheet.create({
-  // In a short window, the suggestions and the emoji panel shrink, so that the field stays visible.
+  // In a short window, the notice, the suggestions, the emoji panel and the field shrink, the last to one line.
   composer: { flexShrink: 1 },
   hidden: { display: 'none' },
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, padding: 8 },
+  row: { flexShrink: 1, flexDirection: 'row', alignItems: 'flex-end', gap: 6, padding: ROW_PADDING },
   recorder: { minHeight: 62, justifyContent: 'center', padding: 8 },
   counter: { paddingHorizontal: 16 },
-  box: { flex: 1, borderRadius: CORNER_RADIUS.card },
+  box: { flex: 1, alignSelf: 'stretch', alignItems: 'stretch', borderRadius: CORNER_RADIUS.card },
   emojiButton: { alignSelf: 'flex-end' },
   input: {
     paddingTop: VERTICAL_PADDING,

@@ -2,7 +2,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
+import { CORNER_RADIUS, LAYOUT, MAX_FONT_SCALE } from '../../config/designTokens';
 import { useConversationStore } from '../../context/ConversationContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
@@ -54,7 +54,7 @@ export function SelectionBar({ messages }: { messages: Message[] }): ReactNode {
             <ThemedText
               variant="caption"
               tone={isDestructive ? 'destructive' : 'primary'}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
               style={styles.label}
             >
               {label}

@@ -1,7 +1,6 @@
 // Shown on a conflicted copy and on its note, until the user merges them, keeps both or deletes one.
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { LAYOUT } from '../../config/designTokens';
+import { MAX_FONT_SCALE } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -15,7 +14,7 @@ import {
   type MergePlan,
 } from '../../services/favorites/conflictResolution';
 import { ActionButton } from '../common/ActionButton';
-import { InlineBanner } from '../common/InlineBanner';
+import { ActionNotice } from '../common/ActionNotice';
 import { MergeForm } from './MergeForm';
 
 export function ConflictNotice({ noteId }: { noteId: string }): ReactNode {
@@ -49,32 +48,31 @@ export function ConflictNotice({ noteId }: { noteId: string }): ReactNode {
   }
 
   return (
-    <View style={styles.notice}>
-      <InlineBanner icon="copy-outline" text={t(isCopy ? 'favorites.conflictedNotice' : 'favorites.merge.notice')} />
-      <View style={styles.actions}>
-        {originalId && (
-          <ActionButton isCompact label={t('favorites.merge.action')} onPress={() => runWithErrorToast(startMerge)} />
-        )}
-        {originalId && (
-          <ActionButton
-            isCompact
-            variant="text"
-            label={t('favorites.merge.openOther')}
-            onPress={() => finishScreen('NoteEditor', { favoriteId: isCopy ? originalId : copyId })}
-          />
-        )}
+    <ActionNotice icon="copy-outline" text={t(isCopy ? 'favorites.conflictedNotice' : 'favorites.merge.notice')}>
+      {originalId && (
         <ActionButton
           isCompact
-          variant="text"
-          label={t('favorites.merge.keepBoth')}
-          onPress={() => runWithErrorToast(() => favorites.detachCopy(copyId))}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+          label={t('favorites.merge.action')}
+          onPress={() => runWithErrorToast(startMerge)}
         />
-      </View>
-    </View>
+      )}
+      {originalId && (
+        <ActionButton
+          isCompact
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+          variant="text"
+          label={t('favorites.merge.openOther')}
+          onPress={() => finishScreen('NoteEditor', { favoriteId: isCopy ? originalId : copyId })}
+        />
+      )}
+      <ActionButton
+        isCompact
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+        variant="text"
+        label={t('favorites.merge.keepBoth')}
+        onPress={() => runWithErrorToast(() => favorites.detachCopy(copyId))}
+      />
+    </ActionNotice>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingTop: 8 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: LAYOUT.listGutter },
-});

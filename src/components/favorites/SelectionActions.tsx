@@ -1,6 +1,7 @@
 // Replaces the search field while favorites are being selected.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MAX_FONT_SCALE } from '../../config/designTokens';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { Favorite } from '../../domain/favorite/favorite';
 import { useDeleteConfirmation } from '../../hooks/useFavorites';
@@ -24,7 +25,7 @@ export function SelectionActions({ items, onSelectAll, onClose }: SelectionActio
   return (
     <View style={styles.bar}>
       <IconButton icon="close" label={t('common.cancel')} onPress={onClose} />
-      <ThemedText maxFontSizeMultiplier={1.3} role="status" variant="strong" style={styles.count}>
+      <ThemedText maxFontSizeMultiplier={MAX_FONT_SCALE.bar} role="status" variant="strong" style={styles.count}>
         {t('common.selectedCount', { total: items.length })}
       </ThemedText>
       <IconButton icon="checkmark-done" label={t('favorites.selectAll')} onPress={onSelectAll} />

@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     minWidth: LAYOUT.touchTarget,
     minHeight: LAYOUT.touchTarget,
     justifyContent: 'center',
+    paddingVertical: 7,
     borderRadius: CORNER_RADIUS.pill,
     backgroundColor: 'transparent',
   },

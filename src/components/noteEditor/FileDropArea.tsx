@@ -44,7 +44,7 @@ export function FileDropArea({
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1 },
+  area: { flex: 1, overflow: 'hidden' },
   highlight: {
     position: 'absolute',
     inset: 4,

@@ -1,7 +1,7 @@
 // The Edit and Preview tabs, with Undo and Redo.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LAYOUT } from '../../config/designTokens';
+import { LAYOUT, MAX_FONT_SCALE } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { IconButton } from '../common/IconButton';
@@ -45,7 +45,7 @@ export function NoteModeBar({ status, selectedMode, onSelectMode, onCommand }: N
               style={[styles.mode, isSelected && { borderBottomColor: palette.text.accent }]}
             >
               {hasIcons && <ThemedIcon name={MODE_ICONS[mode]} size={16} tone={tone} />}
-              <ThemedText variant="label" tone={tone} maxFontSizeMultiplier={1.3}>
+              <ThemedText variant="label" tone={tone} maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
                 {t(`favorites.modes.${mode}`)}
               </ThemedText>
             </PressableSurface>

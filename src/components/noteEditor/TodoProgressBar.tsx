@@ -1,7 +1,7 @@
 // How many to-dos of the open note are done, with Uncheck all. It appears once one is.
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LAYOUT } from '../../config/designTokens';
+import { LAYOUT, MAX_FONT_SCALE } from '../../config/designTokens';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { parseLines } from '../../domain/favorite/noteLines';
 import type { NoteSource } from '../../domain/favorite/noteSource';
@@ -21,13 +21,19 @@ export function TodoProgressBar({ source, onUncheckAll }: { source: NoteSource; 
     () =>
       doneCount > 0 && (
         <View style={styles.bar}>
-          <ThemedText variant="detail" tone="secondary" style={styles.progress}>
+          <ThemedText
+            variant="detail"
+            tone="secondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+            style={styles.progress}
+          >
             {t('favorites.todoProgress', { doneCount, totalCount })}
           </ThemedText>
           <ActionButton
             {...KEEP_FOCUS_PROPS}
             isCompact
             variant="text"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
             label={t('favorites.uncheckAll')}
             onPress={onUncheckAll}
             style={styles.button}

@@ -1,7 +1,7 @@
 // The confirmation dialog of an action.
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { BOX_SHADOW, CORNER_RADIUS } from '../../config/designTokens';
+import { BOX_SHADOW, CORNER_RADIUS, MAX_FONT_SCALE } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -38,7 +38,7 @@ export function ConfirmDialog({
         <GradientView colors={background} style={[styles.dialog, isDark && bevel]}>
           <ScrollView contentContainerStyle={styles.content}>
             <IconCircle icon={icon} size={60} isDestructive={isDestructive} />
-            <ThemedText role="heading" variant="title" maxFontSizeMultiplier={1.6} style={styles.text}>
+            <ThemedText role="heading" variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE.title} style={styles.text}>
               {title}
             </ThemedText>
             <ThemedText style={styles.text}>{body}</ThemedText>

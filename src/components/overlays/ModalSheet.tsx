@@ -1,7 +1,7 @@
 // A bottom sheet in the phone layout, a centered dialog in the split view.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BOX_SHADOW, CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
+import { BOX_SHADOW, CORNER_RADIUS, LAYOUT, MAX_FONT_SCALE } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -29,7 +29,12 @@ export function ModalSheet({ title, renderContent, onClose }: SheetRequest & { o
             style={[styles.sheet, isDark && bevel, isCentered ? styles.dialog : styles.bottomSheet, { paddingBottom }]}
           >
             <View style={styles.header}>
-              <ThemedText role="heading" variant="header" style={styles.title}>
+              <ThemedText
+                role="heading"
+                variant="header"
+                maxFontSizeMultiplier={MAX_FONT_SCALE.title}
+                style={styles.title}
+              >
                 {title}
               </ThemedText>
               <IconButton icon="close" tone="secondary" label={t('common.close')} onPress={onClose} />
