@@ -1,6 +1,12 @@
-// Batches, serializes and aborts asynchronous tasks.
+// Batches, serializes, slices and aborts asynchronous tasks.
+import { delay } from 'es-toolkit/promise/delay';
 import { Mutex } from 'es-toolkit/promise/mutex';
 import { throttle } from 'es-toolkit/function/throttle';
+
+const TIME_SLICE_MS = 15;
+
+/** Resolves in a later task if the current time slice is used up. Long work awaits it between its steps. */
+export type TimeSlicer = () => Promise<void>;
 
 /** Returns a trigger. `task` runs at most once per `delayMs`, and at most `delayMs` after a call. */
 export function createBatchedTask(task: () => void, delayMs: number, signal: AbortSignal): () => void {
@@ -30,6 +36,33 @@ export function createKeyedSerialQueue(): <T>(key: string, task: () => Promise<T
       () => !mutex.isLocked && mutexes.get(key) === mutex && mutexes.delete(key),
     );
   };
+}
+
+/** Starts no item after a failure or an abort, and settles only when every started one has. */
+export async function runWorkerPool<Item>(
+  items: Item[],
+  workerCount: number,
+  processItem: (item: Item) => Promise<void>,
+  signal: AbortSignal,
+): Promise<void> {
+  let nextIndex = 0;
+  async function runWorker(): Promise<void> {
+    while (nextIndex < items.length && !signal.aborted) await processItem(items[nextIndex++]!);
+  }
+  const workers = Array.from({ length: workerCount }, () => runWorker().finally(() => (nextIndex = items.length)));
+  await Promise.all(workers).finally(() => Promise.allSettled(workers));
+}
+
+/** Concurrent callers share the slice, and resume one at a time. */
+export function createTimeSlicer(): TimeSlicer {
+  const runSerially = createSerialQueue();
+  let sliceStartTime = performance.now();
+  return () =>
+    runSerially(async () => {
+      if (performance.now() - sliceStartTime < TIME_SLICE_MS) return;
+      await delay(0);
+      sliceStartTime = performance.now();
+    });
 }
 
 /** Settles like `operation`, or rejects as soon as `signal` aborts, for operations that cannot be aborted themselves. */

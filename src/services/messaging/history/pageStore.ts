@@ -3,6 +3,7 @@ import { addRange, MAX_KEY, MIN_KEY, isKeyBefore, type KeyRange } from '../../..
 import type { MessageOrderKey, ServerMessage } from '../../../domain/message/message';
 import { mergeMessages, splitIntoPages } from '../../../domain/message/messagePages';
 import { compareMessages, getOrderKey } from '../../../domain/message/messageRules';
+import { findPartitionIndex } from '../../../utils/binarySearch';
 import type { AccountStorage, RowChange } from '../../storage/accountStorage';
 import {
   buildPageRows,
@@ -89,10 +90,7 @@ export async function openPageStore(options: PageStoreOptions): Promise<PageStor
   }
 
   function findPageIndex(key: MessageOrderKey): number {
-    return Math.max(
-      0,
-      index.pages.findLastIndex(({ firstKey }) => !isKeyBefore(key, firstKey)),
-    );
+    return Math.max(0, findPartitionIndex(index.pages, ({ firstKey }) => !isKeyBefore(key, firstKey)) - 1);
   }
 
   function removePages(pages: PageReference[]): void {
