@@ -22,6 +22,9 @@ import { buildResultRows, getRowKey, type ResultRow, type SearchMatches, type Se
 
 /** Every keystroke renders the rows within this distance of the viewport. */
 const DRAW_DISTANCE = 100;
+/** The list lays out all of its rows on each keystroke, so it gets more only when its end is near. */
+const INITIAL_MESSAGE_ROW_COUNT = 500;
+const END_THRESHOLD_VIEWPORTS = 4;
 
 interface ResultListProps {
   matches: SearchMatches;
@@ -37,11 +40,17 @@ export function ResultList({ matches, terms, filters, isChatScoped }: ResultList
   const listRef = useRef<FlashListRef<ResultRow>>(null);
   // The query for which each section was expanded.
   const [expandedQueries, setExpandedQueries] = useState<Partial<Record<SectionName, string[]>>>({});
+  const [extension, setExtension] = useState<{ terms: string[]; rowCount: number }>();
+  const messageRowCount = extension?.terms === terms ? extension.rowCount : INITIAL_MESSAGE_ROW_COUNT;
   const rows = useMemo(
-    () => buildResultRows(matches, (section) => expandedQueries[section] === terms),
-    [matches, expandedQueries, terms],
+    () => buildResultRows(matches, (section) => expandedQueries[section] === terms, messageRowCount),
+    [matches, expandedQueries, terms, messageRowCount],
   );
   useLayoutEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [terms, filters]);
+
+  function extendMessageRows(): void {
+    if (messageRowCount < matches.messages.length) setExtension({ terms, rowCount: 2 * messageRowCount });
+  }
 
   function renderResultRow({ item: row }: { item: ResultRow }): ReactElement {
     switch (row.type) {
@@ -115,6 +124,8 @@ export function ResultList({ matches, terms, filters, isChatScoped }: ResultList
       keyExtractor={getRowKey}
       getItemType={({ type }) => type}
       renderItem={renderResultRow}
+      onEndReached={extendMessageRows}
+      onEndReachedThreshold={END_THRESHOLD_VIEWPORTS}
     />
   );
 }

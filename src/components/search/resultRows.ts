@@ -29,30 +29,23 @@ export function getRowKey(row: ResultRow): string {
   return `${row.type}/${'item' in row ? row.item.id : row.section}`;
 }
 
-export function buildResultRows(matches: SearchMatches, isExpanded: (section: SectionName) => boolean): ResultRow[] {
-  function buildSection(section: SectionName, rows: ResultRow[]): ResultRow[] {
-    const total = rows.length;
+/** Lists the first `messageRowCount` messages. Each heading has the section's whole count. */
+export function buildResultRows(
+  matches: SearchMatches,
+  isExpanded: (section: SectionName) => boolean,
+  messageRowCount: number,
+): ResultRow[] {
+  function buildSection<Item>(section: SectionName, items: Item[], toRow: (item: Item) => ResultRow): ResultRow[] {
+    const total = matches[section].length;
     if (total === 0) return [];
     const rowCount = isExpanded(section) ? total : COLLAPSED_ROW_COUNTS[section];
     const footer: ResultRow[] = rowCount < total ? [{ type: 'showAll', section, total }] : [];
-    return [{ type: 'heading', section, total }, ...rows.slice(0, rowCount), ...footer];
+    return [{ type: 'heading', section, total }, ...items.slice(0, rowCount).map(toRow), ...footer];
   }
   return [
-    ...buildSection(
-      'chats',
-      matches.chats.map((item) => ({ type: 'chat', item })),
-    ),
-    ...buildSection(
-      'contacts',
-      matches.contacts.map((item) => ({ type: 'contact', item })),
-    ),
-    ...buildSection(
-      'favorites',
-      matches.favorites.map((item) => ({ type: 'favorite', item })),
-    ),
-    ...buildSection(
-      'messages',
-      matches.messages.map((item) => ({ type: 'message', item })),
-    ),
+    ...buildSection('chats', matches.chats, (item) => ({ type: 'chat', item })),
+    ...buildSection('contacts', matches.contacts, (item) => ({ type: 'contact', item })),
+    ...buildSection('favorites', matches.favorites, (item) => ({ type: 'favorite', item })),
+    ...buildSection('messages', matches.messages.slice(0, messageRowCount), (item) => ({ type: 'message', item })),
   ];
 }

@@ -33,7 +33,7 @@ export interface MessageRepository extends MessageLookup {
   /** Passes on the same messages in batches, newest first, so that a long history never blocks the interface. */
   iterateStoredMessages(
     conversationId: string,
-    onBatch: (messages: Message[]) => void,
+    onBatch: (messages: Message[]) => Promise<void>,
     signal: AbortSignal,
   ): Promise<void>;
   listUnsentMessages(conversationId?: string): UnsentMessage[];
@@ -142,7 +142,7 @@ export function createMessageRepository(context: MessagingContext): RepositoryCo
         const { messages, start } = hasPages(conversationId)
           ? await getHistory(conversationId).withPages((pages) => pages.readPagesBefore(cursor, BATCH_PAGE_COUNT))
           : { messages: [], start: MIN_KEY };
-        onBatch(joinUnsentMessages(messages.filter(isVisible), unsentMessages).map(edits.applyPending).reverse());
+        await onBatch(joinUnsentMessages(messages.filter(isVisible), unsentMessages).map(edits.applyPending).reverse());
         cursor = start;
       }
     },

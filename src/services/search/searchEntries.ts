@@ -5,7 +5,6 @@ import { hasAttachment } from '../../domain/media/mediaItems';
 import type { Message } from '../../domain/message/message';
 import { getMessageBody } from '../../domain/message/messageRules';
 import type { SharedNoteView } from '../../domain/sharedNote/sharedNote';
-import { hasAllTerms } from '../../utils/searchTerms';
 import { foldSearchText } from '../../utils/text';
 
 /** What the note toolbar writes: rules, heading, list and to-do markers, and bold. */
@@ -44,5 +43,7 @@ export function createFavoriteEntry<Item extends SearchableFavorite>(item: Item)
 }
 
 export function findMatchingItems<Item>(entries: SearchEntry<Item>[], terms: string[]): Item[] {
-  return entries.filter(({ foldedText }) => hasAllTerms(foldedText, terms)).map(({ item }) => item);
+  let matches = entries;
+  for (const term of terms) matches = matches.filter(({ foldedText }) => foldedText.includes(term));
+  return matches.map(({ item }) => item);
 }

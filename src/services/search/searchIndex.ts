@@ -1,12 +1,13 @@
 // The folded text of this device's messages and favorites. It exists only in memory, while a search is open.
+import { chunk } from 'es-toolkit/array/chunk';
 import { memoize } from 'es-toolkit/function/memoize';
 import { createStore } from 'zustand/vanilla';
 import type { Message } from '../../domain/message/message';
-import { getMessageTime } from '../../domain/message/messageRules';
 import type { ReadonlyStore } from '../../types/adapters';
 import type { Unsubscribe } from '../../types/backend';
-import { createBatchedTask, createSerialQueue } from '../../utils/scheduling';
+import { createBatchedTask, createSerialQueue, createTimeSlicer } from '../../utils/scheduling';
 import type { AccountClient } from '../account/accountClient';
+import { compareEntries, mergeSortedRuns, type SortedEntries } from './entryOrder';
 import {
   createFavoriteEntry,
   createMessageEntry,
@@ -16,9 +17,13 @@ import {
 } from './searchEntries';
 
 const REFRESH_DELAY_MS = 200;
+const CHATS_PER_STEP = 50;
+const FAVORITE_BATCH_SIZE = 100;
+
+type BatchListener = () => Promise<void>;
 
 export interface SearchIndexState {
-  /** While `loading`, `messages` grows from each chat's newest ones. */
+  /** While `loading`, `favorites` and each chat's `messages` grow from the newest ones. */
   status: 'loading' | 'ready' | 'failed';
   /** Newest first, without hidden and cleared messages. */
   messages: SearchEntry<Message>[];
@@ -53,62 +58,102 @@ export function createSearchIndex(client: AccountClient, scopeId?: string): Sear
     const { signal } = abortController;
     const runSerially = createSerialQueue();
     const scheduleRefresh = createBatchedTask(refreshIndex, REFRESH_DELAY_MS, signal);
-    const schedulePublication = createBatchedTask(publishMessages, REFRESH_DELAY_MS, signal);
+    const publishSerially = createSerialQueue();
+    const yieldIfDue = createTimeSlicer();
+    const schedulePublication = createBatchedTask(publishIndex, REFRESH_DELAY_MS, signal);
     const getFavoriteEntry = memoize(createFavoriteEntry);
-    /** By conversation id, newest first. */
-    const storedEntries = new Map<string, SearchEntry<Message>[]>();
+    /** By conversation id, one run for each batch of its messages. */
+    const storedRuns = new Map<string, SortedEntries[]>();
     const currentIds = new Set<string>();
     const subscriptions = [
       chatList.subscribe(scheduleRefresh),
       repository.subscribeToMessages((conversationId) => currentIds.delete(conversationId) && scheduleRefresh()),
     ];
+    let favoriteEntries: SearchIndexState['favorites'] = [];
+    const isLoading = (): boolean => store.getState().status !== 'ready';
 
-    function publishMessages(changes?: Partial<SearchIndexState>): void {
-      const messages = [...storedEntries.values()]
-        .flat()
-        .sort((left, right) => getMessageTime(right.item) - getMessageTime(left.item));
-      if (!signal.aborted) store.setState({ ...changes, messages });
+    function publishIndex(changes?: Partial<SearchIndexState>): Promise<void> {
+      return publishSerially(async () => {
+        const messages = await mergeSortedRuns([...storedRuns.values()].flat(), yieldIfDue);
+        if (!signal.aborted) store.setState({ ...changes, messages, favorites: [...favoriteEntries] });
+      });
     }
 
     /** A first pass makes each batch searchable at once. A later one replaces the entries when it is complete. */
-    async function indexConversation(conversationId: string, onBatch: () => void): Promise<void> {
+    async function indexConversation(conversationId: string, onBatch: BatchListener): Promise<void> {
       currentIds.add(conversationId);
-      const previousEntries = new Map(storedEntries.get(conversationId)?.map((entry) => [entry.item.id, entry]));
-      const entries: SearchEntry<Message>[] = [];
-      if (!storedEntries.has(conversationId)) storedEntries.set(conversationId, entries);
-
-      function addEntries(messages: Message[]): void {
-        for (const message of messages) {
-          const previousEntry = previousEntries.get(message.id);
-          const isUnchanged =
-            previousEntry && getMessageSearchText(previousEntry.item) === getMessageSearchText(message);
-          entries.push(isUnchanged ? { ...previousEntry, item: message } : createMessageEntry(message));
-        }
-        if (store.getState().status === 'loading') schedulePublication();
-        onBatch();
+      const previousEntries = new Map<string, SearchEntry<Message>>();
+      for (const run of storedRuns.get(conversationId) ?? []) {
+        for (const entry of run) previousEntries.set(entry.item.id, entry);
+        await yieldIfDue();
       }
-      await repository.iterateStoredMessages(conversationId, addEntries, signal);
-      storedEntries.set(conversationId, entries);
+      const runs: SortedEntries[] = [];
+      if (!storedRuns.has(conversationId)) storedRuns.set(conversationId, runs);
+
+      function getMessageEntry(message: Message): SearchEntry<Message> {
+        const previousEntry = previousEntries.get(message.id);
+        const isUnchanged = previousEntry && getMessageSearchText(previousEntry.item) === getMessageSearchText(message);
+        return isUnchanged ? { ...previousEntry, item: message } : createMessageEntry(message);
+      }
+      async function addRun(messages: Message[]): Promise<void> {
+        if (messages.length === 0) return;
+        await yieldIfDue();
+        runs.push(messages.map(getMessageEntry).sort(compareEntries));
+        await onBatch();
+      }
+      await repository.iterateStoredMessages(conversationId, addRun, signal);
+      storedRuns.set(conversationId, runs);
     }
 
+    async function indexFavorites(onBatch: BatchListener): Promise<void> {
+      await Promise.all([favorites.loadFavorites(), sharedNotes.loadNotes()]);
+      const entries: SearchIndexState['favorites'] = [];
+      if (isLoading()) favoriteEntries = entries;
+      for (const favorite of listFavorites()) {
+        await yieldIfDue();
+        if (signal.aborted) return;
+        if (entries.push(getFavoriteEntry(favorite)) % FAVORITE_BATCH_SIZE === 0) await onBatch();
+      }
+      favoriteEntries = entries;
+    }
+
+    /** Publishes once every pass has its first batch. Until then, no pass reads a second one. */
     async function updateIndex(): Promise<void> {
-      const conversationIds = [...chatList.getState().chats.keys()].filter(isInScope);
+      const firstBatches: Promise<unknown>[] = [];
       const passes: Promise<void>[] = [];
-      const firstBatches = conversationIds
-        .filter((id) => !currentIds.has(id))
-        .map((id) => new Promise<void>((resolve) => passes.push(indexConversation(id, resolve).finally(resolve))));
-      const publication = Promise.all([
-        Promise.all(conversationIds.map(repository.hasMissingHistory)),
-        scopeId ? undefined : Promise.all([favorites.loadFavorites(), sharedNotes.loadNotes()]),
-        ...firstBatches,
-      ]).then(([missingFlags]) =>
-        publishMessages({
-          favorites: scopeId ? [] : listFavorites().map((favorite) => getFavoriteEntry(favorite)),
-          incompleteIds: conversationIds.filter((_, index) => missingFlags[index]),
-        }),
-      );
-      await Promise.all([publication, ...passes]);
-      publishMessages({ status: 'ready' });
+      const incompleteIds: string[] = [];
+
+      function startPass(runPass: (onBatch: BatchListener) => Promise<void>): void {
+        const firstBatch = new Promise((resolve) => {
+          const pass = runPass(async () => {
+            resolve(undefined);
+            await firstPublication;
+            if (isLoading()) schedulePublication();
+          });
+          passes.push(pass);
+          pass.then(resolve, resolve);
+        });
+        firstBatches.push(firstBatch);
+      }
+
+      async function publishFirstBatches(): Promise<void> {
+        if (!scopeId) startPass(indexFavorites);
+        for (const ids of chunk([...chatList.getState().chats.keys()].filter(isInScope), CHATS_PER_STEP)) {
+          for (const id of ids) if (!currentIds.has(id)) startPass((onBatch) => indexConversation(id, onBatch));
+          startPass(async () => {
+            const missingFlags = await Promise.all(ids.map(repository.hasMissingHistory));
+            incompleteIds.push(...ids.filter((_, index) => missingFlags[index]));
+          });
+          await yieldIfDue();
+        }
+        await Promise.all(firstBatches);
+        await publishIndex({ incompleteIds });
+      }
+
+      const firstPublication = publishFirstBatches();
+      await firstPublication;
+      await Promise.all(passes);
+      await publishIndex({ status: 'ready' });
     }
 
     function stopIndexing(): void {
