@@ -4,8 +4,10 @@ import type { TFunction } from 'i18next';
 import { getContactLinkId } from '../../domain/account/contactLinks';
 import type { Chat } from '../../domain/conversation/conversation';
 import type { Favorite } from '../../domain/favorite/favorite';
+import type { Message } from '../../domain/message/message';
 import { formatByteSize } from '../../i18n/byteSizeText';
 import { getChatTitle } from '../../i18n/profileText';
+import { runWorkerPool } from '../../utils/scheduling';
 import type { AccountClient } from '../account/accountClient';
 import { UNREADABLE_KEY_PREFIX } from '../storage/accountStorage';
 import { createArchiveAttachments, type ArchiveAttachments, type ArchiveCapacity } from './archiveAttachments';
@@ -16,6 +18,8 @@ import {
   formatLocalTimestamp,
   formatNote,
   formatTranscript,
+  generateMessageJson,
+  MESSAGE_BATCH_SIZE,
   toExportedMessage,
   toExportedSavedItem,
   type ExportedMessage,
@@ -23,8 +27,8 @@ import {
 import type { ZipWriter } from './zipArchive';
 
 const FORMAT_VERSION = 1;
-const CHAT_BATCH_SIZE = 8;
-const MESSAGE_BATCH_SIZE = 250;
+/** A chat that the device lacks takes a round trip, and its whole history stays in memory until it is written. */
+const CONCURRENT_CHAT_COUNT = 16;
 /** The part of the progress that precedes the attachments. */
 const TEXT_PERCENT = 20;
 /** For attachments. fflate writes no ZIP64, so with its text an archive must stay below 4 GB and 65,535 files. */
@@ -58,7 +62,28 @@ interface ExportContext extends ExportOptions, Pick<ArchiveAttachments, 'createL
   zip: ZipWriter;
 }
 
-async function writeChats({ client, zip, createLinker, t, signal, onProgress }: ExportContext) {
+/** Writes `path` as a transcript and as JSON, which also has `fields`. */
+async function writeMessageFiles<Item>(
+  { zip, t }: ExportContext,
+  path: string,
+  items: Item[],
+  convertItem: (item: Item) => ExportedMessage,
+  fields?: object,
+): Promise<void> {
+  const messages: ExportedMessage[] = [];
+  function* generateTranscript(): Generator<string> {
+    for (const batch of chunk(items, MESSAGE_BATCH_SIZE)) {
+      const exportedBatch = batch.map(convertItem);
+      messages.push(...exportedBatch);
+      yield formatTranscript(exportedBatch, t);
+    }
+  }
+  await zip.addText(`${path}.txt`, generateTranscript());
+  await zip.addText(`${path}.json`, generateMessageJson({ formatVersion: FORMAT_VERSION, ...fields }, messages));
+}
+
+async function writeChats(context: ExportContext) {
+  const { client, createLinker, t, signal, onProgress } = context;
   const chats = [...client.messaging.chatList.getState().chats.values()];
   const allocateName = createNameAllocator();
   const gapTitles: Record<HistoryGap, string[]> = { unreachable: [], removedGroup: [], cleared: [] };
@@ -69,44 +94,28 @@ async function writeChats({ client, zip, createLinker, t, signal, onProgress }: 
     const { id, kind } = chat;
     const title = getChatTitle(chat, t);
     const name = allocateName(title);
-    const path = `chats/${name}`;
     const linkAttachment = createLinker('chats/', `files/${name}/`);
     const history = await readWholeHistory(client, chat, signal);
     history.gaps.forEach((gap) => gapTitles[gap].push(title));
     if (history.messages.length === 0 || signal.aborted) return;
     const profiles = client.messaging.getProfiles(id);
-    const messages: ExportedMessage[] = [];
-    function* generateTranscript(): Generator<string> {
-      for (const batch of chunk(history.messages, MESSAGE_BATCH_SIZE)) {
-        const exportedBatch = batch.map((message) => toExportedMessage(message, profiles, t, linkAttachment));
-        messages.push(...exportedBatch);
-        yield formatTranscript(exportedBatch, t);
-      }
-    }
-    const isComplete = history.gaps.length === 0;
-    await zip.addText(`${path}.txt`, generateTranscript());
-    await zip.addText(
-      `${path}.json`,
-      formatJson({ formatVersion: FORMAT_VERSION, id, kind, title, isComplete, messages }),
-    );
+    const convertMessage = (message: Message): ExportedMessage =>
+      toExportedMessage(message, profiles, t, linkAttachment);
+    const fields = { id, kind, title, isComplete: history.gaps.length === 0 };
+    await writeMessageFiles(context, `chats/${name}`, history.messages, convertMessage, fields);
     totals.chatCount++;
-    totals.messageCount += messages.length;
+    totals.messageCount += history.messages.length;
   }
 
   // Favorites count as one more step.
   const reportStep = (): void => onProgress(Math.floor((TEXT_PERCENT * ++completedCount) / (chats.length + 1)));
-  for (let index = 0; index < chats.length && !signal.aborted; index += CHAT_BATCH_SIZE) {
-    await Promise.all(chats.slice(index, index + CHAT_BATCH_SIZE).map((chat) => writeChat(chat).then(reportStep)));
-  }
+  await runWorkerPool(chats, CONCURRENT_CHAT_COUNT, (chat) => writeChat(chat).then(reportStep), signal);
   const gaps = Object.entries(gapTitles).map(([reason, chatTitles]) => ({ reason, chatTitles }) as ExportGap);
   return { totals, gaps: gaps.filter(({ chatTitles }) => chatTitles.length > 0) };
 }
 
-async function writeFavorites(
-  { zip, createLinker, t }: ExportContext,
-  favorites: Favorite[],
-  directory = '',
-): Promise<void> {
+async function writeFavorites(context: ExportContext, favorites: Favorite[], directory = ''): Promise<void> {
+  const { zip, createLinker, t } = context;
   const linkNoteFile = createLinker(`${directory}notes/`, 'files/');
   const linkSavedFile = createLinker(directory, 'saved-files/');
   const allocateName = createNameAllocator();
@@ -115,12 +124,11 @@ async function writeFavorites(
     const name = allocateName(note.isConflictedCopy ? t('favorites.conflictedTitle', { title }) : title);
     await zip.addText(`${directory}notes/${name}.md`, formatNote(note, linkNoteFile));
   }
-  const messages = favorites
-    .filter((favorite) => favorite.kind !== 'note')
-    .map((item) => toExportedSavedItem(item, t, linkSavedFile));
-  if (messages.length === 0) return;
-  await zip.addText(`${directory}saved-messages.txt`, formatTranscript(messages, t));
-  await zip.addText(`${directory}saved-messages.json`, formatJson({ formatVersion: FORMAT_VERSION, messages }));
+  const savedItems = favorites.filter((favorite) => favorite.kind !== 'note');
+  if (savedItems.length === 0) return;
+  await writeMessageFiles(context, `${directory}saved-messages`, savedItems, (item) =>
+    toExportedSavedItem(item, t, linkSavedFile),
+  );
 }
 
 async function writeSharedNotes({

@@ -2,6 +2,7 @@
 import { hasErrorReason } from '../../domain/common/errors';
 import type { MediaItem, ProgressListener } from '../../types/media';
 import { sanitizeFileName } from '../../utils/fileNames';
+import { runWorkerPool } from '../../utils/scheduling';
 import type { AccountClient } from '../account/accountClient';
 import type { ArchiveFiles, OpenedAttachment } from '../media/archiveFiles';
 import { allocateFileName, createNameAllocator } from './entryNames';
@@ -99,16 +100,8 @@ export function createArchiveAttachments(
       const overflowIndex = pendingFiles.findIndex(
         ({ item }, index) => (byteCount += item.attachment.bytes) > maxBytes || index === maxFileCount,
       );
-      const queue = pendingFiles.splice(0, overflowIndex < 0 ? Infinity : overflowIndex || 1).reverse();
-      async function drainQueue(): Promise<void> {
-        for (let file = queue.pop(); file && !signal.aborted; file = queue.pop())
-          await writeFile(zip, file.path, file.item);
-      }
-      // After a failure, every worker must end before the caller removes the files.
-      const workers = Array.from({ length: CONCURRENT_DOWNLOAD_COUNT }, () =>
-        drainQueue().finally(() => queue.splice(0)),
-      );
-      await Promise.all(workers).finally(() => Promise.allSettled(workers));
+      const files = pendingFiles.splice(0, overflowIndex < 0 ? Infinity : overflowIndex || 1);
+      await runWorkerPool(files, CONCURRENT_DOWNLOAD_COUNT, ({ path, item }) => writeFile(zip, path, item), signal);
     },
   };
 }

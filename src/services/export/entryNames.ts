@@ -8,6 +8,8 @@ const WINDOWS_DEVICE_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(?= *(\.|$))/i;
 /** Returns a function that maps a title to a name, without extension, that it has not returned in any letter case. */
 export function createNameAllocator(): (title: string) => string {
   const usedKeys = new Set<string>();
+  /** By the key of a base name. Thousands of photos can have one name. */
+  const lastCounters = new Map<string, number>();
   const getKey = (name: string): string => name.toLowerCase().toUpperCase();
   return (title) => {
     const codePoints = [...title.normalize('NFC').replace(FORBIDDEN_PATTERN, '_')];
@@ -17,7 +19,9 @@ export function createNameAllocator(): (title: string) => string {
       .replace(/^[\s.]+|[\s.]+$/g, '');
     const baseName = trimmedName.replace(WINDOWS_DEVICE_PATTERN, '$1_') || '_';
     let name = baseName;
-    for (let counter = 2; usedKeys.has(getKey(name)); counter++) name = `${baseName} (${counter})`;
+    let counter = lastCounters.get(getKey(baseName)) ?? 1;
+    while (usedKeys.has(getKey(name))) name = `${baseName} (${++counter})`;
+    lastCounters.set(getKey(baseName), counter);
     usedKeys.add(getKey(name));
     return name;
   };

@@ -1,4 +1,5 @@
 // The text, JSON and Markdown forms of exported data. docs/account.md describes them.
+import { chunk } from 'es-toolkit/array/chunk';
 import type { TFunction } from 'i18next';
 import type { PublicProfile } from '../../domain/account/user';
 import type { NoteContent, SavedItem } from '../../domain/favorite/favorite';
@@ -17,6 +18,9 @@ import { getMessageTime, hasUserContent } from '../../domain/message/messageRule
 import { describeMessage, getMemberName } from '../../i18n/messageText';
 import { translateSourceNames } from '../../i18n/savedItemText';
 import type { MediaItem } from '../../types/media';
+
+/** An engine without a JIT formats this many in a few milliseconds. */
+export const MESSAGE_BATCH_SIZE = 250;
 
 /** Adds an attachment to the archive, and returns its path from the file that refers to it. */
 export type AttachmentLinker = (item: MediaItem) => string;
@@ -113,4 +117,14 @@ export function formatNote(note: NoteContent, linkAttachment: AttachmentLinker):
 
 export function formatJson(value: object): string {
   return `${JSON.stringify(value, null, 2)}\n`;
+}
+
+/** The parts of `formatJson({ ...fields, messages })`, for at least one message. */
+export function* generateMessageJson(fields: object, messages: ExportedMessage[]): Generator<string> {
+  const [arrayStart, arrayEnd] = ['{\n  "messages": [', '\n  ]\n}\n'];
+  for (const [index, batch] of chunk(messages, MESSAGE_BATCH_SIZE).entries()) {
+    if (index === 0) yield formatJson({ ...fields, messages: batch }).slice(0, -arrayEnd.length);
+    else yield `,${formatJson({ messages: batch }).slice(arrayStart.length, -arrayEnd.length)}`;
+  }
+  yield arrayEnd;
 }

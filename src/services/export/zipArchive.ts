@@ -1,12 +1,14 @@
 // Reads and writes ZIP archives. Load it with `import()`, or fflate would be in the start-up bundle.
-import { delay } from 'es-toolkit/promise/delay';
 import { strToU8, unzipSync, Zip, ZipDeflate, ZipPassThrough, zipSync } from 'fflate';
 import type { ChunkConsumer, ChunkProducer } from '../../types/media';
-import { createSerialQueue } from '../../utils/scheduling';
+import { createSerialQueue, createTimeSlicer } from '../../utils/scheduling';
 
 /** An engine without a JIT compresses a slice in about 8 ms. */
 const SLICE_BYTES = 16_384;
-const MAX_BLOCKING_MS = 15;
+/** fflate allocates a hash table for each entry: 2 MB by default, and 64 kB with this `mem`. */
+const DEFLATE_OPTIONS = { level: 3, mem: 3 } as const;
+/** A small entry is three chunks, and in a browser each write is a round trip to another process. */
+const WRITE_BUFFER_BYTES = 131_072;
 
 export interface ZipWriter {
   /** Compresses in slices that leave the interface responsive. A long text can come in parts, from a generator. */
@@ -29,25 +31,41 @@ export function packZipEntries(entries: Record<string, Uint8Array>): Uint8Array<
   return zipSync(entries, { level: 0 });
 }
 
+/** Joins small chunks. It copies them, because a producer may reuse a chunk's memory. */
+function createWriteBuffer(writeChunk: ChunkConsumer): { appendChunk: ChunkConsumer; flushBuffer(): Promise<void> } {
+  const buffer = new Uint8Array(WRITE_BUFFER_BYTES);
+  let byteCount = 0;
+
+  async function flushBuffer(): Promise<void> {
+    if (byteCount > 0) await writeChunk(buffer.subarray(0, byteCount));
+    byteCount = 0;
+  }
+
+  return {
+    flushBuffer,
+    async appendChunk(chunk) {
+      if (byteCount + chunk.length > buffer.length) await flushBuffer();
+      if (chunk.length > buffer.length) return writeChunk(chunk);
+      buffer.set(chunk, byteCount);
+      byteCount += chunk.length;
+    },
+  };
+}
+
 /** Holds one chunk at a time. Concurrent calls are written in order. */
 export function createZipWriter(writeChunk: ChunkConsumer): ZipWriter {
   const runSerially = createSerialQueue();
+  /** Only for text: a hidden tab runs one timer a second, and reading a file already yields. */
+  const yieldIfDue = createTimeSlicer();
+  const { appendChunk, flushBuffer } = createWriteBuffer(writeChunk);
   const pendingChunks: Uint8Array<ArrayBuffer>[] = [];
-  let lastYieldTime = performance.now();
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     if (chunk.length > 0) pendingChunks.push(chunk);
   });
 
   async function flushChunks(): Promise<void> {
-    for (const chunk of pendingChunks.splice(0)) await writeChunk(chunk);
-  }
-
-  /** Only for text: a hidden tab runs one timer a second, and reading a file already yields. */
-  async function yieldPeriodically(): Promise<void> {
-    if (performance.now() - lastYieldTime < MAX_BLOCKING_MS) return;
-    await delay(0);
-    lastYieldTime = performance.now();
+    for (const chunk of pendingChunks.splice(0)) await appendChunk(chunk);
   }
 
   async function writeEntry(entry: ZipDeflate | ZipPassThrough, produceChunks: ChunkProducer): Promise<void> {
@@ -64,12 +82,12 @@ export function createZipWriter(writeChunk: ChunkConsumer): ZipWriter {
     addStream: (path, produceChunks) => runSerially(() => writeEntry(new ZipPassThrough(path), produceChunks)),
     addText: (path, text) =>
       runSerially(() =>
-        writeEntry(new ZipDeflate(path, { level: 3 }), async (consumeChunk) => {
+        writeEntry(new ZipDeflate(path, DEFLATE_OPTIONS), async (consumeChunk) => {
           for (const part of typeof text === 'string' ? [text] : text) {
             const bytes = strToU8(part);
             for (let offset = 0; offset < bytes.length; offset += SLICE_BYTES) {
               await consumeChunk(bytes.subarray(offset, offset + SLICE_BYTES));
-              await yieldPeriodically();
+              await yieldIfDue();
             }
           }
         }),
@@ -77,7 +95,7 @@ export function createZipWriter(writeChunk: ChunkConsumer): ZipWriter {
     finishArchive: () =>
       runSerially(() => {
         zip.end();
-        return flushChunks();
+        return flushChunks().then(flushBuffer);
       }),
   };
 }
