@@ -5,7 +5,8 @@ import { refreshSharedNote } from '../../functions/src/sharedNotes/noteRefresh';
 import type { User } from '../../src/domain/account/user';
 import type { NoteText } from '../../src/domain/favorite/favorite';
 import { getBodyText, getTitleText } from '../../src/domain/sharedNote/noteDocument';
-import { createNoteDocument, encodeSnapshot } from '../../src/domain/sharedNote/noteReplica';
+import { createNoteDocument } from '../../src/domain/sharedNote/noteReplica';
+import { encodeSnapshot } from '../../src/domain/sharedNote/noteSnapshot';
 import { getUpdatesPath, SNAPSHOT_ID } from '../../src/domain/sharedNote/sharedNote';
 import { seedMessage } from './records';
 

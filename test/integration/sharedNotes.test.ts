@@ -14,6 +14,7 @@ import { isObjectReferenced } from '../../functions/src/media/objectPolicy';
 import { applySharedNoteAction, purgeExpiredNotes } from '../../functions/src/sharedNotes/noteLifecycle';
 import { refreshSharedNote } from '../../functions/src/sharedNotes/noteRefresh';
 import { applyBodyEdits } from '../../src/domain/favorite/noteSource';
+import { decodeSnapshot } from '../../src/domain/sharedNote/noteSnapshot';
 import { SHARED_NOTE_RETENTION_MS } from '../../src/domain/sharedNote/sharedNote';
 import { memoryObjects } from '../fakes/fakeMediaAdapters';
 import { startDevice, stopAllDevices } from '../support/testDevice';
@@ -82,7 +83,7 @@ test('a version restores erased text, which a later member can read nowhere', as
   ]);
   expect(await newMember.client.sharedNotes.fetchVersions(noteId)).toEqual([]);
   const updates = await newMember.client.backend.getDocuments({ path: `sharedNotes/${noteId}/updates`, limit: 100 });
-  expect(updates.map(({ value }) => Buffer.from(value.update, 'base64').includes('4711'))).toEqual([false]);
+  expect(updates.map(({ value }) => Buffer.concat(decodeSnapshot(value.update)).includes('4711'))).toEqual([false]);
 });
 
 test.each(['left', 'blocked'])(

@@ -8,7 +8,7 @@ import * as Y from 'yjs';
 import type { Conversation } from '../../../src/domain/conversation/conversation';
 import { getAttachmentMap, isAttachmentReferenced, readNoteContent } from '../../../src/domain/sharedNote/noteDocument';
 import { mergeNoteUpdates } from '../../../src/domain/sharedNote/noteMerge';
-import { encodeSnapshot } from '../../../src/domain/sharedNote/noteReplica';
+import { encodeSnapshot } from '../../../src/domain/sharedNote/noteSnapshot';
 import {
   getSharedNotePath,
   getSharedVersionsPath,

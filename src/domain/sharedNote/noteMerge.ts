@@ -3,15 +3,9 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { attempt } from 'es-toolkit/util/attempt';
 import * as Y from 'yjs';
 import { getBodyText, readNoteContent } from './noteDocument';
-import {
-  createNoteDocument,
-  createNoteReplica,
-  decodeUpdate,
-  encodeSnapshot,
-  sortUpdates,
-  type DroppedUpdate,
-} from './noteReplica';
-import { MAX_SNAPSHOT_LENGTH, type SharedNoteContent, type UpdateDocument } from './sharedNote';
+import { createNoteDocument, createNoteReplica, decodeUpdate, sortUpdates, type DroppedUpdate } from './noteReplica';
+import { decodeSnapshot, encodeSnapshot } from './noteSnapshot';
+import { MAX_SNAPSHOT_LENGTH, SNAPSHOT_ID, type SharedNoteContent, type UpdateDocument } from './sharedNote';
 
 /** Deleting less of one's own new text is a correction, which saves no version. */
 const MIN_ERASURE_LENGTH = 20;
@@ -31,6 +25,7 @@ export interface NoteMerge {
 
 /** Whether the update deletes text that was typed after the last version. `savedClocks` is that version's state. */
 function erasesUnsavedText(document: Y.Doc, updateDocument: UpdateDocument, savedClocks: Map<number, number>): boolean {
+  if (updateDocument.id === SNAPSHOT_ID) return false;
   const deletedRanges = Y.decodeUpdateV2(decodeUpdate(updateDocument)).ds.clients;
   if (deletedRanges.size === 0) return false;
   let erasedLength = 0;
@@ -47,7 +42,9 @@ function erasesUnsavedText(document: Y.Doc, updateDocument: UpdateDocument, save
 
 /** An update can name impossible neighbors, which makes the text depend on the order in which it is applied. */
 function isSnapshotEquivalent(document: Y.Doc): boolean {
-  const [, restoredContent] = attempt(() => readNoteContent(createNoteDocument([Y.encodeStateAsUpdateV2(document)])));
+  const [, restoredContent] = attempt(() =>
+    readNoteContent(createNoteDocument(decodeSnapshot(encodeSnapshot(document)))),
+  );
   return isEqual(restoredContent, readNoteContent(document));
 }
 

@@ -3,6 +3,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import * as Y from 'yjs';
 import { NOTE_TITLE_LIMIT } from '../favorite/favoriteLimits';
 import { getAttachmentMap, getBodyText, getTitleText, getTodoMap } from './noteDocument';
+import { decodeSnapshot } from './noteSnapshot';
 import { MAX_MERGED_BODY_LENGTH, SNAPSHOT_ID, type UpdateDocument } from './sharedNote';
 
 const MAX_ATTACHMENT_ENTRY_COUNT = 500;
@@ -14,8 +15,6 @@ export interface DroppedUpdate {
 
 export interface NoteReplica {
   document: Y.Doc;
-  /** Builds the scratch document now instead of in the next `applyUpdates`. */
-  prepareValidation(): void;
   /** Applies the valid updates in one transaction. `assertResult` can refuse more of them. */
   applyUpdates(updateDocuments: UpdateDocument[], assertResult?: (document: Y.Doc) => void): DroppedUpdate[];
 }
@@ -27,9 +26,38 @@ export function createNoteDocument(updates: Uint8Array[] = []): Y.Doc {
   return document;
 }
 
-/** Has no deleted text, as long as no undo manager observes `document`. */
-export function encodeSnapshot(document: Y.Doc): string {
-  return fromByteArray(Y.encodeStateAsUpdateV2(document));
+/** A document that is built in steps. */
+export interface DocumentLoader {
+  /** Applies the next update. Returns false if none was left. */
+  loadNextUpdate(): boolean;
+  /** Applies `update` after the others: at once if none is left. */
+  appendUpdate(update: Uint8Array): void;
+  /** Applies the remaining updates first. */
+  getDocument(): Y.Doc;
+}
+
+/** `updates` are in base64 and the second encoding. */
+export function createDocumentLoader(updates: string[]): DocumentLoader {
+  const document = createNoteDocument();
+  const remainingUpdates = [...updates];
+  function loadNextUpdate(): boolean {
+    if (remainingUpdates.length === 0) return false;
+    // An update that throws stays first, so that `getDocument` never returns a partial document.
+    Y.applyUpdateV2(document, toByteArray(remainingUpdates[0]!));
+    remainingUpdates.shift();
+    return true;
+  }
+  return {
+    loadNextUpdate,
+    appendUpdate(update) {
+      if (remainingUpdates.length > 0) remainingUpdates.push(fromByteArray(update));
+      else Y.applyUpdateV2(document, update);
+    },
+    getDocument() {
+      while (remainingUpdates.length > 0) loadNextUpdate();
+      return document;
+    },
+  };
 }
 
 /** An update is written after those that it depends on, unless they are in the snapshot. */
@@ -43,10 +71,9 @@ export function encodeUpdate(update: Uint8Array): string {
   return fromByteArray(Y.convertUpdateFormatV2ToV1(update));
 }
 
-/** Returns the second encoding, which everything in memory uses. */
-export function decodeUpdate({ id, update, clientId }: Omit<UpdateDocument, 'serverUpdatedAt'>): Uint8Array {
+/** Returns a member's update in the second encoding, which everything in memory uses. */
+export function decodeUpdate({ update, clientId }: Pick<UpdateDocument, 'update' | 'clientId'>): Uint8Array {
   const bytes = toByteArray(update);
-  if (id === SNAPSHOT_ID) return bytes;
   if (Y.decodeUpdate(bytes).structs.some((struct) => struct.id.client !== clientId))
     throw new Error(`update has content of a client other than clientId ${clientId}`);
   return Y.convertUpdateFormatV1ToV2(bytes);
@@ -67,14 +94,11 @@ function assertValidDocument(document: Y.Doc): void {
     throw new Error(`The merged note exceeds a limit, with body.length ${body.length}`);
 }
 
-export function createNoteReplica(
-  document: Y.Doc,
-  cloneDocument = (): Y.Doc => createNoteDocument([Y.encodeStateAsUpdateV2(document)]),
-): NoteReplica {
+/** `initialCopy` loads the same updates that `document` was built from, and becomes the first scratch document. */
+export function createNoteReplica(document: Y.Doc, initialCopy?: DocumentLoader): NoteReplica {
   /** Equal to `document` between calls. */
-  let scratchDocument: Y.Doc | undefined;
-  const prepareValidation = (): void => void (scratchDocument ??= cloneDocument());
-  const replica: NoteReplica = { document, applyUpdates, prepareValidation };
+  let scratch = initialCopy;
+  const replica: NoteReplica = { document, applyUpdates };
   const applyAll = (target: Y.Doc, updates: Uint8Array[]): void =>
     target.transact(() => updates.forEach((update) => Y.applyUpdateV2(target, update)), replica);
 
@@ -83,15 +107,21 @@ export function createNoteReplica(
 
     function validateBatch(batch: UpdateDocument[]): DroppedUpdate[] {
       try {
-        const updates = batch.map(decodeUpdate);
-        if (!scratchDocument) applyAll((scratchDocument = cloneDocument()), validUpdates);
+        const updates = batch.flatMap((item) =>
+          item.id === SNAPSHOT_ID ? decodeSnapshot(item.update) : [decodeUpdate(item)],
+        );
+        if (!scratch) {
+          scratch = createDocumentLoader([]);
+          [Y.encodeStateAsUpdateV2(document), ...validUpdates].forEach(scratch.appendUpdate);
+        }
+        const scratchDocument = scratch.getDocument();
         applyAll(scratchDocument, updates);
         assertValidDocument(scratchDocument);
         assertResult?.(scratchDocument);
         validUpdates.push(...updates);
         return [];
       } catch (error) {
-        scratchDocument = undefined;
+        scratch = undefined;
         if (batch.length === 1) return [{ updateDocument: batch[0]!, error }];
         return batch.flatMap((updateDocument) => validateBatch([updateDocument]));
       }
@@ -103,7 +133,7 @@ export function createNoteReplica(
   }
 
   document.on('updateV2', (update, origin) => {
-    if (scratchDocument && origin !== replica) Y.applyUpdateV2(scratchDocument, update);
+    if (origin !== replica) scratch?.appendUpdate(update);
   });
   return replica;
 }

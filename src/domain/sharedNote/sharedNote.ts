@@ -36,7 +36,7 @@ export interface SharedNote {
 
 export interface UpdateDocument {
   id: string;
-  /** A Yjs update in base64: the snapshot in Yjs's second encoding, and any other in its first. */
+  /** A Yjs update in base64 and Yjs's first encoding. For the snapshot, the result of `encodeSnapshot`. */
   update: string;
   /** The snapshot has neither. */
   authorId?: string;

@@ -1,6 +1,5 @@
 // A shared note in memory: local edits go to its replica and the job queue, and remote updates to its subscribers.
 import { uniq } from 'es-toolkit/array/uniq';
-import { delay } from 'es-toolkit/promise/delay';
 import * as Y from 'yjs';
 import { AppError } from '../../domain/common/errors';
 import { getNoteLimitError } from '../../domain/favorite/favoriteRules';
@@ -20,6 +19,7 @@ import {
   toBodyEdits,
 } from '../../domain/sharedNote/noteDocument';
 import {
+  createDocumentLoader,
   createNoteDocument,
   createNoteReplica,
   decodeUpdate,
@@ -31,6 +31,7 @@ import {
   type SharedNoteContent,
   type UpdateDocument,
 } from '../../domain/sharedNote/sharedNote';
+import { createTimeSlicer } from '../../utils/scheduling';
 import type { UnsentUpdate } from './noteJobs';
 import { openReplicaStore, type ReplicaStore } from './replicaStore';
 import type { SharedNoteContext } from './sharedNoteContext';
@@ -40,7 +41,7 @@ const MAX_OWN_CLIENT_COUNT = 50;
 
 export interface NoteSession extends NoteSource {
   store: ReplicaStore;
-  /** Decodes the history in two tasks, so that the first keystroke or remote update does not. */
+  /** Decodes the history in time slices, so that the first keystroke or remote update does not. */
   prepareReplica(): Promise<void>;
   applyRemoteUpdates(updateDocuments: UpdateDocument[]): void;
   /** Replaces the replica with all of the server's documents and this device's newer updates. */
@@ -60,7 +61,8 @@ export async function openNoteSession(context: SharedNoteContext, noteId: string
     store.isEmpty() || store.progress.isDiverged || context.getNote(noteId)?.isReadOnly !== false;
   // Decoding a long history is slow, so the note opens from its copy, unless that was unreadable.
   let replica: NoteReplica | undefined;
-  const getReplica = (): NoteReplica => (replica ??= createNoteReplica(store.decodeDocument(), store.decodeDocument));
+  const loaders = [createDocumentLoader(store.listUpdates()), createDocumentLoader(store.listUpdates())] as const;
+  const getReplica = (): NoteReplica => (replica ??= createNoteReplica(loaders[0].getDocument(), loaders[1]));
   if (!context.getNote(noteId)?.isDownloaded && !store.isEmpty())
     context.updateCopy(noteId, readNoteContent(getReplica().document));
   const { title = '', bodyMarkdown = '', attachments = [], tickAuthorIds } = context.getNote(noteId) ?? {};
@@ -149,9 +151,8 @@ export async function openNoteSession(context: SharedNoteContext, noteId: string
   return {
     store,
     async prepareReplica() {
-      getReplica();
-      await delay(0);
-      getReplica().prepareValidation();
+      const yieldIfDue = createTimeSlicer();
+      for (const loader of loaders) while (buildCount === 0 && loader.loadNextUpdate()) await yieldIfDue();
     },
     getState: () => state,
     subscribe(listener) {

@@ -1,7 +1,7 @@
 // A note's Yjs state on the device: a snapshot, and a log of the updates since, so that a keystroke writes little.
-import { fromByteArray, toByteArray } from 'base64-js';
+import { fromByteArray } from 'base64-js';
 import type * as Y from 'yjs';
-import { createNoteDocument, encodeSnapshot } from '../../domain/sharedNote/noteReplica';
+import { encodeSnapshot, splitSnapshot } from '../../domain/sharedNote/noteSnapshot';
 import type { AccountStorage } from '../storage/accountStorage';
 import { getReplicaKeys } from './sharedNoteContext';
 
@@ -23,7 +23,8 @@ export interface ReplicaStore {
   progress: Readonly<ReplicaProgress>;
   isEmpty(): boolean;
   getSnapshotLength(): number;
-  decodeDocument(): Y.Doc;
+  /** For `createDocumentLoader`. */
+  listUpdates(): string[];
   updateProgress(changes: Partial<ReplicaProgress>): void;
   /** `document` includes `update`. */
   appendUpdate(update: Uint8Array, document: Y.Doc): void;
@@ -57,7 +58,7 @@ export async function openReplicaStore(storage: AccountStorage, noteId: string):
     replaceSnapshot,
     isEmpty: () => snapshot === undefined,
     getSnapshotLength: () => snapshot?.length ?? 0,
-    decodeDocument: () => createNoteDocument(snapshot ? [snapshot, ...log.updates].map(toByteArray) : []),
+    listUpdates: () => (snapshot ? [...splitSnapshot(snapshot), ...log.updates] : []),
     updateProgress(changes) {
       Object.assign(log.progress, changes);
       void storage.writeValue(logKey, log);

@@ -2,7 +2,8 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import fc from 'fast-check';
 import { applyEditsToDocument, getBodyText, readNoteContent } from '../noteDocument';
 import { mergeNoteUpdates } from '../noteMerge';
-import { createNoteDocument, createNoteReplica, decodeUpdate, encodeSnapshot, encodeUpdate } from '../noteReplica';
+import { createNoteDocument, createNoteReplica, decodeUpdate, encodeUpdate } from '../noteReplica';
+import { decodeSnapshot, encodeSnapshot } from '../noteSnapshot';
 
 const readBody = (document) => readNoteContent(document).bodyMarkdown;
 let lastTime = 0;
@@ -73,7 +74,7 @@ test('a corrupted update either applies whole or changes nothing, and the snapsh
       const { document, droppedUpdates } = mergeNoteUpdates([seed, { ...edit, update: fromByteArray(bytes) }]);
       if (droppedUpdates.length > 0)
         expect(encodeSnapshot(document)).toBe(encodeSnapshot(mergeNoteUpdates([seed]).document));
-      expect(readBody(createNoteDocument([toByteArray(encodeSnapshot(document))]))).toBe(
+      expect(readBody(createNoteDocument(decodeSnapshot(encodeSnapshot(document))))).toBe(
         readBody(document).toWellFormed(),
       );
     }),
@@ -89,5 +90,5 @@ test('erasing another member’s text saves one version, and the snapshot no lon
     { content: { bodyMarkdown: '- [ ] Tent\n- [ ] 🔦 Torch' }, updateDocument: firstErasure },
   ]);
   expect(mergeNoteUpdates(history, versions[0].stateVector).versions).toEqual([]);
-  expect(Buffer.from(encodeSnapshot(document), 'base64').includes('Tent')).toBe(false);
+  expect(Buffer.concat(decodeSnapshot(encodeSnapshot(document))).includes('Tent')).toBe(false);
 });
