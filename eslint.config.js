@@ -44,6 +44,10 @@ const phoneRuntimeRules = {
         message: 'Phones lack iterator helpers. Spread the iterator into an array.',
       }),
     ),
+    ...['JSXText[value=/\\S|^ +$/]', 'JSXExpressionContainer > Literal'].map((text) => ({
+      selector: `JSXElement[openingElement.name.name=/View$/] > ${text}`,
+      message: 'On phones, a string must be inside a Text.',
+    })),
   ],
 };
 

@@ -28,6 +28,8 @@ export const LIGHT_PALETTE = {
   isDark: false,
   /** Multiplies every text size, in addition to the system's font scale. */
   textScale: 1,
+  /** Caps the system's font scale. 0 is no cap. */
+  maxFontScale: 0,
   background: ['#87CEEB', '#C5E8F7', '#E8F6FF'] as Gradient,
   /** Menus, sheets, dialogs and toasts are opaque. */
   overlay: '#E8F6FF',
@@ -49,6 +51,7 @@ export type TextTone = keyof Palette['text'];
 const DARK_PALETTE: Palette = {
   isDark: true,
   textScale: 1,
+  maxFontScale: 0,
   background: ['#0F2027', '#203A43', '#2C5364'],
   overlay: '#1B333D',
   text: { primary: '#FFFFFF', secondary: '#D3DEE4', accent: '#ADDEFF', destructive: '#FFCCCC', inverse: '#FFFFFF' },
@@ -146,7 +149,7 @@ export const LAYOUT = {
   tabletMinSide: 600,
   shortWindowHeight: 560,
   narrowWindowWidth: 360,
-  /** Narrower only relative to enlarged text. Rows of labelled tiles then have two columns. */
+  /** Narrower only relative to enlarged text. Labelled tiles then have two columns, and rows drop their icon tiles. */
   tileRowMinWidth: 300,
   tabRailWidth: 96,
   listPaneWidth: 360,
@@ -154,7 +157,7 @@ export const LAYOUT = {
   maxContentWidth: 640,
 };
 
-/** Caps the system's font scale for text that does not scroll, and so reduces the space of the content. */
+/** Caps the system's font scale for text whose container cannot grow, or would grow at the content's expense. */
 export const MAX_FONT_SCALE = { bar: 1.3, title: 1.6 };
 
 /** Phones fall back to a system font for scripts that Inter lacks; a browser needs the fallback named. */

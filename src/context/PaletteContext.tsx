@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
-import { buildPalette, LIGHT_PALETTE, type Palette } from '../config/designTokens';
+import { buildPalette, LIGHT_PALETTE, MAX_FONT_SCALE, type Palette } from '../config/designTokens';
 import { applySystemTheme } from '../services/platform/systemTheme';
 import { useAppServices } from './AppContext';
 
@@ -22,6 +22,13 @@ export function PaletteProvider({ children }: { children: ReactNode }): ReactNod
       {isLoaded && children}
     </PaletteContext>
   );
+}
+
+/** Caps the font scale of the text in a header, a banner or another bar that does not scroll. */
+export function BarFontScale({ children }: { children: ReactNode }): ReactNode {
+  const palette = usePalette();
+  const barPalette = useMemo(() => ({ ...palette, maxFontScale: MAX_FONT_SCALE.bar }), [palette]);
+  return <PaletteContext value={barPalette}>{children}</PaletteContext>;
 }
 
 export function usePalette(): Palette {

@@ -1,16 +1,7 @@
 // The Favorites tab.
 import { xor } from 'es-toolkit/array/xor';
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useState,
-  type Dispatch,
-  type ReactNode,
-  type SetStateAction,
-} from 'react';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { ActionButton } from '../components/common/ActionButton';
 import { EmptyState, LoadingState } from '../components/common/EmptyState';
 import { IconButton } from '../components/common/IconButton';
@@ -30,9 +21,9 @@ import { SharedNoteList } from '../components/sharedNotes/SharedNoteList';
 import { useAccountClient } from '../context/AccountContext';
 import { useAppTranslation } from '../context/TranslationContext';
 import { useAppNavigation, useOpenDetail } from '../hooks/useAppNavigation';
+import { useDismissal } from '../hooks/useDismissal';
 import { useFavorites, useFavoriteSyncStatus } from '../hooks/useFavorites';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { useIsScreenVisible } from '../hooks/useIsScreenVisible';
 import { useSharedNoteList } from '../hooks/useSharedNotes';
 import { filterFavorites, listTags } from '../services/favorites/favoriteFilters';
 import { createFavoriteEntry, findMatchingItems } from '../services/search/searchEntries';
@@ -97,21 +88,6 @@ function EmptyFavorites({ filter }: { filter: Exclude<FavoriteFilter, 'shared'> 
   );
 }
 
-/** `undefined` while no selection is being made. Android's Back ends one. */
-function useCheckedIds(): [string[] | undefined, Dispatch<SetStateAction<string[] | undefined>>] {
-  const [checkedIds, setCheckedIds] = useState<string[]>();
-  const handlesBack = useIsScreenVisible() && checkedIds !== undefined && Platform.OS === 'android';
-  useEffect(() => {
-    if (!handlesBack) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setCheckedIds(undefined);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [handlesBack]);
-  return [checkedIds, setCheckedIds];
-}
-
 export function FavoritesScreen(): ReactNode {
   const { t } = useAppTranslation();
   const { adapters, favorites, profile } = useAccountClient();
@@ -120,7 +96,9 @@ export function FavoritesScreen(): ReactNode {
   const [filter, setFilter] = useState<FavoriteFilter>('all');
   const [query, setQuery] = useState('');
   const [chosenTag, setChosenTag] = useState<string>();
-  const [checkedIds, setCheckedIds] = useCheckedIds();
+  // `undefined` outside selection mode.
+  const [checkedIds, setCheckedIds] = useState<string[]>();
+  useDismissal(checkedIds !== undefined, () => setCheckedIds(undefined));
   const toggleChecked = useCallback((id: string) => setCheckedIds((ids = []) => xor(ids, [id])), [setCheckedIds]);
 
   // In the split view, the list must not delay a keystroke in the editor beside it.

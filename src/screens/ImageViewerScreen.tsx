@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '../components/common/IconButton';
 import { ModalLayer } from '../components/common/ModalLayer';
+import { MAIN_FIELD_PROPS } from '../components/common/screenFocus';
 import { ThemedText } from '../components/common/ThemedText';
 import { FormattedBody } from '../components/conversation/FormattedBody';
 import { SwipeTrack } from '../components/media/SwipeTrack';
@@ -16,9 +17,9 @@ import { useAppTranslation } from '../context/TranslationContext';
 import { isVisualMedia, type AttachmentMessage } from '../domain/media/mediaItems';
 import { getFormattedText } from '../domain/message/messageEdits';
 import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useArrowKeys } from '../hooks/useArrowKeys';
 import { useMediaItems } from '../hooks/useMediaItems';
 import { useMediaLibrary } from '../hooks/useMediaLibrary';
+import { useViewerKeys } from '../hooks/useViewerKeys';
 import type { ImageSize, MediaItem } from '../types/media';
 import type { ScreenProps } from '../types/routes';
 
@@ -58,7 +59,7 @@ export function ImageViewerScreen({ navigation, route }: ScreenProps<'ImageViewe
     setIsZoomed(false);
     navigation.setParams({ itemId: target.id });
   }
-  useArrowKeys(moveSelection);
+  useViewerKeys({ ArrowLeft: () => moveSelection(-1), ArrowRight: () => moveSelection(1) }, !isZoomed);
 
   function finishSwipe(distanceX: number, distanceY: number): void {
     if (Math.abs(distanceX) > Math.max(SWIPE.pageDistance, Math.abs(distanceY))) moveSelection(-Math.sign(distanceX));
@@ -81,6 +82,8 @@ export function ImageViewerScreen({ navigation, route }: ScreenProps<'ImageViewe
       <SafeAreaView style={styles.screen}>
         <ViewerHeader library={library} item={item} message={message} />
         <View
+          {...MAIN_FIELD_PROPS}
+          tabIndex={-1}
           testID="viewer-frame"
           style={styles.frame}
           onLayout={({ nativeEvent }) => resizeFrame(nativeEvent.layout)}

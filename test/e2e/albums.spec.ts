@@ -110,6 +110,9 @@ test('photos are reviewed, sent as an album, viewed, forwarded, cleared and expo
     const { width } = await viewedImage.boundingBox();
     await getButton(page, 'Zoom in').click();
     await expect.poll(async () => (await viewedImage.boundingBox()).width).toBeGreaterThan(1.4 * width);
+    await page.keyboard.press('+');
+    await expect.poll(async () => (await viewedImage.boundingBox()).width).toBeGreaterThan(1.8 * width);
+    await page.keyboard.press('ArrowRight');
     await swipeViewer(page, -120, 5);
     expect((await saveDownload(getButton(dialog, 'Save'))).fileName).toBe('photo-4.jpg');
     await getButton(dialog, 'Forward').click();
@@ -237,6 +240,9 @@ test('a video, a PDF, a HEIC photo, a rotated PNG and a long screenshot are sent
       .waitFor();
     await page.getByRole('button', { name: /^Video, / }).click();
     await expect.poll(() => dialog.locator('video').evaluate(({ currentTime }) => currentTime)).toBeGreaterThan(0);
+    await dialog.locator('video').evaluate((video) => Object.assign(video, { loop: true }).play());
+    await page.keyboard.press('Space');
+    await expect(dialog.locator('video')).toHaveJSProperty('paused', true);
     expect((await saveDownload(getButton(dialog, 'Save'))).bytes.includes(LOCATION_MARKER)).toBe(false);
     await getButton(dialog, 'Close').click();
   });

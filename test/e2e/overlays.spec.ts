@@ -54,6 +54,7 @@ test('a call covers the chat, ignores a second tap, and closes its menu when it 
   await composer.fill('Once');
   await getButton(page, 'Send').dblclick();
   await expect(getMessageRow(page, 'Once')).toHaveCount(1);
+  await expect(page.getByTestId('message-state')).toHaveAccessibleName('Sent');
   await expect(composer).toBeVisible();
 
   const hangUp = await ringDevice(page, bob, alice);

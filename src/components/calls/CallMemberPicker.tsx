@@ -13,6 +13,7 @@ import { ActionButton } from '../common/ActionButton';
 import { EmptyState } from '../common/EmptyState';
 import { CheckboxCard } from '../common/OptionCards';
 import { ProfileSummary } from '../common/ProfileSummary';
+import { HAS_HARDWARE_KEYBOARD } from '../common/screenFocus';
 import { SearchField } from '../common/SearchField';
 import { ThemedText } from '../common/ThemedText';
 
@@ -55,7 +56,14 @@ export function CallMemberPicker({ conversationId, onStart }: CallMemberPickerPr
       <ThemedText variant="help" tone="secondary" style={styles.help}>
         {t('calls.pickMembers', { limit: MAX_CALLEE_COUNT })}
       </ThemedText>
-      {!canRingAll && <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />}
+      {!canRingAll && (
+        <SearchField
+          autoFocus={HAS_HARDWARE_KEYBOARD}
+          label={t('common.search')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
       <FlatList
         data={filterProfiles(members, query)}
         renderItem={renderMember}

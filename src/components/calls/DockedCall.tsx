@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { BOX_SHADOW, CALL_COLORS, CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
+import { BarFontScale } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { CallSubject } from '../../domain/call/localCall';
 import { useCallEntry } from '../../hooks/useCallStarter';
@@ -24,7 +25,7 @@ function CardFrame({ subject, children }: PropsWithChildren<{ subject: CallSubje
   return (
     <View style={styles.strip}>
       <View role="region" aria-label={t('calls.callWith', { name: subject.displayName })} style={styles.card}>
-        {children}
+        <BarFontScale>{children}</BarFontScale>
       </View>
     </View>
   );

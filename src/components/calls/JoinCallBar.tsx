@@ -1,7 +1,6 @@
 // The bar in a group's chat while its call is running without the user.
 import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_FONT_SCALE } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { isLeaseExpired, listUserIds, type CallRecord } from '../../domain/call/call';
@@ -31,7 +30,6 @@ export function JoinCallBar({ callId }: { callId: string }): ReactNode {
       <InlineBanner icon="call" text={t('calls.joinedCount', { count })}>
         <ActionButton
           isCompact
-          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
           suppressesDoubleTap
           label={t('calls.join')}
           onPress={() => enterCall(() => calls.joinCall(callId))}

@@ -1,5 +1,6 @@
 // The call screen, from Calling to Ended.
 import type { ReactNode } from 'react';
+import { MAX_FONT_SCALE } from '../../config/designTokens';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { IconButton } from '../common/IconButton';
@@ -27,7 +28,7 @@ export function OngoingCallView({ endReason, ...props }: CallViewProps & { endRe
         label={t(hasEnded ? 'common.close' : 'calls.minimize')}
         onPress={closeView}
       />
-      <ThemedText variant="strong" tone="inverse">
+      <ThemedText variant="strong" maxFontSizeMultiplier={MAX_FONT_SCALE.bar} tone="inverse">
         {t(call.kind === 'group' ? 'calls.groupTitle' : 'calls.title')}
       </ThemedText>
     </>

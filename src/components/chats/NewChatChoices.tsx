@@ -11,6 +11,7 @@ import { RESULT_LIST_PROPS } from '../common/listKeyboard';
 import { PressableCard } from '../common/PressableCard';
 import { ProfileSummary } from '../common/ProfileSummary';
 import { RowFrame, RowList } from '../common/RowList';
+import { HAS_HARDWARE_KEYBOARD } from '../common/screenFocus';
 import { SearchField } from '../common/SearchField';
 import { SettingsRow } from '../common/SettingsRow';
 
@@ -28,7 +29,7 @@ export function NewChatChoices({ onClose }: { onClose(): void }): ReactNode {
 
   return (
     <View style={styles.sheet}>
-      <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />
+      <SearchField autoFocus={HAS_HARDWARE_KEYBOARD} label={t('common.search')} value={query} onChangeText={setQuery} />
       <RowList
         {...RESULT_LIST_PROPS}
         data={contacts}

@@ -17,7 +17,6 @@ interface ActionButtonProps extends PressableSurfaceProps {
   icon?: IconName;
   isCompact?: boolean;
   isPending?: boolean;
-  maxFontSizeMultiplier?: number;
 }
 
 export function ActionButton({
@@ -26,7 +25,6 @@ export function ActionButton({
   icon,
   isCompact,
   isPending,
-  maxFontSizeMultiplier,
   style,
   ...props
 }: ActionButtonProps): ReactNode {
@@ -49,12 +47,7 @@ export function ActionButton({
       {gradient && <GradientView colors={gradient} style={[StyleSheet.absoluteFill, styles.fill]} />}
       {isPending && <ActivityIndicator aria-hidden size="small" color={palette.text[tone]} />}
       {icon && !isPending && <ThemedIcon name={icon} size={18} tone={tone} />}
-      <ThemedText
-        variant={isCompact ? 'label' : 'strong'}
-        tone={tone}
-        maxFontSizeMultiplier={maxFontSizeMultiplier}
-        style={styles.label}
-      >
+      <ThemedText variant={isCompact ? 'label' : 'strong'} tone={tone} style={styles.label}>
         {label}
       </ThemedText>
     </PressableSurface>

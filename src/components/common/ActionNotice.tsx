@@ -2,6 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { LAYOUT } from '../../config/designTokens';
+import { BarFontScale } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { IconButton } from './IconButton';
 import { InlineBanner, type InlineBannerProps } from './InlineBanner';
@@ -29,7 +30,11 @@ export function ActionNotice({ children, ...bannerProps }: InlineBannerProps): R
           />
         )}
       </InlineBanner>
-      {!isCollapsed && <View style={styles.buttons}>{children}</View>}
+      {!isCollapsed && (
+        <View style={styles.buttons}>
+          <BarFontScale>{children}</BarFontScale>
+        </View>
+      )}
     </ScrollView>
   );
 }

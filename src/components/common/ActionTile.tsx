@@ -1,7 +1,7 @@
 // A card with an icon circle above its label, for the row of actions in a chat's info.
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LAYOUT } from '../../config/designTokens';
+import { LAYOUT, MAX_FONT_SCALE } from '../../config/designTokens';
 import type { IconName } from '../../types/overlays';
 import { IconCircle } from './IconCircle';
 import { PressableCard } from './PressableCard';
@@ -29,7 +29,7 @@ export function ActionTile({ icon, label, description, ...props }: ActionTilePro
       style={[styles.tile, useIsNarrowWindow(LAYOUT.tileRowMinWidth) && styles.wideTile]}
     >
       <IconCircle icon={icon} size={48} />
-      <ThemedText variant="label" style={styles.text}>
+      <ThemedText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE.title} style={styles.text}>
         {label}
       </ThemedText>
       {description !== undefined && (

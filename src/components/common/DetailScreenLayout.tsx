@@ -3,9 +3,9 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { LAYOUT, MAX_FONT_SCALE } from '../../config/designTokens';
+import { LAYOUT } from '../../config/designTokens';
 import { useNavigationStore } from '../../context/AccountContext';
-import { usePalette } from '../../context/PaletteContext';
+import { BarFontScale, usePalette } from '../../context/PaletteContext';
 import { useScreenId } from '../../context/ScreenContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { getPlacement, getScreenId } from '../../domain/navigation/appLocation';
@@ -34,7 +34,7 @@ function HeaderFrame({ children }: PropsWithChildren): ReactNode {
   const headerRef = useInitialFocus(isVisible);
   return (
     <PlainView ref={headerRef} tabIndex={-1} style={[styles.divider, { borderBottomColor: usePalette().divider }]}>
-      {children}
+      <BarFontScale>{children}</BarFontScale>
       {!isSplitView && isVisible && <StatusBanners />}
     </PlainView>
   );
@@ -78,13 +78,7 @@ export function DetailScreenLayout({ title, actions, children }: DetailScreenLay
         <PlainView style={styles.header}>
           <ExitButton />
           {typeof title === 'string' ? (
-            <ThemedText
-              role="heading"
-              variant="header"
-              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
-              numberOfLines={2}
-              style={styles.title}
-            >
+            <ThemedText role="heading" variant="header" numberOfLines={2} style={styles.title}>
               {title}
             </ThemedText>
           ) : (

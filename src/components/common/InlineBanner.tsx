@@ -1,8 +1,8 @@
 // A notice within a screen, with an optional action.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CORNER_RADIUS, LAYOUT, MAX_FONT_SCALE } from '../../config/designTokens';
-import { usePalette } from '../../context/PaletteContext';
+import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
+import { BarFontScale, usePalette } from '../../context/PaletteContext';
 import type { IconName } from '../../types/overlays';
 import { ThemedIcon } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
@@ -27,25 +27,21 @@ export function InlineBanner({
 }: InlineBannerProps): ReactNode {
   const palette = usePalette();
   const borderColor = isError ? palette.text.destructive : palette.divider;
-  return (
+  const banner = (
     <View
       role={isError ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.banner, hasMargin && styles.margin, { borderColor, backgroundColor: palette.bannerFill }]}
     >
       <ThemedIcon name={icon} size={18} tone={isError ? 'destructive' : 'accent'} />
-      <ThemedText
-        variant="help"
-        numberOfLines={maxLineCount}
-        // A banner with its own margin is outside the screen's scroll view.
-        maxFontSizeMultiplier={hasMargin ? MAX_FONT_SCALE.bar : undefined}
-        style={styles.text}
-      >
+      <ThemedText variant="help" numberOfLines={maxLineCount} style={styles.text}>
         {text}
       </ThemedText>
       {children}
     </View>
   );
+  // A banner with its own margin is outside the screen's scroll view.
+  return hasMargin ? <BarFontScale>{banner}</BarFontScale> : banner;
 }
 
 const styles = StyleSheet.create({

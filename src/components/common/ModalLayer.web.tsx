@@ -7,7 +7,7 @@ import { useWindowEvent } from '../../hooks/useWindowEvent';
 import type { ModalLayerProps } from './platformProps';
 import { isFocusLost, useFocusRestoration } from './screenFocus';
 
-const CONTROL_SELECTOR = ':is(button, input, textarea):enabled, [tabindex="0"]';
+const CONTROL_SELECTOR = ':is(button, input, textarea):enabled, a[href], video, [tabindex="0"]';
 
 export function ModalLayer({ label, isUnsolicited, onClose, children }: ModalLayerProps): ReactNode {
   const layerRef = useRef<View & HTMLElement>(null);
@@ -22,7 +22,9 @@ export function ModalLayer({ label, isUnsolicited, onClose, children }: ModalLay
   useEffect(() => {
     const layer = layerRef.current!;
     if (layer.contains(document.activeElement)) return;
-    if (!isUnsolicited) focusControl(0);
+    const mainField = layer.querySelector<HTMLElement>('[data-main-field]');
+    if (mainField) mainField.focus({ preventScroll: true });
+    else if (!isUnsolicited) focusControl(0);
     else if (!document.activeElement?.matches(':read-write')) layer.focus();
   }, [isUnsolicited]);
   // A render can remove or disable the focused control.

@@ -30,4 +30,8 @@ export function ProfileSummary({ profile, detail, avatarSize = 44, children }: P
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center', gap: 12 }, text: { flex: 1 } });
+const styles = StyleSheet.create({
+  // A labelled button moves to a second line before the name gets too narrow to read.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: 12 },
+  text: { flexGrow: 1, width: 80 },
+});

@@ -1,13 +1,14 @@
 // A card with an icon tile and a label that opens a screen, runs an action or toggles a setting.
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { BADGE_FILLS, CORNER_RADIUS, PRIMARY_GRADIENT } from '../../config/designTokens';
+import { BADGE_FILLS, CORNER_RADIUS, LAYOUT, PRIMARY_GRADIENT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import type { IconName } from '../../types/overlays';
 import { PlainView } from './plainElements';
 import { PressableSurface, type PressableSurfaceProps } from './PressableSurface';
 import { ThemedIcon } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
+import { useIsNarrowWindow } from './useTextScale';
 
 interface SettingsRowProps extends PressableSurfaceProps {
   icon: IconName;
@@ -31,6 +32,7 @@ export function SettingsRow({
   ...props
 }: SettingsRowProps): ReactNode {
   const { bevel, selectedFill } = usePalette();
+  const hasIcon = !useIsNarrowWindow(LAYOUT.tileRowMinWidth);
   const isSwitch = isChecked !== undefined;
   return (
     <PressableSurface
@@ -41,9 +43,11 @@ export function SettingsRow({
       {...props}
       style={[styles.row, bevel, isSelected && { backgroundColor: selectedFill }]}
     >
-      <PlainView style={[styles.tile, bevel]}>
-        <ThemedIcon name={icon} tone={isDestructive ? 'destructive' : 'accent'} />
-      </PlainView>
+      {hasIcon && (
+        <PlainView style={[styles.tile, bevel]}>
+          <ThemedIcon name={icon} tone={isDestructive ? 'destructive' : 'accent'} />
+        </PlainView>
+      )}
       <PlainView style={styles.text}>
         <ThemedText variant="label" tone={isDestructive ? 'destructive' : 'primary'}>
           {label}

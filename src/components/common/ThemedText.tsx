@@ -28,11 +28,15 @@ export function ThemedText({
   children,
   ...props
 }: ThemedTextProps): ReactNode {
-  const { text, textScale } = usePalette();
+  const { text, textScale, maxFontScale } = usePalette();
   const isScaled = textScale !== 1 && props.allowFontScaling !== false;
   const sizeStyle = isScaled && getSizeStyle(String(TEXT_STYLES[variant].fontSize! * textScale));
   return (
-    <PlainText {...props} style={[styles[variant], sizeStyle, getColorStyle(text[tone]), style]}>
+    <PlainText
+      maxFontSizeMultiplier={maxFontScale || undefined}
+      {...props}
+      style={[styles[variant], sizeStyle, getColorStyle(text[tone]), style]}
+    >
       {Array.isArray(children) ? Children.map(children, limitStrings) : limitStrings(children)}
     </PlainText>
   );

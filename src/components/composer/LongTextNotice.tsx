@@ -1,7 +1,6 @@
 // Offers to send a text that is over the message limit as several messages or as a file.
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { MAX_FONT_SCALE } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -40,7 +39,6 @@ export function LongTextNotice({ conversationId, text, isEdit }: LongTextNoticeP
       {!isEdit && text.length <= MAX_SPLIT_LENGTH && (
         <ActionButton
           isCompact
-          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
           disabled={isPending}
           label={t('messages.sendAsMessages')}
           onPress={sendAsMessages}
@@ -50,7 +48,6 @@ export function LongTextNotice({ conversationId, text, isEdit }: LongTextNoticeP
       {!isEdit && (
         <ActionButton
           isCompact
-          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
           variant="secondary"
           isPending={isPending}
           label={t('messages.sendAsFile')}

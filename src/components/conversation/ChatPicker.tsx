@@ -19,6 +19,7 @@ import { InlineBanner } from '../common/InlineBanner';
 import { CheckboxCard } from '../common/OptionCards';
 import { getChatAvatarSubject, ProfileAvatar } from '../common/ProfileAvatar';
 import { RowFrame, RowList } from '../common/RowList';
+import { HAS_HARDWARE_KEYBOARD } from '../common/screenFocus';
 import { SearchField } from '../common/SearchField';
 import { SectionLabel } from '../common/SectionLabel';
 import { ThemedText } from '../common/ThemedText';
@@ -39,7 +40,6 @@ function ChatOption({ chat, isChecked, onToggle }: { chat: Chat; isChecked: bool
     <RowFrame>
       <CheckboxCard isChecked={isChecked} onPress={onToggle}>
         <View style={styles.option}>
-          {' '}
           <ProfileAvatar profile={getChatAvatarSubject(chat)} size={44} />
           <View style={styles.fill}>
             <ThemedText variant="strong" numberOfLines={1}>
@@ -116,7 +116,7 @@ export function ChatPicker({ contents, note, onSent, onClose }: ChatPickerProps)
   return (
     <View style={[styles.picker, note && styles.pickerWithModes]}>
       {errorText !== undefined && <InlineBanner isError icon="alert-circle-outline" text={errorText} />}
-      <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />
+      <SearchField autoFocus={HAS_HARDWARE_KEYBOARD} label={t('common.search')} value={query} onChangeText={setQuery} />
       <RowList
         data={matches}
         ListHeaderComponent={query ? null : listHeader}

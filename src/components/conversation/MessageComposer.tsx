@@ -25,7 +25,7 @@ import { IconButton } from '../common/IconButton';
 import { InputBox } from '../common/InputBox';
 import { LengthCounter } from '../common/LengthCounter';
 import { PlainView } from '../common/plainElements';
-import { MAIN_FIELD_PROPS } from '../common/screenFocus';
+import { HAS_HARDWARE_KEYBOARD, MAIN_FIELD_PROPS } from '../common/screenFocus';
 import { useIsShortWindow } from '../common/useIsShortWindow';
 import { useTextScale } from '../common/useTextScale';
 import { findKeyCommand } from '../composer/composerKeys';
@@ -45,8 +45,6 @@ const LINE_HEIGHT = 22;
 const MAX_LINE_COUNT = 6;
 const VERTICAL_PADDING = 11;
 const ROW_PADDING = 8;
-/** An on-screen keyboard has no Shift+Enter, so there Enter adds a line. */
-const HAS_HARDWARE_KEYBOARD = Platform.OS === 'web' && !window.matchMedia('(pointer: coarse)').matches;
 
 interface MessageComposerProps {
   conversationId: string;
@@ -209,13 +207,7 @@ function Composer({ conversationId, isHidden }: MessageComposerProps): ReactNode
           onPress={hasInput ? submitText : () => setIsRecorderOpen(true)}
         />
       </PlainView>
-      {isEmojiPanelOpen && (
-        <EmojiPanel
-          focusesSearch={HAS_HARDWARE_KEYBOARD}
-          onSelect={insertEmoji}
-          onClose={() => setIsEmojiPanelOpen(false)}
-        />
-      )}
+      {isEmojiPanelOpen && <EmojiPanel onSelect={insertEmoji} onClose={() => setIsEmojiPanelOpen(false)} />}
     </PlainView>
   );
 }

@@ -2,7 +2,7 @@
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, INCOMING_INSET_FILL, LAYOUT } from '../../config/designTokens';
-import { usePalette } from '../../context/PaletteContext';
+import { BarFontScale, usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { Message, UserContent } from '../../domain/message/message';
 import { toPreviewMessage } from '../../domain/message/messageRules';
@@ -75,22 +75,24 @@ export function ComposerQuote(props: ComposerQuoteProps): ReactNode {
   const { t } = useAppTranslation();
   const { editedMessage, onCancel } = props;
   return (
-    <View
-      testID={editedMessage ? 'edit-bar' : 'reply-bar'}
-      style={[styles.bar, { borderTopColor: usePalette().divider }]}
-    >
-      {editedMessage ? (
-        <QuoteText original={editedMessage} tone="primary" getHeading={() => t('messages.editing')} />
-      ) : (
-        <ReplyTarget {...props} />
-      )}
-      <IconButton
-        icon="close"
-        tone="secondary"
-        label={t(editedMessage ? 'messages.cancelEdit' : 'messages.cancelReply')}
-        onPress={onCancel}
-      />
-    </View>
+    <BarFontScale>
+      <View
+        testID={editedMessage ? 'edit-bar' : 'reply-bar'}
+        style={[styles.bar, { borderTopColor: usePalette().divider }]}
+      >
+        {editedMessage ? (
+          <QuoteText original={editedMessage} tone="primary" getHeading={() => t('messages.editing')} />
+        ) : (
+          <ReplyTarget {...props} />
+        )}
+        <IconButton
+          icon="close"
+          tone="secondary"
+          label={t(editedMessage ? 'messages.cancelEdit' : 'messages.cancelReply')}
+          onPress={onCancel}
+        />
+      </View>
+    </BarFontScale>
   );
 }
 

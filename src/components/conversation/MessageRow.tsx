@@ -13,6 +13,7 @@ import type { DeliveryState, Message } from '../../domain/message/message';
 import { getMessageTime, hasUserContent } from '../../domain/message/messageRules';
 import { describeArrival, describeMessage, getMemberName } from '../../i18n/messageText';
 import type { MenuItem } from '../../types/overlays';
+import { ROW_TARGET_PROPS } from '../common/listKeyboard';
 import { MenuTarget } from '../common/MenuTarget';
 import { PlainView } from '../common/plainElements';
 import { getColorStyle, ThemedText } from '../common/ThemedText';
@@ -109,6 +110,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
             {(triggerProps) => (
               <Pressable
                 {...triggerProps}
+                {...ROW_TARGET_PROPS}
                 testID="message-bubble"
                 accessible={isPlainText(message)}
                 disabled={isSelecting && !album}

@@ -3,7 +3,7 @@ import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
-import { usePalette } from '../../context/PaletteContext';
+import { BarFontScale, usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useQuotedMessage } from '../../hooks/useQuotedMessage';
@@ -37,15 +37,17 @@ export function PinnedMessageBar({ conversationId, pinnedIds, isMember }: Pinned
 
   return (
     <View style={[styles.bar, { borderBottomColor: divider, backgroundColor: outgoingFill }]}>
-      <PressableSurface testID="pinned-bar" onPress={openPin} style={styles.pin}>
-        <QuoteText
-          original={message}
-          tone="primary"
-          getHeading={() =>
-            total > 1 ? t('messages.pinPosition', { position: index + 1, total }) : t('messages.pinnedMessage')
-          }
-        />
-      </PressableSurface>
+      <BarFontScale>
+        <PressableSurface testID="pinned-bar" onPress={openPin} style={styles.pin}>
+          <QuoteText
+            original={message}
+            tone="primary"
+            getHeading={() =>
+              total > 1 ? t('messages.pinPosition', { position: index + 1, total }) : t('messages.pinnedMessage')
+            }
+          />
+        </PressableSurface>
+      </BarFontScale>
       {isMember && message && (
         <IconButton
           icon="close"

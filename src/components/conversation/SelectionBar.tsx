@@ -2,9 +2,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { CORNER_RADIUS, LAYOUT, MAX_FONT_SCALE } from '../../config/designTokens';
+import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { useConversationStore } from '../../context/ConversationContext';
-import { usePalette } from '../../context/PaletteContext';
+import { BarFontScale, usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { Message } from '../../domain/message/message';
 import { useDismissal } from '../../hooks/useDismissal';
@@ -34,35 +34,32 @@ export function SelectionBar({ messages }: { messages: Message[] }): ReactNode {
   }, [store, count]);
 
   return (
-    <View testID="selection-bar" style={[styles.bar, { borderTopColor: divider, backgroundColor: outgoingFill }]}>
-      <View style={styles.summary}>
-        <IconButton icon="close" tone="secondary" label={t('messages.cancelSelection')} onPress={endSelection} />
-        <ThemedText variant="strong" aria-live="polite">
-          {t('messages.selectedCount', { total: count })}
-        </ThemedText>
-      </View>
-      <View style={styles.actions}>
-        {Object.values(actions).map(({ label, icon, isAvailable, isDestructive, onSelect }) => (
-          <PressableSurface
-            key={label}
-            aria-label={label}
-            disabled={!isAvailable}
-            onPress={() => runWithErrorToast(onSelect)}
-            style={styles.action}
-          >
-            <ThemedIcon name={icon} size={22} tone={isDestructive ? 'destructive' : 'accent'} />
-            <ThemedText
-              variant="caption"
-              tone={isDestructive ? 'destructive' : 'primary'}
-              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
-              style={styles.label}
+    <BarFontScale>
+      <View testID="selection-bar" style={[styles.bar, { borderTopColor: divider, backgroundColor: outgoingFill }]}>
+        <View style={styles.summary}>
+          <IconButton icon="close" tone="secondary" label={t('messages.cancelSelection')} onPress={endSelection} />
+          <ThemedText variant="strong" aria-live="polite">
+            {t('messages.selectedCount', { total: count })}
+          </ThemedText>
+        </View>
+        <View style={styles.actions}>
+          {Object.values(actions).map(({ label, icon, isAvailable, isDestructive, onSelect }) => (
+            <PressableSurface
+              key={label}
+              aria-label={label}
+              disabled={!isAvailable}
+              onPress={() => runWithErrorToast(onSelect)}
+              style={styles.action}
             >
-              {label}
-            </ThemedText>
-          </PressableSurface>
-        ))}
+              <ThemedIcon name={icon} size={22} tone={isDestructive ? 'destructive' : 'accent'} />
+              <ThemedText variant="caption" tone={isDestructive ? 'destructive' : 'primary'} style={styles.label}>
+                {label}
+              </ThemedText>
+            </PressableSurface>
+          ))}
+        </View>
       </View>
-    </View>
+    </BarFontScale>
   );
 }
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { LAYOUT } from '../../config/designTokens';
 import { CheckMark } from '../common/CheckMark';
+import { ROW_TARGET_PROPS } from '../common/listKeyboard';
 import { PressableSurface } from '../common/PressableSurface';
 
 interface SelectionTargetProps {
@@ -15,6 +16,7 @@ interface SelectionTargetProps {
 export function SelectionTarget({ label, isSelected, onToggle }: SelectionTargetProps): ReactNode {
   return (
     <PressableSurface
+      {...ROW_TARGET_PROPS}
       role="checkbox"
       aria-label={label}
       aria-checked={isSelected}

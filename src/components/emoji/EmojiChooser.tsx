@@ -11,6 +11,7 @@ import type { LanguageCode } from '../../i18n/languages';
 import { getEmojiCatalog, loadEmojiCatalog } from '../../services/emoji/catalogLoader';
 import { EmptyState } from '../common/EmptyState';
 import { LIST_SCOPE_PROPS } from '../common/listKeyboard';
+import { HAS_HARDWARE_KEYBOARD } from '../common/screenFocus';
 import { SearchField } from '../common/SearchField';
 import { EmojiButton, EmojiGrid, type EmojiSection } from './EmojiGrid';
 
@@ -18,7 +19,6 @@ const GRID_PADDING = 24;
 
 interface EmojiChooserProps {
   width: number;
-  focusesSearch?: boolean;
   onSelect(emoji: string): void;
 }
 
@@ -36,7 +36,7 @@ function useEmojiCatalog(): EmojiCatalog {
   return catalog;
 }
 
-function LoadedChooser({ width, focusesSearch, onSelect }: EmojiChooserProps): ReactNode {
+function LoadedChooser({ width, onSelect }: EmojiChooserProps): ReactNode {
   const { t } = useAppTranslation();
   const { emojiPreferences } = useAccountClient().messaging;
   const catalog = useEmojiCatalog();
@@ -77,7 +77,7 @@ function LoadedChooser({ width, focusesSearch, onSelect }: EmojiChooserProps): R
           ))
         ) : (
           <SearchField
-            autoFocus={focusesSearch}
+            autoFocus={HAS_HARDWARE_KEYBOARD}
             label={t('messages.emoji.search')}
             value={query}
             onChangeText={setQuery}

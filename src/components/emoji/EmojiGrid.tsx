@@ -7,7 +7,7 @@ import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { applySkinTone, type EmojiCategory, type EmojiEntry } from '../../domain/emoji/emojiCatalog';
-import { RESULT_LIST_PROPS } from '../common/listKeyboard';
+import { GRID_ROW_PROPS, RESULT_LIST_PROPS } from '../common/listKeyboard';
 import { PressableSurface, type PressableSurfaceProps } from '../common/PressableSurface';
 import { RowList } from '../common/RowList';
 import { SectionLabel } from '../common/SectionLabel';
@@ -84,7 +84,7 @@ export function EmojiGrid({ sections, columnCount, skinTone, onSelect }: EmojiGr
   useLayoutEffect(() => void (onSelectRef.current = onSelect));
   const renderGridRow = useCallback<ListRenderItem<GridRow>>(
     ({ item: row }) => (
-      <View testID="emoji-row" style={styles.row}>
+      <View {...GRID_ROW_PROPS} testID="emoji-row" style={styles.row}>
         {typeof row === 'string' ? (
           <SectionLabel text={t(`messages.emoji.categories.${row}`)} />
         ) : (

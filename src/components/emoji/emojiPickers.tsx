@@ -13,7 +13,6 @@ import { EmojiChooser } from './EmojiChooser';
 const POPOVER_WIDTH = 392;
 
 interface EmojiPanelProps {
-  focusesSearch: boolean;
   onSelect(emoji: string): void;
   onClose(): void;
 }

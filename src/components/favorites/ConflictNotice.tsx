@@ -1,6 +1,5 @@
 // Shown on a conflicted copy and on its note, until the user merges them, keeps both or deletes one.
 import type { ReactNode } from 'react';
-import { MAX_FONT_SCALE } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -50,17 +49,11 @@ export function ConflictNotice({ noteId }: { noteId: string }): ReactNode {
   return (
     <ActionNotice icon="copy-outline" text={t(isCopy ? 'favorites.conflictedNotice' : 'favorites.merge.notice')}>
       {originalId && (
-        <ActionButton
-          isCompact
-          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
-          label={t('favorites.merge.action')}
-          onPress={() => runWithErrorToast(startMerge)}
-        />
+        <ActionButton isCompact label={t('favorites.merge.action')} onPress={() => runWithErrorToast(startMerge)} />
       )}
       {originalId && (
         <ActionButton
           isCompact
-          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
           variant="text"
           label={t('favorites.merge.openOther')}
           onPress={() => finishScreen('NoteEditor', { favoriteId: isCopy ? originalId : copyId })}
@@ -68,7 +61,6 @@ export function ConflictNotice({ noteId }: { noteId: string }): ReactNode {
       )}
       <ActionButton
         isCompact
-        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
         variant="text"
         label={t('favorites.merge.keepBoth')}
         onPress={() => runWithErrorToast(() => favorites.detachCopy(copyId))}

@@ -18,6 +18,7 @@ import { IconCircle } from '../common/IconCircle';
 import { InlineBanner } from '../common/InlineBanner';
 import { PressableCard } from '../common/PressableCard';
 import { RowFrame, RowList } from '../common/RowList';
+import { HAS_HARDWARE_KEYBOARD } from '../common/screenFocus';
 import { SearchField } from '../common/SearchField';
 import { ThemedText } from '../common/ThemedText';
 
@@ -122,7 +123,14 @@ export function NotePicker({ todos, onClose }: { todos: MessageTodo[]; onClose()
   return (
     <View style={[styles.picker, notes.length > 0 && styles.pickerWithList]}>
       {errorText !== undefined && <InlineBanner isError icon="alert-circle-outline" text={errorText} />}
-      {notes.length > 0 && <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />}
+      {notes.length > 0 && (
+        <SearchField
+          autoFocus={HAS_HARDWARE_KEYBOARD}
+          label={t('common.search')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
       <NoteOption icon="add" title={t('favorites.newNote')} onPress={() => submitTodo()} />
       {notes.length > 0 && (
         <RowList

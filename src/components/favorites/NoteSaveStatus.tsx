@@ -1,7 +1,6 @@
 // Whether the open note is saved, and where.
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { MAX_FONT_SCALE } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -44,7 +43,6 @@ export function NoteSaveStatus({ syncState, isOverLimit }: NoteSaveStatusProps):
     <ThemedText
       testID="note-save-status"
       variant="detail"
-      maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
       tone={saveState === 'failed' || saveState === 'unsynced' ? 'destructive' : 'secondary'}
     >
       {t(`favorites.saveStates.${saveState}`)}

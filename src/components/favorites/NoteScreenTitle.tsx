@@ -1,13 +1,12 @@
 // The header title of a private or shared note, above its save status.
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_FONT_SCALE } from '../../config/designTokens';
 import { ThemedText } from '../common/ThemedText';
 
 export function NoteScreenTitle({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
   return (
     <View style={styles.title}>
-      <ThemedText role="heading" variant="header" maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
+      <ThemedText role="heading" variant="header">
         {title}
       </ThemedText>
       {children}

@@ -6,14 +6,15 @@ import { createLazyComponent } from '../common/createLazyComponent';
 import type { AttachmentViewProps } from './mediaProps';
 
 export const PICTURE_WIDTH = 280;
-const CARD_WIDTH = 240;
+const VOICE_WIDTH = 240;
 const MAX_HEIGHT = 320;
 const MIN_SIDE = 130;
 
 const AttachmentView = createLazyComponent(async () => (await import('./AttachmentView')).AttachmentView);
 
 function getFrameSize({ item, layout }: AttachmentViewProps): ViewStyle {
-  if (!isVisualMedia(item)) return { width: layout === 'tile' ? '100%' : CARD_WIDTH, minHeight: 56 };
+  const cardWidth = item.kind === 'voice' ? VOICE_WIDTH : PICTURE_WIDTH;
+  if (!isVisualMedia(item)) return { width: layout === 'tile' ? '100%' : cardWidth, minHeight: 56 };
   if (layout === 'tile') return { flexGrow: 1 };
   const { width, height } = getPreviewRegion(getVisualSize(item.attachment));
   const scale = Math.min(1, PICTURE_WIDTH / width, MAX_HEIGHT / height);

@@ -2,7 +2,7 @@
 import { range } from 'es-toolkit/math/range';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CORNER_RADIUS } from '../../config/designTokens';
+import { CORNER_RADIUS, MAX_FONT_SCALE } from '../../config/designTokens';
 import { useDateFormat } from '../../context/DateFormatContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { MEDIA_COLUMN_COUNT, type ChatMediaRow } from '../../domain/media/chatMediaRows';
@@ -13,6 +13,7 @@ import { useMemberProfiles } from '../../hooks/useChat';
 import { getMemberName } from '../../i18n/messageText';
 import { GlassCard } from '../common/GlassCard';
 import { IconButton } from '../common/IconButton';
+import { GRID_ROW_PROPS } from '../common/listKeyboard';
 import { SectionLabel } from '../common/SectionLabel';
 import { TextLink } from '../common/TextLink';
 import { ThemedText } from '../common/ThemedText';
@@ -24,7 +25,14 @@ function MessageOrigin({ message, isStacked }: { message: Message; isStacked?: b
   const name = getMemberName(useMemberProfiles(message.conversationId), message.senderId, t);
   const date = formatDate(getMessageTime(message), 'shortDate');
   return (isStacked ? [name, date] : [`${name} · ${date}`]).map((line, index) => (
-    <ThemedText key={index} variant="caption" tone="secondary" numberOfLines={isStacked ? 1 : 2} style={styles.inset}>
+    <ThemedText
+      key={index}
+      variant="caption"
+      tone="secondary"
+      numberOfLines={isStacked ? 1 : 2}
+      maxFontSizeMultiplier={isStacked ? MAX_FONT_SCALE.title : undefined}
+      style={styles.inset}
+    >
       {line}
     </ThemedText>
   ));
@@ -56,7 +64,7 @@ export function ChatMediaRowView({ row }: { row: ChatMediaRow }): ReactNode {
       return <SectionLabel text={formatDate(row.timeMs, 'month')} />;
     case 'tiles':
       return (
-        <View style={styles.tiles}>
+        <View {...GRID_ROW_PROPS} style={styles.tiles}>
           {range(MEDIA_COLUMN_COUNT).map((index) => (
             <View key={index} style={styles.column}>
               {row.messages[index] && (

@@ -1,6 +1,7 @@
 // A file's name and size. A tap downloads it, then opens a PDF and saves or shares anything else.
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -9,6 +10,7 @@ import { IconButton } from '../common/IconButton';
 import { PressableSurface } from '../common/PressableSurface';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
+import { useIsNarrowWindow } from '../common/useTextScale';
 import type { LoadedAttachmentProps } from './mediaProps';
 import { TransferProgress } from './TransferProgress';
 import { useAttachmentStatus } from './useAttachmentStatus';
@@ -21,6 +23,7 @@ export function FileAttachment(props: LoadedAttachmentProps): ReactNode {
   const { isStored, transfer, detailText, downloadHint } = useAttachmentStatus(props);
   const handleExport = useExportHandler(props);
   const { runWithErrorToast } = useOverlays();
+  const hasIcon = !useIsNarrowWindow(LAYOUT.tileRowMinWidth);
   const canOpen = isStored && !transfer && /\.pdf$/i.test(item.attachment.fileName);
   const accentTone = tone === 'inverse' ? tone : 'accent';
 
@@ -34,13 +37,15 @@ export function FileAttachment(props: LoadedAttachmentProps): ReactNode {
     <View style={styles.container}>
       <View style={styles.row}>
         <PressableSurface onPress={handlePress} onLongPress={onLongPress} style={[styles.row, styles.surface]}>
-          <View style={[styles.tile, bevel]}>
-            <ThemedIcon
-              name={downloadHint ? 'arrow-down-circle-outline' : 'document-text-outline'}
-              size={24}
-              tone={accentTone}
-            />
-          </View>
+          {hasIcon && (
+            <View style={[styles.tile, bevel]}>
+              <ThemedIcon
+                name={downloadHint ? 'arrow-down-circle-outline' : 'document-text-outline'}
+                size={24}
+                tone={accentTone}
+              />
+            </View>
+          )}
           <View style={styles.text}>
             <ThemedText variant="label" tone={tone}>
               {formatFileName(item.attachment.fileName)}

@@ -3,7 +3,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useStore } from 'zustand';
-import { CORNER_RADIUS } from '../../config/designTokens';
+import { CORNER_RADIUS, MAX_FONT_SCALE } from '../../config/designTokens';
 import { PILL_FILL } from '../../config/mediaTokens';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -25,7 +25,12 @@ const FILE_NAME_WIDTH = 14;
 /** `isAtEdge` leaves the middle of a small picture visible. */
 function TextPill({ text, isAtEdge }: { text: string; isAtEdge?: boolean }): ReactNode {
   return (
-    <ThemedText variant="caption" tone="inverse" style={[styles.pill, isAtEdge && styles.edgePill]}>
+    <ThemedText
+      variant="caption"
+      maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+      tone="inverse"
+      style={[styles.pill, isAtEdge && styles.edgePill]}
+    >
       {text}
     </ThemedText>
   );

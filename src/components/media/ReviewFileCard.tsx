@@ -28,7 +28,9 @@ export function EntrySummary({
   const name = formatFileName(file.fileName);
   return (
     <View style={styles.row}>
-      {!children && <ThemedIcon name="document-text-outline" size={24} tone="accent" style={styles.icon} />}
+      {children === undefined && (
+        <ThemedIcon name="document-text-outline" size={24} tone="accent" style={styles.icon} />
+      )}
       <View style={styles.text}>
         <ThemedText variant="label">{name}</ThemedText>
         <ThemedText variant="caption" tone="secondary">

@@ -64,18 +64,23 @@ export function ReviewGallery({ library, draft, entries }: ReviewGalleryProps): 
       </View>
       <View style={styles.summary}>
         <EntrySummary draft={draft} entry={selectedEntry}>
-          <IconButton
-            icon="arrow-back"
-            label={t('media.moveEarlier')}
-            disabled={index === 0}
-            onPress={() => moveEntry(-1)}
-          />
-          <IconButton
-            icon="arrow-forward"
-            label={t('media.moveLater')}
-            disabled={index === entries.length - 1}
-            onPress={() => moveEntry(1)}
-          />
+          {entries.length > 1 && (
+            <>
+              {' '}
+              <IconButton
+                icon="arrow-back"
+                label={t('media.moveEarlier')}
+                disabled={index === 0}
+                onPress={() => moveEntry(-1)}
+              />
+              <IconButton
+                icon="arrow-forward"
+                label={t('media.moveLater')}
+                disabled={index === entries.length - 1}
+                onPress={() => moveEntry(1)}
+              />
+            </>
+          )}
         </EntrySummary>
       </View>
       {entries.length > 1 && (

@@ -6,6 +6,7 @@ import { LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { isClearedWithChats, sumBytes, type StoredMedia } from '../../domain/media/storedMedia';
+import { useDismissal } from '../../hooks/useDismissal';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { MediaLibrary } from '../../services/media/mediaLibrary';
 import type { ChatUsage, StorageUsage } from '../../types/media';
@@ -53,6 +54,7 @@ export function StorageBrowser({ library, usage, children }: StorageBrowserProps
   const [chosenIds, setChosenIds] = useState<string[]>();
   const rows = useMemo(() => listRows(usage, view), [usage, view]);
   const selectableIds = rows.filter((row) => !('objectKey' in row && row.retentionReason)).map(getRowId);
+  useDismissal(chosenIds !== undefined, () => setChosenIds(undefined));
   const chosenIdSet = new Set(chosenIds);
   const selectedIds = selectableIds.filter((id) => chosenIdSet.has(id));
   const isFreed = (media: StoredMedia): boolean =>
@@ -96,7 +98,7 @@ export function StorageBrowser({ library, usage, children }: StorageBrowserProps
       <StorageSummary usage={usage} />
       {view === 'chats' && !chosenIds && children}
       <View style={[styles.line, styles.heading]}>
-        <View style={styles.fill}>
+        <View style={styles.headingLabel}>
           <SectionLabel text={t(view === 'chats' ? 'media.storage.chatsBySize' : 'media.storage.allFiles')} />
         </View>
         <ActionButton
@@ -173,8 +175,8 @@ export function StorageBrowser({ library, usage, children }: StorageBrowserProps
 const styles = StyleSheet.create({
   pills: { width: '100%', maxWidth: LAYOUT.maxContentWidth, alignSelf: 'center', paddingTop: 6 },
   line: { flexDirection: 'row', alignItems: 'center' },
-  heading: { marginVertical: -6 },
-  fill: { flex: 1, paddingBottom: 8 },
+  heading: { flexWrap: 'wrap', justifyContent: 'flex-end', marginVertical: -6 },
+  headingLabel: { flexGrow: 1, maxWidth: '100%', paddingBottom: 8 },
   emptyText: { textAlign: 'center', padding: 12 },
   bar: { borderTopWidth: 1, paddingBottom: 6 },
   count: { marginBottom: -LAYOUT.rowGap },

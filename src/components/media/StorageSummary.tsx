@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADIUS.pill,
     overflow: 'hidden',
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', columnGap: 10 },
   swatch: { width: 12, height: 12, borderRadius: 6 },
-  name: { flex: 1 },
+  name: { flexGrow: 1 },
 });

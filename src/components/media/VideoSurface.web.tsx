@@ -1,5 +1,6 @@
 // A local video with the browser's controls, on desktop.
 import { useEffect, useRef, type ReactNode } from 'react';
+import { useViewerKeys } from '../../hooks/useViewerKeys';
 import type { VideoSurfaceProps } from './mediaProps';
 
 export function VideoSurface({ uri, label, isVisible, onError }: VideoSurfaceProps): ReactNode {
@@ -7,6 +8,14 @@ export function VideoSurface({ uri, label, isVisible, onError }: VideoSurfacePro
   useEffect(() => {
     if (!isVisible) videoRef.current?.pause();
   }, [isVisible]);
+  useViewerKeys({
+    ' ': () => {
+      const video = videoRef.current!;
+      // `play` rejects if `pause` interrupts it. `onError` reports the other failures.
+      if (video.paused) video.play().catch(() => undefined);
+      else video.pause();
+    },
+  });
   return (
     <video
       ref={videoRef}

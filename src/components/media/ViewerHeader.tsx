@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDateFormat } from '../../context/DateFormatContext';
+import { BarFontScale } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { AttachmentMessage } from '../../domain/media/mediaItems';
 import { getMessageTime, toForwardedContent } from '../../domain/message/messageRules';
@@ -33,16 +34,18 @@ export function ViewerHeader({
   return (
     <View style={styles.header}>
       <IconButton icon="close" tone="inverse" label={t('common.close')} onPress={goBack} />
-      <View style={styles.titles}>
-        <ThemedText role="heading" variant="label" tone="inverse" numberOfLines={message ? 1 : 2}>
-          {message ? getMemberName(profiles, message.senderId, t) : formatFileName(item.attachment.fileName)}
-        </ThemedText>
-        {message && (
-          <ThemedText variant="detail" tone="inverse" numberOfLines={1}>
-            {formatDate(getMessageTime(message), 'dateTime')}
+      <BarFontScale>
+        <View style={styles.titles}>
+          <ThemedText role="heading" variant="label" tone="inverse" numberOfLines={message ? 1 : 2}>
+            {message ? getMemberName(profiles, message.senderId, t) : formatFileName(item.attachment.fileName)}
           </ThemedText>
-        )}
-      </View>
+          {message && (
+            <ThemedText variant="detail" tone="inverse" numberOfLines={1}>
+              {formatDate(getMessageTime(message), 'dateTime')}
+            </ThemedText>
+          )}
+        </View>
+      </BarFontScale>
       {message && (
         <>
           <IconButton

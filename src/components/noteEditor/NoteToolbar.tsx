@@ -60,7 +60,7 @@ export function NoteToolbar({ canFormat, activeFormats, onFormat, onAttach, onDe
   // A mouse cannot scroll horizontally, and a wide window has space for a second row.
   const wrapsTools = useIsSplitView();
   return (
-    <View style={[styles.bar, { borderTopColor: divider }]}>
+    <View role="toolbar" aria-label={t('messages.formatting')} style={[styles.bar, { borderTopColor: divider }]}>
       <ScrollView
         horizontal={!wrapsTools}
         scrollEnabled={canFormat}

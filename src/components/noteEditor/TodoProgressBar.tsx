@@ -1,7 +1,8 @@
 // How many to-dos of the open note are done, with Uncheck all. It appears once one is.
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LAYOUT, MAX_FONT_SCALE } from '../../config/designTokens';
+import { LAYOUT } from '../../config/designTokens';
+import { BarFontScale } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { parseLines } from '../../domain/favorite/noteLines';
 import type { NoteSource } from '../../domain/favorite/noteSource';
@@ -20,25 +21,21 @@ export function TodoProgressBar({ source, onUncheckAll }: { source: NoteSource; 
   return useMemo(
     () =>
       doneCount > 0 && (
-        <View style={styles.bar}>
-          <ThemedText
-            variant="detail"
-            tone="secondary"
-            maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
-            style={styles.progress}
-          >
-            {t('favorites.todoProgress', { doneCount, totalCount })}
-          </ThemedText>
-          <ActionButton
-            {...KEEP_FOCUS_PROPS}
-            isCompact
-            variant="text"
-            maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
-            label={t('favorites.uncheckAll')}
-            onPress={onUncheckAll}
-            style={styles.button}
-          />
-        </View>
+        <BarFontScale>
+          <View style={styles.bar}>
+            <ThemedText variant="detail" tone="secondary" style={styles.progress}>
+              {t('favorites.todoProgress', { doneCount, totalCount })}
+            </ThemedText>
+            <ActionButton
+              {...KEEP_FOCUS_PROPS}
+              isCompact
+              variant="text"
+              label={t('favorites.uncheckAll')}
+              onPress={onUncheckAll}
+              style={styles.button}
+            />
+          </View>
+        </BarFontScale>
       ),
     [t, doneCount, totalCount, onUncheckAll],
   );

@@ -11,6 +11,7 @@ import { GradientView } from '../common/GradientView';
 import { IconCircle } from '../common/IconCircle';
 import { ModalLayer } from '../common/ModalLayer';
 import { ThemedText } from '../common/ThemedText';
+import { useIsShortForText } from '../common/useTextScale';
 import { Backdrop } from './Backdrop';
 
 export function ConfirmDialog({
@@ -25,6 +26,7 @@ export function ConfirmDialog({
   const { t } = useAppTranslation();
   const { background, bevel, isDark } = usePalette();
   const { runWithErrorToast } = useOverlays();
+  const isShortWindow = useIsShortForText();
 
   function confirmAction(): void {
     onClose();
@@ -33,25 +35,25 @@ export function ConfirmDialog({
 
   return (
     <ModalLayer label={title} onClose={onClose}>
-      <View style={styles.layer}>
+      <View style={[styles.layer, isShortWindow && styles.compactLayer]}>
         <Backdrop onPress={onClose} />
         <GradientView colors={background} style={[styles.dialog, isDark && bevel]}>
           <ScrollView contentContainerStyle={styles.content}>
-            <IconCircle icon={icon} size={60} isDestructive={isDestructive} />
+            {!isShortWindow && <IconCircle icon={icon} size={60} isDestructive={isDestructive} />}
             <ThemedText role="heading" variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE.title} style={styles.text}>
               {title}
             </ThemedText>
             <ThemedText style={styles.text}>{body}</ThemedText>
-            <View style={styles.buttons}>
-              <ActionButton variant="secondary" label={t('common.cancel')} onPress={onClose} style={styles.button} />
-              <ActionButton
-                variant={isDestructive ? 'destructive' : 'primary'}
-                label={confirmLabel}
-                onPress={confirmAction}
-                style={styles.button}
-              />
-            </View>
           </ScrollView>
+          <View style={styles.buttons}>
+            <ActionButton variant="secondary" label={t('common.cancel')} onPress={onClose} style={styles.button} />
+            <ActionButton
+              variant={isDestructive ? 'destructive' : 'primary'}
+              label={confirmLabel}
+              onPress={confirmAction}
+              style={styles.button}
+            />
+          </View>
         </GradientView>
       </View>
     </ModalLayer>
@@ -60,6 +62,7 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   layer: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: 24 },
+  compactLayer: { padding: 8 },
   dialog: {
     width: '100%',
     maxWidth: 400,
@@ -67,8 +70,8 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADIUS.dialog,
     boxShadow: BOX_SHADOW.high,
   },
-  content: { alignItems: 'center', gap: 12, padding: 24 },
+  content: { alignItems: 'center', gap: 12, padding: 24, paddingBottom: 8 },
   text: { textAlign: 'center', maxWidth: '100%' },
-  buttons: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: 12, marginTop: 8 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 12, padding: 24, paddingTop: 12 },
   button: { flexGrow: 1, minWidth: 120, maxWidth: '100%' },
 });

@@ -6,7 +6,7 @@ import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useIsSplitView } from '../../hooks/useIsSplitView';
 import { useOverlays } from '../../hooks/useOverlays';
-import type { MenuRequest } from '../../types/overlays';
+import type { MenuItem, MenuRequest } from '../../types/overlays';
 import { ModalLayer } from '../common/ModalLayer';
 import { PressableSurface } from '../common/PressableSurface';
 import { ThemedIcon } from '../common/ThemedIcon';
@@ -14,7 +14,19 @@ import { ThemedText } from '../common/ThemedText';
 import { Backdrop } from './Backdrop';
 import { MENU_ITEM_HEIGHT, useMenuFrame } from './useMenuFrame';
 
-const FOCUS_STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
+/** The compact items are one row, which the up and down keys enter at its start. */
+function findNextIndex(key: string, index: number, items: MenuItem[]): number | undefined {
+  const compactCount = items.filter(({ isCompact }) => isCompact).length;
+  const isInCompactRow = items[index]?.isCompact;
+  return {
+    ArrowDown: isInCompactRow ? compactCount : index + 1,
+    ArrowUp: isInCompactRow ? -1 : items[index - 1]?.isCompact ? 0 : index - 1,
+    ArrowRight: index + 1,
+    ArrowLeft: index - 1,
+    Home: 0,
+    End: -1,
+  }[key];
+}
 
 export function ContextMenu({ onClose, ...request }: MenuRequest & { onClose(): void }): ReactNode {
   const { items } = request;
@@ -26,8 +38,11 @@ export function ContextMenu({ onClose, ...request }: MenuRequest & { onClose(): 
   const itemRefs = useRef<(View | null)[]>([]);
   const dividerIndex = hasTwoColumns ? -1 : items.findIndex(({ isDestructive }) => isDestructive);
   const keyboardProps = {
-    onKeyDown({ key }: KeyboardEvent) {
-      if (FOCUS_STEPS[key]) itemRefs.current.at((activeIndex + FOCUS_STEPS[key]) % items.length)?.focus();
+    onKeyDown(event: KeyboardEvent) {
+      const nextIndex = findNextIndex(event.key, activeIndex, items);
+      if (nextIndex === undefined || event.altKey) return;
+      event.preventDefault();
+      itemRefs.current.at(nextIndex % items.length)?.focus();
     },
   };
 

@@ -1,4 +1,4 @@
-// Stacks the window's layers, from the bottom: screens, sheet, call, menu, confirmation dialog, toast.
+// Stacks the window's layers, from the bottom: screens, sheet, call, toast, menu, confirmation dialog.
 import { useCallback, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -60,9 +60,9 @@ export function OverlayHost({ call, children }: PropsWithChildren<{ call?: React
         )}
         {call}
       </CoverableLayer>
+      {toast && <ToastCard toast={toast} onClose={closeToast} />}
       {menu && <ContextMenu {...menu} onClose={() => store.setState({ menu: null })} />}
       {confirmation && <ConfirmDialog {...confirmation} onClose={() => store.setState({ confirmation: null })} />}
-      {toast && <ToastCard toast={toast} onClose={closeToast} />}
     </>
   );
 }

@@ -1,7 +1,6 @@
 // The bar in a group's chat that shows its owner the join request count.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_FONT_SCALE } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import type { Chat } from '../../domain/conversation/conversation';
@@ -27,13 +26,7 @@ export function JoinRequestBar({ chat }: { chat: Chat }): ReactNode {
   return (
     <View style={styles.bar}>
       <InlineBanner icon="person-add" text={t('invitations.requestCount', { count: chat.joinRequestCount })}>
-        <ActionButton
-          isCompact
-          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
-          label={t('invitations.review')}
-          onPress={openRequests}
-          style={styles.button}
-        />
+        <ActionButton isCompact label={t('invitations.review')} onPress={openRequests} style={styles.button} />
       </InlineBanner>
     </View>
   );

@@ -7,6 +7,7 @@ import { EmptyState } from '../common/EmptyState';
 import { PressableCard } from '../common/PressableCard';
 import { ProfileAvatar, type AvatarSubject } from '../common/ProfileAvatar';
 import { RowFrame, RowList } from '../common/RowList';
+import { HAS_HARDWARE_KEYBOARD } from '../common/screenFocus';
 import { SearchField } from '../common/SearchField';
 import { ThemedText } from '../common/ThemedText';
 
@@ -28,7 +29,7 @@ export function FilterOptionList({
   const [query, setQuery] = useState('');
   return (
     <View style={styles.picker}>
-      <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />
+      <SearchField autoFocus={HAS_HARDWARE_KEYBOARD} label={t('common.search')} value={query} onChangeText={setQuery} />
       <RowList
         data={filterByQuery(options, query, ({ name }) => name)}
         keyExtractor={({ id }) => id}

@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   details: { flex: 1 },
   nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   name: { flexShrink: 1 },
-  pill: { paddingHorizontal: 8, paddingVertical: 1, borderRadius: CORNER_RADIUS.small },
+  pill: { maxWidth: '100%', paddingHorizontal: 8, paddingVertical: 1, borderRadius: CORNER_RADIUS.small },
 });

@@ -2,7 +2,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { MAX_FONT_SCALE } from '../../config/designTokens';
 import { useAccountClient, useNavigationStore } from '../../context/AccountContext';
 import { useAppServices } from '../../context/AppContext';
 import { useAppTranslation } from '../../context/TranslationContext';
@@ -23,13 +22,7 @@ export function UpdatePrompt(): ReactNode {
   return (
     <View style={{ paddingTop: 8 }}>
       <InlineBanner icon="sparkles-outline" text={t('settings.update.ready')}>
-        <ActionButton
-          isCompact
-          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
-          variant="text"
-          label={t('settings.update.action')}
-          onPress={activateUpdate}
-        />
+        <ActionButton isCompact variant="text" label={t('settings.update.action')} onPress={activateUpdate} />
         <IconButton
           icon="close"
           tone="secondary"

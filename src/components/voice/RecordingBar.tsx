@@ -1,9 +1,9 @@
 // Replaces the composer while a voice message is recorded. Mounting it starts the recording.
 import { useAudioRecorder } from 'expo-audio';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type KeyboardEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { CORNER_RADIUS } from '../../config/designTokens';
+import { CORNER_RADIUS, MAX_FONT_SCALE } from '../../config/designTokens';
 import { useAccountClient } from '../../context/AccountContext';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
@@ -70,33 +70,48 @@ export function RecordingBar({ conversationId, onOpenChange }: RecordingBarProps
   useEffect(() => {
     if (!isFocused) session.stopCapture().catch((error: unknown) => reportError('stopCapture', error));
   }, [session, isFocused, reportError]);
-  useUnsavedWork(canSend, {
+  const closeBar = (): void => onOpenChange(false);
+  const discardPrompt = {
     title: t('messages.voice.discardTitle'),
     body: t('messages.voice.discardBody'),
-    isLostOnTabChange: true,
-    onDiscard: () => onOpenChange(false),
-  });
+    confirmLabel: t('messages.voice.discard'),
+  };
+  useUnsavedWork(canSend, { ...discardPrompt, isLostOnTabChange: true, onDiscard: closeBar });
+
+  const sendRecording = (): Promise<void> => runAction(() => session.submitRecording(conversationId).then(closeBar));
+  const keyboardProps = {
+    onKeyDown(event: KeyboardEvent) {
+      if (event.repeat) return;
+      if (event.key === 'Enter' && canSend && !(event.target instanceof HTMLButtonElement)) void sendRecording();
+      if (event.key !== 'Escape' || isPending) return;
+      event.preventDefault();
+      if (canSend) requestConfirmation({ ...discardPrompt, icon: 'trash-outline', onConfirm: closeBar });
+      else closeBar();
+    },
+  };
 
   return (
     <>
       {errorText !== undefined && <InlineBanner isError icon="alert-circle-outline" text={errorText} />}
-      <View testID="recording-bar" style={styles.bar}>
-        <IconButton
-          icon="trash-outline"
-          tone="destructive"
-          label={t('common.cancel')}
-          onPress={() => onOpenChange(false)}
-        />
+      <View {...keyboardProps} testID="recording-bar" style={styles.bar}>
+        <IconButton icon="trash-outline" tone="destructive" label={t('common.cancel')} onPress={closeBar} />
         <View
           ref={statusRef}
           tabIndex={-1}
           style={[styles.status, { backgroundColor: inputFill, borderColor: inputBorder }]}
         >
           <ThemedIcon name="ellipse" size={12} tone={phase === 'recording' ? 'destructive' : 'secondary'} />
-          <ThemedText role="timer" variant="strong" style={styles.timer}>
+          <ThemedText role="timer" variant="strong" maxFontSizeMultiplier={MAX_FONT_SCALE.bar} style={styles.timer}>
             {formatCallDuration(Math.floor(durationMs / 1_000))}
           </ThemedText>
-          <ThemedText aria-live="polite" variant="help" tone="secondary" numberOfLines={1} style={styles.label}>
+          <ThemedText
+            aria-live="polite"
+            variant="help"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+            tone="secondary"
+            numberOfLines={1}
+            style={styles.label}
+          >
             {t(durationMs >= MAX_VOICE_DURATION_MS ? 'messages.voice.limitReached' : PHASE_LABELS[phase])}
           </ThemedText>
         </View>
@@ -106,7 +121,7 @@ export function RecordingBar({ conversationId, onOpenChange }: RecordingBarProps
           icon="send"
           label={t('chats.send')}
           disabled={!canSend}
-          onPress={() => runAction(() => session.submitRecording(conversationId).then(() => onOpenChange(false)))}
+          onPress={sendRecording}
         />
       </View>
     </>
