@@ -52,7 +52,8 @@ export function createRowLocator(element: Element): () => HTMLElement | undefine
 
 /** Reports added and removed elements in the list that has the keyboard focus, until the user's next input. */
 export function observeFocusedList(onChange: () => void): void {
-  const list = document.querySelector(':focus-visible')?.closest(LIST_SELECTOR);
+  const { activeElement } = document;
+  const list = activeElement?.matches(':focus-visible') && activeElement.closest(LIST_SELECTOR);
   if (!list) return;
   const observer = new MutationObserver(onChange);
   observer.observe(list, { childList: true, subtree: true });
