@@ -2,7 +2,7 @@
 import { useStore } from 'zustand';
 import { useAccountClient } from '../context/AccountContext';
 import type { Chat } from '../domain/conversation/conversation';
-import { NO_PROFILES } from '../services/messaging/chatList';
+import { NO_PROFILES } from '../services/messaging/chatBuilder';
 
 export function useChat(conversationId: string): Chat | undefined {
   return useStore(useAccountClient().messaging.chatList, (state) => state.chats.get(conversationId));

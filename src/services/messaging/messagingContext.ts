@@ -14,6 +14,8 @@ export interface MessagingContext {
   reactions: PendingReactions;
   edits: PendingEdits;
   pins: PinnedMessages;
+  /** One entry for each message window that has a subscriber. */
+  openChatIds: string[];
 }
 
 /** `storedMessages` is empty if the change is to an unsent, hidden or cleared message, or to the read state. */

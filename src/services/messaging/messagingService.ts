@@ -13,6 +13,7 @@ import { createFormerGroupTracker } from './formerGroups';
 import { listUnreadMentions } from './history/chatSummary';
 import { createMessageDeletion, type MessageDeletion } from './messageDeletion';
 import { createMessageRepository, type MessageRepository } from './messageRepository';
+import type { MessagingContext } from './messagingContext';
 import { createNicknames, type Nicknames } from './nicknames';
 import { createOutbox, type Outbox } from './outbox';
 import { followPeerMarkers } from './peerMarkers';
@@ -58,7 +59,7 @@ export function createMessagingService(core: AccountCore, contacts: ContactServi
   const reactions = createPendingReactions(core);
   const edits = createPendingEdits(core, outbox);
   const pins = createPinnedMessages(core, tables);
-  const context = { core, tables, outbox, reactions, edits, pins };
+  const context: MessagingContext = { core, tables, outbox, reactions, edits, pins, openChatIds: [] };
   const draftSync = createDraftSync(context);
   const readMarkers = createReadMarkers(context);
   const { repository, ...repositoryControls } = createMessageRepository(context);

@@ -42,10 +42,9 @@ export function createSyncScheduler(
   context: MessagingContext,
   getHistory: (conversationId: string) => ChatHistory,
 ): SyncScheduler {
-  const { core, tables, outbox } = context;
+  const { core, tables, outbox, openChatIds } = context;
   /** In order of last activity. */
   const syncs = new Map<string, ActiveSync>();
-  const retainedIds: string[] = [];
   const failures = new Map<string, { delayMs: number; isWaiting: boolean }>();
   const scheduleReconcile = createBatchedTask(reconcileSyncs, RECONCILE_DELAY_MS, core.signal);
   const scheduleSlotCheck = createBatchedTask(reconcileSyncs, CATCH_UP_SLOT_MS, core.signal);
@@ -132,7 +131,7 @@ export function createSyncScheduler(
         if (sync.isCurrent) markRevisionsSynced(id, sync);
       }
     }
-    const requiredIds = new Set([...retainedIds, ...acknowledgedIds]);
+    const requiredIds = new Set([...openChatIds, ...acknowledgedIds]);
     requiredIds.forEach(ensureSync);
 
     const holdsSlot = ({ isCurrent, startedAt }: ActiveSync): boolean =>
@@ -155,7 +154,7 @@ export function createSyncScheduler(
 
   /** A closed chat's sync starts again if the chat has changed. */
   function stopIdleSyncs(): void {
-    [...syncs.keys()].filter((id) => !retainedIds.includes(id) && isChatSynced(tables, id)).forEach(stopSync);
+    [...syncs.keys()].filter((id) => !openChatIds.includes(id) && isChatSynced(tables, id)).forEach(stopSync);
     scheduleReconcile();
   }
 
@@ -170,10 +169,10 @@ export function createSyncScheduler(
       reconcileSyncs();
     },
     retainChat(conversationId) {
-      retainedIds.push(conversationId);
+      openChatIds.push(conversationId);
       scheduleReconcile();
       return () => {
-        retainedIds.splice(retainedIds.indexOf(conversationId), 1);
+        openChatIds.splice(openChatIds.indexOf(conversationId), 1);
         scheduleReconcile();
       };
     },
