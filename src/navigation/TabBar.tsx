@@ -1,6 +1,6 @@
 // The tab pill: horizontal in the phone layout, a vertical rail in the split view.
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { CountBadge } from '../components/common/CountBadge';
@@ -22,9 +22,55 @@ import type { TabName } from '../types/routes';
 const INLINE_LABEL_MIN_WIDTH = 600;
 const TAB_ICONS = { Chats: 'chatbubble', Contacts: 'people', Favorites: 'bookmark', Me: 'person-circle' } as const;
 
-export function TabBar({ state, insets, isRail }: BottomTabBarProps & { isRail: boolean }): ReactNode {
+interface TabButtonProps {
+  name: TabName;
+  badgeCount: number;
+  isSelected: boolean;
+  isRail: boolean;
+  hasInlineLabel: boolean;
+}
+
+/** The navigator renders the bar again for every screen that opens. */
+const TabButton = memo(function TabButton({
+  name,
+  badgeCount,
+  isSelected,
+  isRail,
+  hasInlineLabel,
+}: TabButtonProps): ReactNode {
   const { t } = useAppTranslation();
   const { openTab } = useAppNavigation();
+  return (
+    <PressableSurface
+      role="tab"
+      aria-label={t(`common.tabs.${name}`)}
+      aria-selected={isSelected}
+      onPress={() => openTab(name)}
+      style={[styles.tab, !isRail && styles.pillTab, hasInlineLabel && styles.inlineTab]}
+    >
+      <View style={styles.tile}>
+        {isSelected && (
+          <GradientView colors={PRIMARY_GRADIENT} style={[StyleSheet.absoluteFill, styles.selectedTile]} />
+        )}
+        <ThemedIcon
+          name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+          size={21}
+          tone={isSelected ? 'inverse' : 'secondary'}
+        />
+        {badgeCount > 0 && <CountBadge count={badgeCount} fill="tab" style={styles.badge} />}
+      </View>
+      <ThemedText
+        variant={isSelected ? 'captionStrong' : 'caption'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+        style={styles.label}
+      >
+        {t(`common.tabs.${name}`)}
+      </ThemedText>
+    </PressableSurface>
+  );
+});
+
+export function TabBar({ state, insets, isRail }: BottomTabBarProps & { isRail: boolean }): ReactNode {
   const { messaging, contacts, userId } = useAccountClient();
   const badgeCounts: Partial<Record<TabName, number>> = {
     Chats: useStore(messaging.chatList, (list) => list.unreadCount),
@@ -41,40 +87,16 @@ export function TabBar({ state, insets, isRail }: BottomTabBarProps & { isRail: 
 
   return (
     <View role="tablist" style={[usePalette().bevel, placement]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as TabName;
-        const isSelected = index === state.index;
-        const badgeCount = badgeCounts[name] ?? 0;
-        return (
-          <PressableSurface
-            key={name}
-            role="tab"
-            aria-label={t(`common.tabs.${name}`)}
-            aria-selected={isSelected}
-            onPress={() => openTab(name)}
-            style={[styles.tab, !isRail && styles.pillTab, hasInlineLabels && styles.inlineTab]}
-          >
-            <View style={styles.tile}>
-              {isSelected && (
-                <GradientView colors={PRIMARY_GRADIENT} style={[StyleSheet.absoluteFill, styles.selectedTile]} />
-              )}
-              <ThemedIcon
-                name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
-                size={21}
-                tone={isSelected ? 'inverse' : 'secondary'}
-              />
-              {badgeCount > 0 && <CountBadge count={badgeCount} fill="tab" style={styles.badge} />}
-            </View>
-            <ThemedText
-              variant={isSelected ? 'captionStrong' : 'caption'}
-              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
-              style={styles.label}
-            >
-              {t(`common.tabs.${name}`)}
-            </ThemedText>
-          </PressableSurface>
-        );
-      })}
+      {state.routes.map(({ name }, index) => (
+        <TabButton
+          key={name}
+          name={name as TabName}
+          badgeCount={badgeCounts[name as TabName] ?? 0}
+          isSelected={index === state.index}
+          isRail={isRail}
+          hasInlineLabel={hasInlineLabels}
+        />
+      ))}
     </View>
   );
 }

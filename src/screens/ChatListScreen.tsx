@@ -1,6 +1,6 @@
 // The Chats tab.
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ComponentProps, type ReactNode } from 'react';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { useStore } from 'zustand';
 import { ChatFilterPills } from '../components/chats/ChatFilterPills';
@@ -94,6 +94,10 @@ function ChatRows({ filter }: { filter: ChatFilter }): ReactNode {
     () => listedChats.filter((chat) => chat.id === retainedId || matchesChatFilter(chat, filter)),
     [listedChats, filter, retainedId],
   );
+  const renderRow = useCallback<ListRenderItem<Chat>>(
+    ({ item }) => <SelectableChatRow chat={item} getMenuItems={getMenuItems} />,
+    [getMenuItems],
+  );
   const listRef = useRef<FlashListRef<Chat>>(null);
   useEffect(
     () =>
@@ -116,7 +120,7 @@ function ChatRows({ filter }: { filter: ChatFilter }): ReactNode {
       keyExtractor={(chat) => chat.id}
       contentContainerStyle={isSplitView ? undefined : styles.aboveButton}
       ListFooterComponent={hasSynced ? undefined : FirstSyncStatus}
-      renderItem={({ item }) => <SelectableChatRow chat={item} getMenuItems={getMenuItems} />}
+      renderItem={renderRow}
     />
   );
 }

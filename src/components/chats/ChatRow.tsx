@@ -59,6 +59,10 @@ export const ChatRow = memo(function ChatRow({
     });
   }
 
+  const draftLabel = showsDraft && (
+    <ThemedText key="draft" variant="help" tone={getTone('destructive')}>{`${t('chats.draft')} `}</ThemedText>
+  );
+  const previewText = getPreviewText().replace(/\s+/g, ' ');
   return (
     <RowFrame>
       <MenuTarget getItems={() => getMenuItems(chat)} buttonStyle={styles.menuButton}>
@@ -100,10 +104,7 @@ export const ChatRow = memo(function ChatRow({
                   numberOfLines={1}
                   style={styles.fill}
                 >
-                  {showsDraft && (
-                    <ThemedText variant="help" tone={getTone('destructive')}>{`${t('chats.draft')} `}</ThemedText>
-                  )}
-                  {getPreviewText().replace(/\s+/g, ' ')}
+                  {draftLabel ? [draftLabel, previewText] : previewText}
                 </ThemedText>
                 {chat.isMuted && (
                   <ThemedIcon name="notifications-off" size={14} tone={getTone('secondary')} label={t('chats.muted')} />
