@@ -32,6 +32,12 @@ function getScrollRange<Item>(list: FlashListRef<Item>): number {
   return list.getChildContainerDimensions().height - list.getWindowSize().height;
 }
 
+/** FlashList's initial scroll stops there, which is short of the end if that row exceeds the viewport. */
+function isAtLastRowTop<Item>(list: FlashListRef<Item> | null, offset: number): boolean {
+  const row = list?.getLayout(list.props.data!.length - 1);
+  return Boolean(list && row && Math.abs(list.getFirstItemOffset() + row.y - offset) < 1);
+}
+
 /** `rows` has the messages of each list item. An `initialIndex` of -1 starts at the end. */
 export function useMessageScroll<Item>(
   { messageWindow, state, jumpCount, jumpToAnchor, jumpToDivider }: ConversationWindow,
@@ -46,7 +52,10 @@ export function useMessageScroll<Item>(
   const listRef = useRef<FlashListRef<Item>>(null);
   const positionRef = useRef({ isAtEnd: startsAtEnd, offset: 0 });
   /** The distance into the row at `initialIndex` that is held during the initial scroll. */
-  const restoredOffsetRef = useRef(jumpCount === 0 && !startsAtEnd ? restoredAnchor?.offset : undefined);
+  const restoredOffset = jumpCount === 0 && !startsAtEnd ? restoredAnchor?.offset : undefined;
+  const isInitialScrollRef = useRef(true);
+  /** From a divider's appearance at the end of the list until the next inspection, while its rows are measured. */
+  const isDividerNewRef = useRef(false);
   const inspectionTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   // Opening at the end renders only the visible rows.
@@ -55,7 +64,18 @@ export function useMessageScroll<Item>(
   const isWindowFocused = useDeviceStatus('isFocused');
   const isOnline = useIsOnline();
 
+  /** A jump replaces the list, so it is made only if following the end would hide the divider. */
+  function revealNewDivider(): void {
+    const list = listRef.current;
+    if (!isDividerNewRef.current || !list) return;
+    const row = list.getLayout(rows.findIndex((entry) => entry.some(({ id }) => id === firstUnreadId)));
+    if (row && row.y >= getScrollRange(list)) return;
+    isDividerNewRef.current = false;
+    jumpToDivider();
+  }
+
   function inspectVisibleRows(): void {
+    isDividerNewRef.current = false;
     if (!isScreenFocused || status !== 'ready' || !listRef.current?.getLayout(0)) return;
     // A list that cannot scroll gets no event that corrects the estimated offset of `initialScrollIndex`.
     const { startIndex, endIndex } =
@@ -67,7 +87,7 @@ export function useMessageScroll<Item>(
     setIsFarFromEnd(!isAtEnd && getScrollRange(listRef.current) - offset > JUMP_BUTTON_DISTANCE);
     const topRow = listRef.current.getLayout(startIndex);
     const rowsOffset = offset - listRef.current.getFirstItemOffset();
-    if (!restoredOffsetRef.current)
+    if (!(restoredOffset && isInitialScrollRef.current))
       saveAnchor(
         topRow && !isAtEnd ? { messageId: rows[startIndex]![0]!.id, offset: rowsOffset - topRow.y } : undefined,
       );
@@ -89,17 +109,20 @@ export function useMessageScroll<Item>(
   }
 
   // The list's callbacks keep their identity, because each render of the list measures all of its rows.
-  const inspectorRef = useRef(inspectVisibleRows);
+  const handlersRef = useRef({ inspectVisibleRows, revealNewDivider });
   // The end of a window that has newer messages is not followed, or each loaded page would scroll past unseen.
   const hasNewerRef = useRef(hasNewer);
   useLayoutEffect(() => {
-    inspectorRef.current = inspectVisibleRows;
+    handlersRef.current = { inspectVisibleRows, revealNewDivider };
     hasNewerRef.current = hasNewer;
   });
 
   const scheduleInspection = useCallback(() => {
     clearTimeout(inspectionTimerRef.current);
-    inspectionTimerRef.current = setTimeout(() => inspectorRef.current(), positionRef.current.isAtEnd ? 120 : 0);
+    inspectionTimerRef.current = setTimeout(
+      () => handlersRef.current.inspectVisibleRows(),
+      positionRef.current.isAtEnd ? 120 : 0,
+    );
   }, []);
 
   const followNewest = useCallback(() => {
@@ -107,10 +130,10 @@ export function useMessageScroll<Item>(
   }, []);
 
   const holdRestoredOffset = useCallback(() => {
-    const [list, offset] = [listRef.current, restoredOffsetRef.current];
+    const [list, offset] = [listRef.current, isInitialScrollRef.current && restoredOffset];
     const row = offset && list?.getLayout(initialIndex);
     if (row) list?.scrollToOffset({ offset: list.getFirstItemOffset() + row.y + offset, animated: false });
-  }, [initialIndex]);
+  }, [initialIndex, restoredOffset]);
 
   const scrollToNewest = useCallback(() => {
     if (hasNewerRef.current) return jumpToAnchor({ kind: 'newest' });
@@ -128,14 +151,17 @@ export function useMessageScroll<Item>(
     const handledIds = handledIdsRef.current;
     handledIdsRef.current = { lastQueuedId, firstUnreadId };
     if (lastQueuedId !== handledIds.lastQueuedId) scrollToNewest();
-    else if (firstUnreadId !== handledIds.firstUnreadId && positionRef.current.isAtEnd) jumpToDivider();
-  }, [scrollToNewest, jumpToDivider, lastQueuedId, firstUnreadId]);
+    else if (firstUnreadId !== handledIds.firstUnreadId && positionRef.current.isAtEnd) {
+      isDividerNewRef.current = true;
+      handlersRef.current.revealNewDivider();
+    }
+  }, [scrollToNewest, lastQueuedId, firstUnreadId]);
 
   const listProps = useMemo<MessageScroll<Item>['listProps']>(
     () => ({
       drawDistance,
       onContentSizeChange: followNewest,
-      onLoad: () => setTimeout(() => (restoredOffsetRef.current = undefined), INITIAL_SCROLL_PERIOD_MS),
+      onLoad: () => setTimeout(() => (isInitialScrollRef.current = false), INITIAL_SCROLL_PERIOD_MS),
       onCommitLayoutEffect() {
         // The first commit has the last row alone. A changed prop adds the rows above it within the same frame.
         if (drawDistance === 0) setDrawDistance(END_TOLERANCE);
@@ -145,6 +171,7 @@ export function useMessageScroll<Item>(
           positionRef.current.isAtEnd = !hasNewerRef.current;
         }
         followNewest();
+        handlersRef.current.revealNewDivider();
         holdRestoredOffset();
         scheduleInspection();
       },
@@ -152,6 +179,9 @@ export function useMessageScroll<Item>(
         holdRestoredOffset();
         const distanceFromEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
         const { isAtEnd, offset } = positionRef.current;
+        const hasLeftEnd = isAtEnd && distanceFromEnd >= END_TOLERANCE;
+        if (hasLeftEnd && isInitialScrollRef.current && isAtLastRowTop(listRef.current, contentOffset.y))
+          return followNewest();
         // Growing content also increases the distance; only an upward scroll leaves the end.
         positionRef.current = {
           isAtEnd: !hasNewerRef.current && (distanceFromEnd < END_TOLERANCE || (isAtEnd && contentOffset.y >= offset)),
