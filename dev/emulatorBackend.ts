@@ -1,4 +1,4 @@
-// The app's Backend on the emulators.
+// The phone app's Backend on the emulators.
 import { authPersistence } from '../src/config/authPersistence';
 import { createFirebaseBackend } from '../src/services/backend/firebaseBackend';
 import type { Backend } from '../src/types/backend';

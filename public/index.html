@@ -15,6 +15,7 @@
     <link rel="apple-touch-icon" href="/icons/maskable-512.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
     <meta name="theme-color" content="#87CEEB" />
+    <meta name="generated-directory" content="/generated" />
     <style>
       html,
       body,

@@ -15,10 +15,11 @@ const EXPECTED_SOURCES = {
 };
 /** Metro moves a module that two lazy chunks share into `__common`, which loads before the sign-in form. */
 const EXCLUDED_PACKAGES = [
+  { chunkPattern: /./, packagePattern: /node_modules\/@firebase\// },
   { chunkPattern: /^(index|__common)-/, packagePattern: /node_modules\/@react-navigation\// },
   {
     chunkPattern: /^(index|__common|SignedInApp|accountClient)-/,
-    packagePattern: /node_modules\/(@firebase|@codemirror|markdown-it|turndown|fflate|yjs)\//,
+    packagePattern: /node_modules\/(@codemirror|markdown-it|turndown|fflate|yjs)\//,
   },
 ];
 const DEVELOPMENT_SOURCE_PATTERN = /(^|\/)(dev|test|bench|__tests__)\//;

@@ -3,28 +3,16 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
-import { buildWebFonts } from './webFonts';
 import { getManifest } from 'workbox-build';
+import { buildGeneratedFiles, fingerprintGeneratedFiles } from './generatedFiles';
 import { PROJECT_ROOT, runProcess } from './processes';
 
-/** The workers that development also needs. */
-export async function buildWorkers(outputDirectory: string): Promise<void> {
-  await build({
-    entryPoints: {
-      'notification-worker': path.join(PROJECT_ROOT, 'src/serviceWorker/notificationWorker.ts'),
-      'file-write-worker': path.join(PROJECT_ROOT, 'src/serviceWorker/fileWriteWorker.ts'),
-      'heic-worker': path.join(PROJECT_ROOT, 'src/serviceWorker/heicWorker.ts'),
-    },
-    outdir: outputDirectory,
-    // libheif-js requires these only under Node.
-    external: ['fs', 'path', 'crypto', 'node:*'],
-    bundle: true,
-    minify: true,
-  });
-}
-
 /** Writes to `dist` in `projectDirectory`. */
-export async function exportWebApp(projectDirectory: string, extraArguments: string[] = []): Promise<void> {
+export async function exportWebApp(
+  projectDirectory: string,
+  backendWorkerPath: string,
+  extraArguments: string[] = [],
+): Promise<void> {
   const outputDirectory = path.join(projectDirectory, 'dist');
   await runProcess('expo', [
     'export',
@@ -35,7 +23,8 @@ export async function exportWebApp(projectDirectory: string, extraArguments: str
     'dist',
     projectDirectory,
   ]);
-  await Promise.all([buildWorkers(outputDirectory), buildWebFonts(outputDirectory)]);
+  await buildGeneratedFiles(outputDirectory, backendWorkerPath);
+  await fingerprintGeneratedFiles(outputDirectory);
   const { manifestEntries } = await getManifest({
     globDirectory: outputDirectory,
     globPatterns: ['**/*'],

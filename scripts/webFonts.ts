@@ -41,10 +41,10 @@ export async function buildWebFonts(outputDirectory: string, { includesUnusedIco
   async function writeSubset(name: string, moduleName: string, codePoints: number[]): Promise<void> {
     const font = await readFile(require.resolve(moduleName));
     const subset = await subsetFont(font, String.fromCodePoint(...codePoints), SUBSET_OPTIONS);
-    await writeFile(path.join(outputDirectory, `fonts/${name}.woff2`), subset);
+    await writeFile(path.join(outputDirectory, `${name}.woff2`), subset);
   }
 
-  await mkdir(path.join(outputDirectory, 'fonts'), { recursive: true });
+  await mkdir(outputDirectory, { recursive: true });
   for (const weight of INTER_WEIGHTS)
     await writeSubset(`Inter_${weight}`, `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`, INTER_CODE_POINTS);
   await writeSubset('ionicons', `${ICON_DIRECTORY}/Fonts/Ionicons.ttf`, await listIconCodePoints(includesUnusedIcons));

@@ -5,6 +5,8 @@ import { PROJECT_ROOT } from '../../scripts/processes';
 import { exportWebApp } from '../../scripts/webExport';
 import { DEV_DIRECTORY } from './settings';
 
+export const EMULATOR_WORKER_PATH = path.join(DEV_DIRECTORY, 'emulatorWorker.ts');
+
 /** Expo reads `public` from the directory of the entry point. */
 export function copyPublicFiles(): Promise<void> {
   return cp(path.join(PROJECT_ROOT, 'public'), path.join(DEV_DIRECTORY, 'public'), { recursive: true });
@@ -12,5 +14,5 @@ export function copyPublicFiles(): Promise<void> {
 
 export async function exportPreview(): Promise<void> {
   await copyPublicFiles();
-  await exportWebApp(DEV_DIRECTORY);
+  await exportWebApp(DEV_DIRECTORY, EMULATOR_WORKER_PATH);
 }

@@ -1,18 +1,16 @@
 // `npm run dev`: Metro on the emulators, with data kept between runs.
 import path from 'node:path';
-import { buildWebFonts } from '../../scripts/webFonts';
+import { buildGeneratedFiles } from '../../scripts/generatedFiles';
 import { startProcess } from '../../scripts/processes';
-import { buildWorkers } from '../../scripts/webExport';
 import { runLauncher, superviseProcess } from './lifecycle';
-import { copyPublicFiles } from './previewExport';
+import { copyPublicFiles, EMULATOR_WORKER_PATH } from './previewExport';
 import { seedAndPrintLogins, startServices } from './services';
 import { DEV_DIRECTORY } from './settings';
 
 runLauncher(async () => {
   const addresses = await startServices({ shouldKeepData: true });
   await copyPublicFiles();
-  await buildWorkers(path.join(DEV_DIRECTORY, 'public'));
-  await buildWebFonts(path.join(DEV_DIRECTORY, 'public'), { includesUnusedIcons: true });
+  await buildGeneratedFiles(path.join(DEV_DIRECTORY, 'public'), EMULATOR_WORKER_PATH, { includesUnusedIcons: true });
   await seedAndPrintLogins(addresses);
   const args = ['start', DEV_DIRECTORY, '--dev-client', '--port', String(addresses.ports.app)];
   const metro = process.env.DEV_HOST

@@ -1,7 +1,6 @@
 // Precaches the desktop app, so that it starts with no network.
 import { clientsClaim } from 'workbox-core';
 import {
-  addPlugins,
   cleanupOutdatedCaches,
   createHandlerBoundToURL,
   precacheAndRoute,
@@ -16,13 +15,6 @@ declare const self: Pick<Worker, 'addEventListener'> & { skipWaiting(): Promise<
 
 // Serves lazy chunks offline during the first visit too.
 clientsClaim();
-// Workbox would download the fonts a second time, because their names have no hash. This revalidates them instead.
-addPlugins([
-  {
-    requestWillFetch: async ({ request }) =>
-      request.url.endsWith('.woff2') ? new Request(request, { cache: 'no-cache' }) : request,
-  },
-]);
 precacheAndRoute(PRECACHE_MANIFEST);
 cleanupOutdatedCaches();
 registerRoute(new NavigationRoute(createHandlerBoundToURL('/index.html')));

@@ -1,4 +1,4 @@
-// Connects to the configured Firebase project.
+// Connects the phone app to the configured Firebase project.
 import type { FirebaseOptions } from 'firebase/app';
 import { authPersistence } from '../../config/authPersistence';
 import { initializeFirebase } from '../../config/firebase';

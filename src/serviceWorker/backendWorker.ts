@@ -1,0 +1,12 @@
+// The worker that runs the Firebase SDK for the released desktop app.
+import type { FirebaseOptions } from 'firebase/app';
+import { indexedDBLocalPersistence } from 'firebase/auth';
+import { initializeFirebase } from '../config/firebase';
+import { hostBackend } from '../services/backend/backendHost';
+import { createFirebaseBackend } from '../services/backend/firebaseBackend';
+
+declare const self: Worker;
+
+hostBackend(self, (options: FirebaseOptions) =>
+  createFirebaseBackend(initializeFirebase(options, indexedDBLocalPersistence)),
+);
