@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useAccountClient } from '../../context/AccountContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { getSearchableName } from '../../domain/account/contactLinks';
-import { hasSearchFilter, matchesSearchFilters, type SearchFilters } from '../../domain/message/searchFilters';
+import { hasSearchFilter, type SearchFilters } from '../../domain/message/searchFilters';
 import { useContactEntries } from '../../hooks/useContactEntries';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { getChatTitle } from '../../i18n/profileText';
@@ -17,8 +17,9 @@ import { OlderHistoryNotice } from './OlderHistoryNotice';
 import { ResultList } from './ResultList';
 import type { SearchMatches } from './resultRows';
 import { SearchFilterBar } from './SearchFilterBar';
+import { useMessageMatches } from './useMessageMatches';
 
-const NO_MATCHES: SearchMatches = { chats: [], contacts: [], favorites: [], messages: [] };
+const NO_OTHER_MATCHES = { chats: [], contacts: [], favorites: [] };
 
 interface SearchResultsProps {
   /** While it is blank and no filter is set, the index is built and no result is shown. */
@@ -44,23 +45,21 @@ function MatchList({ query, conversationId, filters }: SearchResultsProps): Reac
     () => profiles.map((item) => ({ item, foldedText: foldSearchText(getSearchableName(item)) })),
     [profiles],
   );
-  const matches = useMemo((): SearchMatches => {
-    if (hasSearchFilter(filters))
-      return {
-        ...NO_MATCHES,
-        messages: findMatchingItems(messages, terms).filter((message) => matchesSearchFilters(message, filters)),
-      };
-    if (terms.length === 0) return NO_MATCHES;
-    if (conversationId) return { ...NO_MATCHES, messages: findMatchingItems(messages, terms) };
+  const otherMatches = useMemo(() => {
+    if (hasSearchFilter(filters) || terms.length === 0 || conversationId) return NO_OTHER_MATCHES;
     const matchingChats = findMatchingItems(chats, terms);
     const listedPeerIds = new Set(matchingChats.map(({ peer }) => peer?.id));
     return {
       chats: matchingChats,
       contacts: findMatchingItems(contacts, terms).filter(({ id }) => !listedPeerIds.has(id)),
       favorites: findMatchingItems(favorites, terms),
-      messages: findMatchingItems(messages, terms),
     };
-  }, [chats, contacts, favorites, messages, terms, filters, conversationId]);
+  }, [chats, contacts, favorites, terms, filters, conversationId]);
+  const messageMatches = useMessageMatches(messages, terms, filters);
+  const matches = useMemo(
+    (): SearchMatches => ({ ...otherMatches, messages: messageMatches }),
+    [otherMatches, messageMatches],
+  );
 
   if (query.trim() === '' && !hasSearchFilter(filters)) return null;
   if (status === 'failed') {
