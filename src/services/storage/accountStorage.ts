@@ -50,7 +50,10 @@ export interface AccountStorage {
 /** The UTF-8 size of the rows, without the account's key prefix. */
 export function measureRowBytes(rows: StoreEntry[]): number {
   const encoder = new TextEncoder();
-  return sumBy(rows, ([key, json]) => encoder.encode(key + (json ?? '')).length);
+  const texts = rows.flat().filter((text) => text !== null);
+  // One buffer takes half the time of one for each row. A UTF-16 unit is at most three bytes.
+  const buffer = new Uint8Array(3 * texts.reduce((maxLength, { length }) => Math.max(maxLength, length), 0));
+  return sumBy(texts, (text) => encoder.encodeInto(text, buffer).written);
 }
 
 export function createAccountStorage(
