@@ -3,8 +3,8 @@ import { strToU8, unzipSync, Zip, ZipDeflate, ZipPassThrough, zipSync } from 'ff
 import type { ChunkConsumer, ChunkProducer } from '../../types/media';
 import { createSerialQueue, createTimeSlicer } from '../../utils/scheduling';
 
-/** An engine without a JIT compresses a slice in about 8 ms. */
-const SLICE_BYTES = 16_384;
+/** An engine without a JIT compresses a slice in about 5 ms. */
+const SLICE_BYTES = 8_192;
 /** fflate allocates a hash table for each entry: 2 MB by default, and 64 kB with this `mem`. */
 const DEFLATE_OPTIONS = { level: 3, mem: 3 } as const;
 /** A small entry is three chunks, and in a browser each write is a round trip to another process. */
