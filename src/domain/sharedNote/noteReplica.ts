@@ -60,6 +60,10 @@ export function createDocumentLoader(updates: string[]): DocumentLoader {
   };
 }
 
+export function findSnapshot(updateDocuments: UpdateDocument[]): string | undefined {
+  return updateDocuments.find(({ id }) => id === SNAPSHOT_ID)?.update;
+}
+
 /** An update is written after those that it depends on, unless they are in the snapshot. */
 export function sortUpdates(updateDocuments: UpdateDocument[]): UpdateDocument[] {
   const getTime = ({ id, serverUpdatedAt }: UpdateDocument): number => (id === SNAPSHOT_ID ? 0 : serverUpdatedAt);
@@ -108,7 +112,7 @@ export function createNoteReplica(document: Y.Doc, initialCopy?: DocumentLoader)
     function validateBatch(batch: UpdateDocument[]): DroppedUpdate[] {
       try {
         const updates = batch.flatMap((item) =>
-          item.id === SNAPSHOT_ID ? decodeSnapshot(item.update) : [decodeUpdate(item)],
+          item.id === SNAPSHOT_ID ? decodeSnapshot(item.update, document) : [decodeUpdate(item)],
         );
         if (!scratch) {
           scratch = createDocumentLoader([]);

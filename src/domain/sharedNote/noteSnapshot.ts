@@ -7,8 +7,9 @@ import * as Y from 'yjs';
 
 /** An engine without a JIT applies this many in about 10 ms. */
 const STRUCTS_PER_PART = 1_000;
-/** Not a base64 character. */
+/** Not base64 characters. */
 const PART_SEPARATOR = ',';
+const CLOCKS_SEPARATOR = ':';
 
 type Struct = Y.Item | Y.GC;
 
@@ -42,8 +43,8 @@ function sortByDependency({ store: { clients } }: Y.Doc): Struct[] {
   return sortedStructs;
 }
 
-/** An update in Yjs's second encoding. Yjs itself encodes only a suffix of a history. */
-function encodeStructs(structs: Struct[]): Uint8Array {
+/** An update in the second encoding, and the state vector of its end. Yjs itself encodes only a suffix of a history. */
+function encodePart(structs: Struct[]): string {
   const encoder = new Y.UpdateEncoderV2();
   const groups = Object.values(groupBy(structs, ({ id }) => id.client));
   writeVarUint(encoder.restEncoder, groups.length);
@@ -56,17 +57,33 @@ function encodeStructs(structs: Struct[]): Uint8Array {
   }
   // The size of its delete set.
   writeVarUint(encoder.restEncoder, 0);
-  return encoder.toUint8Array();
+  const endClocks = new Map(
+    groups.map((group) => group.at(-1)!).map(({ id, length }) => [id.client, id.clock + length]),
+  );
+  return fromByteArray(encoder.toUint8Array()) + CLOCKS_SEPARATOR + fromByteArray(Y.encodeStateVector(endClocks));
 }
 
 /** Has no deleted text, as long as no undo manager observes `document`. */
 export function encodeSnapshot(document: Y.Doc, structsPerPart = STRUCTS_PER_PART): string {
   const deleteSet = Y.encodeStateAsUpdateV2(document, Y.encodeStateVector(document));
-  const parts = [...chunk(sortByDependency(document), structsPerPart).map(encodeStructs), deleteSet];
-  return parts.map((part) => fromByteArray(part)).join(PART_SEPARATOR);
+  const parts = chunk(sortByDependency(document), structsPerPart).map(encodePart);
+  return [...parts, fromByteArray(deleteSet)].join(PART_SEPARATOR);
 }
 
-/** Updates in base64, to apply in order. */
-export const splitSnapshot = (snapshot: string): string[] => snapshot.split(PART_SEPARATOR);
+function hasClocks({ store }: Y.Doc, stateVector: string): boolean {
+  return [...Y.decodeStateVector(toByteArray(stateVector))].every(
+    ([client, clock]) => Y.getState(store, client) >= clock,
+  );
+}
 
-export const decodeSnapshot = (snapshot: string): Uint8Array[] => splitSnapshot(snapshot).map(toByteArray);
+/** Updates in base64, to apply in order, without the parts that `target` already has. */
+export function splitSnapshot(snapshot: string, target?: Y.Doc): string[] {
+  return snapshot.split(PART_SEPARATOR).flatMap((part) => {
+    const [update, endClocks] = part.split(CLOCKS_SEPARATOR);
+    return target && endClocks && hasClocks(target, endClocks) ? [] : update!;
+  });
+}
+
+export function decodeSnapshot(snapshot: string, target?: Y.Doc): Uint8Array[] {
+  return splitSnapshot(snapshot, target).map(toByteArray);
+}

@@ -18,21 +18,15 @@ import {
   readNoteContent,
   toBodyEdits,
 } from '../../domain/sharedNote/noteDocument';
-import {
-  createDocumentLoader,
-  createNoteDocument,
-  createNoteReplica,
-  decodeUpdate,
-  type DroppedUpdate,
-  type NoteReplica,
-} from '../../domain/sharedNote/noteReplica';
+import { decodeUpdate, findSnapshot, type DroppedUpdate, type NoteReplica } from '../../domain/sharedNote/noteReplica';
+import { encodeSnapshot } from '../../domain/sharedNote/noteSnapshot';
 import {
   MAX_EDITABLE_SNAPSHOT_LENGTH,
   type SharedNoteContent,
   type UpdateDocument,
 } from '../../domain/sharedNote/sharedNote';
-import { createTimeSlicer } from '../../utils/scheduling';
 import type { UnsentUpdate } from './noteJobs';
+import { createReplicaLoader, type ReplicaLoader } from './replicaLoader';
 import { openReplicaStore, type ReplicaStore } from './replicaStore';
 import type { SharedNoteContext } from './sharedNoteContext';
 import { createUpdateSender } from './updateSender';
@@ -43,9 +37,11 @@ export interface NoteSession extends NoteSource {
   store: ReplicaStore;
   /** Decodes the history in time slices, so that the first keystroke or remote update does not. */
   prepareReplica(): Promise<void>;
+  /** False for an update that this device wrote. */
+  isRemoteUpdate(updateDocument: UpdateDocument): boolean;
   applyRemoteUpdates(updateDocuments: UpdateDocument[]): void;
-  /** Replaces the replica with all of the server's documents and this device's newer updates. */
-  rebuildReplica(updateDocuments: UpdateDocument[], localUpdates: UnsentUpdate[]): void;
+  /** Replaces the replica with all of the server's documents and this device's newer updates. `base` has their snapshot. */
+  rebuildReplica(updateDocuments: UpdateDocument[], localUpdates: UnsentUpdate[], base?: ReplicaLoader): void;
   getBuildCount(): number;
   /** Call it when the user's access may have changed. */
   refreshAccess(): void;
@@ -60,9 +56,8 @@ export async function openNoteSession(context: SharedNoteContext, noteId: string
   const isReadOnly = (): boolean =>
     store.isEmpty() || store.progress.isDiverged || context.getNote(noteId)?.isReadOnly !== false;
   // Decoding a long history is slow, so the note opens from its copy, unless that was unreadable.
-  let replica: NoteReplica | undefined;
-  const loaders = [createDocumentLoader(store.listUpdates()), createDocumentLoader(store.listUpdates())] as const;
-  const getReplica = (): NoteReplica => (replica ??= createNoteReplica(loaders[0].getDocument(), loaders[1]));
+  let loader = createReplicaLoader(store.listUpdates());
+  const getReplica = (): NoteReplica => loader.getReplica();
   if (!context.getNote(noteId)?.isDownloaded && !store.isEmpty())
     context.updateCopy(noteId, readNoteContent(getReplica().document));
   const { title = '', bodyMarkdown = '', attachments = [], tickAuthorIds } = context.getNote(noteId) ?? {};
@@ -70,15 +65,16 @@ export async function openNoteSession(context: SharedNoteContext, noteId: string
   const knownAttachments = new Map(attachments.map((attachment) => [attachment.id, attachment]));
   let state: NoteSourceState = { title, bodyMarkdown, attachments, tickAuthorIds, isReadOnly: isReadOnly() };
   let buildCount = 0;
+  const isRemoteUpdate = ({ authorId, clientId = -1 }: UpdateDocument): boolean =>
+    authorId !== core.userId || !store.progress.ownClientIds.includes(clientId);
 
   function emitState(changes: Partial<NoteSourceState>, externalEdits: BodyEdit[] = []): void {
     state = { ...state, ...changes, isReadOnly: isReadOnly() };
     listeners.forEach((listener) => listener(externalEdits));
   }
 
-  /** `edits` lead from the previous body to that of `document`, except for the states of to-dos. */
-  function publishContent(document: Y.Doc, edits: BodyEdit[], isExternal: boolean): void {
-    const content = readNoteContent(document);
+  /** `edits` lead from the previous body to that of `content`, except for the states of to-dos. */
+  function publishContent(content: SharedNoteContent, edits: BodyEdit[], isExternal: boolean): void {
     const editedBody = applyBodyEdits(state.bodyMarkdown, edits);
     const toggles = listTodoToggles(editedBody, content.bodyMarkdown);
     content.attachments.forEach((attachment) => knownAttachments.set(attachment.id, attachment));
@@ -138,7 +134,7 @@ export async function openNoteSession(context: SharedNoteContext, noteId: string
       ownClientIds: uniq([...store.progress.ownClientIds, document.clientID]).slice(-MAX_OWN_CLIENT_COUNT),
     });
     sendUpdate({ update, clientId: document.clientID, attachments: addedAttachments, isUrgent });
-    publishContent(document, edits, false);
+    publishContent(readNoteContent(document), edits, false);
   }
 
   function reportDroppedUpdates(droppedUpdates: DroppedUpdate[]): void {
@@ -150,10 +146,8 @@ export async function openNoteSession(context: SharedNoteContext, noteId: string
 
   return {
     store,
-    async prepareReplica() {
-      const yieldIfDue = createTimeSlicer();
-      for (const loader of loaders) while (buildCount === 0 && loader.loadNextUpdate()) await yieldIfDue();
-    },
+    isRemoteUpdate,
+    prepareReplica: () => loader.prepareReplica(),
     getState: () => state,
     subscribe(listener) {
       listeners.add(listener);
@@ -164,25 +158,21 @@ export async function openNoteSession(context: SharedNoteContext, noteId: string
     addAttachment: (attachment) => void knownAttachments.set(attachment.id, attachment),
     refreshAccess: () => void (state.isReadOnly !== isReadOnly() && emitState({})),
     applyRemoteUpdates(updateDocuments) {
-      const unseenDocuments = updateDocuments.filter(
-        ({ authorId, clientId = -1 }) => authorId !== core.userId || !store.progress.ownClientIds.includes(clientId),
-      );
+      const unseenDocuments = updateDocuments.filter(isRemoteUpdate);
       if (unseenDocuments.length === 0) return;
       const { update, edits } = recordChange(() => reportDroppedUpdates(getReplica().applyUpdates(unseenDocuments)));
-      if (update) publishContent(getReplica().document, edits, true);
+      if (update) publishContent(readNoteContent(getReplica().document), edits, true);
     },
     getBuildCount: () => buildCount,
-    rebuildReplica(updateDocuments, localUpdates) {
+    rebuildReplica(updateDocuments, localUpdates, base = createReplicaLoader([])) {
       buildCount++;
-      replica = createNoteReplica(createNoteDocument());
-      reportDroppedUpdates(replica.applyUpdates(updateDocuments));
-      for (const update of localUpdates) Y.applyUpdateV2(replica.document, decodeUpdate(update));
-      store.replaceSnapshot(replica.document);
-      publishContent(
-        replica.document,
-        [diffText(state.bodyMarkdown, readNoteContent(replica.document).bodyMarkdown)],
-        true,
-      );
+      loader = base;
+      const { document, applyUpdates } = getReplica();
+      store.replaceSnapshot(findSnapshot(updateDocuments) || encodeSnapshot(document));
+      recordChange(() => reportDroppedUpdates(applyUpdates(updateDocuments)));
+      for (const update of localUpdates) recordChange(() => Y.applyUpdateV2(document, decodeUpdate(update)));
+      const content = readNoteContent(document);
+      publishContent(content, [diffText(state.bodyMarkdown, content.bodyMarkdown)], true);
     },
   };
 }

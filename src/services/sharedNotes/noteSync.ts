@@ -1,11 +1,15 @@
 // Holds the sessions of the notes in use, and feeds them the server's updates: live while open, otherwise once.
 import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { delay } from 'es-toolkit/promise/delay';
 import { toTimestampValue } from '../../domain/common/timestampValue';
+import { findSnapshot } from '../../domain/sharedNote/noteReplica';
+import { splitSnapshot } from '../../domain/sharedNote/noteSnapshot';
 import { getUpdatesPath, type UpdateDocument } from '../../domain/sharedNote/sharedNote';
 import { updateDocumentSchema } from '../../domain/sharedNote/sharedNoteSchemas';
 import type { QuerySpec, RemoteDocument, Unsubscribe } from '../../types/backend';
 import { SYNC_OVERLAP_MS } from '../sync/checkpointedListener';
 import { openNoteSession, type NoteSession } from './noteSession';
+import { createReplicaLoader, type ReplicaLoader } from './replicaLoader';
 import type { SharedNoteContext } from './sharedNoteContext';
 
 /** Far above the count at which the server compacts. */
@@ -59,19 +63,34 @@ export function createNoteSync(
     if (checkpoint > store.progress.checkpoint) store.updateProgress({ checkpoint });
   }
 
+  /** Also decodes the history to which the updates apply: the server's snapshot for a rebuild, otherwise the device's. */
+  async function fetchUpdates(
+    noteId: string,
+    session: NoteSession,
+    needsRebuild: boolean,
+  ): Promise<{ updateDocuments: UpdateDocument[]; base?: ReplicaLoader }> {
+    const query = buildUpdateQuery(noteId, needsRebuild ? 0 : session.store.progress.checkpoint);
+    const updateDocuments = decodeUpdates(await core.backend.getDocuments<object>(query));
+    const snapshot = needsRebuild && findSnapshot(updateDocuments);
+    const base = snapshot ? createReplicaLoader(splitSnapshot(snapshot)) : undefined;
+    if (updateDocuments.some(session.isRemoteUpdate)) await (needsRebuild ? base : session)?.prepareReplica();
+    // Applying them takes a time slice of its own.
+    await delay(0);
+    return { updateDocuments, base };
+  }
+
   async function downloadIntoSession(noteId: string, session: NoteSession): Promise<void> {
     const { store } = session;
     const { revision, droppedClientIds, editedAt } = notes.getRecord(noteId)!;
     const confirmedTime = core.clock.getConfirmedTime();
     const needsRebuild =
       store.isEmpty() || store.progress.isDiverged || !isEqual(droppedClientIds, store.progress.droppedClientIds);
-    const query = buildUpdateQuery(noteId, needsRebuild ? 0 : store.progress.checkpoint);
     // An update that is acknowledged during the request is neither in its result nor in the queue afterwards.
     const sentUpdates = new Map(jobs.listUnsentUpdates(noteId).map((update) => [update.id, update]));
     const unsubscribe = jobs.updates.subscribe(() =>
       jobs.listUnsentUpdates(noteId).forEach((update) => sentUpdates.set(update.id, update)),
     );
-    const updateDocuments = decodeUpdates(await core.backend.getDocuments<object>(query).finally(unsubscribe));
+    const { updateDocuments, base } = await fetchUpdates(noteId, session, needsRebuild).finally(unsubscribe);
     const isOwnDrop = (clientId: number): boolean =>
       store.progress.ownClientIds.includes(clientId) && !store.progress.droppedClientIds.includes(clientId);
     if (droppedClientIds.some(isOwnDrop)) {
@@ -83,7 +102,7 @@ export function createNoteSync(
     const previousState = session.getState();
     if (needsRebuild) {
       store.updateProgress({ droppedClientIds, isDiverged: false, checkpoint: 0 });
-      session.rebuildReplica(updateDocuments, [...sentUpdates.values()]);
+      session.rebuildReplica(updateDocuments, [...sentUpdates.values()], base);
     } else {
       session.applyRemoteUpdates(updateDocuments);
     }
@@ -105,6 +124,7 @@ export function createNoteSync(
     downloadChanges: (noteId) => withSession(noteId, (session) => downloadIntoSession(noteId, session)),
     subscribeToUpdates(noteId, session) {
       let listener: { buildCount: number; detachListener: Unsubscribe } | undefined;
+      let isDecoded = false;
 
       function attachListener(): Unsubscribe {
         const confirmedTime = core.clock.getConfirmedTime();
@@ -125,7 +145,7 @@ export function createNoteSync(
       /** A rebuilt replica needs the documents that the listener had given the previous one. */
       function reconcileListener(): void {
         const { store, getBuildCount } = session;
-        const canListen = !store.isEmpty() && !store.progress.isDiverged && context.canDownload(noteId);
+        const canListen = isDecoded && !store.isEmpty() && !store.progress.isDiverged && context.canDownload(noteId);
         if (listener && (!canListen || listener.buildCount !== getBuildCount())) {
           listener.detachListener();
           listener = undefined;
@@ -136,11 +156,17 @@ export function createNoteSync(
 
       const unsubscribe = context.subscribeToChanges(reconcileListener);
       openIds.push(noteId);
-      const timer = setTimeout(() => {
-        reconcileListener();
-        core.runInBackground(`Decoding noteId ${noteId}`, session.prepareReplica());
-      }, SUBSCRIPTION_DELAY_MS);
+      let isOpen = true;
+      function startListening(): void {
+        isDecoded = true;
+        if (isOpen) reconcileListener();
+      }
+      const timer = setTimeout(
+        () => core.runInBackground(`Decoding noteId ${noteId}`, session.prepareReplica().finally(startListening)),
+        SUBSCRIPTION_DELAY_MS,
+      );
       return () => {
+        isOpen = false;
         clearTimeout(timer);
         openIds.splice(openIds.indexOf(noteId), 1);
         unsubscribe();

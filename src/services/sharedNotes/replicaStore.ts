@@ -23,12 +23,12 @@ export interface ReplicaStore {
   progress: Readonly<ReplicaProgress>;
   isEmpty(): boolean;
   getSnapshotLength(): number;
-  /** For `createDocumentLoader`. */
+  /** For `createReplicaLoader`. */
   listUpdates(): string[];
   updateProgress(changes: Partial<ReplicaProgress>): void;
   /** `document` includes `update`. */
   appendUpdate(update: Uint8Array, document: Y.Doc): void;
-  replaceSnapshot(document: Y.Doc): void;
+  replaceSnapshot(snapshot: string): void;
 }
 
 export async function openReplicaStore(storage: AccountStorage, noteId: string): Promise<ReplicaStore> {
@@ -44,8 +44,8 @@ export async function openReplicaStore(storage: AccountStorage, noteId: string):
     : { progress: { checkpoint: 0, ownClientIds: [], droppedClientIds: [], isDiverged: false }, updates: [] };
   let snapshot = isIntact ? storedSnapshot : undefined;
 
-  function replaceSnapshot(document: Y.Doc): void {
-    snapshot = encodeSnapshot(document);
+  function replaceSnapshot(newSnapshot: string): void {
+    snapshot = newSnapshot;
     log.updates = [];
     void storage.writeRows([
       [snapshotKey, snapshot],
@@ -65,7 +65,7 @@ export async function openReplicaStore(storage: AccountStorage, noteId: string):
     },
     appendUpdate(update, document) {
       if (log.updates.length >= MAX_LOG_ENTRY_COUNT || update.length > MAX_LOGGED_UPDATE_BYTES)
-        return replaceSnapshot(document);
+        return replaceSnapshot(encodeSnapshot(document));
       log.updates.push(fromByteArray(update));
       void storage.writeValue(logKey, log);
     },

@@ -29,8 +29,9 @@ test('each prefix of a snapshot is a valid document, and the whole updates a new
       for (const [index, applyOperation, value] of steps)
         applyOperation(getBodyText(documents[index]), value, documents);
       const mergedDocument = createNoteDocument(documents.map((document) => Y.encodeStateAsUpdateV2(document)));
+      expect(splitSnapshot(encodeSnapshot(mergedDocument, partSize), mergedDocument)).toHaveLength(1);
       for (const document of [createNoteDocument(), ...documents]) {
-        for (const part of decodeSnapshot(encodeSnapshot(mergedDocument, partSize))) {
+        for (const part of decodeSnapshot(encodeSnapshot(mergedDocument, partSize), document)) {
           Y.applyUpdateV2(document, part);
           if (document.store.pendingStructs || document.store.pendingDs) return false;
         }
