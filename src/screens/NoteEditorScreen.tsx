@@ -74,12 +74,13 @@ function OpenNote({ noteId, isStored }: { noteId: string; isStored: boolean }): 
         </>
       }
     >
-      {limitError && (
+      {limitError ? (
         <View style={styles.banner}>
           <InlineBanner isError icon="alert-circle-outline" text={t(limitError)} />
         </View>
+      ) : (
+        <ConflictNotice noteId={noteId} />
       )}
-      <ConflictNotice noteId={noteId} />
       <NoteEditor
         source={draft}
         onSave={draft.flushAutosave}

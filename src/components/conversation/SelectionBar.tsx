@@ -14,6 +14,7 @@ import { PressableSurface } from '../common/PressableSurface';
 import { useFocusRestoration } from '../common/screenFocus';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
+import { useIsNarrowWindow } from '../common/useTextScale';
 import { useMessageActions } from './useMessageActions';
 
 /** `messages` are the window's, so an action always has the current text of each selected one. */
@@ -27,6 +28,7 @@ export function SelectionBar({ messages }: { messages: Message[] }): ReactNode {
   const count = selectedMessages.length;
   const endSelection = (): void => store.setState({ selectedIds: [] });
   const actions = useMessageActions()(selectedMessages, endSelection);
+  const hasTwoRows = useIsNarrowWindow(LAYOUT.tileRowMinWidth);
   useDismissal(true, endSelection);
   useFocusRestoration();
   useEffect(() => {
@@ -49,7 +51,7 @@ export function SelectionBar({ messages }: { messages: Message[] }): ReactNode {
               aria-label={label}
               disabled={!isAvailable}
               onPress={() => runWithErrorToast(onSelect)}
-              style={styles.action}
+              style={[styles.action, hasTwoRows && styles.wideAction]}
             >
               <ThemedIcon name={icon} size={22} tone={isDestructive ? 'destructive' : 'accent'} />
               <ThemedText variant="caption" tone={isDestructive ? 'destructive' : 'primary'} style={styles.label}>
@@ -66,7 +68,7 @@ export function SelectionBar({ messages }: { messages: Message[] }): ReactNode {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: 6, borderTopWidth: 1 },
   summary: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
-  actions: { flexGrow: 1, flexShrink: 1, flexBasis: 420, flexDirection: 'row', paddingVertical: 4 },
+  actions: { flexGrow: 1, flexShrink: 1, flexBasis: 420, flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 4 },
   action: {
     flex: 1,
     minHeight: LAYOUT.touchTarget,
@@ -76,5 +78,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: CORNER_RADIUS.small,
   },
+  wideAction: { minWidth: '30%' },
   label: { maxWidth: '100%', textAlign: 'center' },
 });

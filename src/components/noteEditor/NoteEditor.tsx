@@ -8,6 +8,7 @@ import { appendLine } from '../../domain/favorite/noteTodos';
 import type { Attachment } from '../../domain/message/message';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { Pane } from '../common/Pane';
+import { useIsShortForText } from '../common/useTextScale';
 import type { EditorStatus } from './editorProtocol';
 import { FileDropArea } from './FileDropArea';
 import { NoteBody, type NoteBodyHandle } from './NoteBody';
@@ -47,6 +48,7 @@ export function NoteEditor({ source, autoFocus, getTickAuthorName, onSave, onDel
   /** A new object for every choice, so that choosing Edit always focuses the body. */
   const [modeChoice, setModeChoice] = useState<{ mode: NoteMode }>();
   const mode = modeChoice?.mode ?? 'edit';
+  const showsProgress = !useIsShortForText() || mode === 'preview';
   const showsPreview = mode === 'preview' || !(isPageReady || autoFocus);
 
   useLayoutEffect(() => {
@@ -118,7 +120,7 @@ export function NoteEditor({ source, autoFocus, getTickAuthorName, onSave, onDel
           )}
         </View>
       </FileDropArea>
-      {!isReadOnly && (
+      {!isReadOnly && showsProgress && (
         <TodoProgressBar source={source} onUncheckAll={() => toggleTodos(({ isChecked }) => isChecked)} />
       )}
       {(!isReadOnly || onDelete) && (

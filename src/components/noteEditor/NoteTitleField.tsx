@@ -1,6 +1,6 @@
 // The title of the open note. It wraps, but holds no line break.
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
-import { Platform, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { FONT_STYLES, LAYOUT, MAX_FONT_SCALE } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
@@ -22,7 +22,6 @@ export function NoteTitleField({ source, onSubmit }: { source: NoteSource; onSub
   const { t } = useAppTranslation();
   const { text, divider, isDark } = usePalette();
   const { runWithErrorToast } = useOverlays();
-  const maxHeight = useWindowDimensions().height / 4;
   const inputRef = useRef<TextInput>(null);
   const title = useNoteSource(source, (state) => state.title);
   const isReadOnly = useNoteSource(source, (state) => state.isReadOnly);
@@ -46,7 +45,7 @@ export function NoteTitleField({ source, onSubmit }: { source: NoteSource; onSub
         value={title}
         onChangeText={(newTitle) => runWithErrorToast(() => source.setTitle(newTitle.replace(/[\r\n]+/g, ' ')))}
         onSubmitEditing={onSubmit}
-        style={[styles.input, { color: text.primary, maxHeight }, title ? FONT_STYLES.bold : FONT_STYLES.regular]}
+        style={[styles.input, { color: text.primary }, title ? FONT_STYLES.bold : FONT_STYLES.regular]}
       />
       <LengthCounter text={title} limit={NOTE_TITLE_LIMIT} />
     </View>
@@ -54,9 +53,11 @@ export function NoteTitleField({ source, onSubmit }: { source: NoteSource; onSub
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: LAYOUT.formGutter, borderBottomWidth: 1 },
+  // A longer title scrolls, so that the body keeps most of their common height.
+  row: { maxHeight: '45%', paddingHorizontal: LAYOUT.formGutter, borderBottomWidth: 1 },
   input: {
     ...Platform.select<object>({ web: { fieldSizing: 'content' } }),
+    flexShrink: 1,
     paddingHorizontal: 0,
     paddingTop: 14,
     paddingBottom: 14,

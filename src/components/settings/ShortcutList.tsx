@@ -74,15 +74,17 @@ export function ShortcutList(): ReactNode {
               <ThemedText variant="help" style={styles.label}>
                 {t(label)}
               </ThemedText>
-              {keys.split(' ').map((key) => (
-                <ThemedText
-                  key={key}
-                  variant="captionStrong"
-                  style={[styles.key, bevel, { backgroundColor: inputFill }]}
-                >
-                  {keyNames[key] ?? key}
-                </ThemedText>
-              ))}
+              <View style={styles.row}>
+                {keys.split(' ').map((key) => (
+                  <ThemedText
+                    key={key}
+                    variant="captionStrong"
+                    style={[styles.key, bevel, { backgroundColor: inputFill }]}
+                  >
+                    {keyNames[key] ?? key}
+                  </ThemedText>
+                ))}
+              </View>
             </View>
           ))}
         </Fragment>
@@ -93,7 +95,14 @@ export function ShortcutList(): ReactNode {
 
 const styles = StyleSheet.create({
   list: { gap: 6, paddingTop: 0, paddingHorizontal: 16 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 4 },
-  label: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 4,
+    paddingHorizontal: 4,
+  },
+  label: { flexGrow: 1, maxWidth: '100%' },
   key: { minWidth: 28, paddingHorizontal: 7, paddingVertical: 2, borderRadius: 7, textAlign: 'center' },
 });
