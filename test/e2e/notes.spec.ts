@@ -81,6 +81,10 @@ test('acceptance 9: an edit reaches a second device, and a conflict keeps both t
   expect(await readServerBodies(account)).toEqual(['Newer text', 'Older text']);
 
   await expect(firstPage.getByText('This note was changed on two devices at once.')).toBeVisible();
+  await secondPage.setViewportSize({ width: 320, height: 400 });
+  await expect(getButton(secondPage, 'Merge')).toBeHidden();
+  await expect(getNoteBody(secondPage).getByText('Older text')).toBeInViewport({ ratio: 1 });
+  await getButton(secondPage.getByRole('status'), 'More actions').click();
   await getButton(secondPage, 'Merge').click();
   await expect(secondPage.getByRole('dialog').getByRole('checkbox', { checked: true })).toContainText([
     'Newer text',

@@ -9,6 +9,10 @@ export const HAS_HARDWARE_KEYBOARD = Platform.OS === 'web' && !window.matchMedia
 export const SCREEN_PROPS = { dataSet: { screen: true } };
 /** For the field that takes the focus instead of its screen's header, or of its modal layer's first control. */
 export const MAIN_FIELD_PROPS = { dataSet: { mainField: true } };
+/** In a browser, pressing a button would take the focus from the text field and close an on-screen keyboard. */
+export const KEEP_FOCUS_PROPS = Platform.select<object>({
+  web: { onMouseDown: (event: MouseEvent) => event.preventDefault() },
+});
 
 export function findVisibleElements<Match extends HTMLElement>(selector: string): Match[] {
   return [...document.querySelectorAll<Match>(`${selector}:not([aria-hidden=true] *)`)];

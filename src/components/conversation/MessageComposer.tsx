@@ -25,7 +25,7 @@ import { IconButton } from '../common/IconButton';
 import { InputBox } from '../common/InputBox';
 import { LengthCounter } from '../common/LengthCounter';
 import { PlainView } from '../common/plainElements';
-import { HAS_HARDWARE_KEYBOARD, MAIN_FIELD_PROPS } from '../common/screenFocus';
+import { HAS_HARDWARE_KEYBOARD, KEEP_FOCUS_PROPS, MAIN_FIELD_PROPS } from '../common/screenFocus';
 import { useIsShortWindow } from '../common/useIsShortWindow';
 import { useTextScale } from '../common/useTextScale';
 import { findKeyCommand } from '../composer/composerKeys';
@@ -199,6 +199,7 @@ function Composer({ conversationId, isHidden }: MessageComposerProps): ReactNode
         />
         {!hasInput && <CameraButton conversationId={conversationId} />}
         <IconButton
+          {...(hasInput && KEEP_FOCUS_PROPS)}
           suppressesDoubleTap={hasInput}
           variant="primary"
           icon={editedMessage ? 'checkmark' : hasInput ? 'send' : 'mic'}

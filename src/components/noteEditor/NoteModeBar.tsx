@@ -6,12 +6,12 @@ import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { IconButton } from '../common/IconButton';
 import { PressableSurface } from '../common/PressableSurface';
+import { KEEP_FOCUS_PROPS } from '../common/screenFocus';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
 import { getToggleProps } from '../common/toggleProps';
 import { useIsNarrowWindow } from '../common/useTextScale';
 import type { EditorStatus } from './editorProtocol';
-import { KEEP_FOCUS_PROPS } from './NoteToolbar';
 
 /** In a narrower window, the longest labels need the width of the icons. */
 const MIN_ICON_WINDOW_WIDTH = 375;

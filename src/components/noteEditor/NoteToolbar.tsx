@@ -1,21 +1,17 @@
 // The formatting and attachment buttons and Delete, below the note.
 import type { ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, View, type TextStyle } from 'react-native';
+import { ScrollView, StyleSheet, View, type TextStyle } from 'react-native';
 import { CORNER_RADIUS, LAYOUT } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
 import { useAppTranslation } from '../../context/TranslationContext';
 import { useIsSplitView } from '../../hooks/useIsSplitView';
 import { IconButton } from '../common/IconButton';
 import { PressableSurface } from '../common/PressableSurface';
+import { KEEP_FOCUS_PROPS } from '../common/screenFocus';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { ThemedText } from '../common/ThemedText';
 import { getToggleProps } from '../common/toggleProps';
 import type { NoteFormat } from './editorProtocol';
-
-/** In a browser, pressing a button would take the focus from the text field and close an on-screen keyboard. */
-export const KEEP_FOCUS_PROPS = Platform.select<object>({
-  web: { onMouseDown: (event: MouseEvent) => event.preventDefault() },
-});
 
 function TextGlyph({ text, style }: { text: string; style?: TextStyle }): ReactNode {
   return (

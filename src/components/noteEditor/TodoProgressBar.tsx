@@ -7,8 +7,8 @@ import { useAppTranslation } from '../../context/TranslationContext';
 import { parseLines } from '../../domain/favorite/noteLines';
 import type { NoteSource } from '../../domain/favorite/noteSource';
 import { ActionButton } from '../common/ActionButton';
+import { KEEP_FOCUS_PROPS } from '../common/screenFocus';
 import { ThemedText } from '../common/ThemedText';
-import { KEEP_FOCUS_PROPS } from './NoteToolbar';
 import { useNoteSource } from './useNoteSource';
 
 export function TodoProgressBar({ source, onUncheckAll }: { source: NoteSource; onUncheckAll(): void }): ReactNode {
