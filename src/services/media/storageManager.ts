@@ -96,7 +96,7 @@ export function createStorageManager(context: MediaContext, downloads: Downloads
 
   async function computeUsage(): Promise<StorageUsage> {
     const inventory = withInventory((result) => result);
-    // Opening a directory takes several round trips, and each would wait behind the parsing of rows. So the rows start
+    // Opening a directory takes a round trip, which would wait behind the parsing of rows. So the rows start
     // once a small directory is listed, and are parsed while the system lists the large ones.
     const otherRowBytes = files.listFiles(['partial']).then(() => measureOtherRows(context));
     return summarizeUsage(...(await Promise.all([inventory, otherRowBytes])));

@@ -16,14 +16,28 @@ function ignoreMissingEntry(error: Error): null {
   throw error;
 }
 
-async function openDirectory(names: string[], create: boolean): Promise<FileSystemDirectoryHandle> {
-  let directory = await navigator.storage.getDirectory().catch((error: unknown) => {
+/** By path, with a final slash. Opening each level of a path is a round trip to another process. */
+const directoryHandles = new Map<string, FileSystemDirectoryHandle>();
+
+async function openRootDirectory(create: boolean): Promise<FileSystemDirectoryHandle> {
+  const originDirectory = await navigator.storage.getDirectory().catch((error: unknown) => {
     // Private windows of Safari and Firefox deny it.
     throw new AppError('media.errors.storeUnavailable', `navigator.storage.getDirectory failed: ${error}`);
   });
-  for (const name of [ROOT_NAME, ...names].filter(Boolean))
-    directory = await directory.getDirectoryHandle(name, { create });
-  return directory;
+  return originDirectory.getDirectoryHandle(ROOT_NAME, { create });
+}
+
+/** With `create`, it opens every level again, because the browser may have cleared the site's data. */
+async function openDirectory(pathNames: string[], create: boolean): Promise<FileSystemDirectoryHandle> {
+  const names = pathNames.filter(Boolean);
+  if (names.length === 0) return openRootDirectory(create);
+  const key = `${names.join('/')}/`;
+  const cachedHandle = directoryHandles.get(key);
+  if (cachedHandle && !create) return cachedHandle;
+  const parent = await openDirectory(names.slice(0, -1), create);
+  const handle = await parent.getDirectoryHandle(names.at(-1)!, { create });
+  directoryHandles.set(key, handle);
+  return handle;
 }
 
 async function resolvePath(path: string, create: boolean): Promise<[parent: FileSystemDirectoryHandle, name: string]> {
@@ -45,8 +59,8 @@ async function listEntries<T>(
   path: string,
   iterateEntries: (directory: FileSystemDirectoryHandle) => AsyncIterable<T>,
 ): Promise<T[]> {
-  const directory = await openDirectory(path.split('/'), false).catch(ignoreMissingEntry);
-  return directory ? Array.fromAsync(iterateEntries(directory)) : [];
+  const entries = openDirectory(path.split('/'), false).then((directory) => Array.fromAsync(iterateEntries(directory)));
+  return (await entries.catch(ignoreMissingEntry)) ?? [];
 }
 
 const idleBuffers: ArrayBuffer[] = [];
@@ -119,6 +133,7 @@ export function createFileStore(): FileStore {
       await resolvePath(path, false)
         .then(([parent, name]) => parent.removeEntry(name, { recursive: true }))
         .catch(ignoreMissingEntry);
+      for (const key of directoryHandles.keys()) if (key.startsWith(`${path}/`)) directoryHandles.delete(key);
     },
     createUri: (content) => URL.createObjectURL(content),
     revokeUri: (uri) => URL.revokeObjectURL(uri),
