@@ -1,7 +1,7 @@
 // Batches, serializes, slices and aborts asynchronous tasks.
-import { delay } from 'es-toolkit/promise/delay';
 import { Mutex } from 'es-toolkit/promise/mutex';
 import { throttle } from 'es-toolkit/function/throttle';
+import { waitForNextTask } from './nextTask';
 
 const TIME_SLICE_MS = 15;
 
@@ -60,7 +60,7 @@ export function createTimeSlicer(): TimeSlicer {
   return () =>
     runSerially(async () => {
       if (performance.now() - sliceStartTime < TIME_SLICE_MS) return;
-      await delay(0);
+      await waitForNextTask();
       sliceStartTime = performance.now();
     });
 }

@@ -55,7 +55,7 @@ function createWriteBuffer(writeChunk: ChunkConsumer): { appendChunk: ChunkConsu
 /** Holds one chunk at a time. Concurrent calls are written in order. */
 export function createZipWriter(writeChunk: ChunkConsumer): ZipWriter {
   const runSerially = createSerialQueue();
-  /** Only for text: a hidden tab runs one timer a second, and reading a file already yields. */
+  /** Only for text: reading a file already yields. */
   const yieldIfDue = createTimeSlicer();
   const { appendChunk, flushBuffer } = createWriteBuffer(writeChunk);
   const pendingChunks: Uint8Array<ArrayBuffer>[] = [];

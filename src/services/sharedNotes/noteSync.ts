@@ -1,12 +1,12 @@
 // Holds the sessions of the notes in use, and feeds them the server's updates: live while open, otherwise once.
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { delay } from 'es-toolkit/promise/delay';
 import { toTimestampValue } from '../../domain/common/timestampValue';
 import { findSnapshot } from '../../domain/sharedNote/noteReplica';
 import { splitSnapshot } from '../../domain/sharedNote/noteSnapshot';
 import { getUpdatesPath, type UpdateDocument } from '../../domain/sharedNote/sharedNote';
 import { updateDocumentSchema } from '../../domain/sharedNote/sharedNoteSchemas';
 import type { QuerySpec, RemoteDocument, Unsubscribe } from '../../types/backend';
+import { waitForNextTask } from '../../utils/nextTask';
 import { SYNC_OVERLAP_MS } from '../sync/checkpointedListener';
 import { openNoteSession, type NoteSession } from './noteSession';
 import { createReplicaLoader, type ReplicaLoader } from './replicaLoader';
@@ -75,7 +75,7 @@ export function createNoteSync(
     const base = snapshot ? createReplicaLoader(splitSnapshot(snapshot)) : undefined;
     if (updateDocuments.some(session.isRemoteUpdate)) await (needsRebuild ? base : session)?.prepareReplica();
     // Applying them takes a time slice of its own.
-    await delay(0);
+    await waitForNextTask();
     return { updateDocuments, base };
   }
 
