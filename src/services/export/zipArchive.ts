@@ -5,8 +5,13 @@ import { createSerialQueue, createTimeSlicer } from '../../utils/scheduling';
 
 /** An engine without a JIT compresses a slice in about 5 ms. */
 const SLICE_BYTES = 8_192;
-/** fflate allocates a hash table for each entry: 2 MB by default, and 64 kB with this `mem`. */
-const DEFLATE_OPTIONS = { level: 3, mem: 3 } as const;
+const DEFLATE_OPTIONS = {
+  level: 3,
+  // fflate allocates a hash table for each entry: 2 MB by default, and 64 kB with this value.
+  mem: 3,
+  // Without a dictionary, fflate 0.8.4 buffers an entry's first 96 kB and compresses them in one call.
+  dictionary: new Uint8Array(),
+} as const;
 /** A small entry is three chunks, and in a browser each write is a round trip to another process. */
 const WRITE_BUFFER_BYTES = 131_072;
 
