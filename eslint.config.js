@@ -84,7 +84,7 @@ module.exports = defineConfig([
   },
   {
     files: ['App.tsx', 'src/**/*.{ts,tsx}'],
-    ignores: ['src/services/**', 'src/config/**', 'src/serviceWorker/**'],
+    ignores: ['src/services/**', 'src/config/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: [{ regex: '^firebase/' }] }] },
   },
   {

@@ -7,7 +7,7 @@ import { getFunctionsBuildOptions } from './functionsBundle';
 import { PROJECT_ROOT } from './processes';
 import { exportWebApp } from './webExport';
 
-const BACKEND_WORKER_PATH = path.join(PROJECT_ROOT, 'src/serviceWorker/backendWorker.ts');
+const BACKEND_WORKER_PATH = path.join(PROJECT_ROOT, 'src/services/backend/productionWorker.ts');
 
 async function buildProduction(): Promise<void> {
   const environmentFile = path.join(PROJECT_ROOT, '.env');

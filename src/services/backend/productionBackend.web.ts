@@ -1,4 +1,4 @@
-// Connects the desktop app to the configured Firebase project, through src/serviceWorker/backendWorker.ts.
+// Connects the desktop app to the configured Firebase project, through productionWorker.ts.
 import type { FirebaseOptions } from 'firebase/app';
 import type { Backend } from '../../types/backend';
 import { startWorkerBackend } from './workerBackend';
