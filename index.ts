@@ -10,7 +10,7 @@ const firebaseOptions = readFirebaseOptions();
 const operator = readOperatorSettings();
 const platformAdapters = createPlatformAdapters();
 const backend = createLazyBackend(
-  async () => (await import('./src/services/backend/productionBackend')).createProductionBackend(firebaseOptions),
+  async () => (await import('./src/services/backend/productionBackend')).createBackend(firebaseOptions),
   platformAdapters.reportError,
 );
 const mediaAdapters = createMediaAdapters(async (putContent) =>

@@ -1,5 +1,5 @@
 // Jest projects: pure logic, components under both phone presets, and tests that need the emulators.
-const ESM_ONLY_PACKAGES = 'node-diff3|birpc';
+const ESM_ONLY_PACKAGES = 'node-diff3';
 
 const nodeProject = {
   testEnvironment: 'node',

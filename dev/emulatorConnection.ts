@@ -7,7 +7,7 @@ import { EMULATOR_PROJECT_ID, type ServiceAddresses } from './ports';
 
 export function connectToEmulators(
   { host, ports }: ServiceAddresses,
-  persistence: Persistence,
+  persistence: Persistence | Persistence[],
   appName?: string,
 ): FirebaseConnection {
   const connection = initializeFirebase({ projectId: EMULATOR_PROJECT_ID, apiKey: 'emulator' }, persistence, appName);

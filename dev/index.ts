@@ -22,7 +22,7 @@ const operator = {
 };
 const platformAdapters = createPlatformAdapters();
 const backend = createLazyBackend(
-  async () => (await import('./emulatorBackend')).createEmulatorBackend(addresses),
+  async () => (await import('./emulatorBackend')).createBackend(addresses),
   platformAdapters.reportError,
 );
 const mediaAdapters = createMediaAdapters(async (putContent) =>

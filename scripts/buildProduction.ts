@@ -7,7 +7,7 @@ import { getFunctionsBuildOptions } from './functionsBundle';
 import { PROJECT_ROOT } from './processes';
 import { exportWebApp } from './webExport';
 
-const BACKEND_WORKER_PATH = path.join(PROJECT_ROOT, 'src/services/backend/productionWorker.ts');
+const BACKEND_PATH = path.join(PROJECT_ROOT, 'src/services/backend/productionBackend.ts');
 
 async function buildProduction(): Promise<void> {
   const environmentFile = path.join(PROJECT_ROOT, '.env');
@@ -17,7 +17,7 @@ async function buildProduction(): Promise<void> {
     console.warn('The terms, privacy policy or support address is not set; app stores require them. See .env.example');
   await build(getFunctionsBuildOptions(path.join(PROJECT_ROOT, 'functions')));
   // Metro's cache would keep the variables that an earlier build inlined.
-  await exportWebApp(PROJECT_ROOT, BACKEND_WORKER_PATH, ['--clear', ...process.argv.slice(2)]);
+  await exportWebApp(PROJECT_ROOT, BACKEND_PATH, ['--clear', ...process.argv.slice(2)]);
 }
 
 buildProduction().catch((error: Error) => {

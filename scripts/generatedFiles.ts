@@ -1,4 +1,4 @@
-// Builds the desktop app's files that Metro does not: its workers and fonts.
+// Builds the desktop app's files that Metro does not: its workers, backend script and fonts.
 import { createHash } from 'node:crypto';
 import { readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -11,7 +11,7 @@ const DIRECTORY_NAME = 'generated';
 
 export async function buildGeneratedFiles(
   outputDirectory: string,
-  backendWorkerPath: string,
+  backendPath: string,
   fontOptions?: { includesUnusedIcons: boolean },
 ): Promise<void> {
   const workerBuild = build({
@@ -19,7 +19,6 @@ export async function buildGeneratedFiles(
       'notification-worker': path.join(PROJECT_ROOT, 'src/serviceWorker/notificationWorker.ts'),
       'file-write-worker': path.join(PROJECT_ROOT, 'src/serviceWorker/fileWriteWorker.ts'),
       'heic-worker': path.join(PROJECT_ROOT, 'src/serviceWorker/heicWorker.ts'),
-      [`${DIRECTORY_NAME}/backend-worker`]: backendWorkerPath,
     },
     outdir: outputDirectory,
     // libheif-js requires these only under Node.
@@ -27,7 +26,16 @@ export async function buildGeneratedFiles(
     bundle: true,
     minify: true,
   });
-  await Promise.all([workerBuild, buildWebFonts(path.join(outputDirectory, DIRECTORY_NAME), fontOptions)]);
+  const generatedDirectory = path.join(outputDirectory, DIRECTORY_NAME);
+  const backendBuild = build({
+    entryPoints: { backend: backendPath },
+    outdir: generatedDirectory,
+    globalName: 'ternBackend',
+    resolveExtensions: ['.web.ts', '.ts', '.js'],
+    bundle: true,
+    minify: true,
+  });
+  await Promise.all([workerBuild, backendBuild, buildWebFonts(generatedDirectory, fontOptions)]);
 }
 
 /** Adds the hash of the files that every start loads to their directory's name, so that a browser can cache them forever. */

@@ -10,7 +10,7 @@ import { PROJECT_ROOT, runProcess } from './processes';
 /** Writes to `dist` in `projectDirectory`. */
 export async function exportWebApp(
   projectDirectory: string,
-  backendWorkerPath: string,
+  backendPath: string,
   extraArguments: string[] = [],
 ): Promise<void> {
   const outputDirectory = path.join(projectDirectory, 'dist');
@@ -23,7 +23,7 @@ export async function exportWebApp(
     'dist',
     projectDirectory,
   ]);
-  await buildGeneratedFiles(outputDirectory, backendWorkerPath);
+  await buildGeneratedFiles(outputDirectory, backendPath);
   await fingerprintGeneratedFiles(outputDirectory);
   const { manifestEntries } = await getManifest({
     globDirectory: outputDirectory,

@@ -5,7 +5,7 @@ import { PROJECT_ROOT } from '../../scripts/processes';
 import { exportWebApp } from '../../scripts/webExport';
 import { DEV_DIRECTORY } from './settings';
 
-export const EMULATOR_WORKER_PATH = path.join(DEV_DIRECTORY, 'emulatorWorker.ts');
+export const EMULATOR_BACKEND_PATH = path.join(DEV_DIRECTORY, 'emulatorBackend.ts');
 
 /** Expo reads `public` from the directory of the entry point. */
 export function copyPublicFiles(): Promise<void> {
@@ -14,5 +14,5 @@ export function copyPublicFiles(): Promise<void> {
 
 export async function exportPreview(): Promise<void> {
   await copyPublicFiles();
-  await exportWebApp(DEV_DIRECTORY, EMULATOR_WORKER_PATH);
+  await exportWebApp(DEV_DIRECTORY, EMULATOR_BACKEND_PATH);
 }

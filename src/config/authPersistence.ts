@@ -7,4 +7,6 @@ declare module 'firebase/auth' {
   export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
 }
 
-export const authPersistence: Persistence = getReactNativePersistence(AsyncStorage);
+export function listAuthPersistences(): Persistence[] {
+  return [getReactNativePersistence(AsyncStorage)];
+}

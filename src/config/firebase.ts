@@ -15,7 +15,7 @@ export interface FirebaseConnection {
 
 export function initializeFirebase(
   options: FirebaseOptions,
-  persistence: Persistence,
+  persistence: Persistence | Persistence[],
   appName?: string,
 ): FirebaseConnection {
   const app = initializeApp(options, appName);

@@ -77,8 +77,6 @@ export type ApplySystemTheme = (colorScheme: AppearanceSettings['colorScheme'], 
 
 export interface CoreAdapters {
   backend: Backend;
-  /** Loading the backend then does not delay the interface. */
-  hasBackendThread?: boolean;
   operator: OperatorSettings;
   keyValueStore: KeyValueStore;
   deviceStatus: ReadonlyStore<DeviceStatus>;

@@ -1,4 +1,4 @@
-// The services' interface to the server. It has no Firebase import, so the first paint does not wait for the SDK.
+// The services' interface to the server. It has no Firebase import, so the SDK loads after the first paint.
 import type { ZodType, ZodTypeDef } from 'zod/v3';
 
 export type Unsubscribe = () => void;

@@ -1,10 +1,10 @@
 import { createContactPair, readDocument, seedMessage } from '../support/accounts';
-import { getChatRow, getMessageRow } from '../support/browser';
+import { getChatRow, getMessageRow, openDirectChat, sendText } from '../support/browser';
 import { expect, test } from './fixtures';
 
 const TALL_TEXT = '\nline'.repeat(60);
 
-test('a stored chat opens without the backend worker, and shows the divider once the worker has loaded', async ({
+test('a stored chat opens without the backend script, and shows the divider once it has loaded', async ({
   openDevice,
 }) => {
   const { alice, bob, conversationId } = await createContactPair();
@@ -15,13 +15,13 @@ test('a stored chat opens without the backend worker, and shows the divider once
   await getChatRow(page, bob.displayName).click();
   await expect(page).toHaveTitle('Tern');
 
-  /** The messages arrive while the app is closed. Resolves to the worker's pending request. */
+  /** The messages arrive while the app is closed. Resolves to the script's pending request. */
   async function reopenAfterMessages(bodies) {
     await page.goto('/favicon.png');
     for (const body of bodies) await seedMessage(conversationId, bob, body);
     const routes = [];
-    await page.route('**/backend-worker.js', (route) => void routes.push(route), { times: 1 });
-    await page.goto(`/chats/${conversationId}`);
+    await page.route('**/backend.js', (route) => void routes.push(route), { times: 1 });
+    await page.goto(`/chats/${conversationId}`, { waitUntil: 'commit' });
     await expect(
       page
         .getByTestId('message-row')
@@ -46,4 +46,25 @@ test('a stored chat opens without the backend worker, and shows the divider once
   await expect(page).toHaveTitle('(1) Tern');
   await expect(getMessageRow(page, 'first')).toBeInViewport();
   await expect(divider).toBeInViewport();
+});
+
+test('a session that version 1.0.0 stored in IndexedDB stays signed in', async ({ openDevice }) => {
+  const { alice, bob } = await createContactPair();
+  const page = await openDevice(alice);
+  await page.goto('/favicon.png');
+  const sessionKey = await page.evaluate(async () => {
+    const key = Object.keys(localStorage).find((name) => name.startsWith('firebase:authUser:'));
+    const request = indexedDB.open('firebaseLocalStorageDb');
+    await new Promise((resolve) => (request.onsuccess = resolve));
+    const store = request.result.transaction('firebaseLocalStorage', 'readwrite').objectStore('firebaseLocalStorage');
+    store.put({ fbase_key: key, value: JSON.parse(localStorage[key]) });
+    localStorage.removeItem(key);
+    return new Promise((resolve) => (store.transaction.oncomplete = () => resolve(key)));
+  });
+
+  await page.goto('/');
+  await openDirectChat(page, bob.displayName);
+  await sendText(page, 'migrated');
+  await expect(getMessageRow(page, 'migrated').getByLabel('Sent', { exact: true })).toBeVisible();
+  expect(await page.evaluate(() => Object.keys(localStorage))).toContain(sessionKey);
 });

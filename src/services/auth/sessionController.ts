@@ -32,7 +32,7 @@ export interface SessionController {
   /** The sign-in screen shows before a sign-out has removed the credentials, which cancels every running request. */
   waitForSignOut(): Promise<void>;
   completeSignIn(result: SignInResult): Promise<void>;
-  /** Starts the client's sync. The interface calls it after its first paint. */
+  /** Loads Firebase and starts the client's sync. The interface calls it after its first paint. */
   connectClient(): Promise<void>;
   signOut(): Promise<void>;
   completeAccountDeletion(): Promise<void>;
@@ -63,11 +63,8 @@ export function createSessionController(adapters: Adapters): SessionController {
     const session = await readStoredSession(adapters);
     // The rows stay for the same user's next sign-in.
     if (session === 'unreadable') return replaceState({ status: 'signedOut', reason: 'credentialsLost' });
-    if (session && session !== 'ending') {
-      // The SDK loads and restores its credentials while the first screen renders.
-      if (adapters.hasBackendThread) void backend.getAuthenticatedUserId();
+    if (session && session !== 'ending')
       return replaceState({ status: 'signedIn', client: await loadAccountClient(adapters, session) });
-    }
     await replaceState({ status: 'signedOut' });
     // Completes a sign-out that was interrupted.
     await wipeAccountData(adapters, null);

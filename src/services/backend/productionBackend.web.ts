@@ -1,8 +1,2 @@
-// Connects the desktop app to the configured Firebase project, through productionWorker.ts.
-import type { FirebaseOptions } from 'firebase/app';
-import type { Backend } from '../../types/backend';
-import { startWorkerBackend } from './workerBackend';
-
-export function createProductionBackend(options: FirebaseOptions): Promise<Backend> {
-  return startWorkerBackend(options);
-}
+// On desktop, productionBackend.ts is a script of its own.
+export { loadBackendScript as createBackend } from './backendScript';

@@ -1,6 +1,5 @@
 // The adapters that production and development share.
 import { getRandomBytes } from 'expo-crypto';
-import { Platform } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
 import type { CoreAdapters } from '../../types/adapters';
 import type { CallAdapters } from '../../types/calls';
@@ -16,7 +15,6 @@ export function createPlatformAdapters(): Omit<CoreAdapters, 'backend' | 'operat
     instanceLock: createInstanceLock(),
     describeDevice: async () => (await import('./deviceDescription')).describeDevice(),
     reportError,
-    hasBackendThread: Platform.OS === 'web',
     generateId: () => generateUuid({ random: getRandomBytes(16) }),
     getDeviceTime: () => Date.now(),
     loadCallAudio: async () => (await import('../calls/callAudio')).callAudio,
