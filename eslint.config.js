@@ -45,7 +45,7 @@ const phoneRuntimeRules = {
       }),
     ),
     ...['JSXText[value=/\\S|^ +$/]', 'JSXExpressionContainer > Literal'].map((text) => ({
-      selector: `JSXElement[openingElement.name.name=/View$/] > ${text}`,
+      selector: `:matches(JSXFragment, JSXElement[openingElement.name.name!=/Text/]) > ${text}`,
       message: 'On phones, a string must be inside a Text.',
     })),
   ],

@@ -66,7 +66,6 @@ export function ReviewGallery({ library, draft, entries }: ReviewGalleryProps): 
         <EntrySummary draft={draft} entry={selectedEntry}>
           {entries.length > 1 && (
             <>
-              {' '}
               <IconButton
                 icon="arrow-back"
                 label={t('media.moveEarlier')}
