@@ -43,11 +43,13 @@ test('search finds chats, messages and notes, loads older history and works offl
   await searchField.fill('cafe');
   await expect(getResults(page)).toHaveText([/Tokyo.*Café Miró/]);
   await openDirectChat(bobPage, alice.displayName);
+  await expect(bobPage.getByText('Unread messages')).toBeInViewport();
+  await expect(getButton(bobPage, 'Jump to newest')).toBeVisible();
   await sendText(bobPage, 'CAFE at nine');
   await expect(getResults(page)).toHaveCount(2);
   // A menu that opens before the server's copy arrives has no Recall item.
   await expect(async () => {
-    await bobPage.keyboard.press('Escape');
+    if (await bobPage.getByRole('menuitem').count()) await bobPage.keyboard.press('Escape');
     await getMessageRow(bobPage, 'CAFE at nine').getByTestId('message-bubble').click({ button: 'right' });
     await expect(bobPage.getByRole('menuitem', { name: 'Recall' })).toBeVisible({ timeout: 1_000 });
   }).toPass();

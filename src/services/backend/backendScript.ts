@@ -9,8 +9,8 @@ declare const ternBackend: { createBackend(settings: object): Backend };
 export async function loadBackendScript(settings: object): Promise<Backend> {
   const src = getGeneratedFileUrl('backend.js');
   await new Promise((onload, reject) => {
-    const onerror = (): void => reject(new Error(`${src} failed to load`));
-    document.head.append(Object.assign(document.createElement('script'), { src, onload, onerror }));
+    const handleError = (): void => reject(new Error(`${src} failed to load`));
+    document.head.append(Object.assign(document.createElement('script'), { src, onload, onerror: handleError }));
   });
   const backend = ternBackend.createBackend(settings);
   return {
