@@ -136,10 +136,12 @@ export function useMessageScroll<Item>(
   }, [initialIndex, restoredOffset]);
 
   const scrollToNewest = useCallback(() => {
-    if (hasNewerRef.current) return jumpToAnchor({ kind: 'newest' });
+    isDividerNewRef.current = false;
+    // A list that can still repeat its scroll to `initialIndex` is replaced instead of scrolled.
+    if (hasNewerRef.current || (!startsAtEnd && isInitialScrollRef.current)) return jumpToAnchor({ kind: 'newest' });
     positionRef.current.isAtEnd = true;
     followNewest();
-  }, [followNewest, jumpToAnchor]);
+  }, [followNewest, jumpToAnchor, startsAtEnd]);
 
   useEffect(() => {
     scheduleInspection();

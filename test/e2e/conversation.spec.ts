@@ -191,6 +191,23 @@ test('a closed chat reads nothing, and opens at its unread divider or where it w
   await expect(page.getByTestId('message-row')).toHaveCount(0);
 });
 
+test('a message that is sent in the frame after the divider appears stays in view', async ({ openDevice }) => {
+  const { alice, bob, conversationId } = await createContactPair();
+  const page = await openDevice(alice);
+  await getChatRow(page, bob.displayName).click();
+  await getTextbox(page, 'Message').fill('reply');
+  await closeScreen(page);
+  for (const body of ['first', 'second']) await seedMessage(conversationId, bob, body + '\nline'.repeat(60));
+  await expect(page).toHaveTitle('(2) Tern');
+  await getChatRow(page, bob.displayName).evaluate(async (row) => {
+    row.click();
+    while (!document.querySelector('[data-testid=message-row]')) await new Promise(requestAnimationFrame);
+    document.querySelector('[aria-label=Send]').click();
+  });
+  await expect(page).toHaveTitle('Tern');
+  await expect(getMessageRow(page, 'reply')).toBeInViewport();
+});
+
 test("the browser's Back closes a chat and Forward opens it again", async ({ openDevice }) => {
   const { alice, bob, conversationId } = await createContactPair();
   await seedMessage(conversationId, bob, 'first');

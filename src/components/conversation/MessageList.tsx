@@ -169,8 +169,7 @@ export function MessageList({
           variant="opaque"
           icon="chevron-down"
           label={t('chats.jumpToNewest')}
-          // FlashList can still repeat its scroll to `initialIndex`, so such a list is replaced instead of scrolled.
-          onPress={initialIndex < 0 ? scrollToNewest : () => view.jumpToAnchor({ kind: 'newest' })}
+          onPress={scrollToNewest}
           style={styles.jumpButton}
         />
       )}

@@ -3,7 +3,10 @@ import type { ReadonlyStore } from '../../types/adapters';
 import type { Direction, KeyRange } from './keyRanges';
 import type { Message } from './message';
 
-/** `unread` is `newest` if nothing is unread, and so is a `message` that is not available. */
+/**
+ * `unread` is `newest` if nothing is unread, and so is a `message` that is not available.
+ * Any anchor becomes `newest` if the user sends before it has loaded.
+ */
 export type WindowAnchor = { kind: 'newest' | 'unread' } | { kind: 'message'; messageId: string };
 
 export interface WindowState {

@@ -58,6 +58,16 @@ test('a backlog that arrives in an open chat gets the divider, and a single mess
   await waitUntil(() => expect(messageWindow.getState().firstUnreadId).toBe(backlog[0].id));
 });
 
+test.each(['unread', 'message'])('a send while the %s anchor loads moves the window to the end', async (kind) => {
+  const { chatId, history, device } = await startWithHistory(400, { unreadCount: 300 });
+  await waitUntil(() => expect(device.getChat(chatId).unreadCount).toBe(100));
+  const messageWindow = device.openWindow(chatId, { kind, messageId: history[10].id });
+  const { id } = device.client.messaging.sendText(chatId, 'reply');
+  await messageWindow.loadAnchor();
+  expect(messageWindow.getState()).toMatchObject({ status: 'ready', hasNewer: false, firstUnreadId: undefined });
+  expect(listIds(messageWindow.getState().messages.slice(-2))).toEqual([history.at(-1).id, id]);
+});
+
 test('a quote 10,000 messages back opens one window in under 150 reads', async () => {
   const { chatId, history, device } = await startWithHistory(10_100);
   device.counts.readCount = 0;

@@ -29,20 +29,22 @@ export interface WindowDependencies {
 export function createMessageWindow(
   context: MessagingContext,
   conversationId: string,
-  anchor: WindowAnchor,
+  initialAnchor: WindowAnchor,
   { history, lookup, observeChat }: WindowDependencies,
 ): MessageWindow {
-  const { core, tables } = context;
+  const { core, tables, outbox } = context;
   const loader = createWindowLoader(tables, history);
   const openedAt = core.clock.getServerTime();
-  const getScope = (): string => JSON.stringify(getReadablePeriods(tables, conversationId));
+  const initialQueuedId = outbox.lastQueuedIds.get(conversationId);
+  let anchor = initialAnchor;
+  const getScope = (): string => JSON.stringify([anchor.kind, getReadablePeriods(tables, conversationId)]);
   const pendingLoads = new Map<string, Promise<void>>();
   /** Stored during a load, whose slice may be older than they are. */
   let concurrentMessages: ServerMessage[] = [];
   let slice = createEmptySlice(MAX_KEY);
   let status: WindowState['status'] = 'reading';
   let firstUnread: ServerMessage | undefined;
-  /** The periods for which `slice` is complete. */
+  /** The anchor and the periods for which `slice` is complete. */
   let loadedScope: string | undefined;
   let subscriberCount = 0;
   let subscriptions: Unsubscribe[] = [];
@@ -129,8 +131,10 @@ export function createMessageWindow(
   const loadAnchor = (): Promise<void> =>
     runLoad('anchor', async () => {
       try {
-        for (let scope = getScope(); scope !== loadedScope; scope = getScope())
-          acceptAnchorSlice(await readAnchorSlice(), scope);
+        for (let scope = getScope(); scope !== loadedScope; scope = getScope()) {
+          const anchorSlice = await readAnchorSlice();
+          if (scope === getScope()) acceptAnchorSlice(anchorSlice, scope);
+        }
       } catch (error) {
         const storedSlice = status === 'ready' ? undefined : await loader.collectMessages(MAX_KEY, 'older');
         if (storedSlice) status = 'downloading';
@@ -147,6 +151,8 @@ export function createMessageWindow(
   }
 
   function applyChange(storedMessages: ServerMessage[]): void {
+    // An anchor that loads after a send would scroll the sent message out of view.
+    if (status !== 'ready' && outbox.lastQueuedIds.get(conversationId) !== initialQueuedId) anchor = { kind: 'newest' };
     if (pendingLoads.size > 0) concurrentMessages.push(...storedMessages);
     const knownIds = new Set(storedMessages.length > 0 ? slice.messages.map(({ id }) => id) : []);
     const arrivals = listUnread(storedMessages).filter(
