@@ -91,6 +91,9 @@ test('photos are reviewed, sent as an album, viewed, forwarded, cleared and expo
     await expect(dialog).toHaveAccessibleName('Send to Bob Tanaka?');
     await chooseFiles(getButton(page, 'Add more'), photos[5]);
     await getButton(page, 'Move later').click();
+    await getButton(page, 'Move earlier').press('Enter');
+    await expect(page.getByRole('radio', { name: 'photo-1.jpg' })).toBeFocused();
+    await getButton(page, 'Move later').click();
     await page.getByRole('radio', { name: 'photo-3.jpg' }).click();
     await getButton(page, 'Remove photo-3.jpg').click();
     await getTextbox(page, 'Add a caption').fill('From the coast');

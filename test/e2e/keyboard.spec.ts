@@ -1,7 +1,7 @@
 import { buildNote, seedFavorite } from '../../dev/seed/favoriteRecords';
 import { createGroup, seedMessage } from '../support/accounts';
 import { getButton, getChatRow, getMessageRow, getTextbox } from '../support/browser';
-import { getFavoriteRow } from '../support/noteActions';
+import { getFavoriteRow, getNoteBody } from '../support/noteActions';
 import { expect, test } from './fixtures';
 
 test('rows, menus, the emoji grid, selections and the recorder work by keyboard', async ({ openDevice }) => {
@@ -9,7 +9,7 @@ test('rows, menus, the emoji grid, selections and the recorder work by keyboard'
   await seedMessage(groupId, bob, 'First');
   await seedMessage(groupId, carol, 'Second');
   for (const [index, title] of ['Newer', 'Older'].entries())
-    await seedFavorite(alice.id, buildNote({ title, bodyMarkdown: '' }, Date.now() - index * 60_000));
+    await seedFavorite(alice.id, buildNote({ title, bodyMarkdown: '- [x] Milk' }, Date.now() - index * 60_000));
   const page = await openDevice(alice, { permissions: ['microphone'] });
   const getBubble = (text) => getMessageRow(page, text).getByTestId('message-bubble');
   const getMenuItem = (name) => page.getByRole('menuitem', { name, exact: true });
@@ -52,5 +52,17 @@ test('rows, menus, the emoji grid, selections and the recorder work by keyboard'
     await getMenuItem('Pin').press('End');
     await expectFocusAfter(['Enter'], getButton(page, 'Cancel'));
     await expectFocusAfter(['Tab', 'Enter'], getFavoriteRow(page, 'Older'));
+  });
+
+  await test.step('a note', async () => {
+    await page.keyboard.press('Enter');
+    await getNoteBody(page).focus();
+    await expectFocusAfter(['ControlOrMeta+e'], getButton(page, 'Preview'));
+    await getButton(page, 'Uncheck all').focus();
+    await expectFocusAfter(['Enter'], getButton(page, 'Preview'));
+    await page.getByRole('checkbox', { name: 'Milk' }).press('Space');
+    await expectFocusAfter(['ControlOrMeta+e'], getNoteBody(page));
+    await getButton(page, 'Uncheck all').focus();
+    await expectFocusAfter(['Enter'], getNoteBody(page));
   });
 });

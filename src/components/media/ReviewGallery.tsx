@@ -1,5 +1,5 @@
 // The photos and videos of the review step: a large picture of the selected one, its actions, and all of them in order.
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { CORNER_RADIUS } from '../../config/designTokens';
@@ -11,6 +11,7 @@ import type { MediaLibrary } from '../../services/media/mediaLibrary';
 import { formatFileName } from '../../utils/fileNames';
 import { IconButton } from '../common/IconButton';
 import { PressableSurface } from '../common/PressableSurface';
+import { recoverFocus } from '../common/screenFocus';
 import { ThemedIcon } from '../common/ThemedIcon';
 import type { StoredImageProps } from './mediaProps';
 import { EntrySummary } from './ReviewFileCard';
@@ -51,10 +52,13 @@ export function ReviewGallery({ library, draft, entries }: ReviewGalleryProps): 
   const [chosenIndex, setChosenIndex] = useState(0);
   const index = Math.min(chosenIndex, entries.length - 1);
   const selectedEntry = entries[index]!;
+  const selectedTileRef = useRef<View>(null);
 
   function moveEntry(offset: number): void {
     draft.swapEntries(selectedEntry.id, entries[index + offset]!.id);
     setChosenIndex(index + offset);
+    // A move to either end disables the pressed button.
+    requestAnimationFrame(() => recoverFocus(selectedTileRef.current));
   }
 
   return (
@@ -87,6 +91,7 @@ export function ReviewGallery({ library, draft, entries }: ReviewGalleryProps): 
           {entries.map((entry, entryIndex) => (
             <PressableSurface
               key={entry.id}
+              ref={entryIndex === index ? selectedTileRef : undefined}
               role="radio"
               aria-label={formatFileName(entry.file.fileName)}
               aria-checked={entryIndex === index}

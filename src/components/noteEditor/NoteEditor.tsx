@@ -8,6 +8,7 @@ import { appendLine } from '../../domain/favorite/noteTodos';
 import type { Attachment } from '../../domain/message/message';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { Pane } from '../common/Pane';
+import { HAS_HARDWARE_KEYBOARD, recoverFocus } from '../common/screenFocus';
 import { useIsShortForText } from '../common/useTextScale';
 import type { EditorStatus } from './editorProtocol';
 import { FileDropArea } from './FileDropArea';
@@ -40,6 +41,7 @@ function SourcePreview({ source, ...props }: Omit<NotePreviewProps, 'note'> & { 
 export function NoteEditor({ source, autoFocus, getTickAuthorName, onSave, onDelete }: NoteEditorProps): ReactNode {
   const editorRef = useRef<View>(null);
   const bodyRef = useRef<NoteBodyHandle>(null);
+  const previewTabRef = useRef<View>(null);
   const isReadOnly = useNoteSource(source, (state) => state.isReadOnly ?? false);
   const isVisible = useIsScreenVisible();
   const [status, setStatus] = useState(INITIAL_STATUS);
@@ -54,7 +56,9 @@ export function NoteEditor({ source, autoFocus, getTickAuthorName, onSave, onDel
   useLayoutEffect(() => {
     if (modeChoice)
       bodyRef.current?.postMessage({ type: 'command', command: modeChoice.mode === 'edit' ? 'focus' : 'blur' });
-    if (modeChoice?.mode === 'preview') Keyboard.dismiss();
+    if (modeChoice?.mode !== 'preview') return;
+    Keyboard.dismiss();
+    recoverFocus(previewTabRef.current);
   }, [modeChoice]);
   // `Keyboard.dismiss` does not reach a WebView, whose keyboard would stay above a call or the next screen.
   useLayoutEffect(() => {
@@ -76,6 +80,14 @@ export function NoteEditor({ source, autoFocus, getTickAuthorName, onSave, onDel
     onSave?.();
   }
 
+  function uncheckAllTodos(): void {
+    toggleTodos(({ isChecked }) => isChecked);
+    // The button is about to be removed, and may have the focus.
+    if (!HAS_HARDWARE_KEYBOARD) return;
+    if (mode === 'edit') runCommand('focus');
+    else previewTabRef.current?.focus();
+  }
+
   function insertAttachment(attachment: Attachment): void {
     const text = formatAttachmentLink(attachment);
     source.addAttachment(attachment);
@@ -93,6 +105,7 @@ export function NoteEditor({ source, autoFocus, getTickAuthorName, onSave, onDel
       <NoteModeBar
         status={status}
         selectedMode={mode}
+        previewTabRef={previewTabRef}
         onSelectMode={(nextMode) => setModeChoice({ mode: nextMode })}
         onCommand={runCommand}
       />
@@ -120,9 +133,7 @@ export function NoteEditor({ source, autoFocus, getTickAuthorName, onSave, onDel
           )}
         </View>
       </FileDropArea>
-      {!isReadOnly && showsProgress && (
-        <TodoProgressBar source={source} onUncheckAll={() => toggleTodos(({ isChecked }) => isChecked)} />
-      )}
+      {!isReadOnly && showsProgress && <TodoProgressBar source={source} onUncheckAll={uncheckAllTodos} />}
       {(!isReadOnly || onDelete) && (
         <NoteToolbar
           canFormat={mode === 'edit' && !isReadOnly}

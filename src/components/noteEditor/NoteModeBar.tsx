@@ -1,5 +1,5 @@
 // The Edit and Preview tabs, with Undo and Redo.
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LAYOUT, MAX_FONT_SCALE } from '../../config/designTokens';
 import { usePalette } from '../../context/PaletteContext';
@@ -21,11 +21,18 @@ export type NoteMode = keyof typeof MODE_ICONS;
 interface NoteModeBarProps {
   status: EditorStatus;
   selectedMode: NoteMode;
+  previewTabRef: Ref<View>;
   onSelectMode(mode: NoteMode): void;
   onCommand(command: 'undo' | 'redo'): void;
 }
 
-export function NoteModeBar({ status, selectedMode, onSelectMode, onCommand }: NoteModeBarProps): ReactNode {
+export function NoteModeBar({
+  status,
+  selectedMode,
+  previewTabRef,
+  onSelectMode,
+  onCommand,
+}: NoteModeBarProps): ReactNode {
   const { t } = useAppTranslation();
   const palette = usePalette();
   const hasIcons = !useIsNarrowWindow(MIN_ICON_WINDOW_WIDTH);
@@ -39,6 +46,7 @@ export function NoteModeBar({ status, selectedMode, onSelectMode, onCommand }: N
           return (
             <PressableSurface
               key={mode}
+              ref={mode === 'preview' ? previewTabRef : undefined}
               {...getToggleProps(isSelected)}
               aria-label={t(`favorites.modes.${mode}`)}
               onPress={() => onSelectMode(mode)}
