@@ -1,13 +1,17 @@
 // A RecordTable that mirrors a declared collection.
+import { chunk } from 'es-toolkit/array/chunk';
 import { once } from 'es-toolkit/function/once';
 import { omit } from 'es-toolkit/object/omit';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { createStore } from 'zustand/vanilla';
 import type { SyncedCollection } from '../../domain/sync/syncedCollections';
 import type { SyncedRecordView } from '../../stores/recordStore';
+import { createSerialQueue, createTimeSlicer } from '../../utils/scheduling';
 import type { AccountCore } from '../account/accountCore';
 import { createRecordTable, getCheckpointKey, type RecordTable } from '../storage/recordTable';
-import { subscribeFromCheckpoint } from './checkpointedListener';
+import { subscribeFromCheckpoint, type SyncBatch } from './checkpointedListener';
+
+const DOCUMENTS_PER_STEP = 25;
 
 export interface SyncedTable<T> extends RecordTable<T>, SyncedRecordView<T> {
   /** Decodes the server's documents, and stores them merged with the local records. */
@@ -36,8 +40,11 @@ export function createSyncedTable<T>(core: AccountCore, collection: SyncedCollec
       const documentKey = getKey(document as T);
       core.reportError(`Decoding ${name}/${documentKey}`, error);
       void storage.writeValue(undecodedKeyPrefix + documentKey, document);
-      return [];
     }
+    return record === undefined ? [] : [record];
+  }
+
+  function mergeWithLocal(record: T): T[] {
     const key = getKey(record);
     const localRecord = table.getRecord(key);
     const mergedRecord = {
@@ -47,19 +54,35 @@ export function createSyncedTable<T>(core: AccountCore, collection: SyncedCollec
     return isEqual(mergedRecord, localRecord) ? [] : [mergedRecord];
   }
 
-  const storeDocuments = (documents: object[]): void => void table.putRecords(documents.flatMap(decodeRecord));
+  const storeRecords = (records: T[]): void => void table.putRecords(records.flatMap(mergeWithLocal));
+  const storeDocuments = (documents: object[]): void => storeRecords(documents.flatMap(decodeRecord));
+
+  /** Decodes in time slices, then stores the records and their checkpoint together. */
+  async function storeBatch({ documents, checkpoint, isCurrent }: SyncBatch): Promise<void> {
+    const yieldIfDue = createTimeSlicer();
+    const records: T[] = [];
+    for (const stepDocuments of chunk(documents, DOCUMENTS_PER_STEP)) {
+      records.push(...stepDocuments.flatMap(decodeRecord));
+      await yieldIfDue();
+    }
+    if (core.signal.aborted) return;
+    storeRecords(records);
+    if (checkpoint !== storedCheckpoint) void storage.writeValue(getCheckpointKey(name), checkpoint);
+    storedCheckpoint = checkpoint;
+    if (isCurrent !== syncStatus.getState().isCurrent)
+      syncStatus.setState(({ hasSynced }) => ({ hasSynced: hasSynced || isCurrent, isCurrent }));
+  }
 
   function attachListener(): () => void {
+    const runSerially = createSerialQueue();
     return subscribeFromCheckpoint(core, {
       query,
       checkpoint: storedCheckpoint,
-      onBatch({ documents, checkpoint, isCurrent }) {
-        storeDocuments(documents);
-        if (checkpoint !== storedCheckpoint) void storage.writeValue(getCheckpointKey(name), checkpoint);
-        storedCheckpoint = checkpoint;
-        if (isCurrent !== syncStatus.getState().isCurrent)
-          syncStatus.setState(({ hasSynced }) => ({ hasSynced: hasSynced || isCurrent, isCurrent }));
-      },
+      onBatch: (batch) =>
+        core.runInBackground(
+          `Storing a batch of ${name}`,
+          runSerially(() => storeBatch(batch)),
+        ),
     });
   }
 

@@ -41,6 +41,30 @@ test('a new device lists the most recent chats before its first sync ends, witho
   expect(getList().listedChats.slice(0, 2)).toMatchObject([{ lastMessage: null }, { lastMessage: { body: '<1>' } }]);
 });
 
+test('a slow device decodes a page of chats in several tasks, and an exit between them loses none', async () => {
+  const { server } = seedChats();
+  const adapters = createFakeAdapters();
+  let elapsedMs = 0;
+  jest.spyOn(performance, 'now').mockImplementation(() => (elapsedMs += 100));
+  const client = await createAccountClient({ ...adapters, backend: { ...server, subscribeToQuery } }, SESSION);
+  const conversations = client.tables.find(({ table }) => table.name === 'conversations').table;
+  let reportDelivery;
+  function subscribeToQuery(query, onUpdate) {
+    return server.subscribeToQuery(query, (update) => {
+      onUpdate(update);
+      if (query.path === 'conversations') setTimeout(reportDelivery);
+    });
+  }
+  client.startSync();
+  await new Promise((resolve) => (reportDelivery = resolve));
+  await client.disposeClient();
+  jest.restoreAllMocks();
+  expect(conversations.listRecords()).toHaveLength(RECENT_CHAT_COUNT);
+
+  const device = await startMemoryDevice(server, adapters);
+  expect(device.client.messaging.chatList.getState().listedChats).toHaveLength(CHAT_COUNT);
+});
+
 test('a request for the recent chats that hangs delays neither the call listener nor the sync', async () => {
   const { server } = seedChats();
   const subscribeToQuery = jest.fn(server.subscribeToQuery);
@@ -56,6 +80,28 @@ test('chats whose requests hang do not stop the others from syncing', async () =
   const getDocuments = (query) => (isHanging(query) ? new Promise(() => {}) : server.getDocuments(query));
   const device = await startMemoryDevice({ ...server, getDocuments });
   await waitUntil(() => expect(device.getChat(messages.at(-1).conversationId).unreadCount).toBe(1));
+});
+
+test("a send changes a closed chat's row in the next task, and an open chat's after its frame", async () => {
+  const { server, messages } = seedChats();
+  const device = await startMemoryDevice(server);
+  const [closedId, openId] = messages.map(({ conversationId }) => conversationId);
+  device.setOnline(false);
+  device.openWindow(openId);
+  await waitUntil(() => expect(device.getChat(openId).lastMessage.body).toBe('<1>'));
+  jest.useFakeTimers();
+  const sendAndReadPreview = async (id, elapsedMs) => {
+    device.client.messaging.sendText(id, `after ${elapsedMs} ms`);
+    await jest.advanceTimersByTimeAsync(elapsedMs);
+    return device.getChat(id).lastMessage.body;
+  };
+  const previews = [
+    await sendAndReadPreview(openId, 17),
+    await sendAndReadPreview(openId, 50),
+    await sendAndReadPreview(closedId, 1),
+  ];
+  jest.useRealTimers();
+  expect(previews).toEqual(['<1>', 'after 50 ms', 'after 1 ms']);
 });
 
 test('a restart directly after a deletion has the whole list, without the deleted preview', async () => {
