@@ -76,7 +76,7 @@ export function createFavoriteNetwork() {
         device.jobs = core.jobs;
         await Promise.all(core.tables.map(({ table, isLoadedOnDemand }) => isLoadedOnDemand || table.loadRecords()));
         core.jobs.startRunning();
-        device.favorites.startSync();
+        device.favorites.startBulkSync();
         await flushPromises();
       },
     };

@@ -63,7 +63,9 @@ export async function createAccountClient(adapters: Adapters, session: DeviceSes
       core.runInBackground('Fetching the recent chats', recentChats);
       await withTimeout(() => recentChats, RECENT_CHATS_TIMEOUT_MS).catch(() => undefined);
     }
-    if (!core.signal.aborted) tables.forEach((table) => table.startSync?.());
+    if (core.signal.aborted) return;
+    tables.forEach((table) => table.startSync?.());
+    serviceList.forEach((service) => service.startBulkSync?.());
   }
 
   async function disposeClient(): Promise<void> {

@@ -49,6 +49,8 @@ export interface AccountService {
   observeTables?(): void;
   /** Attaches listeners. Runs after the first paint, offline too. */
   startSync?(): void;
+  /** Like `startSync`, for large documents. Their listeners follow those of the chat list. */
+  startBulkSync?(): void;
 }
 
 export function createAccountCore(adapters: Adapters, session: DeviceSession, signal: AbortSignal): AccountCore {

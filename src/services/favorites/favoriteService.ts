@@ -77,7 +77,7 @@ export function createFavoriteService(core: AccountCore): FavoriteService {
   const { documents, edits, pendingAutosaves } = tables;
   const { storeVersions, ...view } = createFavoriteStore(core, tables);
   const loadStatus = createStore<'loading' | 'loaded' | 'failed'>(() => 'loading');
-  const scheduleStartRetry = createBatchedTask(startSync, START_RETRY_DELAY_MS, core.signal);
+  const scheduleStartRetry = createBatchedTask(startBulkSync, START_RETRY_DELAY_MS, core.signal);
   const flushAutosaves = (): void => pendingAutosaves.forEach((flushAutosave) => flushAutosave());
   let loadResult: Promise<void> | undefined;
   let attachmentUploader: AttachmentListUploader | undefined;
@@ -93,7 +93,7 @@ export function createFavoriteService(core: AccountCore): FavoriteService {
     ));
   }
 
-  function startSync(): void {
+  function startBulkSync(): void {
     loadFavorites().then(documents.startSync, (error: unknown) => {
       core.reportError('Loading favorites', error);
       scheduleStartRetry();
@@ -152,7 +152,7 @@ export function createFavoriteService(core: AccountCore): FavoriteService {
     pendingAutosaves,
     loadStatus,
     loadFavorites,
-    startSync,
+    startBulkSync,
     setAttachmentUploader: (uploader) => void (attachmentUploader = uploader),
     storeNote: (id, content) => storeVersions([buildNote(id, content)]),
     getSyncState(id) {

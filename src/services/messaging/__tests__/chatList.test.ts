@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit/math';
+import { delay } from 'es-toolkit/promise';
 import { createFakeAdapters } from '../../../../test/fakes/fakeAdapters';
 import { startMemoryDevice } from '../../../../test/support/memoryDevice';
 import { ALICE, BOB, createTestServer, SESSION } from '../../../../test/support/memoryServer';
@@ -71,6 +72,16 @@ test('a request for the recent chats that hangs delays neither the call listener
   const device = await startMemoryDevice({ ...server, subscribeToQuery, getDocuments: () => new Promise(() => {}) });
   expect(subscribeToQuery.mock.calls[0][0].path).toBe('calls');
   expect(device.client.messaging.chatList.getState().listedChats).toHaveLength(CHAT_COUNT);
+});
+
+test("a new device's favorites do not precede its chat list on the stream", async () => {
+  const { server } = seedChats();
+  const subscribeToQuery = jest.fn(server.subscribeToQuery);
+  const getDocuments = (query) => delay(20).then(() => server.getDocuments(query));
+  await startMemoryDevice({ ...server, subscribeToQuery, getDocuments });
+  const paths = subscribeToQuery.mock.calls.map(([{ path }]) => path);
+  for (const path of ['contactLinks', 'conversations', 'members'])
+    expect(paths.slice(0, paths.indexOf('favorites') + 1)).toContain(path);
 });
 
 test('chats whose requests hang do not stop the others from syncing', async () => {
