@@ -28,7 +28,7 @@ import { createTypingStates, type TypingStates } from './typingStates';
 
 export interface MessagingService
   extends
-    Required<AccountService>,
+    AccountService,
     ChatActions,
     DraftActions,
     TextMessages,
